@@ -1,0 +1,10 @@
+module.exports = {
+  // nativewind/babel includes the worklets plugin that Reanimated needs.
+  presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    ['module-resolver', { alias: { '@': './src' } }],
+  ],
+  overrides: [{ test: './src', plugins: ['babel-plugin-react-compiler'] }],
+};

@@ -1,0 +1,129 @@
+const reactNativeConfig = require('@react-native/eslint-config/flat');
+const simpleImportSort = require('eslint-plugin-simple-import-sort');
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+
+/** Directories of src/, highest first. A layer may import only itself and the layers below it. */
+const LAYERS = [
+  ['navigation', 'widget'],
+  ['screens'],
+  ['components', 'hooks'],
+  ['lib', 'stores', 'theme'],
+  ['repositories', 'platform'],
+];
+
+const DEV_IMPORTS = {
+  group: ['**/dev/**', '**/testing/**'],
+  message: 'Shipped code must not import dev/ or test helpers. Pass the value from an entry point.',
+};
+const DEVICE_IMPORTS = {
+  group: [
+    '@/platform/native/*',
+    '@callstack/*',
+    '@notifee/*',
+    '@react-native-*/*',
+    'react-native-*',
+    '!react-native-gesture-handler',
+    '!react-native-reanimated',
+    '!react-native-safe-area-context',
+    '!react-native-svg',
+    '!react-native-worklets',
+  ],
+  message: 'Only src/platform/native/ and src/widget/ may import a device library. Use Services.',
+};
+const FIREBASE_IMPORTS = {
+  group: ['firebase/*'],
+  message: 'Only src/repositories/ may import Firebase.',
+};
+const BARREL_IMPORTS = {
+  regex: '^(date-fns|lucide-react-native)$',
+  allowTypeImports: true,
+  message: 'Metro does not tree-shake. Import the single function or icon by its subpath.',
+};
+const PARENT_IMPORTS = { group: ['../*'], message: 'Import another directory of src/ with "@/".' };
+
+function restrictImports(files, patterns) {
+  return {
+    files,
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-imports': ['error', { patterns: [DEV_IMPORTS, ...patterns] }] },
+  };
+}
+
+function createLayerConfig(directory, layerIndex) {
+  const upwardImports = {
+    group: [
+      '@/App',
+      ...LAYERS.slice(0, layerIndex).flatMap(layer => layer.map(name => `@/${name}/*`)),
+    ],
+    message: `src/${directory}/ must not import a higher layer.`,
+  };
+  return restrictImports(
+    [`src/${directory}/**`],
+    [
+      upwardImports,
+      BARREL_IMPORTS,
+      PARENT_IMPORTS,
+      ...(directory === 'widget' ? [] : [DEVICE_IMPORTS]),
+      ...(directory === 'repositories' ? [] : [FIREBASE_IMPORTS]),
+    ],
+  );
+}
+
+const HERMES_MESSAGE = 'Hermes or React Native does not implement this API, although Node does.';
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'FinalizationRegistry', 'structuredClone', 'TextDecoder', 'URL'].map(
+      name => ({ name, message: HERMES_MESSAGE }),
+    ),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { property: 'toSorted' },
+      { property: 'throwIfAborted' },
+      { object: 'AbortSignal', property: 'any' },
+      { object: 'AbortSignal', property: 'timeout' },
+      { object: 'Intl', property: 'ListFormat' },
+      { object: 'Intl', property: 'PluralRules' },
+      { object: 'Intl', property: 'RelativeTimeFormat' },
+      { object: 'Intl', property: 'Segmenter' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+    ].map(restriction => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+};
+
+module.exports = [
+  { ignores: ['.cache', 'build', 'coverage', 'test-results', '**/functions/lib'] },
+  ...reactNativeConfig,
+  {
+    plugins: { 'simple-import-sort': simpleImportSort },
+    rules: {
+      curly: 'error',
+      'max-lines': ['error', 300],
+      'no-nested-ternary': 'error',
+      'no-void': 'off',
+      'simple-import-sort/imports': [
+        'error',
+        { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@/'], ['^\\.']] },
+      ],
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+    },
+  },
+  { files: ['index.js', 'src/**', 'packages/**'], ignores: TEST_FILES, rules: hermesRules },
+  restrictImports(['index.js', 'functions/src/**'], []),
+  restrictImports(['src/*.tsx', 'packages/**'], [BARREL_IMPORTS, DEVICE_IMPORTS, FIREBASE_IMPORTS]),
+  ...LAYERS.flatMap((layer, index) => layer.map(directory => createLayerConfig(directory, index))),
+  restrictImports(['src/platform/native/**'], [BARREL_IMPORTS, PARENT_IMPORTS]),
+];

@@ -1,0 +1,54 @@
+const ES_MODULE_PACKAGES = 'kdbush|p-limit|p-timeout|supercluster|thumbhash|uuid|yocto-queue';
+const REACT_NATIVE_PACKAGES =
+  '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary|@?firebase';
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.(ts|m?js)$': [
+      '@swc/jest',
+      { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./src/*'] } } },
+    ],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
+};
+
+module.exports = {
+  // The first screen test of a cold run also transforms React Native.
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'logic',
+      roots: ['packages', 'src', 'dev', 'scripts'],
+      testRegex: '\\.test\\.ts$',
+      testPathIgnorePatterns: ['<rootDir>/src/repositories/'],
+    },
+    {
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      roots: ['src'],
+      testRegex: '\\.test\\.tsx$',
+      resolver: './jest/resolver.js',
+      globalSetup: './jest/compileStyles.js',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['./jest/setUpScreens.js'],
+      transform: { '\\.mjs$': 'babel-jest' },
+      transformIgnorePatterns: [
+        `node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})/)`,
+      ],
+    },
+    {
+      ...nodeProject,
+      displayName: 'backend',
+      roots: ['functions', 'src/repositories'],
+      testRegex: '(?<!\\.s3)\\.test\\.ts$',
+    },
+    {
+      ...nodeProject,
+      displayName: 'media-store',
+      roots: ['functions'],
+      testRegex: '\\.s3\\.test\\.ts$',
+    },
+  ],
+};
