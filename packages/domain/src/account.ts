@@ -1,0 +1,5 @@
+export const accountRequestSchemas = {};
+
+export interface AccountResponses {}
+
+export const ACCOUNT_ERROR_REASONS = [] as const;

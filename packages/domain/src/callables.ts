@@ -1,0 +1,31 @@
+import type { z } from 'zod';
+
+import { accountRequestSchemas, type AccountResponses } from './account';
+import { friendRequestSchemas, type FriendResponses } from './friends';
+import { globeRequestSchemas, type GlobeResponses } from './globe';
+import { mediaRequestSchemas, type MediaResponses } from './media';
+import { signInRequestSchemas, type SignInResponses } from './signIn';
+import { userRequestSchemas, type UserResponses } from './user';
+
+/** The request schema of every callable function, by function name. */
+export const callableRequestSchemas = {
+  ...accountRequestSchemas,
+  ...friendRequestSchemas,
+  ...globeRequestSchemas,
+  ...mediaRequestSchemas,
+  ...signInRequestSchemas,
+  ...userRequestSchemas,
+};
+
+type RequestSchemas = typeof callableRequestSchemas;
+
+type Responses = AccountResponses &
+  FriendResponses &
+  GlobeResponses &
+  MediaResponses &
+  SignInResponses &
+  UserResponses;
+
+export type CallableName = keyof RequestSchemas;
+export type CallableRequest<Name extends CallableName> = z.infer<RequestSchemas[Name]>;
+export type CallableResponse<Name extends CallableName> = Responses[Name];

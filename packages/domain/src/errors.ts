@@ -1,0 +1,46 @@
+import { ACCOUNT_ERROR_REASONS } from './account';
+import { FRIEND_ERROR_REASONS } from './friends';
+import { GLOBE_ERROR_REASONS } from './globe';
+import { MEDIA_ERROR_REASONS } from './media';
+import { MOMENT_ERROR_REASONS } from './moment';
+import { SIGN_IN_ERROR_REASONS } from './signIn';
+import { USER_ERROR_REASONS } from './user';
+
+const ERROR_REASONS = [
+  'unreachable',
+  'unauthenticated',
+  'permission-denied',
+  'invalid-request',
+  'not-found',
+  'rate-limited',
+  'unknown',
+  ...ACCOUNT_ERROR_REASONS,
+  ...FRIEND_ERROR_REASONS,
+  ...GLOBE_ERROR_REASONS,
+  ...MEDIA_ERROR_REASONS,
+  ...MOMENT_ERROR_REASONS,
+  ...SIGN_IN_ERROR_REASONS,
+  ...USER_ERROR_REASONS,
+] as const;
+
+/** Why an operation failed. A schema's issue message is also a reason when users can cause it. */
+export type ErrorReason = (typeof ERROR_REASONS)[number];
+
+/** An expected failure. `reason` selects the user's text; `message` is for logs. */
+export class AppError extends Error {
+  readonly reason: ErrorReason;
+
+  constructor(reason: ErrorReason, message: string) {
+    super(message);
+    this.name = 'AppError';
+    this.reason = reason;
+  }
+}
+
+export function isErrorReason(value: unknown): value is ErrorReason {
+  return ERROR_REASONS.some(reason => reason === value);
+}
+
+export function getErrorReason(error: unknown): ErrorReason {
+  return error instanceof AppError ? error.reason : 'unknown';
+}

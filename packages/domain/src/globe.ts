@@ -1,0 +1,5 @@
+export const globeRequestSchemas = {};
+
+export interface GlobeResponses {}
+
+export const GLOBE_ERROR_REASONS = [] as const;

@@ -1,0 +1,107 @@
+import { z } from 'zod';
+
+import { timestampSchema, timeZoneSchema } from './dates';
+import { parseMediaKey } from './mediaKeys';
+import { isWithinTextLimit, normalizeIdentifier } from './text';
+
+export const MAX_DISPLAY_NAME_LENGTH = 30;
+export const MIN_HANDLE_LENGTH = 3;
+export const MAX_HANDLE_LENGTH = 20;
+export const DEFAULT_REMINDER_TIME = '20:00';
+
+export const AVATAR_CHARACTERS = [
+  'bear',
+  'ghost',
+  'black-cat',
+  'marshmallow',
+  'slime',
+  'fox',
+  'frog',
+  'penguin',
+] as const;
+export type AvatarCharacter = (typeof AVATAR_CHARACTERS)[number];
+
+/** Globe is chosen for one moment at a time and is never a default. */
+export const DEFAULT_VISIBILITIES = ['private', 'friends'] as const;
+
+export const displayNameSchema = z
+  .string()
+  .overwrite(name =>
+    name
+      .normalize('NFC')
+      .replace(/[\s\p{Cc}]+/gu, ' ')
+      .trim(),
+  )
+  .regex(/[^\s\p{Cf}]/u, 'name-required')
+  .refine(name => isWithinTextLimit(name, MAX_DISPLAY_NAME_LENGTH), 'name-too-long');
+
+export const handleSchema = z
+  .string()
+  .overwrite(handle => normalizeIdentifier(handle).replace(/^@\s*/, ''))
+  .regex(/^[a-z0-9_]*$/, 'handle-invalid')
+  .min(MIN_HANDLE_LENGTH, 'handle-too-short')
+  .max(MAX_HANDLE_LENGTH, 'handle-too-long')
+  // Firestore reserves document ids of the form __name__.
+  .refine(handle => !/^__.*__$/.test(handle), 'handle-taken');
+
+/** Parses `profiles/{userId}`, the part of a user that other users can read. */
+export const profileSchema = z.object({
+  handle: z.string(),
+  displayName: z.string(),
+  avatarKind: z.enum(['character', 'photo']),
+  /** A character name or the media key of a photo, depending on `avatarKind`. */
+  avatarValue: z.string(),
+});
+export type Profile = z.infer<typeof profileSchema>;
+export type ProfileAvatar = Pick<Profile, 'avatarKind' | 'avatarValue'>;
+
+/** Parses `users/{userId}`, which only its owner can read. */
+export const userSchema = profileSchema.extend({
+  timeZone: z.string(),
+  reminderTime: z.string().nullable(),
+  defaultVisibility: z.enum(DEFAULT_VISIBILITIES),
+  hiddenDates: z.array(z.string()),
+  friendIds: z.array(z.string()),
+  blockedUserIds: z.array(z.string()),
+  isGlobeBanned: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export function isAvatarCharacter(value: string): value is AvatarCharacter {
+  return AVATAR_CHARACTERS.some(character => character === value);
+}
+
+function isValidAvatar({ avatarKind, avatarValue }: ProfileAvatar): boolean {
+  return avatarKind === 'character'
+    ? isAvatarCharacter(avatarValue)
+    : parseMediaKey(avatarValue)?.kind === 'avatar';
+}
+
+export const userRequestSchemas = {
+  checkHandle: z.strictObject({ handle: handleSchema }),
+  createProfile: z
+    .strictObject({
+      ...profileSchema.shape,
+      displayName: displayNameSchema,
+      handle: handleSchema,
+      timeZone: timeZoneSchema,
+    })
+    .refine(isValidAvatar, { path: ['avatarValue'] }),
+};
+
+export interface UserResponses {
+  checkHandle: { isAvailable: boolean };
+  createProfile: void;
+}
+
+export const USER_ERROR_REASONS = [
+  'name-required',
+  'name-too-long',
+  'handle-invalid',
+  'handle-too-short',
+  'handle-too-long',
+  'handle-taken',
+  'profile-required',
+  'account-deleted',
+] as const;
