@@ -1,0 +1,34 @@
+import type { FileSystem } from '@/platform/fileSystem';
+import type { Services } from '@/platform/services';
+
+/**
+ * `cache` holds copies of server data and is cleared on sign-out. `outbox` holds what the server
+ * does not have yet; it survives sign-out and is cleared only when the account is deleted.
+ */
+export type StorageScope = 'cache' | 'outbox';
+
+export function getAccountStorageKey(userId: string, scope: StorageScope, name: string): string {
+  return `accounts/${userId}/${scope}/${name}`;
+}
+
+export function getAccountDirectory(
+  fileSystem: FileSystem,
+  userId: string,
+  scope: StorageScope,
+): string {
+  const rootDirectory =
+    scope === 'cache' ? fileSystem.cacheDirectory : fileSystem.documentDirectory;
+  return `${rootDirectory}/accounts/${userId}`;
+}
+
+/** Removes the records and files of `userId` in `scope`. */
+export async function clearAccountStorage(
+  { storage, fileSystem }: Pick<Services, 'storage' | 'fileSystem'>,
+  userId: string,
+  scope: StorageScope,
+): Promise<void> {
+  const keyPrefix = getAccountStorageKey(userId, scope, '');
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(keys.filter(key => key.startsWith(keyPrefix)));
+  await fileSystem.removePath(getAccountDirectory(fileSystem, userId, scope));
+}

@@ -1,0 +1,3 @@
+export interface GlobeMapProps {
+  colorScheme: 'light' | 'dark';
+}

@@ -1,0 +1,24 @@
+export interface PixelBuffer {
+  width: number;
+  height: number;
+  rgba: Uint8Array;
+}
+
+export interface VideoMetadata {
+  width: number;
+  height: number;
+  durationMs: number;
+}
+
+/** A method that returns a path has written a new temporary file, which the caller owns. */
+export interface MediaProcessor {
+  /** Encodes an upright JPEG without metadata. Never enlarges. `quality` is from 0 to 100. */
+  resizePhoto(path: string, options: { maxLongEdgePx: number; quality: number }): Promise<string>;
+  /** Decodes an upright image, scaled to fit `maxLongEdgePx`. */
+  readPixels(path: string, maxLongEdgePx: number): Promise<PixelBuffer>;
+  getVideoMetadata(path: string): Promise<VideoMetadata>;
+  /** Encodes an H.264 MP4 without location metadata. The caller must verify the output. */
+  compressVideo(path: string, options: { maxLongEdgePx: number }): Promise<string>;
+  /** Writes the first frame as an upright JPEG. */
+  extractVideoFrame(path: string): Promise<string>;
+}

@@ -1,0 +1,15 @@
+export interface SharedFile {
+  path: string;
+  /** The name that the receiver sees, with its extension. */
+  fileName: string;
+  contentType: string;
+}
+
+export type ShareResult = 'completed' | 'dismissed';
+
+export interface ShareSheet {
+  shareText(text: string): Promise<ShareResult>;
+  shareFile(file: SharedFile): Promise<ShareResult>;
+  /** Stores a copy outside the app, where the platform keeps the user's files. */
+  saveFile(file: SharedFile): Promise<ShareResult>;
+}

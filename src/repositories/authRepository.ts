@@ -1,0 +1,37 @@
+import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
+
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { callFunction } from './callFunction';
+import type { FirebaseClients } from './firebaseClients';
+import { throwAppError } from './firebaseErrors';
+
+export interface AuthRepository {
+  requestCode(email: string): Promise<void>;
+  signInWithCode(email: string, code: string): Promise<void>;
+  signOut(): Promise<void>;
+  /** Resolves, once the stored session is restored, with the signed-in user's id or null. */
+  getUserId(): Promise<string | null>;
+  /** Reports the signed-in user's id or null, first when the stored session is restored. */
+  subscribeToUserId(listener: (userId: string | null) => void): Unsubscribe;
+}
+
+export function createAuthRepository({ auth, functions }: FirebaseClients): AuthRepository {
+  return {
+    requestCode: email => callFunction(functions, 'requestCode', { email }),
+
+    async signInWithCode(email, code) {
+      const { customToken } = await callFunction(functions, 'verifyCode', { email, code });
+      await signInWithCustomToken(auth, customToken).catch(throwAppError);
+    },
+
+    signOut: () => auth.signOut(),
+
+    async getUserId() {
+      await auth.authStateReady();
+      return auth.currentUser?.uid ?? null;
+    },
+
+    subscribeToUserId: listener => onAuthStateChanged(auth, user => listener(user?.uid ?? null)),
+  };
+}
