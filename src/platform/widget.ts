@@ -1,3 +1,5 @@
+import type { AvatarCharacter } from '@fernday/domain';
+
 export interface WidgetTile {
   /** The path of a local thumbnail. */
   imagePath: string;
@@ -8,11 +10,23 @@ export interface WidgetTile {
   accessibilityLabel: string;
 }
 
+export type WidgetAvatar =
+  { kind: 'character'; character: AvatarCharacter } | { kind: 'photo'; imagePath: string };
+
+export interface FriendWidgetTile extends WidgetTile {
+  /** Null when the friend's photo could not be downloaded. */
+  avatar: WidgetAvatar | null;
+}
+
+/** Everything that a widget draws. ios/Shared/WidgetSnapshot.swift decodes the same shape. */
 export interface WidgetSnapshot {
+  /** Null shows "Capture today". */
   ownTile: WidgetTile | null;
-  friendTiles: WidgetTile[];
+  /** At most three, newest first. */
+  friendTiles: FriendWidgetTile[];
 }
 
 export interface HomeScreenWidget {
+  /** Replaces what every placed widget shows. */
   publishSnapshot(snapshot: WidgetSnapshot): Promise<void>;
 }

@@ -1,0 +1,9 @@
+export const widgetStrings = {
+  name: 'Today',
+  description: 'Your moment for today, next to your friends’ moments.',
+  today: 'Today',
+  captureToday: 'Capture today',
+  noFriendMoments: 'Friends’ moments will appear here',
+  ownMomentLabel: 'Your moment for today',
+  getFriendMomentLabel: (displayName: string): string => `${displayName}’s moment for today`,
+};

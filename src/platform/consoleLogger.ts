@@ -1,0 +1,6 @@
+import type { Logger } from './logger';
+
+export const consoleLogger: Logger = {
+  warn: (...details) => console.warn(...details),
+  error: (...details) => console.error(...details),
+};
