@@ -1,0 +1,16 @@
+import { deleteDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
+
+/** Collections whose documents have no use after their `expiresAt`. */
+const EXPIRING_COLLECTION_NAMES = ['invites', 'pushMessages', 'rateLimits', 'signInCodes'];
+
+export async function deleteExpiredDocuments(
+  { firestore }: Pick<Dependencies, 'firestore'>,
+  now: Date,
+): Promise<void> {
+  await Promise.all(
+    EXPIRING_COLLECTION_NAMES.map(name =>
+      deleteDocuments(firestore.collection(name).where('expiresAt', '<=', now)),
+    ),
+  );
+}

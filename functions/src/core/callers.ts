@@ -1,0 +1,51 @@
+import { AppError, type User } from '@fernday/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { CallableRequest } from 'firebase-functions/https';
+
+import { readUser } from './documents';
+
+export interface AnonymousCaller {
+  ipAddress: string;
+}
+
+export interface SignedInCaller {
+  userId: string;
+  /** Null until the caller has created a profile. */
+  user: User | null;
+}
+
+export interface Caller extends SignedInCaller {
+  user: User;
+}
+
+export function getAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCaller {
+  // Google's front end appends the address that it saw. Earlier entries come from the client.
+  const forwardedAddress = String(rawRequest.headers['x-forwarded-for'] ?? '')
+    .split(',')
+    .at(-1);
+  return { ipAddress: forwardedAddress?.trim() || 'unknown' };
+}
+
+export async function requireSignIn(
+  { auth }: CallableRequest,
+  firestore: Firestore,
+): Promise<SignedInCaller> {
+  if (!auth) {
+    throw new AppError('unauthenticated', 'The request has no valid ID token');
+  }
+  const userId = auth.uid;
+  const user = await readUser(firestore, userId);
+  // An ID token stays valid for up to an hour after its account is deleted.
+  if (!user && (await firestore.doc(`deletionJobs/${userId}`).get()).exists) {
+    throw new AppError('account-deleted', `The account ${userId} is deleted`);
+  }
+  return { userId, user };
+}
+
+export async function requireProfile(call: CallableRequest, firestore: Firestore): Promise<Caller> {
+  const { userId, user } = await requireSignIn(call, firestore);
+  if (!user) {
+    throw new AppError('profile-required', `users/${userId} does not exist`);
+  }
+  return { userId, user };
+}

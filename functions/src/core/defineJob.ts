@@ -1,0 +1,28 @@
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+
+import type { Dependencies, GetDependencies } from '../dependencies';
+import type { RuntimeOptions } from './runtimeOptions';
+
+const JOB_TIMEOUT_SECONDS = 540;
+
+export type JobDefinition = ScheduleFunction & { kind: 'job' };
+
+/**
+ * Defines a function that runs on `schedule`, a cron expression in UTC. A run can time out or
+ * overlap the next one, so `runJob` must be safe to interrupt and to repeat.
+ */
+export function defineJob(
+  getDependencies: GetDependencies,
+  schedule: string,
+  runJob: (dependencies: Dependencies, now: Date) => Promise<void>,
+  options: RuntimeOptions = {},
+): JobDefinition {
+  const job = onSchedule(
+    { timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options, schedule, timeZone: 'UTC' },
+    () => {
+      const dependencies = getDependencies();
+      return runJob(dependencies, dependencies.clock.now());
+    },
+  );
+  return Object.assign(job, { kind: 'job' as const });
+}

@@ -1,0 +1,19 @@
+import { type Moment, momentSchema, type User, userSchema } from '@fernday/domain';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { ZodType } from 'zod';
+
+/** Returns null when the document does not exist. Throws when it does not match `schema`. */
+export function parseSnapshot<Value>(
+  schema: ZodType<Value>,
+  snapshot: DocumentSnapshot,
+): Value | null {
+  return snapshot.exists ? schema.parse(snapshot.data()) : null;
+}
+
+export async function readUser(firestore: Firestore, userId: string): Promise<User | null> {
+  return parseSnapshot(userSchema, await firestore.doc(`users/${userId}`).get());
+}
+
+export async function readMoment(firestore: Firestore, momentId: string): Promise<Moment | null> {
+  return parseSnapshot(momentSchema, await firestore.doc(`moments/${momentId}`).get());
+}

@@ -1,0 +1,3 @@
+import type { GlobalOptions } from 'firebase-functions/options';
+
+export type RuntimeOptions = Pick<GlobalOptions, 'concurrency' | 'memory' | 'timeoutSeconds'>;
