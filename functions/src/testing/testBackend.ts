@@ -11,9 +11,10 @@ import type { CallableRequest as Call } from 'firebase-functions/https';
 
 import { type FakeMediaServer, startFakeMediaServer } from '../../../dev/fakeMedia/server';
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
+import { createFakePushSender } from '../../../dev/fakePush';
 import { createFunctions } from '../createFunctions';
 import { createEmulatorProject } from './emulatorProject';
-import { createFakeClock, createFakeMailer, createFakePushSender, TEST_START_TIME } from './fakes';
+import { createFakeClock, createFakeMailer, TEST_START_TIME } from './fakes';
 import { createTriggerRunner } from './triggerRunner';
 
 export type TestBackend = ReturnType<typeof setUpTestBackend>;
@@ -23,7 +24,7 @@ export type TestBackend = ReturnType<typeof setUpTestBackend>;
  * Call it once at the top of a test file. Each test starts with no data, at `TEST_START_TIME`.
  */
 export function setUpTestBackend() {
-  const { projectId, clearData } = createEmulatorProject();
+  const { projectId, loadRules, clearData } = createEmulatorProject();
   const app = initializeApp({ projectId }, projectId);
   const clock = createFakeClock();
   const directory = mkdtempSync(join(tmpdir(), 'fernday-media-'));
@@ -87,5 +88,5 @@ export function setUpTestBackend() {
     await definition.run({ scheduleTime: clock.now().toISOString() });
   }
 
-  return { ...dependencies, ...triggerRunner, projectId, definitions, call, runJob };
+  return { ...dependencies, ...triggerRunner, projectId, definitions, loadRules, call, runJob };
 }

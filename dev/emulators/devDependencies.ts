@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createSmtpMailer } from '../../functions/src/auth/smtpMailer';
+import { systemClock } from '../../functions/src/core/systemClock';
+import type { Dependencies } from '../../functions/src/dependencies';
+import { createFakeMediaStore } from '../fakeMediaStore';
+import { createFakePushSender } from '../fakePush';
+import { applyEmulatorEnvironment } from './emulatorEnvironment';
+import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from './ports';
+import { appendRecord } from './recordLog';
+import { getRunPaths } from './runPaths';
+
+/** Connects to the servers that `startEmulators` runs at `portOffset`, from any Node process. */
+export function createDevDependencies(portOffset: number): Dependencies {
+  applyEmulatorEnvironment(portOffset);
+  const ports = getEmulatorPorts(portOffset);
+  const { mediaDirectory, pushLogPath } = getRunPaths(portOffset);
+  // Without serviceAccountId, the SDK asks the cloud metadata server for one.
+  const app = initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@example.test' });
+
+  return {
+    auth: getAuth(app),
+    clock: systemClock,
+    firestore: getFirestore(app),
+    logger: console,
+    mailer: createSmtpMailer({
+      url: `smtp://${EMULATOR_HOST}:${ports.smtp}?ignoreTLS=true`,
+      from: 'Fernday <hello@fernday.test>',
+    }),
+    mediaStore: createFakeMediaStore({
+      directory: mediaDirectory,
+      clock: systemClock,
+      getBaseUrl: () => `http://${EMULATOR_HOST}:${ports.media}`,
+    }),
+    pushSender: createFakePushSender(push =>
+      appendRecord(pushLogPath, { ...push, id: randomUUID(), sentAt: Date.now() }),
+    ),
+    secret: 'development-secret',
+  };
+}

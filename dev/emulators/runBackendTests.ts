@@ -1,0 +1,35 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+import { applyEmulatorEnvironment } from './emulatorEnvironment';
+import { startEmulators } from './startEmulators';
+
+const PORT_OFFSET = 100;
+
+/** Runs the Jest project "backend" against new emulators. Arguments are passed on to Jest. */
+async function runBackendTests(jestArguments: string[]): Promise<number> {
+  const emulators = await startEmulators({
+    portOffset: PORT_OFFSET,
+    emulatorNames: ['auth', 'firestore'],
+  });
+  try {
+    applyEmulatorEnvironment(PORT_OFFSET);
+    const jest = spawn(
+      process.execPath,
+      [require.resolve('jest/bin/jest'), ...jestArguments, '--selectProjects', 'backend'],
+      { stdio: 'inherit' },
+    );
+    const [exitCode] = await once(jest, 'exit');
+    return exitCode ?? 1;
+  } finally {
+    await emulators.stop();
+  }
+}
+
+runBackendTests(process.argv.slice(2)).then(
+  exitCode => process.exit(exitCode),
+  (error: Error) => {
+    console.error(error.message);
+    process.exit(1);
+  },
+);

@@ -1,0 +1,28 @@
+import { SECOND_MS } from '@fernday/domain';
+
+import type { Mailer } from './mailer';
+
+/** Short enough for the app, which waits 30 s for a callable, to receive the failure. */
+const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+
+export interface SmtpConfig {
+  /** A nodemailer connection URL, such as `smtps://user:password@mail.example.com`. */
+  url: string;
+  from: string;
+}
+
+export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
+  return {
+    async send(email) {
+      // Loaded on first use, so that other functions start without it.
+      const { createTransport } = await import('nodemailer');
+      const transport = createTransport({
+        url,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+      });
+      await transport.sendMail({ ...email, from });
+    },
+  };
+}
