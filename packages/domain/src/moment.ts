@@ -39,12 +39,14 @@ export const momentSchema = z.object({
   durationMs: z.number().nullable(),
   mediaKey: z.string(),
   thumbKey: z.string(),
-  thumbHash: z.string(),
+  thumbHash: z.base64(),
   mood: z.enum(MOODS).nullable(),
   note: z.string().nullable(),
   weather: weatherSchema.nullable(),
   place: placeSchema.nullable(),
   visibility: z.enum(VISIBILITIES),
+  /** When the owner last chose `visibility`. Stops another phone's older choice from widening it. */
+  visibilityChosenAt: timestampSchema.optional(),
   state: z.enum(['draft', 'sealed']),
   taggedUserIds: z.array(z.string()),
   /** Users who removed their own tag. The owner cannot tag them again. */
