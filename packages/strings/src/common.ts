@@ -1,0 +1,42 @@
+/** Formats a count with its noun, such as "1 moment" or "1,204 moments". */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
+}
+
+export const commonStrings = {
+  appName: 'Fernday',
+  wordmark: ['Fern', 'day'],
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  notNow: 'Not now',
+  offline: 'You’re offline',
+  offlineBadge: 'Offline',
+  openSystemSettings: 'Open settings',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  you: 'You',
+  loadFailed: 'That didn’t load',
+  crash: {
+    title: 'Something went wrong',
+    body: 'Your moments are safe. Let’s start again from Today.',
+    action: 'Back to Today',
+  },
+} as const;
+
+export const tabStrings = {
+  today: 'Today',
+  calendar: 'Calendar',
+  friends: 'Friends',
+  globe: 'Globe',
+  settings: 'Settings',
+  recap: 'Recap',
+  addFriend: 'Add a friend',
+  globeList: 'Show as a list',
+  profile: 'Your profile',
+  withUnreadCount: (tabName: string, count: number): string => `${tabName}, ${count} new`,
+} as const;

@@ -1,0 +1,65 @@
+import {
+  type ErrorReason,
+  getErrorReason,
+  isErrorReason,
+  MAX_DISPLAY_NAME_LENGTH,
+  MAX_HANDLE_LENGTH,
+  MAX_NOTE_LENGTH,
+  MIN_HANDLE_LENGTH,
+} from '@fernday/domain';
+
+import { friendErrorMessages } from './friends';
+import { globeErrorMessages } from './globe';
+import { accountErrorMessages } from './settings';
+
+export const errorMessages: Record<ErrorReason, string> = {
+  unreachable: 'We can’t reach Fernday. Check your connection and try again.',
+  unauthenticated: 'You’ve been signed out. Sign in to carry on.',
+  'permission-denied': 'That isn’t available to your account.',
+  'invalid-request': 'Fernday couldn’t read that request. Updating the app may help.',
+  'not-found': 'That is no longer available.',
+  'rate-limited': 'That’s a lot of tries. Please come back to it a little later.',
+  unknown: 'Something went wrong. Please try again.',
+
+  'email-invalid': 'That doesn’t look like an email address.',
+  'email-not-sent': 'We couldn’t send the email. Please try again.',
+  'code-incorrect': 'That code isn’t right. Check the email and try again.',
+  'code-expired': 'That code has expired. Ask for a new one.',
+  'code-attempts-exceeded': 'Too many tries with that code. Ask for a new one.',
+  'resend-too-soon': 'We’ve just sent you a code. Give it half a minute to arrive.',
+  'resend-limit-reached': 'We’ve sent two codes. Use the latest, or try again in 10 minutes.',
+
+  'name-required': 'Add a name so friends know it’s you.',
+  'name-too-long': `A name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,
+  'handle-invalid': 'Use only the letters a–z, numbers and underscores.',
+  'handle-too-short': `A handle needs at least ${MIN_HANDLE_LENGTH} characters.`,
+  'handle-too-long': `A handle can have up to ${MAX_HANDLE_LENGTH} characters.`,
+  'handle-taken': 'That handle is taken. Try another.',
+  'profile-required': 'Finish setting up your profile first.',
+  'account-deleted': 'This account has been deleted.',
+
+  'moment-sealed': 'The day sealed before this change arrived.',
+  'moment-too-late': 'This moment was offline for more than 48 hours after its day ended.',
+  'moment-superseded': 'Your other phone kept a different moment for this day.',
+  'clock-incorrect': 'This phone’s date looks wrong. Check it in system settings.',
+  'note-too-long': `A note can have up to ${MAX_NOTE_LENGTH} characters.`,
+
+  'media-too-large': 'This file is too large to upload.',
+  'media-invalid': 'This photo or video couldn’t be read.',
+  'media-missing': 'This photo or video is no longer on this phone.',
+  'storage-full': 'This phone is out of space. Free some up and try again.',
+
+  ...accountErrorMessages,
+  ...friendErrorMessages,
+  ...globeErrorMessages,
+};
+
+/** Returns the user's text for a thrown error. */
+export function getErrorMessage(error: unknown): string {
+  return errorMessages[getErrorReason(error)];
+}
+
+/** Returns the user's text for a schema issue or form field error, if there is one. */
+export function getIssueMessage(issue: { message?: string } | undefined): string | undefined {
+  return issue && errorMessages[isErrorReason(issue.message) ? issue.message : 'invalid-request'];
+}

@@ -1,0 +1,3 @@
+export const friendErrorMessages = {
+  'tags-on-private-moment': 'A moment only you can see can’t have tags.',
+};

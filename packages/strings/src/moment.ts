@@ -1,0 +1,127 @@
+import {
+  MAX_NOTE_LENGTH,
+  type MediaType,
+  type Mood,
+  type Visibility,
+  type Weather,
+} from '@fernday/domain';
+
+import { formatCount } from './common';
+
+export const moodNames: Record<Mood, string> = {
+  happy: 'Happy',
+  calm: 'Calm',
+  loved: 'Loved',
+  tired: 'Tired',
+  sad: 'Sad',
+  stressed: 'Stressed',
+};
+
+export const visibilityNames: Record<Visibility, string> = {
+  private: 'Only me',
+  friends: 'Friends',
+  globe: 'Globe',
+};
+
+export const mediaTypeNames: Record<MediaType, string> = { photo: 'photo', video: 'video' };
+
+export function formatWeather({ tempC, symbol }: Weather): string {
+  return `${Math.round(tempC)} °C, ${symbol}`;
+}
+
+export const syncStrings = {
+  status: {
+    saved: 'Saved',
+    uploading: 'Uploading',
+    saving: 'Saving',
+    waiting: 'Waiting for network',
+    refused: 'Not saved',
+    'local-only': 'Only on this phone',
+  },
+  refusedTitle: 'This change wasn’t saved',
+  localOnlyBody: 'It couldn’t upload within 48 hours. It stays here and goes into your exports.',
+  discard: 'Discard',
+  discardTitle: 'Discard this for good?',
+  discardBody: 'It exists only on this phone, so it can’t be brought back.',
+  rejectedNotice: (date: string): string => `Something from ${date} wasn’t saved`,
+  review: 'Review',
+  rejectedTitle: 'Keep a copy?',
+  saveMedia: (mediaType: MediaType): string => `Save ${mediaTypeNames[mediaType]}`,
+  copyNote: 'Copy or share note',
+} as const;
+
+export const momentStrings = {
+  sealed: 'Sealed',
+  sealsAtMidnight: 'Seals at midnight',
+  mediaUnavailable: 'Couldn’t load. Tap to try again',
+  mute: 'Mute',
+  unmute: 'Unmute',
+  note: {
+    label: 'Note',
+    placeholder: 'Add a note about today…',
+    edit: (note: string | null): string => (note ? `Edit note: ${note}` : 'Add a note'),
+    counter: (length: number): string => `${length}/${MAX_NOTE_LENGTH}`,
+    tooLong: (excessLength: number): string => `${excessLength} too many to save`,
+    sealed: 'The day sealed at midnight, so this note can’t change. Your words are kept to copy.',
+  },
+  mood: {
+    add: 'Mood',
+    title: 'How did today feel?',
+    none: 'No mood',
+    change: (mood: Mood): string => `Mood: ${moodNames[mood]}`,
+  },
+  tag: 'Tag',
+  place: {
+    add: 'Place',
+    locating: 'Finding place…',
+    removeTitle: 'Remove the place?',
+    removeBody: 'You can add it again until midnight.',
+    removeGlobeBody: 'The globe needs a place, so this moment will be shared with friends only.',
+    remove: 'Remove place',
+    unavailable: 'We couldn’t find where you are. Please try again.',
+    deniedTitle: 'Location is off',
+    deniedBody: 'Allow location in settings to add a place or share a moment on the globe.',
+  },
+  weather: {
+    removeTitle: 'Remove the weather?',
+    removeBody: 'It can’t be added again.',
+    remove: 'Remove weather',
+  },
+  visibility: {
+    title: 'Who can see this?',
+    change: (visibility: Visibility): string => `Visible to: ${visibilityNames[visibility]}`,
+    privateHint: 'Only you can see this moment.',
+    friendsHint: (friendCount: number): string =>
+      friendCount === 0
+        ? 'Friends you add will see this moment.'
+        : `Your ${formatCount(friendCount, 'friend')} can see this moment.`,
+    globeNeedsLocation: 'The globe needs location, which is off.',
+    globeNeedsPlace: 'Add a place to use the globe.',
+    clearTagsTitle: 'Remove the tags too?',
+    clearTagsBody: 'A moment only you can see can’t have tags.',
+    clearTagsAction: 'Make it private',
+  },
+  delete: {
+    action: 'Delete moment',
+    title: 'Delete today’s moment?',
+    body: 'It will be gone for good. You can keep a new one until midnight.',
+    confirm: 'Delete',
+    done: 'Moment deleted',
+  },
+  detail: {
+    more: 'More',
+    edit: 'Edit moment',
+    share: (mediaType: MediaType): string => `Share ${mediaTypeNames[mediaType]}`,
+    savedToPhone: 'Saved to your phone',
+    hide: 'Hide from memories',
+    unhide: 'Show in memories',
+    hidden: 'Hidden from On this day and recaps',
+    unhidden: 'Back in your memories',
+    showWhole: (mediaType: MediaType): string => `Show the whole ${mediaTypeNames[mediaType]}`,
+    previous: 'Earlier moment',
+    next: 'Later moment',
+    openStory: (name: string): string => `Open ${name}’s story`,
+    goneTitle: 'This moment is no longer available',
+    goneBody: 'It may have been deleted or made private.',
+  },
+} as const;
