@@ -1,0 +1,33 @@
+import { mkdir, readdir } from 'node:fs/promises';
+import path from 'node:path';
+
+import sharp from 'sharp';
+
+const SOURCE_DIRECTORY = 'assets/art';
+const OUTPUT_DIRECTORY = 'assets/images';
+
+/** Widths are three times the largest size on screen. The other scenes are used only by dev/. */
+const WIDTHS_PX_BY_PREFIX = {
+  'app-icon': 120,
+  'avatar-': 360,
+  'mood-': 216,
+  'scene-coffee': 480,
+  'scene-mountain-lake': 480,
+  'scene-sailboat': 480,
+};
+
+/** Renders the SVG artwork to the PNG files that the app and the widgets display. */
+async function renderArt(): Promise<void> {
+  await mkdir(OUTPUT_DIRECTORY, { recursive: true });
+  const fileNames = await readdir(SOURCE_DIRECTORY);
+  for (const [prefix, width] of Object.entries(WIDTHS_PX_BY_PREFIX)) {
+    for (const fileName of fileNames.filter(name => name.startsWith(prefix))) {
+      await sharp(path.join(SOURCE_DIRECTORY, fileName))
+        .resize({ width })
+        .png({ compressionLevel: 9, adaptiveFiltering: true })
+        .toFile(path.join(OUTPUT_DIRECTORY, fileName.replace('.svg', '.png')));
+    }
+  }
+}
+
+void renderArt();

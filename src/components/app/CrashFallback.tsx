@@ -1,0 +1,21 @@
+import { commonStrings } from '@fernday/strings';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+
+export function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { title, body, action } = commonStrings.crash;
+  return (
+    <EmptyState
+      art={<BadgedCharacterArt character="slime" icon={Wrench} />}
+      title={title}
+      body={body}
+    >
+      <Button label={action} onPress={resetErrorBoundary} />
+    </EmptyState>
+  );
+}

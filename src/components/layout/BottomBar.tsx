@@ -1,0 +1,25 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import { useBottomBar } from '@/hooks/useBottomBar';
+
+/** A row of controls that floats above the bottom edge, within thumb reach. */
+export function BottomBar({
+  className,
+  children,
+}: {
+  className?: string;
+  children: ReactNode;
+}): ReactNode {
+  const { bottomOffset } = useBottomBar();
+  return (
+    <View
+      className={clsx('absolute inset-x-5 flex-row items-center gap-2.5', className)}
+      style={[PASS_THROUGH_STYLE, { bottom: bottomOffset }]}
+    >
+      {children}
+    </View>
+  );
+}

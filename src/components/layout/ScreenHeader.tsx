@@ -1,0 +1,42 @@
+import { commonStrings } from '@fernday/strings';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useIsOnline } from '@/hooks/useDeviceState';
+
+interface ScreenHeaderProps {
+  title: string;
+  overline?: string;
+  trailing?: ReactNode;
+}
+
+/** A screen's title, with the offline notice beside it so that the layout does not shift. */
+export function ScreenHeader({ title, overline, trailing }: ScreenHeaderProps): ReactNode {
+  const isOnline = useIsOnline();
+  return (
+    <View className="flex-row items-center gap-2 px-5 pb-3 pt-1">
+      <View className="flex-1">
+        {overline !== undefined && (
+          <Text variant="overline" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {overline}
+          </Text>
+        )}
+        <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {title}
+        </Text>
+      </View>
+      {!isOnline && (
+        <View className="min-h-7 flex-row items-center gap-1.5 rounded-full bg-muted px-2.5">
+          <Icon icon={CloudOff} size={13} tone="muted" />
+          <Text variant="micro" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {commonStrings.offlineBadge}
+          </Text>
+        </View>
+      )}
+      {trailing}
+    </View>
+  );
+}

@@ -1,0 +1,69 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
+import { useBottomBar } from '@/hooks/useBottomBar';
+
+import { BackButton } from './BackButton';
+import { BottomBar } from './BottomBar';
+import { ScreenHeader } from './ScreenHeader';
+
+interface StackScreenProps {
+  title: string;
+  overline?: string;
+  headerTrailing?: ReactNode;
+  /** `close` is for a screen that slides up, `back` for one that slides in from the side. */
+  dismissKind?: 'back' | 'close';
+  /** The main button. It sits beside the dismiss button and stays above the keyboard. */
+  action?: ReactNode;
+  /** Pass false for a virtualized list, which must clear `useBottomBar().contentPadding` itself. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function StackScreen({
+  title,
+  overline,
+  headerTrailing,
+  dismissKind = 'back',
+  action,
+  isScrollable = true,
+  children,
+}: StackScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { contentPadding } = useBottomBar();
+  const header = <ScreenHeader title={title} overline={overline} trailing={headerTrailing} />;
+  return (
+    <KeyboardSafeView>
+      <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+        {isScrollable ? (
+          // With an action the viewport ends above the bar, so the bar never covers a focused field.
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerClassName="grow"
+            style={action ? { marginBottom: contentPadding } : undefined}
+          >
+            {header}
+            <View
+              className="grow gap-4 px-4"
+              style={action ? undefined : { paddingBottom: contentPadding }}
+            >
+              {children}
+            </View>
+          </ScrollView>
+        ) : (
+          <>
+            {header}
+            {children}
+          </>
+        )}
+      </View>
+      <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
+        <BackButton kind={dismissKind} />
+        {action && <View className="flex-1">{action}</View>}
+      </BottomBar>
+    </KeyboardSafeView>
+  );
+}

@@ -1,0 +1,42 @@
+import { tabStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar } from '@/components/profile/Avatar';
+import { Touchable } from '@/components/ui/Touchable';
+import { useUser } from '@/hooks/useSession';
+
+import { ScreenHeader } from './ScreenHeader';
+
+interface TabScreenProps {
+  title: string;
+  overline: string;
+  /** Scrolling content clears the tab bar with `useBottomBar().contentPadding`. */
+  children: ReactNode;
+}
+
+export function TabScreen({ title, overline, children }: TabScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  return (
+    <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
+      <ScreenHeader title={title} overline={overline} trailing={<ProfileButton />} />
+      {children}
+    </View>
+  );
+}
+
+function ProfileButton(): ReactNode {
+  const navigation = useNavigation();
+  const user = useUser();
+  return (
+    <Touchable
+      aria-label={tabStrings.profile}
+      onPress={() => navigation.navigate('Settings')}
+      className="-mr-0.5 h-11 w-11 items-center justify-center"
+    >
+      <Avatar profile={user} size={40} />
+    </Touchable>
+  );
+}

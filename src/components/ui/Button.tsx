@@ -1,0 +1,80 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Spinner } from './Spinner';
+import { SpringPressable } from './SpringPressable';
+import { Text } from './Text';
+
+const VARIANTS = {
+  primary: { className: 'bg-primary', tone: 'onPrimary' },
+  tinted: { className: 'bg-accent', tone: 'accent' },
+  neutral: { className: 'bg-secondary', tone: 'default' },
+  plain: { className: 'bg-transparent', tone: 'muted' },
+  link: { className: 'bg-transparent', tone: 'accent' },
+  destructive: { className: 'bg-destructive', tone: 'onDestructive' },
+  destructiveTinted: { className: 'bg-secondary', tone: 'destructive' },
+} as const;
+
+const SIZES = {
+  large: { className: 'min-h-control gap-2 rounded-button px-5', text: 'body', iconSize: 20 },
+  small: { className: 'min-h-11 gap-1.5 rounded-full px-4', text: 'label', iconSize: 16 },
+} as const;
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  accessibilityLabel?: string;
+  /** Positions the button in its parent. */
+  className?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  isDisabled = false,
+  isLoading = false,
+  accessibilityLabel,
+  className,
+}: ButtonProps): ReactNode {
+  const { tone } = VARIANTS[variant];
+  return (
+    <SpringPressable
+      aria-label={accessibilityLabel ?? label}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
+      onPress={() => onPress()}
+      className={className}
+    >
+      <View
+        className={clsx(
+          'flex-row items-center justify-center py-2',
+          VARIANTS[variant].className,
+          SIZES[size].className,
+          isDisabled && 'opacity-45',
+        )}
+      >
+        {isLoading && <Spinner tone={tone} />}
+        {icon && !isLoading && <Icon icon={icon} size={SIZES[size].iconSize} tone={tone} />}
+        <Text
+          variant={SIZES[size].text}
+          weight="semibold"
+          tone={tone}
+          className="shrink text-center"
+        >
+          {label}
+        </Text>
+      </View>
+    </SpringPressable>
+  );
+}

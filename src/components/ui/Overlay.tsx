@@ -1,0 +1,49 @@
+import { Portal } from '@gorhom/portal';
+import { NavigationContext } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { type ReactNode, useContext, useEffect } from 'react';
+
+import { useBackButton } from '@/hooks/useBackButton';
+import { useTheme } from '@/hooks/useTheme';
+
+import { useOverlayRegistration } from './OverlayHost';
+import { ThemeScope } from './ThemeScope';
+
+interface OverlayProps {
+  /** False while the overlay animates out; it then ignores touches and screen readers. */
+  isOpen: boolean;
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A modal layer above every screen. The back button and leaving the screen close it. */
+export function Overlay({ isOpen, label, onClose, children }: OverlayProps): ReactNode {
+  const { colorScheme } = useTheme();
+  const navigation = useContext(NavigationContext);
+  useBackButton(isOpen, onClose);
+  useOverlayRegistration(isOpen);
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
+
+  // A portal renders at its host, so the screen's contexts are provided again.
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>
+        <ThemeScope
+          colorScheme={colorScheme}
+          role="dialog"
+          aria-label={label}
+          aria-modal={isOpen}
+          aria-hidden={!isOpen}
+          onAccessibilityEscape={onClose}
+          className={clsx('absolute inset-0', !isOpen && 'pointer-events-none')}
+        >
+          {children}
+        </ThemeScope>
+      </NavigationContext>
+    </Portal>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { FIXED_COLORS } from '@/theme/fixedColors';
+
+import { Gradient } from './Gradient';
+
+const EDGE_OPACITY = 0.6;
+
+/** Darkens one edge of a photo, so that white text on it stays readable. */
+export function Scrim({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
+  const isTop = edge === 'top';
+  return (
+    <Gradient
+      topColor={FIXED_COLORS.black}
+      bottomColor={FIXED_COLORS.black}
+      topOpacity={isTop ? EDGE_OPACITY : 0}
+      bottomOpacity={isTop ? 0 : EDGE_OPACITY}
+      className={isTop ? 'inset-x-0 top-0 h-1/4' : 'inset-x-0 bottom-0 h-2/5'}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import { SHADOWS } from '@/theme/fixedColors';
+
+import { Icon } from './Icon';
+import { SlidingIndicator } from './SlidingIndicator';
+import { COMPACT_FONT_SCALE, Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Segment<Value> {
+  value: Value;
+  label: string;
+  icon?: LucideIcon;
+  isDisabled?: boolean;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  segments: readonly Segment<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactNode {
+  const { haptics } = useServices();
+
+  function selectValue(nextValue: Value): void {
+    if (nextValue !== value) {
+      haptics.playEffect('selection');
+      onChange(nextValue);
+    }
+  }
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row rounded-input bg-secondary', className)}
+    >
+      <SlidingIndicator
+        selectedIndex={segments.findIndex(segment => segment.value === value)}
+        itemCount={segments.length}
+      >
+        <View className="m-[3px] flex-1 rounded-cell bg-raised" style={SHADOWS.control} />
+      </SlidingIndicator>
+      {segments.map(segment => {
+        const tone = segment.value === value ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={segment.value}
+            role="radio"
+            aria-checked={segment.value === value}
+            aria-label={segment.label}
+            disabled={segment.isDisabled}
+            onPress={() => selectValue(segment.value)}
+            className={clsx(
+              'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 px-1',
+              segment.isDisabled && 'opacity-40',
+            )}
+          >
+            {segment.icon && <Icon icon={segment.icon} size={15} tone={tone} />}
+            <Text
+              variant="label"
+              tone={tone}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              className="shrink text-center"
+            >
+              {segment.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

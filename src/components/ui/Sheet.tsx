@@ -1,0 +1,127 @@
+import { commonStrings } from '@fernday/strings';
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { clsx } from 'clsx';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  interpolate,
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { KeyboardSafeView } from './KeyboardSafeView';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+const SLIDE_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
+const MIN_BOTTOM_PADDING = 16;
+
+interface SheetProps {
+  isOpen: boolean;
+  onClose(): void;
+  title: string;
+  /** A hidden title still names the sheet for screen readers. */
+  titlePosition?: 'start' | 'center' | 'hidden';
+  children: ReactNode;
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it does not fit. */
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose, title } = props;
+  const [isMounted, setIsMounted] = useState(isOpen);
+  if (isOpen && !isMounted) {
+    setIsMounted(true);
+  }
+
+  useEffect(() => {
+    if (isMounted && !isOpen) {
+      const timer = setTimeout(() => setIsMounted(false), SLIDE_ANIMATION.duration);
+      return () => clearTimeout(timer);
+    }
+  }, [isMounted, isOpen]);
+
+  return (
+    isMounted && (
+      <Overlay isOpen={isOpen} label={title} onClose={onClose}>
+        <SheetSurface {...props} />
+      </Overlay>
+    )
+  );
+}
+
+function SheetSurface({
+  isOpen,
+  onClose,
+  title,
+  titlePosition = 'start',
+  children,
+}: SheetProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+  }));
+
+  useEffect(() => {
+    if (isOpen) {
+      sheetRef.current?.expand();
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [isOpen]);
+
+  return (
+    <KeyboardSafeView>
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          role="button"
+          aria-label={commonStrings.dismiss}
+          onPress={() => onClose()}
+          className="flex-1 bg-black/45"
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={SLIDE_ANIMATION}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        enablePanDownToClose
+        topInset={insets.top}
+        onClose={() => isOpen && onClose()}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            className="gap-4 px-5"
+            style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
+          >
+            {titlePosition !== 'hidden' && (
+              <Text
+                variant="heading"
+                role="heading"
+                className={clsx(titlePosition === 'center' && 'text-center')}
+              >
+                {title}
+              </Text>
+            )}
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </KeyboardSafeView>
+  );
+}
+
+function SheetBackground(): ReactNode {
+  return <View className="pointer-events-none absolute inset-0 rounded-t-[28px] bg-card" />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View className="mb-4 mt-2.5 h-1 w-9 self-center rounded-full bg-muted-foreground/40" />;
+}

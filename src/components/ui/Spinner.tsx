@@ -1,0 +1,14 @@
+import { commonStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { useTheme } from '@/hooks/useTheme';
+
+import { getToneColor, type Tone } from './tones';
+
+export function Spinner({ tone = 'muted' }: { tone?: Tone }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <ActivityIndicator aria-label={commonStrings.loading} color={getToneColor(tone, colors)} />
+  );
+}

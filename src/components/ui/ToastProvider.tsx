@@ -1,0 +1,82 @@
+import { getErrorMessage } from '@fernday/strings';
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { type ToastAction, ToastContext, type ToastController } from '@/hooks/useToast';
+import { SHADOWS } from '@/theme/fixedColors';
+
+import { PASS_THROUGH_STYLE } from './passThroughStyle';
+import { SpringInView } from './SpringInView';
+import { Text } from './Text';
+import { ThemeScope } from './ThemeScope';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 5_000;
+
+interface Toast {
+  message: string;
+  action?: ToastAction;
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
+  const [toast, setToast] = useState<Toast | null>(null);
+  const [controller] = useState<ToastController>(() => ({
+    showToast: (message, action) => setToast({ message, action }),
+    showErrorToast: error => setToast({ message: getErrorMessage(error) }),
+  }));
+
+  useEffect(() => {
+    if (toast) {
+      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
+      return () => clearTimeout(timer);
+    }
+  }, [toast]);
+
+  return (
+    <ToastContext value={controller}>
+      {children}
+      {toast && <ToastView key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+function ToastView({ message, action, onDismiss }: Toast & { onDismiss(): void }): ReactNode {
+  const { contentPadding } = useBottomBar();
+  useAnnouncement(message);
+  return (
+    <View
+      className="absolute inset-x-5 items-center"
+      style={[PASS_THROUGH_STYLE, { bottom: contentPadding }]}
+    >
+      <SpringInView initialScale={0.85} style={styles.toast}>
+        <ThemeScope
+          colorScheme="dark"
+          className="min-h-12 flex-row items-center gap-4 rounded-card bg-raised px-5"
+        >
+          <Text role="alert" variant="label" weight="medium" className="shrink py-3">
+            {message}
+          </Text>
+          {action && (
+            <Touchable
+              onPress={() => {
+                onDismiss();
+                action.onPress();
+              }}
+              className="min-h-11 min-w-11 justify-center"
+            >
+              <Text variant="label" weight="bold" tone="accent">
+                {action.label}
+              </Text>
+            </Touchable>
+          )}
+        </ThemeScope>
+      </SpringInView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { ...SHADOWS.floating, borderRadius: 22, maxWidth: '100%' },
+});

@@ -1,0 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './useServices';
+
+export function useIsOnline(): boolean {
+  const { network } = useServices();
+  return useSyncExternalStore(network.subscribe, network.isOnline);
+}
+
+/** True while the calling screen is on top and the app is in the foreground. */
+export function useIsScreenVisible(): boolean {
+  const { appState } = useServices();
+  const isAppActive = useSyncExternalStore(appState.subscribe, appState.isActive);
+  const isFocused = useIsFocused();
+  return isAppActive && isFocused;
+}

@@ -1,0 +1,31 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import type { PermissionName, PermissionStatus } from '@/platform/permissions';
+
+import { useServices } from './useServices';
+
+interface Permission {
+  /** Undefined until the first check completes. */
+  status: PermissionStatus | undefined;
+  request(): Promise<PermissionStatus>;
+}
+
+/** The status is checked again on each return to the app, since system settings can change it. */
+export function usePermission(name: PermissionName): Permission {
+  const { permissions } = useServices();
+  const queryClient = useQueryClient();
+  const queryKey = ['permission', name];
+  const { data: status } = useQuery({
+    queryKey,
+    queryFn: () => permissions.getStatus(name),
+    staleTime: 0,
+  });
+
+  async function request(): Promise<PermissionStatus> {
+    const nextStatus = await permissions.requestPermission(name);
+    queryClient.setQueryData(queryKey, nextStatus);
+    return nextStatus;
+  }
+
+  return { status, request };
+}

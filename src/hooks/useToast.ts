@@ -1,0 +1,20 @@
+import { createContext } from 'react';
+
+import { useRequiredContext } from './useRequiredContext';
+
+export interface ToastAction {
+  label: string;
+  onPress(): void;
+}
+
+export interface ToastController {
+  showToast(message: string, action?: ToastAction): void;
+  /** Shows the user's text for a thrown error. */
+  showErrorToast(error: unknown): void;
+}
+
+export const ToastContext = createContext<ToastController | null>(null);
+
+export function useToast(): ToastController {
+  return useRequiredContext(ToastContext, 'ToastContext');
+}

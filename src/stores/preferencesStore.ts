@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import type { Services } from '@/platform/services';
+import { ACCENTS } from '@/theme/palettes';
+
+const STORAGE_KEY = 'preferences';
+
+const preferencesSchema = z.object({
+  accent: z.enum(ACCENTS).default('green'),
+  /** Accounts that have confirmed, on this phone, what sharing to the globe reveals. */
+  globeConsentUserIds: z.array(z.string()).default([]),
+});
+
+/** Choices that belong to this phone rather than to an account. */
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export type PreferencesStore = StoreApi<Preferences>;
+
+export async function loadPreferencesStore(
+  services: Pick<Services, 'storage' | 'logger'>,
+): Promise<PreferencesStore> {
+  const storedPreferences = await readRecord(services, STORAGE_KEY, preferencesSchema);
+  const store = createStore(() => storedPreferences ?? preferencesSchema.parse({}));
+  store.subscribe(preferences => {
+    writeRecord(services, STORAGE_KEY, preferences).catch(error =>
+      services.logger.warn('Failed to store the preferences', error),
+    );
+  });
+  return store;
+}
