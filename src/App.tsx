@@ -1,0 +1,42 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { AppTheme } from '@/components/app/AppTheme';
+import { CrashFallback } from '@/components/app/CrashFallback';
+import { ToastProvider } from '@/components/ui/ToastProvider';
+import { ServicesContext } from '@/hooks/useServices';
+import { SessionManagerContext } from '@/hooks/useSession';
+import { createPendingLink } from '@/lib/navigation/pendingLink';
+import { createSessionManager } from '@/lib/session/sessionManager';
+import { RootNavigator } from '@/navigation/RootNavigator';
+import type { Services } from '@/platform/services';
+
+/** The entry point supplies the safe-area contexts around this component. */
+export function App({ services }: { services: Services }): ReactNode {
+  const [sessionManager] = useState(() => createSessionManager(services));
+  const [pendingLink] = useState(() => createPendingLink(services));
+  useEffect(() => sessionManager.start(), [sessionManager]);
+  useEffect(() => pendingLink.start(), [pendingLink]);
+
+  function handleRenderError(error: unknown): void {
+    services.logger.error('A component failed to render', error);
+    void services.splashScreen.hide();
+  }
+
+  return (
+    <ServicesContext value={services}>
+      <SessionManagerContext value={sessionManager}>
+        <GestureHandlerRootView>
+          <AppTheme>
+            <ErrorBoundary FallbackComponent={CrashFallback} onError={handleRenderError}>
+              <ToastProvider>
+                <RootNavigator pendingLink={pendingLink} />
+              </ToastProvider>
+            </ErrorBoundary>
+          </AppTheme>
+        </GestureHandlerRootView>
+      </SessionManagerContext>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,42 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Today: undefined;
+  Calendar: undefined;
+  Friends: undefined;
+  Globe: undefined;
+};
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  SignInCode: { email: string };
+  ProfileLoading: undefined;
+  ProfileSetup: undefined;
+  Legal: { documentName: 'terms' | 'privacy' };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  MomentDetail: { momentId: string };
+  Recap: undefined;
+  AddFriend: undefined;
+  Invite: { inviteCode: string };
+  FriendStory: { userId: string };
+  GlobeList: undefined;
+  Settings: undefined;
+  EditProfile: undefined;
+  HiddenDays: undefined;
+  BlockedPeople: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation()` everywhere. */
+    interface RootParamList extends RootStackParamList {}
+  }
+}

@@ -1,0 +1,51 @@
+import type { User } from '@fernday/domain';
+
+import { openJournal } from '@/lib/journal/openJournal';
+import { createMediaCache } from '@/lib/media/mediaCache';
+import type { Services } from '@/platform/services';
+import { combineUnsubscribes } from '@/platform/subscription';
+
+import { createQueryClient, startQueryRefresh } from './queryClient';
+import type { Session } from './sessionTypes';
+import { startTimeZoneSync } from './timeZoneSync';
+import { openUserReplica } from './userReplica';
+
+export interface SessionHandle {
+  session: Session;
+  setServerUser(user: User): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Opens the account's stored data, without the network, and starts its background tasks. */
+export async function openSession(
+  services: Services,
+  userId: string,
+  user: User,
+): Promise<SessionHandle> {
+  const mediaCache = createMediaCache(services, userId);
+  const [journal, userReplica] = await Promise.all([
+    openJournal(services, { userId, mediaCache }),
+    openUserReplica(services, userId, user),
+  ]);
+  const { userStore, updateUser, setServerUser } = userReplica;
+  const queryClient = createQueryClient();
+  const session: Session = { userId, userStore, updateUser, journal, mediaCache, queryClient };
+
+  const stopTasks = combineUnsubscribes([
+    startQueryRefresh(services, queryClient),
+    startTimeZoneSync(services, session),
+  ]);
+
+  return {
+    session,
+    setServerUser,
+
+    async close() {
+      stopTasks();
+      userReplica.close();
+      queryClient.clear();
+      await journal.close();
+      await mediaCache.close();
+    },
+  };
+}

@@ -1,0 +1,28 @@
+import type { User } from '@fernday/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Journal } from '@/lib/journal/journalTypes';
+import type { MediaCache } from '@/lib/media/mediaCache';
+
+import type { UserChange } from './userChanges';
+
+/** Everything that belongs to the signed-in account. None of it outlives sign-out. */
+export interface Session {
+  userId: string;
+  /** The user's document with queued changes applied. Change it only through `updateUser`. */
+  userStore: StoreApi<User>;
+  /** Resolves once `change` is stored on the phone; it is sent when the network allows. */
+  updateUser(change: UserChange): Promise<void>;
+  journal: Journal;
+  mediaCache: MediaCache;
+  queryClient: QueryClient;
+}
+
+export type SessionState =
+  | { status: 'restoring' }
+  | { status: 'signed-out' }
+  /** Signed in, but the phone has no copy of the user's document yet. */
+  | { status: 'loading-profile' }
+  | { status: 'needs-profile'; userId: string }
+  | { status: 'active'; session: Session };

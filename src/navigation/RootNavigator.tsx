@@ -1,0 +1,77 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { SessionProvider } from '@/components/app/SessionProvider';
+import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useServices } from '@/hooks/useServices';
+import { useSessionManager } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { parseLink } from '@/lib/navigation/parseLink';
+import type { PendingLink } from '@/lib/navigation/pendingLink';
+import type { RootStackParamList } from '@/lib/navigation/routes';
+import type { SessionState } from '@/lib/session/sessionTypes';
+
+import { openLinkTarget } from './openLinkTarget';
+import { RootStack } from './RootStack';
+
+export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
+  const sessionState = useStore(useSessionManager().stateStore);
+  return (
+    sessionState.status !== 'restoring' && (
+      <SessionProvider session={sessionState.status === 'active' ? sessionState.session : null}>
+        <SessionNavigator status={sessionState.status} pendingLink={pendingLink} />
+      </SessionProvider>
+    )
+  );
+}
+
+interface SessionNavigatorProps {
+  status: SessionState['status'];
+  pendingLink: PendingLink;
+}
+
+function SessionNavigator({ status, pendingLink }: SessionNavigatorProps): ReactNode {
+  const { splashScreen } = useServices();
+  const theme = useNavigationTheme();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  const pendingUrl = useStore(pendingLink.urlStore);
+
+  useEffect(() => {
+    if (isReady && status === 'active' && pendingUrl !== null) {
+      openLinkTarget(navigationRef, parseLink(pendingUrl));
+      pendingLink.clear();
+    }
+  }, [isReady, navigationRef, pendingLink, pendingUrl, status]);
+
+  function handleReady(): void {
+    setIsReady(true);
+    void splashScreen.hide();
+  }
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={handleReady}
+    >
+      <OverlayHost>
+        <RootStack status={status} />
+      </OverlayHost>
+    </NavigationContainer>
+  );
+}
+
+function useNavigationTheme(): Theme {
+  const { colors, colorScheme } = useTheme();
+  const baseTheme = colorScheme === 'dark' ? DarkTheme : DefaultTheme;
+  return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
+}
