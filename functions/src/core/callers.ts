@@ -2,7 +2,7 @@ import { AppError, type User } from '@fernday/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
-import { readUser } from './documents';
+import { isAccountDeleted, readUser } from './documents';
 
 export interface AnonymousCaller {
   ipAddress: string;
@@ -35,8 +35,7 @@ export async function requireSignIn(
   }
   const userId = auth.uid;
   const user = await readUser(firestore, userId);
-  // An ID token stays valid for up to an hour after its account is deleted.
-  if (!user && (await firestore.doc(`deletionJobs/${userId}`).get()).exists) {
+  if (!user && (await isAccountDeleted(firestore, userId))) {
     throw new AppError('account-deleted', `The account ${userId} is deleted`);
   }
   return { userId, user };

@@ -17,3 +17,9 @@ export async function readUser(firestore: Firestore, userId: string): Promise<Us
 export async function readMoment(firestore: Firestore, momentId: string): Promise<Moment | null> {
   return parseSnapshot(momentSchema, await firestore.doc(`moments/${momentId}`).get());
 }
+
+/** The deletion job outlives the account's last ID token, which stays valid for up to an hour. */
+export async function isAccountDeleted(firestore: Firestore, userId: string): Promise<boolean> {
+  const deletionJob = await firestore.doc(`deletionJobs/${userId}`).get();
+  return deletionJob.exists;
+}

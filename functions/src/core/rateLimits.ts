@@ -14,7 +14,7 @@ export interface RateLimit {
 type RateLimitSubject = { userId: string } | { address: string };
 
 /**
- * Counts one use of `limit` by `subject` in the current fixed window, and rejects with
+ * Counts `useCount` uses of `limit` by `subject` in the current fixed window, and rejects with
  * `rate-limited` above `maxCount`. Incrementing before reading needs no transaction: concurrent
  * calls can be refused early, but never admitted above the limit.
  */
@@ -22,6 +22,7 @@ export async function consumeRateLimit(
   { clock, firestore, secret }: Pick<Dependencies, 'clock' | 'firestore' | 'secret'>,
   { name, maxCount, windowMs }: RateLimit,
   subject: RateLimitSubject,
+  useCount = 1,
 ): Promise<void> {
   const windowIndex = Math.floor(clock.now().getTime() / windowMs);
   const subjectId = 'userId' in subject ? subject.userId : subject.address;
@@ -31,13 +32,13 @@ export async function consumeRateLimit(
   await counterRef.set(
     {
       userId: 'userId' in subject ? subject.userId : null,
-      count: FieldValue.increment(1),
+      count: FieldValue.increment(useCount),
       expiresAt: new Date((windowIndex + 1) * windowMs),
     },
     { merge: true },
   );
   const counter = await counterRef.get();
   if (counter.get('count') > maxCount) {
-    throw new AppError('rate-limited', `${name} allows ${maxCount} calls in ${windowMs} ms`);
+    throw new AppError('rate-limited', `${name} allows ${maxCount} uses in ${windowMs} ms`);
   }
 }

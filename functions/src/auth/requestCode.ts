@@ -1,0 +1,102 @@
+import { randomInt } from 'node:crypto';
+
+import {
+  AppError,
+  type CallableRequest,
+  DAY_MS,
+  HOUR_MS,
+  SIGN_IN_CODE_LENGTH,
+  SIGN_IN_CODE_MAX_ATTEMPTS,
+  SIGN_IN_CODE_RESEND_DELAY_MS,
+  SIGN_IN_CODE_TTL_MS,
+} from '@fernday/domain';
+import { getSignInEmailText } from '@fernday/strings';
+import type { DocumentData } from 'firebase-admin/firestore';
+
+import type { AnonymousCaller } from '../core/callers';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+import { computeCodeHash, getCodeRef, parseUnexpiredCode, type StoredCode } from './signInCodes';
+
+const EMAIL_LIMITS: RateLimit[] = [
+  { name: 'codes-per-email-hourly', maxCount: 5, windowMs: HOUR_MS },
+  { name: 'codes-per-email-daily', maxCount: 10, windowMs: DAY_MS },
+];
+
+/** Higher than the e-mail limits, because a mobile network puts many people behind one address. */
+const IP_LIMITS: RateLimit[] = [
+  { name: 'codes-per-ip-hourly', maxCount: 30, windowMs: HOUR_MS },
+  { name: 'codes-per-ip-daily', maxCount: 100, windowMs: DAY_MS },
+];
+
+async function consumeRateLimits(
+  dependencies: Dependencies,
+  limits: RateLimit[],
+  address: string,
+): Promise<void> {
+  for (const limit of limits) {
+    await consumeRateLimit(dependencies, limit, { address });
+  }
+}
+
+function hasAttemptsLeft(storedCode: StoredCode | null): boolean {
+  return storedCode !== null && storedCode.failedAttemptCount < SIGN_IN_CODE_MAX_ATTEMPTS;
+}
+
+function assertCanReplace(storedCode: StoredCode | null, now: Date): void {
+  if (storedCode && now.getTime() < storedCode.sentAt + SIGN_IN_CODE_RESEND_DELAY_MS) {
+    throw new AppError('resend-too-soon', `A resend must wait ${SIGN_IN_CODE_RESEND_DELAY_MS} ms`);
+  }
+  if (storedCode?.isResend && hasAttemptsLeft(storedCode)) {
+    throw new AppError('resend-limit-reached', 'The resent code is still valid');
+  }
+}
+
+/** Replaces the stored code of `email`, and returns the data that it replaced. */
+function storeCode(
+  dependencies: Dependencies,
+  email: string,
+  code: string,
+): Promise<DocumentData | undefined> {
+  const codeRef = getCodeRef(dependencies, email);
+  const now = dependencies.clock.now();
+  return dependencies.firestore.runTransaction(async transaction => {
+    const snapshot = await transaction.get(codeRef);
+    const previousCode = parseUnexpiredCode(snapshot, now);
+    assertCanReplace(previousCode, now);
+    transaction.set(codeRef, {
+      codeHash: computeCodeHash(dependencies, email, code),
+      failedAttemptCount: 0,
+      isResend: hasAttemptsLeft(previousCode),
+      sentAt: now,
+      expiresAt: new Date(now.getTime() + SIGN_IN_CODE_TTL_MS),
+    });
+    return snapshot.data();
+  });
+}
+
+/** E-mails a sign-in code. It never looks up an account, so the reply cannot reveal one. */
+export async function requestCode(
+  dependencies: Dependencies,
+  { email }: CallableRequest<'requestCode'>,
+  { ipAddress }: AnonymousCaller,
+): Promise<void> {
+  const { clock, logger, mailer } = dependencies;
+  const codeRef = getCodeRef(dependencies, email);
+
+  await consumeRateLimits(dependencies, IP_LIMITS, ipAddress);
+  // Also checked here, so that a refused resend does not count against the address.
+  assertCanReplace(parseUnexpiredCode(await codeRef.get(), clock.now()), clock.now());
+  await consumeRateLimits(dependencies, EMAIL_LIMITS, email);
+
+  const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
+  const previousData = await storeCode(dependencies, email, code);
+  try {
+    await mailer.send({ to: email, ...getSignInEmailText(code) });
+  } catch (error) {
+    logger.error('Failed to send a sign-in code', error);
+    // Keeps the previous code valid and allows an immediate retry.
+    await (previousData ? codeRef.set(previousData) : codeRef.delete());
+    throw new AppError('email-not-sent', 'The SMTP server did not accept the message');
+  }
+}

@@ -1,0 +1,78 @@
+import { randomUUID, timingSafeEqual } from 'node:crypto';
+
+import {
+  AppError,
+  type CallableRequest,
+  type CallableResponse,
+  type ErrorReason,
+  HOUR_MS,
+  SIGN_IN_CODE_MAX_ATTEMPTS,
+} from '@fernday/domain';
+
+import type { AnonymousCaller } from '../core/callers';
+import { isAccountDeleted } from '../core/documents';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+import { computeCodeHash, getCodeRef, parseUnexpiredCode } from './signInCodes';
+
+const IP_LIMIT: RateLimit = { name: 'attempts-per-ip', maxCount: 150, windowMs: HOUR_MS };
+
+/**
+ * Deletes a correct code or counts an incorrect one. It returns the refusal instead of throwing it,
+ * because throwing would roll the count back.
+ */
+function consumeCode(
+  dependencies: Dependencies,
+  { email, code }: CallableRequest<'verifyCode'>,
+): Promise<ErrorReason | null> {
+  const codeRef = getCodeRef(dependencies, email);
+  const codeHash = computeCodeHash(dependencies, email, code);
+  return dependencies.firestore.runTransaction(async transaction => {
+    const storedCode = parseUnexpiredCode(await transaction.get(codeRef), dependencies.clock.now());
+    if (!storedCode) {
+      return 'code-expired';
+    }
+    if (storedCode.failedAttemptCount >= SIGN_IN_CODE_MAX_ATTEMPTS) {
+      return 'code-attempts-exceeded';
+    }
+    if (timingSafeEqual(Buffer.from(codeHash), Buffer.from(storedCode.codeHash))) {
+      transaction.delete(codeRef);
+      return null;
+    }
+    const failedAttemptCount = storedCode.failedAttemptCount + 1;
+    transaction.update(codeRef, { failedAttemptCount });
+    return failedAttemptCount < SIGN_IN_CODE_MAX_ATTEMPTS
+      ? 'code-incorrect'
+      : 'code-attempts-exceeded';
+  });
+}
+
+/** Returns the user id of `email`. An address whose account is being deleted gets a new account. */
+async function findOrCreateUserId(
+  { auth, firestore }: Dependencies,
+  email: string,
+): Promise<string> {
+  const [existingUser] = (await auth.getUsers([{ email }])).users;
+  if (existingUser) {
+    if (!(await isAccountDeleted(firestore, existingUser.uid))) {
+      return existingUser.uid;
+    }
+    await auth.deleteUser(existingUser.uid);
+  }
+  const { uid } = await auth.createUser({ uid: randomUUID(), email, emailVerified: true });
+  return uid;
+}
+
+export async function verifyCode(
+  dependencies: Dependencies,
+  request: CallableRequest<'verifyCode'>,
+  { ipAddress }: AnonymousCaller,
+): Promise<CallableResponse<'verifyCode'>> {
+  await consumeRateLimit(dependencies, IP_LIMIT, { address: ipAddress });
+  const refusalReason = await consumeCode(dependencies, request);
+  if (refusalReason) {
+    throw new AppError(refusalReason, `The sign-in code was refused: ${refusalReason}`);
+  }
+  const userId = await findOrCreateUserId(dependencies, request.email);
+  return { customToken: await dependencies.auth.createCustomToken(userId) };
+}

@@ -1,0 +1,85 @@
+import {
+  AppError,
+  type CallableRequest,
+  type CallableResponse,
+  getMediaContentType,
+  HOUR_MS,
+  LATE_UPLOAD_WINDOW_MS,
+  type LocalDate,
+  MINUTE_MS,
+  parseLocalDate,
+} from '@fernday/domain';
+
+import type { SignedInCaller } from '../core/callers';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+import { requireOwnMediaKey } from './mediaReferences';
+import { type PendingUpload, scheduleSweeps } from './sweepMedia';
+
+const UPLOAD_URL_TTL_MS = 15 * MINUTE_MS;
+const UPLOAD_LIMIT: RateLimit = { name: 'uploads', maxCount: 300, windowMs: HOUR_MS };
+
+/** Applies to thumbnails and avatars, which other people's phones download unasked. */
+const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;
+
+/** The bounds of firestore.rules for creating a moment, relative to the start of its date in UTC. */
+const EARLIEST_COMMIT_OFFSET_MS = -16 * HOUR_MS;
+const LATEST_COMMIT_OFFSET_MS = 36 * HOUR_MS + LATE_UPLOAD_WINDOW_MS;
+
+type UploadFile = CallableRequest<'createUploadUrls'>['files'][number];
+
+/** Returns the last time at which a moment for `localDate` can be committed, in any time zone. */
+function requireOpenDate(localDate: LocalDate, now: Date): number {
+  const dayStartMs = parseLocalDate(localDate).getTime();
+  if (Number.isNaN(dayStartMs)) {
+    throw new AppError('invalid-request', `${localDate} is not a date`);
+  }
+  if (now.getTime() < dayStartMs + EARLIEST_COMMIT_OFFSET_MS) {
+    throw new AppError('clock-incorrect', `${localDate} has not begun in any time zone`);
+  }
+  if (now.getTime() > dayStartMs + LATEST_COMMIT_OFFSET_MS) {
+    throw new AppError('moment-too-late', `The upload window for ${localDate} has closed`);
+  }
+  return dayStartMs + LATEST_COMMIT_OFFSET_MS;
+}
+
+function authorizeUpload(
+  { key, byteCount }: UploadFile,
+  { userId, user }: SignedInCaller,
+  now: Date,
+): PendingUpload {
+  const parsedKey = requireOwnMediaKey(key, userId);
+  const isPreviewImage = parsedKey.kind === 'avatar' || key.endsWith('.thumb.jpg');
+  if (isPreviewImage && byteCount > MAX_PREVIEW_IMAGE_BYTES) {
+    throw new AppError('media-too-large', `${key} exceeds ${MAX_PREVIEW_IMAGE_BYTES} bytes`);
+  }
+  if (parsedKey.kind === 'avatar') {
+    return { key, commitDeadline: now.getTime() + UPLOAD_URL_TTL_MS };
+  }
+  if (!user) {
+    throw new AppError('profile-required', `users/${userId} does not exist`);
+  }
+  return { key, commitDeadline: requireOpenDate(parsedKey.localDate, now) };
+}
+
+export async function createUploadUrls(
+  dependencies: Dependencies,
+  { files }: CallableRequest<'createUploadUrls'>,
+  caller: SignedInCaller,
+): Promise<CallableResponse<'createUploadUrls'>> {
+  const { clock, firestore, mediaStore } = dependencies;
+  const pendingUploads = files.map(file => authorizeUpload(file, caller, clock.now()));
+  await consumeRateLimit(dependencies, UPLOAD_LIMIT, { userId: caller.userId }, files.length);
+  await scheduleSweeps(firestore, caller.userId, pendingUploads);
+
+  const uploads = await Promise.all(
+    files.map(({ key, byteCount }) =>
+      mediaStore.createUploadUrl(key, {
+        byteCount,
+        contentType: getMediaContentType(key),
+        ttlMs: UPLOAD_URL_TTL_MS,
+      }),
+    ),
+  );
+  return { uploads };
+}

@@ -1,0 +1,52 @@
+import { AppError, getMomentId, type ParsedMediaKey, parseMediaKey } from '@fernday/domain';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+
+import type { Dependencies } from '../dependencies';
+import { removeObjects } from './removeObjects';
+
+const KEY_FIELD_NAMES = ['mediaKey', 'thumbKey', 'avatarValue'];
+
+type OwnMediaKey = Exclude<ParsedMediaKey, { kind: 'globe' }>;
+
+/** Parses `key`, and throws `permission-denied` unless it is a moment or avatar key of `userId`. */
+export function requireOwnMediaKey(key: string, userId: string): OwnMediaKey {
+  const parsedKey = parseMediaKey(key);
+  if (!parsedKey || parsedKey.kind === 'globe' || parsedKey.ownerId !== userId) {
+    throw new AppError('permission-denied', `${key} does not belong to user ${userId}`);
+  }
+  return parsedKey;
+}
+
+/** Returns the path of the only document that can refer to `key`. */
+function getReferrerPath(key: ParsedMediaKey): string {
+  switch (key.kind) {
+    case 'moment':
+      return `moments/${getMomentId(key.ownerId, key.localDate)}`;
+    case 'avatar':
+      return `users/${key.ownerId}`;
+    case 'globe':
+      return `globePosts/${key.postId}`;
+  }
+}
+
+/** Returns the document that refers to each of `keys` now. An unreferenced key has no entry. */
+export async function readReferrers(
+  firestore: Firestore,
+  keys: string[],
+): Promise<Map<string, DocumentSnapshot>> {
+  const paths = new Set(keys.flatMap(key => parseMediaKey(key) ?? []).map(getReferrerPath));
+  const refs = [...paths].map(path => firestore.doc(path));
+  const snapshots = refs.length > 0 ? await firestore.getAll(...refs) : [];
+  return new Map(
+    snapshots.flatMap(snapshot => KEY_FIELD_NAMES.map(name => [snapshot.get(name), snapshot])),
+  );
+}
+
+export async function removeUnreferencedObjects(
+  { firestore, mediaStore }: Dependencies,
+  keys: string[],
+): Promise<void> {
+  const referrers = await readReferrers(firestore, keys);
+  const unreferencedKeys = keys.filter(key => !referrers.has(key));
+  await removeObjects(mediaStore, unreferencedKeys);
+}

@@ -1,0 +1,56 @@
+import { dirname } from 'node:path/posix';
+
+import { DAY_MS, HOUR_MS } from '@fernday/domain';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { processDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
+import { removeUnreferencedObjects } from './mediaReferences';
+
+/** A newer object may be waiting for the write that will refer to it. */
+const MIN_ORPHAN_AGE_MS = DAY_MS;
+/** Leaves time for an upload that starts at its deadline to finish and reach the minimum age. */
+const SWEEP_DELAY_MS = MIN_ORPHAN_AGE_MS + HOUR_MS;
+
+export interface PendingUpload {
+  key: string;
+  /** The last time at which a write is expected to refer to `key`, in epoch milliseconds. */
+  commitDeadline: number;
+}
+
+/** Records each upload's key prefix, so that the sweep never has to list the whole store. */
+export async function scheduleSweeps(
+  firestore: Firestore,
+  userId: string,
+  uploads: PendingUpload[],
+): Promise<void> {
+  const deadlinesByPrefix = new Map(
+    uploads.map(({ key, commitDeadline }) => [`${dirname(key)}/`, commitDeadline]),
+  );
+  const batch = firestore.batch();
+  for (const [prefix, commitDeadline] of deadlinesByPrefix) {
+    const sweepRef = firestore.doc(`mediaSweeps/${prefix.replaceAll('/', '_')}`);
+    batch.set(sweepRef, { userId, prefix, dueAt: new Date(commitDeadline + SWEEP_DELAY_MS) });
+  }
+  await batch.commit();
+}
+
+async function removeOrphans(dependencies: Dependencies, prefix: string, now: Date): Promise<void> {
+  for await (const objects of dependencies.mediaStore.listPages(prefix)) {
+    const keys = objects
+      .filter(object => object.modifiedAt <= now.getTime() - MIN_ORPHAN_AGE_MS)
+      .map(object => object.key);
+    await removeUnreferencedObjects(dependencies, keys);
+  }
+}
+
+/** Removes uploads that were abandoned or superseded, and globe copies that lost their post. */
+export async function sweepMedia(dependencies: Dependencies, now: Date): Promise<void> {
+  const dueSweeps = dependencies.firestore.collection('mediaSweeps').where('dueAt', '<=', now);
+  await processDocuments(dependencies.logger, dueSweeps, async sweep => {
+    await removeOrphans(dependencies, sweep.get('prefix'), now);
+    // The precondition keeps a sweep that a new upload has just postponed.
+    await sweep.ref.delete({ lastUpdateTime: sweep.updateTime });
+  });
+  await removeOrphans(dependencies, 'globe/', now);
+}

@@ -1,0 +1,12 @@
+import { defineJob } from '../core/defineJob';
+import { defineTrigger } from '../core/defineTrigger';
+import type { FunctionDefinitions } from '../core/functionDefinitions';
+import type { GetDependencies } from '../dependencies';
+import { sealLateMoment, sealMoments } from './sealMoments';
+
+export function createMomentFunctions(getDependencies: GetDependencies): FunctionDefinitions {
+  return {
+    sealMoments: defineJob(getDependencies, '*/5 * * * *', sealMoments, { memory: '512MiB' }),
+    sealLateMoment: defineTrigger(getDependencies, 'moments', sealLateMoment),
+  };
+}

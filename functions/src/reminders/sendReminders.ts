@@ -1,0 +1,46 @@
+import { getLocalDate, getMomentId, TODAY_LINK, userSchema } from '@fernday/domain';
+import { getReminderText } from '@fernday/strings';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { processDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
+import { sendPushToUser } from '../push/sendPushToUser';
+import { getNextReminderTime, isReminderTime } from './reminderSchedule';
+
+async function sendReminder(
+  dependencies: Dependencies,
+  snapshot: QueryDocumentSnapshot,
+  now: Date,
+): Promise<void> {
+  const user = userSchema.parse(snapshot.data());
+  const dueTime: Date = snapshot.get('nextReminderAt').toDate();
+  // The precondition lets only one of two overlapping runs continue.
+  await snapshot.ref.update(
+    { nextReminderAt: getNextReminderTime(user, now) },
+    { lastUpdateTime: snapshot.updateTime },
+  );
+  if (!isReminderTime(user, dueTime)) {
+    return;
+  }
+
+  const localDate = getLocalDate(dueTime, user.timeZone);
+  const momentId = getMomentId(snapshot.id, localDate);
+  const moment = await dependencies.firestore.doc(`moments/${momentId}`).get();
+  if (!moment.exists && localDate === getLocalDate(now, user.timeZone)) {
+    await sendPushToUser(dependencies, snapshot.id, {
+      // The phone's own reminder has the same id, so the user never sees both.
+      id: `reminder-${localDate}`,
+      channel: 'reminders',
+      url: TODAY_LINK,
+      ...getReminderText(localDate),
+    });
+  }
+}
+
+/** Reminds the users who are due and have no moment today. It reads no other user. */
+export function sendReminders(dependencies: Dependencies, now: Date): Promise<void> {
+  const dueUsers = dependencies.firestore.collection('users').where('nextReminderAt', '<=', now);
+  return processDocuments(dependencies.logger, dueUsers, snapshot =>
+    sendReminder(dependencies, snapshot, now),
+  );
+}
