@@ -1,0 +1,74 @@
+import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { StyleSheet } from 'react-native';
+import {
+  Camera,
+  type CameraRef,
+  CommonResolutions,
+  type Constraint,
+  type Recorder,
+  usePhotoOutput,
+  useVideoOutput,
+} from 'react-native-vision-camera';
+
+import type { CameraViewProps } from '@/platform/camera';
+import { consoleLogger } from '@/platform/consoleLogger';
+
+import { createCameraController } from './cameraController';
+
+/** Without a frame rate, indoor exposures lengthen and the preview blurs. */
+const CONSTRAINTS: Constraint[] = [{ fps: 30 }];
+
+export function CameraView({
+  ref,
+  isActive,
+  facing,
+  isFlashEnabled,
+  isAudioEnabled,
+  onError,
+}: CameraViewProps): ReactElement {
+  const cameraRef = useRef<CameraRef>(null);
+  const recorderRef = useRef<Recorder>(null);
+  // The defaults on iOS are HEIC and QuickTime. The hooks compare targetResolution by identity.
+  const photoOutput = usePhotoOutput({
+    targetResolution: CommonResolutions.QHD_4_3,
+    containerFormat: 'jpeg',
+  });
+  const videoOutput = useVideoOutput({
+    targetResolution: CommonResolutions.FHD_4_3,
+    fileType: 'mp4',
+    enableAudio: isAudioEnabled,
+  });
+
+  useImperativeHandle(
+    ref,
+    () =>
+      createCameraController({
+        cameraRef,
+        recorderRef,
+        photoOutput,
+        videoOutput,
+        isFlashEnabled,
+        logger: consoleLogger,
+      }),
+    [photoOutput, videoOutput, isFlashEnabled],
+  );
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      isActive={isActive}
+      device={facing}
+      outputs={[photoOutput, videoOutput]}
+      constraints={CONSTRAINTS}
+      resizeMode="cover"
+      // Android's default surface is not clipped by the rounded frame.
+      implementationMode="compatible"
+      // The file matches the portrait preview however the phone is tilted.
+      orientationSource="interface"
+      allowHapticsAndSystemSoundsPlayback
+      allowBackgroundAudioPlayback
+      onError={onError}
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { SECOND_MS } from '@fernday/domain';
+import type { RefObject } from 'react';
+import type {
+  CameraPhotoOutput,
+  CameraRef,
+  CameraVideoOutput,
+  Recorder,
+  TorchMode,
+} from 'react-native-vision-camera';
+
+import type { CameraController } from '@/platform/camera';
+import type { Logger } from '@/platform/logger';
+
+/** iPhones allow a digital zoom of over 100, which shows nothing useful. */
+const MAX_ZOOM_FACTOR = 10;
+
+interface CameraControllerOptions {
+  cameraRef: RefObject<CameraRef | null>;
+  /** Outlives the controller, which is recreated when the flash setting changes. */
+  recorderRef: RefObject<Recorder | null>;
+  photoOutput: CameraPhotoOutput;
+  videoOutput: CameraVideoOutput;
+  isFlashEnabled: boolean;
+  logger: Logger;
+}
+
+export function createCameraController(options: CameraControllerOptions): CameraController {
+  const { cameraRef, recorderRef, photoOutput, videoOutput, isFlashEnabled, logger } = options;
+
+  function setTorchMode(mode: TorchMode): void {
+    const controller = cameraRef.current?.controller;
+    if (isFlashEnabled && controller?.device.hasTorch) {
+      controller
+        .setTorchMode(mode)
+        .catch(error => logger.warn(`Cannot set the torch mode to "${mode}"`, error));
+    }
+  }
+
+  return {
+    async takePhoto() {
+      const hasFlash = cameraRef.current?.controller?.device.hasFlash;
+      const flashMode = isFlashEnabled && hasFlash ? 'on' : 'off';
+      const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
+      return filePath;
+    },
+
+    async startRecording({ maxDurationMs, onFinished, onError }) {
+      const recorder = await videoOutput.createRecorder({ maxDuration: maxDurationMs / SECOND_MS });
+      recorderRef.current = recorder;
+      await recorder.startRecording(
+        path => {
+          setTorchMode('off');
+          onFinished(path);
+        },
+        error => {
+          setTorchMode('off');
+          onError(error);
+        },
+      );
+      if (recorder.isRecording) {
+        setTorchMode('on');
+      }
+    },
+
+    stopRecording: async () => recorderRef.current?.stopRecording(),
+
+    focusAt(point) {
+      cameraRef.current?.focusTo(point).catch(ignoreSupersededRequest);
+    },
+
+    setZoom(zoomFactor) {
+      const controller = cameraRef.current?.controller;
+      if (!controller) {
+        return 1;
+      }
+      const clampedZoom = Math.min(
+        Math.max(zoomFactor, controller.minZoom),
+        controller.maxZoom,
+        MAX_ZOOM_FACTOR,
+      );
+      controller.setZoom(clampedZoom).catch(ignoreSupersededRequest);
+      return clampedZoom;
+    },
+  };
+}
+
+/** Android rejects a focus or zoom request whenever the next one replaces it. */
+function ignoreSupersededRequest(): void {}

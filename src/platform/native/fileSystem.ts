@@ -1,0 +1,105 @@
+import { AppError } from '@fernday/domain';
+import BlobUtil from 'react-native-blob-util';
+import { v4 as createUuid } from 'uuid';
+
+import type { FileSystem } from '@/platform/fileSystem';
+
+import { getParentDirectory, toFileUri } from './filePaths';
+
+const { fs } = BlobUtil;
+
+/** blob-util has no error code for a full disk, so a failure below this much space counts as one. */
+const MIN_FREE_BYTES = 50_000_000;
+
+/** Call after a failed write to `path`. */
+export async function throwIfStorageFull(path: string): Promise<void> {
+  const diskUsage = await fs.df();
+  const freeByteCount = Number(diskUsage.free ?? diskUsage.internal_free);
+  if (freeByteCount < MIN_FREE_BYTES) {
+    throw new AppError('storage-full', `Cannot write "${path}" with ${freeByteCount} bytes free`);
+  }
+}
+
+async function createDirectory(directory: string): Promise<void> {
+  try {
+    await fs.mkdir(directory);
+  } catch (error) {
+    // mkdir also rejects when the directory exists.
+    if (!(await fs.isDir(directory))) {
+      throw error;
+    }
+  }
+}
+
+async function removePath(path: string): Promise<void> {
+  try {
+    await fs.unlink(path);
+  } catch (error) {
+    // On Android, unlink also rejects when the path does not exist.
+    if (await fs.exists(path)) {
+      throw error;
+    }
+  }
+}
+
+/** Runs `write` on an unoccupied `path`: iOS refuses to copy or move onto an existing file. */
+export async function replacePath(path: string, write: () => Promise<unknown>): Promise<void> {
+  try {
+    await createDirectory(getParentDirectory(path));
+    await removePath(path);
+    await write();
+  } catch (error) {
+    await throwIfStorageFull(path);
+    throw error;
+  }
+}
+
+export async function assertFileExists(path: string): Promise<void> {
+  if (!(await fs.exists(path))) {
+    throw new AppError('media-missing', `There is no file at "${path}"`);
+  }
+}
+
+/** Decodes `base64` into a new file in the cache directory and returns its path. */
+export async function writeTemporaryFile(base64: string, extension: string): Promise<string> {
+  const path = `${fs.dirs.CacheDir}/${createUuid()}.${extension}`;
+  await replacePath(path, () => fs.writeFile(path, base64, 'base64'));
+  return path;
+}
+
+export const fileSystem: FileSystem = {
+  documentDirectory: fs.dirs.DocumentDir,
+  cacheDirectory: fs.dirs.CacheDir,
+
+  getUri: async path => toFileUri(path),
+
+  getByteCount: async path => ((await fs.exists(path)) ? (await fs.stat(path)).size : null),
+
+  async listFiles(directory) {
+    const entries = (await fs.isDir(directory)) ? await fs.lstat(directory) : [];
+    // Unlike stat, lstat returns its numbers as strings.
+    return entries
+      .filter(entry => entry.type === 'file')
+      .map(entry => ({
+        name: entry.filename,
+        byteCount: Number(entry.size),
+        modifiedAt: Number(entry.lastModified),
+      }));
+  },
+
+  readText: path => fs.readFile(path, 'utf8'),
+
+  writeText: (path, text) => replacePath(path, () => fs.writeFile(path, text, 'utf8')),
+
+  async copyFile(sourcePath, destinationPath) {
+    await assertFileExists(sourcePath);
+    await replacePath(destinationPath, () => fs.cp(sourcePath, destinationPath));
+  },
+
+  async moveFile(sourcePath, destinationPath) {
+    await assertFileExists(sourcePath);
+    await replacePath(destinationPath, () => fs.mv(sourcePath, destinationPath));
+  },
+
+  removePath,
+};

@@ -1,0 +1,9 @@
+import { getCountry, uses24HourClock } from 'react-native-localize';
+import { getWeekStartByRegion } from 'weekstart';
+
+import type { LocaleSettings } from '@/platform/locale';
+
+export const locale: LocaleSettings = {
+  getFirstWeekday: () => getWeekStartByRegion(getCountry()),
+  uses24HourClock,
+};

@@ -1,0 +1,53 @@
+import { Platform } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import Share, { type ShareOptions } from 'react-native-share';
+
+import type { SharedFile, ShareResult, ShareSheet } from '@/platform/shareSheet';
+
+import { toFileUri } from './filePaths';
+import { fileSystem } from './fileSystem';
+
+/** From this Android version on, an app can add files to Downloads without a permission. */
+const SCOPED_STORAGE_API_LEVEL = 29;
+
+async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
+  try {
+    const { success } = await Share.open({ ...options, failOnCancel: false });
+    return success ? 'completed' : 'dismissed';
+  } catch (error) {
+    // The iOS document picker rejects on dismissal despite failOnCancel.
+    if (error instanceof Error && 'code' in error && error.code === 'CANCELLED') {
+      return 'dismissed';
+    }
+    throw error;
+  }
+}
+
+/**
+ * Copies the file to the cache directory, the only one that Android can share from. The receiver
+ * may read the copy after the sheet closes, so it stays until the next share.
+ */
+async function prepareFile({ path, fileName, contentType }: SharedFile): Promise<ShareOptions> {
+  const shareDirectory = `${fileSystem.cacheDirectory}/share`;
+  const sharedPath = `${shareDirectory}/${fileName}`;
+  await fileSystem.removePath(shareDirectory);
+  await fileSystem.copyFile(path, sharedPath);
+  return { url: toFileUri(sharedPath), type: contentType };
+}
+
+async function saveToDownloads({ path, fileName, contentType }: SharedFile): Promise<ShareResult> {
+  const descriptor = { name: fileName, parentFolder: '', mimeType: contentType };
+  await BlobUtil.MediaCollection.copyToMediaStore(descriptor, 'Download', path);
+  return 'completed';
+}
+
+export const shareSheet: ShareSheet = {
+  shareText: text => openShareSheet({ message: text }),
+
+  shareFile: async file => openShareSheet(await prepareFile(file)),
+
+  saveFile: async file =>
+    Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL
+      ? saveToDownloads(file)
+      : openShareSheet({ ...(await prepareFile(file)), saveToFiles: true }),
+};
