@@ -1,0 +1,37 @@
+import type { LocalDate } from '@fernday/domain';
+import { z } from 'zod';
+
+import { readActiveUserId } from '@/lib/session/activeUserId';
+import { getAccountStorageKey } from '@/lib/storage/accountStorage';
+import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import type { Services } from '@/platform/services';
+
+import { getReminderId, isReminderId } from './reminders';
+
+function getStorageKey(userId: string): string {
+  return getAccountStorageKey(userId, 'cache', 'handled-reminder-dates');
+}
+
+export function writeHandledDates(
+  services: Pick<Services, 'storage'>,
+  userId: string,
+  localDates: LocalDate[],
+): Promise<void> {
+  return writeRecord(services, getStorageKey(userId), localDates);
+}
+
+/**
+ * Returns true when `notificationId` is a reminder for a date on which the phone has already
+ * scheduled or skipped its own, or an earlier date. The server's copy must then be dropped.
+ */
+export async function isReminderHandled(
+  services: Pick<Services, 'logger' | 'storage'>,
+  notificationId: string,
+): Promise<boolean> {
+  const userId = await readActiveUserId(services);
+  if (userId === null || !isReminderId(notificationId)) {
+    return false;
+  }
+  const handledDates = await readRecord(services, getStorageKey(userId), z.array(z.string()));
+  return (handledDates ?? []).some(localDate => notificationId <= getReminderId(localDate));
+}

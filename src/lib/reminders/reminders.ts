@@ -1,0 +1,62 @@
+import {
+  addLocalDays,
+  getInstant,
+  getLocalDate,
+  type LocalDate,
+  TODAY_LINK,
+} from '@fernday/domain';
+import { getReminderText } from '@fernday/strings';
+
+import type { LocalNotification } from '@/platform/notifications';
+
+/** Android allows 50 pending notifications, and upload warnings need some of them. */
+const REMINDER_DAY_COUNT = 30;
+const REMINDER_ID_PREFIX = 'reminder-';
+
+export interface ReminderInputs {
+  dates: LocalDate[];
+  capturedDates: LocalDate[];
+  /** Null when reminders are off or not permitted. */
+  reminderTime: string | null;
+  timeZone: string;
+}
+
+interface Reminder {
+  notification: LocalNotification;
+  deliveryTime: Date;
+}
+
+/** The server's reminder for `localDate` has the same id. Ids sort in date order. */
+export function getReminderId(localDate: LocalDate): string {
+  return `${REMINDER_ID_PREFIX}${localDate}`;
+}
+
+export function isReminderId(notificationId: string): boolean {
+  return notificationId.startsWith(REMINDER_ID_PREFIX);
+}
+
+/** Returns the dates for which the phone decides on reminders, starting with today. */
+export function listReminderDates(now: Date, timeZone: string): LocalDate[] {
+  const today = getLocalDate(now, timeZone);
+  return Array.from({ length: REMINDER_DAY_COUNT }, (_, dayIndex) => addLocalDays(today, dayIndex));
+}
+
+function createNotification(localDate: LocalDate): LocalNotification {
+  const id = getReminderId(localDate);
+  return { ...getReminderText(localDate), id, channel: 'reminders', url: TODAY_LINK };
+}
+
+/** Each date gets its own trigger: a repeating one cannot skip a date or follow a clock change. */
+export function listReminders(inputs: ReminderInputs, now: Date): Reminder[] {
+  const { dates, capturedDates, reminderTime, timeZone } = inputs;
+  if (reminderTime === null) {
+    return [];
+  }
+  return dates
+    .filter(localDate => !capturedDates.includes(localDate))
+    .map(localDate => ({
+      notification: createNotification(localDate),
+      deliveryTime: getInstant(localDate, reminderTime, timeZone),
+    }))
+    .filter(({ deliveryTime }) => deliveryTime > now);
+}

@@ -1,0 +1,96 @@
+import { getMonthKey } from '@fernday/domain';
+import isEqual from 'fast-deep-equal';
+import pLimit from 'p-limit';
+
+import type { Session } from '@/lib/session/sessionTypes';
+import { subscribeToMinutes } from '@/lib/time/subscribeToMinutes';
+import type { Services } from '@/platform/services';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+
+import { writeHandledDates } from './isReminderHandled';
+import {
+  getReminderId,
+  isReminderId,
+  listReminderDates,
+  listReminders,
+  type ReminderInputs,
+} from './reminders';
+
+type ReminderServices = Pick<
+  Services,
+  'appState' | 'clock' | 'logger' | 'notifications' | 'permissions' | 'storage'
+>;
+type ReminderSession = Pick<Session, 'journal' | 'userId' | 'userStore'>;
+
+/** Reads the journal on the phone, so a capture that has not been uploaded also counts. */
+async function readInputs(
+  { clock, permissions }: ReminderServices,
+  { journal, userStore }: ReminderSession,
+): Promise<ReminderInputs> {
+  const isPermitted = (await permissions.getStatus('notifications')) === 'granted';
+  const timeZone = clock.getTimeZone();
+  const dates = listReminderDates(clock.now(), timeZone);
+  await journal.loadMonths([...new Set(dates.map(getMonthKey))]);
+  return {
+    dates,
+    capturedDates: dates.filter(localDate => journal.getEntry(localDate)),
+    reminderTime: isPermitted ? userStore.getState().reminderTime : null,
+    timeZone,
+  };
+}
+
+/** Keeps a reminder scheduled for each coming date without a moment. Stopping cancels none. */
+export function startReminders(services: ReminderServices, session: ReminderSession): Unsubscribe {
+  const { clock, logger, notifications } = services;
+  const runExclusively = pLimit(1);
+  let appliedInputs: ReminderInputs | null = null;
+  let isStopped = false;
+
+  async function applyInputs(inputs: ReminderInputs): Promise<void> {
+    await writeHandledDates(services, session.userId, inputs.dates);
+    const reminders = listReminders(inputs, clock.now());
+    const reminderIds = reminders.map(({ notification }) => notification.id);
+    const scheduledIds = await notifications.listScheduledIds();
+    await notifications.cancelNotifications([
+      ...scheduledIds.filter(id => isReminderId(id) && !reminderIds.includes(id)),
+      // A capture also dismisses a reminder that has already been delivered.
+      ...inputs.capturedDates.map(getReminderId),
+    ]);
+    for (const { notification, deliveryTime } of reminders) {
+      if (!isStopped) {
+        await notifications.scheduleNotification(notification, deliveryTime);
+      }
+    }
+  }
+
+  async function reconcileReminders(): Promise<void> {
+    const inputs = await readInputs(services, session);
+    if (!isStopped && !isEqual(inputs, appliedInputs)) {
+      // Stays null after a failure, so the next run tries again.
+      appliedInputs = null;
+      await applyInputs(inputs);
+      appliedInputs = inputs;
+    }
+  }
+
+  function requestReconciliation(): void {
+    runExclusively.clearQueue();
+    runExclusively(reconcileReminders).catch(error =>
+      logger.warn('Cannot schedule reminders', error),
+    );
+  }
+
+  const unsubscribe = combineUnsubscribes([
+    session.journal.subscribe(requestReconciliation),
+    session.userStore.subscribe(requestReconciliation),
+    // The permission and the time zone change without an event of their own.
+    subscribeToMinutes(services, requestReconciliation),
+  ]);
+  requestReconciliation();
+
+  return () => {
+    isStopped = true;
+    runExclusively.clearQueue();
+    unsubscribe();
+  };
+}
