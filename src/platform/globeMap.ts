@@ -1,3 +1,42 @@
+import type { Coordinates } from '@fernday/domain';
+import type { ReactNode, Ref } from 'react';
+
+export const MIN_MAP_ZOOM = 2;
+export const MAX_MAP_ZOOM = 6;
+export const MARKER_SIZE = 72;
+export const MOVE_DURATION_MS = 320;
+
+export interface MapCamera {
+  center: Coordinates;
+  /** The world is 256 × 2^zoom points wide. */
+  zoom: number;
+}
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+export interface MapMarker {
+  id: string;
+  coordinates: Coordinates;
+  accessibilityLabel: string;
+  /** A square of `MARKER_SIZE` points, which the map centres on `coordinates`. */
+  content: ReactNode;
+  onPress(): void;
+}
+
+export interface GlobeMapHandle {
+  animateCamera(camera: MapCamera): void;
+}
+
+/** A map of the bundled tiles that fills its parent. */
 export interface GlobeMapProps {
+  ref: Ref<GlobeMapHandle>;
   colorScheme: 'light' | 'dark';
+  size: MapSize;
+  initialCamera: MapCamera;
+  markers: readonly MapMarker[];
+  /** Called when a gesture or an animation ends, not on every frame. */
+  onCameraChange(camera: MapCamera): void;
 }

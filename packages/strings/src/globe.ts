@@ -1,1 +1,113 @@
-export const globeErrorMessages = {};
+import {
+  formatCoordinates,
+  GLOBE_DECIMAL_COUNT,
+  type GlobePost,
+  type GlobeReportReason,
+  type GlobeStatus,
+  HOUR_MS,
+  MINUTE_MS,
+} from '@fernday/domain';
+
+import { formatCount } from './common';
+import { mediaTypeNames, moodNames } from './moment';
+
+export const globeErrorMessages = {
+  'globe-post-gone': 'That moment has already left the globe.',
+};
+
+const GLOBE_HINTS: Record<GlobeStatus | 'pending', string> = {
+  pending: 'On its way to the globe. Friends see it too.',
+  published: 'On the globe until midnight, without your name.',
+  'invalid-media': 'This file couldn’t go on the globe, so only friends see it. Try a retake.',
+  removed: 'Taken off the globe for today after reports. Friends still see it.',
+  banned: 'Your account can’t share to the globe. Friends still see this moment.',
+};
+
+/** Returns the line under the visibility selector for a moment that is shared to the globe. */
+export function getGlobeHint(globeStatus: GlobeStatus | undefined): string {
+  return GLOBE_HINTS[globeStatus ?? 'pending'];
+}
+
+const REPORT_REASON_NAMES: Record<GlobeReportReason, string> = {
+  sexual: 'Nudity or sexual content',
+  violence: 'Violence or self-harm',
+  hate: 'Hate or harassment',
+  privacy: 'Exposes someone’s privacy',
+  spam: 'Spam or advertising',
+  other: 'Something else',
+};
+
+function formatRemainingTime(remainingMs: number): string {
+  return remainingMs < HOUR_MS
+    ? `${Math.max(Math.floor(remainingMs / MINUTE_MS), 1)} min`
+    : `${Math.round(remainingMs / HOUR_MS)} h`;
+}
+
+function describePosition(post: GlobePost): string {
+  return `near ${formatCoordinates(post, GLOBE_DECIMAL_COUNT)}`;
+}
+
+export const globeStrings = {
+  title: 'Globe',
+  loading: 'Finding today’s moments',
+  postCount: (count: number): string => `${formatCount(count, 'moment')} today`,
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showNearest: 'Show the nearest moment',
+  describePost: (post: GlobePost): string =>
+    [
+      `Someone’s ${mediaTypeNames[post.mediaType]}`,
+      post.mood && moodNames[post.mood].toLowerCase(),
+      describePosition(post),
+    ]
+      .filter(Boolean)
+      .join(', '),
+  describeCluster: (count: number, coverPost: GlobePost): string =>
+    `${formatCount(count, 'moment')} ${describePosition(coverPost)}`,
+  empty: {
+    title: 'No moments yet today',
+    body: 'Share yours and be the first. Nobody will see who it’s from.',
+    action: 'Go to Today',
+  },
+  list: {
+    worldTitle: 'Around the world',
+    areaTitle: 'Around here',
+    overline: 'Today on the globe',
+  },
+  post: {
+    title: 'Someone, today',
+    expiry: (remainingMs: number): string =>
+      `Leaves the globe in ${formatRemainingTime(remainingMs)}`,
+    position: (index: number, count: number): string => `${index + 1} of ${count}`,
+    previous: 'Previous moment',
+    next: 'Next moment',
+    showArea: 'More from around here',
+  },
+  report: {
+    action: 'Report',
+    title: 'Report this moment',
+    body: 'You won’t see it again, and whoever shared it won’t know it was you.',
+    reasons: REPORT_REASON_NAMES,
+    confirm: 'Report and hide',
+    done: 'Thank you. You won’t see it again.',
+  },
+  consent: {
+    title: 'Share on the globe?',
+    strangersTitle: 'Strangers see the moment, not you',
+    strangersBody:
+      'They get your photo or video with its sound, the mood and the weather. Never your name, note or tags.',
+    placeTitle: 'The pin is approximate',
+    placeBody: 'It’s rounded to about 10 km. Check that the picture doesn’t give away more.',
+    friendsTitle: 'Friends see it too',
+    friendsBody: 'With your name and note, as usual.',
+    expiryTitle: 'It leaves at midnight',
+    expiryBody: 'Then it becomes a Friends moment. You can take it off sooner.',
+    confirm: 'Share on the globe',
+  },
+  retake: {
+    title: 'Put the new one on the globe?',
+    body: 'Today’s moment is on the globe. If you keep it there, strangers will see this retake instead.',
+    confirm: 'Keep on the globe',
+    decline: 'Friends only',
+  },
+} as const;

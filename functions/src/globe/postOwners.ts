@@ -1,0 +1,53 @@
+import { timestampSchema } from '@fernday/domain';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+const mediaCopySchema = z.object({
+  /** The `mediaKey` of the moment that was copied. */
+  sourceKey: z.string(),
+  mediaKey: z.string(),
+  thumbKey: z.string(),
+  thumbHash: z.string(),
+});
+export type MediaCopy = z.infer<typeof mediaCopySchema>;
+
+/**
+ * Parses `globePostOwners/{momentId}`, the server's only link from a post to its owner. It outlives
+ * a withdrawal, so a moment that is shared again keeps its `postId`, its reports and its removal.
+ */
+export const postOwnerSchema = z.object({
+  postId: z.string(),
+  ownerId: z.string(),
+  samplingKey: z.number(),
+  /** The media of the live post, or null while nothing is published. */
+  mediaCopy: mediaCopySchema.nullable(),
+  /** Keys of withdrawn copies that are still to be removed from the media store. */
+  obsoleteKeys: z.array(z.string()),
+  /** The moment's last `mediaKey` that did not parse or was over the limits. */
+  invalidKey: z.string().nullable(),
+  /** The moment's `mediaKey` at the latest report, for the operator to review. */
+  reportedKey: z.string().nullable(),
+  /** Set by reports or by the operator. It lasts for the rest of the owner's day. */
+  isRemoved: z.boolean(),
+  /** True after the post has expired, while the record is kept for its reports. */
+  isArchived: z.boolean(),
+  /** When the expiry job next processes this record. */
+  expiresAt: timestampSchema,
+});
+export type PostOwner = z.infer<typeof postOwnerSchema>;
+
+export function queryPostOwners(
+  firestore: Firestore,
+  fieldName: 'postId' | 'ownerId',
+  value: string,
+): Query {
+  return firestore.collection('globePostOwners').where(fieldName, '==', value);
+}
+
+export function queryPostReports(firestore: Firestore, postId: string): Query {
+  return firestore.collection('reports').where('globePostId', '==', postId);
+}
+
+export function getPostKeyPrefix(postId: string): string {
+  return `globe/${postId}/`;
+}

@@ -1,0 +1,50 @@
+import { type ComponentType, type ReactNode, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { type GlobeMapProps, MOVE_DURATION_MS } from '@/platform/globeMap';
+
+import { getWrappedOffset, projectCoordinates } from './mercator';
+import { TileLayer } from './TileLayer';
+import { TileMapMarker } from './TileMapMarker';
+import { useAnimatedCamera } from './useAnimatedCamera';
+import { useMapGesture } from './useMapGesture';
+
+/** Creates a map that needs no map SDK. `tilesUri` is the location of assets/map-tiles. */
+export function createTileMap(tilesUri: string): ComponentType<GlobeMapProps> {
+  return function GlobeMap(props) {
+    return <TileMap tilesUri={tilesUri} {...props} />;
+  };
+}
+
+function TileMap({
+  ref,
+  tilesUri,
+  colorScheme,
+  size,
+  initialCamera,
+  markers,
+  onCameraChange,
+}: GlobeMapProps & { tilesUri: string }): ReactNode {
+  const camera = useAnimatedCamera({ initialCamera, size, onCameraChange });
+  const gesture = useMapGesture(camera, size);
+
+  useImperativeHandle(ref, () => ({
+    animateCamera({ center, zoom }) {
+      const { x, y } = projectCoordinates(center);
+      const nearestX = camera.x.get() + getWrappedOffset(camera.x.get(), x);
+      camera.animateTo({ x: nearestX, y, zoom }, MOVE_DURATION_MS);
+    },
+  }));
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} className="flex-1 overflow-hidden">
+        <TileLayer directoryUri={`${tilesUri}/${colorScheme}`} camera={camera} size={size} />
+        {markers.map(marker => (
+          <TileMapMarker key={marker.id} marker={marker} camera={camera} size={size} />
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,34 @@
+import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+
+import { getWorldSize, TILE_SIZE } from './mercator';
+
+/** MapKit can abort while it animates to a span near 180°. */
+const MAX_LONGITUDE_DELTA = 80;
+
+/** MapKit fits the whole region, so a negligible height lets the width alone set the zoom. */
+const LATITUDE_DELTA = 0.01;
+
+/** The form in which react-native-maps describes a camera. */
+interface Region {
+  latitude: number;
+  longitude: number;
+  latitudeDelta: number;
+  longitudeDelta: number;
+}
+
+export function convertToRegion({ center, zoom }: MapCamera, { width }: MapSize): Region {
+  return {
+    latitude: center.lat,
+    longitude: center.lon,
+    latitudeDelta: LATITUDE_DELTA,
+    longitudeDelta: Math.min((360 * width) / getWorldSize(zoom), MAX_LONGITUDE_DELTA),
+  };
+}
+
+export function convertToCamera(region: Region, { width }: MapSize): MapCamera {
+  const zoom = Math.log2((360 * width) / region.longitudeDelta / TILE_SIZE);
+  return {
+    center: { lat: region.latitude, lon: region.longitude },
+    zoom: Math.max(MIN_MAP_ZOOM, Math.min(zoom, MAX_MAP_ZOOM)),
+  };
+}

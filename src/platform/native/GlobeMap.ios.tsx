@@ -1,0 +1,68 @@
+import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import MapView, { Marker, UrlTile } from 'react-native-maps';
+
+import { type GlobeMapProps, MAX_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { convertToCamera, convertToRegion } from '@/platform/map/regions';
+import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@/platform/map/tiles';
+
+/** MapKit with the bundled tiles in place of Apple's map. */
+export function GlobeMap({
+  ref,
+  colorScheme,
+  size,
+  initialCamera,
+  markers,
+  onCameraChange,
+}: GlobeMapProps): ReactNode {
+  const mapRef = useRef<MapView>(null);
+  const [initialRegion] = useState(() => convertToRegion(initialCamera, size));
+  const tilesUri = `file://${encodeURI(ReactNativeBlobUtil.fs.dirs.MainBundleDir)}/map-tiles`;
+
+  useImperativeHandle(ref, () => ({
+    animateCamera: camera =>
+      mapRef.current?.animateToRegion(convertToRegion(camera, size), MOVE_DURATION_MS),
+  }));
+
+  return (
+    <MapView
+      ref={mapRef}
+      style={StyleSheet.absoluteFill}
+      userInterfaceStyle={colorScheme}
+      initialRegion={initialRegion}
+      // Its replacement, cameraZoomRange, passes the wrong type to a native setter in 1.29.
+      maxZoomLevel={MAX_MAP_ZOOM}
+      pitchEnabled={false}
+      rotateEnabled={false}
+      showsCompass={false}
+      showsPointsOfInterests={false}
+      onRegionChangeComplete={region => onCameraChange(convertToCamera(region, size))}
+    >
+      {/* Unlike LocalTile, UrlTile enlarges the last level. The key drops the other scheme's tiles. */}
+      <UrlTile
+        key={colorScheme}
+        urlTemplate={`${tilesUri}/${colorScheme}/{z}/{x}/{y}.png`}
+        tileSize={TILE_SIZE_PX}
+        maximumNativeZ={MAX_TILE_ZOOM}
+        shouldReplaceMapContent
+      />
+      {markers.map(({ id, coordinates, accessibilityLabel, content, onPress }) => (
+        <Marker
+          key={id}
+          coordinate={{ latitude: coordinates.lat, longitude: coordinates.lon }}
+          onPress={() => onPress()}
+        >
+          <View
+            accessible
+            role="button"
+            aria-label={accessibilityLabel}
+            onAccessibilityTap={onPress}
+          >
+            {content}
+          </View>
+        </Marker>
+      ))}
+    </MapView>
+  );
+}
