@@ -1,0 +1,132 @@
+import { type ErrorReason, getErrorReason } from '@fernday/domain';
+
+import type { Services } from '@/platform/services';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { createEmitter } from './emitter';
+import { getRetryDelayMs } from './retryDelay';
+
+export interface Task {
+  /** Tasks with the same id never run concurrently. */
+  id: string;
+  /** `signal` aborts when the task is no longer listed. */
+  run(signal: AbortSignal): Promise<void>;
+}
+
+type TaskState =
+  | { kind: 'running'; controller: AbortController; isRetryRequested: boolean }
+  | { kind: 'waiting'; cancelTimer: Unsubscribe }
+  | { kind: 'refused'; reason: ErrorReason };
+
+interface TaskRunnerOptions {
+  /** Returns the tasks that should be running now. A task that succeeds must change this list. */
+  listTasks(): Task[];
+  /** A retryable failure backs off and runs again. Any other waits for `retryTasks`. */
+  isRetryable(reason: ErrorReason): boolean;
+}
+
+export interface TaskRunner {
+  /** Starts the listed tasks and aborts the others. Call it whenever `listTasks` may differ. */
+  reconcileTasks(): void;
+  /** Clears the backoff or refusal of `taskIds`, or of every task. */
+  retryTasks(taskIds?: string[]): void;
+  getTaskState(taskId: string): TaskState | undefined;
+  /** Calls `listener` after each reconciliation. */
+  subscribe(listener: () => void): Unsubscribe;
+  stop(): void;
+}
+
+export function createTaskRunner(
+  { clock, logger }: Pick<Services, 'clock' | 'logger'>,
+  { listTasks, isRetryable }: TaskRunnerOptions,
+): TaskRunner {
+  const states = new Map<string, TaskState>();
+  const failureCounts = new Map<string, number>();
+  const emitter = createEmitter();
+  let isStopped = false;
+
+  function reconcileTasks(): void {
+    const tasks = isStopped ? [] : listTasks();
+    [...states.keys()].filter(id => !tasks.some(task => task.id === id)).forEach(cancelTask);
+    tasks.filter(task => !states.has(task.id)).forEach(task => void runTask(task));
+    emitter.emit();
+  }
+
+  async function runTask({ id, run }: Task): Promise<void> {
+    const controller = new AbortController();
+    const state: TaskState = { kind: 'running', controller, isRetryRequested: false };
+    states.set(id, state);
+    try {
+      await run(controller.signal);
+      resetTask(id);
+    } catch (error) {
+      if (controller.signal.aborted || state.isRetryRequested) {
+        resetTask(id);
+      } else {
+        recordFailure(id, error);
+      }
+    }
+    reconcileTasks();
+  }
+
+  function recordFailure(taskId: string, error: unknown): void {
+    logger.warn(`The task "${taskId}" failed`, error);
+    const reason = getErrorReason(error);
+    if (!isRetryable(reason)) {
+      states.set(taskId, { kind: 'refused', reason });
+      return;
+    }
+    const failureCount = (failureCounts.get(taskId) ?? 0) + 1;
+    const delayMs = getRetryDelayMs(failureCount, Math.random());
+    const cancelTimer = clock.setTimer(() => {
+      states.delete(taskId);
+      reconcileTasks();
+    }, delayMs);
+    failureCounts.set(taskId, failureCount);
+    states.set(taskId, { kind: 'waiting', cancelTimer });
+  }
+
+  function resetTask(taskId: string): void {
+    const state = states.get(taskId);
+    if (state?.kind === 'waiting') {
+      state.cancelTimer();
+    }
+    states.delete(taskId);
+    failureCounts.delete(taskId);
+  }
+
+  function cancelTask(taskId: string): void {
+    const state = states.get(taskId);
+    if (state?.kind === 'running') {
+      state.controller.abort();
+    } else {
+      resetTask(taskId);
+    }
+  }
+
+  function retryTask(taskId: string): void {
+    const state = states.get(taskId);
+    if (state?.kind === 'running') {
+      // The attempt in progress predates the cause of this retry, so its failure must not count.
+      state.isRetryRequested = true;
+    } else {
+      resetTask(taskId);
+    }
+  }
+
+  return {
+    reconcileTasks,
+    getTaskState: taskId => states.get(taskId),
+    subscribe: emitter.subscribe,
+
+    retryTasks(taskIds = [...states.keys()]) {
+      taskIds.forEach(retryTask);
+      reconcileTasks();
+    },
+
+    stop() {
+      isStopped = true;
+      reconcileTasks();
+    },
+  };
+}
