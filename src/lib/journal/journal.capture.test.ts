@@ -1,0 +1,232 @@
+import { AppError, createPlace } from '@fernday/domain';
+
+import { flushPromises } from '@/testing/flushPromises';
+import { TEST_DATE } from '@/testing/momentFactory';
+
+import { neverSettle, restartPhone, SEAL_TIME, startPhone } from './testing/testPhone';
+
+const PLACE = createPlace({ lat: 52.52, lon: 13.4 });
+
+describe('a capture', () => {
+  it('shows its original before any processing has finished', async () => {
+    const phone = await startPhone();
+    jest.spyOn(phone.mediaProcessor, 'resizePhoto').mockImplementation(neverSettle);
+
+    await phone.saveCapture('beach');
+
+    expect(phone.getStatus()).toEqual({ kind: 'uploading' });
+    expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('beach');
+    expect(await phone.readMedia(phone.getEntry()?.thumbKey)).toBe('beach');
+  });
+
+  it('reaches the server as a draft with a compressed photo and a thumbnail', async () => {
+    const phone = await startPhone();
+
+    await phone.saveCapture('beach');
+
+    expect(phone.getServerMoment()).toMatchObject({ state: 'draft', sealAt: SEAL_TIME });
+    expect([...phone.server.media.values()]).toEqual(['beach|2048px', 'beach|360px']);
+    expect(phone.getEntry()).toEqual({ ...phone.getServerMoment(), syncStatus: { kind: 'saved' } });
+  });
+
+  it('resolves the thumbnail of a video before the video is compressed', async () => {
+    const phone = await startPhone();
+    jest.spyOn(phone.mediaProcessor, 'compressVideo').mockImplementation(neverSettle);
+
+    await phone.journal.saveCapture(
+      phone.createCapture('waves', { mediaType: 'video' }),
+      'private',
+    );
+
+    expect(await phone.readMedia(phone.getEntry()?.thumbKey)).toBe('waves|frame|360px');
+  });
+
+  it('has its duration clamped to 10 s', async () => {
+    const phone = await startPhone();
+
+    await phone.saveCapture('waves', 'private', { mediaType: 'video', durationMs: 10_240.5 });
+
+    expect(phone.getServerMoment()?.durationMs).toBe(10_000);
+  });
+
+  it('keeps the file behind a displayed URI after the upload', async () => {
+    const phone = await startPhone();
+    await phone.journal.saveCapture(phone.createCapture('beach'), 'private');
+    const displayedUri = phone.mediaCache.getCachedUri(phone.getEntry()!.mediaKey);
+
+    await flushPromises();
+
+    expect(phone.getStatus()).toEqual({ kind: 'saved' });
+    expect(phone.listOutboxPaths().map(path => `file://${path}`)).toContain(displayedUri);
+  });
+
+  it('is never downloaded back', async () => {
+    let phone = await startPhone();
+    await phone.saveCapture('beach');
+
+    phone = await restartPhone(phone);
+
+    expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('beach|2048px');
+    expect(phone.server.usage.downloadCount).toBe(0);
+  });
+});
+
+describe('a retake', () => {
+  it('replaces the media and keeps the details', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    await phone.updateDetails({ mood: 'calm', note: 'Low tide' });
+
+    await phone.saveCapture('dunes');
+
+    expect(phone.server.moments.size).toBe(1);
+    expect(phone.getServerMoment()).toMatchObject({ mood: 'calm', note: 'Low tide' });
+    expect(phone.getServerMedia()).toBe('dunes|2048px');
+  });
+
+  it('removes the replaced media from the server and the phone', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+
+    await phone.saveCapture('dunes');
+
+    const contents = [...phone.server.media.values(), ...phone.fileSystem.files.values()];
+    expect(contents).not.toContainEqual(expect.stringContaining('beach'));
+  });
+
+  it('leaves the old media on the server until the new media is stored', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    jest.spyOn(phone.repositories.media, 'put').mockImplementation(neverSettle);
+
+    await phone.saveCapture('dunes');
+
+    expect(phone.getServerMedia()).toBe('beach|2048px');
+  });
+});
+
+describe('an edit', () => {
+  it('applies to a capture that is still being stored', async () => {
+    const phone = await startPhone();
+
+    await Promise.all([phone.saveCapture('beach'), phone.updateDetails({ place: PLACE })]);
+
+    expect(phone.getServerMoment()?.place).toEqual(PLACE);
+  });
+
+  it('accepts a note of 280 graphemes', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    const note = `${'a'.repeat(279)}👨‍👩‍👧‍👦`;
+
+    await phone.updateDetails({ note });
+
+    expect(phone.getServerMoment()?.note).toBe(note);
+  });
+
+  it('refuses a note of 281 graphemes', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+
+    const update = phone.updateDetails({ note: `${'a'.repeat(280)}👨‍👩‍👧‍👦` });
+
+    await expect(update).rejects.toMatchObject({ reason: 'note-too-long' });
+  });
+
+  it('stores a blank note as null', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    await phone.updateDetails({ note: 'Low tide' });
+
+    await phone.updateDetails({ note: ' \n' });
+
+    expect(phone.getEntry()?.note).toBeNull();
+  });
+
+  it('sends a place, globe and tags that were chosen offline', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    await phone.setOnline(false);
+    const details = { place: PLACE, visibility: 'globe' as const, taggedUserIds: ['ben'] };
+    await phone.updateDetails(details);
+
+    await phone.setOnline(true);
+
+    expect(phone.getServerMoment()).toMatchObject(details);
+  });
+
+  it('does not bring back a deleted moment', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    await phone.deleteMoment();
+
+    await phone.updateDetails({ place: PLACE });
+
+    expect(phone.getEntry()).toBeNull();
+    expect(phone.journal.getUnsyncedDates()).toEqual([]);
+  });
+});
+
+describe('a deletion', () => {
+  it('leaves nothing on the server or the disk', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+
+    await phone.deleteMoment();
+
+    expect(phone.server.moments.size).toBe(0);
+    expect(phone.server.media.size).toBe(0);
+    expect(phone.fileSystem.files.size).toBe(0);
+  });
+
+  it('makes the next capture a new moment without the old details', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    await phone.updateDetails({ note: 'Low tide' });
+    await phone.setOnline(false);
+    await phone.deleteMoment();
+    await phone.saveCapture('dunes');
+
+    await phone.setOnline(true);
+
+    expect(phone.getServerMoment()?.note).toBeNull();
+    expect(phone.getServerMedia()).toBe('dunes|2048px');
+  });
+});
+
+describe('a full disk', () => {
+  const storageFullError = new AppError('storage-full', 'ENOSPC');
+
+  it('fails a retake, and keeps both the old moment and the new file', async () => {
+    const phone = await startPhone();
+    await phone.saveCapture('beach');
+    const retake = phone.createCapture('dunes');
+    jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    const save = phone.journal.saveCapture(retake, 'private');
+
+    await expect(save).rejects.toMatchObject({ reason: 'storage-full' });
+    expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('beach|2048px');
+    expect(phone.fileSystem.files.get(retake.path)).toBe('dunes');
+  });
+
+  it('is reported when it stops the compression', async () => {
+    const phone = await startPhone();
+    jest.spyOn(phone.mediaProcessor, 'resizePhoto').mockRejectedValue(storageFullError);
+
+    await phone.saveCapture('beach');
+
+    expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'storage-full' });
+    expect(phone.journal.getUnsyncedDates()).toEqual([TEST_DATE]);
+  });
+
+  it('does not stop an upload when only the caches cannot be written', async () => {
+    const phone = await startPhone();
+    jest.spyOn(phone.fileSystem, 'copyFile').mockRejectedValue(storageFullError);
+    jest.spyOn(phone.storage, 'setMany').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    await phone.saveCapture('beach');
+
+    expect(phone.getStatus()).toEqual({ kind: 'saved' });
+  });
+});

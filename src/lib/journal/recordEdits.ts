@@ -1,0 +1,157 @@
+import {
+  AppError,
+  getSealTime,
+  isSealed,
+  isWithinTextLimit,
+  MAX_NOTE_LENGTH,
+  MAX_VIDEO_DURATION_MS,
+  type Moment,
+  type Visibility,
+} from '@fernday/domain';
+
+import {
+  addObsoleteKeys,
+  clearContent,
+  type LocalMedia,
+  type PendingCapture,
+  type PendingChange,
+} from '@/lib/sync/pendingChange';
+import { addRejection, rejectNote, removeRejections } from '@/lib/sync/rejections';
+import { getAllowedVisibility, isNarrower } from '@/lib/sync/visibility';
+import { omitUnchangedFields } from '@/lib/sync/writePlans';
+
+import type { Capture, MomentDetails } from './journalTypes';
+
+// Each function returns `change` with one action of the user added. `moment` is what the user sees.
+
+export function recordCapture(
+  change: PendingChange,
+  moment: Moment | null,
+  now: Date,
+  capture: Capture & { media: LocalMedia; visibility: Visibility },
+): PendingChange {
+  const { media, visibility, capturedAt } = capture;
+  const firstCapture: PendingCapture = {
+    media,
+    capturedAt,
+    durationMs: media.mediaType === 'video' ? clampDuration(capture.durationMs ?? 0) : null,
+    timeZone: capture.timeZone,
+    sealAt: getSealTime(capture.localDate, capture.timeZone).getTime(),
+    visibility,
+    visibilityChosenAt: capturedAt,
+    isRetake: false,
+  };
+  if (!moment) {
+    return { ...clearOrphanedEdits(change), capture: firstCapture };
+  }
+  if (isSealed(moment, now)) {
+    return addRejection(change, { reason: 'moment-sealed', media, note: null });
+  }
+  const retake: PendingCapture = {
+    ...firstCapture,
+    timeZone: moment.timeZone,
+    sealAt: moment.sealAt,
+    visibilityChosenAt: moment.visibilityChosenAt ?? 0,
+    isRetake: change.capture?.isRetake ?? true,
+  };
+  const nextChange = { ...discardMedia(change, moment), capture: retake };
+  return visibility === moment.visibility
+    ? nextChange
+    : recordDetails(nextChange, { ...moment, mediaKey: media.mediaKey }, now, { visibility });
+}
+
+export function recordDetails(
+  change: PendingChange,
+  moment: Moment,
+  now: Date,
+  { visibility: chosenVisibility, ...content }: Partial<MomentDetails>,
+): PendingChange {
+  const changedContent = omitUnchangedFields({ ...content, note: parseNote(content.note) }, moment);
+  const { taggedUserIds = change.taggedUserIds, ...details } = changedContent;
+  const isEditable = !isSealed(moment, now);
+  const editedMoment = isEditable ? { ...moment, ...details } : moment;
+  const visibility = getAllowedVisibility(
+    { ...editedMoment, visibility: chosenVisibility ?? moment.visibility },
+    now,
+  );
+
+  let nextChange = change;
+  if (isEditable) {
+    const hasTags = (taggedUserIds ?? moment.taggedUserIds).length > 0;
+    nextChange = {
+      ...change,
+      details: { ...change.details, ...details },
+      taggedUserIds: visibility === 'private' && hasTags ? [] : taggedUserIds,
+    };
+  } else if (details.note) {
+    nextChange = rejectNote(change, details.note, 'moment-sealed');
+  }
+  return chosenVisibility || visibility !== moment.visibility
+    ? recordVisibility(nextChange, moment, now, visibility)
+    : nextChange;
+}
+
+export function recordDeletion(change: PendingChange, moment: Moment, now: Date): PendingChange {
+  return {
+    ...discardMedia(clearContent(change), moment),
+    deletedAt: now.getTime(),
+    visibilityChoices: change.visibilityChoices.filter(choice => choice.visibility === 'private'),
+  };
+}
+
+/** Returns to `serverMoment`, but never by undoing a deletion or a narrower visibility. */
+export function recordDiscard(
+  change: PendingChange,
+  serverMoment: Moment | null,
+  now: Date,
+): PendingChange {
+  // The commit of a first capture can have succeeded without its response arriving.
+  const isDeletion = change.capture !== null && !serverMoment;
+  return {
+    ...clearContent(change),
+    deletedAt: isDeletion ? now.getTime() : change.deletedAt,
+    visibilityChoices: change.visibilityChoices.filter(
+      choice => serverMoment && isNarrower(choice.visibility, serverMoment.visibility),
+    ),
+  };
+}
+
+function recordVisibility(
+  change: PendingChange,
+  { mediaKey, visibilityChosenAt = 0 }: Moment,
+  now: Date,
+  visibility: Visibility,
+): PendingChange {
+  // A choice outranks the one that it replaces, even when that phone's clock was ahead.
+  const chosenAt = Math.max(now.getTime(), visibilityChosenAt + 1);
+  const otherChoices = change.visibilityChoices.filter(choice => choice.mediaKey !== mediaKey);
+  return {
+    ...change,
+    capture: change.capture && { ...change.capture, visibility, visibilityChosenAt: chosenAt },
+    visibilityChoices: [...otherChoices, { visibility, mediaKey, chosenAt }],
+  };
+}
+
+function discardMedia(change: PendingChange, moment: Moment): PendingChange {
+  return removeRejections(
+    addObsoleteKeys(change, moment),
+    rejection => rejection.media?.mediaKey === moment.mediaKey,
+  );
+}
+
+/** Edits of a moment that another phone has deleted must not become part of a new one. */
+function clearOrphanedEdits(change: PendingChange): PendingChange {
+  const { note } = change.details;
+  return clearContent(note ? rejectNote(change, note, 'not-found') : change);
+}
+
+function clampDuration(durationMs: number): number {
+  return Math.min(Math.max(Math.round(durationMs), 1), MAX_VIDEO_DURATION_MS);
+}
+
+function parseNote(note: string | null | undefined): string | null | undefined {
+  if (note && !isWithinTextLimit(note, MAX_NOTE_LENGTH)) {
+    throw new AppError('note-too-long', `note must have at most ${MAX_NOTE_LENGTH} graphemes`);
+  }
+  return note?.trim() === '' ? null : note;
+}

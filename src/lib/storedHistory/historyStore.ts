@@ -1,0 +1,153 @@
+import {
+  getMonthKey,
+  type LocalDate,
+  type Moment,
+  momentSchema,
+  type MonthKey,
+} from '@fernday/domain';
+import isEqual from 'fast-deep-equal';
+import { z } from 'zod';
+
+import { getAccountStorageKey } from '@/lib/storage/accountStorage';
+import { readRecord, serializeRecord } from '@/lib/storage/storedRecord';
+import { createEmitter } from '@/lib/tasks/emitter';
+import { createWriteLock } from '@/lib/tasks/writeLock';
+import type { Services } from '@/platform/services';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import {
+  type HistoryIndex,
+  historyIndexSchema,
+  indexMonth,
+  INITIAL_HISTORY_INDEX,
+  rewindRestoreCursor,
+} from './historyIndex';
+
+const monthSchema = z.array(momentSchema);
+
+export interface MomentChange {
+  localDate: LocalDate;
+  before: Moment | null;
+  after: Moment | null;
+}
+
+/** The phone's copy of the moments on the server, one record a month. */
+export interface HistoryStore {
+  getIndex(): HistoryIndex;
+  /** Returns the month's moments, oldest first, or undefined until the month is loaded. */
+  getMonth(monthKey: MonthKey): readonly Moment[] | undefined;
+  /** Also returns null when the month is not loaded. */
+  getMoment(localDate: LocalDate): Moment | null;
+  loadMonths(monthKeys: readonly MonthKey[]): Promise<void>;
+  /** Stores each of `moments` that is not older than its stored copy, atomically with the index. */
+  mergeMoments(
+    moments: Moment[],
+    updateIndex?: (index: HistoryIndex) => HistoryIndex,
+  ): Promise<void>;
+  updateMoment(
+    localDate: LocalDate,
+    update: (storedMoment: Moment | null) => Moment | null,
+  ): Promise<void>;
+  /** Also calls `listener`, with no changes, when a month is loaded or the index changes. */
+  subscribe(listener: (changes: MomentChange[]) => void): Unsubscribe;
+  close(): Promise<void>;
+}
+
+export async function openHistoryStore(
+  services: Pick<Services, 'logger' | 'storage'>,
+  userId: string,
+): Promise<HistoryStore> {
+  const getKey = (name: string): string => getAccountStorageKey(userId, 'cache', `history/${name}`);
+  const months = new Map<MonthKey, readonly Moment[]>();
+  const dirtyMonthKeys = new Set<MonthKey>();
+  const emitter = createEmitter<MomentChange[]>();
+  const lock = createWriteLock();
+  let index =
+    (await readRecord(services, getKey('index'), historyIndexSchema)) ?? INITIAL_HISTORY_INDEX;
+
+  function getMoment(localDate: LocalDate): Moment | null {
+    const moments = months.get(getMonthKey(localDate));
+    return moments?.find(moment => moment.localDate === localDate) ?? null;
+  }
+
+  async function loadMonth(monthKey: MonthKey): Promise<void> {
+    const isStored = monthKey in index.momentCountsByMonth;
+    const moments = isStored ? await readRecord(services, getKey(monthKey), monthSchema) : [];
+    // A concurrent load can finish first, and its month can have changed since.
+    if (!months.has(monthKey)) {
+      months.set(monthKey, moments ?? []);
+      index = moments ? index : rewindRestoreCursor(index, monthKey);
+    }
+  }
+
+  async function loadMonths(monthKeys: readonly MonthKey[]): Promise<void> {
+    const missingMonthKeys = [...new Set(monthKeys)].filter(monthKey => !months.has(monthKey));
+    if (missingMonthKeys.length > 0) {
+      await Promise.all(missingMonthKeys.map(loadMonth));
+      emitter.emit([]);
+    }
+  }
+
+  function applyChange({ localDate, after }: MomentChange): void {
+    const monthKey = getMonthKey(localDate);
+    const moments = (months.get(monthKey) ?? [])
+      .filter(moment => moment.localDate !== localDate)
+      .concat(after ?? [])
+      .sort((a, b) => (a.localDate < b.localDate ? -1 : 1));
+    months.set(monthKey, moments);
+    dirtyMonthKeys.add(monthKey);
+  }
+
+  /** A failed write only delays storage: the months stay dirty and the stored cursors stay behind. */
+  async function writeDirtyRecords(): Promise<void> {
+    const records = { [getKey('index')]: serializeRecord(index) };
+    for (const monthKey of dirtyMonthKeys) {
+      records[getKey(monthKey)] = serializeRecord(months.get(monthKey));
+    }
+    try {
+      await services.storage.setMany(records);
+      dirtyMonthKeys.clear();
+    } catch (error) {
+      services.logger.warn('Writing the stored history failed', error);
+    }
+  }
+
+  async function commitChanges(changes: MomentChange[], nextIndex: HistoryIndex): Promise<void> {
+    const effectiveChanges = changes.filter(({ before, after }) => !isEqual(before, after));
+    if (effectiveChanges.length === 0 && isEqual(nextIndex, index)) {
+      return;
+    }
+    effectiveChanges.forEach(applyChange);
+    index = nextIndex;
+    for (const monthKey of dirtyMonthKeys) {
+      index = indexMonth(index, monthKey, months.get(monthKey) ?? []);
+    }
+    emitter.emit(effectiveChanges);
+    await writeDirtyRecords();
+  }
+
+  return {
+    getIndex: () => index,
+    getMonth: monthKey => months.get(monthKey),
+    getMoment,
+    loadMonths,
+    subscribe: emitter.subscribe,
+    close: lock.close,
+
+    mergeMoments: (moments, updateIndex) =>
+      lock.runExclusive(async () => {
+        await loadMonths(moments.map(moment => getMonthKey(moment.localDate)));
+        const changes = moments
+          .map(after => ({ localDate: after.localDate, before: getMoment(after.localDate), after }))
+          .filter(({ before, after }) => !before || before.updatedAt <= after.updatedAt);
+        await commitChanges(changes, updateIndex?.(index) ?? index);
+      }),
+
+    updateMoment: (localDate, update) =>
+      lock.runExclusive(async () => {
+        await loadMonths([getMonthKey(localDate)]);
+        const before = getMoment(localDate);
+        await commitChanges([{ localDate, before, after: update(before) }], index);
+      }),
+  };
+}

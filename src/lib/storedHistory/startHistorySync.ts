@@ -1,0 +1,115 @@
+import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
+
+import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
+import type { Services } from '@/platform/services';
+import type { Unsubscribe } from '@/platform/subscription';
+import type { MomentRepository } from '@/repositories/momentRepository';
+
+import type { HistoryStore } from './historyStore';
+
+interface HistorySyncServices extends Pick<Services, 'appState' | 'clock' | 'logger' | 'network'> {
+  repositories: { moments: MomentRepository };
+}
+
+const RESTORE_PAGE_SIZE = 200;
+
+/** Wraps a server listener, so that the task runner resubscribes with backoff when it fails. */
+function createListenerTask(
+  id: string,
+  subscribe: (onError: (error: unknown) => void) => Unsubscribe,
+): Task {
+  return {
+    id,
+    run(signal) {
+      let unsubscribe: Unsubscribe | undefined;
+      return new Promise<void>((resolve, reject) => {
+        signal.addEventListener('abort', () => resolve());
+        unsubscribe = subscribe(reject);
+      }).finally(() => unsubscribe?.());
+    },
+  };
+}
+
+/** Keeps `history` equal to the server: restores it on a new phone, then follows every change. */
+export function startHistorySync(
+  services: HistorySyncServices,
+  userId: string,
+  history: HistoryStore,
+): Unsubscribe {
+  const repository = services.repositories.moments;
+
+  /** Precedes the first page, so that an update made during the restore is past the cursor. */
+  async function initializeUpdateCursor(): Promise<void> {
+    const updateCursor = await repository.getLastUpdateTime(userId);
+    await history.mergeMoments([], index => ({ ...index, updateCursor }));
+  }
+
+  async function restorePage(beforeDate: LocalDate): Promise<void> {
+    const moments = await repository.listMoments(userId, beforeDate, RESTORE_PAGE_SIZE);
+    const restoreCursor = moments[RESTORE_PAGE_SIZE - 1]?.localDate ?? null;
+    // Loading a corrupt month can rewind the cursor while the page is in flight.
+    await history.mergeMoments(moments, index =>
+      index.restoreCursor === beforeDate ? { ...index, restoreCursor } : index,
+    );
+  }
+
+  function storeUpdates(moments: Moment[]): Promise<void> {
+    return history.mergeMoments(moments, index => ({
+      ...index,
+      updateCursor: Math.max(index.updateCursor ?? 0, ...moments.map(moment => moment.updatedAt)),
+    }));
+  }
+
+  function storeDraft(localDate: LocalDate, moment: Moment | null): Promise<void> {
+    return moment ? history.mergeMoments([moment]) : history.updateMoment(localDate, () => null);
+  }
+
+  function createUpdatesTask(updateCursor: number): Task {
+    return createListenerTask('history/updates', onError =>
+      repository.subscribeToUpdates(
+        userId,
+        updateCursor,
+        moments => void storeUpdates(moments).catch(onError),
+        onError,
+      ),
+    );
+  }
+
+  function createDraftTask(localDate: LocalDate): Task {
+    return createListenerTask(`history/drafts/${localDate}`, onError =>
+      repository.subscribeToMoment(
+        getMomentId(userId, localDate),
+        moment => void storeDraft(localDate, moment).catch(onError),
+        onError,
+      ),
+    );
+  }
+
+  function listTasks(): Task[] {
+    const { draftDates, restoreCursor, updateCursor } = history.getIndex();
+    if (!services.network.isOnline()) {
+      return [];
+    }
+    if (updateCursor === null) {
+      return [{ id: 'history/restore', run: initializeUpdateCursor }];
+    }
+    return [
+      ...(restoreCursor ? [{ id: 'history/restore', run: () => restorePage(restoreCursor) }] : []),
+      createUpdatesTask(updateCursor),
+      ...draftDates.map(createDraftTask),
+    ];
+  }
+
+  const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
+  const subscriptions = [
+    history.subscribe(runner.reconcileTasks),
+    services.network.subscribe(runner.reconcileTasks),
+    services.appState.subscribe(() => runner.retryTasks()),
+  ];
+  runner.reconcileTasks();
+
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    runner.stop();
+  };
+}

@@ -1,0 +1,143 @@
+import type { LocalDate } from '@fernday/domain';
+
+import type { Task } from '@/lib/tasks/taskRunner';
+
+import { commitCapture } from './commitCapture';
+import { sendDeletion, sendDetails, sendTags, sendVisibility } from './editSteps';
+import { createMediaSteps } from './mediaSteps';
+import { canDelayNote, NOTE_WRITE_INTERVAL_MS } from './noteThrottle';
+import {
+  getUploadDeadline,
+  hasDetailsChange,
+  hasMediaChange,
+  listLocalMedia,
+  type LocalMedia,
+  type PendingCapture,
+  type PendingChange,
+} from './pendingChange';
+import type { SyncContext } from './syncContext';
+import { type CapturePlan, planCapture } from './writePlans';
+
+type Step = Task['run'];
+
+/** Derives from the queue what to do next. Transfers are separate tasks, so no write waits for one. */
+export interface SyncTasks {
+  listTasks(isTaskRunning: (taskId: string) => boolean): Task[];
+  /** Returns the times, past or future, at which the clock alone changes a task or a status. */
+  listWakeTimes(): number[];
+}
+
+export const getWriteTaskId = (localDate: LocalDate): string => `write/${localDate}`;
+export const getMediaTaskId = (mediaKey: string): string => `media/${mediaKey}`;
+
+/** Returns what a commit of `capture` would do if the stored copy of its moment is current. */
+export function predictOutcome(
+  { history, services }: SyncContext,
+  change: PendingChange,
+  capture: PendingCapture,
+): CapturePlan['outcome'] {
+  const storedCopy = history.getMoment(change.localDate);
+  return planCapture(change, capture, storedCopy, services.clock.now()).outcome;
+}
+
+export function createSyncTasks(context: SyncContext): SyncTasks {
+  const { clock, network } = context.services;
+  const mediaSteps = createMediaSteps(context);
+  /** Not stored: by the next start, another phone or the server can have removed the media. */
+  const uploadedMediaKeys = new Set<string>();
+  let nextNoteWriteTime = 0;
+
+  function getMediaStep(change: PendingChange, media: LocalMedia): Step | null {
+    const { capture, localDate } = change;
+    if (!media.thumbHash) {
+      return () => mediaSteps.prepareThumbnail(localDate, media);
+    }
+    if (!media.isCompressed) {
+      return () => mediaSteps.prepareMedia(localDate, media);
+    }
+    const isUploadRequired =
+      capture?.media === media &&
+      !uploadedMediaKeys.has(media.mediaKey) &&
+      predictOutcome(context, change, capture) === 'commit';
+    if (!isUploadRequired || !network.isOnline() || getPrivacyStep(change)) {
+      return null;
+    }
+    return async signal => {
+      await mediaSteps.uploadMedia(media, signal);
+      uploadedMediaKeys.add(media.mediaKey);
+    };
+  }
+
+  /** Globe is left for later: it never narrows, and it needs the place to be on the server. */
+  function getPrivacyStep(change: PendingChange): Step | null {
+    if (change.deletedAt !== null) {
+      return () => sendDeletion(context, change);
+    }
+    const choice = change.visibilityChoices.find(({ visibility }) => visibility !== 'globe');
+    return choice ? () => sendVisibility(context, change, choice) : null;
+  }
+
+  function getCommitStep(change: PendingChange, capture: PendingCapture): Step | null {
+    const { mediaKey } = capture.media;
+    const isUploaded = uploadedMediaKeys.has(mediaKey);
+    const outcome = predictOutcome(context, change, capture);
+    if (outcome === 'moment-too-late' || (outcome === 'commit' && !isUploaded)) {
+      return null;
+    }
+    return () => commitCapture(context, change, capture, isUploaded);
+  }
+
+  function getEditStep(change: PendingChange): Step | null {
+    const [globeChoice] = change.visibilityChoices;
+    const { taggedUserIds } = change;
+    const isDelayed = clock.now().getTime() < nextNoteWriteTime && canDelayNote(context, change);
+    if (hasDetailsChange(change) && !isDelayed) {
+      return async () => {
+        await sendDetails(context, change);
+        if ('note' in change.details) {
+          nextNoteWriteTime = clock.now().getTime() + NOTE_WRITE_INTERVAL_MS;
+        }
+      };
+    }
+    if (globeChoice) {
+      return () => sendVisibility(context, change, globeChoice);
+    }
+    return taggedUserIds && (() => sendTags(context, change, taggedUserIds));
+  }
+
+  function getWriteStep(change: PendingChange): Step | null {
+    const { capture } = change;
+    return (
+      getPrivacyStep(change) ?? (capture ? getCommitStep(change, capture) : getEditStep(change))
+    );
+  }
+
+  function listChangeTasks(change: PendingChange, isUploadEnding: boolean): Task[] {
+    const steps = new Map<string, Step | null>();
+    for (const media of listLocalMedia(change)) {
+      steps.set(getMediaTaskId(media.mediaKey), getMediaStep(change, media));
+    }
+    if (network.isOnline()) {
+      steps.set(getWriteTaskId(change.localDate), getWriteStep(change));
+      if (change.obsoleteKeys.length > 0 && !hasMediaChange(change) && !isUploadEnding) {
+        steps.set(`cleanup/${change.localDate}`, () => mediaSteps.removeObsoleteMedia(change));
+      }
+    }
+    return [...steps].flatMap(([id, run]) => (run ? { id, run } : []));
+  }
+
+  return {
+    listTasks: isTaskRunning =>
+      context.queue.listChanges().flatMap(change => {
+        const isUploadEnding = change.obsoleteKeys.map(getMediaTaskId).some(isTaskRunning);
+        return listChangeTasks(change, isUploadEnding);
+      }),
+
+    listWakeTimes: () => [
+      nextNoteWriteTime,
+      ...context.queue
+        .listChanges()
+        .flatMap(({ capture }) => (capture ? getUploadDeadline(capture) : [])),
+    ],
+  };
+}

@@ -1,0 +1,67 @@
+import type { FileSystem } from '@/platform/fileSystem';
+
+/** Every file holds text, and has one byte for each character. */
+export interface FakeFileSystem extends FileSystem {
+  /** Content by absolute path, oldest write first. */
+  readonly files: Map<string, string>;
+  /** Writes a file in /tmp, as a camera or an encoder does, and returns its path. */
+  createTemporaryFile(content: string, extension?: string): string;
+}
+
+export function createFakeFileSystem(): FakeFileSystem {
+  const files = new Map<string, string>();
+  let temporaryFileCount = 0;
+
+  function readFile(path: string): string {
+    const content = files.get(path);
+    if (content === undefined) {
+      throw new Error(`There is no file at path "${path}"`);
+    }
+    return content;
+  }
+
+  function writeFile(path: string, content: string): void {
+    files.delete(path);
+    files.set(path, content);
+  }
+
+  return {
+    files,
+    documentDirectory: '/documents',
+    cacheDirectory: '/cache',
+    getUri: async path => `file://${path}`,
+    getByteCount: async path => files.get(path)?.length ?? null,
+    readText: async path => readFile(path),
+    writeText: async (path, text) => writeFile(path, text),
+    copyFile: async (sourcePath, destinationPath) =>
+      writeFile(destinationPath, readFile(sourcePath)),
+
+    listFiles: async directory =>
+      [...files]
+        .filter(([path]) => path.slice(0, path.lastIndexOf('/')) === directory)
+        .map(([path, content], index) => ({
+          name: path.slice(directory.length + 1),
+          byteCount: content.length,
+          modifiedAt: index,
+        })),
+
+    async moveFile(sourcePath, destinationPath) {
+      const content = readFile(sourcePath);
+      files.delete(sourcePath);
+      writeFile(destinationPath, content);
+    },
+
+    async removePath(path) {
+      [...files.keys()]
+        .filter(filePath => filePath === path || filePath.startsWith(`${path}/`))
+        .forEach(filePath => files.delete(filePath));
+    },
+
+    createTemporaryFile(content, extension = 'jpg') {
+      temporaryFileCount += 1;
+      const path = `/tmp/${temporaryFileCount}.${extension}`;
+      writeFile(path, content);
+      return path;
+    },
+  };
+}

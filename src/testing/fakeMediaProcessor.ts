@@ -1,0 +1,33 @@
+import type { MediaProcessor, VideoMetadata } from '@/platform/mediaProcessor';
+
+import type { FakeFileSystem } from './fakeFileSystem';
+
+/**
+ * Appends each operation to the file's text, so "beach" becomes "beach|2048px". A video has the last
+ * `<width>x<height>` in its text as its size, or else 1080x1920.
+ */
+export function createFakeMediaProcessor(fileSystem: FakeFileSystem): MediaProcessor {
+  async function convertFile(path: string, operation: string, extension: string): Promise<string> {
+    const content = await fileSystem.readText(path);
+    return fileSystem.createTemporaryFile(`${content}|${operation}`, extension);
+  }
+
+  async function getVideoMetadata(path: string): Promise<VideoMetadata> {
+    const content = await fileSystem.readText(path);
+    const [, width = 1080, height = 1920] = /(\d+)x(\d+)$/.exec(content) ?? [];
+    return { width: Number(width), height: Number(height), durationMs: 5_000 };
+  }
+
+  return {
+    getVideoMetadata,
+    resizePhoto: (path, { maxLongEdgePx }) => convertFile(path, `${maxLongEdgePx}px`, 'jpg'),
+    extractVideoFrame: path => convertFile(path, 'frame', 'jpg'),
+    readPixels: async () => ({ width: 1, height: 1, rgba: Uint8Array.of(52, 127, 92, 255) }),
+
+    async compressVideo(path, { maxLongEdgePx }) {
+      const { width, height } = await getVideoMetadata(path);
+      const scale = Math.min(1, maxLongEdgePx / Math.max(width, height));
+      return convertFile(path, `${Math.round(width * scale)}x${Math.round(height * scale)}`, 'mp4');
+    },
+  };
+}

@@ -1,0 +1,139 @@
+import { AppError, isSealed, type Moment } from '@fernday/domain';
+
+import type { NetworkMonitor } from '@/platform/network';
+import type { Unsubscribe } from '@/platform/subscription';
+import type { MomentWrite } from '@/repositories/momentDocuments';
+import type { MomentRepository } from '@/repositories/momentRepository';
+
+import { authorizeWrite } from './fakeMomentRules';
+import { assertOnline } from './fakeNetwork';
+import type { FakeServer } from './fakeServer';
+
+/** One phone's connection to the moments of `server`. */
+export function createFakeMomentRepository(
+  server: FakeServer,
+  network: NetworkMonitor,
+): MomentRepository {
+  function listOwnMoments(ownerId: string): Moment[] {
+    assertOnline(network);
+    return [...server.moments.values()].filter(moment => moment.ownerId === ownerId);
+  }
+
+  /** Firestore bills one read for a query without results. */
+  function countReads(moments: Moment[]): Moment[] {
+    server.usage.documentReadCount += Math.max(moments.length, 1);
+    return moments;
+  }
+
+  function readMoment(momentId: string): Moment | null {
+    assertOnline(network);
+    server.usage.documentReadCount += 1;
+    return server.moments.get(momentId) ?? null;
+  }
+
+  /** Includes the triggers that seal a late arrival and clear the tags of a private moment. */
+  function commitWrite(momentId: string, before: Moment | null, write: MomentWrite): void {
+    const now = server.clock.now();
+    const after = authorizeWrite(momentId, before, write, now);
+    server.usage.documentWriteCount += 1;
+    if (!after) {
+      server.deleteMoment(momentId);
+      return;
+    }
+    server.saveMoment({
+      ...after,
+      state: !before && isSealed(after, now) ? 'sealed' : after.state,
+      taggedUserIds: after.visibility === 'private' ? [] : after.taggedUserIds,
+    });
+  }
+
+  /** Calls `deliver` asynchronously: at first, after server changes and after reconnecting. */
+  function listen(deliver: () => void): Unsubscribe {
+    let isSubscribed = true;
+    let isScheduled = false;
+
+    async function scheduleDelivery(): Promise<void> {
+      if (!isScheduled) {
+        isScheduled = true;
+        await Promise.resolve();
+        isScheduled = false;
+        if (isSubscribed && network.isOnline()) {
+          deliver();
+        }
+      }
+    }
+
+    const subscriptions = [server.subscribe(scheduleDelivery), network.subscribe(scheduleDelivery)];
+    void scheduleDelivery();
+    return () => {
+      isSubscribed = false;
+      subscriptions.forEach(unsubscribe => unsubscribe());
+    };
+  }
+
+  return {
+    async writeMoment(momentId, createPlan) {
+      const previousMoment = readMoment(momentId);
+      const plan = createPlan(previousMoment);
+      if (plan.write) {
+        commitWrite(momentId, previousMoment, plan.write);
+      }
+      return { previousMoment, plan };
+    },
+
+    async setTags(momentId, userIds) {
+      const moment = readMoment(momentId);
+      assertCanSetTags(moment, userIds, server.clock.now());
+      const taggedUserIds = userIds.filter(userId => !moment.untaggedUserIds?.includes(userId));
+      return server.saveMoment({ ...moment, taggedUserIds }).taggedUserIds;
+    },
+
+    async getLastUpdateTime(ownerId) {
+      const moments = listOwnMoments(ownerId).sort((a, b) => b.updatedAt - a.updatedAt);
+      return countReads(moments.slice(0, 1))[0]?.updatedAt ?? 0;
+    },
+
+    async listMoments(ownerId, beforeDate, pageSize) {
+      const moments = listOwnMoments(ownerId)
+        .filter(moment => moment.localDate < beforeDate)
+        .sort((a, b) => (a.localDate < b.localDate ? 1 : -1));
+      return countReads(moments.slice(0, pageSize));
+    },
+
+    subscribeToUpdates(ownerId, updatedAfter, listener) {
+      let lastUpdateTime = updatedAfter;
+      return listen(() => {
+        const moments = listOwnMoments(ownerId).filter(
+          ({ updatedAt }) => updatedAt > lastUpdateTime,
+        );
+        if (moments.length > 0) {
+          lastUpdateTime = Math.max(...moments.map(moment => moment.updatedAt));
+          listener(countReads(moments));
+        }
+      });
+    },
+
+    subscribeToMoment(momentId, listener) {
+      let lastMoment: Moment | null | undefined;
+      return listen(() => {
+        if ((server.moments.get(momentId) ?? null) !== lastMoment) {
+          lastMoment = readMoment(momentId);
+          listener(lastMoment);
+        }
+      });
+    },
+  };
+}
+
+function assertCanSetTags(moment: Moment | null, userIds: string[], now: Date): asserts moment {
+  if (!moment) {
+    throw new AppError('not-found', 'The moment does not exist');
+  }
+  const awaitsFirstTags = moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
+  if (isSealed(moment, now) && !awaitsFirstTags) {
+    throw new AppError('moment-sealed', 'The moment is sealed');
+  }
+  if (moment.visibility === 'private' && userIds.length > 0) {
+    throw new AppError('tags-on-private-moment', 'The moment is private');
+  }
+}

@@ -1,0 +1,79 @@
+import { getEffectiveVisibility, getMomentId, isSealed, type Moment } from '@fernday/domain';
+
+import { createEmitter } from '@/lib/tasks/emitter';
+import type { Clock } from '@/platform/clock';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { buildMoment } from './momentFactory';
+
+/** The moments and media of all users. Its methods bypass the rules, as Cloud Functions do. */
+export interface FakeServer {
+  readonly clock: Pick<Clock, 'now'>;
+  /** By moment id. */
+  readonly moments: ReadonlyMap<string, Moment>;
+  /** Content by media key. */
+  readonly media: Map<string, string>;
+  readonly usage: { documentReadCount: number; documentWriteCount: number; downloadCount: number };
+  getMoment(ownerId: string, localDate: string): Moment | null;
+  /** Adds a moment with its media. It is sealed if its day has ended. */
+  seedMoment(overrides?: Partial<Moment>): Moment;
+  /** Stores `moment` with a new `updatedAt` and notifies listeners. */
+  saveMoment(moment: Moment): Moment;
+  deleteMoment(momentId: string): void;
+  /** Runs the jobs of midnight: seals the drafts that are due and takes them off the globe. */
+  sealDueMoments(): void;
+  subscribe(listener: (momentId: string) => void): Unsubscribe;
+}
+
+export function createFakeServer(clock: Pick<Clock, 'now'>): FakeServer {
+  const moments = new Map<string, Moment>();
+  const media = new Map<string, string>();
+  const emitter = createEmitter<string>();
+  let lastUpdateTime = 0;
+
+  function saveMoment(moment: Moment): Moment {
+    // Real writes never share a timestamp, although a fake clock can stand still.
+    lastUpdateTime = Math.max(clock.now().getTime(), lastUpdateTime + 1);
+    const momentId = getMomentId(moment.ownerId, moment.localDate);
+    const savedMoment = { ...moment, updatedAt: lastUpdateTime };
+    moments.set(momentId, savedMoment);
+    emitter.emit(momentId);
+    return savedMoment;
+  }
+
+  return {
+    clock,
+    moments,
+    media,
+    usage: { documentReadCount: 0, documentWriteCount: 0, downloadCount: 0 },
+    getMoment: (ownerId, localDate) => moments.get(getMomentId(ownerId, localDate)) ?? null,
+    saveMoment,
+    subscribe: emitter.subscribe,
+
+    seedMoment(overrides) {
+      const moment = buildMoment(overrides);
+      const state = isSealed(moment, clock.now()) ? 'sealed' : 'draft';
+      media.set(moment.mediaKey, `media of ${moment.localDate}`);
+      media.set(moment.thumbKey, `thumbnail of ${moment.localDate}`);
+      return saveMoment({ ...moment, state, ...overrides });
+    },
+
+    deleteMoment(momentId) {
+      moments.delete(momentId);
+      emitter.emit(momentId);
+    },
+
+    sealDueMoments() {
+      const now = clock.now();
+      for (const moment of moments.values()) {
+        if (moment.state === 'draft' && isSealed(moment, now)) {
+          saveMoment({
+            ...moment,
+            state: 'sealed',
+            visibility: getEffectiveVisibility(moment, now),
+          });
+        }
+      }
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import type { KeyValueStorage } from '@/platform/storage';
+
+export interface FakeStorage extends KeyValueStorage {
+  readonly items: Map<string, string>;
+}
+
+export function createFakeStorage(): FakeStorage {
+  const items = new Map<string, string>();
+
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    setMany: async entries => Object.entries(entries).forEach(entry => items.set(...entry)),
+    removeMany: async keys => keys.forEach(key => items.delete(key)),
+    getAllKeys: async () => [...items.keys()],
+  };
+}
