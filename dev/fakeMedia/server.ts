@@ -7,10 +7,10 @@ import { pipeline } from 'node:stream/promises';
 import { getMediaContentType } from '@fernday/domain';
 
 import type { Clock } from '../../functions/src/dependencies';
+import { EMULATOR_HOST } from '../emulators/ports';
 import { type ObjectDirectory, openObjectDirectory } from './objectDirectory';
 import { computeSignature } from './signatures';
 
-const HOST = '127.0.0.1';
 const CORS_HEADERS = new Map([
   ['Access-Control-Allow-Origin', '*'],
   ['Access-Control-Allow-Methods', 'GET, PUT'],
@@ -35,7 +35,7 @@ function getAuthorizedKey(
   { url, method = '', headers }: IncomingMessage,
   now: Date,
 ): string | null {
-  const { pathname, searchParams } = new URL(`http://${HOST}${url}`);
+  const { pathname, searchParams } = new URL(`http://${EMULATOR_HOST}${url}`);
   const key = decodeURIComponent(pathname.slice(1));
   const expiresAt = Number(searchParams.get('expiresAt'));
   const signature = computeSignature({ method, key, expiresAt, headers });
@@ -97,10 +97,10 @@ export async function startFakeMediaServer(options: {
   const server = createServer((request, response) => {
     handleRequest(request, response).catch(() => response.destroy());
   });
-  await once(server.listen(port, HOST), 'listening');
+  await once(server.listen(port, EMULATOR_HOST), 'listening');
 
   return {
-    baseUrl: `http://${HOST}:${(server.address() as AddressInfo).port}`,
+    baseUrl: `http://${EMULATOR_HOST}:${(server.address() as AddressInfo).port}`,
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

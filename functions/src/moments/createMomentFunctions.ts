@@ -6,7 +6,7 @@ import { sealLateMoment, sealMoments } from './sealMoments';
 
 export function createMomentFunctions(getDependencies: GetDependencies): FunctionDefinitions {
   return {
-    sealMoments: defineJob(getDependencies, '*/5 * * * *', sealMoments, { memory: '512MiB' }),
+    sealMoments: defineJob(getDependencies, '*/5 * * * *', sealMoments),
     sealLateMoment: defineTrigger(getDependencies, 'moments', sealLateMoment),
   };
 }
