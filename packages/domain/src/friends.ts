@@ -1,21 +1,133 @@
 import { z } from 'zod';
 
-import { localDateSchema } from './dates';
-import { userIdSchema } from './ids';
+import { localDateSchema, timestampSchema } from './dates';
+import { momentIdSchema, userIdSchema } from './ids';
+import { momentSchema } from './moment';
+import { normalizeIdentifier } from './text';
+import { handleSchema, type Profile } from './user';
 
 export const MAX_FRIEND_COUNT = 25;
 
+/** Crockford's Base32, which leaves out the letters that are misread as digits. */
+export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+export const INVITE_CODE_LENGTH = 10;
+
+export const USER_REPORT_REASONS = [
+  'harassment',
+  'inappropriate',
+  'impersonation',
+  'spam',
+] as const;
+export type UserReportReason = (typeof USER_REPORT_REASONS)[number];
+
+/** Parses `friendships/{friendshipId}`. The inviter is the requester of an accepted invite. */
+export const friendshipSchema = z.object({
+  requesterId: z.string(),
+  addresseeId: z.string(),
+  status: z.enum(['pending', 'accepted', 'declined']),
+  createdAt: timestampSchema,
+});
+export type Friendship = z.infer<typeof friendshipSchema>;
+
+/** Parses `activity/{id}` together with its id: what `actorId` did, in the feed of `userId`. */
+export const activitySchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  actorId: z.string(),
+  kind: z.enum(['request', 'accepted', 'tagged', 'posted']),
+  /** A friendship id for `request` and `accepted`, a moment id for `tagged` and `posted`. */
+  refId: z.string(),
+  thumbnail: momentSchema.pick({ thumbKey: true, thumbHash: true }).nullable(),
+  readAt: timestampSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type Activity = z.infer<typeof activitySchema>;
+
+export interface Invite {
+  code: string;
+  expiresAt: number;
+}
+
+export interface Person {
+  userId: string;
+  profile: Profile;
+}
+
+/** Two users have one id in either order, so duplicate and crossed requests meet in one document. */
+export function getFriendshipId(userId: string, otherUserId: string): string {
+  return [userId, otherUserId].sort().join('_');
+}
+
+/** Accepts a typed code, an invite link, or a whole message that contains the link. */
+function normalizeInviteCode(input: string): string {
+  const text = normalizeIdentifier(input);
+  const code = /invite\/([a-z0-9-]+)/.exec(text)?.[1] ?? text;
+  return code
+    .replace(/[\s\p{P}]/gu, '')
+    .replace(/o/g, '0')
+    .replace(/[il]/g, '1')
+    .toUpperCase();
+}
+
+export const inviteCodeSchema = z
+  .string()
+  .overwrite(normalizeInviteCode)
+  .regex(new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`), 'invite-code-invalid');
+
+const otherUserRequestSchema = z.strictObject({ userId: userIdSchema });
+const inviteRequestSchema = z.strictObject({ code: inviteCodeSchema });
+
 export const friendRequestSchemas = {
+  findUser: z.strictObject({ handle: handleSchema }),
+  sendFriendRequest: otherUserRequestSchema,
+  acceptFriendRequest: otherUserRequestSchema,
+  declineFriendRequest: otherUserRequestSchema,
+  cancelFriendRequest: otherUserRequestSchema,
+  removeFriend: otherUserRequestSchema,
+  blockUser: otherUserRequestSchema,
+  unblockUser: otherUserRequestSchema,
+  reportUser: otherUserRequestSchema.extend({ reason: z.enum(USER_REPORT_REASONS) }),
+  getOrCreateInvite: z.strictObject({}),
+  revokeInvites: z.strictObject({}),
+  findInviter: inviteRequestSchema,
+  acceptInvite: inviteRequestSchema,
   /** Replaces the tags of the caller's moment for `localDate`. Idempotent. */
   setTags: z.strictObject({
     localDate: localDateSchema,
     taggedUserIds: z.array(userIdSchema).max(MAX_FRIEND_COUNT),
   }),
+  removeOwnTag: z.strictObject({ momentId: momentIdSchema }),
 };
 
 export interface FriendResponses {
+  findUser: Person;
+  /** `accepted` when the other user had already sent a request. */
+  sendFriendRequest: { status: 'pending' | 'accepted' };
+  acceptFriendRequest: void;
+  declineFriendRequest: void;
+  cancelFriendRequest: void;
+  removeFriend: void;
+  blockUser: void;
+  unblockUser: void;
+  reportUser: void;
+  getOrCreateInvite: Invite;
+  revokeInvites: void;
+  findInviter: Person;
+  acceptInvite: void;
   /** The tags now in force, without users who are no longer friends or who removed their tag. */
   setTags: { taggedUserIds: string[] };
+  removeOwnTag: void;
 }
 
-export const FRIEND_ERROR_REASONS = ['tags-on-private-moment'] as const;
+export const FRIEND_ERROR_REASONS = [
+  'user-not-found',
+  'user-is-self',
+  'user-blocked',
+  'already-friends',
+  'own-friend-limit-reached',
+  'other-friend-limit-reached',
+  'friend-request-not-found',
+  'invite-code-invalid',
+  'invite-not-found',
+  'tags-on-private-moment',
+] as const;

@@ -1,3 +1,196 @@
+import {
+  type Activity,
+  getInviteLink,
+  INVITE_CODE_LENGTH,
+  MAX_FRIEND_COUNT,
+  type Profile,
+  type UserReportReason,
+} from '@fernday/domain';
+
+import { formatCount } from './common';
+
+/** Returns a neutral name for a profile that is not loaded or no longer exists. */
+export function getDisplayName(profile: Profile | null | undefined): string {
+  return profile?.displayName ?? 'Someone';
+}
+
+/** Returns the first word of the name, for places too narrow for all of it. */
+export function getShortName(profile: Profile | null | undefined): string {
+  return getDisplayName(profile).replace(/ .*/, '');
+}
+
+/** Splits an invite code into two groups, which are easier to read out and to type. */
+export function formatInviteCode(code: string): string {
+  const groupLength = INVITE_CODE_LENGTH / 2;
+  return `${code.slice(0, groupLength)}-${code.slice(groupLength)}`;
+}
+
+export const friendStrings = {
+  count: (friendCount: number): string => `${friendCount} of ${MAX_FRIEND_COUNT}`,
+  handle: (handle: string): string => `@${handle}`,
+  todayList: 'Friends’ moments today',
+  friendList: 'Your friends',
+  openMoment: (name: string, details: string[]): string =>
+    [`${name}’s moment`, ...details].join(', '),
+  openStory: (name: string, hasMomentToday = false): string =>
+    `${name}’s story${hasMomentToday ? ', new today' : ''}`,
+  quietTitle: 'A quiet day so far',
+  quietBody: 'Moments your friends share today will appear here.',
+  todayUnavailableTitle: 'Today’s moments didn’t load',
+  todayUnavailableBody: 'They’ll appear as soon as we can reach Fernday.',
+  emptyTitle: 'Better with a few close friends',
+  emptyBody: 'See one moment from each other’s day. You choose what they see.',
+  invite: 'Invite a friend',
+  addByHandle: 'Add by handle',
+} as const;
+
+export const friendRequestStrings = {
+  add: 'Add friend',
+  addPerson: (name: string): string => `Add friend: ${name}`,
+  sent: 'Request sent',
+  sentTo: (name: string): string => `Request sent to ${name}`,
+  sentList: 'Waiting for an answer',
+  received: 'Wants to be friends',
+  accept: 'Accept',
+  acceptFrom: (name: string): string => `Accept ${name}’s request`,
+  acceptTitle: (name: string): string => `Be friends with ${name}?`,
+  visibilityNotice:
+    'You’ll see each other’s moments shared with friends, earlier ones too. “Only me” stays private.',
+  accepted: (name: string): string => `You and ${name} are now friends`,
+  decline: 'Decline',
+  declineFrom: (name: string): string => `Decline ${name}’s request`,
+  declined: 'Request declined. They won’t be notified.',
+  cancel: 'Cancel request',
+  cancelTo: (name: string): string => `Cancel request to ${name}`,
+  cancelled: 'Request cancelled',
+} as const;
+
+export const addFriendStrings = {
+  title: 'Add a friend',
+  handleLabel: 'Their handle',
+  handlePlaceholder: 'handle',
+  find: 'Find',
+  ownHandle: (handle: string): string => `Friends can find you as @${handle}.`,
+  alreadyFriends: 'You’re already friends.',
+  limitTitle: 'Your circle is full',
+  codeLabel: 'Have an invite code?',
+  codePlaceholder: 'ABCDE-12345',
+  openCode: 'Open',
+} as const;
+
+export const inviteStrings = {
+  cardTitle: 'Your invite',
+  codeLabel: (code: string): string => `Invite code ${[...code].join(' ')}`,
+  validity: (lastDay: string): string =>
+    `Works until ${lastDay}. Anyone who accepts it sees the moments you share with friends, earlier ones too.`,
+  share: 'Share invite link',
+  message: (name: string, code: string): string =>
+    `${name} would like to share one moment a day with you on Fernday.\n\nOpen ${getInviteLink(code)} or enter the code ${formatInviteCode(code)} under “Add a friend”.`,
+  revoke: 'Revoke this invite',
+  revokeTitle: 'Revoke this invite?',
+  revokeBody: 'Links and codes you’ve shared stop working, and you get a new one. Friends stay.',
+  revokeConfirm: 'Revoke',
+  revoked: 'Invite revoked',
+  title: 'Invite',
+  invitedBy: (name: string): string => `${name} invited you`,
+  accept: 'Accept invite',
+  ownTitle: 'This is your own invite',
+  ownBody: 'Send it to someone you’d like to share your days with.',
+  alreadyFriendsTitle: (name: string): string => `You and ${name} are already friends`,
+  alreadyFriendsBody: 'There’s nothing more to do.',
+  openStory: 'See their story',
+  unavailableTitle: 'This invite doesn’t work',
+} as const;
+
+export const activityStrings = {
+  title: 'Activity',
+  unread: 'New',
+  empty: 'Requests, tags and new moments will show up here.',
+  unavailable: 'Activity didn’t load.',
+  /** Follows the name of the person. */
+  actions: {
+    request: 'wants to be friends',
+    accepted: 'is now your friend',
+    tagged: 'tagged you',
+    posted: 'kept a moment',
+  } satisfies Record<Activity['kind'], string>,
+  pushBodies: {
+    request: 'Open Fernday to answer.',
+    accepted: 'You can see each other’s moments now.',
+    tagged: 'You’re part of their day.',
+    posted: 'Take a look at their day.',
+  } satisfies Record<Activity['kind'], string>,
+} as const;
+
+export function formatActivity(kind: Activity['kind'], actorName: string): string {
+  return `${actorName} ${activityStrings.actions[kind]}`;
+}
+
+export const storyStrings = {
+  today: 'Today',
+  list: (name: string): string => `${name}’s moments`,
+  emptyTitle: 'Nothing shared yet',
+  emptyBody: (name: string): string => `Moments ${name} shares with friends will appear here.`,
+  notFriendsTitle: 'Stories are for friends',
+  sentBody: (name: string): string => `You’ll see ${name}’s moments once they accept.`,
+  blockedTitle: 'Blocked',
+  blockedBody: 'They can’t find you, send you requests or see your story.',
+  goneTitle: 'This account is gone',
+  goneBody: 'It has been deleted, along with its moments.',
+  moreFailed: 'Earlier moments didn’t load.',
+} as const;
+
+export const personMenuStrings = {
+  open: 'More',
+  remove: 'Remove friend',
+  removeTitle: (name: string): string => `Remove ${name}?`,
+  removeBody:
+    'You’ll stop seeing each other’s moments, and tags between you are removed. They won’t be notified.',
+  removeConfirm: 'Remove',
+  removed: (name: string): string => `${name} was removed`,
+  block: 'Block',
+  blockTitle: (name: string): string => `Block ${name}?`,
+  blockBody:
+    'This ends any friendship and tags between you, and they can’t find or add you. They won’t be notified.',
+  blocked: (name: string): string => `${name} is blocked`,
+  unblock: 'Unblock',
+  unblocked: (name: string): string => `${name} is no longer blocked`,
+  report: 'Report',
+  reportTitle: (name: string): string => `Report ${name}`,
+  reportBody: 'What’s wrong? They won’t know who reported them.',
+  reportReasons: {
+    harassment: 'Bullying or harassment',
+    inappropriate: 'Inappropriate content',
+    impersonation: 'Pretending to be someone else',
+    spam: 'Spam or a scam',
+  } satisfies Record<UserReportReason, string>,
+  reportConfirm: 'Send report',
+  reported: 'Report sent. Thank you.',
+} as const;
+
+export const tagStrings = {
+  sheetTitle: 'In this moment',
+  badge: (tagCount: number): string => `${formatCount(tagCount, 'person', 'people')} tagged`,
+  more: (hiddenCount: number): string => `+${hiddenCount}`,
+  removeMe: 'Remove me',
+  removed: 'Your tag was removed',
+  pickerTitle: 'Who was there?',
+  removedOwnTag: 'Removed their tag',
+  noFriends: 'Add a friend, and you can tag them in your moments.',
+  shareFirstTitle: 'Share it with friends?',
+  shareFirstBody: 'A moment only you can see can’t have tags. All your friends will see this one.',
+  shareFirstConfirm: 'Share and tag',
+} as const;
+
 export const friendErrorMessages = {
+  'user-not-found': 'We couldn’t find anyone with that handle.',
+  'user-is-self': 'That’s you! Try a friend’s handle.',
+  'user-blocked': 'You’ve blocked this person. You can unblock them in Settings.',
+  'already-friends': addFriendStrings.alreadyFriends,
+  'own-friend-limit-reached': `You have ${MAX_FRIEND_COUNT} friends, which is the limit. Remove one to add someone new.`,
+  'other-friend-limit-reached': `They already have ${MAX_FRIEND_COUNT} friends, which is the limit.`,
+  'friend-request-not-found': 'That request is no longer open.',
+  'invite-code-invalid': `An invite code has ${INVITE_CODE_LENGTH} letters and numbers. Check it and try again.`,
+  'invite-not-found': 'It may be mistyped, expired or revoked. Ask your friend for a new invite.',
   'tags-on-private-moment': 'A moment only you can see can’t have tags.',
 };

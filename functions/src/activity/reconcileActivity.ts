@@ -1,0 +1,52 @@
+import { type Activity, DAY_MS } from '@fernday/domain';
+import type { Transaction } from 'firebase-admin/firestore';
+
+import type { Dependencies } from '../dependencies';
+
+const ACTIVITY_TTL_MS = 90 * DAY_MS;
+
+export type ActivityEvent = Pick<Activity, 'userId' | 'actorId' | 'kind' | 'refId' | 'thumbnail'>;
+
+interface ExpectedActivity {
+  refId: string;
+  events: ActivityEvent[];
+  /** When false, items are updated and deleted, but missing ones are not created. */
+  canCreate: boolean;
+}
+
+/** An event has one id however often it is reported, which makes the triggers idempotent. */
+function getActivityId({ userId, kind, refId }: ActivityEvent): string {
+  return `${userId}_${kind}_${refId}`;
+}
+
+/**
+ * Makes the activity items about `refId` match `events`, and returns the events that were new. It
+ * reads before it writes, so it must precede the other writes of `transaction`.
+ */
+export async function reconcileActivity(
+  { clock, firestore }: Dependencies,
+  transaction: Transaction,
+  { refId, events, canCreate }: ExpectedActivity,
+): Promise<ActivityEvent[]> {
+  const activity = firestore.collection('activity');
+  const { docs } = await transaction.get(activity.where('refId', '==', refId));
+
+  for (const snapshot of docs) {
+    const event = events.find(candidate => getActivityId(candidate) === snapshot.id);
+    if (!event) {
+      transaction.delete(snapshot.ref);
+    } else if (event.thumbnail?.thumbKey !== snapshot.get('thumbnail.thumbKey')) {
+      transaction.update(snapshot.ref, { thumbnail: event.thumbnail });
+    }
+  }
+
+  const existingIds = new Set(docs.map(snapshot => snapshot.id));
+  const newEvents = canCreate ? events.filter(event => !existingIds.has(getActivityId(event))) : [];
+  const createdAt = clock.now();
+  const expiresAt = new Date(createdAt.getTime() + ACTIVITY_TTL_MS);
+  for (const event of newEvents) {
+    const item = { ...event, readAt: null, createdAt, expiresAt };
+    transaction.set(activity.doc(getActivityId(event)), item);
+  }
+  return newEvents;
+}

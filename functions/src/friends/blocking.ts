@@ -1,0 +1,30 @@
+import type { CallableRequest } from '@fernday/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Caller } from '../core/callers';
+import type { Dependencies } from '../dependencies';
+import { endFriendship, updateRelationship } from './relationship';
+
+/** Also ends a friendship or a pending request in either direction. */
+export function blockUser(
+  dependencies: Dependencies,
+  { userId }: CallableRequest<'blockUser'>,
+  caller: Caller,
+): Promise<void> {
+  return updateRelationship(dependencies, caller.userId, userId, relationship => {
+    endFriendship(relationship);
+    relationship.transaction.update(relationship.caller.ref, {
+      blockedUserIds: FieldValue.arrayUnion(userId),
+    });
+  });
+}
+
+export async function unblockUser(
+  { firestore }: Dependencies,
+  { userId }: CallableRequest<'unblockUser'>,
+  caller: Caller,
+): Promise<void> {
+  await firestore
+    .doc(`users/${caller.userId}`)
+    .update({ blockedUserIds: FieldValue.arrayRemove(userId) });
+}

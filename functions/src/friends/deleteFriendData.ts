@@ -1,0 +1,52 @@
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+
+import { queryActorPushMessages } from '../activity/activityPushes';
+import { deleteDocuments, readPages } from '../core/paging';
+import { removeUserFromMoments } from '../tags/removeUserFromMoments';
+import { queryInvites } from './invites';
+
+/** The fields that hold a user id, by collection. */
+const USER_ID_FIELDS = {
+  activity: ['userId', 'actorId'],
+  reports: ['reporterId', 'reportedUserId'],
+  tags: ['taggedUserId', 'taggedById'],
+};
+
+async function removeUserFromLists(
+  firestore: Firestore,
+  fieldName: 'friendIds' | 'blockedUserIds',
+  userId: string,
+): Promise<void> {
+  const userQuery = firestore.collection('users').where(fieldName, 'array-contains', userId);
+  for await (const snapshots of readPages(userQuery)) {
+    const batch = firestore.batch();
+    for (const { ref } of snapshots) {
+      batch.update(ref, { [fieldName]: FieldValue.arrayRemove(userId) });
+    }
+    await batch.commit();
+  }
+}
+
+/** Ends every friendship and request of `userId`, which hides their moments at once. Idempotent. */
+export async function endAllFriendships(firestore: Firestore, userId: string): Promise<void> {
+  await removeUserFromLists(firestore, 'friendIds', userId);
+  await deleteDocuments(
+    firestore.collection('friendships').where('userIds', 'array-contains', userId),
+  );
+}
+
+/** Removes every friendship, tag, invite, activity item, block and report that names `userId`. */
+export async function deleteFriendData(firestore: Firestore, userId: string): Promise<void> {
+  // Friendships go first, so that no trigger creates new activity for the user afterwards.
+  await endAllFriendships(firestore, userId);
+  await removeUserFromLists(firestore, 'blockedUserIds', userId);
+  await removeUserFromMoments(firestore.collection('moments'), 'taggedUserIds', userId);
+  await removeUserFromMoments(firestore.collection('moments'), 'untaggedUserIds', userId);
+  await deleteDocuments(queryInvites(firestore, userId));
+  await deleteDocuments(queryActorPushMessages(firestore, userId));
+  for (const [collectionName, fieldNames] of Object.entries(USER_ID_FIELDS)) {
+    for (const fieldName of fieldNames) {
+      await deleteDocuments(firestore.collection(collectionName).where(fieldName, '==', userId));
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import { AppError, type CallableRequest, type CallableResponse } from '@fernday/domain';
+
+import type { Caller } from '../core/callers';
+import { consumeRateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+import { REQUEST_LIMIT } from './friendRateLimits';
+import {
+  assertCanBecomeFriends,
+  hasPendingRequest,
+  startFriendship,
+  updateRelationship,
+  writeFriendship,
+} from './relationship';
+
+/** A repeated request merges with the pending one, and crossed requests become a friendship. */
+export async function sendFriendRequest(
+  dependencies: Dependencies,
+  { userId: addresseeId }: CallableRequest<'sendFriendRequest'>,
+  { userId: requesterId }: Caller,
+): Promise<CallableResponse<'sendFriendRequest'>> {
+  await consumeRateLimit(dependencies, REQUEST_LIMIT, { userId: requesterId });
+  const now = dependencies.clock.now();
+
+  return updateRelationship(dependencies, requesterId, addresseeId, relationship => {
+    if (hasPendingRequest(relationship, relationship.other)) {
+      startFriendship(relationship, now);
+      return { status: 'accepted' };
+    }
+    assertCanBecomeFriends(relationship);
+    if (!hasPendingRequest(relationship, relationship.caller)) {
+      writeFriendship(relationship, { requesterId, addresseeId, status: 'pending' }, now);
+    }
+    return { status: 'pending' };
+  });
+}
+
+export function acceptFriendRequest(
+  dependencies: Dependencies,
+  { userId }: CallableRequest<'acceptFriendRequest'>,
+  caller: Caller,
+): Promise<void> {
+  return updateRelationship(dependencies, caller.userId, userId, relationship => {
+    if (hasPendingRequest(relationship, relationship.other)) {
+      startFriendship(relationship, dependencies.clock.now());
+    } else if (relationship.friendship?.status !== 'accepted') {
+      throw new AppError('friend-request-not-found', `User ${userId} has no pending request`);
+    }
+  });
+}
+
+export function declineFriendRequest(
+  dependencies: Dependencies,
+  { userId }: CallableRequest<'declineFriendRequest'>,
+  caller: Caller,
+): Promise<void> {
+  return updateRelationship(dependencies, caller.userId, userId, relationship => {
+    if (hasPendingRequest(relationship, relationship.other)) {
+      relationship.transaction.update(relationship.friendshipRef, { status: 'declined' });
+    }
+  });
+}
+
+export function cancelFriendRequest(
+  dependencies: Dependencies,
+  { userId }: CallableRequest<'cancelFriendRequest'>,
+  caller: Caller,
+): Promise<void> {
+  return updateRelationship(dependencies, caller.userId, userId, relationship => {
+    // Reporting success would hide from the caller that the other user now has access.
+    if (relationship.friendship?.status === 'accepted') {
+      throw new AppError('already-friends', `User ${userId} has already accepted the request`);
+    }
+    if (hasPendingRequest(relationship, relationship.caller)) {
+      relationship.transaction.delete(relationship.friendshipRef);
+    }
+  });
+}

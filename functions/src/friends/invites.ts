@@ -1,0 +1,99 @@
+import { randomInt } from 'node:crypto';
+
+import {
+  AppError,
+  type CallableRequest,
+  DAY_MS,
+  type Invite,
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  type Person,
+  timestampSchema,
+} from '@fernday/domain';
+import type { Firestore, Query } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import type { Caller } from '../core/callers';
+import { parseSnapshot } from '../core/documents';
+import { deleteDocuments } from '../core/paging';
+import { consumeRateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+import { readVisiblePerson } from './findUser';
+import { LOOKUP_LIMIT } from './friendRateLimits';
+import { startFriendship, updateRelationship } from './relationship';
+
+const INVITE_TTL_MS = 7 * DAY_MS;
+
+/** An invite closer to its expiry stays valid, but is not offered for sharing again. */
+const MIN_REMAINING_TTL_MS = 2 * DAY_MS;
+
+const inviteDocumentSchema = z.object({ inviterId: z.string(), expiresAt: timestampSchema });
+
+function generateInviteCode(): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () =>
+    INVITE_CODE_ALPHABET.charAt(randomInt(INVITE_CODE_ALPHABET.length)),
+  ).join('');
+}
+
+export function queryInvites(firestore: Firestore, inviterId: string): Query {
+  return firestore.collection('invites').where('inviterId', '==', inviterId);
+}
+
+export async function getOrCreateInvite(
+  { clock, firestore }: Dependencies,
+  _request: CallableRequest<'getOrCreateInvite'>,
+  { userId }: Caller,
+): Promise<Invite> {
+  const nowMs = clock.now().getTime();
+  const { docs } = await queryInvites(firestore, userId).get();
+  const currentInvite = docs
+    .map(snapshot => ({ code: snapshot.id, expiresAt: snapshot.get('expiresAt').toMillis() }))
+    .find(({ expiresAt }) => expiresAt - nowMs >= MIN_REMAINING_TTL_MS);
+  if (currentInvite) {
+    return currentInvite;
+  }
+
+  const invite = { code: generateInviteCode(), expiresAt: nowMs + INVITE_TTL_MS };
+  await firestore
+    .doc(`invites/${invite.code}`)
+    .create({ inviterId: userId, expiresAt: new Date(invite.expiresAt) });
+  return invite;
+}
+
+export function revokeInvites(
+  { firestore }: Dependencies,
+  _request: CallableRequest<'revokeInvites'>,
+  { userId }: Caller,
+): Promise<void> {
+  return deleteDocuments(queryInvites(firestore, userId));
+}
+
+export async function findInviter(
+  dependencies: Dependencies,
+  { code }: CallableRequest<'findInviter'>,
+  caller: Caller,
+): Promise<Person> {
+  const { clock, firestore } = dependencies;
+  await consumeRateLimit(dependencies, LOOKUP_LIMIT, { userId: caller.userId });
+  const invite = parseSnapshot(inviteDocumentSchema, await firestore.doc(`invites/${code}`).get());
+  const isValid = invite !== null && clock.now().getTime() < invite.expiresAt;
+  const inviter = isValid && (await readVisiblePerson(dependencies, invite.inviterId, caller));
+  if (!inviter) {
+    throw new AppError('invite-not-found', 'code does not belong to a valid invite');
+  }
+  return inviter;
+}
+
+/** Sharing the invite was the inviter's consent, so the friendship starts without a request. */
+export async function acceptInvite(
+  dependencies: Dependencies,
+  request: CallableRequest<'acceptInvite'>,
+  caller: Caller,
+): Promise<void> {
+  const inviter = await findInviter(dependencies, request, caller);
+  await updateRelationship(dependencies, caller.userId, inviter.userId, relationship => {
+    if (relationship.friendship?.status !== 'accepted') {
+      startFriendship(relationship, dependencies.clock.now());
+    }
+  });
+}

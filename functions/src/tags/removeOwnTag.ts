@@ -1,0 +1,25 @@
+import { type CallableRequest, momentSchema } from '@fernday/domain';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Caller } from '../core/callers';
+import { parseSnapshot } from '../core/documents';
+import type { Dependencies } from '../dependencies';
+
+/** Also succeeds without a tag to remove, so the reply does not reveal whether a moment exists. */
+export function removeOwnTag(
+  { firestore }: Dependencies,
+  { momentId }: CallableRequest<'removeOwnTag'>,
+  { userId }: Caller,
+): Promise<void> {
+  const momentRef = firestore.doc(`moments/${momentId}`);
+  return firestore.runTransaction(async transaction => {
+    const moment = parseSnapshot(momentSchema, await transaction.get(momentRef));
+    if (moment?.taggedUserIds.includes(userId)) {
+      transaction.update(momentRef, {
+        taggedUserIds: FieldValue.arrayRemove(userId),
+        untaggedUserIds: FieldValue.arrayUnion(userId),
+        updatedAt: FieldValue.serverTimestamp(),
+      });
+    }
+  });
+}
