@@ -1,0 +1,35 @@
+import { friendRequestStrings, getDisplayName } from '@fernday/strings';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { useProfile } from '@/hooks/useProfile';
+
+import { useFriendAction } from './useFriendAction';
+
+export function AddFriendButton({
+  userId,
+  size,
+}: {
+  userId: string;
+  size: 'large' | 'small';
+}): ReactNode {
+  const name = getDisplayName(useProfile(userId));
+  const sendRequest = useFriendAction(async ({ friends }) => {
+    const { status } = await friends.sendRequest(userId);
+    return status === 'accepted'
+      ? friendRequestStrings.accepted(name)
+      : friendRequestStrings.sentTo(name);
+  });
+  return (
+    <Button
+      label={friendRequestStrings.add}
+      accessibilityLabel={friendRequestStrings.addPerson(name)}
+      icon={size === 'large' ? UserPlus : undefined}
+      size={size}
+      variant={size === 'large' ? 'primary' : 'tinted'}
+      isLoading={sendRequest.isPending}
+      onPress={sendRequest.run}
+    />
+  );
+}

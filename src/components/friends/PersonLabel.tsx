@@ -1,0 +1,35 @@
+import { commonStrings, friendStrings, getDisplayName } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Avatar } from '@/components/profile/Avatar';
+import { Text } from '@/components/ui/Text';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+
+export const ROW_AVATAR_SIZE = 44;
+
+interface PersonLabelProps {
+  userId: string;
+  /** Replaces the handle. */
+  caption?: string;
+}
+
+/** A person's avatar, name and handle, for use in a row. */
+export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
+  const profile = useProfile(userId);
+  const isSelf = useSession().userId === userId;
+  return (
+    <View className="flex-1 flex-row items-center gap-3">
+      <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
+      <View className="flex-1 gap-0.5">
+        <Text weight="semibold" numberOfLines={2}>
+          {isSelf ? commonStrings.you : getDisplayName(profile)}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={caption ? 2 : 1}>
+          {caption ?? (profile && friendStrings.handle(profile.handle))}
+        </Text>
+      </View>
+    </View>
+  );
+}

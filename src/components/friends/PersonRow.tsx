@@ -1,0 +1,47 @@
+import { getDisplayName } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+
+import { PersonLabel } from './PersonLabel';
+
+/** The minimum width makes the actions wrap below the name when text is large. */
+const LABEL_CLASS = 'min-h-16 min-w-36 flex-1 flex-row items-center gap-2 py-2';
+
+interface PersonRowProps {
+  userId: string;
+  caption?: string;
+  /** Buttons at the end of the row, in place of the chevron. */
+  actions?: ReactNode;
+}
+
+/** Opens the person's story, unless it is the user's own row. */
+export function PersonRow({ userId, caption, actions }: PersonRowProps): ReactNode {
+  const navigation = useNavigation();
+  const name = getDisplayName(useProfile(userId));
+  const isSelf = useSession().userId === userId;
+  const label = <PersonLabel userId={userId} caption={caption} />;
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+      {isSelf ? (
+        <View className={LABEL_CLASS}>{label}</View>
+      ) : (
+        <Touchable
+          aria-label={caption ? `${name}, ${caption}` : name}
+          onPress={() => navigation.navigate('FriendStory', { userId })}
+          className={LABEL_CLASS}
+        >
+          {label}
+          {!actions && <Icon icon={ChevronRight} size={18} tone="muted" />}
+        </Touchable>
+      )}
+      {actions && <View className="flex-row gap-1.5 py-2">{actions}</View>}
+    </View>
+  );
+}

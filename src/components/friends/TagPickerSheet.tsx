@@ -1,0 +1,125 @@
+import type { Moment } from '@fernday/domain';
+import { commonStrings, getDisplayName, tabStrings, tagStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import Check from 'lucide-react-native/icons/check';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { type Friend, useFriends } from '@/hooks/useFriends';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useSession';
+
+import { PersonLabel } from './PersonLabel';
+
+interface FriendOptionsProps {
+  moment: Pick<Moment, 'taggedUserIds' | 'untaggedUserIds'>;
+  /** Called on every tap, so closing the sheet loses nothing. */
+  onChange(taggedUserIds: string[]): void;
+}
+
+interface TagPickerSheetProps extends FriendOptionsProps {
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function TagPickerSheet({
+  isOpen,
+  onClose,
+  moment,
+  onChange,
+}: TagPickerSheetProps): ReactNode {
+  const navigation = useNavigation();
+  const hasFriends = useUser().friendIds.length > 0;
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={tagStrings.pickerTitle} titlePosition="hidden">
+      <View className="-my-2 flex-row items-center gap-3">
+        <Text variant="heading" role="heading" className="flex-1">
+          {tagStrings.pickerTitle}
+        </Text>
+        <Button label={commonStrings.done} size="small" variant="tinted" onPress={onClose} />
+      </View>
+      {hasFriends ? (
+        <FriendOptions moment={moment} onChange={onChange} />
+      ) : (
+        <>
+          <Text tone="muted">{tagStrings.noFriends}</Text>
+          <Button
+            label={tabStrings.addFriend}
+            icon={UserPlus}
+            onPress={() => navigation.navigate('AddFriend')}
+          />
+        </>
+      )}
+    </Sheet>
+  );
+}
+
+function FriendOptions({ moment, onChange }: FriendOptionsProps): ReactNode {
+  const { haptics } = useServices();
+  const friends = useFriends();
+  const { taggedUserIds, untaggedUserIds = [] } = moment;
+
+  function toggleTag(userId: string): void {
+    haptics.playEffect('selection');
+    onChange(
+      taggedUserIds.includes(userId)
+        ? taggedUserIds.filter(id => id !== userId)
+        : [...taggedUserIds, userId],
+    );
+  }
+
+  return (
+    <View>
+      {friends.map(friend => (
+        <FriendOption
+          key={friend.userId}
+          friend={friend}
+          isTagged={taggedUserIds.includes(friend.userId)}
+          hasRemovedTag={untaggedUserIds.includes(friend.userId)}
+          onToggle={() => toggleTag(friend.userId)}
+        />
+      ))}
+    </View>
+  );
+}
+
+interface FriendOptionProps {
+  friend: Friend;
+  isTagged: boolean;
+  hasRemovedTag: boolean;
+  onToggle(): void;
+}
+
+function FriendOption({ friend, isTagged, hasRemovedTag, onToggle }: FriendOptionProps): ReactNode {
+  const caption = hasRemovedTag ? tagStrings.removedOwnTag : undefined;
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isTagged}
+      aria-label={getDisplayName(friend.profile)}
+      accessibilityHint={caption}
+      disabled={hasRemovedTag}
+      onPress={onToggle}
+      className="flex-row items-center gap-3 py-2"
+    >
+      <PersonLabel userId={friend.userId} caption={caption} />
+      {!hasRemovedTag && (
+        <View
+          className={clsx(
+            'h-7 w-7 items-center justify-center rounded-full border-[1.5px]',
+            isTagged ? 'border-primary bg-primary' : 'border-muted-foreground bg-card',
+          )}
+        >
+          {isTagged && <Icon icon={Check} size={16} tone="onPrimary" />}
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,71 @@
+import { friendRequestStrings, tagStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { type Relationship, useRelationship } from '@/hooks/useFriends';
+import { useProfile } from '@/hooks/useProfile';
+import { useSession } from '@/hooks/useSession';
+
+import { AddFriendButton } from './AddFriendButton';
+import { PersonRow } from './PersonRow';
+import { useFriendAction } from './useFriendAction';
+
+const CAPTIONS: Partial<Record<Relationship, string>> = {
+  'request-received': friendRequestStrings.received,
+  'request-sent': friendRequestStrings.sent,
+};
+
+interface TagSheetProps {
+  isOpen: boolean;
+  momentId: string;
+  taggedUserIds: string[];
+  onClose(): void;
+}
+
+export function TagSheet({ isOpen, momentId, taggedUserIds, onClose }: TagSheetProps): ReactNode {
+  const session = useSession();
+  const removeOwnTag = useFriendAction(async ({ sharedMoments }) => {
+    await sharedMoments.removeOwnTag(momentId);
+    onClose();
+    return tagStrings.removed;
+  });
+  const removeButton = (
+    <Button
+      label={tagStrings.removeMe}
+      size="small"
+      variant="destructiveTinted"
+      isLoading={removeOwnTag.isPending}
+      onPress={removeOwnTag.run}
+    />
+  );
+
+  return (
+    <Sheet isOpen={isOpen} onClose={onClose} title={tagStrings.sheetTitle}>
+      <View className="-mt-1">
+        {taggedUserIds.map(userId =>
+          userId === session.userId ? (
+            <PersonRow key={userId} userId={userId} actions={removeButton} />
+          ) : (
+            <TaggedPersonRow key={userId} userId={userId} />
+          ),
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+function TaggedPersonRow({ userId }: { userId: string }): ReactNode {
+  const relationship = useRelationship(userId);
+  const isDeleted = useProfile(userId) === null;
+  return (
+    !isDeleted && (
+      <PersonRow
+        userId={userId}
+        caption={CAPTIONS[relationship]}
+        actions={relationship === 'none' && <AddFriendButton userId={userId} size="small" />}
+      />
+    )
+  );
+}

@@ -1,0 +1,88 @@
+import { AppError, MINUTE_MS } from '@fernday/domain';
+import { v4 as createUuid } from 'uuid';
+import { z } from 'zod';
+
+import { keepSubscribed } from '@/lib/friends/keepSubscribed';
+import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
+import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import type { PushGateway } from '@/platform/pushGateway';
+import type { Services } from '@/platform/services';
+import type { Unsubscribe } from '@/platform/subscription';
+import type { AuthRepository } from '@/repositories/authRepository';
+import type { Device, PushMessage, PushRepository } from '@/repositories/pushRepository';
+
+const INSTALLATION_ID_KEY = 'installation-id';
+
+/** An older message arrived while the app was suspended or offline, and is in the feed already. */
+const MAX_MESSAGE_AGE_MS = 5 * MINUTE_MS;
+
+interface InboxServices extends Pick<Services, 'clock' | 'logger' | 'notifications' | 'storage'> {
+  repositories: { auth: Pick<AuthRepository, 'getUserId'>; push: PushRepository };
+}
+
+async function getDevice(services: InboxServices): Promise<Device> {
+  const userId = await services.repositories.auth.getUserId();
+  if (userId === null) {
+    throw new AppError('unauthenticated', 'Push registration needs a signed-in user');
+  }
+  const installationId =
+    (await readRecord(services, INSTALLATION_ID_KEY, z.uuid())) ?? createUuid();
+  await writeRecord(services, INSTALLATION_ID_KEY, installationId);
+  return { userId, token: `${userId}_${installationId}` };
+}
+
+function startDelivery(services: InboxServices, device: Device): Unsubscribe {
+  const { clock, logger, notifications, repositories } = services;
+  const seenMessageIds = new Set<string>();
+
+  async function showMessage({ payload, createdAt }: PushMessage): Promise<void> {
+    const isFresh = clock.now().getTime() - createdAt <= MAX_MESSAGE_AGE_MS;
+    if (isFresh && !(await isReminderHandled(services, payload.id))) {
+      await notifications.showNotification(payload);
+    }
+  }
+
+  return keepSubscribed<PushMessage[]>(
+    clock,
+    observer => repositories.push.subscribeToMessages(device, clock.now(), observer),
+    {
+      onValue(messages) {
+        for (const message of messages.filter(({ id }) => !seenMessageIds.has(id))) {
+          seenMessageIds.add(message.id);
+          showMessage(message).catch(error =>
+            logger.warn(`Failed to show the push message ${message.id}`, error),
+          );
+        }
+      },
+      onError(error) {
+        if (error.reason !== 'unreachable') {
+          logger.warn('The subscription to push messages failed', error);
+        }
+      },
+    },
+  );
+}
+
+/** Delivers without a push vendor: while the app runs, it shows `pushMessages` as notifications. */
+export function createInboxPushGateway(services: InboxServices): PushGateway {
+  let stopDelivery: Unsubscribe | undefined;
+  let isRegistered = false;
+
+  return {
+    async register() {
+      isRegistered = true;
+      const device = await getDevice(services);
+      stopDelivery?.();
+      stopDelivery = isRegistered ? startDelivery(services, device) : undefined;
+      return device.token;
+    },
+
+    unregister() {
+      isRegistered = false;
+      stopDelivery?.();
+    },
+
+    // These are local notifications, so `Notifications.onOpen` already reports each tap.
+    onOpen: () => () => {},
+  };
+}

@@ -1,0 +1,125 @@
+import { AppError, type LocalDate, type Moment, momentSchema } from '@fernday/domain';
+import {
+  collection,
+  doc,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  type Query,
+  query,
+  type QuerySnapshot,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+
+import { callFunction } from './callFunction';
+import type { FirebaseClients } from './firebaseClients';
+import { throwAppError, toAppError } from './firebaseErrors';
+import { observeQuery, type Observer } from './snapshotObserver';
+
+export const STORY_PAGE_SIZE = 15;
+
+const SHARED_VISIBILITIES = ['friends', 'globe'];
+
+/** Other users' moments, as far as the signed-in user may see them. */
+export interface SharedMomentRepository {
+  /** Returns the moments that seal after `now`, in no order. */
+  listTodayMoments(friendIds: string[], now: Date): Promise<Moment[]>;
+  /** Reports the moments that seal after `now`, in no order. `friendIds` must not be empty. */
+  subscribeToTodayMoments(
+    friendIds: string[],
+    now: Date,
+    observer: Observer<Moment[]>,
+  ): Unsubscribe;
+  /** Fails with `permission-denied` once the moment is deleted or private. */
+  subscribeToMoment(momentId: string, observer: Observer<Moment>): Unsubscribe;
+  /** Returns one page of the moments dated before `beforeDate`, newest first. */
+  listStoryMoments(ownerId: string, beforeDate: LocalDate | null): Promise<Moment[]>;
+  removeOwnTag(momentId: string): Promise<void>;
+}
+
+/** Another user's phone wrote these documents, so a malformed one is skipped and hides no others. */
+function parseMoments({ docs }: QuerySnapshot): Moment[] {
+  return docs.flatMap(snapshot => momentSchema.safeParse(snapshot.data()).data ?? []);
+}
+
+function listMoments(momentQuery: Query): Promise<Moment[]> {
+  return getDocsFromServer(momentQuery).then(parseMoments, throwAppError);
+}
+
+export function createSharedMomentRepository({
+  firestore,
+  functions,
+}: FirebaseClients): SharedMomentRepository {
+  const moments = collection(firestore, 'moments');
+
+  /** One query for each visibility: 25 owners times 2 visibilities exceed the 30 disjunctions. */
+  function createTodayQueries(friendIds: string[], now: Date): Query[] {
+    return SHARED_VISIBILITIES.map(visibility =>
+      query(
+        moments,
+        where('ownerId', 'in', friendIds),
+        where('visibility', '==', visibility),
+        where('sealAt', '>', now),
+      ),
+    );
+  }
+
+  return {
+    async listTodayMoments(friendIds, now) {
+      const queries = friendIds.length > 0 ? createTodayQueries(friendIds, now) : [];
+      return (await Promise.all(queries.map(listMoments))).flat();
+    },
+
+    subscribeToTodayMoments(friendIds, now, { onValue, onError }) {
+      const queries = createTodayQueries(friendIds, now);
+      const results = new Map<Query, Moment[]>();
+      return combineUnsubscribes(
+        queries.map(todayQuery =>
+          observeQuery(todayQuery, parseMoments, {
+            onError,
+            onValue(result) {
+              results.set(todayQuery, result);
+              if (results.size === queries.length) {
+                onValue([...results.values()].flat());
+              }
+            },
+          }),
+        ),
+      );
+    },
+
+    subscribeToMoment: (momentId, { onValue, onError }) =>
+      onSnapshot(
+        doc(moments, momentId),
+        { includeMetadataChanges: true },
+        snapshot => {
+          const moment = momentSchema.safeParse(snapshot.data()).data;
+          if (moment) {
+            onValue(moment);
+          } else {
+            const reason = snapshot.metadata.fromCache ? 'unreachable' : 'permission-denied';
+            onError(new AppError(reason, `moments/${momentId} is not readable`));
+          }
+        },
+        error => onError(toAppError(error)),
+      ),
+
+    listStoryMoments: (ownerId, beforeDate) =>
+      listMoments(
+        query(
+          moments,
+          where('ownerId', '==', ownerId),
+          where('visibility', 'in', SHARED_VISIBILITIES),
+          orderBy('localDate', 'desc'),
+          ...(beforeDate === null ? [] : [startAfter(beforeDate)]),
+          limit(STORY_PAGE_SIZE),
+        ),
+      ),
+
+    removeOwnTag: momentId => callFunction(functions, 'removeOwnTag', { momentId }),
+  };
+}
