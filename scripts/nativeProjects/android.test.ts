@@ -1,0 +1,121 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { LINK_PREFIX } from '@fernday/domain';
+import { widgetStrings } from '@fernday/strings';
+import { XMLParser, XMLValidator } from 'fast-xml-parser';
+
+const SOURCE_DIRECTORY = 'android/app/src/main';
+const WIDGET_LIBRARY_DIRECTORY = 'node_modules/react-native-android-widget/android/src/main';
+
+type XmlElement = Record<string, string>;
+
+function listFiles(directory: string): string[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter(entryPath => path.extname(entryPath) !== '')
+    .map(entryPath => path.join(directory, entryPath));
+}
+
+function parseXml(xmlPath: string) {
+  const options = { ignoreAttributes: false, attributeNamePrefix: '', removeNSPrefix: true };
+  return new XMLParser(options).parse(readFileSync(xmlPath));
+}
+
+/** Returns the resources that `resourcePath` defines, as `@type/name`. */
+function listResources(resourcePath: string): string[] {
+  const [type] = path.basename(path.dirname(resourcePath)).split('-');
+  if (type !== 'values') {
+    return [`@${type}/${path.parse(resourcePath).name}`];
+  }
+  const definitions = readFileSync(resourcePath, 'utf8').matchAll(/<(\w+) name="(\w+)"/g);
+  return [...definitions].map(([, tagName, name]) => `@${tagName}/${name}`);
+}
+
+const xmlPaths = listFiles(SOURCE_DIRECTORY).filter(filePath => filePath.endsWith('.xml'));
+const { manifest } = parseXml(`${SOURCE_DIRECTORY}/AndroidManifest.xml`);
+const { application } = manifest;
+
+it('has only well-formed XML files', () => {
+  const malformedPaths = xmlPaths.filter(
+    xmlPath => XMLValidator.validate(readFileSync(xmlPath, 'utf8')) !== true,
+  );
+
+  expect(malformedPaths).toEqual([]);
+});
+
+it('defines every resource that an XML file refers to', () => {
+  const resources = [SOURCE_DIRECTORY, WIDGET_LIBRARY_DIRECTORY]
+    .flatMap(directory => listFiles(`${directory}/res`))
+    .flatMap(listResources);
+
+  const references = xmlPaths.flatMap(
+    xmlPath => readFileSync(xmlPath, 'utf8').match(/@\w+\/\w+/g) ?? [],
+  );
+
+  expect(references.filter(reference => !resources.includes(reference))).toEqual([]);
+});
+
+it.each([application.name, application.activity.name, application.receiver.name])(
+  'defines the manifest’s class %s',
+  (relativeName: string) => {
+    const className = relativeName.slice(1);
+
+    const source = readFileSync(`${SOURCE_DIRECTORY}/java/app/fernday/${className}.kt`, 'utf8');
+
+    expect(source).toContain(`class ${className} :`);
+  },
+);
+
+it('requests only the permissions that the app uses', () => {
+  const requestedNames = manifest['uses-permission']
+    .filter(({ node }: XmlElement) => node !== 'remove')
+    .map(({ name }: XmlElement) => name?.replace('android.permission.', ''));
+
+  expect(requestedNames).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'RECORD_AUDIO',
+  ]);
+});
+
+it('opens the app’s links in its one activity', () => {
+  const [, linkFilter] = application.activity['intent-filter'];
+
+  expect(`${linkFilter.data.scheme}://`).toBe(LINK_PREFIX);
+  expect(application.activity.launchMode).toBe('singleTask');
+});
+
+it('describes the widget with the shared strings', () => {
+  const { resources } = parseXml(`${SOURCE_DIRECTORY}/res/values/strings.xml`);
+
+  expect(resources.string).toEqual(
+    expect.arrayContaining([
+      { name: 'widget_name', '#text': widgetStrings.name },
+      { name: 'widget_description', '#text': widgetStrings.description },
+    ]),
+  );
+});
+
+it('compiles every library against one version of Play services location', () => {
+  const buildScript = readFileSync('android/build.gradle', 'utf8');
+
+  const versions = buildScript.match(/(?<=[pP]layServicesLocationVersion = ")[\d.]+/g);
+
+  expect(versions).toEqual(['21.3.0', '21.3.0']);
+});
+
+describe('the patched widget library', () => {
+  it('does not let other apps read the rendered widget', () => {
+    const libraryXml = parseXml(`${WIDGET_LIBRARY_DIRECTORY}/AndroidManifestNew.xml`);
+
+    expect(libraryXml.manifest.application.provider.exported).toBe('false');
+  });
+
+  it('opens a link with an activity intent instead of a shared broadcast', () => {
+    const sourcePath = `${WIDGET_LIBRARY_DIRECTORY}/java/com/reactnativeandroidwidget/RNWidget.java`;
+
+    expect(readFileSync(sourcePath, 'utf8')).toContain('PendingIntent.getActivity(');
+  });
+});
