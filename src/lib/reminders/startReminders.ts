@@ -1,9 +1,9 @@
-import { getMonthKey } from '@fernday/domain';
+import { getMonthKey, MINUTE_MS } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 
 import type { Session } from '@/lib/session/sessionTypes';
-import { subscribeToMinutes } from '@/lib/time/subscribeToMinutes';
+import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
@@ -84,7 +84,7 @@ export function startReminders(services: ReminderServices, session: ReminderSess
     session.journal.subscribe(requestReconciliation),
     session.userStore.subscribe(requestReconciliation),
     // The permission and the time zone change without an event of their own.
-    subscribeToMinutes(services, requestReconciliation),
+    subscribeToTicks(services, MINUTE_MS, requestReconciliation),
   ]);
   requestReconciliation();
 
