@@ -1,0 +1,74 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildMapTiles } from '../buildMapTiles';
+import { type Platform, REACT_NATIVE_CLI_PATH } from '../reactNativeCli';
+import { findDevelopmentSources } from './developmentSources';
+
+const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
+  darwin: 'osx-bin',
+  linux: 'linux64-bin',
+  win32: 'win64-bin',
+};
+const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_NAMES[process.platform]}/hermesc`;
+
+const MEGABYTE = 1_000_000;
+
+interface BundleSize {
+  javaScriptMegabytes: number;
+  /** What the app ships: bytecode, assets and map tiles. */
+  totalMegabytes: number;
+}
+
+function runCommand(command: string, commandArguments: string[]): void {
+  execFileSync(command, commandArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
+}
+
+function getDirectoryByteCount(directory: string): number {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .map(entryPath => statSync(path.join(directory, entryPath)))
+    .filter(stats => stats.isFile())
+    .reduce((sum, stats) => sum + stats.size, 0);
+}
+
+function assertNoDevelopmentSources(sourceMapPath: string): void {
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  const developmentSources = findDevelopmentSources(sources, process.cwd());
+  if (developmentSources.length > 0) {
+    throw new Error(`${sourceMapPath} lists development code:\n${developmentSources.join('\n')}`);
+  }
+}
+
+/** Writes the minified bundle, its Hermes bytecode and its assets to `build/<platform>/`. */
+export async function buildReleaseBundle(platform: Platform): Promise<BundleSize> {
+  const outputDirectory = `build/${platform}`;
+  const bundlePath = `${outputDirectory}/index.bundle`;
+  const sourceMapPath = `${bundlePath}.map`;
+  const bytecodePath = `${outputDirectory}/index.hbc`;
+  const assetDirectory = `${outputDirectory}/assets`;
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  runCommand(process.execPath, [
+    REACT_NATIVE_CLI_PATH,
+    'bundle',
+    '--entry-file=index.js',
+    `--platform=${platform}`,
+    '--dev=false',
+    '--minify=true',
+    `--bundle-output=${bundlePath}`,
+    `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${assetDirectory}`,
+  ]);
+  assertNoDevelopmentSources(sourceMapPath);
+  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  await buildMapTiles();
+  cpSync('assets/map-tiles', `${assetDirectory}/map-tiles`, { recursive: true });
+
+  return {
+    javaScriptMegabytes: statSync(bundlePath).size / MEGABYTE,
+    totalMegabytes:
+      (statSync(bytecodePath).size + getDirectoryByteCount(assetDirectory)) / MEGABYTE,
+  };
+}
