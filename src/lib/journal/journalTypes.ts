@@ -62,6 +62,8 @@ export interface JournalSummary {
   entryCount: number;
   /** True until the first download of the account's history on this phone is complete. */
   isRestoring: boolean;
+  /** Why that download last failed. Null while an attempt runs and while the phone is offline. */
+  restoreError: unknown;
 }
 
 /**
@@ -81,12 +83,15 @@ export interface Journal {
   getRejectedContents(): readonly RejectedContent[];
   /** Reads stored months into memory. Months already loaded cost nothing. */
   loadMonths(monthKeys: readonly MonthKey[]): Promise<void>;
+  /** Repeats a failed download of history without waiting for its backoff. */
+  retryRestore(): void;
 
   /** Creates the day's moment, or replaces its media and keeps its details. */
   saveCapture(capture: Capture, visibility: Visibility): Promise<void>;
   /**
    * Changing to private clears the tags, and removing the place changes globe to friends. On a
-   * sealed moment only `visibility` applies, and a changed `note` becomes rejected content.
+   * sealed moment only `visibility` applies, and a changed `note` of any length is kept as
+   * rejected content.
    */
   updateDetails(localDate: LocalDate, details: Partial<MomentDetails>): Promise<void>;
   deleteMoment(localDate: LocalDate): Promise<void>;

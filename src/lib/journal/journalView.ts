@@ -1,6 +1,7 @@
 import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
+import type { HistorySync } from '@/lib/storedHistory/startHistorySync';
 import { applyPendingChange } from '@/lib/sync/applyPendingChange';
 import { hasUnsyncedEdits } from '@/lib/sync/pendingChange';
 import type { SyncEngine } from '@/lib/sync/startSyncEngine';
@@ -62,6 +63,7 @@ function mergeEntries(
 export function createJournalView(
   { history, queue }: SyncContext,
   engine: SyncEngine,
+  historySync: HistorySync,
 ): JournalView {
   const monthViews = new Map<MonthKey, MonthView>();
   const emitter = createEmitter();
@@ -92,6 +94,7 @@ export function createJournalView(
         .sort(),
       entryCount: Object.values(entryCounts).reduce((sum, count) => sum + count, 0),
       isRestoring: restoreCursor !== null,
+      restoreError: historySync.getRestoreError(),
     };
   }
 
@@ -128,13 +131,16 @@ export function createJournalView(
     return entries;
   }
 
-  engine.subscribe(() => {
+  function refreshView(): void {
     overrides = reuseIfEqual(overrides, listOverrides());
     summary = reuseIfEqual(summary, createSummary());
     unsyncedDates = reuseIfEqual(unsyncedDates, listUnsyncedDates());
     rejectedContents = reuseIfEqual(rejectedContents, listRejectedContents());
     emitter.emit();
-  });
+  }
+
+  engine.subscribe(refreshView);
+  historySync.subscribe(refreshView);
 
   return {
     subscribe: emitter.subscribe,

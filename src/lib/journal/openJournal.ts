@@ -37,19 +37,20 @@ export async function openJournal(
   ]);
 
   const engine = startSyncEngine(context);
-  const stopHistorySync = startHistorySync(services, userId, history);
+  const historySync = startHistorySync(services, userId, history);
   const stopUploadWarnings = startUploadWarnings(context);
   const editor = createJournalEditor(context, engine, userId);
 
   return {
-    ...createJournalView(context, engine),
+    ...createJournalView(context, engine, historySync),
     ...editor,
     loadMonths: history.loadMonths,
+    retryRestore: historySync.retryRestore,
     retrySync: async localDate => engine.retryDate(localDate),
 
     async close() {
       engine.stop();
-      stopHistorySync();
+      historySync.stop();
       await editor.close();
       stopUploadWarnings();
       await Promise.all([queue.close(), history.close()]);

@@ -15,6 +15,7 @@ import {
   type LocalMedia,
   type PendingCapture,
   type PendingChange,
+  type Rejection,
 } from '@/lib/sync/pendingChange';
 import { addRejection, rejectNote, removeRejections } from '@/lib/sync/rejections';
 import { getAllowedVisibility, isNarrower } from '@/lib/sync/visibility';
@@ -66,26 +67,15 @@ export function recordDetails(
   now: Date,
   { visibility: chosenVisibility, ...content }: Partial<MomentDetails>,
 ): PendingChange {
-  const changedContent = omitUnchangedFields({ ...content, note: parseNote(content.note) }, moment);
-  const { taggedUserIds = change.taggedUserIds, ...details } = changedContent;
-  const isEditable = !isSealed(moment, now);
-  const editedMoment = isEditable ? { ...moment, ...details } : moment;
+  const note = content.note?.trim() === '' ? null : content.note;
+  const changedContent = omitUnchangedFields({ ...content, note }, moment);
   const visibility = getAllowedVisibility(
-    { ...editedMoment, visibility: chosenVisibility ?? moment.visibility },
+    { ...moment, ...changedContent, visibility: chosenVisibility ?? moment.visibility },
     now,
   );
-
-  let nextChange = change;
-  if (isEditable) {
-    const hasTags = (taggedUserIds ?? moment.taggedUserIds).length > 0;
-    nextChange = {
-      ...change,
-      details: { ...change.details, ...details },
-      taggedUserIds: visibility === 'private' && hasTags ? [] : taggedUserIds,
-    };
-  } else if (details.note) {
-    nextChange = rejectNote(change, details.note, 'moment-sealed');
-  }
+  const nextChange = isSealed(moment, now)
+    ? recordLateNote(change, changedContent.note)
+    : recordContent(change, { ...moment, visibility }, changedContent);
   return chosenVisibility || visibility !== moment.visibility
     ? recordVisibility(nextChange, moment, now, visibility)
     : nextChange;
@@ -114,6 +104,32 @@ export function recordDiscard(
       choice => serverMoment && isNarrower(choice.visibility, serverMoment.visibility),
     ),
   };
+}
+
+function recordContent(
+  change: PendingChange,
+  moment: Moment,
+  content: Partial<Omit<MomentDetails, 'visibility'>>,
+): PendingChange {
+  const { taggedUserIds = change.taggedUserIds, ...details } = content;
+  if (details.note && !isWithinTextLimit(details.note, MAX_NOTE_LENGTH)) {
+    throw new AppError('note-too-long', `note must have at most ${MAX_NOTE_LENGTH} graphemes`);
+  }
+  const hasTags = (taggedUserIds ?? moment.taggedUserIds).length > 0;
+  return {
+    ...change,
+    details: { ...change.details, ...details },
+    taggedUserIds: moment.visibility === 'private' && hasTags ? [] : taggedUserIds,
+  };
+}
+
+/** Autosave submits a note several times, and each version replaces the one before it. */
+function recordLateNote(change: PendingChange, note: string | null | undefined): PendingChange {
+  const isEarlierVersion = ({ media, reason }: Rejection): boolean =>
+    media === null && reason === 'moment-sealed';
+  return note
+    ? rejectNote(removeRejections(change, isEarlierVersion), note, 'moment-sealed')
+    : change;
 }
 
 function recordVisibility(
@@ -147,11 +163,4 @@ function clearOrphanedEdits(change: PendingChange): PendingChange {
 
 function clampDuration(durationMs: number): number {
   return Math.min(Math.max(Math.round(durationMs), 1), MAX_VIDEO_DURATION_MS);
-}
-
-function parseNote(note: string | null | undefined): string | null | undefined {
-  if (note && !isWithinTextLimit(note, MAX_NOTE_LENGTH)) {
-    throw new AppError('note-too-long', `note must have at most ${MAX_NOTE_LENGTH} graphemes`);
-  }
-  return note?.trim() === '' ? null : note;
 }

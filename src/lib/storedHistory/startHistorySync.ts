@@ -11,7 +11,16 @@ interface HistorySyncServices extends Pick<Services, 'appState' | 'clock' | 'log
   repositories: { moments: MomentRepository };
 }
 
+export interface HistorySync {
+  /** Returns the failure that the restore is backing off from, or null. */
+  getRestoreError(): unknown;
+  retryRestore(): void;
+  subscribe(listener: () => void): Unsubscribe;
+  stop(): void;
+}
+
 const RESTORE_PAGE_SIZE = 200;
+const RESTORE_TASK_ID = 'history/restore';
 
 /** Wraps a server listener, so that the task runner resubscribes with backoff when it fails. */
 function createListenerTask(
@@ -35,7 +44,7 @@ export function startHistorySync(
   services: HistorySyncServices,
   userId: string,
   history: HistoryStore,
-): Unsubscribe {
+): HistorySync {
   const repository = services.repositories.moments;
 
   /** Precedes the first page, so that an update made during the restore is past the cursor. */
@@ -91,10 +100,10 @@ export function startHistorySync(
       return [];
     }
     if (updateCursor === null) {
-      return [{ id: 'history/restore', run: initializeUpdateCursor }];
+      return [{ id: RESTORE_TASK_ID, run: initializeUpdateCursor }];
     }
     return [
-      ...(restoreCursor ? [{ id: 'history/restore', run: () => restorePage(restoreCursor) }] : []),
+      ...(restoreCursor ? [{ id: RESTORE_TASK_ID, run: () => restorePage(restoreCursor) }] : []),
       createUpdatesTask(updateCursor),
       ...draftDates.map(createDraftTask),
     ];
@@ -108,8 +117,18 @@ export function startHistorySync(
   ];
   runner.reconcileTasks();
 
-  return () => {
-    subscriptions.forEach(unsubscribe => unsubscribe());
-    runner.stop();
+  return {
+    retryRestore: () => runner.retryTasks([RESTORE_TASK_ID]),
+    subscribe: runner.subscribe,
+
+    getRestoreError() {
+      const state = runner.getTaskState(RESTORE_TASK_ID);
+      return state?.kind === 'waiting' ? state.error : null;
+    },
+
+    stop() {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      runner.stop();
+    },
   };
 }

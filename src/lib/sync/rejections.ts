@@ -17,16 +17,12 @@ export function removeRejections(
   return { ...change, rejections: change.rejections.filter(rejection => !isRemoved(rejection)) };
 }
 
-/** Autosave submits a note several times as it grows, so only its longest version is kept. */
+/** Adds nothing when the user has typed on, and the longer note is already kept. */
 export function rejectNote(
   change: PendingChange,
   note: string,
   reason: ErrorReason,
 ): PendingChange {
-  if (change.rejections.some(rejection => rejection.note?.startsWith(note))) {
-    return change;
-  }
-  const isShorterVersion = (rejection: Rejection): boolean =>
-    rejection.media === null && note.startsWith(rejection.note ?? '');
-  return addRejection(removeRejections(change, isShorterVersion), { reason, media: null, note });
+  const isKept = change.rejections.some(rejection => rejection.note?.startsWith(note));
+  return isKept ? change : addRejection(change, { reason, media: null, note });
 }

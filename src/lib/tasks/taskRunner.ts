@@ -15,7 +15,7 @@ export interface Task {
 
 type TaskState =
   | { kind: 'running'; controller: AbortController; isRetryRequested: boolean }
-  | { kind: 'waiting'; cancelTimer: Unsubscribe }
+  | { kind: 'waiting'; error: unknown; cancelTimer: Unsubscribe }
   | { kind: 'refused'; reason: ErrorReason };
 
 interface TaskRunnerOptions {
@@ -83,7 +83,7 @@ export function createTaskRunner(
       reconcileTasks();
     }, delayMs);
     failureCounts.set(taskId, failureCount);
-    states.set(taskId, { kind: 'waiting', cancelTimer });
+    states.set(taskId, { kind: 'waiting', error, cancelTimer });
   }
 
   function resetTask(taskId: string): void {
