@@ -1,1 +1,169 @@
-export const accountErrorMessages = {};
+import { DELETE_CONFIRMATION } from '@fernday/domain';
+
+import { formatCount } from './common';
+
+const BYTES_PER_MB = 1_000_000;
+
+/** Formats a file size as "0.4 MB", "84 MB" or "2.9 GB". */
+function formatFileSize(byteCount: number): string {
+  const megabytes = Math.max(0.1, byteCount / BYTES_PER_MB);
+  if (Math.round(megabytes) >= 1_000) {
+    return `${(megabytes / 1_000).toFixed(1)} GB`;
+  }
+  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+}
+
+export const accountErrorMessages = {
+  'export-unavailable': 'This export is no longer available. Start a new one.',
+  'confirmation-incorrect': `Type ${DELETE_CONFIRMATION}, in capital letters.`,
+};
+
+export const settingsStrings = {
+  title: 'Settings',
+  groups: { everyDay: 'Every day', privacy: 'Privacy', data: 'Your data', about: 'About' },
+  editProfile: (name: string, handle: string): string => `Edit profile: ${name}, @${handle}`,
+  reminder: {
+    toggle: 'Daily reminder',
+    time: 'Remind me at',
+    timeHint: 'One gentle nudge, and only if today has no moment yet.',
+    deniedTitle: 'Reminders are off',
+    deniedBody: 'Notifications aren’t allowed for Fernday. Turn them on in your phone’s settings.',
+  },
+  appearance: {
+    title: 'Appearance',
+    hint: 'Pick a colour. Light and dark follow your phone.',
+    accentNames: { green: 'Green', rose: 'Rose', purple: 'Purple' },
+  },
+  defaultVisibility: {
+    row: 'New moments',
+    title: 'Who sees new moments?',
+    hint: 'You can change it for any moment. Earlier ones stay as they are.',
+    descriptions: {
+      private: 'Private until you share it',
+      friends: 'Shared as soon as you keep it',
+    },
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    body: 'Your journal will be here when you sign back in.',
+    unsyncedBody: (count: number): string =>
+      count === 1
+        ? '1 moment hasn’t finished uploading. It stays on this phone until you sign back in here.'
+        : `${count} moments haven’t finished uploading. They stay on this phone until you sign back in here.`,
+    cancel: 'Stay signed in',
+  },
+  about: {
+    terms: 'Terms',
+    privacy: 'Privacy notice',
+    support: 'Contact support',
+    supportSubject: (version: string): string => `Fernday ${version}`,
+    supportAddress: (email: string): string => `Write to us at ${email}`,
+    version: (version: string): string => `Version ${version}`,
+  },
+} as const;
+
+export const editProfileStrings = {
+  title: 'Your profile',
+  handleHint: (handle: string): string => `Friends find you as @${handle}.`,
+  saved: 'Profile saved',
+  discardTitle: 'Discard your changes?',
+  discardBody: 'Your profile will stay as it was.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+} as const;
+
+export const hiddenDaysStrings = {
+  title: 'Hidden days',
+  hint: 'These days stay in your calendar, but never appear in On this day or a recap.',
+  unhide: 'Unhide',
+  unhideDate: (date: string): string => `Unhide ${date}`,
+  emptyTitle: 'No hidden days',
+  emptyBody: 'If you’d rather not be reminded of a day, open it and choose Hide from memories.',
+  emptyAction: 'Open the calendar',
+} as const;
+
+export const blockedPeopleStrings = {
+  title: 'Blocked people',
+  hint: 'They can’t add you or see what you share with friends, and they aren’t told.',
+  unblock: 'Unblock',
+  unblockPerson: (name: string): string => `Unblock ${name}`,
+  confirmTitle: (name: string | undefined): string => `Unblock ${name ?? 'this person'}?`,
+  confirmBody: 'They can send you a friend request again. You won’t be friends unless you accept.',
+  unblocked: 'Unblocked',
+  emptyTitle: 'Nobody is blocked',
+  emptyBody: 'You can block someone from their story. They’re never told.',
+} as const;
+
+export const exportStrings = {
+  row: 'Export everything',
+  title: 'Export',
+  states: {
+    none: {
+      title: 'Your journal, to keep',
+      body: 'Everything you’ve kept, in one ZIP file that opens on any computer.',
+      action: 'Create export',
+    },
+    queued: {
+      title: 'Packing up your journal',
+      body: 'This can take a few minutes. You can leave and come back.',
+      action: 'Preparing…',
+    },
+    failed: {
+      title: 'That export didn’t finish',
+      body: 'Something went wrong on our side. Your moments are safe.',
+      action: 'Try again',
+    },
+    expired: {
+      title: 'Your last export has expired',
+      body: 'We keep each one for 24 hours. A new one is a tap away.',
+      action: 'Create export',
+    },
+  },
+  readyTitle: 'Your export is ready',
+  summary: (momentCount: number, byteCount: number): string =>
+    `${formatCount(momentCount, 'moment')} · ${formatFileSize(byteCount)}`,
+  availableUntil: (time: string, isToday: boolean): string =>
+    `Available until ${time} ${isToday ? 'today' : 'tomorrow'}`,
+  download: 'Download',
+  restart: 'Start a new export',
+  downloadingTitle: 'Downloading your journal',
+  downloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
+  finishing: 'Finishing up…',
+  downloadedTitle: 'Choose where to keep it',
+  downloadedBody: 'Save it before you leave this screen. It includes your private moments.',
+  share: 'Share',
+  saved: 'Saved to your files',
+  missingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
+  missingBody: 'Everything else is included, and account.json lists what is missing.',
+  contents: {
+    title: 'What’s inside',
+    media: { title: 'Photos and videos', body: 'Named by date, even those only on this phone' },
+    details: { title: 'The details', body: 'Every note, mood, place and tag' },
+    account: { title: 'Your account', body: 'Profile, settings and friends' },
+  },
+  fileName: (localDate: string): string => `fernday-${localDate}.zip`,
+} as const;
+
+export const deleteAccountStrings = {
+  title: 'Delete account',
+  warning: 'This can’t be undone, even for sealed moments.',
+  exportTitle: 'Take your journal with you',
+  exportBody: 'Save a copy of every moment before you go.',
+  exportAction: 'Export first',
+  consequences: {
+    title: 'What happens',
+    immediate: {
+      title: 'Straight away',
+      body: 'You’re signed out everywhere. Friends and the globe stop seeing your moments.',
+    },
+    eventual: {
+      title: 'Within 24 hours',
+      body: (handle: string): string =>
+        `Your photos, videos, notes, tags and friendships are erased, and @${handle} is released.`,
+    },
+  },
+  confirmationLabel: `Type ${DELETE_CONFIRMATION} to confirm`,
+  action: 'Delete my account',
+  done: 'Your account has been deleted',
+} as const;

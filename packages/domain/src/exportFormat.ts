@@ -1,0 +1,83 @@
+import { getMomentId } from './ids';
+import { MEDIA_FILE_EXTENSIONS } from './mediaKeys';
+import { getEffectiveVisibility, isSealed, type Moment, type Weather } from './moment';
+import type { Profile } from './user';
+
+/** Increase this when a field is removed or changes meaning. docs/export.md describes the format. */
+export const EXPORT_FORMAT_VERSION = 1;
+export const EXPORT_CONTENT_TYPE = 'application/zip';
+export const EXPORT_MOMENTS_PATH = 'moments.json';
+
+/** `handle` and `displayName` are null when the person's account is deleted. */
+export interface ExportedPerson {
+  id: string;
+  handle: string | null;
+  displayName: string | null;
+}
+
+/** One entry of moments.json. Instants are ISO 8601 strings in UTC. */
+export interface ExportedMoment extends Pick<
+  Moment,
+  | 'localDate'
+  | 'timeZone'
+  | 'mediaType'
+  | 'durationMs'
+  | 'mood'
+  | 'note'
+  | 'place'
+  | 'visibility'
+  | 'state'
+> {
+  id: string;
+  file: string;
+  isFileMissing: boolean;
+  weather: (Omit<Weather, 'fetchedAt'> & { fetchedAt: string }) | null;
+  tags: ExportedPerson[];
+  source: 'server' | 'phone';
+  capturedAt: string;
+  sealAt: string;
+  createdAt: string;
+  updatedAt: string;
+}
+
+export function formatInstant(timeMs: number): string {
+  return new Date(timeMs).toISOString();
+}
+
+/** Returns the path of a moment's media inside the archive. */
+export function getExportMediaPath(moment: Pick<Moment, 'localDate' | 'mediaType'>): string {
+  return `media/${moment.localDate}.${MEDIA_FILE_EXTENSIONS[moment.mediaType]}`;
+}
+
+export function toExportedPerson(id: string, profile: Profile | null): ExportedPerson {
+  return { id, handle: profile?.handle ?? null, displayName: profile?.displayName ?? null };
+}
+
+export function toExportedMoment(
+  moment: Moment,
+  { isFileMissing, tags, source }: Pick<ExportedMoment, 'isFileMissing' | 'tags' | 'source'>,
+  now: Date,
+): ExportedMoment {
+  const { weather } = moment;
+  return {
+    id: getMomentId(moment.ownerId, moment.localDate),
+    localDate: moment.localDate,
+    timeZone: moment.timeZone,
+    mediaType: moment.mediaType,
+    durationMs: moment.durationMs,
+    file: getExportMediaPath(moment),
+    isFileMissing,
+    mood: moment.mood,
+    note: moment.note,
+    weather: weather && { ...weather, fetchedAt: formatInstant(weather.fetchedAt) },
+    place: moment.place,
+    tags,
+    visibility: getEffectiveVisibility(moment, now),
+    state: isSealed(moment, now) ? 'sealed' : 'draft',
+    source,
+    capturedAt: formatInstant(moment.capturedAt),
+    sealAt: formatInstant(moment.sealAt),
+    createdAt: formatInstant(moment.createdAt),
+    updatedAt: formatInstant(moment.updatedAt),
+  };
+}

@@ -1,0 +1,74 @@
+import {
+  EXPORT_MOMENTS_PATH,
+  type ExportedMoment,
+  type ExportedPerson,
+  getExportMediaPath,
+  type ReadyExportJob,
+  toExportedMoment,
+  toExportedPerson,
+} from '@fernday/domain';
+
+import type { Journal, JournalEntry } from '@/lib/journal/journalTypes';
+
+import type { ExportServices, ExportSession } from './exportTypes';
+
+/** Lists the entries that the server may not have had when `job` was created. */
+async function listCandidates(journal: Journal, job: ReadyExportJob): Promise<JournalEntry[]> {
+  const { monthKeys } = journal.getSummary();
+  await journal.loadMonths(monthKeys);
+  return monthKeys
+    .flatMap(monthKey => journal.getMonth(monthKey) ?? [])
+    .filter(entry => entry.syncStatus.kind !== 'saved' || entry.createdAt >= job.createdAt);
+}
+
+async function readPerson({ repositories }: ExportServices, id: string): Promise<ExportedPerson> {
+  return toExportedPerson(id, await repositories.friends.getProfile(id));
+}
+
+/** Copies the media of `entry` into `outputDirectory` and returns its entry for moments.json. */
+async function exportEntry(
+  services: ExportServices,
+  { mediaCache }: ExportSession,
+  entry: JournalEntry,
+  outputDirectory: string,
+): Promise<ExportedMoment> {
+  const { clock, fileSystem } = services;
+  const mediaPath = await mediaCache.getPath(entry.mediaKey);
+  const isFileMissing = (await fileSystem.getByteCount(mediaPath)) === null;
+  if (!isFileMissing) {
+    await fileSystem.copyFile(mediaPath, `${outputDirectory}/${getExportMediaPath(entry)}`);
+  }
+  const tags = await Promise.all(entry.taggedUserIds.map(id => readPerson(services, id)));
+  return toExportedMoment(entry, { isFileMissing, tags, source: 'phone' }, clock.now());
+}
+
+/** Adds the journal's moments that the archive of `job` lacks. Never replaces one that it has. */
+export async function addPhoneMoments(
+  services: ExportServices,
+  session: ExportSession,
+  job: ReadyExportJob,
+  archivePath: string,
+): Promise<void> {
+  const { fileSystem, zipArchive } = services;
+  const candidates = await listCandidates(session.journal, job);
+  if (candidates.length === 0) {
+    return;
+  }
+
+  const contentDirectory = `${archivePath}.contents`;
+  const momentsPath = `${contentDirectory}/${EXPORT_MOMENTS_PATH}`;
+  await zipArchive.extractArchive(archivePath, contentDirectory);
+  const moments: ExportedMoment[] = JSON.parse(await fileSystem.readText(momentsPath));
+  const exportedDates = new Set(moments.map(moment => moment.localDate));
+  const absentEntries = candidates.filter(entry => !exportedDates.has(entry.localDate));
+
+  if (absentEntries.length > 0) {
+    for (const entry of absentEntries) {
+      moments.push(await exportEntry(services, session, entry, contentDirectory));
+    }
+    moments.sort((first, second) => (first.localDate < second.localDate ? -1 : 1));
+    await fileSystem.writeText(momentsPath, JSON.stringify(moments, null, 2));
+    await zipArchive.createArchive(contentDirectory, archivePath);
+  }
+  await fileSystem.removePath(contentDirectory);
+}

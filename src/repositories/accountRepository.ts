@@ -1,0 +1,57 @@
+import { AppError, type ExportJob, exportJobSchema, getErrorReason } from '@fernday/domain';
+import { doc, onSnapshot } from 'firebase/firestore';
+
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { callFunction } from './callFunction';
+import type { FirebaseClients } from './firebaseClients';
+import { toAppError } from './firebaseErrors';
+import type { Observer } from './snapshotObserver';
+
+export interface AccountRepository {
+  requestExport(): Promise<void>;
+  /** Rejects with the reason `export-unavailable` unless an export is ready. */
+  getExportUrl(): Promise<string>;
+  /** Reports the latest job, or null before the first request. */
+  subscribeToExportJob(userId: string, observer: Observer<ExportJob | null>): Unsubscribe;
+  /** Succeeds when the account is already deleted, so that a lost reply can be retried. */
+  deleteAccount(confirmation: string): Promise<void>;
+}
+
+export function createAccountRepository({
+  firestore,
+  functions,
+}: FirebaseClients): AccountRepository {
+  return {
+    requestExport: () => callFunction(functions, 'requestExport', {}),
+
+    async getExportUrl() {
+      const { url } = await callFunction(functions, 'getExportUrl', {});
+      return url;
+    },
+
+    subscribeToExportJob: (userId, observer) =>
+      onSnapshot(
+        doc(firestore, 'exportJobs', userId),
+        { includeMetadataChanges: true },
+        snapshot => {
+          if (!snapshot.metadata.fromCache) {
+            observer.onValue(snapshot.exists() ? exportJobSchema.parse(snapshot.data()) : null);
+          } else if (!snapshot.exists()) {
+            observer.onError(new AppError('unreachable', 'The server has not sent the export job'));
+          }
+        },
+        error => observer.onError(toAppError(error)),
+      ),
+
+    async deleteAccount(confirmation) {
+      try {
+        await callFunction(functions, 'deleteAccount', { confirmation });
+      } catch (error) {
+        if (getErrorReason(error) !== 'account-deleted') {
+          throw error;
+        }
+      }
+    },
+  };
+}

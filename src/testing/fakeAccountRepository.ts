@@ -1,0 +1,40 @@
+import type { ExportJob } from '@fernday/domain';
+import { createStore } from 'zustand/vanilla';
+
+import type { Clock } from '@/platform/clock';
+import type { AccountRepository } from '@/repositories/accountRepository';
+
+/** The key in the fake server's `media` that the export URL serves. */
+export const EXPORT_FILE_KEY = 'exports/archive.zip';
+
+export interface FakeAccountRepository extends AccountRepository {
+  /** Replaces the export job, as the server would. */
+  setExportJob(job: ExportJob): void;
+}
+
+export function createFakeAccountRepository(clock: Clock): FakeAccountRepository {
+  const jobStore = createStore<ExportJob | null>(() => null);
+  const setExportJob = (job: ExportJob): void => jobStore.setState(job, true);
+
+  return {
+    setExportJob,
+
+    async requestExport() {
+      setExportJob({
+        id: 'job',
+        userId: 'user',
+        status: 'queued',
+        createdAt: clock.now().getTime(),
+      });
+    },
+
+    getExportUrl: async () => `https://media.example.test/${EXPORT_FILE_KEY}`,
+
+    subscribeToExportJob(_userId, observer) {
+      observer.onValue(jobStore.getState());
+      return jobStore.subscribe(job => observer.onValue(job));
+    },
+
+    async deleteAccount() {},
+  };
+}
