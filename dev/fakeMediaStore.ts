@@ -50,10 +50,10 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
 
     remove: key => rm(objects.getPath(key), { force: true }),
 
-    async *listPages(prefix, { startAfterKey = '', pageSize = DEFAULT_PAGE_SIZE } = {}) {
+    async *listPages(prefix, { pageSize = DEFAULT_PAGE_SIZE } = {}) {
       const allKeys = await objects.listKeys();
       const matches = allKeys
-        .filter(key => key.startsWith(prefix) && key > startAfterKey)
+        .filter(key => key.startsWith(prefix))
         .flatMap(key => objects.findObject(key) ?? []);
       for (let index = 0; index < matches.length; index += pageSize) {
         yield matches.slice(index, index + pageSize);

@@ -16,7 +16,6 @@ export interface UploadConstraints {
 }
 
 export interface ListOptions {
-  startAfterKey?: string;
   pageSize?: number;
 }
 

@@ -21,9 +21,9 @@ const listingSchema = z.object({
 async function* listPages(
   client: S3Client,
   prefix: string,
-  { startAfterKey, pageSize = MAX_PAGE_SIZE }: ListOptions = {},
+  { pageSize = MAX_PAGE_SIZE }: ListOptions = {},
 ): AsyncGenerator<StoredObject[]> {
-  let cursor: Record<string, string> | null = startAfterKey ? { 'start-after': startAfterKey } : {};
+  let cursor: Record<string, string> | null = {};
   while (cursor) {
     const query = { 'list-type': '2', 'max-keys': String(pageSize), prefix };
     const response = await client.send({ method: 'GET', key: '', query: { ...query, ...cursor } });
