@@ -1,0 +1,21 @@
+import { connectAuthEmulator, type Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import { createFirebaseClients, type FirebaseClients } from '@/repositories/firebaseClients';
+
+import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from './emulators/ports';
+
+export function createEmulatorClients(
+  authPersistence: Persistence,
+  portOffset = 0,
+): FirebaseClients {
+  const ports = getEmulatorPorts(portOffset);
+  const clients = createFirebaseClients({ projectId: PROJECT_ID, apiKey: 'demo' }, authPersistence);
+  connectAuthEmulator(clients.auth, `http://${EMULATOR_HOST}:${ports.auth}`, {
+    disableWarnings: true,
+  });
+  connectFirestoreEmulator(clients.firestore, EMULATOR_HOST, ports.firestore);
+  connectFunctionsEmulator(clients.functions, EMULATOR_HOST, ports.functions);
+  return clients;
+}

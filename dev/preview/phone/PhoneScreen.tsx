@@ -1,0 +1,58 @@
+import { type ReactNode, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+
+import { HomeScreen } from '../widget/HomeScreen';
+import { NotificationBanner } from './NotificationBanner';
+import type { PhoneController } from './phoneController';
+import { StatusBar } from './StatusBar';
+import { SystemDialogs } from './SystemDialogs';
+
+/** A shorter phone has a plain status bar and no home bar. phone.css uses the same height. */
+const MIN_FULL_SCREEN_HEIGHT_PX = 700;
+const FULL_SCREEN_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
+const COMPACT_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
+
+interface PhoneScreenProps {
+  phone: PhoneController;
+  children: ReactNode;
+}
+
+/** Fills the window with the app and draws the operating system's interface over it. */
+export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
+  const { foreground, isSplashVisible } = useStore(phone.device.systemUi);
+  const { width, height } = useWindowDimensions();
+  const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
+  const insets = height < MIN_FULL_SCREEN_HEIGHT_PX ? COMPACT_INSETS : FULL_SCREEN_INSETS;
+
+  return (
+    <SafeAreaFrameContext value={frame}>
+      <SafeAreaInsetsContext value={insets}>
+        <div className="phone-layer" data-testid="app" data-covered={foreground === 'home-screen'}>
+          {children}
+        </div>
+        {isSplashVisible && (
+          <div className="phone-layer splash-screen" data-testid="splash-screen">
+            <img src="/art/app-icon.svg" alt="" />
+          </div>
+        )}
+        {foreground === 'home-screen' && (
+          <div className="phone-layer">
+            <HomeScreen
+              widget={phone.widget}
+              fileSystem={phone.fileSystem}
+              clock={phone.clock}
+              onOpenUrl={phone.openUrl}
+              onOpenApp={phone.openApp}
+            />
+          </div>
+        )}
+        <StatusBar phone={phone} />
+        <div className="home-bar" title="Home screen" onClick={phone.showHomeScreen} />
+        <SystemDialogs device={phone.device} />
+        <NotificationBanner phone={phone} />
+      </SafeAreaInsetsContext>
+    </SafeAreaFrameContext>
+  );
+}

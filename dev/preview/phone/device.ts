@@ -1,0 +1,60 @@
+import { persist } from 'zustand/middleware';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { LocalNotification } from '@/platform/notifications';
+import type { PermissionName, PermissionStatus } from '@/platform/permissions';
+
+import {
+  DEFAULT_DEVICE_SETTINGS,
+  DEVICE_SETTINGS_KEY,
+  type DeviceSettings,
+} from './deviceSettings';
+
+/** What the simulated operating system shows over the app. */
+interface SystemUiState {
+  banner: LocalNotification | null;
+  foreground: 'app' | 'home-screen' | 'system-settings';
+  isSplashVisible: boolean;
+  /** Pending permission prompts, in request order. */
+  permissionPrompts: { name: PermissionName; resolve(status: PermissionStatus): void }[];
+  /** The text in the open share sheet, or null. */
+  sharedText: string | null;
+}
+
+export interface Device {
+  settings: StoreApi<DeviceSettings>;
+  systemUi: StoreApi<SystemUiState>;
+}
+
+export function createDevice(): Device {
+  return {
+    settings: createStore(persist(() => DEFAULT_DEVICE_SETTINGS, { name: DEVICE_SETTINGS_KEY })),
+    systemUi: createStore<SystemUiState>(() => ({
+      banner: null,
+      foreground: 'app',
+      isSplashVisible: true,
+      permissionPrompts: [],
+      sharedText: null,
+    })),
+  };
+}
+
+export function setPermissionStatus(
+  { settings }: Device,
+  name: PermissionName,
+  status: PermissionStatus,
+): void {
+  settings.setState(({ permissions }) => ({ permissions: { ...permissions, [name]: status } }));
+}
+
+/** Changes a permission as a user does: in system settings, after which the app becomes active. */
+export function changePermission(
+  device: Device,
+  name: PermissionName,
+  status: PermissionStatus,
+): void {
+  const { foreground } = device.systemUi.getState();
+  device.systemUi.setState({ foreground: 'system-settings' });
+  setPermissionStatus(device, name, status);
+  device.systemUi.setState({ foreground });
+}

@@ -1,0 +1,60 @@
+import type { Device } from './device';
+
+/**
+ * Applies airplane mode and latency to `fetch` and `XMLHttpRequest`, which carry all Firebase and
+ * media traffic. Requests to the preview's own origin stand for the app's bundled files and pass.
+ */
+export function simulateNetworkConditions({ settings }: Device): void {
+  let connection = new AbortController();
+
+  settings.subscribe(({ isAirplaneModeEnabled }) => {
+    if (isAirplaneModeEnabled) {
+      connection.abort(new TypeError('Airplane mode ended the request'));
+      connection = new AbortController();
+    }
+  });
+
+  /** Resolves with a signal that aborts when the connection is lost. */
+  async function openConnection(): Promise<AbortSignal> {
+    const { networkLatencyMs } = settings.getState();
+    if (networkLatencyMs > 0) {
+      await new Promise(resolve => setTimeout(resolve, networkLatencyMs));
+    }
+    if (settings.getState().isAirplaneModeEnabled) {
+      throw new TypeError('Airplane mode is enabled');
+    }
+    return connection.signal;
+  }
+
+  const browserFetch = window.fetch.bind(window);
+
+  window.fetch = async (input, init) => {
+    const request = new Request(input, init);
+    const { origin, protocol } = new URL(request.url);
+    if (origin === location.origin || protocol === 'data:') {
+      return browserFetch(request);
+    }
+    const signal = AbortSignal.any([request.signal, await openConnection()]);
+    return browserFetch(request, { signal });
+  };
+
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    override send(body?: XMLHttpRequestBodyInit | null): void {
+      openConnection().then(
+        signal => {
+          // The caller may have aborted the request during the latency.
+          if (this.readyState === this.OPENED) {
+            signal.addEventListener('abort', () => this.abort());
+            super.send(body);
+          }
+        },
+        () => {
+          // A failed connection is reported as DONE with status 0.
+          Object.defineProperty(this, 'readyState', { value: this.DONE });
+          this.dispatchEvent(new Event('readystatechange'));
+          this.dispatchEvent(new ProgressEvent('error'));
+        },
+      );
+    }
+  };
+}

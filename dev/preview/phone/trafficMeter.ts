@@ -1,0 +1,109 @@
+import type { EmulatorPorts } from '../../emulators/ports';
+
+/** Matches a document, or the report of a missing one, in a Firestore response. */
+const DOCUMENT_PATTERN = /"(?:name|missing)":\s*"projects\/[^"]*?\/documents\/([^"]+)"/g;
+const TARGET_PATTERN = /"targetChangeType":\s*"ADD"/g;
+const WRITE_PATTERN = /"(?:update":\{"name|delete)":"projects\//g;
+
+/** What the app has exchanged with the servers. */
+export interface Traffic {
+  /** The path of each document that Firestore sent, once per read. */
+  documentReads: string[];
+  /** Queries and listeners. Firestore bills one read for each that matches nothing. */
+  queryCount: number;
+  documentWriteCount: number;
+  /** The function name of each callable request. */
+  callableCalls: string[];
+  mediaDownloadByteCount: number;
+  mediaUploadByteCount: number;
+}
+
+export interface TrafficMeter {
+  /** Returns the traffic since the app started or since the previous call. */
+  takeTraffic(): Traffic;
+}
+
+function createEmptyTraffic(): Traffic {
+  return {
+    documentReads: [],
+    queryCount: 0,
+    documentWriteCount: 0,
+    callableCalls: [],
+    mediaDownloadByteCount: 0,
+    mediaUploadByteCount: 0,
+  };
+}
+
+/** Counts at `fetch` and `XMLHttpRequest`, so the figures include whatever the SDK does unasked. */
+export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
+  let traffic = createEmptyTraffic();
+
+  function recordFirestoreRequest(body: string): void {
+    // A stream's messages are form-encoded; a transaction's are JSON.
+    const json = body.startsWith('{') ? body : [...new URLSearchParams(body).values()].join();
+    traffic.documentWriteCount += [...json.matchAll(WRITE_PATTERN)].length;
+  }
+
+  function recordFirestoreResponse(text: string): void {
+    traffic.queryCount += [...text.matchAll(TARGET_PATTERN)].length;
+    for (const [, path = ''] of text.matchAll(DOCUMENT_PATTERN)) {
+      traffic.documentReads.push(path);
+    }
+  }
+
+  async function recordExchange(request: Request, response: Response): Promise<void> {
+    const { port, pathname } = new URL(request.url);
+    if (Number(port) === ports.functions) {
+      traffic.callableCalls.push(pathname.slice(pathname.lastIndexOf('/') + 1));
+    } else if (Number(port) === ports.media) {
+      const [upload, download] = await Promise.all([request.blob(), response.blob()]);
+      traffic.mediaUploadByteCount += upload.size;
+      traffic.mediaDownloadByteCount += download.size;
+    } else if (Number(port) === ports.firestore) {
+      recordFirestoreRequest(await request.text());
+      await readLines(response, recordFirestoreResponse);
+    }
+  }
+
+  const browserFetch = window.fetch.bind(window);
+
+  window.fetch = async (input, init) => {
+    const request = new Request(input, init);
+    const response = await browserFetch(request.clone());
+    // An aborted stream rejects here as well as in the app, which handles it.
+    recordExchange(request, response.clone()).catch(() => {});
+    return response;
+  };
+
+  window.XMLHttpRequest = class extends XMLHttpRequest {
+    override send(body?: XMLHttpRequestBodyInit | null): void {
+      recordFirestoreRequest(String(body));
+      this.addEventListener('load', () => recordFirestoreResponse(this.responseText));
+      super.send(body);
+    }
+  };
+
+  return {
+    takeTraffic() {
+      const completedTraffic = traffic;
+      traffic = createEmptyTraffic();
+      return completedTraffic;
+    },
+  };
+}
+
+/** Reports the complete lines of a streaming response as they arrive. */
+async function readLines(response: Response, onLines: (lines: string) => void): Promise<void> {
+  let pendingText = '';
+  await response.body?.pipeThrough(new TextDecoderStream()).pipeTo(
+    new WritableStream({
+      write(chunk) {
+        const text = pendingText + chunk;
+        const endIndex = text.lastIndexOf('\n') + 1;
+        onLines(text.slice(0, endIndex));
+        pendingText = text.slice(endIndex);
+      },
+      close: () => onLines(pendingText),
+    }),
+  );
+}

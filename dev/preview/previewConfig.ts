@@ -1,0 +1,23 @@
+import { getEmulatorPorts } from '../emulators/ports';
+
+export const PREVIEW_CONFIG_URL = '/config.json';
+
+export interface TestLogin {
+  userId: string;
+  email: string;
+  displayName: string;
+  description: string;
+  avatarUrl: string;
+}
+
+/** What the preview server tells the page. */
+export interface PreviewConfig {
+  portOffset: number;
+  /** The images that the camera stand-in shows. */
+  sceneUrls: string[];
+  testLogins: TestLogin[];
+}
+
+export function getPreviewUrl(portOffset: number): string {
+  return `http://localhost:${getEmulatorPorts(portOffset).preview}`;
+}

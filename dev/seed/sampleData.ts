@@ -1,0 +1,73 @@
+import {
+  addLocalDays,
+  DAY_MS,
+  DEFAULT_REMINDER_TIME,
+  getLocalDate,
+  getOnThisDayDates,
+} from '@fernday/domain';
+
+import { type Account, createAccount } from './accounts';
+import { createFriendship } from './friendships';
+import { createHistory, generateMomentOptions } from './history';
+import { createMoment, createMoments } from './moments';
+import { FRIENDS, NEWCOMER, REQUESTER, SAM, type SamplePerson } from './samplePeople';
+import { hashToInteger } from './sampling';
+import type { SeedBackend } from './seedBackend';
+
+const JOURNAL_DAY_COUNT = 425;
+const MISSED_DAY_PERCENTAGE = 12;
+const STORY_DAY_COUNT = 24;
+
+/** Seeds the accounts of `npm run dev`, dated relative to today in the host's time zone. */
+export async function seedSampleData(backend: SeedBackend): Promise<void> {
+  const sam = await createSampleAccount(backend, SAM, JOURNAL_DAY_COUNT);
+  await seedJournal(backend, sam);
+  await Promise.all(FRIENDS.map(person => seedFriend(backend, sam, person)));
+
+  const requester = await createSampleAccount(backend, REQUESTER, 0);
+  await createFriendship(backend, requester, sam, 'pending');
+  await createSampleAccount(backend, NEWCOMER, 0);
+}
+
+function createSampleAccount(
+  backend: SeedBackend,
+  person: SamplePerson,
+  ageInDays: number,
+): Promise<Account> {
+  return createAccount(backend, {
+    ...person,
+    handle: person.id,
+    reminderTime: DEFAULT_REMINDER_TIME,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    createdAt: backend.clock.now().getTime() - ageInDays * DAY_MS,
+  });
+}
+
+/** Leaves today and some past days empty, but never a date that On this day shows. */
+async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> {
+  const today = getLocalDate(backend.clock.now(), owner.timeZone);
+  const anniversaryDates = Object.values(getOnThisDayDates(today)).flat();
+  const hasMoment = (daysAgo: number): boolean =>
+    anniversaryDates.includes(addLocalDays(today, -daysAgo)) ||
+    hashToInteger(`missed ${daysAgo}`) % 100 >= MISSED_DAY_PERCENTAGE;
+
+  const optionsList = Array.from({ length: JOURNAL_DAY_COUNT }, (_, index) => index + 1)
+    .filter(hasMoment)
+    .map(daysAgo => generateMomentOptions(owner, daysAgo));
+  await createMoments(backend, owner, optionsList);
+}
+
+async function seedFriend(
+  backend: SeedBackend,
+  sam: Account,
+  person: SamplePerson,
+): Promise<Account> {
+  const friend = await createSampleAccount(backend, person, STORY_DAY_COUNT);
+  await createFriendship(backend, sam, friend);
+  await createHistory(backend, friend, STORY_DAY_COUNT);
+  await createMoment(backend, friend, {
+    ...generateMomentOptions(friend, 0),
+    visibility: 'friends',
+  });
+  return friend;
+}

@@ -1,0 +1,35 @@
+import type { Dependencies } from '../../functions/src/dependencies';
+import { createDevDependencies } from '../emulators/devDependencies';
+import { EMULATOR_HOST, getEmulatorPorts } from '../emulators/ports';
+import { getRunPaths } from '../emulators/runPaths';
+import { openObjectDirectory } from '../fakeMedia/objectDirectory';
+import { createMediaLibrary, type MediaLibrary } from './mediaLibrary';
+
+/** Administrative access to running emulators. Every seed factory takes one. */
+export interface SeedBackend extends Dependencies {
+  mediaLibrary: MediaLibrary;
+  portOffset: number;
+}
+
+export function createSeedBackend(portOffset: number): SeedBackend {
+  const dependencies = createDevDependencies(portOffset);
+  const objects = openObjectDirectory(getRunPaths(portOffset).mediaDirectory, dependencies.clock);
+  return { ...dependencies, mediaLibrary: createMediaLibrary(objects), portOffset };
+}
+
+/**
+ * Runs `writeData` with all Firestore triggers disabled, since thousands of events would occupy the
+ * Functions emulator for minutes. Other clients' events are dropped too, so run nothing beside it.
+ */
+export async function runWithoutTriggers<Result>(
+  { portOffset }: SeedBackend,
+  writeData: () => Promise<Result>,
+): Promise<Result> {
+  const hubUrl = `http://${EMULATOR_HOST}:${getEmulatorPorts(portOffset).hub}`;
+  await fetch(`${hubUrl}/functions/disableBackgroundTriggers`, { method: 'PUT' });
+  try {
+    return await writeData();
+  } finally {
+    await fetch(`${hubUrl}/functions/enableBackgroundTriggers`, { method: 'PUT' });
+  }
+}

@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import { BASE_CONFIG, createWebServerConfig } from '../support/baseConfig';
+
+export default defineConfig({
+  ...BASE_CONFIG,
+  testDir: '.',
+  use: { ...BASE_CONFIG.use, deviceScaleFactor: 2 },
+  webServer: createWebServerConfig([]),
+});

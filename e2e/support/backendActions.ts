@@ -1,0 +1,55 @@
+import { buffer } from 'node:stream/consumers';
+
+import { getLocalDate, getMomentId, momentSchema, userSchema } from '@fernday/domain';
+
+import { callDevAction } from '../../dev/functions/callDevAction';
+import { type Account, getTestEmail } from '../../dev/seed/accounts';
+import type { SeededMoment } from '../../dev/seed/moments';
+import type { SeedBackend } from '../../dev/seed/seedBackend';
+
+export function getToday({ timeZone }: Pick<Account, 'timeZone'>): string {
+  return getLocalDate(new Date(), timeZone);
+}
+
+/** Reads an existing account, such as `sam` of the sample data. */
+export async function readAccount({ firestore }: SeedBackend, id: string): Promise<Account> {
+  const user = userSchema.parse((await firestore.doc(`users/${id}`).get()).data());
+  return { ...user, id, email: getTestEmail(user.handle) };
+}
+
+/** Reads the server's copy of every moment of `owner`, oldest first. */
+export async function readMoments(
+  { firestore }: SeedBackend,
+  owner: Pick<Account, 'id'>,
+): Promise<SeededMoment[]> {
+  const { docs } = await firestore.collection('moments').where('ownerId', '==', owner.id).get();
+  return docs
+    .map(snapshot => momentSchema.parse(snapshot.data()))
+    .map(moment => ({ ...moment, id: getMomentId(owner.id, moment.localDate) }));
+}
+
+export async function readMedia({ mediaStore }: SeedBackend, key: string): Promise<Buffer> {
+  const stream = await mediaStore.getStream(key);
+  if (!stream) {
+    throw new Error(`The media store has no object with key "${key}"`);
+  }
+  return buffer(stream);
+}
+
+/** Ends the day of `account` on the server and runs the real jobs, as its midnight would. */
+export function sealToday({ portOffset }: SeedBackend, account: Account): Promise<void> {
+  return callDevAction(portOffset, { action: 'sealToday', userId: account.id });
+}
+
+/** Runs the named scheduled jobs, or all of them. */
+export function runJobs({ portOffset }: SeedBackend, jobNames?: string[]): Promise<void> {
+  return callDevAction(portOffset, { action: 'runJobs', jobNames });
+}
+
+export async function readSignInCode({ portOffset }: SeedBackend, email: string): Promise<string> {
+  const message = await callDevAction(portOffset, { action: 'getLastCode', email });
+  if (!message) {
+    throw new Error(`The SMTP server has received no sign-in code for "${email}"`);
+  }
+  return message.code;
+}

@@ -1,0 +1,36 @@
+import type { BrowserContext } from '@playwright/test';
+
+/** What the browser and the Firestore SDK log for a refused request or a lost connection. */
+const NETWORK_MESSAGE_PATTERNS = [
+  /^Failed to load resource: the server responded with a status of 4\d\d/,
+  /@firebase\/firestore.*(Could not reach Cloud Firestore|transport errored|RestConnection RPC)/s,
+];
+
+export interface ConsoleProblems {
+  watchContext(context: BrowserContext): void;
+  /** Declares a warning or error that this test causes on purpose. */
+  allowMessage(pattern: RegExp): void;
+  listUnexpectedMessages(): string[];
+}
+
+/** Collects console warnings, console errors and uncaught exceptions. */
+export function createConsoleProblems(): ConsoleProblems {
+  const allowedPatterns = [...NETWORK_MESSAGE_PATTERNS];
+  const messages: string[] = [];
+
+  return {
+    watchContext(context) {
+      context.on('weberror', event => messages.push(event.error().stack ?? event.error().message));
+      context.on('console', message => {
+        if (['warning', 'error'].includes(message.type())) {
+          messages.push(message.text());
+        }
+      });
+    },
+
+    allowMessage: pattern => void allowedPatterns.push(pattern),
+
+    listUnexpectedMessages: () =>
+      messages.filter(message => !allowedPatterns.some(pattern => pattern.test(message))),
+  };
+}

@@ -1,0 +1,37 @@
+import { type BrowserContext, expect, test as baseTest } from '@playwright/test';
+
+import { createSeedBackend, type SeedBackend } from '../../dev/seed/seedBackend';
+import { PORT_OFFSET } from './baseConfig';
+import { type ConsoleProblems, createConsoleProblems } from './consoleProblems';
+import type { Phone } from './phone';
+import { createPhoneContext, launchApp, type PhoneOptions } from './phoneContext';
+
+interface TestFixtures {
+  /** Fails the test on any console warning or error that it has not allowed. */
+  consoleProblems: ConsoleProblems;
+  /** Opens the app on a new phone. Call it again for a second phone. */
+  openPhone(options?: PhoneOptions): Promise<Phone>;
+}
+
+export const test = baseTest.extend<TestFixtures, { backend: SeedBackend }>({
+  backend: [({}, provide) => provide(createSeedBackend(PORT_OFFSET)), { scope: 'worker' }],
+
+  async consoleProblems({}, provide) {
+    const consoleProblems = createConsoleProblems();
+    await provide(consoleProblems);
+    expect(consoleProblems.listUnexpectedMessages(), 'console warnings and errors').toEqual([]);
+  },
+
+  async openPhone({ browser, consoleProblems }, provide) {
+    const contexts: BrowserContext[] = [];
+
+    await provide(async (options = {}) => {
+      const context = await createPhoneContext(browser, PORT_OFFSET, options);
+      contexts.push(context);
+      consoleProblems.watchContext(context);
+      return launchApp(context, options.account);
+    });
+
+    await Promise.all(contexts.map(context => context.close()));
+  },
+});

@@ -1,0 +1,10 @@
+export { type Account, createAccount } from '../../dev/seed/accounts';
+export { createFriendship } from '../../dev/seed/friendships';
+export { createHistory } from '../../dev/seed/history';
+export { createMoment } from '../../dev/seed/moments';
+export * from './appActions';
+export * from './backendActions';
+export { test } from './fixtures';
+export type { Phone } from './phone';
+export { saveScreenshots } from './screenshots';
+export { expect } from '@playwright/test';

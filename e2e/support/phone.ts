@@ -1,0 +1,91 @@
+import type { Page } from '@playwright/test';
+
+import type { DeviceSettings } from '../../dev/preview/phone/deviceSettings';
+import { LAUNCH_URL_PARAMETER } from '../../dev/preview/phone/phoneController';
+import type { Traffic } from '../../dev/preview/phone/trafficMeter';
+import type { Account } from '../../dev/seed/accounts';
+import { serializeRecord } from '../../src/lib/storage/storedRecord';
+import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
+import type { Accent } from '../../src/theme/palettes';
+import { createNetworkIdleWaiter } from './networkIdle';
+
+/** Operates the app and its simulated phone in one browser context. */
+export interface Phone {
+  page: Page;
+  /** Ends the app and starts it again, optionally from a `fernday://` URL. Stored data remains. */
+  restart(launchUrl?: string): Promise<void>;
+  /** Signs in without the e-mailed code and waits for the tab bar. */
+  signIn(account: Pick<Account, 'id'>): Promise<void>;
+  updateSettings(settings: Partial<DeviceSettings>): Promise<void>;
+  setAirplaneMode(isEnabled: boolean): Promise<void>;
+  /** Moves the phone's clock, which then keeps running. The server keeps the real time. */
+  setTime(time: Date): Promise<void>;
+  setPermission(name: PermissionName, status: PermissionStatus): Promise<void>;
+  /** Opens a `fernday://` URL in the running app. */
+  openUrl(url: string): Promise<void>;
+  /** Moves the app to the background and shows the widget. */
+  showHomeScreen(): Promise<void>;
+  openApp(): Promise<void>;
+  /** Makes the camera return `jpeg` as its next photo. */
+  enqueuePhoto(jpeg: Buffer): Promise<void>;
+  /** Stores the accent as Settings does, and restarts the app. */
+  setAccent(accent: Accent): Promise<void>;
+  /** Waits until no request has been in flight for `idleDurationMs`, open streams aside. */
+  waitForNetworkIdle(idleDurationMs?: number): Promise<void>;
+  /** Returns the reads, calls and bytes since the app started or since the previous call. */
+  takeTraffic(): Promise<Traffic>;
+}
+
+export function createPhone(page: Page): Phone {
+  const updateSettings = (settings: Partial<DeviceSettings>): Promise<void> =>
+    page.evaluate(changes => void window.phone.device.settings.setState(changes), settings);
+
+  return {
+    page,
+    updateSettings,
+    waitForNetworkIdle: createNetworkIdleWaiter(page),
+
+    async restart(launchUrl) {
+      const query = new URLSearchParams(launchUrl ? { [LAUNCH_URL_PARAMETER]: launchUrl } : {});
+      await page.goto(`/?${query}`);
+      await page.getByTestId('app').waitFor();
+      await page.getByTestId('splash-screen').waitFor({ state: 'hidden' });
+    },
+
+    async signIn({ id }) {
+      await page.evaluate(userId => window.phone.signIn(userId), id);
+      await page.getByRole('tab', { includeHidden: true }).first().waitFor({ state: 'attached' });
+    },
+
+    setAirplaneMode: isAirplaneModeEnabled => updateSettings({ isAirplaneModeEnabled }),
+
+    setTime: time => updateSettings({ clockOffsetMs: time.getTime() - Date.now() }),
+
+    setPermission: (name, status) =>
+      page.evaluate(change => window.phone.changePermission(change.name, change.status), {
+        name,
+        status,
+      }),
+
+    openUrl: url => page.evaluate(link => window.phone.openUrl(link), url),
+
+    showHomeScreen: () => page.evaluate(() => window.phone.showHomeScreen()),
+
+    openApp: () => page.evaluate(() => window.phone.openApp()),
+
+    enqueuePhoto: jpeg =>
+      page.evaluate(
+        bytes => window.phone.camera.enqueuePhoto(new Blob([bytes], { type: 'image/jpeg' })),
+        new Uint8Array(jpeg),
+      ),
+
+    takeTraffic: () => page.evaluate(() => window.phone.trafficMeter.takeTraffic()),
+
+    async setAccent(accent) {
+      await page.evaluate(entries => window.phone.services.storage.setMany(entries), {
+        preferences: serializeRecord({ accent }),
+      });
+      await this.restart();
+    },
+  };
+}

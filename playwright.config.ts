@@ -1,0 +1,10 @@
+import { defineConfig } from '@playwright/test';
+
+import { BASE_CONFIG, createWebServerConfig } from './e2e/support/baseConfig';
+
+export default defineConfig({
+  ...BASE_CONFIG,
+  testDir: 'e2e',
+  testIgnore: '**/screenshots/**',
+  webServer: createWebServerConfig(['--skip-seed']),
+});
