@@ -20,7 +20,8 @@ import type { FirebaseClients } from './firebaseClients';
 import { throwAppError, toAppError } from './firebaseErrors';
 import { observeQuery, type Observer } from './snapshotObserver';
 
-export const STORY_PAGE_SIZE = 15;
+/** The newest moment and six rows of three. */
+export const STORY_PAGE_SIZE = 19;
 
 const SHARED_VISIBILITIES = ['friends', 'globe'];
 

@@ -3,11 +3,13 @@ import {
   getInviteLink,
   INVITE_CODE_LENGTH,
   MAX_FRIEND_COUNT,
+  type Moment,
   type Profile,
   type UserReportReason,
 } from '@fernday/domain';
 
 import { formatCount } from './common';
+import { mediaTypeNames, moodNames } from './moment';
 
 /** Returns a neutral name for a profile that is not loaded or no longer exists. */
 export function getDisplayName(profile: Profile | null | undefined): string {
@@ -28,11 +30,9 @@ export function formatInviteCode(code: string): string {
 export const friendStrings = {
   count: (friendCount: number): string => `${friendCount} of ${MAX_FRIEND_COUNT}`,
   handle: (handle: string): string => `@${handle}`,
-  todayList: 'Friends’ moments today',
-  friendList: 'Your friends',
-  openMoment: (name: string, details: string[]): string =>
-    [`${name}’s moment`, ...details].join(', '),
-  openStory: (name: string, hasMomentToday = false): string =>
+  openMoment: (name: string, time: string, { mediaType, mood }: Moment): string =>
+    `${name}’s ${mediaTypeNames[mediaType]}, ${time}${mood ? `, ${moodNames[mood]}` : ''}`,
+  openStory: (name: string, hasMomentToday: boolean): string =>
     `${name}’s story${hasMomentToday ? ', new today' : ''}`,
   quietTitle: 'A quiet day so far',
   quietBody: 'Moments your friends share today will appear here.',
@@ -51,11 +51,12 @@ export const friendRequestStrings = {
   sentTo: (name: string): string => `Request sent to ${name}`,
   sentList: 'Waiting for an answer',
   received: 'Wants to be friends',
+  receivedList: 'Requests',
   accept: 'Accept',
   acceptFrom: (name: string): string => `Accept ${name}’s request`,
   acceptTitle: (name: string): string => `Be friends with ${name}?`,
   visibilityNotice:
-    'You’ll see each other’s moments shared with friends, earlier ones too. “Only me” stays private.',
+    'As friends, you’ll see each other’s shared moments, earlier ones too. “Only me” moments stay private.',
   accepted: (name: string): string => `You and ${name} are now friends`,
   decline: 'Decline',
   declineFrom: (name: string): string => `Decline ${name}’s request`,
@@ -65,46 +66,69 @@ export const friendRequestStrings = {
   cancelled: 'Request cancelled',
 } as const;
 
+/** Where the user stands with another person. */
+export const relationshipStrings = {
+  self: { title: 'That’s you', body: 'That’s you! Try a friend’s handle.' },
+  friend: { title: 'Friends', body: 'You’re already friends.' },
+  blocked: {
+    title: 'Blocked',
+    body: 'You’ve blocked this person. They can’t find you or send you requests.',
+  },
+  'request-received': {
+    title: friendRequestStrings.received,
+    body: friendRequestStrings.visibilityNotice,
+  },
+  'request-sent': {
+    title: friendRequestStrings.sent,
+    body: 'You’ll see each other’s moments once they accept your request.',
+  },
+  none: { title: 'Stories are for friends', body: friendRequestStrings.visibilityNotice },
+} as const;
+
 export const addFriendStrings = {
   title: 'Add a friend',
-  handleLabel: 'Their handle',
-  handlePlaceholder: 'handle',
+  handleLabel: 'Find by handle',
+  handlePlaceholder: 'their_handle',
   find: 'Find',
   ownHandle: (handle: string): string => `Friends can find you as @${handle}.`,
-  alreadyFriends: 'You’re already friends.',
   limitTitle: 'Your circle is full',
-  codeLabel: 'Have an invite code?',
+  enterCode: 'Enter an invite code',
+  codeLabel: 'Code or link',
   codePlaceholder: 'ABCDE-12345',
-  openCode: 'Open',
+  openInvite: 'Open invite',
 } as const;
 
 export const inviteStrings = {
   cardTitle: 'Your invite',
   codeLabel: (code: string): string => `Invite code ${[...code].join(' ')}`,
-  validity: (lastDay: string): string =>
-    `Works until ${lastDay}. Anyone who accepts it sees the moments you share with friends, earlier ones too.`,
+  expiry: (date: string): string => `Expires on ${date}`,
+  visibilityNotice:
+    'Anyone who accepts it sees the moments you share with friends, earlier ones too.',
   share: 'Share invite link',
   message: (name: string, code: string): string =>
     `${name} would like to share one moment a day with you on Fernday.\n\nOpen ${getInviteLink(code)} or enter the code ${formatInviteCode(code)} under “Add a friend”.`,
-  revoke: 'Revoke this invite',
-  revokeTitle: 'Revoke this invite?',
+  revoke: 'Revoke your invite',
+  revokeTitle: 'Revoke your invite?',
   revokeBody: 'Links and codes you’ve shared stop working, and you get a new one. Friends stay.',
   revokeConfirm: 'Revoke',
   revoked: 'Invite revoked',
   title: 'Invite',
   invitedBy: (name: string): string => `${name} invited you`,
+  offer: (handle: string): string =>
+    `Become friends with @${handle}? ${friendRequestStrings.visibilityNotice}`,
   accept: 'Accept invite',
   ownTitle: 'This is your own invite',
   ownBody: 'Send it to someone you’d like to share your days with.',
-  alreadyFriendsTitle: (name: string): string => `You and ${name} are already friends`,
-  alreadyFriendsBody: 'There’s nothing more to do.',
+  friendsTitle: (name: string): string => `You and ${name} are friends`,
+  friendsBody: 'You can already see each other’s moments.',
   openStory: 'See their story',
   unavailableTitle: 'This invite doesn’t work',
 } as const;
 
 export const activityStrings = {
   title: 'Activity',
-  unread: 'New',
+  openItem: (description: string, time: string, isUnread: boolean): string =>
+    `${description}, ${time}${isUnread ? ', new' : ''}`,
   empty: 'Requests, tags and new moments will show up here.',
   unavailable: 'Activity didn’t load.',
   /** Follows the name of the person. */
@@ -128,13 +152,9 @@ export function formatActivity(kind: Activity['kind'], actorName: string): strin
 
 export const storyStrings = {
   today: 'Today',
-  list: (name: string): string => `${name}’s moments`,
+  overline: 'Story',
   emptyTitle: 'Nothing shared yet',
   emptyBody: (name: string): string => `Moments ${name} shares with friends will appear here.`,
-  notFriendsTitle: 'Stories are for friends',
-  sentBody: (name: string): string => `You’ll see ${name}’s moments once they accept.`,
-  blockedTitle: 'Blocked',
-  blockedBody: 'They can’t find you, send you requests or see your story.',
   goneTitle: 'This account is gone',
   goneBody: 'It has been deleted, along with its moments.',
   moreFailed: 'Earlier moments didn’t load.',
@@ -158,6 +178,7 @@ export const personMenuStrings = {
   report: 'Report',
   reportTitle: (name: string): string => `Report ${name}`,
   reportBody: 'What’s wrong? They won’t know who reported them.',
+  reportReason: 'Reason',
   reportReasons: {
     harassment: 'Bullying or harassment',
     inappropriate: 'Inappropriate content',
@@ -184,13 +205,14 @@ export const tagStrings = {
 
 export const friendErrorMessages = {
   'user-not-found': 'We couldn’t find anyone with that handle.',
-  'user-is-self': 'That’s you! Try a friend’s handle.',
+  'user-is-self': relationshipStrings.self.body,
   'user-blocked': 'You’ve blocked this person. You can unblock them in Settings.',
-  'already-friends': addFriendStrings.alreadyFriends,
+  'already-friends': relationshipStrings.friend.body,
   'own-friend-limit-reached': `You have ${MAX_FRIEND_COUNT} friends, which is the limit. Remove one to add someone new.`,
   'other-friend-limit-reached': `They already have ${MAX_FRIEND_COUNT} friends, which is the limit.`,
   'friend-request-not-found': 'That request is no longer open.',
   'invite-code-invalid': `An invite code has ${INVITE_CODE_LENGTH} letters and numbers. Check it and try again.`,
-  'invite-not-found': 'It may be mistyped, expired or revoked. Ask your friend for a new invite.',
+  'invite-not-found':
+    'The invite may be mistyped, expired or revoked. Ask your friend for a new one.',
   'tags-on-private-moment': 'A moment only you can see can’t have tags.',
 };

@@ -4,7 +4,7 @@ import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { Repositories } from '@/repositories/createRepositories';
 
-interface FriendAction {
+export interface FriendAction {
   isPending: boolean;
   /** Does nothing while an earlier call is pending. */
   run(): void;

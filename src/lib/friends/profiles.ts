@@ -1,4 +1,4 @@
-import { HOUR_MS, type Profile, profileSchema } from '@fernday/domain';
+import { HOUR_MS, type Person, type Profile, profileSchema } from '@fernday/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 
@@ -28,6 +28,10 @@ export function getProfileQuery(
   userId: string,
 ): ProfileQuery {
   return { queryKey: [QUERY_NAME, userId], queryFn: () => repositories.friends.getProfile(userId) };
+}
+
+export function cacheProfile(queryClient: QueryClient, { userId, profile }: Person): void {
+  queryClient.setQueryData([QUERY_NAME, userId], profile);
 }
 
 function listRecentProfiles(queryClient: QueryClient): StoredProfile[] {

@@ -1,0 +1,61 @@
+import { friendStrings, getDisplayName, relationshipStrings, storyStrings } from '@fernday/strings';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Avatar } from '@/components/profile/Avatar';
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useRelationship } from '@/hooks/useFriends';
+import { useProfile } from '@/hooks/useProfile';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { PersonMenu } from './PersonMenu';
+import { RelationshipActions } from './RelationshipActions';
+import { ScrollableState } from './ScrollableState';
+import { StoryList } from './StoryList';
+
+export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): ReactNode {
+  const { userId } = route.params;
+  const profile = useProfile(userId);
+  const relationship = useRelationship(userId);
+  const isFriend = relationship === 'friend';
+  const hasMenu = profile !== null && relationship !== 'self';
+  return (
+    <StackScreen
+      title={getDisplayName(profile)}
+      overline={profile ? friendStrings.handle(profile.handle) : storyStrings.overline}
+      headerTrailing={isFriend && <Avatar profile={profile} size={48} />}
+      isScrollable={false}
+      action={
+        hasMenu && (
+          <View className="self-end">
+            <PersonMenu userId={userId} />
+          </View>
+        )
+      }
+    >
+      {isFriend ? (
+        <StoryList userId={userId} />
+      ) : (
+        <ScrollableState>
+          {profile === null ? (
+            <EmptyState
+              art={<BadgedCharacterArt character="ghost" icon={UserX} />}
+              title={storyStrings.goneTitle}
+              body={storyStrings.goneBody}
+            />
+          ) : (
+            <EmptyState
+              art={<Avatar profile={profile} size={104} />}
+              {...relationshipStrings[relationship]}
+            >
+              <RelationshipActions userId={userId} />
+            </EmptyState>
+          )}
+        </ScrollableState>
+      )}
+    </StackScreen>
+  );
+}

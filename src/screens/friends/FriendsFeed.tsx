@@ -1,0 +1,74 @@
+import { activityStrings } from '@fernday/strings';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { clsx } from 'clsx';
+import { type ReactNode, useRef } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ActivityRow } from './ActivityRow';
+import { FeedStatusRow } from './FeedStatusRow';
+import { FriendAvatars } from './FriendAvatars';
+import { ReceivedRequestRow } from './ReceivedRequestRow';
+import { TodayCarousel } from './TodayCarousel';
+import { type FeedRow, useActivityFeed } from './useActivityFeed';
+
+export function FriendsFeed(): ReactNode {
+  const { colors } = useTheme();
+  const { contentPadding } = useBottomBar();
+  const { rows, isRefreshing, refresh, loadNextPage, retry } = useActivityFeed();
+  const listRef = useRef<FlashListRef<FeedRow>>(null);
+  useScrollToTop(listRef);
+
+  return (
+    <FlashList
+      ref={listRef}
+      testID="friends-feed"
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={({ item: row, index }) => (
+        // Together the rows draw one card.
+        <View
+          className={clsx(
+            'mx-4 border-x border-border bg-card px-3.5',
+            index === 0 && 'rounded-t-card border-t pt-1',
+            index === rows.length - 1 && 'rounded-b-card border-b pb-1',
+          )}
+        >
+          {row.type === 'request' && <ReceivedRequestRow key={row.key} userId={row.userId} />}
+          {row.type === 'activity' && <ActivityRow item={row.item} isUnread={row.isUnread} />}
+          {row.type === 'status' && <FeedStatusRow status={row.status} onRetry={retry} />}
+        </View>
+      )}
+      ListHeaderComponent={FeedHeader}
+      contentContainerStyle={{ paddingBottom: contentPadding }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={refresh}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.card}
+          tintColor={colors.mutedForeground}
+        />
+      }
+    />
+  );
+}
+
+function FeedHeader(): ReactNode {
+  return (
+    <>
+      <TodayCarousel />
+      <FriendAvatars />
+      <Text role="heading" variant="overline" tone="muted" className="px-5 pb-2 pt-4">
+        {activityStrings.title}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import { friendStrings, tabStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+
+import { TabScreen } from '@/components/layout/TabScreen';
+import { useUser } from '@/hooks/useSession';
+
+import { FriendsFeed } from './FriendsFeed';
+import { InvitePrompt } from './InvitePrompt';
+
+export function FriendsScreen(): ReactNode {
+  const friendCount = useUser().friendIds.length;
+  return (
+    <TabScreen title={tabStrings.friends} overline={friendStrings.count(friendCount)}>
+      {friendCount > 0 ? <FriendsFeed /> : <InvitePrompt />}
+    </TabScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { friendRequestSchemas } from '@fernday/domain';
+import {
+  addFriendStrings,
+  getErrorMessage,
+  getIssueMessage,
+  relationshipStrings,
+} from '@fernday/strings';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { Keyboard, View } from 'react-native';
+
+import { PersonRow } from '@/components/friends/PersonRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useRelationship } from '@/hooks/useFriends';
+import { useServices } from '@/hooks/useServices';
+import { useSession, useUser } from '@/hooks/useSession';
+import { cacheProfile } from '@/lib/friends/profiles';
+
+import { RelationshipActions } from './RelationshipActions';
+
+export function HandleSearch(): ReactNode {
+  const { repositories } = useServices();
+  const { queryClient } = useSession();
+  const user = useUser();
+  const { clearErrors, control, handleSubmit } = useForm({
+    defaultValues: { handle: '' },
+    resolver: zodResolver(friendRequestSchemas.findUser),
+    reValidateMode: 'onSubmit',
+  });
+  const { field, fieldState } = useController({ control, name: 'handle' });
+  const search = useMutation({
+    mutationFn: (handle: string) => repositories.friends.findUser(handle),
+    onSuccess(person) {
+      cacheProfile(queryClient, person);
+      Keyboard.dismiss();
+    },
+  });
+  const submitSearch = handleSubmit(({ handle }) => search.mutate(handle));
+  const errorMessage = search.error
+    ? getErrorMessage(search.error)
+    : getIssueMessage(fieldState.error);
+
+  function changeHandle(handle: string): void {
+    field.onChange(handle);
+    clearErrors();
+    search.reset();
+  }
+
+  return (
+    <View className="gap-2">
+      <TextField
+        label={addFriendStrings.handleLabel}
+        placeholder={addFriendStrings.handlePlaceholder}
+        value={field.value}
+        errorMessage={errorMessage}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        onChangeText={changeHandle}
+        onSubmitEditing={() => submitSearch()}
+        leading={
+          <View className="mr-1.5">
+            <Icon icon={AtSign} size={17} tone="muted" />
+          </View>
+        }
+        trailing={
+          <Button
+            label={addFriendStrings.find}
+            size="small"
+            variant="link"
+            isLoading={search.isPending}
+            onPress={submitSearch}
+            className="-mr-4"
+          />
+        }
+      />
+      {search.data && <SearchResult userId={search.data.userId} />}
+      {!search.data && errorMessage === undefined && (
+        <Text variant="caption" tone="muted">
+          {addFriendStrings.ownHandle(user.handle)}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+function SearchResult({ userId }: { userId: string }): ReactNode {
+  const relationship = useRelationship(userId);
+  return (
+    <Card className="gap-2.5 px-3.5 pb-3.5 pt-1">
+      <PersonRow userId={userId} />
+      <Text variant="label" weight="regular" tone="muted" className="-mt-2">
+        {relationshipStrings[relationship].body}
+      </Text>
+      <RelationshipActions userId={userId} />
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { Person } from '@fernday/domain';
+import { commonStrings, friendRequestStrings, inviteStrings } from '@fernday/strings';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useFriendAction } from '@/components/friends/useFriendAction';
+import { Avatar } from '@/components/profile/Avatar';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useRelationship } from '@/hooks/useFriends';
+import { useUser } from '@/hooks/useSession';
+
+import { AvatarGroup } from './AvatarGroup';
+
+export function InviteOffer({ code, inviter }: { code: string; inviter: Person }): ReactNode {
+  const { userId, profile } = inviter;
+  const navigation = useNavigation();
+  const user = useUser();
+  const relationship = useRelationship(userId);
+  const accept = useFriendAction(async ({ friends }) => {
+    await friends.acceptInvite(code);
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' }));
+    return friendRequestStrings.accepted(profile.displayName);
+  });
+  const inviterAvatar = <Avatar profile={profile} size={104} />;
+  const bothAvatars = (
+    <AvatarGroup center={inviterAvatar} right={<Avatar profile={user} size={88} />} />
+  );
+
+  if (relationship === 'self') {
+    return (
+      <EmptyState art={inviterAvatar} title={inviteStrings.ownTitle} body={inviteStrings.ownBody} />
+    );
+  }
+  if (relationship === 'friend' && !accept.isPending) {
+    return (
+      <EmptyState
+        art={bothAvatars}
+        title={inviteStrings.friendsTitle(profile.displayName)}
+        body={inviteStrings.friendsBody}
+      >
+        <Button
+          label={inviteStrings.openStory}
+          variant="tinted"
+          onPress={() => navigation.dispatch(StackActions.replace('FriendStory', { userId }))}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      art={bothAvatars}
+      title={inviteStrings.invitedBy(profile.displayName)}
+      body={inviteStrings.offer(profile.handle)}
+    >
+      <Button label={inviteStrings.accept} isLoading={accept.isPending} onPress={accept.run} />
+      <Button label={commonStrings.notNow} variant="plain" onPress={navigation.goBack} />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,84 @@
+import { getLocalDate, type Invite } from '@fernday/domain';
+import {
+  formatInviteCode,
+  formatLocalDate,
+  getErrorMessage,
+  inviteStrings,
+} from '@fernday/strings';
+import { useQuery } from '@tanstack/react-query';
+import Share from 'lucide-react-native/icons/share';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+
+import { RetryRow } from './RetryRow';
+
+export const INVITE_QUERY_KEY = ['invite'];
+
+/** The user's invite code, what accepting it grants, and the button that shares it. */
+export function InvitePanel(): ReactNode {
+  const { repositories, shareSheet } = useServices();
+  const { displayName } = useUser();
+  const { showErrorToast } = useToast();
+  const {
+    data: invite,
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: INVITE_QUERY_KEY,
+    queryFn: () => repositories.friends.getOrCreateInvite(),
+  });
+
+  function shareInvite(): void {
+    if (invite) {
+      shareSheet.shareText(inviteStrings.message(displayName, invite.code)).catch(showErrorToast);
+    }
+  }
+
+  if (error && !invite) {
+    return <RetryRow message={getErrorMessage(error)} onRetry={refetch} />;
+  }
+  return (
+    <View className="gap-3">
+      {invite ? (
+        <InviteCode invite={invite} />
+      ) : (
+        <Skeleton>
+          <View className="h-20 rounded-button bg-muted" />
+        </Skeleton>
+      )}
+      <Text variant="caption" tone="muted" className="px-1 text-center">
+        {inviteStrings.visibilityNotice}
+      </Text>
+      <Button label={inviteStrings.share} icon={Share} isDisabled={!invite} onPress={shareInvite} />
+    </View>
+  );
+}
+
+function InviteCode({ invite }: { invite: Invite }): ReactNode {
+  const { timeZone } = useUser();
+  const expiryDate = getLocalDate(new Date(invite.expiresAt), timeZone);
+  return (
+    <View className="min-h-20 items-center justify-center gap-0.5 rounded-button bg-accent p-3">
+      <Text
+        selectable
+        aria-label={inviteStrings.codeLabel(invite.code)}
+        variant="heading"
+        tone="accent"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="tracking-[2.5px]"
+      >
+        {formatInviteCode(invite.code)}
+      </Text>
+      <Text variant="caption" tone="accent" className="text-center">
+        {inviteStrings.expiry(formatLocalDate(expiryDate, 'dayMonth'))}
+      </Text>
+    </View>
+  );
+}

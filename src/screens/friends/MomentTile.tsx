@@ -1,0 +1,67 @@
+import { getMomentId, type Moment } from '@fernday/domain';
+import { formatVideoDuration, friendStrings, getDisplayName } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MediaImage } from '@/components/moment/MediaImage';
+import { MoodArt } from '@/components/ui/Artwork';
+import { Icon } from '@/components/ui/Icon';
+import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { Scrim } from '@/components/ui/Scrim';
+import { Touchable } from '@/components/ui/Touchable';
+import { useProfile } from '@/hooks/useProfile';
+
+interface MomentTileProps {
+  moment: Moment;
+  /** A large tile also loads the full photo, because its thumbnail would look blurred. */
+  size: 'large' | 'small';
+  /** When the moment was kept, for screen readers. */
+  timeLabel: string;
+  /** The caption at the bottom edge. */
+  children: ReactNode;
+}
+
+/** Fills its parent with a friend's moment, and opens its detail screen. */
+export function MomentTile({ moment, size, timeLabel, children }: MomentTileProps): ReactNode {
+  const navigation = useNavigation();
+  const ownerName = getDisplayName(useProfile(moment.ownerId));
+  const momentId = getMomentId(moment.ownerId, moment.localDate);
+  const isLarge = size === 'large';
+  const photoKey = isLarge && moment.mediaType === 'photo' ? moment.mediaKey : undefined;
+  return (
+    <Touchable
+      aria-label={friendStrings.openMoment(ownerName, timeLabel, moment)}
+      onPress={() => navigation.navigate('MomentDetail', { momentId })}
+      className={clsx(
+        'flex-1 overflow-hidden bg-muted',
+        isLarge ? 'rounded-[26px]' : 'rounded-button',
+      )}
+    >
+      <MediaImage media={moment} photoKey={photoKey} />
+      <Scrim edge="bottom" />
+      <View className={clsx('flex-1 justify-between', isLarge ? 'p-3' : 'p-2')}>
+        <View className="flex-row items-center">
+          {moment.durationMs !== null && (
+            <VideoMark durationMs={moment.durationMs} isLarge={isLarge} />
+          )}
+          <View className="flex-1" />
+          {moment.mood && <MoodArt mood={moment.mood} size={isLarge ? 32 : 24} />}
+        </View>
+        {children}
+      </View>
+    </Touchable>
+  );
+}
+
+function VideoMark({ durationMs, isLarge }: { durationMs: number; isLarge: boolean }): ReactNode {
+  return isLarge ? (
+    <MediaCapsule icon={Play} label={formatVideoDuration(durationMs)} />
+  ) : (
+    <View className="h-6 w-6 items-center justify-center rounded-full bg-black/55">
+      <Icon icon={Play} size={11} tone="onMedia" isFilled />
+    </View>
+  );
+}

@@ -1,0 +1,87 @@
+import { getDisplayName, personMenuStrings as strings } from '@fernday/strings';
+import Ban from 'lucide-react-native/icons/ban';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Flag from 'lucide-react-native/icons/flag';
+import UserMinus from 'lucide-react-native/icons/user-minus';
+import { type ReactNode, useState } from 'react';
+
+import { useFriendAction } from '@/components/friends/useFriendAction';
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { GlassButton } from '@/components/ui/GlassButton';
+import { useRelationship } from '@/hooks/useFriends';
+import { useProfile } from '@/hooks/useProfile';
+
+import { ReportSheet } from './ReportSheet';
+
+/** The button and sheets that remove, block or report a person. */
+export function PersonMenu({ userId }: { userId: string }): ReactNode {
+  const name = getDisplayName(useProfile(userId));
+  const relationship = useRelationship(userId);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'block' | 'report' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+
+  const remove = useFriendAction(async ({ friends }) => {
+    await friends.removeFriend(userId);
+    closeSheet();
+    return strings.removed(name);
+  });
+  const block = useFriendAction(async ({ friends }) => {
+    await friends.blockUser(userId);
+    closeSheet();
+    return strings.blocked(name);
+  });
+
+  const actions: SheetAction[] = [
+    relationship === 'friend' && {
+      label: strings.remove,
+      icon: UserMinus,
+      onPress: () => setOpenSheet('remove'),
+    },
+    relationship !== 'blocked' && {
+      label: strings.block,
+      icon: Ban,
+      isDestructive: true,
+      onPress: () => setOpenSheet('block'),
+    },
+    {
+      label: strings.report,
+      icon: Flag,
+      isDestructive: true,
+      onPress: () => setOpenSheet('report'),
+    },
+  ].filter(action => action !== false);
+
+  return (
+    <>
+      <GlassButton icon={Ellipsis} label={strings.open} onPress={() => setOpenSheet('menu')} />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={name}
+        actions={actions}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'remove'}
+        title={strings.removeTitle(name)}
+        body={strings.removeBody}
+        confirmLabel={strings.removeConfirm}
+        isDestructive
+        isLoading={remove.isPending}
+        onConfirm={remove.run}
+        onClose={closeSheet}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'block'}
+        title={strings.blockTitle(name)}
+        body={strings.blockBody}
+        confirmLabel={strings.block}
+        isDestructive
+        isLoading={block.isPending}
+        onConfirm={block.run}
+        onClose={closeSheet}
+      />
+      <ReportSheet isOpen={openSheet === 'report'} userId={userId} onClose={closeSheet} />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { commonStrings, friendRequestStrings, getDisplayName } from '@fernday/strings';
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useState } from 'react';
+
+import { PersonRow } from '@/components/friends/PersonRow';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useProfile } from '@/hooks/useProfile';
+
+import { useRequestActions } from './useRequestActions';
+
+export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
+  const name = getDisplayName(useProfile(userId));
+  const { accept, decline } = useRequestActions(userId);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <PersonRow
+        userId={userId}
+        caption={friendRequestStrings.received}
+        actions={
+          <>
+            <IconButton
+              icon={X}
+              label={friendRequestStrings.declineFrom(name)}
+              variant="neutral"
+              isDisabled={decline.isPending}
+              onPress={decline.run}
+            />
+            <IconButton
+              icon={Check}
+              label={friendRequestStrings.acceptFrom(name)}
+              variant="primary"
+              isDisabled={decline.isPending}
+              onPress={() => setIsConfirming(true)}
+            />
+          </>
+        }
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={friendRequestStrings.acceptTitle(name)}
+        body={friendRequestStrings.visibilityNotice}
+        confirmLabel={friendRequestStrings.accept}
+        cancelLabel={commonStrings.notNow}
+        isLoading={accept.isPending}
+        onConfirm={accept.run}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

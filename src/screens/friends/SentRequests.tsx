@@ -1,0 +1,38 @@
+import { commonStrings, friendRequestStrings, getDisplayName } from '@fernday/strings';
+import type { ReactNode } from 'react';
+
+import { PersonRow } from '@/components/friends/PersonRow';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { usePendingRequests } from '@/hooks/useFriends';
+import { useProfile } from '@/hooks/useProfile';
+
+import { useRequestActions } from './useRequestActions';
+
+export function SentRequests(): ReactNode {
+  const { addresseeIds } = usePendingRequests();
+  return (
+    addresseeIds.length > 0 && (
+      <ListGroup title={friendRequestStrings.sentList}>
+        {addresseeIds.map(userId => (
+          <PersonRow key={userId} userId={userId} actions={<CancelButton userId={userId} />} />
+        ))}
+      </ListGroup>
+    )
+  );
+}
+
+function CancelButton({ userId }: { userId: string }): ReactNode {
+  const name = getDisplayName(useProfile(userId));
+  const { cancel } = useRequestActions(userId);
+  return (
+    <Button
+      label={commonStrings.cancel}
+      accessibilityLabel={friendRequestStrings.cancelTo(name)}
+      size="small"
+      variant="neutral"
+      isLoading={cancel.isPending}
+      onPress={cancel.run}
+    />
+  );
+}

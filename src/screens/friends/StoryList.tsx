@@ -1,0 +1,85 @@
+import type { LocalDate } from '@fernday/domain';
+import { getShortName, storyStrings } from '@fernday/strings';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { Spinner } from '@/components/ui/Spinner';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { useProfile } from '@/hooks/useProfile';
+import { useServices } from '@/hooks/useServices';
+import { getStoryQueryKey } from '@/lib/friends/stories';
+import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
+
+import { RetryRow } from './RetryRow';
+import { ScrollableState } from './ScrollableState';
+import { EarlierTile, NewestTile, StorySkeleton } from './StoryTiles';
+
+const LIST_MARGIN = 12;
+
+export function StoryList({ userId }: { userId: string }): ReactNode {
+  const { repositories } = useServices();
+  const { contentPadding } = useBottomBar();
+  const story = useInfiniteQuery({
+    queryKey: getStoryQueryKey(userId),
+    queryFn: ({ pageParam }) => repositories.sharedMoments.listStoryMoments(userId, pageParam),
+    initialPageParam: null as LocalDate | null,
+    getNextPageParam: page => (page.length === STORY_PAGE_SIZE ? page.at(-1)?.localDate : null),
+    // Every visit asks again, because a moment can have turned private since the last one.
+    staleTime: 0,
+  });
+  const [newestMoment, ...earlierMoments] = story.data?.pages.flat() ?? [];
+
+  function loadNextPage(): void {
+    if (story.hasNextPage && !story.isFetching && !story.isError) {
+      void story.fetchNextPage();
+    }
+  }
+
+  if (!newestMoment) {
+    return (
+      <ScrollableState>
+        {story.isPending && <StorySkeleton />}
+        {story.isError && <ErrorState error={story.error} onRetry={story.refetch} />}
+        {story.isSuccess && <EmptyStory userId={userId} />}
+      </ScrollableState>
+    );
+  }
+  return (
+    <FlashList
+      testID="story-list"
+      data={earlierMoments}
+      numColumns={3}
+      keyExtractor={moment => moment.localDate}
+      renderItem={({ item }) => <EarlierTile moment={item} />}
+      ListHeaderComponent={<NewestTile moment={newestMoment} />}
+      ListFooterComponent={
+        <View className="min-h-12 justify-center px-2">
+          {story.isFetchingNextPage && <Spinner />}
+          {story.hasNextPage && story.isError && !story.isFetching && (
+            <RetryRow message={storyStrings.moreFailed} onRetry={story.fetchNextPage} />
+          )}
+        </View>
+      }
+      contentContainerStyle={{ paddingHorizontal: LIST_MARGIN, paddingBottom: contentPadding }}
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadNextPage}
+    />
+  );
+}
+
+function EmptyStory({ userId }: { userId: string }): ReactNode {
+  const name = getShortName(useProfile(userId));
+  return (
+    <EmptyState
+      art={<BadgedCharacterArt character="marshmallow" icon={Images} />}
+      title={storyStrings.emptyTitle}
+      body={storyStrings.emptyBody(name)}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import type { Activity } from '@fernday/domain';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { usePendingRequests } from '@/hooks/useFriends';
+import { useSession, useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+
+import { useUnreadMarks } from './useUnreadMarks';
+
+export type FeedRow =
+  | { type: 'request'; key: string; userId: string }
+  | { type: 'activity'; key: string; item: Activity; isUnread: boolean }
+  | { type: 'status'; key: string; status: FeedStatus };
+
+export type FeedStatus = 'loading' | 'failed' | 'empty';
+
+interface Feed {
+  rows: FeedRow[];
+  isRefreshing: boolean;
+  refresh(): void;
+  loadNextPage(): void;
+  retry(): void;
+}
+
+/** Pending requests come first, so that newer activity never pushes one out of sight. */
+export function useActivityFeed(): Feed {
+  const { activity } = useSession().friends;
+  const { friendIds } = useUser();
+  const { requesterIds } = usePendingRequests();
+  const { showErrorToast } = useToast();
+  const isOnline = useIsOnline();
+  const { value, error } = useStore(activity.store);
+  const unreadIds = useUnreadMarks(value?.items);
+  const nextPage = useMutation({ mutationFn: activity.loadNextPage });
+  // RefreshControl stops its spinner unless `refreshing` is true in the very next render.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  const contentRows = [
+    ...requesterIds.map((userId): FeedRow => ({ type: 'request', key: userId, userId })),
+    ...(value?.items ?? [])
+      .filter(item => item.kind !== 'request' && friendIds.includes(item.actorId))
+      .map((item): FeedRow => ({
+        type: 'activity',
+        key: item.id,
+        item,
+        isUnread: unreadIds.has(item.id),
+      })),
+  ];
+
+  function getStatus(): FeedStatus | null {
+    if (nextPage.isError || (value === null && (error !== null || !isOnline))) {
+      return 'failed';
+    }
+    if (nextPage.isPending || value === null) {
+      return 'loading';
+    }
+    return contentRows.length === 0 ? 'empty' : null;
+  }
+
+  function refresh(): void {
+    nextPage.reset();
+    setIsRefreshing(true);
+    void activity
+      .refreshItems()
+      .catch(showErrorToast)
+      .then(() => setIsRefreshing(false));
+  }
+
+  const status = getStatus();
+  return {
+    rows: status ? [...contentRows, { type: 'status', key: 'status', status }] : contentRows,
+    isRefreshing,
+    refresh,
+    loadNextPage() {
+      if (value?.hasMore && status === null) {
+        nextPage.mutate();
+      }
+    },
+    retry: () => (nextPage.isError ? nextPage.mutate() : refresh()),
+  };
+}

@@ -1,0 +1,37 @@
+import type { Activity } from '@fernday/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useIsOnline, useIsScreenVisible } from '@/hooks/useDeviceState';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+
+function listUnreadIds(items: Activity[] = []): string[] {
+  return items.filter(item => item.readAt === null).map(item => item.id);
+}
+
+/**
+ * Marks `items` as read while the screen is visible, which clears the tab's badge. Returns the ids
+ * that show an unread mark; a mark stays until the user leaves the screen.
+ */
+export function useUnreadMarks(items: Activity[] | undefined): Set<string> {
+  const { logger } = useServices();
+  const { activity } = useSession().friends;
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isScreenVisible = useIsScreenVisible();
+  const [newlyReadIds, setNewlyReadIds] = useState<string[]>([]);
+
+  useEffect(() => {
+    const unreadIds = listUnreadIds(items);
+    if (isOnline && isScreenVisible && unreadIds.length > 0) {
+      setNewlyReadIds(ids => [...ids, ...unreadIds]);
+      activity
+        .markAsRead(unreadIds)
+        .catch(error => logger.warn('Failed to mark activity as read', error));
+    }
+  }, [activity, isOnline, isScreenVisible, items, logger]);
+  useEffect(() => navigation.addListener('blur', () => setNewlyReadIds([])), [navigation]);
+
+  return new Set([...newlyReadIds, ...listUnreadIds(items)]);
+}
