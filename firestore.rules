@@ -63,14 +63,16 @@ service cloud.firestore {
           && isTimeZone(user.timeZone)
           && (user.reminderTime == null || user.reminderTime.matches('([01]\\d|2[0-3]):[0-5]\\d'))
           && user.defaultVisibility in ['private', 'friends']
-          && user.hiddenDates.join(',').matches('(\\d{4}-\\d{2}-\\d{2},?)*');
+          && user.hiddenDates.join(',').matches('(\\d{4}-\\d{2}-\\d{2},?)*')
+          && user.get('recentDeletions', []) is list
+          && user.get('recentDeletions', []).size() <= 5;
       }
 
       allow get: if isCaller(userId);
       allow update: if isCaller(userId)
         && changesOnly([
           'displayName', 'avatarKind', 'avatarValue', 'timeZone', 'reminderTime',
-          'defaultVisibility', 'hiddenDates'
+          'defaultVisibility', 'hiddenDates', 'recentDeletions'
         ])
         && hasValidSettings(request.resource.data);
     }

@@ -44,6 +44,7 @@ describe('users', () => {
     { reminderTime: null },
     { defaultVisibility: 'friends' },
     { hiddenDates: ['2027-03-04', '2027-03-05'] },
+    { recentDeletions: Array(5).fill({}) },
   ])('lets the owner set %j', fields => assertSucceeds(ada.update('users/ada', fields)));
 
   it('accepts a name of 30 family emoji', () =>
@@ -68,6 +69,8 @@ describe('users', () => {
     { hiddenDates: ['yesterday'] },
     { hiddenDates: [20270305] },
     { hiddenDates: '2027-03-05' },
+    { recentDeletions: Array(6).fill({}) },
+    { recentDeletions: 'all' },
   ])('denies the invalid value %j', fields => assertFails(ada.update('users/ada', fields)));
 
   it.each([

@@ -2,7 +2,13 @@ import { deleteDocuments } from '../core/paging';
 import type { Dependencies } from '../dependencies';
 
 /** Collections whose documents have no use after their `expiresAt`. */
-const EXPIRING_COLLECTION_NAMES = ['invites', 'pushMessages', 'rateLimits', 'signInCodes'];
+const EXPIRING_COLLECTION_NAMES = [
+  'activity',
+  'invites',
+  'pushMessages',
+  'rateLimits',
+  'signInCodes',
+];
 
 export async function deleteExpiredDocuments(
   { firestore }: Pick<Dependencies, 'firestore'>,

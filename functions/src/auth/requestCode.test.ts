@@ -1,0 +1,162 @@
+import { HOUR_MS, SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
+
+import { createUser } from '../testing/factories';
+import { expectRefusal, readAllDocuments } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { createSignInSteps, EMAIL } from './testing/signInSteps';
+
+const backend = setUpTestBackend();
+const { requestCode, verifyCode, failAttempts } = createSignInSteps(backend);
+
+it('e-mails a six-digit code to the normalized address', async () => {
+  const code = await requestCode(' Sam@Example.test ');
+
+  expect(backend.mailer.sentEmails).toMatchObject([
+    { to: EMAIL, subject: `${code} is your Fernday code`, html: expect.stringContaining(code) },
+  ]);
+});
+
+it('stores no code, e-mail address or IP address', async () => {
+  const code = await requestCode(EMAIL, { ipAddress: '198.51.100.7' });
+
+  const storedText = JSON.stringify(await readAllDocuments(backend));
+  expect(storedText).toContain('signInCodes/');
+  expect(storedText).not.toMatch(new RegExp(`\\b${code}\\b|example|198\\.51`));
+});
+
+it('replies alike whether or not an account exists', async () => {
+  await createUser(backend, 'ada');
+
+  const knownReply = await backend.call('requestCode', null, { email: 'ada@example.test' });
+  const unknownReply = await backend.call('requestCode', null, { email: 'nobody@example.test' });
+
+  expect(knownReply).toEqual(unknownReply);
+});
+
+it.each(['sam', 'a@example.test,b@example.test', 'a@example.test\r\nBcc: b@example.test'])(
+  'refuses the address %j',
+  email => expectRefusal(requestCode(email), 'email-invalid'),
+);
+
+describe('resend', () => {
+  function resendCode(): Promise<string> {
+    backend.clock.advanceTime(SIGN_IN_CODE_RESEND_DELAY_MS);
+    return requestCode();
+  }
+
+  beforeEach(() => requestCode());
+
+  it('is refused before 30 seconds', async () => {
+    backend.clock.advanceTime(SIGN_IN_CODE_RESEND_DELAY_MS - 1);
+
+    await expectRefusal(requestCode(), 'resend-too-soon');
+  });
+
+  it('gives a working code after 30 seconds', async () => {
+    await expect(verifyCode(await resendCode())).resolves.toBeDefined();
+  });
+
+  it('is allowed once', async () => {
+    await resendCode();
+
+    await expectRefusal(resendCode(), 'resend-limit-reached');
+  });
+
+  it('is allowed again when the resent code has expired', async () => {
+    await resendCode();
+    backend.clock.advanceTime(SIGN_IN_CODE_TTL_MS);
+
+    await requestCode();
+
+    expect(backend.mailer.sentEmails).toHaveLength(3);
+  });
+
+  it('is allowed again when the resent code has no attempts left', async () => {
+    await failAttempts(await resendCode(), 5);
+
+    await resendCode();
+
+    expect(backend.mailer.sentEmails).toHaveLength(3);
+  });
+
+  it('does not count against the address when it is refused', async () => {
+    for (let index = 0; index < 5; index++) {
+      await expectRefusal(requestCode(), 'resend-too-soon');
+    }
+
+    await resendCode();
+
+    expect(backend.mailer.sentEmails).toHaveLength(2);
+  });
+});
+
+describe('limit per e-mail address', () => {
+  async function signInFiveTimes(): Promise<void> {
+    for (let index = 0; index < 5; index++) {
+      await verifyCode(await requestCode(EMAIL, { ipAddress: `198.51.100.${index}` }));
+    }
+  }
+
+  it('is five codes an hour', async () => {
+    await signInFiveTimes();
+
+    await expectRefusal(requestCode(), 'rate-limited');
+  });
+
+  it('is ten codes a day', async () => {
+    for (let hourIndex = 0; hourIndex < 2; hourIndex++) {
+      await signInFiveTimes();
+      backend.clock.advanceTime(HOUR_MS);
+    }
+
+    await expectRefusal(requestCode(), 'rate-limited');
+  });
+});
+
+describe('limit per IP address', () => {
+  async function requestCodes(codeCount: number): Promise<void> {
+    for (let index = 0; index < codeCount; index++) {
+      await requestCode(`user${index}@example.test`, { ipAddress: '198.51.100.7' });
+    }
+  }
+
+  it('is 30 codes an hour, whatever the client puts in X-Forwarded-For', async () => {
+    await requestCodes(30);
+
+    await expectRefusal(
+      requestCode(EMAIL, { ipAddress: '192.0.2.1, 198.51.100.7' }),
+      'rate-limited',
+    );
+  });
+
+  it('is 100 codes a day', async () => {
+    for (let hourIndex = 0; hourIndex < 4; hourIndex++) {
+      await requestCodes(25);
+      backend.clock.advanceTime(HOUR_MS);
+    }
+
+    await expectRefusal(requestCode(EMAIL, { ipAddress: '198.51.100.7' }), 'rate-limited');
+  });
+});
+
+describe('when the SMTP server is down', () => {
+  async function failRequest(): Promise<void> {
+    jest.spyOn(backend.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
+    await expectRefusal(requestCode(), 'email-not-sent');
+  }
+
+  it('allows an immediate retry', async () => {
+    await failRequest();
+
+    await expect(verifyCode(await requestCode())).resolves.toBeDefined();
+  });
+
+  it('keeps the previous code valid', async () => {
+    const code = await requestCode();
+    backend.clock.advanceTime(SIGN_IN_CODE_RESEND_DELAY_MS);
+
+    await failRequest();
+
+    await expect(verifyCode(code)).resolves.toBeDefined();
+  });
+});

@@ -1,0 +1,103 @@
+import { SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
+
+import { createUser } from '../testing/factories';
+import { expectRefusal } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { createSignInSteps, EMAIL, getIncorrectCode } from './testing/signInSteps';
+
+const backend = setUpTestBackend();
+const { requestCode, verifyCode, failAttempts } = createSignInSteps(backend);
+let code: string;
+
+beforeEach(async () => {
+  code = await requestCode();
+});
+
+describe('account', () => {
+  it('is created on the first sign-in', async () => {
+    const userId = await verifyCode(code);
+
+    expect(await backend.auth.getUser(userId)).toMatchObject({ email: EMAIL, emailVerified: true });
+  });
+
+  it('is reused on a later sign-in', async () => {
+    await createUser(backend, 'sam');
+
+    expect(await verifyCode(code)).toBe('sam');
+  });
+
+  it('is new when the previous one is being deleted', async () => {
+    await createUser(backend, 'sam');
+    await backend.firestore.doc('deletionJobs/sam').set({});
+
+    expect(await verifyCode(code)).not.toBe('sam');
+  });
+});
+
+it('accepts the address and code as people type them', async () => {
+  const typedCode = ` ${code.slice(0, 3)} ${code.slice(3)} `;
+
+  await expect(verifyCode(typedCode, ' Sam@Example.test ')).resolves.toBeDefined();
+});
+
+it('refuses an incorrect code', () =>
+  expectRefusal(verifyCode(getIncorrectCode(code)), 'code-incorrect'));
+
+it('refuses the code for another address', () =>
+  expectRefusal(verifyCode(code, 'ada@example.test'), 'code-expired'));
+
+describe('expiry', () => {
+  it('accepts the code just before 10 minutes', async () => {
+    backend.clock.advanceTime(SIGN_IN_CODE_TTL_MS - 1);
+
+    await expect(verifyCode(code)).resolves.toBeDefined();
+  });
+
+  it('refuses the code after 10 minutes', async () => {
+    backend.clock.advanceTime(SIGN_IN_CODE_TTL_MS);
+
+    await expectRefusal(verifyCode(code), 'code-expired');
+  });
+});
+
+describe('attempts', () => {
+  it('accepts the correct code as the fifth attempt', async () => {
+    await failAttempts(code, 4);
+
+    await expect(verifyCode(code)).resolves.toBeDefined();
+  });
+
+  it('reports the fifth incorrect attempt as the last', async () => {
+    await failAttempts(code, 4);
+
+    await expectRefusal(verifyCode(getIncorrectCode(code)), 'code-attempts-exceeded');
+  });
+
+  it('refuses the correct code as the sixth attempt', async () => {
+    await failAttempts(code, 5);
+
+    await expectRefusal(verifyCode(code), 'code-attempts-exceeded');
+  });
+
+  it('counts each of two concurrent attempts', async () => {
+    await failAttempts(code, 3);
+
+    await Promise.all([failAttempts(code, 1), failAttempts(code, 1)]);
+
+    await expectRefusal(verifyCode(code), 'code-attempts-exceeded');
+  });
+});
+
+describe('single use', () => {
+  it('refuses a second call', async () => {
+    await verifyCode(code);
+
+    await expectRefusal(verifyCode(code), 'code-expired');
+  });
+
+  it('accepts only one of two concurrent calls', async () => {
+    const results = await Promise.allSettled([verifyCode(code), verifyCode(code)]);
+
+    expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+  });
+});

@@ -1,0 +1,104 @@
+import { BulkWriter } from 'firebase-admin/firestore';
+
+import { readMoment } from '../core/documents';
+import { createMoment, createUser } from '../testing/factories';
+import { setUpTestBackend } from '../testing/testBackend';
+
+const backend = setUpTestBackend();
+
+async function readState(momentId: string): Promise<string | undefined> {
+  return (await readMoment(backend.firestore, momentId))?.state;
+}
+
+function sealMomentsAt(timeMs: number): Promise<void> {
+  backend.clock.setTime(timeMs);
+  return backend.runJob('sealMoments');
+}
+
+describe('sealMoments', () => {
+  it('seals a draft at its sealAt', async () => {
+    const { id, sealAt } = await createMoment(backend, { ownerId: 'ada' });
+
+    await sealMomentsAt(sealAt);
+
+    expect(await readState(id)).toBe('sealed');
+  });
+
+  it('leaves a draft before its sealAt', async () => {
+    const { id, sealAt } = await createMoment(backend, { ownerId: 'ada' });
+
+    await sealMomentsAt(sealAt - 1);
+
+    expect(await readState(id)).toBe('draft');
+  });
+
+  it('advances updatedAt, so that phones download the change', async () => {
+    const { id, sealAt } = await createMoment(backend, { ownerId: 'ada', updatedAt: 0 });
+
+    await sealMomentsAt(sealAt);
+
+    expect((await readMoment(backend.firestore, id))?.updatedAt).toBeGreaterThan(0);
+  });
+
+  it('changes nothing when it is repeated', async () => {
+    const { id, sealAt } = await createMoment(backend, { ownerId: 'ada' });
+    await sealMomentsAt(sealAt);
+    const sealedMoment = await readMoment(backend.firestore, id);
+
+    await sealMomentsAt(sealAt);
+
+    expect(await readMoment(backend.firestore, id)).toEqual(sealedMoment);
+  });
+
+  describe('when one write fails', () => {
+    beforeEach(async () => {
+      const { sealAt } = await createMoment(backend, { ownerId: 'ada' });
+      await createMoment(backend, { ownerId: 'ben' });
+      jest.spyOn(BulkWriter.prototype, 'update').mockRejectedValueOnce(new Error('Write failed'));
+      await sealMomentsAt(sealAt);
+    });
+
+    it('seals the other drafts', async () => {
+      expect(await readState('ada_2027-03-05')).toBe('draft');
+      expect(await readState('ben_2027-03-05')).toBe('sealed');
+    });
+
+    it('seals that draft on the next run', async () => {
+      await backend.runJob('sealMoments');
+
+      expect(await readState('ada_2027-03-05')).toBe('sealed');
+    });
+  });
+});
+
+describe('sealLateMoment', () => {
+  const lateDraft = { ownerId: 'ada', localDate: '2027-03-04', state: 'draft' } as const;
+
+  beforeEach(() => createUser(backend, 'ada'));
+
+  it('seals a moment that arrives after its day', async () => {
+    const { id } = await createMoment(backend, lateDraft);
+
+    await backend.runTriggers();
+
+    expect(await readState(id)).toBe('sealed');
+  });
+
+  it("leaves today's moment a draft", async () => {
+    const { id } = await createMoment(backend, { ownerId: 'ada' });
+
+    await backend.runTriggers();
+
+    expect(await readState(id)).toBe('draft');
+  });
+
+  it('does not recreate a moment that was deleted before the event arrived', async () => {
+    const { id } = await createMoment(backend, lateDraft);
+    const changes = await backend.takeChanges();
+    await backend.firestore.doc(`moments/${id}`).delete();
+
+    await backend.deliverChanges(changes);
+
+    expect(await readState(id)).toBeUndefined();
+  });
+});

@@ -1,0 +1,45 @@
+import { Query } from 'firebase-admin/firestore';
+
+import { createDeviceToken } from '../testing/factories';
+import { setUpTestBackend } from '../testing/testBackend';
+import type { PushPayload } from './pushSender';
+import { sendPushToUser } from './sendPushToUser';
+
+const backend = setUpTestBackend();
+const PAYLOAD: PushPayload = {
+  id: 'id',
+  channel: 'friends',
+  title: 'Title',
+  body: 'Body',
+  url: 'url',
+};
+
+beforeEach(async () => {
+  await createDeviceToken(backend, 'ada', 'phone');
+  await createDeviceToken(backend, 'ada', 'tablet');
+  await createDeviceToken(backend, 'ben', 'phone');
+});
+
+it("sends to each of the user's devices and to no other", async () => {
+  await sendPushToUser(backend, 'ada', PAYLOAD);
+
+  const tokens = backend.pushSender.sentPushes.map(push => push.token);
+  expect(tokens.sort()).toEqual(['ada_phone', 'ada_tablet']);
+});
+
+it('logs a failed send and continues with the other device', async () => {
+  jest.spyOn(backend.pushSender, 'send').mockRejectedValueOnce(new Error('Push is down'));
+
+  await sendPushToUser(backend, 'ada', PAYLOAD);
+
+  expect(backend.logger.warn).toHaveBeenCalledTimes(1);
+  expect(backend.pushSender.sentPushes).toHaveLength(1);
+});
+
+it('logs a failure to read the devices', async () => {
+  jest.spyOn(Query.prototype, 'get').mockRejectedValueOnce(new Error('Firestore is down'));
+
+  await sendPushToUser(backend, 'ada', PAYLOAD);
+
+  expect(backend.logger.warn).toHaveBeenCalledTimes(1);
+});
