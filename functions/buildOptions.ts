@@ -15,6 +15,5 @@ export function getBuildOptions(entryPath: string, outputPath: string): BuildOpt
     format: 'cjs',
     platform: 'node',
     target: 'node20',
-    sourcemap: true,
   };
 }
