@@ -1,47 +1,45 @@
-import type { Mood } from '@fernday/domain';
+import type { MonthKey, Mood } from '@fernday/domain';
 
 import { formatCount } from './common';
+import { formatLocalDate } from './dates';
 import { moodNames } from './moment';
 
 export const historyStrings = {
   title: 'Calendar',
   overline: (momentCount: number): string =>
     momentCount === 0 ? 'One moment a day' : `${formatCount(momentCount, 'moment')} kept`,
-  restoring: 'Restoring your moments',
+  restoring: 'Restoring moments…',
+  restorePausedTitle: 'Waiting for a connection',
+  restorePausedBody: 'Any moments you’ve kept will appear once this phone is back online.',
   viewLabel: 'Calendar view',
   views: { month: 'Month', timeline: 'Timeline', year: 'Year' },
+  previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
+  next: { week: 'Next week', month: 'Next month', year: 'Next year' },
   noMoment: 'no moment',
-  today: 'Today',
-  previous: (unit: string): string => `Previous ${unit}`,
-  next: (unit: string): string => `Next ${unit}`,
-  empty: {
-    title: 'Your first moment starts today',
-    body: 'Keep one photo or video a day and watch this calendar fill in.',
-    action: 'Capture today',
-  },
-  restorePaused: {
-    title: 'Your moments are on their way',
-    body: 'They’ll appear here as soon as this phone is back online.',
-  },
+  captureToday: 'Capture today',
+  emptyTitle: 'Your first moment starts today',
+  emptyBody: 'Keep one photo or video a day and watch this calendar fill in.',
   month: {
-    choose: (month: string): string => `${month}, choose a month`,
+    label: (monthKey: MonthKey, momentCount: number): string =>
+      `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,
     pickerTitle: 'Go to a month',
-    pickerOption: (month: string, momentCount: number): string =>
-      `${month}, ${formatCount(momentCount, 'moment')}`,
     current: 'This month',
     daysKept: (dayCount: number): string => `of ${formatCount(dayCount, 'day')} kept`,
     moodCount: (mood: Mood, count: number): string =>
       `${moodNames[mood]}, ${formatCount(count, 'day')}`,
   },
   timeline: {
-    search: 'Search notes',
-    closeSearch: 'Close search',
+    start: (date: string): string => `It all began on ${date}`,
+  },
+  search: {
+    open: 'Search and filter',
+    close: 'Close search',
+    field: 'Search your notes',
     moodFilter: 'Filter by mood',
     resultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
     noResultsTitle: 'No moments match',
     noResultsBody: 'Try another word or a different mood.',
-    clearFilter: 'Clear search',
-    start: (date: string): string => `It all began on ${date}`,
+    clear: 'Clear search',
   },
   year: {
     daysKept: (keptCount: number, dayCount: number): string => `${keptCount} of ${dayCount} days`,
@@ -60,20 +58,20 @@ export const recapStrings = {
   units: { week: 'Week', month: 'Month', year: 'Year' },
   includePrivate: 'Include “Only me” moments',
   share: 'Share poster',
-  progress: (loadedCount: number, totalCount: number): string =>
-    `Gathering pictures, ${loadedCount} of ${totalCount}`,
+  loading: 'Loading pictures',
+  progress: (loadedCount: number, totalCount: number): string => `${loadedCount}/${totalCount}`,
+  restoringTitle: 'Still restoring your moments',
+  restoringBody: 'More may appear on this poster as they arrive.',
   failedTitle: (count: number): string => `${formatCount(count, 'picture')} didn’t load`,
-  failedBody: 'You can try again, or share the poster with a soft blur in their place.',
-  offlineBody: 'They’ll load when you’re back online. Until then the poster shows a soft blur.',
-  emptyTitle: (unit: string): string => `A quiet ${unit}`,
-  emptyBody: 'There are no moments for this poster.',
+  failedBody: 'You can still share the poster as it looks here.',
+  emptyTitles: { week: 'A quiet week', month: 'A quiet month', year: 'A quiet year' },
+  emptyBody: 'One moment is all a poster needs.',
   allPrivateTitle: 'These are all “Only me”',
   allPrivateBody: 'Include them below to make this poster.',
-  hiddenNote: (count: number): string => `${formatCount(count, 'hidden day')} left out`,
   poster: {
     label: (period: string, momentCount: number): string =>
       `Poster for ${period}, ${formatCount(momentCount, 'moment')}`,
-    yearSubtitle: 'A year in moments',
+    yearSubtitle: 'My year in moments',
     moments: (count: number): string => (count === 1 ? 'moment' : 'moments'),
     videos: (count: number): string => (count === 1 ? 'video' : 'videos'),
     streak: 'days in a row',

@@ -1,0 +1,29 @@
+import type { LocalDate } from '@fernday/domain';
+import {
+  formatFullDate,
+  historyStrings,
+  mediaTypeNames,
+  moodNames,
+  syncStrings,
+} from '@fernday/strings';
+
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+/** Returns the screen reader label of a day, such as "Friday 5 March, photo, calm". */
+export function formatDayLabel(
+  localDate: LocalDate,
+  entry: JournalEntry | undefined,
+  today: LocalDate,
+): string {
+  const date = formatFullDate(localDate, today);
+  if (!entry) {
+    return localDate > today ? date : `${date}, ${historyStrings.noMoment}`;
+  }
+  const { mediaType, mood, syncStatus } = entry;
+  const details = [
+    mediaTypeNames[mediaType],
+    mood && moodNames[mood],
+    syncStatus.kind !== 'saved' && syncStrings.status[syncStatus.kind],
+  ];
+  return `${date}, ${details.filter(Boolean).join(', ').toLowerCase()}`;
+}

@@ -1,0 +1,37 @@
+import { getMonthKey, type MonthKey } from '@fernday/domain';
+import { takeWhile } from 'es-toolkit/array';
+
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+export type TimelineRow =
+  | { kind: 'heading'; monthKey: MonthKey }
+  | { kind: 'entry'; monthKey: MonthKey; entry: JournalEntry };
+
+/**
+ * Returns the entries of `months` (newest month first), newest first. It stops at the first month
+ * that is not loaded, so that later results only append and the list never shifts.
+ */
+export function listLoadedEntries(
+  months: readonly (readonly JournalEntry[] | undefined)[],
+): JournalEntry[] {
+  return takeWhile(months, month => month !== undefined).flatMap((month = []) =>
+    [...month].reverse(),
+  );
+}
+
+/** Inserts a heading before the first entry of each month. */
+export function buildTimelineRows(entries: readonly JournalEntry[]): TimelineRow[] {
+  const rows: TimelineRow[] = [];
+  for (const entry of entries) {
+    const monthKey = getMonthKey(entry.localDate);
+    if (rows.at(-1)?.monthKey !== monthKey) {
+      rows.push({ kind: 'heading', monthKey });
+    }
+    rows.push({ kind: 'entry', monthKey, entry });
+  }
+  return rows;
+}
+
+export function getRowKey(row: TimelineRow): string {
+  return row.kind === 'heading' ? row.monthKey : row.entry.localDate;
+}

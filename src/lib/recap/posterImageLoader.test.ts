@@ -1,0 +1,104 @@
+import { AppError } from '@fernday/domain';
+
+import { buildEntries, buildEntry } from '@/lib/history/testing/buildEntry';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+import {
+  countFailedImages,
+  countSettledImages,
+  createPosterImageLoader,
+} from './posterImageLoader';
+import { getRecapPeriod } from './recapPeriod';
+
+const PHOTO = buildEntry({ localDate: '2027-03-01' });
+const VIDEO = buildEntry({ localDate: '2027-03-02', mediaType: 'video' });
+const YEAR_ENTRIES = buildEntries(getRecapPeriod('year', '2028-01-01', 1).dates);
+const OFFLINE_ERROR = new AppError('unreachable', 'The network is offline');
+
+/** The fake cache resolves each key to a URI that equals the key. */
+function setUpLoader(entries: JournalEntry[]) {
+  const getUri = jest.fn(async (key: string) => key);
+  const loader = createPosterImageLoader({ getUri }, entries);
+  const controller = new AbortController();
+  return {
+    controller,
+    getUri,
+    loader,
+    fetchImages: () => loader.fetchImages(controller.signal),
+    getImage: ({ localDate }: JournalEntry) => loader.store.getState()[localDate],
+  };
+}
+
+describe('createPosterImageLoader', () => {
+  it('uses the full photo in a collage', async () => {
+    const { fetchImages, getImage } = setUpLoader([PHOTO]);
+
+    await fetchImages();
+
+    expect(getImage(PHOTO)).toEqual({ status: 'decoding', uri: PHOTO.mediaKey });
+  });
+
+  it('uses the thumbnail when the full photo is unavailable', async () => {
+    const { fetchImages, getImage, getUri } = setUpLoader([PHOTO]);
+    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+
+    await fetchImages();
+
+    expect(getImage(PHOTO)).toEqual({ status: 'decoding', uri: PHOTO.thumbKey });
+  });
+
+  it('uses the thumbnail of a video', async () => {
+    const { fetchImages, getImage } = setUpLoader([VIDEO]);
+
+    await fetchImages();
+
+    expect(getImage(VIDEO)).toEqual({ status: 'decoding', uri: VIDEO.thumbKey });
+  });
+
+  it('fetches only the 366 thumbnails for a full year', async () => {
+    const { fetchImages, getUri } = setUpLoader(YEAR_ENTRIES);
+
+    await fetchImages();
+
+    expect(getUri.mock.calls.flat()).toEqual(YEAR_ENTRIES.map(entry => entry.thumbKey));
+  });
+
+  it('requests no further batch after an abort', async () => {
+    const { controller, fetchImages, getUri } = setUpLoader(YEAR_ENTRIES);
+
+    const pendingFetch = fetchImages();
+    controller.abort();
+    await pendingFetch;
+
+    expect(getUri).toHaveBeenCalledTimes(50);
+  });
+
+  it('counts an image as settled only after it is drawn', async () => {
+    const { fetchImages, loader } = setUpLoader([PHOTO, VIDEO]);
+    await fetchImages();
+
+    loader.setImage(PHOTO.localDate, { status: 'loaded', uri: PHOTO.mediaKey });
+
+    expect(countSettledImages(loader.store.getState())).toBe(1);
+  });
+
+  it('fails only the image whose file is unavailable', async () => {
+    const { fetchImages, getUri, loader } = setUpLoader(YEAR_ENTRIES);
+    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+
+    await fetchImages();
+
+    expect(countFailedImages(loader.store.getState())).toBe(1);
+  });
+
+  it('fetches only the failed images on a retry', async () => {
+    const { fetchImages, getUri } = setUpLoader([VIDEO, PHOTO]);
+    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    await fetchImages();
+    getUri.mockClear();
+
+    await fetchImages();
+
+    expect(getUri.mock.calls).toEqual([[VIDEO.thumbKey]]);
+  });
+});

@@ -1,0 +1,43 @@
+import { getPeriodName, getRecapPeriod } from './recapPeriod';
+
+const SUNDAY = 0;
+const MONDAY = 1;
+
+describe('getRecapPeriod', () => {
+  it('starts a week on 1 August 2027 when weeks start on Sunday', () => {
+    expect(getRecapPeriod('week', '2027-08-01', SUNDAY)).toMatchObject({
+      startDate: '2027-08-01',
+      endDate: '2027-08-07',
+    });
+  });
+
+  it('ends a week on 1 August 2027 when weeks start on Monday', () => {
+    expect(getRecapPeriod('week', '2027-08-01', MONDAY)).toMatchObject({
+      startDate: '2027-07-26',
+      endDate: '2027-08-01',
+    });
+  });
+
+  it('covers a whole calendar month', () => {
+    expect(getRecapPeriod('month', '2028-02-10', MONDAY)).toMatchObject({
+      startDate: '2028-02-01',
+      endDate: '2028-02-29',
+    });
+  });
+
+  it('has 366 dates in a leap year', () => {
+    expect(getRecapPeriod('year', '2028-06-10', MONDAY).dates).toHaveLength(366);
+  });
+});
+
+describe('getPeriodName', () => {
+  it.each([
+    ['week', '2027-08-04', { title: '2–8 Aug', subtitle: '2027' }],
+    ['week', '2027-08-01', { title: '26 Jul – 1 Aug', subtitle: '2027' }],
+    ['week', '2027-01-01', { title: '28 Dec – 3 Jan', subtitle: '2026–2027' }],
+    ['month', '2027-09-15', { title: 'September', subtitle: '2027' }],
+    ['year', '2027-09-15', { title: '2027' }],
+  ] as const)('names the %s of %s as %j', (unit, localDate, expectedName) => {
+    expect(getPeriodName(getRecapPeriod(unit, localDate, MONDAY))).toEqual(expectedName);
+  });
+});
