@@ -1,0 +1,95 @@
+import { getMonthKey, type MonthKey } from '@fernday/domain';
+import { formatLocalDate, historyStrings } from '@fernday/strings';
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { MediaImage } from '@/components/moment/MediaImage';
+import { Button } from '@/components/ui/Button';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useToday } from '@/hooks/useClock';
+import { useJournalMonths } from '@/hooks/useJournal';
+import { useMonthRange } from '@/hooks/useMonthRange';
+import { useUser } from '@/hooks/useSession';
+import {
+  getMonthStart,
+  getYear,
+  isMonthInRange,
+  listYearMonthKeys,
+} from '@/lib/history/calendarDates';
+
+import { LabelScrim } from './LabelScrim';
+import { YearStepper } from './YearStepper';
+
+interface MonthOptionsProps {
+  selectedKey: MonthKey;
+  onSelect(monthKey: MonthKey): void;
+}
+
+export function MonthOptions({ selectedKey, onSelect }: MonthOptionsProps): ReactNode {
+  const today = useToday();
+  const monthRange = useMonthRange();
+  const [year, setYear] = useState(getYear(selectedKey));
+  return (
+    <View className="-mt-2 gap-2">
+      <YearStepper year={year} onChange={setYear} />
+      <View className="-mx-1 mb-1 flex-row flex-wrap">
+        {listYearMonthKeys(year).map(monthKey => (
+          <MonthOption
+            key={monthKey}
+            monthKey={monthKey}
+            isSelected={monthKey === selectedKey}
+            isDisabled={!isMonthInRange(monthKey, monthRange)}
+            onPress={() => onSelect(monthKey)}
+          />
+        ))}
+      </View>
+      <Button
+        label={historyStrings.month.current}
+        variant="tinted"
+        onPress={() => onSelect(getMonthKey(today))}
+      />
+    </View>
+  );
+}
+
+interface MonthOptionProps {
+  monthKey: MonthKey;
+  isSelected: boolean;
+  isDisabled: boolean;
+  onPress(): void;
+}
+
+function MonthOption({ monthKey, isSelected, isDisabled, onPress }: MonthOptionProps): ReactNode {
+  const [entries = []] = useJournalMonths([monthKey]);
+  const { hiddenDates } = useUser();
+  const coverEntry = entries.findLast(entry => !hiddenDates.includes(entry.localDate));
+  return (
+    <Touchable
+      aria-label={historyStrings.month.label(monthKey, entries.length)}
+      aria-selected={isSelected}
+      disabled={isDisabled}
+      onPress={onPress}
+      className={clsx(
+        'w-1/4 rounded-[20px] border-2 p-0.5',
+        isSelected ? 'border-primary' : 'border-transparent',
+        isDisabled && 'opacity-40',
+      )}
+    >
+      <View className="aspect-square overflow-hidden rounded-button bg-secondary">
+        {coverEntry && <MediaImage media={coverEntry} />}
+        {coverEntry && <LabelScrim />}
+        <Text
+          variant="label"
+          weight="bold"
+          tone={coverEntry ? 'onMedia' : 'muted'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="px-2.5 pt-1.5"
+        >
+          {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,15 @@
+import { useSyncExternalStore } from 'react';
+
+import { useServices } from './useServices';
+
+// System settings change while the app is in the background, so each is read again on resume.
+
+export function useFirstWeekday(): number {
+  const { appState, locale } = useServices();
+  return useSyncExternalStore(appState.subscribe, locale.getFirstWeekday);
+}
+
+export function useIs24HourClock(): boolean {
+  const { appState, locale } = useServices();
+  return useSyncExternalStore(appState.subscribe, locale.uses24HourClock);
+}

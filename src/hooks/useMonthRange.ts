@@ -1,0 +1,11 @@
+import { getMonthRange, type MonthRange } from '@/lib/history/calendarDates';
+
+import { useToday } from './useClock';
+import { useJournalSummary } from './useJournal';
+
+/** Returns the months that the user can browse: from their first moment to now. */
+export function useMonthRange(): MonthRange {
+  const { monthKeys } = useJournalSummary();
+  const today = useToday();
+  return getMonthRange(monthKeys, today);
+}

@@ -1,0 +1,59 @@
+import { getMonthKey, type MonthKey } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import { type ReactNode, useState } from 'react';
+
+import { TabScreen } from '@/components/layout/TabScreen';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useToday } from '@/hooks/useClock';
+import { useJournalSummary } from '@/hooks/useJournal';
+import { useMonthRange } from '@/hooks/useMonthRange';
+import { clampMonthKey, getYear } from '@/lib/history/calendarDates';
+
+import { EmptyCalendar } from './EmptyCalendar';
+import { MonthView } from './MonthView';
+import { TimelineView } from './TimelineView';
+import { YearView } from './YearView';
+
+const VIEW_NAMES = ['month', 'timeline', 'year'] as const;
+type ViewName = (typeof VIEW_NAMES)[number];
+
+const VIEW_SEGMENTS = VIEW_NAMES.map(value => ({ value, label: historyStrings.views[value] }));
+
+export function CalendarScreen(): ReactNode {
+  const { entryCount, isRestoring } = useJournalSummary();
+  const overline = isRestoring ? historyStrings.restoring : historyStrings.overline(entryCount);
+  return (
+    <TabScreen title={historyStrings.title} overline={overline}>
+      {entryCount === 0 ? <EmptyCalendar /> : <CalendarViews />}
+    </TabScreen>
+  );
+}
+
+function CalendarViews(): ReactNode {
+  const today = useToday();
+  const monthRange = useMonthRange();
+  const [viewName, setViewName] = useState<ViewName>('month');
+  // Null follows the current month, also when it changes while the app is open.
+  const [selectedKey, setSelectedKey] = useState<MonthKey | null>(null);
+  const monthKey = clampMonthKey(selectedKey ?? getMonthKey(today), monthRange);
+
+  function showMonth(nextKey: MonthKey): void {
+    setSelectedKey(nextKey === getMonthKey(today) ? null : nextKey);
+    setViewName('month');
+  }
+
+  return (
+    <>
+      <SegmentedControl
+        label={historyStrings.viewLabel}
+        segments={VIEW_SEGMENTS}
+        value={viewName}
+        onChange={setViewName}
+        className="mx-4 mb-2"
+      />
+      {viewName === 'month' && <MonthView monthKey={monthKey} onChange={showMonth} />}
+      {viewName === 'timeline' && <TimelineView />}
+      {viewName === 'year' && <YearView initialYear={getYear(monthKey)} onOpenMonth={showMonth} />}
+    </>
+  );
+}

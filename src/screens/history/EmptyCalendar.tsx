@@ -1,0 +1,72 @@
+import { getMonthKey } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import Camera from 'lucide-react-native/icons/camera';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { useToday } from '@/hooks/useClock';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { useJournalSummary } from '@/hooks/useJournal';
+import { useSession } from '@/hooks/useSession';
+
+import { CalendarScrollView } from './CalendarScrollView';
+import { MonthSkeleton } from './MonthPage';
+
+/** The phone has no moments. The account is called empty only after a restore confirms it. */
+export function EmptyCalendar(): ReactNode {
+  const { isRestoring } = useJournalSummary();
+  return (
+    <CalendarScrollView>
+      {isRestoring ? <RestoreStatus /> : <FirstMomentPrompt />}
+    </CalendarScrollView>
+  );
+}
+
+function RestoreStatus(): ReactNode {
+  const today = useToday();
+  const { journal } = useSession();
+  const { restoreError } = useJournalSummary();
+  const isOnline = useIsOnline();
+  if (!isOnline) {
+    return (
+      <EmptyState
+        art={<BadgedCharacterArt character="penguin" icon={CloudOff} />}
+        title={historyStrings.restorePausedTitle}
+        body={historyStrings.restorePausedBody}
+      />
+    );
+  }
+  return restoreError ? (
+    <ErrorState error={restoreError} onRetry={journal.retryRestore} />
+  ) : (
+    <>
+      <View className="mx-4 mb-2 h-11 rounded-input bg-secondary" />
+      <View className="mx-5 my-3 h-5 w-36 rounded-full bg-secondary" />
+      <MonthSkeleton monthKey={getMonthKey(today)} />
+    </>
+  );
+}
+
+function FirstMomentPrompt(): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      art={<BadgedCharacterArt character="frog" icon={CalendarHeart} />}
+      title={historyStrings.emptyTitle}
+      body={historyStrings.emptyBody}
+    >
+      <Button
+        label={historyStrings.captureToday}
+        icon={Camera}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,120 @@
+import type { LocalDate } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import Camera from 'lucide-react-native/icons/camera';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { LabelScrim } from '@/components/history/LabelScrim';
+import { MediaImage } from '@/components/moment/MediaImage';
+import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
+import { Icon } from '@/components/ui/Icon';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import type { Tone } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/Touchable';
+import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { getDayOfMonth } from '@/lib/history/calendarDates';
+import { formatDayLabel } from '@/lib/history/dayLabel';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+const MARK_CLASS =
+  'absolute bottom-0.5 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/60';
+
+interface MonthDayProps {
+  localDate: LocalDate;
+  entry: JournalEntry | undefined;
+  today: LocalDate;
+}
+
+export function MonthDay({ localDate, entry, today }: MonthDayProps): ReactNode {
+  const label = formatDayLabel(localDate, entry, today);
+  if (entry) {
+    return <KeptDay entry={entry} label={label} isToday={localDate === today} />;
+  }
+  if (localDate === today) {
+    return <EmptyToday today={today} label={label} />;
+  }
+  return (
+    <View
+      accessible
+      aria-label={label}
+      className={clsx(
+        'm-0.5 flex-1 rounded-cell border',
+        localDate < today ? 'border-muted bg-muted' : 'border-border',
+      )}
+    >
+      <DayNumber localDate={localDate} tone="muted" />
+    </View>
+  );
+}
+
+interface KeptDayProps {
+  entry: JournalEntry;
+  label: string;
+  isToday: boolean;
+}
+
+function KeptDay({ entry, label, isToday }: KeptDayProps): ReactNode {
+  const openMoment = useOpenMoment();
+  const { localDate, mediaType, syncStatus } = entry;
+  return (
+    <Touchable aria-label={label} onPress={() => openMoment(entry)} className="flex-1 p-0.5">
+      <View className="flex-1 overflow-hidden rounded-cell bg-muted p-px">
+        <MediaImage media={entry} />
+        <LabelScrim />
+        <DayNumber localDate={localDate} tone="onMedia" />
+        {syncStatus.kind !== 'saved' && (
+          <View className={clsx(MARK_CLASS, 'left-0.5')}>
+            <Icon icon={SYNC_STATUS_ICONS[syncStatus.kind]} size={12} tone="onMedia" />
+          </View>
+        )}
+        {mediaType === 'video' && (
+          <View className={clsx(MARK_CLASS, 'right-0.5')}>
+            <Icon icon={Play} size={9} tone="onMedia" isFilled />
+          </View>
+        )}
+      </View>
+      {isToday && <TodayRing />}
+    </Touchable>
+  );
+}
+
+function EmptyToday({ today, label }: { today: LocalDate; label: string }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={historyStrings.captureToday}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+      className="flex-1 p-0.5"
+    >
+      <View className="flex-1 rounded-cell bg-accent p-px">
+        <DayNumber localDate={today} tone="accent" />
+        <View className="flex-1 items-center justify-center pb-1.5">
+          <Icon icon={Camera} size={18} tone="accent" />
+        </View>
+      </View>
+      <TodayRing />
+    </Touchable>
+  );
+}
+
+function DayNumber({ localDate, tone }: { localDate: LocalDate; tone: Tone }): ReactNode {
+  return (
+    <Text
+      variant="micro"
+      weight={tone === 'muted' ? 'medium' : 'bold'}
+      tone={tone}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      className="pl-[5px] pt-1"
+    >
+      {getDayOfMonth(localDate)}
+    </Text>
+  );
+}
+
+function TodayRing(): ReactNode {
+  return <View className="absolute -inset-px rounded-input border-2 border-primary" />;
+}

@@ -1,0 +1,52 @@
+import type { LocalDate, MonthKey } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MoodArt } from '@/components/ui/Artwork';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getMonthStatistics } from '@/lib/history/monthStatistics';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+interface MonthSummaryProps {
+  monthKey: MonthKey;
+  entries: readonly JournalEntry[];
+  today: LocalDate;
+}
+
+export function MonthSummary({ monthKey, entries, today }: MonthSummaryProps): ReactNode {
+  const { keptDayCount, elapsedDayCount, moodCounts } = getMonthStatistics(
+    monthKey,
+    entries,
+    today,
+  );
+  const caption = historyStrings.month.daysKept(elapsedDayCount);
+  return (
+    <Card className="mx-3.5 flex-row flex-wrap items-center justify-between gap-3 p-4">
+      <View accessible aria-label={`${keptDayCount} ${caption}`}>
+        <Text variant="title" tone="accent">
+          {keptDayCount}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {caption}
+        </Text>
+      </View>
+      <View className="flex-row gap-1">
+        {moodCounts.map(({ mood, count }) => (
+          <View
+            key={mood}
+            accessible
+            aria-label={historyStrings.month.moodCount(mood, count)}
+            className="items-center gap-0.5"
+          >
+            <MoodArt mood={mood} size={32} />
+            <Text variant="caption" weight="bold">
+              {count}
+            </Text>
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}

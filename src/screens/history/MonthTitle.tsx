@@ -1,0 +1,11 @@
+import type { MonthKey } from '@fernday/domain';
+import { formatLocalDate } from '@fernday/strings';
+import type { ReactNode } from 'react';
+
+import { PeriodTitle } from '@/components/history/PeriodTitle';
+import { getMonthStart, getYear } from '@/lib/history/calendarDates';
+
+export function MonthTitle({ monthKey }: { monthKey: MonthKey }): ReactNode {
+  const monthName = formatLocalDate(getMonthStart(monthKey), 'month');
+  return <PeriodTitle title={monthName} subtitle={String(getYear(monthKey))} />;
+}

@@ -1,0 +1,47 @@
+import { addMonthsToKey, type MonthKey } from '@fernday/domain';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MonthPicker } from '@/components/history/MonthPicker';
+import { PeriodStepper } from '@/components/history/PeriodStepper';
+import { useMonthRange } from '@/hooks/useMonthRange';
+import { getMonthIndex } from '@/lib/history/calendarDates';
+
+import { CalendarScrollView } from './CalendarScrollView';
+import { MonthPage } from './MonthPage';
+import { MonthTitle } from './MonthTitle';
+import { Pager } from './Pager';
+
+interface MonthViewProps {
+  monthKey: MonthKey;
+  onChange(monthKey: MonthKey): void;
+}
+
+export function MonthView({ monthKey, onChange }: MonthViewProps): ReactNode {
+  const { firstMonthKey, lastMonthKey } = useMonthRange();
+  const monthIndex = getMonthIndex(monthKey);
+  const getPageKey = (index: number): MonthKey => addMonthsToKey(monthKey, index - monthIndex);
+  return (
+    <CalendarScrollView>
+      <View className="px-5">
+        <PeriodStepper
+          unit="month"
+          hasPrevious={monthKey > firstMonthKey}
+          hasNext={monthKey < lastMonthKey}
+          onStep={offset => onChange(addMonthsToKey(monthKey, offset))}
+        >
+          <MonthPicker monthKey={monthKey} onSelect={onChange}>
+            <MonthTitle monthKey={monthKey} />
+          </MonthPicker>
+        </PeriodStepper>
+      </View>
+      <Pager
+        index={monthIndex}
+        minIndex={getMonthIndex(firstMonthKey)}
+        maxIndex={getMonthIndex(lastMonthKey)}
+        onChange={index => onChange(getPageKey(index))}
+        renderPage={index => <MonthPage monthKey={getPageKey(index)} />}
+      />
+    </CalendarScrollView>
+  );
+}

@@ -1,0 +1,58 @@
+import { type Mood, MOODS } from '@fernday/domain';
+import { historyStrings, moodNames } from '@fernday/strings';
+import { clsx } from 'clsx';
+import { xor } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+
+import { MoodArt } from '@/components/ui/Artwork';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/hooks/useServices';
+
+interface MoodFilterProps {
+  selectedMoods: readonly Mood[];
+  onChange(moods: Mood[]): void;
+}
+
+export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactNode {
+  const { haptics } = useServices();
+
+  function toggleMood(mood: Mood): void {
+    haptics.playEffect('selection');
+    onChange(xor(selectedMoods, [mood]));
+  }
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={historyStrings.search.moodFilter}
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      contentContainerClassName="grow gap-0.5 px-3.5"
+    >
+      {MOODS.map(mood => {
+        const isSelected = selectedMoods.includes(mood);
+        return (
+          <Touchable
+            key={mood}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={moodNames[mood]}
+            onPress={() => toggleMood(mood)}
+            className={clsx(
+              'min-w-14 grow items-center rounded-input border-[1.5px] px-0.5 py-1.5',
+              isSelected ? 'border-primary bg-accent' : 'border-transparent',
+            )}
+          >
+            <MoodArt mood={mood} size={32} />
+            <Text variant="micro" tone={isSelected ? 'accent' : 'muted'}>
+              {moodNames[mood]}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}

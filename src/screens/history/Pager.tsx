@@ -1,0 +1,114 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useSharedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { SPRING } from '@/theme/motion';
+
+const PAGE_SPRING = { ...SPRING, overshootClamping: true };
+const ACTIVATION_DISTANCE = 12;
+/** The fraction of a page by which the first and last pages can be dragged past the edge. */
+const MAX_OVERSCROLL = 0.08;
+/** A release selects the page nearest to where its velocity would lead in this time. */
+const PROJECTION_SECONDS = 0.3;
+
+interface PagerProps {
+  index: number;
+  minIndex: number;
+  maxIndex: number;
+  onChange(index: number): void;
+  renderPage(index: number): ReactNode;
+}
+
+/**
+ * Swipes between screen-wide pages. It mounts the current page and at most one other, where a
+ * paging list would mount both neighbours ahead of time and download their thumbnails.
+ */
+export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: PagerProps): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const position = useSharedValue(index);
+  const [renderedIndex, setRenderedIndex] = useState(index);
+  // The page that is sliding in during a drag, or sliding out after a change of `index`.
+  const [secondaryIndex, setSecondaryIndex] = useState(index);
+  if (index !== renderedIndex) {
+    setRenderedIndex(index);
+    setSecondaryIndex(renderedIndex);
+  }
+
+  useEffect(() => {
+    position.set(clamp(position.get(), index - 1, index + 1));
+    position.set(withSpring(index, PAGE_SPRING));
+  }, [index, position]);
+
+  const previousIndex = Math.max(index - 1, minIndex);
+  const nextIndex = Math.min(index + 1, maxIndex);
+  const panGesture = usePanGesture({
+    testID: 'pager',
+    activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onUpdate: ({ translationX }) => {
+      'worklet';
+      const dragPosition = index - translationX / width;
+      position.set(clamp(dragPosition, previousIndex - MAX_OVERSCROLL, nextIndex + MAX_OVERSCROLL));
+      scheduleOnRN(setSecondaryIndex, translationX > 0 ? previousIndex : nextIndex);
+    },
+    onDeactivate: ({ translationX, velocityX }) => {
+      'worklet';
+      const projectedPosition = index - (translationX + velocityX * PROJECTION_SECONDS) / width;
+      const targetIndex = clamp(Math.round(projectedPosition), previousIndex, nextIndex);
+      position.set(withSpring(targetIndex, PAGE_SPRING));
+      scheduleOnRN(onChange, targetIndex);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={panGesture} touchAction="pan-y">
+      <View collapsable={false} className="grow overflow-hidden">
+        {[...new Set([secondaryIndex, index])].map(pageIndex => (
+          <Page
+            key={pageIndex}
+            index={pageIndex}
+            isCurrent={pageIndex === index}
+            position={position}
+          >
+            {renderPage(pageIndex)}
+          </Page>
+        ))}
+      </View>
+    </GestureDetector>
+  );
+}
+
+interface PageProps {
+  index: number;
+  isCurrent: boolean;
+  position: SharedValue<number>;
+  children: ReactNode;
+}
+
+function Page({ index, isCurrent, position, children }: PageProps): ReactNode {
+  const { width } = useSafeAreaFrame();
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (index - position.get()) * width }],
+  }));
+  return (
+    <Animated.View
+      aria-hidden={!isCurrent}
+      style={[!isCurrent && styles.secondaryPage, animatedStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  secondaryPage: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+});

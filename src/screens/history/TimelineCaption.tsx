@@ -1,0 +1,46 @@
+import { getEffectiveVisibility, getLocalTime } from '@fernday/domain';
+import { formatLocalDate, formatLocalTime, visibilityNames } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
+import { MoodArt } from '@/components/ui/Artwork';
+import { Icon } from '@/components/ui/Icon';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useNow } from '@/hooks/useClock';
+import { useIs24HourClock } from '@/hooks/useLocale';
+import { getDayOfMonth } from '@/lib/history/calendarDates';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
+  const is24Hour = useIs24HourClock();
+  const visibility = getEffectiveVisibility(entry, useNow());
+  const captureTime = getLocalTime(new Date(entry.capturedAt), entry.timeZone);
+  return (
+    <View className="min-h-[60px] flex-row items-center gap-3 px-2 pb-1 pt-2.5">
+      <View className="min-w-8 items-center">
+        <Text
+          variant="micro"
+          tone="muted"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="uppercase"
+        >
+          {formatLocalDate(entry.localDate, 'shortWeekday')}
+        </Text>
+        <Text variant="heading" weight="extrabold" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {getDayOfMonth(entry.localDate)}
+        </Text>
+      </View>
+      <View className="flex-1 gap-0.5">
+        {entry.note !== null && <Text numberOfLines={3}>{entry.note}</Text>}
+        <View className="flex-row items-center gap-1">
+          <Icon icon={VISIBILITY_ICONS[visibility]} size={12} tone="muted" />
+          <Text variant="caption" tone="muted" className="shrink">
+            {`${visibilityNames[visibility]} · ${formatLocalTime(captureTime, is24Hour)}`}
+          </Text>
+        </View>
+      </View>
+      {entry.mood && <MoodArt mood={entry.mood} size={34} />}
+    </View>
+  );
+}

@@ -1,0 +1,75 @@
+import type { MonthKey } from '@fernday/domain';
+import { formatLocalDate, historyStrings } from '@fernday/strings';
+import Search from 'lucide-react-native/icons/search';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { useJournalSummary } from '@/hooks/useJournal';
+import { buildTimelineRows } from '@/lib/history/timelineRows';
+
+import { MonthTitle } from './MonthTitle';
+import { SearchView } from './SearchView';
+import { TimelineCard, TimelineCardSkeleton } from './TimelineCard';
+import { TimelineList } from './TimelineList';
+import { useTimelineEntries } from './useTimelineEntries';
+
+const MONTHS_PER_PAGE = 2;
+const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+
+export function TimelineView(): ReactNode {
+  const [isSearching, setIsSearching] = useState(false);
+  return isSearching ? (
+    <SearchView onClose={() => setIsSearching(false)} />
+  ) : (
+    <TimelineFeed onSearch={() => setIsSearching(true)} />
+  );
+}
+
+function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
+  const { isRestoring } = useJournalSummary();
+  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
+  const [visibleMonthKey, setVisibleMonthKey] = useState<MonthKey>();
+  const { entries, isLoading, hasOlderMonths } = useTimelineEntries(monthCount);
+  // The bar above the list names the topmost month, so it replaces the first heading.
+  const [firstHeading, ...rows] = buildTimelineRows(entries);
+  const titleMonthKey = visibleMonthKey ?? firstHeading?.monthKey;
+  const firstEntry = isRestoring || isLoading || hasOlderMonths ? undefined : entries.at(-1);
+
+  function loadOlderMonths(): void {
+    if (hasOlderMonths && !isLoading) {
+      setMonthCount(monthCount + MONTHS_PER_PAGE);
+    }
+  }
+
+  return (
+    <>
+      <View className="flex-row items-center pb-1 pl-5 pr-2.5">
+        <View className="flex-1">{titleMonthKey && <MonthTitle monthKey={titleMonthKey} />}</View>
+        <IconButton icon={Search} label={historyStrings.search.open} onPress={onSearch} />
+      </View>
+      <TimelineList
+        rows={rows}
+        renderEntry={entry => <TimelineCard entry={entry} />}
+        onEndReached={loadOlderMonths}
+        onEndReachedThreshold={3}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setVisibleMonthKey(monthKey => viewableItems[0]?.item.monthKey ?? monthKey)
+        }
+        ListFooterComponent={
+          firstEntry ? (
+            <Text variant="caption" tone="muted" className="px-5 py-3 text-center">
+              {historyStrings.timeline.start(
+                formatLocalDate(firstEntry.localDate, 'dayShortMonthYear'),
+              )}
+            </Text>
+          ) : (
+            <TimelineCardSkeleton />
+          )
+        }
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { LocalDate } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { clsx } from 'clsx';
+import { type ReactNode, useDeferredValue } from 'react';
+import { View } from 'react-native';
+
+import { ThumbHashImage } from '@/components/moment/MediaImage';
+import { Touchable } from '@/components/ui/Touchable';
+import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { formatDayLabel } from '@/lib/history/dayLabel';
+import { getThumbHashColor } from '@/lib/history/thumbHashColor';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+/** Slightly under one seventh, so that rounding never wraps the last column. */
+const CELL_CLASS = 'aspect-square w-[14.28%] p-px';
+
+interface YearDayProps {
+  localDate: LocalDate;
+  entry: JournalEntry | undefined;
+  today: LocalDate;
+}
+
+/** Kept, missed and future days differ in shape as well as colour: a tile, a dot and an outline. */
+export function YearDay({ localDate, entry, today }: YearDayProps): ReactNode {
+  if (entry) {
+    return <KeptDay entry={entry} today={today} />;
+  }
+  if (localDate === today) {
+    return <EmptyToday today={today} />;
+  }
+  return (
+    <View className={clsx(CELL_CLASS, 'pointer-events-none')}>
+      {localDate < today ? (
+        <View
+          testID="year-day-missed"
+          className="m-auto h-1 w-1 rounded-full bg-muted-foreground/50"
+        />
+      ) : (
+        <View testID="year-day-future" className="flex-1 rounded border border-border" />
+      )}
+    </View>
+  );
+}
+
+export function YearSpacer(): ReactNode {
+  return <View className={clsx(CELL_CLASS, 'pointer-events-none')} />;
+}
+
+function KeptDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): ReactNode {
+  const openMoment = useOpenMoment();
+  const { localDate, thumbHash } = entry;
+  // Decoding a year of hashes would delay the first paint, so that shows only the average colours.
+  const deferredThumbHash = useDeferredValue(thumbHash, '');
+  return (
+    <Touchable
+      testID="year-day-kept"
+      aria-label={formatDayLabel(localDate, entry, today)}
+      onPress={() => openMoment(entry)}
+      className={CELL_CLASS}
+    >
+      <View
+        className="flex-1 overflow-hidden rounded bg-primary"
+        style={{ backgroundColor: getThumbHashColor(thumbHash) }}
+      >
+        {deferredThumbHash !== '' && <ThumbHashImage thumbHash={deferredThumbHash} />}
+      </View>
+      {localDate === today && <TodayRing />}
+    </Touchable>
+  );
+}
+
+function EmptyToday({ today }: { today: LocalDate }): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <Touchable
+      testID="year-day-today"
+      aria-label={formatDayLabel(today, undefined, today)}
+      accessibilityHint={historyStrings.captureToday}
+      onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+      className={CELL_CLASS}
+    >
+      <View className="flex-1 rounded bg-accent" />
+      <TodayRing />
+    </Touchable>
+  );
+}
+
+function TodayRing(): ReactNode {
+  return <View className="absolute -inset-px rounded-md border-2 border-primary" />;
+}

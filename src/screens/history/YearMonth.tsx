@@ -1,0 +1,103 @@
+import { getMonthKey, type MonthKey } from '@fernday/domain';
+import { formatLocalDate, historyStrings } from '@fernday/strings';
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import type { Tone } from '@/components/ui/tones';
+import { Touchable } from '@/components/ui/Touchable';
+import { useToday } from '@/hooks/useClock';
+import { useJournalMonths } from '@/hooks/useJournal';
+import { useFirstWeekday } from '@/hooks/useLocale';
+import { useMonthRange } from '@/hooks/useMonthRange';
+import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/history/calendarDates';
+import { FADE_DURATION_MS } from '@/theme/motion';
+
+import { YearDay, YearSpacer } from './YearDay';
+
+const STAGGER_DELAY_MS = 45;
+const LOADING_OPACITY = 0.15;
+
+interface YearMonthProps {
+  monthKey: MonthKey;
+  /** The month's position in the year, from 0, which delays its fade-in. */
+  index: number;
+  onOpen(monthKey: MonthKey): void;
+}
+
+/** The month's button lies behind its days, so a tap anywhere but on a kept day opens the month. */
+export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNode {
+  const today = useToday();
+  const firstWeekday = useFirstWeekday();
+  const monthRange = useMonthRange();
+  const [entries] = useJournalMonths([monthKey]);
+  const cells = buildMonthGrid(monthKey, firstWeekday).flat();
+  return (
+    <View className="w-[33.33%]">
+      <Touchable
+        aria-label={historyStrings.month.label(monthKey, entries?.length ?? 0)}
+        disabled={!isMonthInRange(monthKey, monthRange)}
+        onPress={() => onOpen(monthKey)}
+        className="absolute inset-0 px-1.5"
+      >
+        <Text
+          variant="caption"
+          weight="bold"
+          tone={getNameTone(monthKey, getMonthKey(today))}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
+        </Text>
+      </Touchable>
+      <StaggeredFadeIn index={index} isReady={entries !== undefined}>
+        <View className="flex-row flex-wrap px-[5px] pt-[22px]" style={PASS_THROUGH_STYLE}>
+          {cells.map((localDate, cellIndex) =>
+            localDate === null ? (
+              <YearSpacer key={cellIndex} />
+            ) : (
+              <YearDay
+                key={localDate}
+                localDate={localDate}
+                entry={entries?.find(entry => entry.localDate === localDate)}
+                today={today}
+              />
+            ),
+          )}
+        </View>
+      </StaggeredFadeIn>
+    </View>
+  );
+}
+
+function getNameTone(monthKey: MonthKey, currentMonthKey: MonthKey): Tone {
+  if (monthKey === currentMonthKey) {
+    return 'accent';
+  }
+  return monthKey < currentMonthKey ? 'default' : 'muted';
+}
+
+interface StaggeredFadeInProps {
+  index: number;
+  isReady: boolean;
+  children: ReactNode;
+}
+
+function StaggeredFadeIn({ index, isReady, children }: StaggeredFadeInProps): ReactNode {
+  const opacity = useSharedValue(LOADING_OPACITY);
+  useEffect(() => {
+    if (isReady) {
+      opacity.set(
+        withDelay(index * STAGGER_DELAY_MS, withTiming(1, { duration: FADE_DURATION_MS })),
+      );
+    }
+  }, [index, isReady, opacity]);
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[PASS_THROUGH_STYLE, animatedStyle]}>{children}</Animated.View>;
+}

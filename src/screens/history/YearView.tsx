@@ -1,0 +1,53 @@
+import { listMonthDates, type MonthKey } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { YearStepper } from '@/components/history/YearStepper';
+import { useJournalMonths } from '@/hooks/useJournal';
+import { useMonthRange } from '@/hooks/useMonthRange';
+import { getYear, listYearMonthKeys } from '@/lib/history/calendarDates';
+
+import { CalendarScrollView } from './CalendarScrollView';
+import { Pager } from './Pager';
+import { YearMonth } from './YearMonth';
+
+interface YearViewProps {
+  initialYear: number;
+  onOpenMonth(monthKey: MonthKey): void;
+}
+
+export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode {
+  const { firstMonthKey, lastMonthKey } = useMonthRange();
+  const [year, setYear] = useState(initialYear);
+  const caption = useDaysKeptCaption(year);
+  return (
+    <CalendarScrollView>
+      <View className="px-5">
+        <YearStepper year={year} caption={caption} onChange={setYear} />
+      </View>
+      <Pager
+        index={year}
+        minIndex={getYear(firstMonthKey)}
+        maxIndex={getYear(lastMonthKey)}
+        onChange={setYear}
+        renderPage={pageYear => (
+          <View className="flex-row flex-wrap gap-y-1.5 px-2.5">
+            {listYearMonthKeys(pageYear).map((monthKey, index) => (
+              <YearMonth key={monthKey} monthKey={monthKey} index={index} onOpen={onOpenMonth} />
+            ))}
+          </View>
+        )}
+      />
+    </CalendarScrollView>
+  );
+}
+
+/** Returns undefined until every month of `year` is loaded. */
+function useDaysKeptCaption(year: number): string | undefined {
+  const monthKeys = listYearMonthKeys(year);
+  const months = useJournalMonths(monthKeys);
+  return months.includes(undefined)
+    ? undefined
+    : historyStrings.year.daysKept(months.flat().length, monthKeys.flatMap(listMonthDates).length);
+}
