@@ -1,0 +1,79 @@
+import { recapStrings } from '@fernday/strings';
+import Images from 'lucide-react-native/icons/images';
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Skeleton } from '@/components/ui/Skeleton';
+import type { Recap } from '@/lib/recap/buildRecap';
+import type { PosterImageLoader } from '@/lib/recap/posterImageLoader';
+import { POSTER_SIZE } from '@/lib/recap/posterLayout';
+
+import { Poster } from './Poster';
+
+const HORIZONTAL_MARGIN = 16;
+const MAX_SCREEN_HEIGHT_FRACTION = 0.53;
+
+interface PosterPreviewProps {
+  /** Undefined while it loads. */
+  recap: Recap | undefined;
+  posterRef: Ref<View>;
+  imageLoader: PosterImageLoader;
+}
+
+/** Shows the same view that is captured for sharing, scaled to fit the screen. */
+export function PosterPreview({ recap, posterRef, imageLoader }: PosterPreviewProps): ReactNode {
+  const frame = useSafeAreaFrame();
+  const scale = Math.min(
+    (frame.width - 2 * HORIZONTAL_MARGIN) / POSTER_SIZE.width,
+    (frame.height * MAX_SCREEN_HEIGHT_FRACTION) / POSTER_SIZE.height,
+  );
+  const size = { width: POSTER_SIZE.width * scale, height: POSTER_SIZE.height * scale };
+
+  if (!recap) {
+    return (
+      <Skeleton className="items-center">
+        <View className="rounded-card bg-muted" style={size} />
+      </Skeleton>
+    );
+  }
+  if (recap.entries.length === 0) {
+    return <EmptyPoster recap={recap} minHeight={size.height} />;
+  }
+  return (
+    <View
+      className="items-center justify-center self-center overflow-hidden rounded-card"
+      style={size}
+    >
+      <View style={{ transform: [{ scale }] }}>
+        <Poster ref={posterRef} recap={recap} imageLoader={imageLoader} />
+      </View>
+    </View>
+  );
+}
+
+function EmptyPoster({ recap, minHeight }: { recap: Recap; minHeight: number }): ReactNode {
+  return (
+    <View
+      className="rounded-card border-[1.5px] border-dashed border-border pt-6"
+      style={{ minHeight }}
+    >
+      {recap.excludedPrivateCount > 0 ? (
+        <EmptyState
+          art={<BadgedCharacterArt character="ghost" icon={Lock} />}
+          title={recapStrings.allPrivateTitle}
+          body={recapStrings.allPrivateBody}
+        />
+      ) : (
+        <EmptyState
+          art={<BadgedCharacterArt character="marshmallow" icon={Images} />}
+          title={recapStrings.emptyTitles[recap.period.unit]}
+          body={recapStrings.emptyBody}
+        />
+      )}
+    </View>
+  );
+}

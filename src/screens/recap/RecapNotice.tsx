@@ -1,0 +1,50 @@
+import { commonStrings, recapStrings } from '@fernday/strings';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import { useJournalSummary } from '@/hooks/useJournal';
+import { countFailedImages, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
+
+interface RecapNoticeProps {
+  imageLoader: PosterImageLoader;
+  onRetry(): void;
+}
+
+/** Says why the poster may be incomplete. Renders nothing when it is complete. */
+export function RecapNotice({ imageLoader, onRetry }: RecapNoticeProps): ReactNode {
+  const isOnline = useIsOnline();
+  const { isRestoring } = useJournalSummary();
+  const failedCount = useStore(imageLoader.store, countFailedImages);
+  if (failedCount === 0 && !isRestoring) {
+    return null;
+  }
+  return (
+    <View className="pb-2">
+      {isRestoring ? (
+        <Notice
+          icon={CloudDownload}
+          iconColor="blue"
+          title={recapStrings.restoringTitle}
+          body={recapStrings.restoringBody}
+        />
+      ) : (
+        <Notice
+          icon={ImageOff}
+          iconColor="orange"
+          title={recapStrings.failedTitle(failedCount)}
+          body={recapStrings.failedBody}
+        >
+          {isOnline && (
+            <Button label={commonStrings.retry} variant="tinted" size="small" onPress={onRetry} />
+          )}
+        </Notice>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,60 @@
+import type { LocalDate } from '@fernday/domain';
+import { recapStrings } from '@fernday/strings';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { SwitchRow } from '@/components/ui/ListRow';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useToday } from '@/hooks/useClock';
+import { useFirstWeekday } from '@/hooks/useLocale';
+import { getRecapPeriod, RECAP_UNITS, type RecapUnit } from '@/lib/recap/recapPeriod';
+
+import { PosterPreview } from './PosterPreview';
+import { RecapNotice } from './RecapNotice';
+import { RecapStepper } from './RecapStepper';
+import { SharePosterButton } from './SharePosterButton';
+import { usePosterImageLoader } from './usePosterImageLoader';
+import { useRecap } from './useRecap';
+
+const UNIT_SEGMENTS = RECAP_UNITS.map(value => ({ value, label: recapStrings.units[value] }));
+
+export function RecapScreen(): ReactNode {
+  const today = useToday();
+  const firstWeekday = useFirstWeekday();
+  const posterRef = useRef<View>(null);
+  const [unit, setUnit] = useState<RecapUnit>('month');
+  const [selectedDate, setSelectedDate] = useState<LocalDate>(today);
+  const [includesPrivate, setIncludesPrivate] = useState(true);
+  const period = getRecapPeriod(unit, selectedDate, firstWeekday);
+  const recap = useRecap(period, includesPrivate);
+  const { imageLoader, retry } = usePosterImageLoader(recap);
+
+  return (
+    <StackScreen
+      title={recapStrings.title}
+      overline={recapStrings.overline}
+      action={<SharePosterButton period={period} posterRef={posterRef} imageLoader={imageLoader} />}
+    >
+      <View className="gap-1">
+        <SegmentedControl
+          label={recapStrings.unitLabel}
+          segments={UNIT_SEGMENTS}
+          value={unit}
+          onChange={setUnit}
+        />
+        <RecapStepper period={period} selectedDate={selectedDate} onSelect={setSelectedDate} />
+        <RecapNotice imageLoader={imageLoader} onRetry={retry} />
+        <PosterPreview recap={recap} posterRef={posterRef} imageLoader={imageLoader} />
+      </View>
+      <ListGroup>
+        <SwitchRow
+          label={recapStrings.includePrivate}
+          isOn={includesPrivate}
+          onChange={setIncludesPrivate}
+        />
+      </ListGroup>
+    </StackScreen>
+  );
+}

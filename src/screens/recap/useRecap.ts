@@ -1,0 +1,16 @@
+import { getMonthKey } from '@fernday/domain';
+
+import { useJournalMonths } from '@/hooks/useJournal';
+import { useUser } from '@/hooks/useSession';
+import { buildRecap, type Recap } from '@/lib/recap/buildRecap';
+import type { RecapPeriod } from '@/lib/recap/recapPeriod';
+
+/** Returns undefined until every month of `period` has been read from storage. */
+export function useRecap(period: RecapPeriod, includesPrivate: boolean): Recap | undefined {
+  const { hiddenDates } = useUser();
+  const months = useJournalMonths([...new Set(period.dates.map(getMonthKey))]);
+  const entries = months.flatMap(month => month ?? []);
+  return months.includes(undefined)
+    ? undefined
+    : buildRecap(period, entries, { hiddenDates, includesPrivate });
+}
