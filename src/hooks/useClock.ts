@@ -1,19 +1,29 @@
-import { getLocalDate, isSealed, type LocalDate, MINUTE_MS, type Moment } from '@fernday/domain';
+import {
+  getEffectiveVisibility,
+  getLocalDate,
+  isSealed,
+  type LocalDate,
+  MINUTE_MS,
+  type Moment,
+  SECOND_MS,
+  type Visibility,
+} from '@fernday/domain';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { subscribeToMinutes } from '@/lib/time/subscribeToMinutes';
+import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 import type { Clock } from '@/platform/clock';
 
 import { useServices } from './useServices';
 
-/** Re-renders only when the selected value changes. It is checked every minute and on resume. */
+/** Re-renders only when the selected value changes. Every local midnight is on a whole minute. */
 function useClockValue<Value extends string | number | boolean>(
   selectValue: (clock: Clock) => Value,
+  intervalMs = MINUTE_MS,
 ): Value {
   const services = useServices();
   const subscribe = useCallback(
-    (listener: () => void) => subscribeToMinutes(services, listener),
-    [services],
+    (listener: () => void) => subscribeToTicks(services, intervalMs, listener),
+    [services, intervalMs],
   );
   return useSyncExternalStore(subscribe, () => selectValue(services.clock));
 }
@@ -24,10 +34,25 @@ export function useNow(): Date {
   return new Date(epochMinutes * MINUTE_MS);
 }
 
+export function useTimeZone(): string {
+  return useClockValue(clock => clock.getTimeZone());
+}
+
 export function useToday(): LocalDate {
   return useClockValue(clock => getLocalDate(clock.now(), clock.getTimeZone()));
 }
 
 export function useIsSealed(moment: Pick<Moment, 'state' | 'sealAt'>): boolean {
   return useClockValue(clock => isSealed(moment, clock.now()));
+}
+
+export function useEffectiveVisibility(moment: Moment): Visibility {
+  return useClockValue(clock => getEffectiveVisibility(moment, clock.now()));
+}
+
+export function useElapsedSeconds(startedAt: number): number {
+  return useClockValue(
+    clock => Math.floor((clock.now().getTime() - startedAt) / SECOND_MS),
+    SECOND_MS / 4,
+  );
 }

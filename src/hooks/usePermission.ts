@@ -7,7 +7,8 @@ import { useServices } from './useServices';
 interface Permission {
   /** Undefined until the first check completes. */
   status: PermissionStatus | undefined;
-  request(): Promise<PermissionStatus>;
+  /** Shows the system prompt unless the user has already answered it. */
+  requestOnce(): Promise<PermissionStatus>;
 }
 
 /** The status is checked again on each return to the app, since system settings can change it. */
@@ -21,11 +22,13 @@ export function usePermission(name: PermissionName): Permission {
     staleTime: 0,
   });
 
-  async function request(): Promise<PermissionStatus> {
-    const nextStatus = await permissions.requestPermission(name);
+  async function requestOnce(): Promise<PermissionStatus> {
+    const currentStatus = await permissions.getStatus(name);
+    const nextStatus =
+      currentStatus === 'undetermined' ? await permissions.requestPermission(name) : currentStatus;
     queryClient.setQueryData(queryKey, nextStatus);
     return nextStatus;
   }
 
-  return { status, request };
+  return { status, requestOnce };
 }

@@ -26,18 +26,18 @@ export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): Re
   return (
     sessionState.status !== 'restoring' && (
       <SessionProvider session={sessionState.status === 'active' ? sessionState.session : null}>
-        <SessionNavigator status={sessionState.status} pendingLink={pendingLink} />
+        <SessionNavigator sessionState={sessionState} pendingLink={pendingLink} />
       </SessionProvider>
     )
   );
 }
 
 interface SessionNavigatorProps {
-  status: SessionState['status'];
+  sessionState: SessionState;
   pendingLink: PendingLink;
 }
 
-function SessionNavigator({ status, pendingLink }: SessionNavigatorProps): ReactNode {
+function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps): ReactNode {
   const { splashScreen } = useServices();
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
@@ -45,11 +45,11 @@ function SessionNavigator({ status, pendingLink }: SessionNavigatorProps): React
   const pendingUrl = useStore(pendingLink.urlStore);
 
   useEffect(() => {
-    if (isReady && status === 'active' && pendingUrl !== null) {
+    if (isReady && sessionState.status === 'active' && pendingUrl !== null) {
       openLinkTarget(navigationRef, parseLink(pendingUrl));
       pendingLink.clear();
     }
-  }, [isReady, navigationRef, pendingLink, pendingUrl, status]);
+  }, [isReady, navigationRef, pendingLink, pendingUrl, sessionState.status]);
 
   function handleReady(): void {
     setIsReady(true);
@@ -64,7 +64,7 @@ function SessionNavigator({ status, pendingLink }: SessionNavigatorProps): React
       onReady={handleReady}
     >
       <OverlayHost>
-        <RootStack status={status} />
+        <RootStack sessionState={sessionState} />
       </OverlayHost>
     </NavigationContainer>
   );

@@ -27,7 +27,8 @@ import { TabNavigator } from './TabNavigator';
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** No screen uses a native modal presentation, which would cover sheets and toasts on iOS. */
-export function RootStack({ status }: { status: SessionState['status'] }): ReactNode {
+export function RootStack({ sessionState }: { sessionState: SessionState }): ReactNode {
+  const { status } = sessionState;
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
@@ -42,8 +43,12 @@ export function RootStack({ status }: { status: SessionState['status'] }): React
       {status === 'loading-profile' && (
         <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
       )}
-      {status === 'needs-profile' && (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+      {sessionState.status === 'needs-profile' && (
+        <Stack.Screen
+          name="ProfileSetup"
+          component={ProfileSetupScreen}
+          initialParams={{ userId: sessionState.userId }}
+        />
       )}
       {status === 'active' && (
         <>

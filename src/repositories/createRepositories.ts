@@ -1,17 +1,32 @@
 import type { FileSystem } from '@/platform/fileSystem';
 import type { FileTransfer } from '@/platform/fileTransfer';
 
+import { type AccountRepository, createAccountRepository } from './accountRepository';
+import { type ActivityRepository, createActivityRepository } from './activityRepository';
 import { type AuthRepository, createAuthRepository } from './authRepository';
 import type { FirebaseClients } from './firebaseClients';
+import { createFriendRepository, type FriendRepository } from './friendRepository';
+import { createGlobeRepository, type GlobeRepository } from './globeRepository';
 import { createMediaStore, type MediaStore } from './mediaStore';
 import { createMomentRepository, type MomentRepository } from './momentRepository';
+import { createPushRepository, type PushRepository } from './pushRepository';
+import {
+  createSharedMomentRepository,
+  type SharedMomentRepository,
+} from './sharedMomentRepository';
 import { createUserRepository, type UserRepository } from './userRepository';
 
 /** Every server call of the app. Each method rejects with an `AppError`. */
 export interface Repositories {
+  account: AccountRepository;
+  activity: ActivityRepository;
   auth: AuthRepository;
+  friends: FriendRepository;
+  globe: GlobeRepository;
   media: MediaStore;
   moments: MomentRepository;
+  push: PushRepository;
+  sharedMoments: SharedMomentRepository;
   users: UserRepository;
 }
 
@@ -20,9 +35,15 @@ export function createRepositories(
   device: { fileSystem: FileSystem; fileTransfer: FileTransfer },
 ): Repositories {
   return {
+    account: createAccountRepository(clients),
+    activity: createActivityRepository(clients),
     auth: createAuthRepository(clients),
+    friends: createFriendRepository(clients),
+    globe: createGlobeRepository(clients),
     media: createMediaStore(clients, device),
     moments: createMomentRepository(clients),
+    push: createPushRepository(clients),
+    sharedMoments: createSharedMomentRepository(clients),
     users: createUserRepository(clients),
   };
 }

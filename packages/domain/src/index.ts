@@ -3,6 +3,7 @@ export * from './callables';
 export * from './dates';
 export * from './durations';
 export * from './errors';
+export * from './exportFormat';
 export * from './friends';
 export * from './globe';
 export * from './ids';

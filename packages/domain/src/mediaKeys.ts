@@ -52,8 +52,8 @@ export function getMomentMediaKeys(capture: {
   return getMediaKeys(`moments/${ownerId}/${localDate}/${captureId}`, mediaType);
 }
 
-export function getGlobeMediaKeys(postId: string, mediaType: MediaType): MediaKeys {
-  return getMediaKeys(`globe/${postId}/media`, mediaType);
+export function getGlobeMediaKeys(postId: string, copyId: string, mediaType: MediaType): MediaKeys {
+  return getMediaKeys(`globe/${postId}/${copyId}`, mediaType);
 }
 
 export function getAvatarKey(ownerId: string, photoId: string): string {

@@ -25,7 +25,7 @@ export const visibilityNames: Record<Visibility, string> = {
 
 export const mediaTypeNames: Record<MediaType, string> = { photo: 'photo', video: 'video' };
 
-export function formatWeather({ tempC, symbol }: Weather): string {
+export function formatWeather({ tempC, symbol }: Pick<Weather, 'tempC' | 'symbol'>): string {
   return `${Math.round(tempC)} °C, ${symbol}`;
 }
 
@@ -39,6 +39,7 @@ export const syncStrings = {
     'local-only': 'Only on this phone',
   },
   refusedTitle: 'This change wasn’t saved',
+  localOnlyTitle: 'This moment isn’t backed up',
   localOnlyBody: 'It couldn’t upload within 48 hours. It stays here and goes into your exports.',
   discard: 'Discard',
   discardTitle: 'Discard this for good?',
@@ -61,7 +62,6 @@ export const momentStrings = {
     placeholder: 'Add a note about today…',
     edit: (note: string | null): string => (note ? `Edit note: ${note}` : 'Add a note'),
     counter: (length: number): string => `${length}/${MAX_NOTE_LENGTH}`,
-    tooLong: (excessLength: number): string => `${excessLength} too many to save`,
     sealed: 'The day sealed at midnight, so this note can’t change. Your words are kept to copy.',
   },
   mood: {
@@ -82,10 +82,10 @@ export const momentStrings = {
     deniedTitle: 'Location is off',
     deniedBody: 'Allow location in settings to add a place or share a moment on the globe.',
   },
-  weather: {
-    removeTitle: 'Remove the weather?',
-    removeBody: 'It can’t be added again.',
-    remove: 'Remove weather',
+  removeWeather: {
+    title: 'Remove the weather?',
+    body: 'It can’t be added again.',
+    confirmLabel: 'Remove weather',
   },
   visibility: {
     title: 'Who can see this?',
@@ -110,7 +110,6 @@ export const momentStrings = {
   },
   detail: {
     more: 'More',
-    edit: 'Edit moment',
     share: (mediaType: MediaType): string => `Share ${mediaTypeNames[mediaType]}`,
     savedToPhone: 'Saved to your phone',
     hide: 'Hide from memories',
@@ -121,6 +120,7 @@ export const momentStrings = {
     previous: 'Earlier moment',
     next: 'Later moment',
     openStory: (name: string): string => `Open ${name}’s story`,
+    offlineBody: 'This moment will open when you reconnect.',
     goneTitle: 'This moment is no longer available',
     goneBody: 'It may have been deleted or made private.',
   },

@@ -16,6 +16,8 @@ interface StackScreenProps {
   headerTrailing?: ReactNode;
   /** `close` is for a screen that slides up, `back` for one that slides in from the side. */
   dismissKind?: 'back' | 'close';
+  /** Replaces the dismiss button on a screen that has nothing below it in the stack. */
+  dismissButton?: ReactNode;
   /** The main button. It sits beside the dismiss button and stays above the keyboard. */
   action?: ReactNode;
   /** Pass false for a virtualized list, which must clear `useBottomBar().contentPadding` itself. */
@@ -28,6 +30,7 @@ export function StackScreen({
   overline,
   headerTrailing,
   dismissKind = 'back',
+  dismissButton,
   action,
   isScrollable = true,
   children,
@@ -61,7 +64,7 @@ export function StackScreen({
         )}
       </View>
       <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
-        <BackButton kind={dismissKind} />
+        {dismissButton ?? <BackButton kind={dismissKind} />}
         {action && <View className="flex-1">{action}</View>}
       </BottomBar>
     </KeyboardSafeView>

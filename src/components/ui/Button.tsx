@@ -14,6 +14,7 @@ const VARIANTS = {
   neutral: { className: 'bg-secondary', tone: 'default' },
   plain: { className: 'bg-transparent', tone: 'muted' },
   link: { className: 'bg-transparent', tone: 'accent' },
+  onMedia: { className: 'bg-black/55', tone: 'onMedia' },
   destructive: { className: 'bg-destructive', tone: 'onDestructive' },
   destructiveTinted: { className: 'bg-secondary', tone: 'destructive' },
 } as const;

@@ -22,7 +22,7 @@ interface SegmentedControlProps<Value> {
   label: string;
   segments: readonly Segment<Value>[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   className?: string;
 }
 

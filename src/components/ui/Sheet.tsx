@@ -24,6 +24,8 @@ interface SheetProps {
   title: string;
   /** A hidden title still names the sheet for screen readers. */
   titlePosition?: 'start' | 'center' | 'hidden';
+  /** Set to false when the content scrolls by itself or `onClose` may decline to close. */
+  isSwipeEnabled?: boolean;
   children: ReactNode;
 }
 
@@ -56,6 +58,7 @@ function SheetSurface({
   onClose,
   title,
   titlePosition = 'start',
+  isSwipeEnabled = true,
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -92,7 +95,8 @@ function SheetSurface({
         animationConfigs={SLIDE_ANIMATION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        enablePanDownToClose
+        enablePanDownToClose={isSwipeEnabled}
+        enableContentPanningGesture={isSwipeEnabled}
         topInset={insets.top}
         onClose={() => isOpen && onClose()}
       >

@@ -7,7 +7,7 @@ import { SPRING } from '@/theme/motion';
 interface SpringInViewProps {
   initialScale: number;
   style?: StyleProp<ViewStyle>;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Springs from `initialScale` to its full size when it mounts. */

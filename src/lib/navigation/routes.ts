@@ -12,7 +12,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignInCode: { email: string };
   ProfileLoading: undefined;
-  ProfileSetup: undefined;
+  ProfileSetup: { userId: string };
   Legal: { documentName: 'terms' | 'privacy' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   MomentDetail: { momentId: string };
@@ -20,7 +20,7 @@ export type RootStackParamList = {
   AddFriend: undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };
-  GlobeList: undefined;
+  GlobeList: { geohashes: string[] } | undefined;
   Settings: undefined;
   EditProfile: undefined;
   HiddenDays: undefined;

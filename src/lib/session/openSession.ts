@@ -1,7 +1,11 @@
 import type { User } from '@fernday/domain';
 
+import { openFriends } from '@/lib/friends/openFriends';
 import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
+import { startPushRegistration } from '@/lib/push/deviceToken';
+import { startReminders } from '@/lib/reminders/startReminders';
+import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes } from '@/platform/subscription';
 
@@ -29,11 +33,23 @@ export async function openSession(
   ]);
   const { userStore, updateUser, setServerUser } = userReplica;
   const queryClient = createQueryClient();
-  const session: Session = { userId, userStore, updateUser, journal, mediaCache, queryClient };
+  const friends = await openFriends(services, { userId, userStore, mediaCache, queryClient });
+  const session: Session = {
+    userId,
+    userStore,
+    updateUser,
+    friends,
+    journal,
+    mediaCache,
+    queryClient,
+  };
 
   const stopTasks = combineUnsubscribes([
+    startPushRegistration(services, session),
     startQueryRefresh(services, queryClient),
+    startReminders(services, session),
     startTimeZoneSync(services, session),
+    startWidgetUpdates(services, session),
   ]);
 
   return {
@@ -42,6 +58,7 @@ export async function openSession(
 
     async close() {
       stopTasks();
+      friends.close();
       userReplica.close();
       queryClient.clear();
       await journal.close();

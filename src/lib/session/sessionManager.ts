@@ -2,7 +2,9 @@ import type { User } from '@fernday/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { removeDeviceToken } from '@/lib/push/deviceToken';
 import { clearAccountStorage } from '@/lib/storage/accountStorage';
+import { clearWidget } from '@/lib/widget/clearWidget';
 import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -95,6 +97,7 @@ export function createSessionManager(services: Services): SessionManager {
         notifications.cancelAllNotifications(),
       ]);
       await writeActiveUserId(services, null);
+      await clearWidget(services);
     }
   }
 
@@ -111,7 +114,11 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   async function signOut(): Promise<void> {
-    // The queue stops first: without credentials, the server would refuse its writes.
+    setState({ status: 'signed-out' });
+    if (account) {
+      await removeDeviceToken(services, account.userId);
+    }
+    // The credentials go last: without them, the server would refuse the queue's writes.
     await leaveAccount().finally(repositories.auth.signOut);
   }
 

@@ -2,6 +2,7 @@ import type { User } from '@fernday/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Friends } from '@/lib/friends/openFriends';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 
@@ -14,6 +15,7 @@ export interface Session {
   userStore: StoreApi<User>;
   /** Resolves once `change` is stored on the phone; it is sent when the network allows. */
   updateUser(change: UserChange): Promise<void>;
+  friends: Friends;
   journal: Journal;
   mediaCache: MediaCache;
   queryClient: QueryClient;

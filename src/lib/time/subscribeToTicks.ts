@@ -1,20 +1,19 @@
-import { MINUTE_MS } from '@fernday/domain';
-
 import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /**
- * Calls `listener` at the start of every minute, which includes every local midnight, and when the
- * app state changes, because timers do not run in the background.
+ * Calls `listener` whenever the epoch time reaches a multiple of `intervalMs`, and when the app
+ * state changes, because timers do not run in the background.
  */
-export function subscribeToMinutes(
+export function subscribeToTicks(
   { appState, clock }: Pick<Services, 'appState' | 'clock'>,
+  intervalMs: number,
   listener: () => void,
 ): Unsubscribe {
   let cancelTimer: Unsubscribe;
 
   function scheduleTick(): void {
-    const delayMs = MINUTE_MS - (clock.now().getTime() % MINUTE_MS);
+    const delayMs = intervalMs - (clock.now().getTime() % intervalMs);
     cancelTimer = clock.setTimer(() => {
       scheduleTick();
       listener();
