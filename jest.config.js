@@ -1,4 +1,4 @@
-const ES_MODULE_PACKAGES = 'kdbush|p-limit|p-timeout|supercluster|thumbhash|uuid|yocto-queue';
+const ES_MODULE_PACKAGES = 'kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|uuid|yocto-queue';
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary|@?firebase';
 
@@ -29,6 +29,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       roots: ['src'],
       testRegex: '\\.test\\.tsx$',
+      fakeTimers: { enableGlobally: true },
       resolver: './jest/resolver.js',
       globalSetup: './jest/compileStyles.js',
       setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -14,12 +14,19 @@ interface AvatarProps {
 }
 
 export function Avatar({ profile, size }: AvatarProps): ReactNode {
-  const { uri } = useMediaUri(profile?.avatarKind === 'photo' ? profile.avatarValue : null);
-  return profile && isAvatarCharacter(profile.avatarValue) ? (
+  if (!profile) {
+    return <AvatarPhoto uri={undefined} size={size} />;
+  }
+  return isAvatarCharacter(profile.avatarValue) ? (
     <CharacterArt character={profile.avatarValue} size={size} />
   ) : (
-    <AvatarPhoto uri={uri} size={size} />
+    <UploadedAvatar mediaKey={profile.avatarValue} size={size} />
   );
+}
+
+function UploadedAvatar({ mediaKey, size }: { mediaKey: string; size: number }): ReactNode {
+  const { uri } = useMediaUri(mediaKey);
+  return <AvatarPhoto uri={uri} size={size} />;
 }
 
 export function AvatarPhoto({ uri, size }: { uri: string | undefined; size: number }): ReactNode {

@@ -1,0 +1,47 @@
+import { SIGN_IN_CODE_LENGTH } from '@fernday/domain';
+
+export const signInStrings = {
+  headline: 'One moment a day.\nKept for good.',
+  tagline: 'No likes, no followers. Just your days and a few close friends.',
+  sampleDays: ['Mon', 'Tue', 'Wed'],
+  email: 'Email address',
+  sendCode: 'Send me a code',
+  consent: 'By continuing you accept the',
+  consentConjunction: 'and',
+  code: {
+    title: 'Check your email',
+    sentTo: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
+    hint: 'It works for 10 minutes. Not there? Look in your spam folder.',
+    label: 'Sign-in code',
+    submit: 'Sign in',
+    resend: 'Send a new code',
+    resendIn: (seconds: number): string => `Send a new code in ${seconds} s`,
+    resent: 'A new code is on its way',
+  },
+} as const;
+
+export const profileStrings = {
+  title: 'Make it yours',
+  subtitle: 'This is how your friends will see you.',
+  avatar: 'Avatar',
+  characters: {
+    bear: 'Bear',
+    ghost: 'Ghost',
+    'black-cat': 'Black cat',
+    marshmallow: 'Marshmallow',
+    slime: 'Slime',
+    fox: 'Fox',
+    frog: 'Frog',
+    penguin: 'Penguin',
+  },
+  choosePhoto: 'Choose a photo',
+  name: 'Name',
+  namePlaceholder: 'What friends call you',
+  handle: 'Handle',
+  handlePlaceholder: 'yourname',
+  handleAvailable: 'Available',
+  submit: 'Start my journal',
+  switchAccount: 'Use a different email',
+  loading: 'Opening your journal…',
+  loadingOffline: 'You’re offline. Your journal will open when you reconnect.',
+} as const;

@@ -1,0 +1,101 @@
+import { handleSchema } from '@fernday/domain';
+import { errorMessages, getIssueMessage, profileStrings } from '@fernday/strings';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDebounce } from 'use-debounce';
+
+import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/hooks/useServices';
+
+const CHECK_DELAY_MS = 350;
+
+type Availability = 'unknown' | 'checking' | 'available' | 'taken';
+
+/** Edits `handle` of the surrounding `FormProvider` and checks it as the user types. */
+export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController<{ handle: string }>({ name: 'handle' });
+  const parsedHandle = handleSchema.safeParse(value);
+  const availability = useHandleAvailability(parsedHandle.data);
+  // A handle that is still too short is reported only on blur or submit.
+  const typingIssue = parsedHandle.error?.issues.find(
+    issue => issue.message !== 'handle-too-short',
+  );
+  return (
+    <TextField
+      ref={ref}
+      label={profileStrings.handle}
+      placeholder={profileStrings.handlePlaceholder}
+      leading={
+        !value.trim().startsWith('@') && (
+          <Text tone="muted" aria-hidden>
+            @
+          </Text>
+        )
+      }
+      trailing={!fieldState.error && <AvailabilityMark availability={availability} />}
+      value={value}
+      errorMessage={
+        availability === 'taken'
+          ? errorMessages['handle-taken']
+          : getIssueMessage(fieldState.error ?? typingIssue)
+      }
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="done"
+      onChangeText={onChange}
+      onBlur={onBlur}
+      onSubmitEditing={() => onSubmit()}
+    />
+  );
+}
+
+/** A failed check gives `unknown`; creating the profile decides in any case. */
+function useHandleAvailability(handle: string | undefined): Availability {
+  const { repositories } = useServices();
+  const [debouncedHandle] = useDebounce(handle, CHECK_DELAY_MS);
+  const { data: isAvailable, isError } = useQuery({
+    queryKey: ['handle-availability', debouncedHandle],
+    queryFn: debouncedHandle
+      ? () => repositories.users.isHandleAvailable(debouncedHandle)
+      : skipToken,
+    gcTime: 0,
+  });
+  if (handle === undefined || isError) {
+    return 'unknown';
+  }
+  if (handle !== debouncedHandle || isAvailable === undefined) {
+    return 'checking';
+  }
+  return isAvailable ? 'available' : 'taken';
+}
+
+function AvailabilityMark({ availability }: { availability: Availability }): ReactNode {
+  if (availability === 'checking') {
+    return <Spinner />;
+  }
+  return (
+    availability === 'available' && (
+      <View aria-live="polite" className="flex-row items-center gap-1 pl-2">
+        <Icon icon={Check} size={16} tone="accent" />
+        <Text
+          variant="caption"
+          weight="semibold"
+          tone="accent"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {profileStrings.handleAvailable}
+        </Text>
+      </View>
+    )
+  );
+}

@@ -1,0 +1,90 @@
+import { type ErrorReason, getErrorReason, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
+import { errorMessages, signInStrings } from '@fernday/strings';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { CodeField } from './CodeField';
+import { ResendButton } from './ResendButton';
+
+export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): ReactNode {
+  const { email } = route.params;
+  const { clock, repositories } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const [code, setCode] = useState('');
+  const [errorReason, setErrorReason] = useState<ErrorReason | null>(null);
+  const [sentAt, setSentAt] = useState(() => clock.now().getTime());
+
+  const signIn = useMutation({
+    mutationFn: (completeCode: string) => repositories.auth.signInWithCode(email, completeCode),
+    onError(error) {
+      const reason = getErrorReason(error);
+      setErrorReason(reason);
+      // A code that never reached the server is kept for the next try.
+      if (reason !== 'unreachable') {
+        setCode('');
+      }
+    },
+  });
+
+  const resend = useMutation({
+    mutationFn: () => repositories.auth.requestCode(email),
+    onSuccess() {
+      setSentAt(clock.now().getTime());
+      setCode('');
+      setErrorReason(null);
+      showToast(signInStrings.code.resent);
+    },
+    onError: error => showErrorToast(error),
+  });
+
+  const isSigningIn = signIn.isPending || signIn.isSuccess;
+
+  function enterCode(nextCode: string): void {
+    if (isSigningIn) {
+      return;
+    }
+    setCode(nextCode);
+    setErrorReason(null);
+    if (nextCode.length === SIGN_IN_CODE_LENGTH) {
+      signIn.mutate(nextCode);
+    }
+  }
+
+  return (
+    <StackScreen
+      title={signInStrings.code.title}
+      action={
+        <Button
+          label={signInStrings.code.submit}
+          isDisabled={code.length < SIGN_IN_CODE_LENGTH}
+          isLoading={isSigningIn}
+          onPress={() => enterCode(code)}
+        />
+      }
+    >
+      <View className="gap-4 px-1">
+        <View>
+          <Text tone="muted">{signInStrings.code.sentTo}</Text>
+          <Text weight="semibold">{email}</Text>
+        </View>
+        <CodeField
+          value={code}
+          errorMessage={errorReason ? errorMessages[errorReason] : undefined}
+          onChange={enterCode}
+        />
+        <Text variant="caption" tone="muted">
+          {signInStrings.code.hint}
+        </Text>
+        <ResendButton sentAt={sentAt} isLoading={resend.isPending} onPress={resend.mutate} />
+      </View>
+    </StackScreen>
+  );
+}

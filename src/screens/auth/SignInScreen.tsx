@@ -1,0 +1,65 @@
+import { signInStrings } from '@fernday/strings';
+import { type ReactNode, useRef } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Gradient } from '@/components/ui/Gradient';
+import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { useTheme } from '@/hooks/useTheme';
+import { PALETTES } from '@/theme/palettes';
+
+import { EmailForm } from './EmailForm';
+import { LegalLinks } from './LegalLinks';
+import { SignInHero } from './SignInHero';
+
+export function SignInScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
+  const gradientColor = PALETTES[useTheme().accent].dark.primary;
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  /** The form is at the end of the page, so this keeps its button above the keyboard. */
+  function revealForm(): void {
+    if (Keyboard.isVisible()) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
+  return (
+    <KeyboardSafeView>
+      <Gradient
+        topColor={gradientColor}
+        bottomColor={gradientColor}
+        topOpacity={0.34}
+        bottomOpacity={0}
+        className="inset-x-0 top-0 h-3/5"
+      />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+        style={{ marginTop: insets.top }}
+        onLayout={revealForm}
+      >
+        <SignInHero />
+        <View className="px-6" style={{ paddingBottom: insets.bottom }}>
+          <Wordmark />
+          <Text
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="-mx-3 mt-3 text-center"
+          >
+            {signInStrings.headline}
+          </Text>
+          <Text tone="muted" className="mb-6 mt-2 max-w-72 self-center text-center">
+            {signInStrings.tagline}
+          </Text>
+          <EmailForm />
+          <LegalLinks />
+        </View>
+      </ScrollView>
+    </KeyboardSafeView>
+  );
+}

@@ -1,0 +1,88 @@
+import type { User } from '@fernday/domain';
+import type { View } from 'react-native';
+
+import type { Services } from '@/platform/services';
+import type { SharedFile, ShareResult } from '@/platform/shareSheet';
+import type { WidgetSnapshot } from '@/platform/widget';
+
+import { createFakePushGateway } from '../../dev/fakePush';
+import { createFakeAccountRepository } from './fakeAccountRepository';
+import { createFakeAuthRepository } from './fakeAuthRepository';
+import { createFakeCamera } from './fakeCamera';
+import { createFakeFriendRepositories } from './fakeFriendRepositories';
+import { createFakeFriendServer } from './fakeFriendServer';
+import { createFakeGlobeRepository } from './fakeGlobeRepository';
+import { createFakeJournalServices } from './fakeJournalServices';
+import { createFakeLinks } from './fakeLinks';
+import { createFakePermissions, type PermissionStatuses } from './fakePermissions';
+import { buildUser, createFakeUserRepository } from './fakeUserRepository';
+import { createFakeZipArchive } from './fakeZipArchive';
+import { TEST_USER_ID } from './momentFactory';
+
+export type TestServices = ReturnType<typeof createTestServices>;
+
+interface TestServicesOptions {
+  isSignedIn?: boolean;
+  /** Fields of the document of `TEST_USER_ID`, or null for an account without a profile. */
+  user?: Partial<User> | null;
+  permissions?: PermissionStatuses;
+  initialUrl?: string;
+}
+
+/** Creates a phone and its server in memory. `renderApp` adds the views, which need React Native. */
+export function createTestServices({
+  isSignedIn = true,
+  user = {},
+  permissions,
+  initialUrl,
+}: TestServicesOptions = {}) {
+  const journalServices = createFakeJournalServices();
+  const { clock, fileSystem, network, server } = journalServices;
+  const auth = createFakeAuthRepository(network, isSignedIn ? TEST_USER_ID : null);
+  const users = createFakeUserRepository(network);
+  const friendServer = createFakeFriendServer();
+  users.setUser(TEST_USER_ID, user && buildUser(user));
+
+  /** Changes the document of `TEST_USER_ID` on the server. */
+  function updateUser(getFields: (currentUser: User) => Partial<User>): void {
+    const currentUser = users.getUser(TEST_USER_ID);
+    users.setUser(TEST_USER_ID, { ...currentUser, ...getFields(currentUser) });
+  }
+
+  const services = {
+    ...journalServices,
+    appInfo: { version: '1.0.0', platform: 'ios', supportEmail: 'support@example.com' },
+    haptics: { playEffect: jest.fn() },
+    imagePicker: {
+      pickPhoto: jest.fn(async (): Promise<string | null> =>
+        fileSystem.createTemporaryFile('portrait', 'jpg'),
+      ),
+    },
+    links: createFakeLinks(initialUrl),
+    locale: { getFirstWeekday: jest.fn(() => 1), uses24HourClock: jest.fn(() => true) },
+    location: { getCoordinates: jest.fn(async () => ({ lat: 52.520008, lon: 13.404954 })) },
+    permissions: createFakePermissions(permissions),
+    pushGateway: createFakePushGateway(auth.getUserId),
+    repositories: {
+      ...journalServices.repositories,
+      ...createFakeFriendRepositories({ server, friendServer, network, updateUser }),
+      account: createFakeAccountRepository(clock),
+      auth,
+      globe: createFakeGlobeRepository(server, network),
+      users,
+    },
+    shareSheet: {
+      shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),
+      shareFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
+      saveFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
+    },
+    splashScreen: { hide: jest.fn(async () => {}) },
+    viewCapture: {
+      captureView: jest.fn(async (_view: View) => fileSystem.createTemporaryFile('poster', 'png')),
+    },
+    widget: { publishSnapshot: jest.fn(async (_snapshot: WidgetSnapshot) => {}) },
+    zipArchive: createFakeZipArchive(fileSystem),
+  } satisfies Partial<Services>;
+
+  return { ...services, camera: createFakeCamera(journalServices), friendServer, updateUser };
+}
