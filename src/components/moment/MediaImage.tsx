@@ -22,10 +22,16 @@ export function MediaImage({
   photoKey,
   resizeMode = 'cover',
 }: MediaImageProps): ReactNode {
+  // A ThumbHash has only an approximate aspect ratio, so it would show around a contained image.
+  const hasPlaceholder = thumbHash !== '' && resizeMode === 'cover';
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0">
-      {thumbHash !== '' && resizeMode === 'cover' && <ThumbHashImage thumbHash={thumbHash} />}
-      <CachedImage key={thumbKey} mediaKey={thumbKey} resizeMode={resizeMode} />
+      <CachedImage
+        key={thumbKey}
+        mediaKey={thumbKey}
+        resizeMode={resizeMode}
+        placeholder={hasPlaceholder && <ThumbHashImage thumbHash={thumbHash} />}
+      />
       {photoKey !== undefined && (
         <CachedImage key={photoKey} mediaKey={photoKey} resizeMode={resizeMode} />
       )}
@@ -33,33 +39,38 @@ export function MediaImage({
   );
 }
 
-function ThumbHashImage({ thumbHash }: { thumbHash: string }): ReactNode {
+export function ThumbHashImage({ thumbHash }: { thumbHash: string }): ReactNode {
   const uri = thumbHashToDataURL(toByteArray(thumbHash));
   return <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />;
 }
 
-function CachedImage({
-  mediaKey,
-  resizeMode,
-}: {
+interface CachedImageProps {
   mediaKey: string;
   resizeMode: ResizeMode;
-}): ReactNode {
+  placeholder?: ReactNode;
+}
+
+/** A file that is known to be on the phone appears at once, without the placeholder or the fade. */
+function CachedImage({ mediaKey, resizeMode, placeholder }: CachedImageProps): ReactNode {
   const { uri } = useMediaUri(mediaKey);
-  // A file that is already on the phone appears without a fade.
-  const [isVisible, setIsVisible] = useState(uri !== undefined);
-  return (
-    uri !== undefined && (
-      <FadeInView isVisible={isVisible}>
-        <Image
-          testID={mediaKey}
-          source={{ uri }}
-          resizeMode={resizeMode}
-          fadeDuration={0}
-          onLoad={() => setIsVisible(true)}
-          style={StyleSheet.absoluteFill}
-        />
-      </FadeInView>
-    )
+  const [wasCached] = useState(uri !== undefined);
+  const [isLoaded, setIsLoaded] = useState(wasCached);
+  const image = uri !== undefined && (
+    <Image
+      testID={mediaKey}
+      source={{ uri }}
+      resizeMode={resizeMode}
+      fadeDuration={0}
+      onLoad={() => setIsLoaded(true)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  return wasCached ? (
+    image
+  ) : (
+    <>
+      {placeholder}
+      {image && <FadeInView isVisible={isLoaded}>{image}</FadeInView>}
+    </>
   );
 }

@@ -17,6 +17,7 @@ import { MediaImage } from './MediaImage';
 interface MediaViewProps {
   media: Pick<Moment, 'mediaType' | 'mediaKey' | 'thumbKey' | 'thumbHash'>;
   resizeMode?: 'cover' | 'contain';
+  isThumbnailOnly?: boolean;
   isMuted?: boolean;
   isPaused?: boolean;
 }
@@ -25,14 +26,19 @@ interface MediaViewProps {
 export function MediaView({
   media,
   resizeMode = 'cover',
+  isThumbnailOnly = false,
   isMuted = true,
   isPaused = false,
 }: MediaViewProps): ReactNode {
   const { VideoPlayer } = useServices();
   const isScreenVisible = useIsScreenVisible();
-  const { uri, hasFailed: hasDownloadFailed, retry } = useMediaUri(media.mediaKey);
+  const {
+    uri,
+    hasFailed: hasDownloadFailed,
+    retry,
+  } = useMediaUri(isThumbnailOnly ? null : media.mediaKey);
   const [unplayableKey, setUnplayableKey] = useState<string | null>(null);
-  const isVideo = media.mediaType === 'video';
+  const shownType = isThumbnailOnly ? 'thumbnail' : media.mediaType;
   const hasFailed = hasDownloadFailed || unplayableKey === media.mediaKey;
 
   function retryLoading(): void {
@@ -44,10 +50,10 @@ export function MediaView({
     <View className="absolute inset-0 items-center justify-center" style={PASS_THROUGH_STYLE}>
       <MediaImage
         media={media}
-        photoKey={isVideo ? undefined : media.mediaKey}
+        photoKey={shownType === 'photo' && !hasFailed ? media.mediaKey : undefined}
         resizeMode={resizeMode}
       />
-      {isVideo && !hasFailed && (
+      {shownType === 'video' && !hasFailed && (
         <View className="pointer-events-none absolute inset-0 items-center justify-center">
           {uri === undefined ? (
             <Spinner tone="onMedia" />

@@ -1,0 +1,120 @@
+import { countGraphemes, type Moment } from '@fernday/domain';
+import { commonStrings, errorMessages, momentStrings, syncStrings } from '@fernday/strings';
+import Copy from 'lucide-react-native/icons/copy';
+import type { ReactNode } from 'react';
+import { Keyboard, TextInput, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
+import { Sheet } from '@/components/ui/Sheet';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { useServices } from '@/hooks/useServices';
+import { useTheme } from '@/hooks/useTheme';
+import { useToast } from '@/hooks/useToast';
+
+import { useNoteDraft } from './useNoteDraft';
+
+/** Leaves room for the keyboard and the sheet's header on the smallest phones. */
+const INPUT_HEIGHT_FRACTION = 0.22;
+
+const strings = momentStrings.note;
+
+interface NoteSheetProps {
+  /** The moment as it was when editing began. */
+  moment: Moment;
+  isOpen: boolean;
+  onClose(): void;
+}
+
+export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNode {
+  const { colors, colorScheme } = useTheme();
+  const inputHeight = useSafeAreaFrame().height * INPUT_HEIGHT_FRACTION;
+  const { text, isTooLong, isSealed, setText, saveNow } = useNoteDraft(moment);
+  // Closing would lose the text that is over the limit.
+  const canClose = isSealed || !isTooLong;
+
+  function closeSheet(): void {
+    if (canClose) {
+      saveNow();
+      Keyboard.dismiss();
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={strings.label}
+      titlePosition="hidden"
+      isSwipeEnabled={false}
+    >
+      <View className="-my-2 flex-row items-center gap-3">
+        <Text
+          role="heading"
+          variant="heading"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="flex-1"
+        >
+          {strings.label}
+        </Text>
+        <Text
+          variant="caption"
+          weight="medium"
+          tone={isTooLong ? 'destructive' : 'muted'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
+          {strings.counter(countGraphemes(text))}
+        </Text>
+        <Button
+          label={commonStrings.done}
+          size="small"
+          isDisabled={!canClose}
+          onPress={closeSheet}
+        />
+      </View>
+      <TextInput
+        aria-label={strings.label}
+        value={text}
+        placeholder={strings.placeholder}
+        autoFocus
+        multiline
+        readOnly={isSealed}
+        keyboardAppearance={colorScheme}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.mutedForeground}
+        selectionColor={colors.primary}
+        textAlignVertical="top"
+        onChangeText={setText}
+        className="rounded-input bg-secondary p-3.5 text-body text-foreground"
+        style={{ height: inputHeight }}
+      />
+      {isSealed ? (
+        <SealedNoteNotice text={text} />
+      ) : (
+        <FieldError message={isTooLong ? errorMessages['note-too-long'] : undefined} />
+      )}
+    </Sheet>
+  );
+}
+
+function SealedNoteNotice({ text }: { text: string }): ReactNode {
+  const { shareSheet } = useServices();
+  const { showErrorToast } = useToast();
+  return (
+    <>
+      <Text role="alert" variant="caption" tone="muted">
+        {strings.sealed}
+      </Text>
+      {text !== '' && (
+        <Button
+          label={syncStrings.copyNote}
+          icon={Copy}
+          variant="tinted"
+          onPress={() => shareSheet.shareText(text).catch(showErrorToast)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import type { Moment } from '@fernday/domain';
+import { commonStrings, momentStrings } from '@fernday/strings';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { type ReactNode, useState } from 'react';
+
+import { Chip } from '@/components/ui/Chip';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { usePermission } from '@/hooks/usePermission';
+import { usePlaceAttachment } from '@/hooks/usePlaceAttachment';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+import { RemovableChip } from './RemovableChip';
+
+const strings = momentStrings.place;
+
+interface PlaceChipProps {
+  moment: Pick<Moment, 'localDate' | 'place' | 'visibility'>;
+  onRemove(): void;
+}
+
+export function PlaceChip({ moment, onRemove }: PlaceChipProps): ReactNode {
+  const { status } = usePermission('location');
+  const { isLocating, attachCurrentPlace } = usePlaceAttachment();
+  const { showToast } = useToast();
+
+  if (moment.place) {
+    const body = moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody;
+    return (
+      <RemovableChip
+        label={moment.place.label}
+        icon={MapPin}
+        confirmation={{ title: strings.removeTitle, body, confirmLabel: strings.remove }}
+        onRemove={onRemove}
+      />
+    );
+  }
+  if (status === 'denied') {
+    return <LocationDeniedChip />;
+  }
+  if (isLocating) {
+    return <Chip label={strings.locating} icon={MapPin} />;
+  }
+  return (
+    <Chip
+      label={strings.add}
+      icon={MapPinPlus}
+      onPress={() =>
+        attachCurrentPlace(moment.localDate).catch(() => showToast(strings.unavailable))
+      }
+    />
+  );
+}
+
+function LocationDeniedChip(): ReactNode {
+  const { permissions } = useServices();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Chip label={strings.add} icon={MapPinOff} onPress={() => setIsSheetOpen(true)} />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={strings.deniedTitle}
+        body={strings.deniedBody}
+        confirmLabel={commonStrings.openSystemSettings}
+        cancelLabel={commonStrings.notNow}
+        onConfirm={() => permissions.openSystemSettings()}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

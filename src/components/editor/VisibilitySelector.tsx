@@ -1,0 +1,107 @@
+import { type Moment, VISIBILITIES, type Visibility } from '@fernday/domain';
+import { getGlobeHint, momentStrings, visibilityNames } from '@fernday/strings';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { GlobeConsentSheet } from '@/components/globe/GlobeConsentSheet';
+import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { Text } from '@/components/ui/Text';
+import { useEffectiveVisibility, useIsSealed } from '@/hooks/useClock';
+import { usePermission } from '@/hooks/usePermission';
+import { usePreference } from '@/hooks/usePreferences';
+import { useUser } from '@/hooks/useSession';
+
+import { useUpdateDetails } from './useUpdateDetails';
+
+const strings = momentStrings.visibility;
+
+export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
+  const updateDetails = useUpdateDetails(moment.localDate);
+  const { friendIds } = useUser();
+  const isSealed = useIsSealed(moment);
+  const visibility = useEffectiveVisibility(moment);
+  const globeDisabledReason = useGlobeDisabledReason(moment);
+  const [consentUserIds, setConsentUserIds] = usePreference('globeConsentUserIds');
+  const [unconfirmedVisibility, setUnconfirmedVisibility] = useState<Visibility | null>(null);
+
+  function applyVisibility(nextVisibility: Visibility): void {
+    setUnconfirmedVisibility(null);
+    updateDetails({ visibility: nextVisibility });
+  }
+
+  function requestVisibility(nextVisibility: Visibility): void {
+    const isFirstGlobeShare =
+      nextVisibility === 'globe' && !consentUserIds.includes(moment.ownerId);
+    const clearsTags = nextVisibility === 'private' && moment.taggedUserIds.length > 0;
+    if (isFirstGlobeShare || clearsTags) {
+      setUnconfirmedVisibility(nextVisibility);
+    } else {
+      applyVisibility(nextVisibility);
+    }
+  }
+
+  function confirmGlobeShare(): void {
+    setConsentUserIds([...consentUserIds, moment.ownerId]);
+    applyVisibility('globe');
+  }
+
+  const hints: Record<Visibility, string> = {
+    private: strings.privateHint,
+    friends: strings.friendsHint(friendIds.length),
+    globe: getGlobeHint(moment.globeStatus),
+  };
+  const segments = VISIBILITIES.filter(option => option !== 'globe' || !isSealed).map(option => ({
+    value: option,
+    label: visibilityNames[option],
+    icon: VISIBILITY_ICONS[option],
+    isDisabled: option === 'globe' && globeDisabledReason !== null,
+  }));
+
+  return (
+    <View className="gap-2">
+      <SegmentedControl
+        label={strings.title}
+        segments={segments}
+        value={visibility}
+        onChange={requestVisibility}
+      />
+      <View>
+        <Text variant="caption" tone="muted" className="text-center">
+          {hints[visibility]}
+        </Text>
+        {globeDisabledReason !== null && visibility !== 'globe' && !isSealed && (
+          <Text variant="caption" tone="muted" className="text-center">
+            {globeDisabledReason}
+          </Text>
+        )}
+      </View>
+      <GlobeConsentSheet
+        isOpen={unconfirmedVisibility === 'globe'}
+        onConfirm={confirmGlobeShare}
+        onClose={() => setUnconfirmedVisibility(null)}
+      />
+      <ConfirmSheet
+        isOpen={unconfirmedVisibility === 'private'}
+        title={strings.clearTagsTitle}
+        body={strings.clearTagsBody}
+        confirmLabel={strings.clearTagsAction}
+        onConfirm={() => applyVisibility('private')}
+        onClose={() => setUnconfirmedVisibility(null)}
+      />
+    </View>
+  );
+}
+
+function useGlobeDisabledReason({ place }: Moment): string | null {
+  const { isGlobeBanned } = useUser();
+  const { status } = usePermission('location');
+  if (isGlobeBanned) {
+    return getGlobeHint('banned');
+  }
+  if (place) {
+    return null;
+  }
+  return status === 'denied' ? strings.globeNeedsLocation : strings.globeNeedsPlace;
+}

@@ -1,0 +1,30 @@
+import type { Moment } from '@fernday/domain';
+import { type ReactNode, useState } from 'react';
+
+import { NoteSheet } from './NoteSheet';
+
+interface NoteSheetHost {
+  /** Render this at the top level of the screen, where it stays mounted across midnight. */
+  noteSheet: ReactNode;
+  editNote(moment: Moment): void;
+}
+
+export function useNoteSheet(): NoteSheetHost {
+  const [edit, setEdit] = useState<{ moment: Moment; key: number } | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  return {
+    noteSheet: edit && (
+      <NoteSheet
+        key={edit.key}
+        moment={edit.moment}
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+      />
+    ),
+
+    editNote(moment) {
+      setEdit(previousEdit => ({ moment, key: (previousEdit?.key ?? 0) + 1 }));
+      setIsOpen(true);
+    },
+  };
+}

@@ -1,0 +1,27 @@
+import { syncStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useToast } from '@/hooks/useToast';
+
+interface DiscardSheetProps {
+  isOpen: boolean;
+  onDiscard(): Promise<void>;
+  onClose(): void;
+}
+
+/** Asks before dropping something that exists only on this phone. */
+export function DiscardSheet({ isOpen, onDiscard, onClose }: DiscardSheetProps): ReactNode {
+  const { showErrorToast } = useToast();
+  return (
+    <ConfirmSheet
+      isOpen={isOpen}
+      title={syncStrings.discardTitle}
+      body={syncStrings.discardBody}
+      confirmLabel={syncStrings.discard}
+      isDestructive
+      onConfirm={() => onDiscard().then(onClose, showErrorToast)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { getMediaContentType, MEDIA_FILE_EXTENSIONS, type Moment } from '@fernday/domain';
+import { momentStrings } from '@fernday/strings';
+
+import type { SharedFile } from '@/platform/shareSheet';
+
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+import { useToast } from './useToast';
+
+type OwnMedia = Pick<Moment, 'localDate' | 'mediaKey' | 'mediaType'>;
+
+interface MediaSharing {
+  saveMedia(media: OwnMedia): void;
+  shareMedia(media: OwnMedia): void;
+}
+
+export function useMediaSharing(): MediaSharing {
+  const { shareSheet } = useServices();
+  const { mediaCache } = useSession();
+  const { showToast, showErrorToast } = useToast();
+
+  async function getSharedFile({ localDate, mediaKey, mediaType }: OwnMedia): Promise<SharedFile> {
+    return {
+      path: await mediaCache.getPath(mediaKey),
+      fileName: `fernday-${localDate}.${MEDIA_FILE_EXTENSIONS[mediaType]}`,
+      contentType: getMediaContentType(mediaKey),
+    };
+  }
+
+  return {
+    saveMedia(media) {
+      getSharedFile(media)
+        .then(file => shareSheet.saveFile(file))
+        .then(result => result === 'completed' && showToast(momentStrings.detail.savedToPhone))
+        .catch(showErrorToast);
+    },
+
+    shareMedia(media) {
+      getSharedFile(media)
+        .then(file => shareSheet.shareFile(file))
+        .catch(showErrorToast);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import type { LocalDate } from '@fernday/domain';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+
+import { attachPlace } from '@/lib/capture/attachPlace';
+
+import { usePermission } from './usePermission';
+import { useServices } from './useServices';
+import { useSession } from './useSession';
+
+const MUTATION_KEY = ['attach-place'];
+
+interface PlaceAttachment {
+  isLocating: boolean;
+  /** Asks for permission the first time, and does nothing when it is denied. */
+  attachCurrentPlace(localDate: LocalDate): Promise<void>;
+}
+
+export function usePlaceAttachment(): PlaceAttachment {
+  const { location } = useServices();
+  const { journal } = useSession();
+  const permission = usePermission('location');
+  const isLocating = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutateAsync } = useMutation({
+    mutationKey: MUTATION_KEY,
+    async mutationFn(localDate: LocalDate) {
+      if ((await permission.requestOnce()) === 'granted') {
+        await attachPlace(location, journal, localDate);
+      }
+    },
+  });
+  return { isLocating, attachCurrentPlace: mutateAsync };
+}

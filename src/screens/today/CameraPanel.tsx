@@ -1,0 +1,106 @@
+import { todayStrings } from '@fernday/strings';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { View } from 'react-native';
+
+import { GlobeRetakeSheet } from '@/components/globe/GlobeRetakeSheet';
+import { useIsScreenVisible } from '@/hooks/useDeviceState';
+import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { Shutter } from '@/lib/capture/shutter';
+import type { CameraController, CameraFacing } from '@/platform/camera';
+
+import { CameraControls } from './CameraControls';
+import { CameraGestures } from './CameraGestures';
+import { CameraPermissionPrompt } from './CameraPermissionPrompt';
+import { CapturePreview } from './CapturePreview';
+import { useCaptureSaving } from './useCaptureSaving';
+
+interface CameraPanelProps {
+  shutter: Shutter;
+  /** While false the camera is inactive but stays mounted behind the moment. */
+  isShown: boolean;
+  isRetaking: boolean;
+  onRetakeEnd(): void;
+}
+
+export function CameraPanel(props: CameraPanelProps): ReactNode {
+  const { status } = usePermission('camera');
+  if (status === 'granted') {
+    return <Viewfinder {...props} />;
+  }
+  return (
+    props.isShown &&
+    status !== undefined && (
+      <CameraPermissionPrompt onCancel={props.isRetaking ? props.onRetakeEnd : undefined} />
+    )
+  );
+}
+
+function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelProps): ReactNode {
+  const { CameraView, logger } = useServices();
+  const { showToast } = useToast();
+  const isActive = useIsScreenVisible() && isShown;
+  const isAudioEnabled = useMicrophoneAccess(isShown);
+  const cameraRef = useRef<CameraController>(null);
+  const [facing, setFacing] = useState<CameraFacing>('back');
+  const [isFlashEnabled, setIsFlashEnabled] = useState(false);
+  const { saveCapture, globeRetake } = useCaptureSaving(onRetakeEnd);
+
+  function handleCameraError(error: unknown): void {
+    logger.warn('The camera failed', error);
+    showToast(todayStrings.camera.failed);
+  }
+
+  function startCapture(method: 'takePhoto' | 'recordVideo'): void {
+    if (cameraRef.current) {
+      shutter[method](cameraRef.current, saveCapture).catch(handleCameraError);
+    }
+  }
+
+  return (
+    <View className="absolute inset-0 bg-black">
+      <CameraView
+        ref={cameraRef}
+        isActive={isActive}
+        facing={facing}
+        isFlashEnabled={isFlashEnabled}
+        isAudioEnabled={isAudioEnabled}
+        onError={handleCameraError}
+      />
+      {isShown && (
+        <>
+          <CameraGestures key={facing} cameraRef={cameraRef} />
+          <CameraControls
+            shutter={shutter}
+            isAudioEnabled={isAudioEnabled}
+            isFlashEnabled={isFlashEnabled}
+            onTakePhoto={() => startCapture('takePhoto')}
+            onRecordVideo={() => startCapture('recordVideo')}
+            onToggleFlash={() => setIsFlashEnabled(!isFlashEnabled)}
+            onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+            onCancel={isRetaking ? onRetakeEnd : undefined}
+          />
+        </>
+      )}
+      {globeRetake && <CapturePreview capture={globeRetake.capture} />}
+      <GlobeRetakeSheet
+        isOpen={globeRetake !== null}
+        onKeepOnGlobe={() => globeRetake?.resolve('globe')}
+        onShareWithFriends={() => globeRetake?.resolve('friends')}
+      />
+    </View>
+  );
+}
+
+/** Asks when the camera first shows, because a prompt during a hold would end the recording. */
+function useMicrophoneAccess(isCameraShown: boolean): boolean {
+  const { status, requestOnce } = usePermission('microphone');
+  const requestAccess = useEffectEvent(requestOnce);
+  useEffect(() => {
+    if (isCameraShown) {
+      void requestAccess();
+    }
+  }, [isCameraShown]);
+  return status === 'granted';
+}

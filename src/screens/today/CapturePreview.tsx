@@ -1,0 +1,33 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/hooks/useServices';
+import type { Capture } from '@/lib/journal/journalTypes';
+
+/** Shows a capture that is not in the journal yet. */
+export function CapturePreview({ capture }: { capture: Capture }): ReactNode {
+  const { fileSystem, logger, VideoPlayer } = useServices();
+  const { data: uri } = useQuery({
+    queryKey: ['file-uri', capture.path],
+    queryFn: () => fileSystem.getUri(capture.path),
+    gcTime: 0,
+  });
+  return (
+    uri !== undefined && (
+      <View className="absolute inset-0">
+        {capture.mediaType === 'photo' ? (
+          <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+        ) : (
+          <VideoPlayer
+            uri={uri}
+            isMuted
+            isPaused={false}
+            resizeMode="cover"
+            onError={error => logger.warn('Failed to play the capture', error)}
+          />
+        )}
+      </View>
+    )
+  );
+}

@@ -1,0 +1,95 @@
+import { errorMessages, formatLocalDate, syncStrings } from '@fernday/strings';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { DiscardSheet } from '@/components/moment/DiscardSheet';
+import { MediaImage } from '@/components/moment/MediaImage';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useJournalValue } from '@/hooks/useJournal';
+import { useMediaSharing } from '@/hooks/useMediaSharing';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import type { RejectedContent } from '@/lib/journal/journalTypes';
+
+/** Offers to save each capture or note that could not become part of its moment. */
+export function RejectedContentNotices(): ReactNode {
+  const contents = useJournalValue(journal => journal.getRejectedContents());
+  return contents.map(content => <RejectedContentNotice key={content.id} content={content} />);
+}
+
+function RejectedContentNotice({ content }: { content: RejectedContent }): ReactNode {
+  const { shareSheet } = useServices();
+  const { journal } = useSession();
+  const { showErrorToast } = useToast();
+  const { saveMedia } = useMediaSharing();
+  const [openSheet, setOpenSheet] = useState<'review' | 'discard' | null>(null);
+  const { id, localDate, media, note, reason } = content;
+  return (
+    <Notice
+      icon={CircleAlert}
+      iconColor="orange"
+      title={syncStrings.rejectedNotice(formatLocalDate(localDate, 'dayMonth'))}
+      body={errorMessages[reason]}
+    >
+      <Button
+        label={syncStrings.review}
+        variant="tinted"
+        size="small"
+        onPress={() => setOpenSheet('review')}
+      />
+      <Sheet
+        isOpen={openSheet === 'review'}
+        title={syncStrings.rejectedTitle}
+        onClose={() => setOpenSheet(null)}
+      >
+        {media && (
+          <View className="h-56 overflow-hidden rounded-card bg-muted">
+            <MediaImage
+              media={media}
+              photoKey={media.mediaType === 'photo' ? media.mediaKey : undefined}
+            />
+          </View>
+        )}
+        {note !== null && (
+          <View className="rounded-input bg-secondary p-3.5">
+            <Text selectable>{note}</Text>
+          </View>
+        )}
+        <View className="gap-2.5">
+          {media && (
+            <Button
+              label={syncStrings.saveMedia(media.mediaType)}
+              icon={Download}
+              onPress={() => saveMedia({ ...media, localDate })}
+            />
+          )}
+          {note !== null && (
+            <Button
+              label={syncStrings.copyNote}
+              icon={Copy}
+              variant="tinted"
+              onPress={() => shareSheet.shareText(note).catch(showErrorToast)}
+            />
+          )}
+          <Button
+            label={syncStrings.discard}
+            variant="destructiveTinted"
+            onPress={() => setOpenSheet('discard')}
+          />
+        </View>
+      </Sheet>
+      <DiscardSheet
+        isOpen={openSheet === 'discard'}
+        onDiscard={() => journal.discardRejectedContent(id)}
+        onClose={() => setOpenSheet(null)}
+      />
+    </Notice>
+  );
+}

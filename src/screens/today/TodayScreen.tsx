@@ -1,0 +1,77 @@
+import type { LocalDate } from '@fernday/domain';
+import { formatLocalDate, tabStrings } from '@fernday/strings';
+import { clsx } from 'clsx';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useNoteSheet } from '@/components/editor/useNoteSheet';
+import { OnThisDay } from '@/components/history/OnThisDay';
+import { TabScreen } from '@/components/layout/TabScreen';
+import { SyncNotice } from '@/components/moment/SyncNotice';
+import { useBackButton } from '@/hooks/useBackButton';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { useToday } from '@/hooks/useClock';
+import { useIsScreenVisible } from '@/hooks/useDeviceState';
+import { useJournalEntry } from '@/hooks/useJournal';
+import { useServices } from '@/hooks/useServices';
+import { createShutter } from '@/lib/capture/shutter';
+
+import { CameraPanel } from './CameraPanel';
+import { RejectedContentNotices } from './RejectedContentNotices';
+import { TodayDetails } from './TodayDetails';
+import { TodayMedia } from './TodayMedia';
+import { useFrameHeight } from './useFrameHeight';
+
+export function TodayScreen(): ReactNode {
+  const services = useServices();
+  const { contentPadding } = useBottomBar();
+  const today = useToday();
+  const entry = useJournalEntry(today);
+  const { noteSheet, editNote } = useNoteSheet();
+  const [shutter] = useState(() => createShutter(services));
+  const isRecording = useStore(shutter.stateStore, state => state.phase === 'recording');
+  // A date instead of a flag, so that the retake ends by itself at midnight.
+  const [retakeDate, setRetakeDate] = useState<LocalDate | null>(null);
+  const isRetaking = Boolean(entry) && retakeDate === today;
+  const shownEntry = isRetaking ? null : entry;
+  const frameHeight = useFrameHeight(Boolean(shownEntry));
+  const isScreenVisible = useIsScreenVisible();
+  useBackButton(isRetaking && isScreenVisible, () => setRetakeDate(null));
+
+  return (
+    <TabScreen title={tabStrings.today} overline={formatLocalDate(today, 'weekdayDayMonth')}>
+      <ScrollView scrollEnabled={!isRecording} showsVerticalScrollIndicator={false}>
+        <View className="gap-2.5 px-3" style={{ paddingBottom: contentPadding }}>
+          <RejectedContentNotices />
+          {shownEntry && <SyncNotice entry={shownEntry} />}
+          <View
+            className="overflow-hidden rounded-media bg-muted"
+            style={{ minHeight: frameHeight }}
+          >
+            <CameraPanel
+              shutter={shutter}
+              isShown={shownEntry === null}
+              isRetaking={isRetaking}
+              onRetakeEnd={() => setRetakeDate(null)}
+            />
+            {shownEntry && (
+              <TodayMedia
+                key={shownEntry.mediaKey}
+                entry={shownEntry}
+                onRetake={() => setRetakeDate(today)}
+              />
+            )}
+          </View>
+          {shownEntry && (
+            <TodayDetails entry={shownEntry} onEditNote={() => editNote(shownEntry)} />
+          )}
+          <View className={clsx('mt-2', isRecording && 'opacity-30')}>
+            <OnThisDay />
+          </View>
+        </View>
+      </ScrollView>
+      {noteSheet}
+    </TabScreen>
+  );
+}
