@@ -1,0 +1,68 @@
+import type { Moment } from '@fernday/domain';
+import { commonStrings, formatFullDate, momentStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+
+import { BackButton } from '@/components/layout/BackButton';
+import { BottomBar } from '@/components/layout/BottomBar';
+import { Avatar } from '@/components/profile/Avatar';
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Touchable } from '@/components/ui/Touchable';
+import { useToday } from '@/hooks/useClock';
+import { useProfile } from '@/hooks/useProfile';
+import { useSharedMoment } from '@/hooks/useSharedMoment';
+
+import { MomentHeading } from './MomentHeading';
+import { MomentPage } from './MomentPage';
+import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
+import { MomentSummary } from './MomentSummary';
+import { useCaptureTime } from './useCaptureTime';
+
+export function FriendMoment({ momentId }: { momentId: string }): ReactNode {
+  const state = useSharedMoment(momentId);
+  return (
+    <>
+      {state.status === 'ready' && <FriendMomentPage moment={state.moment} />}
+      {state.status === 'loading' && <MomentSkeleton />}
+      {state.status === 'gone' && <MomentUnavailable />}
+      {state.status === 'offline' && (
+        <EmptyState
+          art={<BadgedCharacterArt character="ghost" icon={CloudOff} />}
+          title={commonStrings.offline}
+          body={momentStrings.detail.offlineBody}
+        />
+      )}
+      <BottomBar>
+        <BackButton />
+      </BottomBar>
+    </>
+  );
+}
+
+function FriendMomentPage({ moment }: { moment: Moment }): ReactNode {
+  const navigation = useNavigation();
+  const profile = useProfile(moment.ownerId);
+  const date = formatFullDate(moment.localDate, useToday());
+  const captureTime = useCaptureTime(moment);
+  const name = profile?.displayName ?? '';
+  return (
+    <MomentPage moment={moment}>
+      <MomentHeading
+        title={name}
+        subtitle={`${date} · ${captureTime}`}
+        mood={moment.mood}
+        leading={
+          <Touchable
+            aria-label={momentStrings.detail.openStory(name)}
+            onPress={() => navigation.navigate('FriendStory', { userId: moment.ownerId })}
+          >
+            <Avatar profile={profile} size={44} />
+          </Touchable>
+        }
+      />
+      <MomentSummary moment={moment} isOwner={false} />
+    </MomentPage>
+  );
+}

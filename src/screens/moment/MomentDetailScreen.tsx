@@ -1,0 +1,28 @@
+import { parseMomentId } from '@fernday/domain';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StatusBar } from 'react-native';
+
+import { ThemeScope } from '@/components/ui/ThemeScope';
+import { useSession } from '@/hooks/useSession';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { FriendMoment } from './FriendMoment';
+import { OwnMoments } from './OwnMoments';
+
+export function MomentDetailScreen({ route }: RootScreenProps<'MomentDetail'>): ReactNode {
+  const { userId } = useSession();
+  const isFocused = useIsFocused();
+  const { momentId } = route.params;
+  const { ownerId, localDate } = parseMomentId(momentId);
+  return (
+    <ThemeScope key={momentId} colorScheme="dark" className="flex-1 bg-background">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      {ownerId === userId ? (
+        <OwnMoments initialDate={localDate} />
+      ) : (
+        <FriendMoment momentId={momentId} />
+      )}
+    </ThemeScope>
+  );
+}

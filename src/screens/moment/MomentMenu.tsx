@@ -1,0 +1,99 @@
+import { commonStrings, formatFullDate, momentStrings, syncStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Share from 'lucide-react-native/icons/share';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+
+import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { GlassButton } from '@/components/ui/GlassButton';
+import { useIsSealed, useToday } from '@/hooks/useClock';
+import { useMediaSharing } from '@/hooks/useMediaSharing';
+import { useSession, useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+const strings = momentStrings.detail;
+
+export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
+  const navigation = useNavigation();
+  const { journal } = useSession();
+  const { showToast, showErrorToast } = useToast();
+  const { saveMedia, shareMedia } = useMediaSharing();
+  const today = useToday();
+  const isSealed = useIsSealed(entry);
+  const hideAction = useHideAction(entry);
+  const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
+
+  function deleteMoment(): void {
+    setOpenSheet(null);
+    journal.deleteMoment(entry.localDate).then(() => {
+      navigation.goBack();
+      showToast(momentStrings.delete.done);
+    }, showErrorToast);
+  }
+
+  const deleteAction: SheetAction = {
+    label: momentStrings.delete.action,
+    icon: Trash,
+    isDestructive: true,
+    onPress: () => setOpenSheet('delete'),
+  };
+  const actions: SheetAction[] = [
+    { label: strings.share(entry.mediaType), icon: Share, onPress: () => shareMedia(entry) },
+    {
+      label: syncStrings.saveMedia(entry.mediaType),
+      icon: Download,
+      onPress: () => saveMedia(entry),
+    },
+    hideAction,
+    ...(isSealed ? [] : [deleteAction]),
+  ];
+
+  return (
+    <>
+      <GlassButton icon={Ellipsis} label={strings.more} onPress={() => setOpenSheet('menu')} />
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={formatFullDate(entry.localDate, today)}
+        actions={actions}
+        onClose={() => setOpenSheet(null)}
+      />
+      <ConfirmSheet
+        isOpen={openSheet === 'delete'}
+        title={momentStrings.delete.title}
+        body={momentStrings.delete.body}
+        confirmLabel={momentStrings.delete.confirm}
+        isDestructive
+        onConfirm={deleteMoment}
+        onClose={() => setOpenSheet(null)}
+      />
+    </>
+  );
+}
+
+function useHideAction({ localDate }: JournalEntry): SheetAction {
+  const { updateUser } = useSession();
+  const { showToast, showErrorToast } = useToast();
+  const isHidden = useUser().hiddenDates.includes(localDate);
+
+  function setHidden(shouldHide: boolean): void {
+    updateUser({ kind: 'hidden-date', localDate, isHidden: shouldHide }).catch(showErrorToast);
+  }
+
+  return {
+    label: isHidden ? strings.unhide : strings.hide,
+    icon: isHidden ? Eye : EyeOff,
+    onPress() {
+      setHidden(!isHidden);
+      showToast(isHidden ? strings.unhidden : strings.hidden, {
+        label: commonStrings.undo,
+        onPress: () => setHidden(isHidden),
+      });
+    },
+  };
+}

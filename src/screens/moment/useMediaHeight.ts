@@ -1,0 +1,15 @@
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useBottomBar } from '@/hooks/useBottomBar';
+
+const PANEL_HEIGHTS = { summary: 172, editor: 276 };
+const MIN_HEIGHT_FRACTION = 0.5;
+
+export type PanelKind = keyof typeof PANEL_HEIGHTS;
+
+/** Returns the media height that leaves room for the panel below it. */
+export function useMediaHeight(panelKind: PanelKind): number {
+  const { height } = useSafeAreaFrame();
+  const { contentPadding } = useBottomBar();
+  return Math.max(height - contentPadding - PANEL_HEIGHTS[panelKind], height * MIN_HEIGHT_FRACTION);
+}
