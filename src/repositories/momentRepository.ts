@@ -1,4 +1,4 @@
-import { type LocalDate, type Moment, momentSchema, parseMomentId } from '@fernday/domain';
+import { type LocalDate, type Moment, parseMomentId } from '@fernday/domain';
 import {
   collection,
   doc,
@@ -19,34 +19,33 @@ import type { Unsubscribe } from '@/platform/subscription';
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
 import { throwAppError, toAppError } from './firebaseErrors';
+import { parseMomentQuery, parseMomentSnapshot, toExactTimestamp } from './momentDocuments';
 import {
-  addMomentWrite,
-  type MomentWrite,
-  parseMomentSnapshot,
-  toExactTimestamp,
-} from './momentDocuments';
+  type CreateWritePlan,
+  executeWritePlan,
+  type WritePlan,
+  type WriteResult,
+} from './momentTransaction';
 
-export interface WritePlan {
-  /** Null leaves the document unchanged. */
-  write: MomentWrite | null;
+interface MomentPage {
+  moments: Moment[];
+  /** The `beforeDate` of the next page, or null after the last one. */
+  nextBeforeDate: LocalDate | null;
 }
 
 /** The signed-in user's own moments. Every result comes from the server, never from a cache. */
 export interface MomentRepository {
-  /**
-   * Reads the moment and commits the write that `createPlan` derives from it, atomically. Resolves
-   * with the plan and the moment as it was before the write.
-   */
+  /** Reads the moment and commits the write that `createPlan` derives from it, atomically. */
   writeMoment<Plan extends WritePlan>(
     momentId: string,
-    createPlan: (moment: Moment | null) => Plan,
-  ): Promise<{ previousMoment: Moment | null; plan: Plan }>;
+    createPlan: CreateWritePlan<Plan>,
+  ): Promise<WriteResult<Plan>>;
   /** Resolves with the tags that the server accepted. */
   setTags(momentId: string, taggedUserIds: string[]): Promise<string[]>;
   /** Returns the greatest `updatedAt`, or 0 when `ownerId` has no moments. */
   getLastUpdateTime(ownerId: string): Promise<number>;
   /** Returns up to `pageSize` moments dated before `beforeDate`, newest first. */
-  listMoments(ownerId: string, beforeDate: LocalDate, pageSize: number): Promise<Moment[]>;
+  listMoments(ownerId: string, beforeDate: LocalDate, pageSize: number): Promise<MomentPage>;
   /** Reports the moments whose `updatedAt` exceeds `updatedAfter`. Does not report deletions. */
   subscribeToUpdates(
     ownerId: string,
@@ -64,10 +63,6 @@ export interface MomentRepository {
 /** Without this option, a cached result that the server then confirms raises no second event. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
-function parseMoments(snapshot: QuerySnapshot): Moment[] {
-  return snapshot.docs.map(document => momentSchema.parse(document.data()));
-}
-
 export function createMomentRepository({
   firestore,
   functions,
@@ -76,24 +71,15 @@ export function createMomentRepository({
     return query(collection(firestore, 'moments'), where('ownerId', '==', ownerId), ...constraints);
   }
 
-  function readMoments(ownerId: string, ...constraints: QueryConstraint[]): Promise<Moment[]> {
-    const ownerQuery = createOwnerQuery(ownerId, ...constraints);
-    return getDocsFromServer(ownerQuery).then(parseMoments).catch(throwAppError);
+  function runQuery(ownerId: string, ...constraints: QueryConstraint[]): Promise<QuerySnapshot> {
+    return getDocsFromServer(createOwnerQuery(ownerId, ...constraints)).catch(throwAppError);
   }
 
   return {
     writeMoment: (momentId, createPlan) =>
       runTransaction(
         firestore,
-        async transaction => {
-          const momentRef = doc(firestore, 'moments', momentId);
-          const previousMoment = parseMomentSnapshot(await transaction.get(momentRef));
-          const plan = createPlan(previousMoment);
-          if (plan.write) {
-            addMomentWrite(transaction, momentRef, plan.write);
-          }
-          return { previousMoment, plan };
-        },
+        transaction => executeWritePlan(firestore, transaction, momentId, createPlan),
         // The sync queue has its own backoff.
         { maxAttempts: 1 },
       ).catch(throwAppError),
@@ -105,17 +91,20 @@ export function createMomentRepository({
     },
 
     async getLastUpdateTime(ownerId) {
-      const [moment] = await readMoments(ownerId, orderBy('updatedAt', 'desc'), limit(1));
-      return moment?.updatedAt ?? 0;
+      const snapshot = await runQuery(ownerId, orderBy('updatedAt', 'desc'), limit(1));
+      return snapshot.docs[0]?.get('updatedAt').toMillis() ?? 0;
     },
 
-    listMoments: (ownerId, beforeDate, pageSize) =>
-      readMoments(
+    async listMoments(ownerId, beforeDate, pageSize) {
+      const snapshot = await runQuery(
         ownerId,
         where('localDate', '<', beforeDate),
         orderBy('localDate', 'desc'),
         limit(pageSize),
-      ),
+      );
+      const nextBeforeDate = snapshot.docs[pageSize - 1]?.get('localDate') ?? null;
+      return { moments: parseMomentQuery(snapshot), nextBeforeDate };
+    },
 
     subscribeToUpdates: (ownerId, updatedAfter, listener, onError) =>
       onSnapshot(
@@ -123,7 +112,7 @@ export function createMomentRepository({
         LISTEN_OPTIONS,
         snapshot => {
           if (!snapshot.metadata.fromCache) {
-            listener(parseMoments(snapshot));
+            listener(parseMomentQuery(snapshot));
           }
         },
         error => onError(toAppError(error)),
@@ -134,8 +123,12 @@ export function createMomentRepository({
         doc(firestore, 'moments', momentId),
         LISTEN_OPTIONS,
         snapshot => {
-          if (!snapshot.metadata.fromCache) {
-            listener(parseMomentSnapshot(snapshot));
+          try {
+            if (!snapshot.metadata.fromCache) {
+              listener(parseMomentSnapshot(snapshot));
+            }
+          } catch (error) {
+            onError(toAppError(error));
           }
         },
         error => onError(toAppError(error)),

@@ -36,6 +36,9 @@ export function createFakeMomentRepository(
     const now = server.clock.now();
     const after = authorizeWrite(momentId, before, write, now);
     server.usage.documentWriteCount += 1;
+    if (write.kind === 'delete') {
+      server.tombstones.set(momentId, write.tombstone);
+    }
     if (!after) {
       server.deleteMoment(momentId);
       return;
@@ -74,7 +77,8 @@ export function createFakeMomentRepository(
   return {
     async writeMoment(momentId, createPlan) {
       const previousMoment = readMoment(momentId);
-      const plan = createPlan(previousMoment);
+      const tombstone = previousMoment ? null : server.tombstones.get(momentId);
+      const plan = createPlan(previousMoment, tombstone ?? null);
       if (plan.write) {
         commitWrite(momentId, previousMoment, plan.write);
       }
@@ -97,7 +101,8 @@ export function createFakeMomentRepository(
       const moments = listOwnMoments(ownerId)
         .filter(moment => moment.localDate < beforeDate)
         .sort((a, b) => (a.localDate < b.localDate ? 1 : -1));
-      return countReads(moments.slice(0, pageSize));
+      const nextBeforeDate = moments[pageSize - 1]?.localDate ?? null;
+      return { moments: countReads(moments.slice(0, pageSize)), nextBeforeDate };
     },
 
     subscribeToUpdates(ownerId, updatedAfter, listener) {
@@ -129,11 +134,14 @@ function assertCanSetTags(moment: Moment | null, userIds: string[], now: Date): 
   if (!moment) {
     throw new AppError('not-found', 'The moment does not exist');
   }
+  if (userIds.length === 0) {
+    return;
+  }
   const awaitsFirstTags = moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
   if (isSealed(moment, now) && !awaitsFirstTags) {
     throw new AppError('moment-sealed', 'The moment is sealed');
   }
-  if (moment.visibility === 'private' && userIds.length > 0) {
+  if (moment.visibility === 'private') {
     throw new AppError('tags-on-private-moment', 'The moment is private');
   }
 }

@@ -3,6 +3,7 @@ import { getEffectiveVisibility, getMomentId, isSealed, type Moment } from '@fer
 import { createEmitter } from '@/lib/tasks/emitter';
 import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/subscription';
+import type { Tombstone } from '@/repositories/momentDocuments';
 
 import { buildMoment } from './momentFactory';
 
@@ -11,6 +12,8 @@ export interface FakeServer {
   readonly clock: Pick<Clock, 'now'>;
   /** By moment id. */
   readonly moments: ReadonlyMap<string, Moment>;
+  /** By moment id. */
+  readonly tombstones: Map<string, Tombstone>;
   /** Content by media key. */
   readonly media: Map<string, string>;
   readonly usage: { documentReadCount: number; documentWriteCount: number; downloadCount: number };
@@ -44,6 +47,7 @@ export function createFakeServer(clock: Pick<Clock, 'now'>): FakeServer {
   return {
     clock,
     moments,
+    tombstones: new Map(),
     media,
     usage: { documentReadCount: 0, documentWriteCount: 0, downloadCount: 0 },
     getMoment: (ownerId, localDate) => moments.get(getMomentId(ownerId, localDate)) ?? null,

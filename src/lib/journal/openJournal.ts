@@ -3,7 +3,7 @@ import { getLocalDate, getMonthKey } from '@fernday/domain';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import { openHistoryStore } from '@/lib/storedHistory/historyStore';
 import { startHistorySync } from '@/lib/storedHistory/startHistorySync';
-import { linkLocalMedia, recoverCorruptChanges, removeUnusedMedia } from '@/lib/sync/localMedia';
+import { linkLocalMedia, recoverLocalMedia, removeUnusedMedia } from '@/lib/sync/localMedia';
 import { createOutboxFiles } from '@/lib/sync/outboxFiles';
 import { listLocalMedia } from '@/lib/sync/pendingChange';
 import { startSyncEngine } from '@/lib/sync/startSyncEngine';
@@ -27,7 +27,7 @@ export async function openJournal(
   const files = createOutboxFiles(services.fileSystem, userId);
   const context: SyncContext = { services, files, history, mediaCache, queue };
 
-  await recoverCorruptChanges(context);
+  await Promise.all(queue.listCorruptDates().map(date => recoverLocalMedia(context, date)));
   const today = getLocalDate(services.clock.now(), services.clock.getTimeZone());
   const changes = queue.listChanges();
   await Promise.all([

@@ -82,11 +82,7 @@ export function recordDetails(
 }
 
 export function recordDeletion(change: PendingChange, moment: Moment, now: Date): PendingChange {
-  return {
-    ...discardMedia(clearContent(change), moment),
-    deletedAt: now.getTime(),
-    visibilityChoices: change.visibilityChoices.filter(choice => choice.visibility === 'private'),
-  };
+  return { ...discardMedia(clearContent(change), moment), deletedAt: now.getTime() };
 }
 
 /** Returns to `serverMoment`, but never by undoing a deletion or a narrower visibility. */
@@ -97,13 +93,7 @@ export function recordDiscard(
 ): PendingChange {
   // The commit of a first capture can have succeeded without its response arriving.
   const isDeletion = change.capture !== null && !serverMoment;
-  return {
-    ...clearContent(change),
-    deletedAt: isDeletion ? now.getTime() : change.deletedAt,
-    visibilityChoices: change.visibilityChoices.filter(
-      choice => serverMoment && isNarrower(choice.visibility, serverMoment.visibility),
-    ),
-  };
+  return { ...clearContent(change), deletedAt: isDeletion ? now.getTime() : change.deletedAt };
 }
 
 function recordContent(
@@ -140,11 +130,14 @@ function recordVisibility(
 ): PendingChange {
   // A choice outranks the one that it replaces, even when that phone's clock was ahead.
   const chosenAt = Math.max(now.getTime(), visibilityChosenAt + 1);
-  const otherChoices = change.visibilityChoices.filter(choice => choice.mediaKey !== mediaKey);
+  const choice = { visibility, mediaKey, chosenAt };
+  // Friends is the widest choice that can narrow anything.
+  const isNarrowest = !isNarrower(change.narrowing?.visibility ?? 'friends', visibility);
   return {
     ...change,
     capture: change.capture && { ...change.capture, visibility, visibilityChosenAt: chosenAt },
-    visibilityChoices: [...otherChoices, { visibility, mediaKey, chosenAt }],
+    narrowing: isNarrowest ? choice : change.narrowing,
+    widening: visibility === 'private' ? null : choice,
   };
 }
 

@@ -2,7 +2,7 @@ import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Services } from '@/platform/services';
-import type { Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 import type { MomentRepository } from '@/repositories/momentRepository';
 
 import type { HistoryStore } from './historyStore';
@@ -54,11 +54,10 @@ export function startHistorySync(
   }
 
   async function restorePage(beforeDate: LocalDate): Promise<void> {
-    const moments = await repository.listMoments(userId, beforeDate, RESTORE_PAGE_SIZE);
-    const restoreCursor = moments[RESTORE_PAGE_SIZE - 1]?.localDate ?? null;
+    const page = await repository.listMoments(userId, beforeDate, RESTORE_PAGE_SIZE);
     // Loading a corrupt month can rewind the cursor while the page is in flight.
-    await history.mergeMoments(moments, index =>
-      index.restoreCursor === beforeDate ? { ...index, restoreCursor } : index,
+    await history.mergeMoments(page.moments, index =>
+      index.restoreCursor === beforeDate ? { ...index, restoreCursor: page.nextBeforeDate } : index,
     );
   }
 
@@ -110,11 +109,11 @@ export function startHistorySync(
   }
 
   const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
-  const subscriptions = [
+  const unsubscribeAll = combineUnsubscribes([
     history.subscribe(runner.reconcileTasks),
     services.network.subscribe(runner.reconcileTasks),
     services.appState.subscribe(() => runner.retryTasks()),
-  ];
+  ]);
   runner.reconcileTasks();
 
   return {
@@ -127,7 +126,7 @@ export function startHistorySync(
     },
 
     stop() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribeAll();
       runner.stop();
     },
   };

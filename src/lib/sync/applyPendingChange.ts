@@ -1,20 +1,11 @@
 import type { Moment } from '@fernday/domain';
 
-import type { MomentUpdate } from '@/repositories/momentDocuments';
+import { EMPTY_DETAILS, type PendingCapture, type PendingChange } from './pendingChange';
+import { getCaptureVisibility, getNarrowingFields, getWideningFields } from './visibility';
 
-import {
-  EMPTY_DETAILS,
-  type PendingCapture,
-  type PendingChange,
-  type VisibilityChoice,
-} from './pendingChange';
-import { getCaptureVisibility, isChoiceApplicable } from './visibility';
-
-type MediaFields = Required<
-  Pick<
-    MomentUpdate,
-    'mediaType' | 'mediaKey' | 'thumbKey' | 'thumbHash' | 'durationMs' | 'capturedAt'
-  >
+type MediaFields = Pick<
+  Moment,
+  'mediaType' | 'mediaKey' | 'thumbKey' | 'thumbHash' | 'durationMs' | 'capturedAt'
 >;
 
 export function getMediaFields({ media, durationMs, capturedAt }: PendingCapture): MediaFields {
@@ -27,8 +18,8 @@ export function applyPendingChange(
   serverMoment: Moment | null,
   change: PendingChange,
 ): Moment | null {
-  const { capture, deletedAt, obsoleteKeys, visibilityChoices } = change;
-  let moment = serverMoment && visibilityChoices.reduce(applyChoice, serverMoment);
+  const { capture, deletedAt, obsoleteKeys } = change;
+  let moment = serverMoment && applyVisibility(serverMoment, change);
   if (moment && deletedAt !== null && obsoleteKeys.includes(moment.mediaKey)) {
     moment = null;
   }
@@ -44,10 +35,9 @@ export function applyPendingChange(
   );
 }
 
-function applyChoice(moment: Moment, choice: VisibilityChoice): Moment {
-  return isChoiceApplicable(choice, moment)
-    ? { ...moment, visibility: choice.visibility, visibilityChosenAt: choice.chosenAt }
-    : moment;
+function applyVisibility(moment: Moment, { narrowing, widening }: PendingChange): Moment {
+  const narrowedMoment = { ...moment, ...getNarrowingFields(narrowing, moment) };
+  return { ...narrowedMoment, ...getWideningFields(widening, narrowedMoment) };
 }
 
 function applyCapture(

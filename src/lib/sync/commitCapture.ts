@@ -1,4 +1,4 @@
-import { AppError, type ErrorReason, getErrorReason, type Moment } from '@fernday/domain';
+import { type ErrorReason, getErrorReason, type Moment } from '@fernday/domain';
 
 import { removeSyncedDetails } from './editSteps';
 import { cacheLocalMedia, linkLocalMedia } from './localMedia';
@@ -10,9 +10,10 @@ import {
   type PendingChange,
 } from './pendingChange';
 import { addRejection, removeRejections } from './rejections';
-import { isPermissionDenied, runMomentTransaction } from './runMomentTransaction';
+import { runMomentTransaction, throwContentError } from './runMomentTransaction';
 import type { SyncContext } from './syncContext';
-import { NO_WRITE, planCapture } from './writePlans';
+import { NO_WRITE } from './writePlans';
+import { planCapture } from './planCapture';
 
 /**
  * Commits `capture` with the details beside it, or settles it against the server's copy. Without
@@ -24,11 +25,15 @@ export async function commitCapture(
   capture: PendingCapture,
   isUploaded: boolean,
 ): Promise<void> {
-  const { moment, plan } = await runMomentTransaction(context, sentChange, (serverMoment, now) => {
-    const capturePlan = planCapture(sentChange, capture, serverMoment, now);
-    const isUploadRequired = capturePlan.outcome === 'commit' && !isUploaded;
-    return isUploadRequired ? { outcome: 'upload-required' as const, ...NO_WRITE } : capturePlan;
-  }).catch(throwCommitError);
+  const { moment, plan } = await runMomentTransaction(
+    context,
+    sentChange,
+    (serverMoment, now, tombstone) => {
+      const capturePlan = planCapture(sentChange, capture, serverMoment, now, tombstone);
+      const isUploadRequired = capturePlan.outcome === 'commit' && !isUploaded;
+      return isUploadRequired ? { outcome: 'upload-required' as const, ...NO_WRITE } : capturePlan;
+    },
+  ).catch(throwContentError);
 
   /** A retake or deletion made meanwhile has taken over, and the outcome no longer applies. */
   const settleCapture = (update: (change: PendingChange) => PendingChange): Promise<void> =>
@@ -36,37 +41,31 @@ export async function commitCapture(
       change.capture?.media.mediaKey === capture.media.mediaKey ? update(change) : change,
     );
 
-  if (!moment) {
-    return;
-  }
   const { outcome } = plan;
   if (outcome === 'commit' || outcome === 'replay') {
     await cacheLocalMedia(context, capture.media);
     await settleCapture(change => removeSyncedDetails({ ...change, capture: null }, moment));
   } else if (outcome === 'moment-sealed' || outcome === 'moment-superseded') {
     await settleCapture(change => rejectCapture(change, capture, moment, outcome));
-  } else if (outcome === 'conflict') {
+  } else if (outcome === 'deleted') {
+    await settleCapture(change => addObsoleteKeys({ ...change, capture: null }, capture.media));
+  } else if (outcome === 'conflict' && moment) {
     const media = await downloadToOutbox(context, moment);
     await settleCapture(change => rejectServerCopy(change, moment, media));
   }
 }
 
-/** The phone checks every other condition of the rules, which leaves a disagreement about time. */
-function throwCommitError(error: unknown): never {
-  throw isPermissionDenied(error) ? new AppError('clock-incorrect', String(error)) : error;
-}
-
 function rejectCapture(
   change: PendingChange,
   { media }: PendingCapture,
-  moment: Moment,
+  moment: Moment | null,
   reason: ErrorReason,
 ): PendingChange {
   const note = removeSyncedDetails(change, moment).details.note ?? null;
   // The server's copy stays, so an earlier rejection of it is void.
   const remainingChange = removeRejections(
     clearContent(change),
-    rejection => rejection.media?.mediaKey === moment.mediaKey,
+    rejection => moment !== null && rejection.media?.mediaKey === moment.mediaKey,
   );
   return addRejection(remainingChange, { reason, media, note });
 }

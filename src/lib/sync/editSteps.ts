@@ -1,21 +1,20 @@
 import { AppError, getMomentId, type Moment } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
-import {
-  hasDetailsChange,
-  hasMediaChange,
-  type PendingChange,
-  type VisibilityChoice,
-} from './pendingChange';
+import { hasDetailsChange, hasMediaChange, type PendingChange } from './pendingChange';
 import { rejectNote } from './rejections';
-import { isPermissionDenied, runMomentTransaction } from './runMomentTransaction';
+import {
+  isPermissionDenied,
+  runMomentTransaction,
+  throwContentError,
+} from './runMomentTransaction';
 import type { SyncContext } from './syncContext';
 import {
   NO_WRITE,
   omitUnchangedFields,
   planDeletion,
   planDetails,
-  planVisibility,
+  planNarrowing,
 } from './writePlans';
 
 // Each step sends one part of `sentChange`, then removes that part from the queue unless the user
@@ -40,30 +39,31 @@ export async function sendDeletion(context: SyncContext, sentChange: PendingChan
   );
 }
 
-export async function sendVisibility(
+export async function sendNarrowing(
   context: SyncContext,
   sentChange: PendingChange,
-  sentChoice: VisibilityChoice,
 ): Promise<void> {
+  const { localDate, narrowing } = sentChange;
   await runMomentTransaction(context, sentChange, (moment, now) =>
-    planVisibility(sentChoice, moment, now),
+    planNarrowing(narrowing, moment, now),
   );
-  await context.queue.updateChange(sentChange.localDate, change => ({
-    ...change,
-    visibilityChoices: change.visibilityChoices.filter(choice => !isEqual(choice, sentChoice)),
-  }));
+  await context.queue.updateChange(localDate, change =>
+    isEqual(change.narrowing, narrowing) ? { ...change, narrowing: null } : change,
+  );
 }
 
+/** Sends the details and a widening in one write, so that nobody sees one without the other. */
 export async function sendDetails(context: SyncContext, sentChange: PendingChange): Promise<void> {
   const { localDate } = sentChange;
   const { moment, plan } = await runMomentTransaction(context, sentChange, (serverMoment, now) =>
     planDetails(sentChange, serverMoment, now),
-  );
+  ).catch(throwContentError);
   await context.queue.updateChange(localDate, change => {
     if (hasMediaChange(change)) {
       return change;
     }
-    const remainingChange = removeSyncedDetails(change, moment);
+    const widening = isEqual(change.widening, sentChange.widening) ? null : change.widening;
+    const remainingChange = removeSyncedDetails({ ...change, widening }, moment);
     return plan.isEditable ? remainingChange : rejectDetails(remainingChange, moment);
   });
   if (!plan.isEditable && hasDetailsChange(context.queue.getChange(localDate))) {
@@ -81,8 +81,9 @@ export async function sendTags(
 ): Promise<void> {
   const { ownerId, localDate } = sentChange;
   const { moment } = await runMomentTransaction(context, sentChange, () => NO_WRITE);
-  // The server removes the tags of a private moment by itself.
-  if (moment && moment.visibility !== 'private' && !isEqual(moment.taggedUserIds, sentUserIds)) {
+  // Another phone can have made the moment private, which allows no tags.
+  const isAllowed = moment?.visibility !== 'private' || sentUserIds.length === 0;
+  if (moment && isAllowed && !isEqual(moment.taggedUserIds, sentUserIds)) {
     const { moments } = context.services.repositories;
     const taggedUserIds = await moments.setTags(getMomentId(ownerId, localDate), sentUserIds);
     await context.history.updateMoment(localDate, storedCopy =>

@@ -1,4 +1,4 @@
-import type { MediaKeys } from '@fernday/domain';
+import type { LocalDate, MediaKeys } from '@fernday/domain';
 
 import { listLocalMedia, type LocalMedia } from './pendingChange';
 import { addRejection } from './rejections';
@@ -20,13 +20,16 @@ export async function linkLocalMedia(
   }
 }
 
+/** A failure is only logged, since `removeUnusedMedia` removes whatever is left. */
 export function removeLocalMedia(
-  { files, mediaCache }: SyncContext,
+  { files, mediaCache, services }: SyncContext,
   keys: MediaKeys,
 ): Promise<void> {
   mediaCache.unlinkFile(keys.mediaKey);
   mediaCache.unlinkFile(keys.thumbKey);
-  return files.removeMedia(keys);
+  return files
+    .removeMedia(keys)
+    .catch(error => services.logger.warn(`Removing mediaKey "${keys.mediaKey}" failed`, error));
 }
 
 /**
@@ -47,15 +50,21 @@ export async function cacheLocalMedia(
 }
 
 /** Must not run concurrently with a capture, whose file is stored before its record. */
-export function removeUnusedMedia({ files, queue, services }: SyncContext): Promise<void> {
-  return files
-    .removeUnusedFiles(queue.listChanges().flatMap(listLocalMedia))
-    .catch(error => services.logger.warn('Removing unused outbox files failed', error));
+export async function removeUnusedMedia({ files, queue, services }: SyncContext): Promise<void> {
+  // An unreadable record can refer to any file.
+  if (queue.listCorruptDates().length === 0) {
+    await files
+      .removeUnusedFiles(queue.listChanges().flatMap(listLocalMedia))
+      .catch(error => services.logger.warn('Removing unused outbox files failed', error));
+  }
 }
 
-/** Offers the captures of unreadable records to the user, before their files count as unused. */
-export async function recoverCorruptChanges({ files, queue }: SyncContext): Promise<void> {
-  for (const localDate of queue.corruptDates) {
+/** Replaces the unreadable record of `localDate` with one that offers its captures to the user. */
+export async function recoverLocalMedia(
+  { files, queue, services }: SyncContext,
+  localDate: LocalDate,
+): Promise<void> {
+  try {
     const foundMedia = await files.findMedia(localDate);
     await queue.updateChange(localDate, emptyChange =>
       foundMedia.reduce(
@@ -63,5 +72,7 @@ export async function recoverCorruptChanges({ files, queue }: SyncContext): Prom
         emptyChange,
       ),
     );
+  } catch (error) {
+    services.logger.warn(`Recovering the captures of ${localDate} failed`, error);
   }
 }

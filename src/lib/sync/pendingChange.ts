@@ -50,8 +50,10 @@ export const pendingChangeSchema = z.object({
   localDate: localDateSchema,
   /** When the user deleted the moment. The other fields can describe a new moment that follows. */
   deletedAt: z.number().nullable(),
-  /** The last choice for each capture, oldest first. */
-  visibilityChoices: z.array(visibilityChoiceSchema),
+  /** The narrowest choice. It is sent ahead of content, and only ever narrows. */
+  narrowing: visibilityChoiceSchema.nullable(),
+  /** The last choice, unless private. It is sent with the content that it was chosen for. */
+  widening: visibilityChoiceSchema.nullable(),
   capture: pendingCaptureSchema.nullable(),
   /** Only the changed fields, so that edits of other fields on another phone survive. */
   details: detailsSchema.partial(),
@@ -67,7 +69,8 @@ export function createEmptyChange(ownerId: string, localDate: LocalDate): Pendin
     ownerId,
     localDate,
     deletedAt: null,
-    visibilityChoices: [],
+    narrowing: null,
+    widening: null,
     capture: null,
     details: {},
     taggedUserIds: null,
@@ -88,7 +91,8 @@ export function hasUnsyncedEdits(change: PendingChange): boolean {
   return (
     hasMediaChange(change) ||
     hasDetailsChange(change) ||
-    change.visibilityChoices.length > 0 ||
+    change.narrowing !== null ||
+    change.widening !== null ||
     change.taggedUserIds !== null
   );
 }
@@ -108,9 +112,15 @@ export function addObsoleteKeys(
   return { ...change, obsoleteKeys: [...new Set([...change.obsoleteKeys, mediaKey, thumbKey])] };
 }
 
-/** Drops the capture, details and tags. A deletion and visibility choices stay. */
+/** Drops the capture, details and tags, and a widening chosen for them. */
 export function clearContent(change: PendingChange): PendingChange {
-  const clearedChange = { ...change, capture: null, details: {}, taggedUserIds: null };
+  const clearedChange = {
+    ...change,
+    capture: null,
+    details: {},
+    taggedUserIds: null,
+    widening: null,
+  };
   return change.capture ? addObsoleteKeys(clearedChange, change.capture.media) : clearedChange;
 }
 

@@ -1,7 +1,7 @@
-import { getErrorReason, getMomentId, type Moment } from '@fernday/domain';
+import { AppError, getErrorReason, getMomentId, type Moment } from '@fernday/domain';
 
-import type { MomentWrite } from '@/repositories/momentDocuments';
-import type { WritePlan } from '@/repositories/momentRepository';
+import type { MomentWrite, Tombstone } from '@/repositories/momentDocuments';
+import type { WritePlan, WriteResult } from '@/repositories/momentTransaction';
 
 import type { PendingChange } from './pendingChange';
 import type { SyncContext } from './syncContext';
@@ -32,11 +32,12 @@ function applyWrite(moment: Moment | null, write: MomentWrite | null): Moment | 
 export async function runMomentTransaction<Plan extends WritePlan>(
   { history, services }: SyncContext,
   { ownerId, localDate }: PendingChange,
-  createPlan: (moment: Moment | null, now: Date) => Plan,
+  createPlan: (moment: Moment | null, now: Date, tombstone: Tombstone | null) => Plan,
 ): Promise<{ moment: Moment | null; plan: Plan }> {
-  const writeMoment = (): Promise<{ previousMoment: Moment | null; plan: Plan }> =>
-    services.repositories.moments.writeMoment(getMomentId(ownerId, localDate), moment =>
-      createPlan(moment, services.clock.now()),
+  const writeMoment = (): Promise<WriteResult<Plan>> =>
+    services.repositories.moments.writeMoment(
+      getMomentId(ownerId, localDate),
+      (moment, tombstone) => createPlan(moment, services.clock.now(), tombstone),
     );
 
   const initialCopy = history.getMoment(localDate);
@@ -55,4 +56,9 @@ export async function runMomentTransaction<Plan extends WritePlan>(
 
 export function isPermissionDenied(error: unknown): boolean {
   return getErrorReason(error) === 'permission-denied';
+}
+
+/** The phone checks every other condition of the rules, which leaves a disagreement about time. */
+export function throwContentError(error: unknown): never {
+  throw isPermissionDenied(error) ? new AppError('clock-incorrect', String(error)) : error;
 }

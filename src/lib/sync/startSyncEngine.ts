@@ -3,7 +3,7 @@ import { DAY_MS, type ErrorReason, type LocalDate } from '@fernday/domain';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
 import type { MomentChange } from '@/lib/storedHistory/historyStore';
 import { createTaskRunner } from '@/lib/tasks/taskRunner';
-import type { Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
 import { hasUnsyncedEdits, type PendingChange } from './pendingChange';
 import type { SyncContext } from './syncContext';
@@ -86,7 +86,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     }
   }
 
-  const subscriptions = [
+  const unsubscribeAll = combineUnsubscribes([
     runner.subscribe(resetWakeTimer),
     queue.subscribe(runner.reconcileTasks),
     network.subscribe(runner.reconcileTasks),
@@ -95,7 +95,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
       changes.forEach(evictReplacedMedia);
       runner.retryTasks(changes.map(({ localDate }) => getWriteTaskId(localDate)));
     }),
-  ];
+  ]);
   runner.reconcileTasks();
 
   return {
@@ -105,7 +105,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     subscribe: runner.subscribe,
 
     stop() {
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribeAll();
       cancelWakeTimer?.();
       runner.stop();
     },

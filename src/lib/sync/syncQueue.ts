@@ -12,8 +12,8 @@ import { createEmptyChange, type PendingChange, pendingChangeSchema } from './pe
 
 /** The durable store of pending changes, one record a date. */
 export interface SyncQueue {
-  /** The dates whose records were unreadable when the queue was opened. */
-  readonly corruptDates: LocalDate[];
+  /** Returns the dates whose records are unreadable and have not been replaced. */
+  listCorruptDates(): LocalDate[];
   /** Returns the changes, oldest date first. */
   listChanges(): PendingChange[];
   /** Returns an empty change for a date without a record. */
@@ -33,6 +33,7 @@ export async function openSyncQueue(
 ): Promise<SyncQueue> {
   const keyPrefix = getAccountStorageKey(userId, 'outbox', 'queue/');
   const changes = new Map<LocalDate, PendingChange>();
+  const corruptDates = new Set<LocalDate>();
   const emitter = createEmitter();
   const lock = createWriteLock();
 
@@ -44,6 +45,8 @@ export async function openSyncQueue(
     const change = await readRecord(services, keyPrefix + localDate, pendingChangeSchema);
     if (change) {
       changes.set(localDate, change);
+    } else {
+      corruptDates.add(localDate);
     }
   }
 
@@ -56,6 +59,7 @@ export async function openSyncQueue(
       await writeRecord(services, keyPrefix + localDate, change);
       changes.set(localDate, change);
     }
+    corruptDates.delete(localDate);
   }
 
   const storedDates = (await services.storage.getAllKeys())
@@ -64,7 +68,7 @@ export async function openSyncQueue(
   await Promise.all(storedDates.map(loadChange));
 
   return {
-    corruptDates: storedDates.filter(localDate => !changes.has(localDate)),
+    listCorruptDates: () => [...corruptDates],
     listChanges: () => [...changes.values()].sort((a, b) => (a.localDate < b.localDate ? -1 : 1)),
     getChange,
     subscribe: emitter.subscribe,

@@ -3,7 +3,7 @@ import type { LocalDate } from '@fernday/domain';
 import type { Task } from '@/lib/tasks/taskRunner';
 
 import { commitCapture } from './commitCapture';
-import { sendDeletion, sendDetails, sendTags, sendVisibility } from './editSteps';
+import { sendDeletion, sendDetails, sendNarrowing, sendTags } from './editSteps';
 import { createMediaSteps } from './mediaSteps';
 import { canDelayNote, NOTE_WRITE_INTERVAL_MS } from './noteThrottle';
 import {
@@ -16,7 +16,7 @@ import {
   type PendingChange,
 } from './pendingChange';
 import type { SyncContext } from './syncContext';
-import { type CapturePlan, planCapture } from './writePlans';
+import { type CapturePlan, planCapture } from './planCapture';
 
 type Step = Task['run'];
 
@@ -68,13 +68,11 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
     };
   }
 
-  /** Globe is left for later: it never narrows, and it needs the place to be on the server. */
   function getPrivacyStep(change: PendingChange): Step | null {
     if (change.deletedAt !== null) {
       return () => sendDeletion(context, change);
     }
-    const choice = change.visibilityChoices.find(({ visibility }) => visibility !== 'globe');
-    return choice ? () => sendVisibility(context, change, choice) : null;
+    return change.narrowing && (() => sendNarrowing(context, change));
   }
 
   function getCommitStep(change: PendingChange, capture: PendingCapture): Step | null {
@@ -88,19 +86,15 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
   }
 
   function getEditStep(change: PendingChange): Step | null {
-    const [globeChoice] = change.visibilityChoices;
     const { taggedUserIds } = change;
     const isDelayed = clock.now().getTime() < nextNoteWriteTime && canDelayNote(context, change);
-    if (hasDetailsChange(change) && !isDelayed) {
+    if (change.widening || (hasDetailsChange(change) && !isDelayed)) {
       return async () => {
         await sendDetails(context, change);
         if ('note' in change.details) {
           nextNoteWriteTime = clock.now().getTime() + NOTE_WRITE_INTERVAL_MS;
         }
       };
-    }
-    if (globeChoice) {
-      return () => sendVisibility(context, change, globeChoice);
     }
     return taggedUserIds && (() => sendTags(context, change, taggedUserIds));
   }

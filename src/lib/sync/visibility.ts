@@ -20,15 +20,28 @@ export function getAllowedVisibility(
   return visibility === 'globe' && !moment.place ? 'friends' : visibility;
 }
 
-/**
- * Narrowing always applies. Widening applies only to the capture that the user was looking at, and
- * only when no phone has chosen since.
- */
-export function isChoiceApplicable(choice: VisibilityChoice, moment: Moment): boolean {
-  return (
-    isNarrower(choice.visibility, moment.visibility) ||
-    (choice.mediaKey === moment.mediaKey && choice.chosenAt > (moment.visibilityChosenAt ?? 0))
-  );
+type VisibilityFields = Partial<Pick<Moment, 'visibility' | 'visibilityChosenAt'>>;
+
+/** Returns the fields that `choice` sets on `moment` when it may only narrow. It always applies. */
+export function getNarrowingFields(
+  choice: VisibilityChoice | null,
+  moment: Moment,
+): VisibilityFields {
+  if (!choice || isNarrower(moment.visibility, choice.visibility)) {
+    return {};
+  }
+  const visibilityChosenAt = Math.max(choice.chosenAt, moment.visibilityChosenAt ?? 0);
+  return { visibility: choice.visibility, visibilityChosenAt };
+}
+
+/** A widening applies only to the capture that the user saw, and only if no phone has chosen since. */
+export function getWideningFields(
+  choice: VisibilityChoice | null,
+  moment: Moment,
+): VisibilityFields {
+  return choice?.mediaKey === moment.mediaKey && choice.chosenAt > (moment.visibilityChosenAt ?? 0)
+    ? { visibility: choice.visibility, visibilityChosenAt: choice.chosenAt }
+    : {};
 }
 
 /** A capture keeps the visibility that its phone showed, unless another phone narrowed it later. */

@@ -1,35 +1,13 @@
 import { isSealed, type Moment } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
-import type { MomentUpdate, MomentWrite } from '@/repositories/momentDocuments';
-import type { WritePlan } from '@/repositories/momentRepository';
+import type { MomentUpdate } from '@/repositories/momentDocuments';
+import type { WritePlan } from '@/repositories/momentTransaction';
 
-import { getMediaFields } from './applyPendingChange';
-import {
-  EMPTY_DETAILS,
-  getUploadDeadline,
-  type PendingCapture,
-  type PendingChange,
-  type VisibilityChoice,
-} from './pendingChange';
-import {
-  getAllowedVisibility,
-  getCaptureVisibility,
-  isChoiceApplicable,
-  isNarrower,
-} from './visibility';
+import type { PendingChange, VisibilityChoice } from './pendingChange';
+import { getAllowedVisibility, getNarrowingFields, getWideningFields } from './visibility';
 
-export interface CapturePlan extends WritePlan {
-  outcome:
-    | 'commit'
-    /** The server has this capture; the response to an earlier commit was lost. */
-    | 'replay'
-    /** The server has an earlier capture that the user has not seen on this phone. */
-    | 'conflict'
-    | 'moment-superseded'
-    | 'moment-sealed'
-    | 'moment-too-late';
-}
+const PERSONAL_DETAIL_NAMES = ['note', 'place'] as const;
 
 export const NO_WRITE: WritePlan = { write: null };
 
@@ -45,22 +23,18 @@ export function omitUnchangedFields<Fields extends Partial<Moment>>(
   return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
 
-function planUpdate(moment: Moment, update: MomentUpdate, now: Date): WritePlan {
+export function planUpdate(moment: Moment, update: MomentUpdate, now: Date): WritePlan {
   const visibility = getAllowedVisibility({ ...moment, ...update }, now);
   const fields = omitUnchangedFields({ ...update, visibility }, moment);
   return Object.keys(fields).length > 0 ? { write: { kind: 'update', fields } } : NO_WRITE;
 }
 
-export function planVisibility(
-  choice: VisibilityChoice,
+export function planNarrowing(
+  choice: VisibilityChoice | null,
   moment: Moment | null,
   now: Date,
 ): WritePlan {
-  if (!moment || !isChoiceApplicable(choice, moment)) {
-    return NO_WRITE;
-  }
-  const visibilityChosenAt = Math.max(choice.chosenAt, moment.visibilityChosenAt ?? 0);
-  return planUpdate(moment, { visibility: choice.visibility, visibilityChosenAt }, now);
+  return moment ? planUpdate(moment, getNarrowingFields(choice, moment), now) : NO_WRITE;
 }
 
 /** A moment that is sealed, or whose capture the user has not seen, becomes private instead. */
@@ -72,75 +46,35 @@ export function planDeletion(
   if (!moment || deletedAt === null) {
     return NO_WRITE;
   }
-  const { mediaKey, capturedAt } = moment;
+  const { localDate, mediaKey, capturedAt } = moment;
   const isObsolete = obsoleteKeys.includes(mediaKey);
   if (isObsolete && !isSealed(moment, now)) {
-    return { write: { kind: 'delete' } };
+    return { write: { kind: 'delete', tombstone: { localDate, mediaKey, capturedAt } } };
   }
   return isObsolete || capturedAt <= deletedAt
-    ? planVisibility({ visibility: 'private', mediaKey, chosenAt: deletedAt }, moment, now)
+    ? planNarrowing({ visibility: 'private', mediaKey, chosenAt: deletedAt }, moment, now)
     : NO_WRITE;
 }
 
 export function planDetails(
-  change: PendingChange,
+  { details, widening }: PendingChange,
   moment: Moment | null,
   now: Date,
 ): WritePlan & { isEditable: boolean } {
-  return moment && !isSealed(moment, now)
-    ? { isEditable: true, ...planUpdate(moment, change.details, now) }
-    : { isEditable: false, ...NO_WRITE };
-}
-
-export function planCapture(
-  change: PendingChange,
-  capture: PendingCapture,
-  moment: Moment | null,
-  now: Date,
-): CapturePlan {
   if (!moment) {
-    return now.getTime() < getUploadDeadline(capture)
-      ? { outcome: 'commit', write: planCreation(change, capture, now) }
-      : { outcome: 'moment-too-late', ...NO_WRITE };
+    return { isEditable: false, ...NO_WRITE };
   }
-  if (moment.mediaKey === capture.media.mediaKey) {
-    return { outcome: 'replay', ...planReplay(capture, moment, now) };
+  const wideningFields = getWideningFields(widening, moment);
+  if (!isSealed(moment, now)) {
+    return { isEditable: true, ...planUpdate(moment, { ...details, ...wideningFields }, now) };
   }
-  if (isSealed(moment, now)) {
-    return { outcome: 'moment-sealed', ...NO_WRITE };
-  }
-  if (!change.obsoleteKeys.includes(moment.mediaKey)) {
-    const isLater = capture.capturedAt > moment.capturedAt;
-    return { outcome: isLater ? 'conflict' : 'moment-superseded', ...NO_WRITE };
-  }
-  const update = {
-    ...(!capture.isRetake && EMPTY_DETAILS),
-    ...change.details,
-    ...getMediaFields(capture),
-    visibility: getCaptureVisibility(capture, moment),
+  // Widening would expose a sealed note or place that the user meant to replace or remove first.
+  const refusedDetails = omitUnchangedFields(details, moment);
+  const isExposing = PERSONAL_DETAIL_NAMES.some(
+    name => name in refusedDetails && moment[name] !== null,
+  );
+  return {
+    isEditable: false,
+    ...(isExposing ? NO_WRITE : planUpdate(moment, wideningFields, now)),
   };
-  return { outcome: 'commit', ...planUpdate(moment, update, now) };
-}
-
-function planCreation(change: PendingChange, capture: PendingCapture, now: Date): MomentWrite {
-  const fields = {
-    ...EMPTY_DETAILS,
-    ...change.details,
-    ...getMediaFields(capture),
-    ownerId: change.ownerId,
-    localDate: change.localDate,
-    timeZone: capture.timeZone,
-    sealAt: capture.sealAt,
-    visibility: capture.visibility,
-  };
-  const visibility = getAllowedVisibility({ ...fields, state: 'draft' }, now);
-  return { kind: 'create', fields: { ...fields, visibility } };
-}
-
-/** A commit that timed out can reach the server after the narrower choice that followed it. */
-function planReplay(capture: PendingCapture, moment: Moment, now: Date): WritePlan {
-  const isTooVisible =
-    isNarrower(capture.visibility, moment.visibility) &&
-    capture.visibilityChosenAt >= (moment.visibilityChosenAt ?? 0);
-  return isTooVisible ? planUpdate(moment, { visibility: capture.visibility }, now) : NO_WRITE;
 }
