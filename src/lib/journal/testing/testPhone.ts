@@ -1,4 +1,4 @@
-import { getLocalDate, type LocalDate, type Visibility } from '@fernday/domain';
+import { AppError, getLocalDate, type LocalDate, type Visibility } from '@fernday/domain';
 
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { createFakeJournalServices, type FakeJournalServices } from '@/testing/fakeJournalServices';
@@ -26,6 +26,10 @@ export async function startPhone(
   async function runAction(action: Promise<void> | void): Promise<void> {
     await action;
     await flushPromises();
+  }
+
+  async function readMedia(key = ''): Promise<string> {
+    return fileSystem.readText(await mediaCache.getPath(key));
   }
 
   function createCapture(content: string, overrides: Partial<Capture> = {}): Capture {
@@ -67,10 +71,19 @@ export async function startPhone(
     /** Returns the content of the media that the server's moment refers to. */
     getServerMedia: (localDate: LocalDate = TEST_DATE) =>
       server.media.get(server.getMoment(userId, localDate)?.mediaKey ?? ''),
-    readMedia: async (key = '') => fileSystem.readText(await mediaCache.getPath(key)),
+    readMedia,
+    readRejectedMedia: () =>
+      Promise.all(journal.getRejectedContents().map(({ media }) => readMedia(media?.mediaKey))),
     listOutboxPaths: () =>
       [...fileSystem.files.keys()].filter(path => path.startsWith(fileSystem.documentDirectory)),
   };
+}
+
+/** Starts a phone whose photo "beach" is today's moment on the server. */
+export async function startPhoneWithDraft(visibility: Visibility = 'private'): Promise<TestPhone> {
+  const phone = await startPhone();
+  await phone.saveCapture('beach', visibility);
+  return phone;
 }
 
 export async function restartPhone(phone: TestPhone): Promise<TestPhone> {
@@ -81,6 +94,17 @@ export async function restartPhone(phone: TestPhone): Promise<TestPhone> {
 /** Starts another phone of the same account, with the same clock and server. */
 export function startSecondPhone({ clock, server }: TestPhone): Promise<TestPhone> {
   return startPhone(createFakeJournalServices({ clock, server }));
+}
+
+/** The next write reaches the server, but the phone goes offline before the response arrives. */
+export function loseNextResponse({ network, repositories }: TestPhone): void {
+  const { writeMoment } = repositories.moments;
+  jest.spyOn(repositories.moments, 'writeMoment').mockImplementationOnce(async (...args) => {
+    const write = writeMoment(...args);
+    network.setOnline(false);
+    await write;
+    throw new AppError('unreachable', 'The response was lost');
+  });
 }
 
 export function neverSettle(): Promise<never> {

@@ -1,0 +1,110 @@
+import { isSealed, type Moment } from '@fernday/domain';
+import fc from 'fast-check';
+
+import { isNarrower } from '@/lib/sync/visibility';
+
+import { parseCapturedAt } from './testing/simulatedUser';
+import { runSimulation, type SimulationResult } from './testing/simulation';
+import { eventArbitrary } from './testing/simulationActions';
+
+const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 100);
+const SEED = Number(process.env.SYNC_SEED ?? 1);
+const TIMEOUT_PER_RUN_MS = 2_000;
+
+function getContent(moment?: Moment) {
+  const { mediaKey, thumbKey, mood, note, place, weather, sealAt } = moment ?? {};
+  return { mediaKey, thumbKey, mood, note, place, weather, sealAt };
+}
+
+function expectOneOwnCaptureEachDay({ server, captures }: SimulationResult) {
+  for (const { ownerId, localDate, capturedAt, mediaKey, thumbKey } of server.moments.values()) {
+    expect(captures.get(capturedAt)).toMatchObject({ userId: ownerId, localDate });
+    expect(parseCapturedAt(server.media.get(mediaKey))).toBe(capturedAt);
+    expect(parseCapturedAt(server.media.get(thumbKey))).toBe(capturedAt);
+  }
+}
+
+function expectPhonesToMatchServer({ snapshots }: SimulationResult) {
+  for (const { entries, serverMoments } of snapshots) {
+    const unsyncableDates = entries
+      .filter(({ syncStatus }) => ['refused', 'local-only'].includes(syncStatus.kind))
+      .map(entry => entry.localDate);
+    const isSyncable = (moment: Moment) => !unsyncableDates.includes(moment.localDate);
+    const expectedEntries = serverMoments
+      .map(moment => ({ ...moment, syncStatus: { kind: 'saved' } }))
+      .sort((a, b) => a.localDate.localeCompare(b.localDate));
+    expect(entries.filter(isSyncable)).toEqual(expectedEntries.filter(isSyncable));
+  }
+}
+
+function expectRefusalsOnlyBySealing({ snapshots }: SimulationResult) {
+  for (const { syncStatus } of snapshots.flatMap(snapshot => snapshot.entries)) {
+    if (syncStatus.kind === 'refused') {
+      expect(syncStatus.reason).toBe('moment-sealed');
+    }
+  }
+}
+
+function expectNoLostCapture({ server, captures, finalSnapshots }: SimulationResult) {
+  const keptCaptures = [
+    ...[...server.moments.values()].map(moment => moment.capturedAt),
+    ...finalSnapshots.flatMap(snapshot => snapshot.offeredCaptures),
+  ];
+  for (const [capturedAt, { isSaved, isDiscarded }] of captures) {
+    if (isSaved && !isDiscarded) {
+      expect(keptCaptures).toContain(capturedAt);
+    }
+  }
+}
+
+function expectSealedContentUnchanged({ serverWrites }: SimulationResult) {
+  for (const { time, before, after } of serverWrites) {
+    if (before && isSealed(before, time)) {
+      expect(getContent(after)).toEqual(getContent(before));
+    }
+  }
+}
+
+function expectNothingTooVisible({ server, captures }: SimulationResult) {
+  const tooVisibleMoments = [...server.moments.values()].filter(({ capturedAt, visibility }) =>
+    captures.get(capturedAt)?.allowedVisibilities.every(allowed => isNarrower(allowed, visibility)),
+  );
+  expect(tooVisibleMoments).toEqual([]);
+}
+
+/** The server itself removes the uploads of a capture that missed its deadline. */
+function expectNoOrphanMedia({ server, finalSnapshots }: SimulationResult) {
+  const referencedKeys = finalSnapshots
+    .flatMap(snapshot => snapshot.entries)
+    .flatMap(entry => [entry.mediaKey, entry.thumbKey]);
+  expect(referencedKeys).toEqual(expect.arrayContaining([...server.media.keys()]));
+  for (const { offeredCaptures, outboxCaptures } of finalSnapshots) {
+    expect(new Set(outboxCaptures)).toEqual(new Set(offeredCaptures));
+  }
+}
+
+it(
+  'loses and leaks nothing in any sequence of actions and faults',
+  async () => {
+    // Removes the jitter of retries, so that a seed always gives the same run.
+    jest.spyOn(Math, 'random').mockReturnValue(0);
+    const property = fc.asyncProperty(
+      fc.array(eventArbitrary, { maxLength: 40, size: 'max' }),
+      fc.infiniteStream(fc.noBias(fc.nat(1_000)), { noHistory: true }),
+      async (events, randomNumbers) => {
+        const result = await runSimulation(events, randomNumbers);
+
+        expectOneOwnCaptureEachDay(result);
+        expectPhonesToMatchServer(result);
+        expectRefusalsOnlyBySealing(result);
+        expectNoLostCapture(result);
+        expectSealedContentUnchanged(result);
+        expectNothingTooVisible(result);
+        expectNoOrphanMedia(result);
+      },
+    );
+
+    await fc.assert(property, { numRuns: RUN_COUNT, seed: SEED, includeErrorInReport: true });
+  },
+  RUN_COUNT * TIMEOUT_PER_RUN_MS,
+);

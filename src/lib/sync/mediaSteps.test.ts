@@ -1,0 +1,45 @@
+import { DAY_MS } from '@fernday/domain';
+import { toByteArray } from 'base64-js';
+import { thumbHashToAverageRGBA } from 'thumbhash';
+
+import { neverSettle, startPhone } from '@/lib/journal/testing/testPhone';
+
+it('stores a ThumbHash with the color of the thumbnail', async () => {
+  const phone = await startPhone();
+  const redPixel = { width: 1, height: 1, rgba: Uint8Array.of(255, 0, 0, 255) };
+  jest.spyOn(phone.mediaProcessor, 'readPixels').mockResolvedValue(redPixel);
+
+  await phone.saveCapture('poppies');
+
+  const { r, g, b } = thumbHashToAverageRGBA(toByteArray(phone.getServerMoment()!.thumbHash));
+  expect([r, g, b].map(Math.round)).toEqual([1, 0, 0]);
+});
+
+it('compresses one video at a time', async () => {
+  const phone = await startPhone();
+  const compressVideo = jest
+    .spyOn(phone.mediaProcessor, 'compressVideo')
+    .mockImplementation(neverSettle);
+  await phone.saveCapture('waves', 'private', { mediaType: 'video' });
+  await phone.advanceTime(DAY_MS);
+
+  await phone.saveCapture('rain', 'private', { mediaType: 'video' });
+
+  expect(compressVideo).toHaveBeenCalledTimes(1);
+});
+
+it('leaves no temporary file', async () => {
+  const phone = await startPhone();
+
+  await phone.saveCapture('waves', 'private', { mediaType: 'video' });
+
+  expect(await phone.fileSystem.listFiles('/tmp')).toEqual([]);
+});
+
+it('reports an empty recording as missing', async () => {
+  const phone = await startPhone();
+
+  await phone.saveCapture('', 'private', { mediaType: 'video' });
+
+  expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'media-missing' });
+});
