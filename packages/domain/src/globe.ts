@@ -29,7 +29,8 @@ export const globePostSchema = z.object({
   mediaKey: z.string(),
   thumbKey: z.string(),
   thumbHash: z.base64(),
-  mood: z.enum(MOODS).nullable(),
+  /** A mood that a newer version adds must not break the globe on older phones. */
+  mood: z.enum(MOODS).nullable().catch(null),
   weather: weatherSchema.omit({ fetchedAt: true }).nullable(),
   expiresAt: timestampSchema,
   geohashPrefixes: z.array(z.string()),

@@ -1,0 +1,20 @@
+import { defineCallable } from '../core/defineCallable';
+import { defineJob } from '../core/defineJob';
+import { defineTrigger } from '../core/defineTrigger';
+import type { FunctionDefinitions } from '../core/functionDefinitions';
+import type { GetDependencies } from '../dependencies';
+import { expirePosts } from './expirePosts';
+import { handleMomentChange } from './reconcilePost';
+import { reportPost } from './reportPost';
+
+export function createGlobeFunctions(getDependencies: GetDependencies): FunctionDefinitions {
+  return {
+    expireGlobePosts: defineJob(getDependencies, '*/5 * * * *', expirePosts),
+    reportGlobePost: defineCallable(getDependencies, 'reportGlobePost', reportPost),
+    // Each event can hold a video and its copy in memory.
+    syncGlobePost: defineTrigger(getDependencies, 'moments', handleMomentChange, {
+      memory: '1GiB',
+      concurrency: 16,
+    }),
+  };
+}

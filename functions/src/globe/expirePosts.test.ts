@@ -1,0 +1,138 @@
+import { DAY_MS } from '@fernday/domain';
+
+import { readAllDocuments, readCollection, readDocument } from '../testing/inspection';
+import { setUpGlobeBackend } from './testing/globeBackend';
+
+const backend = setUpGlobeBackend();
+
+function runJobAt(time: number): Promise<void> {
+  backend.clock.setTime(time);
+  return backend.runJob('expireGlobePosts');
+}
+
+it('removes the post, its media copy and its owner record at the end of the day', async () => {
+  const { moment } = await backend.publishMoment();
+
+  await runJobAt(moment.sealAt);
+  await backend.runTriggers();
+
+  expect(await backend.listPosts()).toEqual([]);
+  expect(await backend.listGlobeKeys()).toEqual([]);
+  expect(await readCollection(backend, 'globePostOwners')).toEqual([]);
+});
+
+it('leaves the moment with its media and friends visibility', async () => {
+  const { moment } = await backend.publishMoment();
+
+  await runJobAt(moment.sealAt);
+
+  expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
+  expect(await backend.mediaStore.exists(moment.mediaKey)).toBe(true);
+});
+
+it('keeps a post until the last millisecond of its day', async () => {
+  const { moment, post } = await backend.publishMoment();
+
+  await runJobAt(moment.sealAt - 1);
+
+  expect(await backend.listPosts()).toEqual([post]);
+});
+
+it('counts the posts of time zones whose day continues', async () => {
+  const { moment } = await backend.publishMoment();
+  await backend.publishMoment({ ownerId: 'tara', timeZone: 'America/New_York' });
+
+  await runJobAt(moment.sealAt);
+
+  expect(await readDocument(backend, 'globeStats/current')).toEqual({ postCount: 1 });
+});
+
+it('sets friends visibility on a moment that was never published', async () => {
+  const moment = await backend.createGlobeMoment();
+
+  await runJobAt(moment.sealAt);
+
+  expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
+});
+
+it('does not widen a moment that became private before its trigger ran', async () => {
+  const { moment } = await backend.publishMoment();
+  await backend.updateMoment(moment, { visibility: 'private' });
+
+  await runJobAt(moment.sealAt);
+
+  expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'private' });
+});
+
+it('refuses the media of an expired post while the job is late', async () => {
+  const { moment, post } = await backend.publishMoment();
+
+  backend.clock.setTime(moment.sealAt);
+
+  expect(await backend.getStrangerUrls(post)).toEqual([null, null]);
+});
+
+it('changes nothing when it runs again', async () => {
+  const { moment, post } = await backend.publishMoment();
+  await backend.reportPost(post, ['sven']);
+  await runJobAt(moment.sealAt);
+  const expectedDocuments = await readAllDocuments(backend);
+
+  await runJobAt(moment.sealAt);
+
+  expect(await readAllDocuments(backend)).toEqual(expectedDocuments);
+});
+
+it('completes on the next run after an interruption', async () => {
+  const { moment, post } = await backend.publishMoment();
+  // The state after the job's first step.
+  await backend.firestore.doc(`globePosts/${post.id}`).delete();
+
+  await runJobAt(moment.sealAt);
+
+  expect(await backend.listGlobeKeys()).toEqual([]);
+  expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
+});
+
+describe('with the media store down', () => {
+  async function expireDuringOutage() {
+    const { moment } = await backend.publishMoment();
+    const removeSpy = jest.spyOn(backend.mediaStore, 'remove').mockRejectedValue(new Error('Down'));
+    await runJobAt(moment.sealAt);
+    removeSpy.mockRestore();
+    return moment;
+  }
+
+  it('still removes the post and sets friends visibility', async () => {
+    const moment = await expireDuringOutage();
+
+    expect(await backend.listPosts()).toEqual([]);
+    expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
+  });
+
+  it('removes the media copy on the next run', async () => {
+    const moment = await expireDuringOutage();
+
+    await runJobAt(moment.sealAt);
+
+    expect(await backend.listGlobeKeys()).toEqual([]);
+  });
+});
+
+it.each([
+  { dayCount: 29, expectedCount: 1 },
+  { dayCount: 30, expectedCount: 0 },
+])(
+  'leaves $expectedCount report and owner record $dayCount days after a reported post expires',
+  async ({ dayCount, expectedCount }) => {
+    const { moment, post } = await backend.publishMoment();
+    await backend.reportPost(post, ['sven']);
+    await runJobAt(moment.sealAt);
+    await backend.runTriggers();
+
+    await runJobAt(moment.sealAt + dayCount * DAY_MS);
+
+    expect(await readCollection(backend, 'reports')).toHaveLength(expectedCount);
+    expect(await readCollection(backend, 'globePostOwners')).toHaveLength(expectedCount);
+  },
+);

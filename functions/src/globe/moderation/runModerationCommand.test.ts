@@ -1,0 +1,117 @@
+import { OWNER_ID, setUpGlobeBackend, STRANGER_IDS } from '../testing/globeBackend';
+import { runModerationCommand } from './runModerationCommand';
+
+const backend = setUpGlobeBackend();
+
+async function runCommand(...args: string[]): Promise<{ exitCode: number; text: string }> {
+  const lines: string[] = [];
+  const writeLine = (line: string): number => lines.push(line);
+  const exitCode = await runModerationCommand(backend, args, { log: writeLine, error: writeLine });
+  return { exitCode, text: lines.join('\n') };
+}
+
+async function readReports() {
+  return JSON.parse((await runCommand('reports')).text);
+}
+
+describe('reports', () => {
+  it('lists posts with their owner and reasons, the most reported first', async () => {
+    const { post: livePost } = await backend.publishMoment({ ownerId: 'uma' });
+    const { post: removedPost } = await backend.publishMoment();
+    await backend.reportPost(livePost, ['sven']);
+    await backend.reportPost(removedPost, STRANGER_IDS);
+
+    expect((await readReports()).posts).toMatchObject([
+      {
+        postId: removedPost.id,
+        status: 'removed',
+        owner: { userId: OWNER_ID },
+        reasonCounts: { spam: 3 },
+      },
+      { postId: livePost.id, status: 'live', owner: { userId: 'uma' }, reasonCounts: { spam: 1 } },
+    ]);
+  });
+
+  it('links to the reported media after the post has expired', async () => {
+    const { moment, post } = await backend.publishMoment();
+    await backend.reportPost(post, ['sven']);
+    backend.clock.setTime(moment.sealAt);
+    await backend.runJob('expireGlobePosts');
+
+    const [{ status, mediaUrl }] = (await readReports()).posts;
+
+    expect(status).toBe('ended');
+    expect((await fetch(mediaUrl)).status).toBe(200);
+  });
+
+  it('does not link to a retake that nobody reported', async () => {
+    const { moment, post } = await backend.publishMoment();
+    await backend.reportPost(post, ['sven']);
+    await backend.retakeMoment(moment);
+    await backend.mediaStore.remove(moment.mediaKey);
+    await backend.runTriggers();
+
+    expect((await readReports()).posts[0]).not.toHaveProperty('mediaUrl');
+  });
+
+  it('lists reported people', async () => {
+    await backend.call('reportUser', 'sven', { userId: 'tara', reason: 'spam' });
+
+    expect((await readReports()).people).toEqual([
+      { userId: 'tara', handle: 'tara', isGlobeBanned: false, reasonCounts: { spam: 1 } },
+    ]);
+  });
+});
+
+it('removes a post and its media', async () => {
+  const { post } = await backend.publishMoment();
+
+  const result = await runCommand('remove', post.id);
+  await backend.runTriggers();
+
+  expect(result).toEqual({ exitCode: 0, text: `Removed post ${post.id}` });
+  expect(await backend.listPosts()).toEqual([]);
+  expect(await backend.listGlobeKeys()).toEqual([]);
+});
+
+it('withdraws the live post of a banned account', async () => {
+  await backend.publishMoment();
+
+  await runCommand('ban', OWNER_ID);
+
+  expect(await backend.listPosts()).toEqual([]);
+});
+
+it('refuses a banned account’s next share and tells the owner', async () => {
+  await runCommand('ban', OWNER_ID);
+
+  const moment = await backend.createGlobeMoment();
+  await backend.runTriggers();
+
+  expect(await backend.listPosts()).toEqual([]);
+  expect(await backend.readMoment(moment)).toMatchObject({ globeStatus: 'banned' });
+});
+
+it('publishes the next share after an unban', async () => {
+  await runCommand('ban', OWNER_ID);
+  await runCommand('unban', OWNER_ID);
+
+  await backend.createGlobeMoment();
+  await backend.runTriggers();
+
+  expect(await backend.listPosts()).toHaveLength(1);
+});
+
+it.each([
+  [[], 'Expected one of'],
+  [['ban'], 'Expected one of'],
+  [['ban', 'sven', 'tara'], 'Expected one of'],
+  [['erase', 'sven'], 'Expected one of'],
+  [['ban', 'nobody'], 'No user has the id "nobody"'],
+  [['remove', 'nothing'], 'No post has the id "nothing"'],
+])('exits with 1 for the arguments %j', async (args, expectedText) => {
+  expect(await runCommand(...args)).toEqual({
+    exitCode: 1,
+    text: expect.stringContaining(expectedText),
+  });
+});

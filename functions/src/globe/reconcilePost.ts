@@ -1,0 +1,71 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { DocumentChange } from '../core/defineTrigger';
+import { parseSnapshot } from '../core/documents';
+import { hasFieldChanged } from '../core/hasFieldChanged';
+import type { Dependencies } from '../dependencies';
+import { removeUnreferencedObjects } from '../media/mediaReferences';
+import { removeObjects } from '../media/removeObjects';
+import { copyMedia, type CopyRequest } from './copyMedia';
+import { postOwnerSchema } from './postOwners';
+import { postSourceSchema } from './publication';
+import { writePost } from './writePost';
+
+function affectsPost(change: DocumentChange): boolean {
+  const { before, after } = change;
+  const involvesGlobe = [before, after].some(snapshot => snapshot.get('visibility') === 'globe');
+  // Moderation withdraws the post itself and leaves its media to this trigger, which is retried.
+  const isModerated = ['removed', 'banned'].includes(after.get('globeStatus'));
+  return (
+    involvesGlobe && (isModerated || hasFieldChanged(change, Object.keys(postSourceSchema.shape)))
+  );
+}
+
+async function publishMedia(
+  dependencies: Dependencies,
+  momentId: string,
+  request: CopyRequest,
+): Promise<void> {
+  const newCopy = await copyMedia(dependencies, request);
+  // This rereads the moment. If it changed during the copy, that change has its own event.
+  await writePost(dependencies, momentId, newCopy ? { newCopy } : { invalidKey: request.mediaKey });
+  if (newCopy) {
+    await removeUnreferencedObjects(dependencies, [newCopy.mediaKey, newCopy.thumbKey]);
+  }
+}
+
+async function removeObsoleteMedia(
+  { firestore, mediaStore }: Dependencies,
+  momentId: string,
+): Promise<void> {
+  const ownerRef = firestore.doc(`globePostOwners/${momentId}`);
+  const keys = parseSnapshot(postOwnerSchema, await ownerRef.get())?.obsoleteKeys ?? [];
+  if (keys.length === 0) {
+    return;
+  }
+  await removeObjects(mediaStore, keys);
+  await firestore.runTransaction(async transaction => {
+    if ((await transaction.get(ownerRef)).exists) {
+      transaction.update(ownerRef, { obsoleteKeys: FieldValue.arrayRemove(...keys) });
+    }
+  });
+}
+
+/** Makes a moment's globe post and media copy match the moment's current state. */
+export async function reconcilePost(dependencies: Dependencies, momentId: string): Promise<void> {
+  // The first write needs no media, so a withdrawal never waits on the media store.
+  const copyRequest = await writePost(dependencies, momentId);
+  if (copyRequest) {
+    await publishMedia(dependencies, momentId, copyRequest);
+  }
+  await removeObsoleteMedia(dependencies, momentId);
+}
+
+export async function handleMomentChange(
+  dependencies: Dependencies,
+  change: DocumentChange,
+): Promise<void> {
+  if (affectsPost(change)) {
+    await reconcilePost(dependencies, change.after.id);
+  }
+}
