@@ -48,9 +48,9 @@ function describePosition(post: GlobePost): string {
 }
 
 export const globeStrings = {
-  title: 'Globe',
   loading: 'Finding today’s moments',
   postCount: (count: number): string => `${formatCount(count, 'moment')} today`,
+  offlinePostCount: (count: number): string => `Offline · ${formatCount(count, 'moment')}`,
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   showNearest: 'Show the nearest moment',
@@ -81,6 +81,7 @@ export const globeStrings = {
     position: (index: number, count: number): string => `${index + 1} of ${count}`,
     previous: 'Previous moment',
     next: 'Next moment',
+    gone: 'That moment has left the globe.',
     showArea: 'More from around here',
   },
   report: {

@@ -1,0 +1,45 @@
+import { getGeohash, type GlobePost, MAX_GEOHASH_LENGTH } from '@fernday/domain';
+import { bboxes } from 'ngeohash';
+
+import type { PostQuery } from '@/repositories/globeRepository';
+
+import { listViewportBounds, type Viewport } from './viewport';
+
+/** Firestore's limit on the values of an `array-contains-any` filter. */
+const MAX_GEOHASH_COUNT = 30;
+
+/** Together with the post count and the user's reports, the two samples stay under 300 reads. */
+const WORLD_SAMPLE_SIZE = 100;
+const VIEWPORT_SAMPLE_SIZE = 160;
+
+export const WORLD_QUERY: PostQuery = { geohashes: null, maxCount: WORLD_SAMPLE_SIZE };
+
+/** False while the world query returns every post, in which case moving the map reads nothing. */
+export function isPartialSample(worldPosts: readonly GlobePost[]): boolean {
+  return worldPosts.length >= WORLD_SAMPLE_SIZE;
+}
+
+function listCoveringGeohashes(viewport: Viewport, geohashLength: number): string[] {
+  const geohashes = listViewportBounds(viewport).flatMap(({ south, west, north, east }) =>
+    bboxes(south, west, north, east, geohashLength),
+  );
+  return [...new Set(geohashes)].sort();
+}
+
+/** Returns a query over the smallest cells that cover `viewport`. A short pan gives an equal one. */
+export function getViewportQuery(viewport: Viewport): PostQuery {
+  let geohashes: string[] | null = null;
+  for (let length = 1; length <= MAX_GEOHASH_LENGTH; length++) {
+    const smallerCells = listCoveringGeohashes(viewport, length);
+    if (smallerCells.length > MAX_GEOHASH_COUNT) {
+      break;
+    }
+    geohashes = smallerCells;
+  }
+  return { geohashes, maxCount: VIEWPORT_SAMPLE_SIZE };
+}
+
+/** Returns the cells of `posts`, in which a list also finds the posts that a sample left out. */
+export function listAreaGeohashes(posts: readonly GlobePost[]): string[] {
+  return [...new Set(posts.map(getGeohash))].slice(0, MAX_GEOHASH_COUNT);
+}

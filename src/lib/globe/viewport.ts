@@ -1,0 +1,61 @@
+import { type Coordinates, DAY_MS, getLocalDate, getSealTime } from '@fernday/domain';
+
+import type { Clock } from '@/platform/clock';
+import type { MapCamera, MapSize } from '@/platform/globeMap';
+import {
+  getWorldSize,
+  getWrappedOffset,
+  projectCoordinates,
+  unprojectPoint,
+} from '@/platform/map/mercator';
+
+/** A continent fills the width of a phone. */
+const INITIAL_ZOOM = 2.8;
+const INITIAL_LATITUDE = 28;
+
+export type Viewport = MapCamera & MapSize;
+
+interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/** Starts at `place`, or at the longitude of the phone's time zone, which needs no permission. */
+export function getInitialCamera(clock: Clock, place: Coordinates | null): MapCamera {
+  const timeZone = clock.getTimeZone();
+  const today = getLocalDate(clock.now(), timeZone);
+  const utcOffsetMs = getSealTime(today, 'UTC').getTime() - getSealTime(today, timeZone).getTime();
+  const lon = getWrappedOffset(0, utcOffsetMs / DAY_MS) * 360;
+  return { center: place ?? { lat: INITIAL_LATITUDE, lon }, zoom: INITIAL_ZOOM };
+}
+
+/** Returns the area in view: one box, or two when it crosses the antimeridian. */
+export function listViewportBounds({ center, zoom, width, height }: Viewport): Bounds[] {
+  const { x, y } = projectCoordinates(center);
+  const halfWidth = width / 2 / getWorldSize(zoom);
+  const halfHeight = height / 2 / getWorldSize(zoom);
+  const { lat: north, lon: west } = unprojectPoint({ x: x - halfWidth, y: y - halfHeight });
+  const { lat: south, lon: east } = unprojectPoint({ x: x + halfWidth, y: y + halfHeight });
+  if (width >= getWorldSize(zoom)) {
+    return [{ south, west: -180, north, east: 180 }];
+  }
+  return west <= east
+    ? [{ south, west, north, east }]
+    : [
+        { south, west, north, east: 180 },
+        { south, west: -180, north, east },
+      ];
+}
+
+/** Returns 0 for the centre of `viewport`, 1 for any point of its edge, and more outside it. */
+export function getRelativeDistance(viewport: Viewport, coordinates: Coordinates): number {
+  const center = projectCoordinates(viewport.center);
+  const point = projectCoordinates(coordinates);
+  const worldSize = getWorldSize(viewport.zoom);
+  return Math.max(
+    (Math.abs(getWrappedOffset(center.x, point.x)) * worldSize) / (viewport.width / 2),
+    (Math.abs(point.y - center.y) * worldSize) / (viewport.height / 2),
+  );
+}

@@ -1,0 +1,104 @@
+import type { GlobePost } from '@fernday/domain';
+import { globeStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+
+import { useToday } from '@/hooks/useClock';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
+import { createPinIndex, findOffscreenPin, type Pin, selectPins } from '@/lib/globe/pins';
+import { listAreaGeohashes } from '@/lib/globe/postQueries';
+import { getInitialCamera } from '@/lib/globe/viewport';
+import type { GlobeMapHandle, MapCamera, MapMarker } from '@/platform/globeMap';
+import { MAP_COLORS } from '@/theme/mapColors';
+
+import { MapOverlay } from './MapOverlay';
+import { PinThumbnail } from './PinThumbnail';
+import { PostViewer } from './PostViewer';
+import { useMapPosts } from './useMapPosts';
+
+/** More posts than this at one position open as a grid, not one after another. */
+const MAX_PAGED_POST_COUNT = 8;
+
+export function GlobeScreen(): ReactNode {
+  const { clock, haptics, GlobeMap } = useServices();
+  const { journal } = useSession();
+  const { colorScheme } = useTheme();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { width, height } = useSafeAreaFrame();
+  const mapRef = useRef<GlobeMapHandle>(null);
+  const [initialCamera] = useState(() =>
+    getInitialCamera(clock, journal.getEntry(today)?.place ?? null),
+  );
+  const [camera, setCamera] = useState(initialCamera);
+  const [pinPostIds, setPinPostIds] = useState<string[]>([]);
+  const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
+
+  const viewport = { ...camera, width, height };
+  const { posts, totalCount, isPartial, error, retry } = useMapPosts(viewport);
+  const pinIndex = createPinIndex(posts);
+  const pinPosts = pinPostIds.flatMap(postId => posts.find(({ id }) => id === postId) ?? []);
+
+  function moveCamera(target: MapCamera): void {
+    setCamera(target);
+    mapRef.current?.animateCamera(target);
+  }
+
+  function showArea(areaPosts: GlobePost[]): void {
+    navigation.navigate('GlobeList', { geohashes: listAreaGeohashes(areaPosts) });
+  }
+
+  function openPin(pin: Pin): void {
+    haptics.playEffect('selection');
+    if (pin.expansionZoom !== null) {
+      moveCamera({ center: pin.coordinates, zoom: pin.expansionZoom });
+    } else if (pin.posts.length > MAX_PAGED_POST_COUNT) {
+      showArea(pin.posts);
+    } else {
+      setPinPostIds(pin.posts.map(({ id }) => id));
+      setSelectedPostId(pin.coverPost.id);
+    }
+  }
+
+  const markers = selectPins(pinIndex, viewport).map((pin): MapMarker => ({
+    id: pin.coverPost.id,
+    coordinates: pin.coordinates,
+    accessibilityLabel:
+      pin.posts.length > 1
+        ? globeStrings.describeCluster(pin.posts.length, pin.coverPost)
+        : globeStrings.describePost(pin.coverPost),
+    content: <PinThumbnail pin={pin} isPartial={isPartial} />,
+    onPress: () => openPin(pin),
+  }));
+
+  return (
+    <View className="flex-1" style={{ backgroundColor: MAP_COLORS[colorScheme].water }}>
+      <GlobeMap
+        ref={mapRef}
+        colorScheme={colorScheme}
+        size={{ width, height }}
+        initialCamera={initialCamera}
+        markers={markers}
+        onCameraChange={setCamera}
+      />
+      <MapOverlay
+        totalCount={totalCount}
+        error={error}
+        camera={camera}
+        offscreenPin={findOffscreenPin(pinIndex, viewport)}
+        onMoveCamera={moveCamera}
+        onRetry={retry}
+      />
+      <PostViewer
+        posts={pinPosts}
+        selectedPostId={selectedPostId}
+        onSelect={setSelectedPostId}
+        onShowArea={isPartial ? () => showArea(pinPosts) : undefined}
+      />
+    </View>
+  );
+}

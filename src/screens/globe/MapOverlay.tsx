@@ -1,0 +1,87 @@
+import { globeStrings } from '@fernday/strings';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorState } from '@/components/ui/ErrorState';
+import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import { useBottomBar } from '@/hooks/useBottomBar';
+import { useIsOnline } from '@/hooks/useDeviceState';
+import type { Pin } from '@/lib/globe/pins';
+import type { MapCamera } from '@/platform/globeMap';
+import { SHADOWS } from '@/theme/fixedColors';
+
+import { GlobeEmptyState } from './GlobeEmptyState';
+import { StatusCapsule } from './StatusCapsule';
+import { ZoomControls } from './ZoomControls';
+
+interface MapControlsProps {
+  totalCount: number | null;
+  camera: MapCamera;
+  /** The nearest pin, when none is in view. */
+  offscreenPin: Pin | null;
+  onMoveCamera(camera: MapCamera): void;
+}
+
+interface MapOverlayProps extends MapControlsProps {
+  error: Error | null;
+  onRetry(): void;
+}
+
+/** What floats above the map: its controls, or a card when there is nothing to explore. */
+export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { contentPadding } = useBottomBar();
+  const isOnline = useIsOnline();
+  const { totalCount } = controlsProps;
+  // Offline, pins that have already loaded stay usable.
+  const showsError = error !== null && (isOnline || !totalCount);
+
+  return (
+    <View
+      className="absolute inset-x-5 items-center justify-end"
+      style={[PASS_THROUGH_STYLE, { top: insets.top, bottom: contentPadding }]}
+    >
+      {showsError || totalCount === 0 ? (
+        <View
+          className="w-full max-w-md shrink rounded-[28px] border border-border bg-background"
+          style={SHADOWS.floating}
+        >
+          <ScrollView alwaysBounceVertical={false}>
+            {showsError ? <ErrorState error={error} onRetry={onRetry} /> : <GlobeEmptyState />}
+          </ScrollView>
+        </View>
+      ) : (
+        <MapControls {...controlsProps} />
+      )}
+    </View>
+  );
+}
+
+function MapControls({
+  totalCount,
+  camera,
+  offscreenPin,
+  onMoveCamera,
+}: MapControlsProps): ReactNode {
+  return (
+    <>
+      <View className="flex-1 items-center gap-2.5 pt-1.5" style={PASS_THROUGH_STYLE}>
+        <StatusCapsule totalCount={totalCount} />
+        {offscreenPin && (
+          <Button
+            size="small"
+            icon={Navigation}
+            label={globeStrings.showNearest}
+            onPress={() => onMoveCamera({ ...camera, center: offscreenPin.coordinates })}
+          />
+        )}
+      </View>
+      <View className="mr-1.5 self-end">
+        <ZoomControls zoom={camera.zoom} onChange={zoom => onMoveCamera({ ...camera, zoom })} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { GlobePost } from '@fernday/domain';
+import { globeStrings, moodNames } from '@fernday/strings';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MediaImage } from '@/components/moment/MediaImage';
+import { MoodArt } from '@/components/ui/Artwork';
+import { Icon } from '@/components/ui/Icon';
+import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { Skeleton } from '@/components/ui/Skeleton';
+import { Touchable } from '@/components/ui/Touchable';
+
+const CARD_CLASS = 'm-1 aspect-[3/4] overflow-hidden rounded-card bg-muted';
+const SKELETON_CARD_COUNT = 6;
+
+export function PostCard({ post, onPress }: { post: GlobePost; onPress(): void }): ReactNode {
+  const { mood, mediaType } = post;
+  return (
+    <Touchable
+      aria-label={globeStrings.describePost(post)}
+      onPress={() => onPress()}
+      className={CARD_CLASS}
+    >
+      <MediaImage media={post} />
+      {mediaType === 'video' && (
+        <View className="absolute right-2 top-2 h-8 w-8 items-center justify-center rounded-full bg-black/55">
+          <Icon icon={Play} size={13} tone="onMedia" isFilled />
+        </View>
+      )}
+      {mood && (
+        <View className="absolute inset-x-2 bottom-2 flex-row">
+          <MediaCapsule leading={<MoodArt mood={mood} size={22} />} label={moodNames[mood]} />
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+export function PostCardsSkeleton(): ReactNode {
+  return (
+    <Skeleton className="flex-row flex-wrap px-3">
+      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
+        <View key={index} className="w-1/2">
+          <View className={CARD_CLASS} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}

@@ -1,0 +1,69 @@
+import type { GlobePost } from '@fernday/domain';
+import { globeStrings } from '@fernday/strings';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useToast } from '@/hooks/useToast';
+
+import { PostPager } from './PostPager';
+import { PostSheet } from './PostSheet';
+import { ReportSheet } from './ReportSheet';
+
+interface PostViewerProps {
+  /** The posts that the arrows step through. */
+  posts: readonly GlobePost[];
+  /** Null closes the viewer. */
+  selectedPostId: string | null;
+  onSelect(postId: string | null): void;
+  onShowArea?(): void;
+}
+
+/** The sheet of the selected post, and the report sheet that it leads to. */
+export function PostViewer({
+  posts,
+  selectedPostId,
+  onSelect,
+  onShowArea,
+}: PostViewerProps): ReactNode {
+  const { showToast } = useToast();
+  const [isReporting, setIsReporting] = useState(false);
+  const index = posts.findIndex(({ id }) => id === selectedPostId);
+  const selectedPost = posts[index];
+
+  // The last post stays while its sheet slides out and while it is being reported.
+  const [post, setPost] = useState(selectedPost);
+  if (selectedPost && selectedPost !== post) {
+    setPost(selectedPost);
+  }
+
+  const isWithdrawn = selectedPostId !== null && !selectedPost;
+  useEffect(() => {
+    if (isWithdrawn) {
+      onSelect(null);
+      showToast(globeStrings.post.gone);
+    }
+  }, [isWithdrawn, onSelect, showToast]);
+
+  function openReport(): void {
+    onSelect(null);
+    setIsReporting(true);
+  }
+
+  return (
+    post && (
+      <>
+        <PostSheet
+          isOpen={selectedPost !== undefined}
+          post={post}
+          pager={
+            selectedPost &&
+            posts.length > 1 && <PostPager posts={posts} index={index} onSelect={onSelect} />
+          }
+          onShowArea={onShowArea}
+          onReport={openReport}
+          onClose={() => onSelect(null)}
+        />
+        <ReportSheet isOpen={isReporting} postId={post.id} onClose={() => setIsReporting(false)} />
+      </>
+    )
+  );
+}

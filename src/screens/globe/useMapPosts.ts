@@ -1,0 +1,54 @@
+import type { GlobePost } from '@fernday/domain';
+import { useQuery } from '@tanstack/react-query';
+
+import { useNow } from '@/hooks/useClock';
+import { useIsScreenVisible } from '@/hooks/useDeviceState';
+import { useServices } from '@/hooks/useServices';
+import { getViewportQuery, isPartialSample, WORLD_QUERY } from '@/lib/globe/postQueries';
+import type { Viewport } from '@/lib/globe/viewport';
+import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
+
+import { useLivePosts } from './useLivePosts';
+import { useReportedPostIds } from './useReports';
+
+interface MapPosts {
+  posts: GlobePost[];
+  /** The number of posts in the world, or null until the first result. */
+  totalCount: number | null;
+  /** True when there are more posts than the map loads. */
+  isPartial: boolean;
+  error: Error | null;
+  retry(): void;
+}
+
+/** Loads a sample of the world and, if that leaves posts out, a denser sample of `viewport`. */
+export function useMapPosts(viewport: Viewport): MapPosts {
+  const { globe } = useServices().repositories;
+  const now = useNow();
+  const isScreenVisible = useIsScreenVisible();
+  const reports = useReportedPostIds();
+  const world = useLivePosts('world', WORLD_QUERY);
+  const isPartial = isPartialSample(world.posts ?? []);
+  const nearby = useLivePosts('viewport', isPartial ? getViewportQuery(viewport) : null);
+  const { data: serverCount = 0 } = useQuery({
+    queryKey: ['globe', 'postCount'],
+    queryFn: () => globe.getPostCount(),
+    enabled: isPartial && isScreenVisible,
+  });
+  const error = world.error ?? nearby.error ?? reports.error;
+
+  function retry(): void {
+    world.retry();
+    nearby.retry();
+    void reports.refetch();
+  }
+
+  // Without the reports, a post that the user has hidden would appear for a moment.
+  if (!world.posts || !reports.data) {
+    return { posts: [], totalCount: null, isPartial, error, retry };
+  }
+  const loadedPosts = isPartial ? [...(nearby.posts ?? []), ...world.posts] : world.posts;
+  const posts = selectVisiblePosts(loadedPosts, reports.data, now);
+  const totalCount = isPartial ? Math.max(serverCount, posts.length) : posts.length;
+  return { posts, totalCount, isPartial, error, retry };
+}

@@ -1,0 +1,63 @@
+import type { GlobePost } from '@fernday/domain';
+import { useInfiniteQuery } from '@tanstack/react-query';
+
+import { useNow } from '@/hooks/useClock';
+import { useServices } from '@/hooks/useServices';
+import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
+
+import { useCachedPosts } from './useLivePosts';
+import { useReportedPostIds } from './useReports';
+
+const PAGE_SIZE = 60;
+
+export interface PostPages {
+  /** Undefined until there is something to show. */
+  posts: GlobePost[] | undefined;
+  error: Error | null;
+  isLoadingMore: boolean;
+  isRefreshing: boolean;
+  loadMore(): void;
+  refresh(): void;
+  retry(): void;
+}
+
+/** Pages through every post in `geohashes`, or in the world when it is null. */
+export function usePostPages(geohashes: readonly string[] | null): PostPages {
+  const { globe } = useServices().repositories;
+  const now = useNow();
+  const reports = useReportedPostIds();
+  const worldSample = useCachedPosts('world');
+  const pages = useInfiniteQuery({
+    queryKey: ['globe', 'pages', geohashes],
+    queryFn: ({ pageParam }) =>
+      globe.listPosts({ geohashes, maxCount: PAGE_SIZE, afterSamplingKey: pageParam }),
+    initialPageParam: undefined as number | undefined,
+    getNextPageParam: page => page[PAGE_SIZE - 1]?.samplingKey,
+    // Kept pages would show withdrawn posts, and would all be read again on the next visit.
+    gcTime: 0,
+  });
+
+  // The map's sample is the start of the same order, so the list opens at once and works offline.
+  const loadedPosts = pages.data?.pages.flat() ?? (geohashes ? undefined : worldSample);
+
+  function loadMore(): void {
+    if (pages.hasNextPage && !pages.isFetching) {
+      void pages.fetchNextPage();
+    }
+  }
+
+  function refresh(): void {
+    void pages.refetch();
+    void reports.refetch();
+  }
+
+  return {
+    posts: loadedPosts && reports.data && selectVisiblePosts(loadedPosts, reports.data, now),
+    error: pages.error ?? reports.error,
+    isLoadingMore: pages.isFetchingNextPage,
+    isRefreshing: pages.isRefetching,
+    loadMore,
+    refresh,
+    retry: pages.isFetchNextPageError ? loadMore : refresh,
+  };
+}

@@ -1,0 +1,44 @@
+import type { GlobeReportReason } from '@fernday/domain';
+import {
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  useQueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useIsScreenVisible } from '@/hooks/useDeviceState';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+
+const QUERY_KEY = ['globe', 'reportedPostIds'];
+
+interface Report {
+  postId: string;
+  reason: GlobeReportReason;
+}
+
+/** Refetches whenever the screen appears, because the user's other phone may have added a report. */
+export function useReportedPostIds(): UseQueryResult<string[]> {
+  const { globe } = useServices().repositories;
+  const { userId } = useSession();
+  return useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => globe.listReportedPostIds(userId),
+    enabled: useIsScreenVisible(),
+    staleTime: 0,
+  });
+}
+
+export function useReportPost(): UseMutationResult<void, Error, Report> {
+  const { globe } = useServices().repositories;
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ postId, reason }: Report) => globe.reportPost(postId, reason),
+    async onSuccess(_, { postId }) {
+      // A request that began before the report would bring the post back.
+      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+      queryClient.setQueryData<string[]>(QUERY_KEY, postIds => postIds?.concat(postId));
+    },
+  });
+}

@@ -1,0 +1,85 @@
+import type { GlobePost, GlobeReportReason } from '@fernday/domain';
+
+import { createEmitter } from '@/lib/tasks/emitter';
+import type { NetworkMonitor } from '@/platform/network';
+import { combineUnsubscribes } from '@/platform/subscription';
+import type { GlobeRepository, PostQuery } from '@/repositories/globeRepository';
+
+import { assertOnline } from './fakeNetwork';
+import type { FakeServer } from './fakeServer';
+import { buildGlobePost } from './globePostFactory';
+
+export interface FakeGlobeRepository extends GlobeRepository {
+  /** The signed-in user's reports, by post id. */
+  readonly reports: Map<string, GlobeReportReason>;
+  /** Publishes a post with its media. By default posts sort in the order in which they are seeded. */
+  seedPost(overrides?: Partial<GlobePost>): GlobePost;
+  withdrawPost(postId: string): void;
+}
+
+export function createFakeGlobeRepository(
+  server: Pick<FakeServer, 'media'>,
+  network: NetworkMonitor,
+): FakeGlobeRepository {
+  const posts = new Map<string, GlobePost>();
+  const reports = new Map<string, GlobeReportReason>();
+  const emitter = createEmitter<void>();
+
+  function selectPosts({ geohashes, maxCount, afterSamplingKey = -1 }: PostQuery): GlobePost[] {
+    return [...posts.values()]
+      .filter(post => !geohashes || post.geohashPrefixes.some(cell => geohashes.includes(cell)))
+      .filter(post => post.samplingKey > afterSamplingKey)
+      .sort((left, right) => left.samplingKey - right.samplingKey)
+      .slice(0, maxCount);
+  }
+
+  return {
+    reports,
+
+    seedPost(overrides) {
+      const post = buildGlobePost({ samplingKey: posts.size, ...overrides });
+      server.media.set(post.mediaKey, 'media').set(post.thumbKey, 'thumbnail');
+      posts.set(post.id, post);
+      emitter.emit();
+      return post;
+    },
+
+    withdrawPost(postId) {
+      posts.delete(postId);
+      emitter.emit();
+    },
+
+    async listPosts(postQuery) {
+      assertOnline(network);
+      return selectPosts(postQuery);
+    },
+
+    subscribeToPosts(postQuery, listener) {
+      function notifyListener(): void {
+        if (network.isOnline()) {
+          listener(selectPosts(postQuery));
+        }
+      }
+      notifyListener();
+      return combineUnsubscribes([
+        emitter.subscribe(notifyListener),
+        network.subscribe(notifyListener),
+      ]);
+    },
+
+    async getPostCount() {
+      assertOnline(network);
+      return posts.size;
+    },
+
+    async listReportedPostIds() {
+      assertOnline(network);
+      return [...reports.keys()];
+    },
+
+    async reportPost(postId, reason) {
+      assertOnline(network);
+      reports.set(postId, reason);
+    },
+  };
+}
