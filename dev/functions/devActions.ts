@@ -7,7 +7,6 @@ export interface RecordedPush extends SentPush {
 
 /** The actions share one callable, because the emulator runs a process for each function. */
 export type DevRequest =
-  | { action: 'createCustomToken'; userId: string }
   /** Returns the last sign-in code sent to `email`, or to anyone. */
   | { action: 'getLastCode'; email?: string }
   | { action: 'listPushes'; userId: string }
@@ -18,7 +17,6 @@ export type DevRequest =
   | { action: 'resetRateLimits' };
 
 export interface DevResponses {
-  createCustomToken: { customToken: string };
   getLastCode: { email: string; code: string } | null;
   /** Oldest first. */
   listPushes: { pushes: RecordedPush[] };

@@ -6,8 +6,11 @@ import { onCall } from 'firebase-functions/https';
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createDevDependencies } from '../emulators/devDependencies';
 import type { DevRequest } from './devActions';
+import { recordFirestoreUsage } from './firestoreUsage';
 import { runDevAction } from './runDevAction';
 import { portOffset } from './setUpEnvironment';
+
+recordFirestoreUsage();
 
 const dependencies = createDevDependencies(portOffset);
 const definitions = createFunctions(() => dependencies);

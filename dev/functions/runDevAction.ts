@@ -46,8 +46,6 @@ export async function runDevAction(
 ): Promise<DevResponses[DevRequest['action']]> {
   const { emailLogPath, pushLogPath } = getRunPaths(portOffset);
   switch (request.action) {
-    case 'createCustomToken':
-      return { customToken: await dependencies.auth.createCustomToken(request.userId) };
     case 'getLastCode':
       return getLastCode(emailLogPath, request.email);
     case 'listPushes':

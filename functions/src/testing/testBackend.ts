@@ -3,11 +3,9 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import type { CallableName, CallableRequest, CallableResponse } from '@fernday/domain';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import type { CallableRequest as Call } from 'firebase-functions/https';
 
 import { type FakeMediaServer, startFakeMediaServer } from '../../../dev/fakeMedia/server';
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
@@ -15,6 +13,7 @@ import { createFakePushSender } from '../../../dev/fakePush';
 import { createFunctions } from '../createFunctions';
 import { createEmulatorProject } from './emulatorProject';
 import { createFakeClock, createFakeMailer, TEST_START_TIME } from './fakes';
+import { createFunctionInvoker } from './functionInvoker';
 import { createTriggerRunner } from './triggerRunner';
 
 export type TestBackend = ReturnType<typeof setUpTestBackend>;
@@ -63,30 +62,12 @@ export function setUpTestBackend() {
     await deleteApp(app);
   });
 
-  /** Invokes a callable as `userId`, or signed out when it is null. */
-  async function call<Name extends CallableName>(
-    name: Name,
-    userId: string | null,
-    data: CallableRequest<Name>,
-    { ipAddress = '203.0.113.1' } = {},
-  ): Promise<CallableResponse<Name>> {
-    const definition = definitions[name];
-    if (definition?.kind !== 'callable') {
-      throw new Error(`createFunctions defines no callable named "${name}"`);
-    }
-    const auth = userId === null ? undefined : { uid: userId };
-    const rawRequest = { headers: { 'x-forwarded-for': ipAddress } };
-    const response = await definition.run({ data, auth, rawRequest } as unknown as Call);
-    return response as CallableResponse<Name>;
-  }
-
-  async function runJob(name: string): Promise<void> {
-    const definition = definitions[name];
-    if (definition?.kind !== 'job') {
-      throw new Error(`createFunctions defines no job named "${name}"`);
-    }
-    await definition.run({ scheduleTime: clock.now().toISOString() });
-  }
-
-  return { ...dependencies, ...triggerRunner, projectId, definitions, loadRules, call, runJob };
+  return {
+    ...dependencies,
+    ...triggerRunner,
+    ...createFunctionInvoker(definitions),
+    projectId,
+    definitions,
+    loadRules,
+  };
 }
