@@ -10,6 +10,7 @@ import { startPreviewServer } from './preview/server/startPreviewServer';
 import { reportProgress } from './reportProgress';
 import { seedSampleData } from './seed/sampleData';
 import { createSeedBackend, runWithoutTriggers } from './seed/seedBackend';
+import { warmUpCallables } from './warmUpCallables';
 
 const JOB_INTERVAL_MS = MINUTE_MS;
 
@@ -61,6 +62,7 @@ async function stopAndExit(exitCode: number): Promise<never> {
 async function runServers(): Promise<never> {
   await Promise.all([seedEmulators(), bundlePreview()]);
   console.log(`\nFernday is ready at ${getPreviewUrl(portOffset)}\nPress Ctrl-C to stop.`);
+  warmUpCallables(portOffset).catch(console.error);
   if (!flags['skip-jobs']) {
     void runJobScheduler();
   }

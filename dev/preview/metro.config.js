@@ -1,10 +1,15 @@
+const { availableParallelism } = require('node:os');
 const path = require('node:path');
 
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
+const MAX_WORKER_COUNT = 8;
+
 const projectRoot = path.resolve(__dirname, '../..');
 
 module.exports = mergeConfig(getDefaultConfig(projectRoot), {
+  // The default leaves a two-core machine with one worker.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   resolver: {
     platforms: ['web'],
     resolverMainFields: ['browser', 'module', 'main'],
@@ -19,5 +24,8 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
       ),
   },
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
-  transformer: { assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry' },
+  transformer: {
+    assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    babelTransformerPath: require.resolve('./babelTransformer'),
+  },
 });

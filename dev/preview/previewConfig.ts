@@ -13,6 +13,8 @@ export interface TestLogin {
 /** What the preview server tells the page. */
 export interface PreviewConfig {
   portOffset: number;
+  /** Differs on each start of the server. */
+  runId: string;
   /** The images that the camera stand-in shows. */
   sceneUrls: string[];
   testLogins: TestLogin[];

@@ -1,3 +1,4 @@
+import { getFriendshipId } from '@fernday/domain';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Account } from './accounts';
@@ -6,13 +7,13 @@ import type { SeedBackend } from './seedBackend';
 /** Creates an accepted friendship or, with the status `pending`, a request to `addressee`. */
 export async function createFriendship(
   { clock, firestore }: SeedBackend,
-  requester: Account,
-  addressee: Account,
+  requester: Pick<Account, 'id'>,
+  addressee: Pick<Account, 'id'>,
   status: 'accepted' | 'pending' = 'accepted',
 ): Promise<void> {
-  const userIds = [requester.id, addressee.id].sort();
-  const batch = firestore.batch().set(firestore.doc(`friendships/${userIds.join('_')}`), {
-    userIds,
+  const friendshipId = getFriendshipId(requester.id, addressee.id);
+  const batch = firestore.batch().set(firestore.doc(`friendships/${friendshipId}`), {
+    userIds: [requester.id, addressee.id].sort(),
     requesterId: requester.id,
     addresseeId: addressee.id,
     status,

@@ -3,23 +3,15 @@ import { link, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 
-import {
-  type MediaKeys,
-  type MediaType,
-  THUMBNAIL_JPEG_QUALITY,
-  THUMBNAIL_MAX_LONG_EDGE_PX,
-} from '@fernday/domain';
-import sharp from 'sharp';
-import { rgbaToThumbHash } from 'thumbhash';
+import { type MediaKeys, type MediaType } from '@fernday/domain';
 
+import { computeThumbHash, renderThumbnail } from '../../functions/src/globe/thumbnails';
 import type { ObjectDirectory } from '../fakeMedia/objectDirectory';
 import { getScenePath, listPhotoRenderers, renderScene } from './photos';
 import { getCyclicItem } from './sampling';
 
 /** Each has a 4 s clip in videos/, whose first frame is the whole scene. */
 export const VIDEO_SCENE_NAMES = ['beach', 'balloons', 'sailboat'];
-
-const THUMB_HASH_MAX_EDGE_PX = 100;
 
 interface SourceMedia extends MediaKeys {
   thumbHash: string;
@@ -66,20 +58,4 @@ function memoize<Value>(computeValue: () => Value): () => Value {
 
 function readVideo(sceneName: string): Promise<Buffer> {
   return readFile(path.join(__dirname, `videos/${sceneName}.mp4`));
-}
-
-function renderThumbnail(image: Buffer): Promise<Buffer> {
-  return sharp(image)
-    .resize(THUMBNAIL_MAX_LONG_EDGE_PX, THUMBNAIL_MAX_LONG_EDGE_PX, { fit: 'inside' })
-    .jpeg({ quality: THUMBNAIL_JPEG_QUALITY })
-    .toBuffer();
-}
-
-async function computeThumbHash(image: Buffer): Promise<string> {
-  const { data, info } = await sharp(image)
-    .resize(THUMB_HASH_MAX_EDGE_PX, THUMB_HASH_MAX_EDGE_PX, { fit: 'inside' })
-    .ensureAlpha()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return Buffer.from(rgbaToThumbHash(info.width, info.height, data)).toString('base64');
 }

@@ -7,7 +7,9 @@ import {
 } from '@fernday/domain';
 
 import { type Account, createAccount } from './accounts';
+import { seedFriends } from './friends';
 import { createFriendship } from './friendships';
+import { seedGlobe } from './globe';
 import { createHistory, generateMomentOptions } from './history';
 import { createMoment, createMoments } from './moments';
 import { FRIENDS, NEWCOMER, REQUESTER, SAM, type SamplePerson } from './samplePeople';
@@ -22,11 +24,12 @@ const STORY_DAY_COUNT = 24;
 export async function seedSampleData(backend: SeedBackend): Promise<void> {
   const sam = await createSampleAccount(backend, SAM, JOURNAL_DAY_COUNT);
   await seedJournal(backend, sam);
-  await Promise.all(FRIENDS.map(person => seedFriend(backend, sam, person)));
+  await Promise.all(FRIENDS.map(person => createSampleFriend(backend, sam, person)));
 
   const requester = await createSampleAccount(backend, REQUESTER, 0);
   await createFriendship(backend, requester, sam, 'pending');
   await createSampleAccount(backend, NEWCOMER, 0);
+  await Promise.all([seedFriends(backend), seedGlobe(backend)]);
 }
 
 function createSampleAccount(
@@ -57,11 +60,11 @@ async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> 
   await createMoments(backend, owner, optionsList);
 }
 
-async function seedFriend(
+async function createSampleFriend(
   backend: SeedBackend,
   sam: Account,
   person: SamplePerson,
-): Promise<Account> {
+): Promise<void> {
   const friend = await createSampleAccount(backend, person, STORY_DAY_COUNT);
   await createFriendship(backend, sam, friend);
   await createHistory(backend, friend, STORY_DAY_COUNT);
@@ -69,5 +72,4 @@ async function seedFriend(
     ...generateMomentOptions(friend, 0),
     visibility: 'friends',
   });
-  return friend;
 }

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { HomeScreen } from '../widget/HomeScreen';
 import { NotificationBanner } from './NotificationBanner';
 import type { PhoneController } from './phoneController';
-import { StatusBar } from './StatusBar';
+import { SystemBars } from './SystemBars';
 import { SystemDialogs } from './SystemDialogs';
 
 /** A shorter phone has a plain status bar and no home bar. phone.css uses the same height. */
@@ -48,8 +48,7 @@ export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
             />
           </div>
         )}
-        <StatusBar phone={phone} />
-        <div className="home-bar" title="Home screen" onClick={phone.showHomeScreen} />
+        <SystemBars phone={phone} />
         <SystemDialogs device={phone.device} />
         <NotificationBanner phone={phone} />
       </SafeAreaInsetsContext>

@@ -1,6 +1,7 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 
+import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import { consoleLogger } from '@/platform/consoleLogger';
 import { createTileMap } from '@/platform/map/createTileMap';
 import type { Services } from '@/platform/services';
@@ -9,7 +10,6 @@ import { createRepositories } from '@/repositories/createRepositories';
 import { version } from '../../../package.json';
 import { createEmulatorClients } from '../../emulatorClients';
 import { getEmulatorPorts } from '../../emulators/ports';
-import { createFakePushGateway } from '../../fakePush';
 import { createCameraView } from '../camera/createCameraView';
 import { createSimulatedCamera } from '../camera/simulatedCamera';
 import type { PreviewConfig } from '../previewConfig';
@@ -52,7 +52,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
   const notificationTaps = createUrlEmitter();
   const widget = createPreviewWidget();
 
-  const services: Services = {
+  const services: Omit<Services, 'pushGateway'> = {
     ...createDeviceServices(device),
     appInfo: { version, platform: 'ios', supportEmail: 'support@fernday.test' },
     clock,
@@ -64,7 +64,6 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     logger: consoleLogger,
     mediaProcessor: createMediaProcessor(fileSystem),
     notifications: createNotifications(device, clock, notificationTaps),
-    pushGateway: createFakePushGateway(repositories.auth.getUserId),
     repositories,
     shareSheet: createShareSheet(device, fileSystem),
     storage: createAsyncStorage('fernday'),
@@ -85,7 +84,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     clock,
     device,
     fileSystem,
-    services,
+    services: { ...services, pushGateway: createInboxPushGateway(services) },
     trafficMeter,
     widget,
     openApp,

@@ -15,6 +15,9 @@ export const LAUNCH_URL_PARAMETER = 'url';
 /** Dispatched on the parent window when `window.phone` is set. */
 export const PHONE_READY_EVENT = 'phoneready';
 
+/** The performance mark at which the bundle has loaded and the app starts. */
+export const APP_START_MARK = 'app-start';
+
 /** Operates the simulated phone. The control panel and the end-to-end tests both use it. */
 export interface PhoneController {
   camera: SimulatedCamera;

@@ -26,6 +26,14 @@ body {
     14px / 1.35 'Segoe UI',
     sans-serif;
   -webkit-font-smoothing: antialiased;
+
+  &:not(:has(div))::before {
+    content: attr(data-status);
+    display: grid;
+    place-items: center;
+    height: 100vh;
+    color: var(--text-muted);
+  }
 }
 
 .option-row {

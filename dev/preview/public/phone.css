@@ -26,6 +26,10 @@
   border-radius: 22px;
 }
 
+.system-bars {
+  color: var(--text);
+}
+
 .status-bar {
   position: fixed;
   inset: 0 0 auto;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
@@ -36,6 +37,9 @@ export async function startPreviewServer(portOffset: number, mode: BundleMode): 
   // Metro builds a development bundle on its first request.
   const response = await fetch(`http://${EMULATOR_HOST}:${port}${BUNDLE_URL}`);
   await response.body?.cancel();
+  if (!response.ok) {
+    throw new Error(`Bundling failed with HTTP status ${response.status}`);
+  }
 }
 
 function createPreviewApp(portOffset: number): Express {
@@ -43,6 +47,7 @@ function createPreviewApp(portOffset: number): Express {
   const scenePaths = listSourceImagePaths();
   const config: PreviewConfig = {
     portOffset,
+    runId: randomUUID(),
     sceneUrls: scenePaths.map((_, index) => `/scenes/${index}`),
     testLogins: listTestLogins(),
   };

@@ -4,9 +4,20 @@ import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import type { PhoneController } from './phoneController';
+import { useBackdropScheme } from './useBackdropScheme';
 import { useClockTime } from './useClockTime';
 
-export function StatusBar({ phone }: { phone: PhoneController }): ReactNode {
+export function SystemBars({ phone }: { phone: PhoneController }): ReactNode {
+  const colorScheme = useBackdropScheme();
+  return (
+    <div className="system-bars" style={{ colorScheme }}>
+      <StatusBar phone={phone} />
+      <div className="home-bar" title="Home screen" onClick={phone.showHomeScreen} />
+    </div>
+  );
+}
+
+function StatusBar({ phone }: { phone: PhoneController }): ReactNode {
   const { isAirplaneModeEnabled, timeZone } = useStore(phone.device.settings);
   const now = useClockTime(phone);
 

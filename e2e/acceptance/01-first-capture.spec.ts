@@ -1,0 +1,51 @@
+import { createUniqueHandle, getTestEmail } from '../../dev/seed/accounts';
+import {
+  expect,
+  getCalendarDay,
+  getToday,
+  openTab,
+  readAccount,
+  readMoments,
+  readSignInCode,
+  tapShutter,
+  test,
+  waitUntilSaved,
+} from '../support';
+
+test('a new account’s first tap keeps a photo draft and fills today in the calendar', async ({
+  backend,
+  openPhone,
+}) => {
+  const handle = createUniqueHandle('Robin');
+  const email = getTestEmail(handle);
+  const phone = await openPhone();
+  const { page } = phone;
+
+  await test.step('sign in with the e-mailed code', async () => {
+    await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+    await page.getByRole('button', { name: 'Send me a code' }).click();
+    await expect(page.getByText('Check your email')).toBeVisible();
+    await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
+  });
+
+  await test.step('set up the profile', async () => {
+    await page.getByRole('radio', { name: 'Ghost' }).click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('Robin');
+    await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
+    await page.getByRole('button', { name: 'Start my journal' }).click();
+  });
+
+  await tapShutter(phone);
+
+  await expect(page.getByRole('button', { name: 'Open today’s moment' })).toBeVisible();
+  await waitUntilSaved(phone);
+  const account = await readAccount(backend, (await backend.auth.getUserByEmail(email)).uid);
+  const today = getToday(account);
+  expect(await readMoments(backend, account)).toMatchObject([
+    { localDate: today, mediaType: 'photo', state: 'draft' },
+  ]);
+
+  await openTab(phone, 'Calendar');
+  await expect(getCalendarDay(phone, today)).toHaveAccessibleName(/photo/);
+  await expect(getCalendarDay(phone, today).getByTestId(/\.thumb\.jpg$/)).toBeVisible();
+});
