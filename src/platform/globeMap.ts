@@ -37,6 +37,6 @@ export interface GlobeMapProps {
   size: MapSize;
   initialCamera: MapCamera;
   markers: readonly MapMarker[];
-  /** Called when a gesture or an animation ends, not on every frame. */
+  /** Called with the camera at which a gesture or an animation ends, not on every frame. */
   onCameraChange(camera: MapCamera): void;
 }

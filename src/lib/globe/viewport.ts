@@ -10,7 +10,7 @@ import {
 } from '@/platform/map/mercator';
 
 /** A continent fills the width of a phone. */
-const INITIAL_ZOOM = 2.8;
+const INITIAL_ZOOM = 3;
 const INITIAL_LATITUDE = 28;
 
 export type Viewport = MapCamera & MapSize;

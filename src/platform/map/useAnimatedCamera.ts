@@ -16,6 +16,7 @@ export interface AnimatedCamera {
   x: SharedValue<number>;
   y: SharedValue<number>;
   zoom: SharedValue<number>;
+  /** Calls `onCameraChange` with `target` at once, so that its pins load during the animation. */
   animateTo(target: WorldCamera, durationMs: number): void;
   /** Calls `onCameraChange` with the current position. */
   emitChange(): void;
@@ -48,10 +49,12 @@ export function useAnimatedCamera({
 
   const animateTo = (target: WorldCamera, durationMs: number): void => {
     'worklet';
+    const targetY = clamp(target.y, ...getVerticalRange(target.zoom, size));
     const timing = { duration: durationMs, easing: Easing.out(Easing.cubic) };
     x.set(withTiming(target.x, timing));
-    y.set(withTiming(clamp(target.y, ...getVerticalRange(target.zoom, size)), timing));
-    zoom.set(withTiming(target.zoom, timing, isFinished => isFinished && emitChange()));
+    y.set(withTiming(targetY, timing));
+    zoom.set(withTiming(target.zoom, timing));
+    scheduleOnRN(handleChange, { ...target, y: targetY });
   };
 
   return { x, y, zoom, animateTo, emitChange };

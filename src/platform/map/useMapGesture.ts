@@ -12,7 +12,7 @@ import { type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM, MOVE_DURATION_MS } from '@/pl
 import { getWorldSize, type WorldCamera } from './mercator';
 import { type AnimatedCamera, getVerticalRange } from './useAnimatedCamera';
 
-const MAX_TAP_DISTANCE = 16;
+const MAX_TAP_DISTANCE = 24;
 const INERTIA_DURATION_MS = 750;
 
 /** A cubic ease-out starts at 3 times its mean speed, so inertia starts at the finger's speed. */
@@ -65,7 +65,6 @@ export function useMapGesture(
       'worklet';
       const target = getPannedCamera(velocityX * INERTIA_SECONDS, velocityY * INERTIA_SECONDS);
       animateTo(target, INERTIA_DURATION_MS);
-      emitChange();
     },
   });
 

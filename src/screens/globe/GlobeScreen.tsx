@@ -44,7 +44,6 @@ export function GlobeScreen(): ReactNode {
   const pinPosts = pinPostIds.flatMap(postId => posts.find(({ id }) => id === postId) ?? []);
 
   function moveCamera(target: MapCamera): void {
-    setCamera(target);
     mapRef.current?.animateCamera(target);
   }
 

@@ -1,0 +1,210 @@
+import { AppError } from '@fernday/domain';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+
+import { renderGlobe } from './testing/renderGlobe';
+
+const BERLIN = { lat: 52.5, lon: 13.4 };
+const PRAGUE = { lat: 50.1, lon: 14.4 };
+const TOKYO = { lat: 35.7, lon: 139.7 };
+const BERLIN_PIN_NAME = /^Someone’s .* near 52.5° N, 13.4° E$/;
+
+function queryBerlinPin() {
+  return screen.queryByRole('button', { name: BERLIN_PIN_NAME });
+}
+
+describe('the map', () => {
+  it('counts the whole world, not only the posts in view', async () => {
+    await renderGlobe([BERLIN, TOKYO]);
+
+    expect(screen.getByText('2 moments today')).toBeOnTheScreen();
+  });
+
+  it('says when there are no moments', async () => {
+    await renderGlobe([]);
+
+    expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
+  });
+
+  it('zooms into a cluster until its posts separate', async () => {
+    await renderGlobe([BERLIN, PRAGUE]);
+
+    await pressButton(/^2 moments near/);
+
+    expect(queryBerlinPin()).toBeOnTheScreen();
+  });
+
+  it('merges pins again after zooming out', async () => {
+    await renderGlobe([BERLIN, PRAGUE]);
+    await pressButton(/^2 moments near/);
+
+    await pressButton('Zoom out');
+
+    expect(screen.getByRole('button', { name: /^2 moments near/ })).toBeOnTheScreen();
+  });
+
+  it('moves to the nearest moment when none is in view', async () => {
+    await renderGlobe([TOKYO]);
+
+    await pressButton('Show the nearest moment');
+
+    expect(screen.getByRole('button', { name: /near 35.7° N/ })).toBeOnTheScreen();
+  });
+
+  it('hides an expired post that the server has not removed', async () => {
+    const { clock, posts } = await renderGlobe([BERLIN]);
+
+    await runAndSettle(() => clock.setTime(posts[0]!.expiresAt));
+
+    expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
+  });
+
+  it('loads a post in view that the world sample left out', async () => {
+    await renderGlobe([...Array(100).fill(TOKYO), BERLIN]);
+
+    expect(queryBerlinPin()).toBeOnTheScreen();
+  });
+
+  it('shows the server’s count when it loads only a sample', async () => {
+    await renderGlobe(Array(128).fill(TOKYO));
+
+    expect(screen.getByText('128 moments today')).toBeOnTheScreen();
+  });
+
+  it('keeps its pins offline', async () => {
+    const { network } = await renderGlobe([BERLIN]);
+
+    await runAndSettle(() => network.setOnline(false));
+
+    expect(screen.getByText('Offline · 1 moment')).toBeOnTheScreen();
+    expect(queryBerlinPin()).toBeOnTheScreen();
+  });
+
+  it('loads by itself when the network returns', async () => {
+    const services = createTestServices();
+    const { network } = services;
+    await renderApp(services);
+    await runAndSettle(() => network.setOnline(false));
+    await pressControl('tab', 'Globe');
+    expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+
+    await runAndSettle(() => network.setOnline(true));
+
+    expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
+  });
+
+  it('retries a failed subscription', async () => {
+    const services = createTestServices();
+    jest
+      .spyOn(services.repositories.globe, 'subscribeToPosts')
+      .mockImplementationOnce((_query, _listener, onError) => {
+        onError(new AppError('unknown', 'The listener failed'));
+        return () => {};
+      });
+    await renderGlobe([BERLIN], services);
+
+    await pressButton('Try again');
+
+    expect(queryBerlinPin()).toBeOnTheScreen();
+  });
+});
+
+describe('the pin sheet', () => {
+  it('shows the media, mood, weather and remaining time', async () => {
+    const { posts } = await renderGlobe([
+      { ...BERLIN, mood: 'calm', weather: { tempC: 18, symbol: 'sunny' } },
+    ]);
+
+    await pressButton(BERLIN_PIN_NAME);
+
+    expect(
+      screen.getByTestId(posts[0]!.mediaKey, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+    expect(screen.getByText('Calm')).toBeOnTheScreen();
+    expect(screen.getByText('18 °C, sunny')).toBeOnTheScreen();
+    expect(screen.getByText('Leaves the globe in 11 h')).toBeOnTheScreen();
+  });
+
+  it('reaches every post at one position', async () => {
+    await renderGlobe([
+      { ...BERLIN, mood: 'calm' },
+      { ...BERLIN, mood: 'tired' },
+    ]);
+    await pressButton(/^2 moments near/);
+
+    await pressButton('Next moment');
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+    expect(screen.getByText('Tired')).toBeOnTheScreen();
+  });
+
+  it('starts a video muted, even after another was unmuted', async () => {
+    await renderGlobe(Array(2).fill({ ...BERLIN, mediaType: 'video' }));
+    await pressButton(/^2 moments near/);
+    await pressButton('Unmute');
+
+    await pressButton('Next moment');
+
+    expect(screen.getByTestId('video-player')).toHaveProp('isMuted', true);
+  });
+
+  it('closes when its post is withdrawn', async () => {
+    const { globe, posts } = await renderGlobe([BERLIN]);
+    await pressButton(BERLIN_PIN_NAME);
+
+    await runAndSettle(() => globe.withdrawPost(posts[0]!.id));
+
+    expect(screen.queryByText('Someone, today')).not.toBeOnTheScreen();
+    expect(screen.getByText('That moment has left the globe.')).toBeOnTheScreen();
+  });
+});
+
+describe('reporting', () => {
+  async function reportBerlinPin(): Promise<void> {
+    await pressButton(BERLIN_PIN_NAME);
+    await pressButton('Report');
+    await pressControl('radio', 'Spam or advertising');
+    await pressButton('Report and hide');
+  }
+
+  it('requires a reason', async () => {
+    await renderGlobe([BERLIN]);
+    await pressButton(BERLIN_PIN_NAME);
+
+    await pressButton('Report');
+
+    expect(screen.getByRole('button', { name: 'Report and hide' })).toBeDisabled();
+  });
+
+  it('sends the reason and hides the pin', async () => {
+    const { globe, posts } = await renderGlobe([BERLIN, TOKYO]);
+
+    await reportBerlinPin();
+
+    expect([...globe.reports]).toEqual([[posts[0]!.id, 'spam']]);
+    expect(screen.getByText('1 moment today')).toBeOnTheScreen();
+    expect(queryBerlinPin()).not.toBeOnTheScreen();
+  });
+
+  it('keeps the chosen reason when the report fails', async () => {
+    const { network } = await renderGlobe([BERLIN]);
+    await runAndSettle(() => network.setOnline(false));
+
+    await reportBerlinPin();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t reach Fernday/);
+    expect(screen.getByRole('radio', { name: 'Spam or advertising' })).toBeChecked();
+  });
+
+  it('hides a post that was reported on another phone', async () => {
+    const { globe, posts } = await renderGlobe([BERLIN]);
+    await pressControl('tab', 'Today');
+    globe.reports.set(posts[0]!.id, 'spam');
+
+    await pressControl('tab', 'Globe');
+
+    expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
+  });
+});
