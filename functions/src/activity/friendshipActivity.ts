@@ -33,7 +33,6 @@ export async function reconcileFriendship(
       newEvents: await reconcileActivity(dependencies, transaction, {
         refId: friendshipId,
         events: event && actorSnapshot?.exists ? [event] : [],
-        canCreate: true,
       }),
     };
   });

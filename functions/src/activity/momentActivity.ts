@@ -16,11 +16,14 @@ import { readTagDocuments, reconcileTagDocuments } from '../tags/tagDocuments';
 import { sendActivityPushes } from './activityPushes';
 import { type ActivityEvent, reconcileActivity } from './reconcileActivity';
 
+function isSharedSnapshot(snapshot: DocumentSnapshot): boolean {
+  return snapshot.exists && snapshot.get('visibility') !== 'private';
+}
+
 /** Returns what activity and tags derive from, so that other edits and sealing cost no reads. */
 function getRelevantFields(snapshot: DocumentSnapshot): object {
-  const isShared = snapshot.exists && snapshot.get('visibility') !== 'private';
   return {
-    sharedThumbKey: isShared ? snapshot.get('thumbKey') : null,
+    sharedThumbKey: isSharedSnapshot(snapshot) ? snapshot.get('thumbKey') : null,
     taggedUserIds: snapshot.get('taggedUserIds') ?? [],
   };
 }
@@ -40,8 +43,15 @@ function isRecent(moment: Moment, now: Date): boolean {
   return now.getTime() <= moment.sealAt + LATE_UPLOAD_WINDOW_MS;
 }
 
-/** Derives a moment's activity items and tag documents from its current state. */
-export async function reconcileMoment(dependencies: Dependencies, momentId: string): Promise<void> {
+/**
+ * Derives a moment's activity items and tag documents from its current state. It is announced only
+ * when `isNewlyShared`, so a later edit does not present it as new to a friend added in between.
+ */
+export async function reconcileMoment(
+  dependencies: Dependencies,
+  momentId: string,
+  { isNewlyShared = true } = {},
+): Promise<void> {
   const { clock, firestore } = dependencies;
   const momentRef = firestore.doc(`moments/${momentId}`);
   const ownerRef = firestore.doc(`users/${parseMomentId(momentId).ownerId}`);
@@ -55,7 +65,8 @@ export async function reconcileMoment(dependencies: Dependencies, momentId: stri
     const createdEvents = await reconcileActivity(dependencies, transaction, {
       refId: momentId,
       events: isShared ? listMomentEvents(momentId, moment, owner.friendIds) : [],
-      canCreate: isShared && isRecent(moment, clock.now()),
+      canCreate: ({ kind }) =>
+        isShared && isRecent(moment, clock.now()) && (kind === 'tagged' || isNewlyShared),
     });
     reconcileTagDocuments(dependencies, transaction, tagSnapshots, {
       momentId,
@@ -74,6 +85,6 @@ export async function syncMomentActivity(
   { before, after }: DocumentChange,
 ): Promise<void> {
   if (!isDeepStrictEqual(getRelevantFields(before), getRelevantFields(after))) {
-    await reconcileMoment(dependencies, after.id);
+    await reconcileMoment(dependencies, after.id, { isNewlyShared: !isSharedSnapshot(before) });
   }
 }

@@ -10,8 +10,8 @@ export type ActivityEvent = Pick<Activity, 'userId' | 'actorId' | 'kind' | 'refI
 interface ExpectedActivity {
   refId: string;
   events: ActivityEvent[];
-  /** When false, items are updated and deleted, but missing ones are not created. */
-  canCreate: boolean;
+  /** Events for which this is false keep an existing item, but get no new one. */
+  canCreate?(event: ActivityEvent): boolean;
 }
 
 /** An event has one id however often it is reported, which makes the triggers idempotent. */
@@ -26,7 +26,7 @@ function getActivityId({ userId, kind, refId }: ActivityEvent): string {
 export async function reconcileActivity(
   { clock, firestore }: Dependencies,
   transaction: Transaction,
-  { refId, events, canCreate }: ExpectedActivity,
+  { refId, events, canCreate = () => true }: ExpectedActivity,
 ): Promise<ActivityEvent[]> {
   const activity = firestore.collection('activity');
   const { docs } = await transaction.get(activity.where('refId', '==', refId));
@@ -41,7 +41,9 @@ export async function reconcileActivity(
   }
 
   const existingIds = new Set(docs.map(snapshot => snapshot.id));
-  const newEvents = canCreate ? events.filter(event => !existingIds.has(getActivityId(event))) : [];
+  const newEvents = events.filter(
+    event => !existingIds.has(getActivityId(event)) && canCreate(event),
+  );
   const createdAt = clock.now();
   const expiresAt = new Date(createdAt.getTime() + ACTIVITY_TTL_MS);
   for (const event of newEvents) {

@@ -1,7 +1,8 @@
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { queryActorPushMessages } from '../activity/activityPushes';
-import { deleteDocuments, readPages } from '../core/paging';
+import { deleteDocuments } from '../core/paging';
+import { updateDocuments } from '../core/updateDocuments';
 import { removeUserFromMoments } from '../tags/removeUserFromMoments';
 import { queryInvites } from './invites';
 
@@ -12,24 +13,15 @@ const USER_ID_FIELDS = {
   tags: ['taggedUserId', 'taggedById'],
 };
 
-async function removeUserFromLists(
-  firestore: Firestore,
-  fieldName: 'friendIds' | 'blockedUserIds',
-  userId: string,
-): Promise<void> {
-  const userQuery = firestore.collection('users').where(fieldName, 'array-contains', userId);
-  for await (const snapshots of readPages(userQuery)) {
-    const batch = firestore.batch();
-    for (const { ref } of snapshots) {
-      batch.update(ref, { [fieldName]: FieldValue.arrayRemove(userId) });
-    }
-    await batch.commit();
-  }
+function removeUserFromLists(documents: Query, fieldName: string, userId: string): Promise<void> {
+  return updateDocuments(documents.where(fieldName, 'array-contains', userId), {
+    [fieldName]: FieldValue.arrayRemove(userId),
+  });
 }
 
 /** Ends every friendship and request of `userId`, which hides their moments at once. Idempotent. */
 export async function endAllFriendships(firestore: Firestore, userId: string): Promise<void> {
-  await removeUserFromLists(firestore, 'friendIds', userId);
+  await removeUserFromLists(firestore.collection('users'), 'friendIds', userId);
   await deleteDocuments(
     firestore.collection('friendships').where('userIds', 'array-contains', userId),
   );
@@ -39,7 +31,8 @@ export async function endAllFriendships(firestore: Firestore, userId: string): P
 export async function deleteFriendData(firestore: Firestore, userId: string): Promise<void> {
   // Friendships go first, so that no trigger creates new activity for the user afterwards.
   await endAllFriendships(firestore, userId);
-  await removeUserFromLists(firestore, 'blockedUserIds', userId);
+  await removeUserFromLists(firestore.collection('users'), 'blockedUserIds', userId);
+  await removeUserFromLists(firestore.collection('invites'), 'excludedUserIds', userId);
   await removeUserFromMoments(firestore.collection('moments'), 'taggedUserIds', userId);
   await removeUserFromMoments(firestore.collection('moments'), 'untaggedUserIds', userId);
   await deleteDocuments(queryInvites(firestore, userId));

@@ -10,13 +10,14 @@ import {
   type Person,
   timestampSchema,
 } from '@fernday/domain';
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
 import { deleteDocuments } from '../core/paging';
 import { consumeRateLimit } from '../core/rateLimits';
+import { updateDocuments } from '../core/updateDocuments';
 import type { Dependencies } from '../dependencies';
 import { readVisiblePerson } from './findUser';
 import { LOOKUP_LIMIT } from './friendRateLimits';
@@ -27,7 +28,12 @@ const INVITE_TTL_MS = 7 * DAY_MS;
 /** An invite closer to its expiry stays valid, but is not offered for sharing again. */
 const MIN_REMAINING_TTL_MS = 2 * DAY_MS;
 
-const inviteDocumentSchema = z.object({ inviterId: z.string(), expiresAt: timestampSchema });
+const inviteDocumentSchema = z.object({
+  inviterId: z.string(),
+  /** People whom the inviter has removed since creating the invite. */
+  excludedUserIds: z.array(z.string()),
+  expiresAt: timestampSchema,
+});
 
 function generateInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, () =>
@@ -56,7 +62,7 @@ export async function getOrCreateInvite(
   const invite = { code: generateInviteCode(), expiresAt: nowMs + INVITE_TTL_MS };
   await firestore
     .doc(`invites/${invite.code}`)
-    .create({ inviterId: userId, expiresAt: new Date(invite.expiresAt) });
+    .create({ inviterId: userId, excludedUserIds: [], expiresAt: new Date(invite.expiresAt) });
   return invite;
 }
 
@@ -68,6 +74,17 @@ export function revokeInvites(
   return deleteDocuments(queryInvites(firestore, userId));
 }
 
+/** Stops a removed friend from returning with a code that the inviter shared earlier. */
+export async function excludeFromInvites(
+  firestore: Firestore,
+  inviterId: string,
+  userId: string,
+): Promise<void> {
+  await updateDocuments(queryInvites(firestore, inviterId), {
+    excludedUserIds: FieldValue.arrayUnion(userId),
+  });
+}
+
 export async function findInviter(
   dependencies: Dependencies,
   { code }: CallableRequest<'findInviter'>,
@@ -76,7 +93,10 @@ export async function findInviter(
   const { clock, firestore } = dependencies;
   await consumeRateLimit(dependencies, LOOKUP_LIMIT, { userId: caller.userId });
   const invite = parseSnapshot(inviteDocumentSchema, await firestore.doc(`invites/${code}`).get());
-  const isValid = invite !== null && clock.now().getTime() < invite.expiresAt;
+  const isValid =
+    invite !== null &&
+    clock.now().getTime() < invite.expiresAt &&
+    !invite.excludedUserIds.includes(caller.userId);
   const inviter = isValid && (await readVisiblePerson(dependencies, invite.inviterId, caller));
   if (!inviter) {
     throw new AppError('invite-not-found', 'code does not belong to a valid invite');

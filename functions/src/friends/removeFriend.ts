@@ -2,12 +2,14 @@ import type { CallableRequest } from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
+import { excludeFromInvites } from './invites';
 import { endFriendship, updateRelationship } from './relationship';
 
-export function removeFriend(
+export async function removeFriend(
   dependencies: Dependencies,
   { userId }: CallableRequest<'removeFriend'>,
   caller: Caller,
 ): Promise<void> {
-  return updateRelationship(dependencies, caller.userId, userId, endFriendship);
+  await excludeFromInvites(dependencies.firestore, caller.userId, userId);
+  await updateRelationship(dependencies, caller.userId, userId, endFriendship);
 }

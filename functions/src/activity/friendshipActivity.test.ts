@@ -1,0 +1,136 @@
+import {
+  createFriendship,
+  createUsers,
+  readActivity,
+  readFriendIds,
+} from '../friends/testing/friendFactories';
+import { createDeviceToken, createMoment } from '../testing/factories';
+import { readAllDocuments, readCollection } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+
+const backend = setUpTestBackend();
+
+beforeEach(async () => {
+  await createUsers(backend, 'ada', 'ben', 'cleo');
+  await Promise.all([createDeviceToken(backend, 'ada'), createDeviceToken(backend, 'ben')]);
+});
+
+describe('a request from ada to ben', () => {
+  beforeEach(async () => {
+    await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
+    await backend.runTriggers();
+  });
+
+  it('appears in ben’s activity', async () => {
+    expect(await readCollection(backend, 'activity')).toMatchObject([
+      { userId: 'ben', actorId: 'ada', kind: 'request' },
+    ]);
+  });
+
+  it('sends ben a push that opens the Friends tab', () => {
+    expect(backend.pushSender.sentPushes).toMatchObject([
+      {
+        token: 'ben_phone',
+        payload: { title: 'ada wants to be friends', url: 'fernday://friends' },
+      },
+    ]);
+  });
+
+  it('becomes an item for ada once accepted', async () => {
+    await backend.call('acceptFriendRequest', 'ben', { userId: 'ada' });
+    await backend.runTriggers();
+
+    expect(await readCollection(backend, 'activity')).toMatchObject([
+      { userId: 'ada', actorId: 'ben', kind: 'accepted' },
+    ]);
+  });
+
+  it.each([
+    ['declineFriendRequest', 'ben', 'ada'],
+    ['cancelFriendRequest', 'ada', 'ben'],
+  ] as const)('disappears without a further push after %s', async (name, callerId, userId) => {
+    await backend.call(name, callerId, { userId });
+    await backend.runTriggers();
+
+    expect(await readCollection(backend, 'activity')).toEqual([]);
+    expect(backend.pushSender.sentPushes).toHaveLength(1);
+  });
+});
+
+it('creates no item for a request whose sender was deleted before the trigger ran', async () => {
+  await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
+  await backend.firestore.doc('users/ada').delete();
+
+  await backend.runTriggers();
+
+  expect(await readActivity(backend, 'ben')).toEqual([]);
+});
+
+describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
+  async function endFriendship() {
+    await backend.call(callableName, 'ada', { userId: 'ben' });
+    return backend.runTriggers();
+  }
+
+  beforeEach(async () => {
+    await createFriendship(backend, 'ada', 'ben');
+    await createFriendship(backend, 'cleo', 'ada');
+    await createMoment(backend, {
+      ownerId: 'ada',
+      visibility: 'friends',
+      taggedUserIds: ['ben', 'cleo'],
+    });
+    await createMoment(backend, {
+      ownerId: 'ben',
+      localDate: '2027-03-04',
+      visibility: 'friends',
+      taggedUserIds: ['ada'],
+    });
+    await backend.runTriggers();
+    backend.pushSender.sentPushes.length = 0;
+  });
+
+  it('ends the friendship for both before any trigger runs', async () => {
+    await backend.call(callableName, 'ada', { userId: 'ben' });
+
+    expect(await readFriendIds(backend, 'ada')).toEqual(['cleo']);
+    expect(await readFriendIds(backend, 'ben')).toEqual([]);
+  });
+
+  it('removes the tags between the two and no others', async () => {
+    await endFriendship();
+
+    expect(await readCollection(backend, 'moments')).toMatchObject([
+      { ownerId: 'ada', taggedUserIds: ['cleo'] },
+      { ownerId: 'ben', taggedUserIds: [] },
+    ]);
+    expect(await readCollection(backend, 'tags')).toMatchObject([{ taggedUserId: 'cleo' }]);
+  });
+
+  it('removes the activity between the two and no other', async () => {
+    await endFriendship();
+
+    expect(await readCollection(backend, 'activity')).toMatchObject(
+      ['accepted', 'posted', 'tagged'].map(kind => ({ userId: 'cleo', kind })),
+    );
+  });
+
+  it('notifies nobody', async () => {
+    await endFriendship();
+
+    expect(backend.pushSender.sentPushes).toEqual([]);
+  });
+
+  it('leaves a renewed friendship alone when the old events arrive again', async () => {
+    const changes = await endFriendship();
+    await backend.call('unblockUser', 'ada', { userId: 'ben' });
+    await createFriendship(backend, 'ada', 'ben');
+    await backend.call('setTags', 'ada', { localDate: '2027-03-05', taggedUserIds: ['ben'] });
+    await backend.runTriggers();
+    const expectedDocuments = await readAllDocuments(backend);
+
+    await backend.deliverChanges(changes.reverse());
+
+    expect(await readAllDocuments(backend)).toEqual(expectedDocuments);
+  });
+});

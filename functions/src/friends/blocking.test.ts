@@ -1,0 +1,57 @@
+import { expectRefusal, readCollection } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { createFriendship, createUsers, readFriendIds } from './testing/friendFactories';
+
+const backend = setUpTestBackend();
+
+const blockBen = () => backend.call('blockUser', 'ada', { userId: 'ben' });
+const sendRequest = (callerId: string, userId: string) =>
+  backend.call('sendFriendRequest', callerId, { userId });
+
+beforeEach(() => createUsers(backend, 'ada', 'ben'));
+
+it('removes the blocked user’s pending request', async () => {
+  await sendRequest('ben', 'ada');
+
+  await blockBen();
+
+  expect(await readCollection(backend, 'friendships')).toEqual([]);
+});
+
+it('answers the blocked user exactly as for a user who does not exist', async () => {
+  await blockBen();
+  const expectedError = await sendRequest('ben', 'nobody').catch(error => error.toJSON());
+
+  expect(await sendRequest('ben', 'ada').catch(error => error.toJSON())).toEqual(expectedError);
+});
+
+it('tells the blocker why their own request is refused', async () => {
+  await blockBen();
+
+  await expectRefusal(sendRequest('ada', 'ben'), 'user-blocked');
+});
+
+it('does not let the blocked user lift the block', async () => {
+  await blockBen();
+
+  await backend.call('unblockUser', 'ben', { userId: 'ada' });
+
+  await expectRefusal(sendRequest('ben', 'ada'), 'user-not-found');
+});
+
+it('allows requests again after an unblock', async () => {
+  await blockBen();
+
+  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+
+  expect(await sendRequest('ben', 'ada')).toEqual({ status: 'pending' });
+});
+
+it('does not restore the friendship after an unblock', async () => {
+  await createFriendship(backend, 'ada', 'ben');
+  await blockBen();
+
+  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+
+  expect(await readFriendIds(backend, 'ben')).toEqual([]);
+});

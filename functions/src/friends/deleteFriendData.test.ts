@@ -1,0 +1,60 @@
+import { createFirestorePushSender } from '../push/firestorePushSender';
+import { createDeviceToken, createMoment } from '../testing/factories';
+import { readAllDocuments, readDocument } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { deleteFriendData } from './deleteFriendData';
+import { createFriendship, createUsers, readFriendIds } from './testing/friendFactories';
+
+const backend = setUpTestBackend();
+
+beforeEach(async () => {
+  jest
+    .spyOn(backend.pushSender, 'send')
+    .mockImplementation(createFirestorePushSender(backend).send);
+  await createUsers(backend, 'quinn', 'ben', 'cleo', 'dora');
+  await createDeviceToken(backend, 'ben');
+  await createFriendship(backend, 'ben', 'quinn');
+  await createFriendship(backend, 'ben', 'cleo');
+  await createMoment(backend, {
+    ownerId: 'ben',
+    visibility: 'friends',
+    taggedUserIds: ['quinn', 'cleo'],
+  });
+  await createMoment(backend, {
+    ownerId: 'ben',
+    localDate: '2027-03-01',
+    untaggedUserIds: ['quinn'],
+  });
+  await createMoment(backend, { ownerId: 'quinn', visibility: 'friends', taggedUserIds: ['ben'] });
+  await backend.call('getOrCreateInvite', 'quinn', {});
+  await backend.call('getOrCreateInvite', 'dora', {});
+  await backend.call('removeFriend', 'dora', { userId: 'quinn' });
+  await backend.call('blockUser', 'dora', { userId: 'quinn' });
+  await backend.call('reportUser', 'dora', { userId: 'quinn', reason: 'spam' });
+  await backend.call('reportUser', 'quinn', { userId: 'dora', reason: 'spam' });
+  await backend.call('sendFriendRequest', 'quinn', { userId: 'cleo' });
+  await backend.runTriggers();
+
+  await deleteFriendData(backend.firestore, 'quinn');
+});
+
+it('leaves the user only in the documents that the rest of the deletion removes', async () => {
+  const remainingPaths = Object.entries(await readAllDocuments(backend))
+    .filter(entry => JSON.stringify(entry).includes('quinn'))
+    .map(([path]) => path)
+    .filter(path => !path.startsWith('rateLimits/'));
+
+  expect(remainingPaths.sort()).toEqual([
+    'handles/quinn',
+    'moments/quinn_2027-03-05',
+    'profiles/quinn',
+    'users/quinn',
+  ]);
+});
+
+it('keeps the friendships and tags of other users', async () => {
+  expect(await readFriendIds(backend, 'ben')).toEqual(['cleo']);
+  expect(await readDocument(backend, 'moments/ben_2027-03-05')).toMatchObject({
+    taggedUserIds: ['cleo'],
+  });
+});

@@ -1,0 +1,117 @@
+import { DAY_MS, type Invite, MAX_FRIEND_COUNT } from '@fernday/domain';
+import { inviteStrings } from '@fernday/strings';
+
+import { expectRefusal, readCollection } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { LOOKUP_LIMIT } from './friendRateLimits';
+import {
+  createUsers,
+  exhaustRateLimit,
+  readFriendIds,
+  setFriendCount,
+} from './testing/friendFactories';
+
+const backend = setUpTestBackend();
+let invite: Invite;
+
+const acceptInvite = (userId: string, code = invite.code) =>
+  backend.call('acceptInvite', userId, { code });
+
+beforeEach(async () => {
+  await createUsers(backend, 'ada', 'ben', 'cleo');
+  invite = await backend.call('getOrCreateInvite', 'ada', {});
+});
+
+it('returns the same invite again', async () => {
+  expect(await backend.call('getOrCreateInvite', 'ada', {})).toEqual(invite);
+});
+
+it('gives each user a different code', async () => {
+  const otherInvite = await backend.call('getOrCreateInvite', 'ben', {});
+
+  expect(otherInvite.code).not.toBe(invite.code);
+});
+
+it('offers a new invite when the current one is about to expire', async () => {
+  backend.clock.setTime(invite.expiresAt - DAY_MS);
+
+  const nextInvite = await backend.call('getOrCreateInvite', 'ada', {});
+
+  expect(nextInvite.expiresAt).toBe(backend.clock.now().getTime() + 7 * DAY_MS);
+});
+
+it('names the inviter without starting a friendship', async () => {
+  const inviter = await backend.call('findInviter', 'ben', { code: invite.code });
+
+  expect(inviter.userId).toBe('ada');
+  expect(await readCollection(backend, 'friendships')).toEqual([]);
+});
+
+it('makes everyone who accepts it a friend of the inviter', async () => {
+  await acceptInvite('ben');
+  await acceptInvite('cleo');
+
+  expect(await readFriendIds(backend, 'ada')).toEqual(['ben', 'cleo']);
+});
+
+it('accepts the whole shared message in place of the code', async () => {
+  await acceptInvite('ben', inviteStrings.message('Ada', invite.code));
+
+  expect(await readFriendIds(backend, 'ben')).toEqual(['ada']);
+});
+
+it('treats a repeated accept as a success', async () => {
+  await acceptInvite('ben');
+
+  await expect(acceptInvite('ben')).resolves.toBeUndefined();
+});
+
+it('refuses an expired invite', async () => {
+  backend.clock.setTime(invite.expiresAt);
+
+  await expectRefusal(acceptInvite('ben'), 'invite-not-found');
+});
+
+it('refuses a revoked invite', async () => {
+  await backend.call('revokeInvites', 'ada', {});
+
+  await expectRefusal(acceptInvite('ben'), 'invite-not-found');
+});
+
+it('keeps an invite when another user revokes theirs', async () => {
+  await backend.call('revokeInvites', 'cleo', {});
+
+  await expect(acceptInvite('ben')).resolves.toBeUndefined();
+});
+
+it('refuses the inviter', () => expectRefusal(acceptInvite('ada'), 'user-is-self'));
+
+it('looks expired to a user whom the inviter blocked', async () => {
+  await backend.call('blockUser', 'ada', { userId: 'ben' });
+
+  await expectRefusal(acceptInvite('ben'), 'invite-not-found');
+});
+
+describe('after the inviter removes a friend', () => {
+  beforeEach(async () => {
+    await acceptInvite('ben');
+    await backend.call('removeFriend', 'ada', { userId: 'ben' });
+  });
+
+  it('does not let that person back in', () =>
+    expectRefusal(acceptInvite('ben'), 'invite-not-found'));
+
+  it('still works for others', () => expect(acceptInvite('cleo')).resolves.toBeUndefined());
+});
+
+it('keeps the inviter within the friend limit', async () => {
+  await setFriendCount(backend, 'ada', MAX_FRIEND_COUNT);
+
+  await expectRefusal(acceptInvite('ben'), 'other-friend-limit-reached');
+});
+
+it('is rate limited, so that codes cannot be guessed', async () => {
+  await exhaustRateLimit(backend, LOOKUP_LIMIT, 'ben');
+
+  await expectRefusal(acceptInvite('ben'), 'rate-limited');
+});
