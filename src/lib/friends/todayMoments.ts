@@ -46,9 +46,10 @@ export async function openTodayMoments(
   }
 
   function dropOutdatedMoments(): void {
-    const { value } = stored.store.getState();
-    if (value) {
-      publishMoments(value);
+    const moments = stored.store.getState().value ?? [];
+    const currentMoments = selectTodayMoments(moments, userStore.getState().friendIds, clock.now());
+    if (currentMoments.length < moments.length) {
+      stored.setValue(currentMoments);
     }
   }
 

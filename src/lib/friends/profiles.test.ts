@@ -1,0 +1,20 @@
+import { createTestServices } from '@/testing/createTestServices';
+
+import { getProfileQuery } from './profiles';
+import { openTestFriends } from './testing/openTestFriends';
+
+it.each([
+  ['a profile', 'ben', expect.objectContaining({ displayName: 'Ben' })],
+  ['the absence of a deleted profile', 'deleted', null],
+])('restores %s after a restart, without the network', async (_title, userId, expectedProfile) => {
+  const services = createTestServices();
+  const profileQuery = getProfileQuery(services, userId);
+  const firstSession = await openTestFriends(services);
+  await firstSession.queryClient.fetchQuery(profileQuery);
+  firstSession.close();
+  services.network.setOnline(false);
+
+  const { queryClient } = await openTestFriends(services);
+
+  expect(await queryClient.fetchQuery(profileQuery)).toEqual(expectedProfile);
+});

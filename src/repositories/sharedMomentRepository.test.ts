@@ -1,0 +1,121 @@
+import { addLocalDays, HOUR_MS, MAX_FRIEND_COUNT, type Moment } from '@fernday/domain';
+import { disableNetwork } from 'firebase/firestore';
+
+import { createMoment, createUser } from '../../functions/src/testing/factories';
+import { setUpTestBackend } from '../../functions/src/testing/testBackend';
+import { setUpTestClients } from '../../functions/src/testing/testClients';
+import type { FirebaseClients } from './firebaseClients';
+import {
+  createSharedMomentRepository,
+  type SharedMomentRepository,
+  STORY_PAGE_SIZE,
+} from './sharedMomentRepository';
+import { createRecordingObserver } from './testing/createRecordingObserver';
+
+const backend = setUpTestBackend();
+const { createClients } = setUpTestClients(backend);
+const FRIEND_IDS = Array.from({ length: MAX_FRIEND_COUNT }, (_, index) => `friend-${index}`);
+
+let clients: FirebaseClients;
+let repository: SharedMomentRepository;
+let unsubscribe: (() => void) | undefined;
+
+function createDraft(ownerId: string, fields: Partial<Moment> = {}) {
+  return createMoment(backend, {
+    ownerId,
+    visibility: 'friends',
+    sealAt: Date.now() + HOUR_MS,
+    ...fields,
+  });
+}
+
+beforeEach(async () => {
+  await createUser(backend, 'ada', { friendIds: FRIEND_IDS });
+  clients = createClients('ada');
+  repository = createSharedMomentRepository(clients);
+});
+afterEach(() => unsubscribe?.());
+
+describe('today’s moments of 25 friends', () => {
+  const EXPECTED_MOMENTS = [{ ownerId: 'friend-0' }, { ownerId: 'friend-24' }];
+
+  beforeEach(async () => {
+    await createDraft('friend-0');
+    await createDraft('friend-1', { visibility: 'private' });
+    await createDraft('friend-2', { sealAt: Date.now() - HOUR_MS });
+    await createDraft('friend-24', { visibility: 'globe' });
+    await createDraft('stranger', { visibility: 'globe' });
+  });
+
+  it('lists those that are shared and not sealed', async () => {
+    expect(await repository.listTodayMoments(FRIEND_IDS, new Date())).toMatchObject(
+      EXPECTED_MOMENTS,
+    );
+  });
+
+  it('lists none without friends', async () => {
+    expect(await repository.listTodayMoments([], new Date())).toEqual([]);
+  });
+
+  it('reports both visibilities in the first value of a subscription', async () => {
+    const observer = createRecordingObserver<Moment[]>();
+
+    unsubscribe = repository.subscribeToTodayMoments(FRIEND_IDS, new Date(), observer);
+
+    expect(await observer.waitForValue()).toMatchObject(EXPECTED_MOMENTS);
+  });
+
+  it('reports an error, not an empty day, while offline', async () => {
+    const observer = createRecordingObserver<Moment[]>();
+    await disableNetwork(clients.firestore);
+
+    unsubscribe = repository.subscribeToTodayMoments(FRIEND_IDS, new Date(), observer);
+
+    expect(await observer.waitForError()).toMatchObject({ reason: 'unreachable' });
+  });
+});
+
+describe('one moment', () => {
+  async function followTaggedMoment() {
+    const { id } = await createDraft('friend-0', { taggedUserIds: ['ada'] });
+    const observer = createRecordingObserver<Moment>();
+    unsubscribe = repository.subscribeToMoment(id, observer);
+    await observer.waitForValue();
+    return { id, observer };
+  }
+
+  it('reports the removal of the user’s tag', async () => {
+    const { id, observer } = await followTaggedMoment();
+
+    await repository.removeOwnTag(id);
+
+    const moment = await observer.waitForValue(({ taggedUserIds }) => taggedUserIds.length === 0);
+    expect(moment?.untaggedUserIds).toEqual(['ada']);
+  });
+
+  it('fails when the moment turns private', async () => {
+    const { id, observer } = await followTaggedMoment();
+
+    await backend.firestore.doc(`moments/${id}`).update({ visibility: 'private' });
+
+    expect(await observer.waitForError()).toMatchObject({ reason: 'permission-denied' });
+  });
+});
+
+it('pages a story, newest first and without private moments', async () => {
+  const expectedDates = Array.from({ length: STORY_PAGE_SIZE + 2 }, (_, index) =>
+    addLocalDays('2025-06-01', -index),
+  );
+  await createMoment(backend, { ownerId: 'friend-0', localDate: '2025-06-02' });
+  await Promise.all(
+    expectedDates.map(localDate =>
+      createMoment(backend, { ownerId: 'friend-0', localDate, visibility: 'friends' }),
+    ),
+  );
+
+  const firstPage = await repository.listStoryMoments('friend-0', null);
+  const secondPage = await repository.listStoryMoments('friend-0', firstPage.at(-1)!.localDate);
+
+  expect(firstPage).toHaveLength(STORY_PAGE_SIZE);
+  expect([...firstPage, ...secondPage].map(moment => moment.localDate)).toEqual(expectedDates);
+});
