@@ -1,7 +1,7 @@
 import type { PushPayload, PushSender } from '../functions/src/push/pushSender';
 import type { PushGateway } from '../src/platform/pushGateway';
 
-export interface SentPush {
+interface SentPush {
   token: string;
   payload: PushPayload;
 }
@@ -15,14 +15,14 @@ export interface FakePushGateway extends PushGateway {
   openNotification(url: string): void;
 }
 
-/** Records sends in memory. `onSend` can also record them where other processes can read them. */
-export function createFakePushSender(onSend?: (push: SentPush) => Promise<void>): FakePushSender {
+/** Records sends in memory, and passes them on to `nextSender` so that a running app gets them. */
+export function createFakePushSender(nextSender?: PushSender): FakePushSender {
   const sentPushes: SentPush[] = [];
   return {
     sentPushes,
     async send(token, payload) {
       sentPushes.push({ token, payload });
-      await onSend?.({ token, payload });
+      await nextSender?.send(token, payload);
     },
   };
 }

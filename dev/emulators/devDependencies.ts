@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -7,25 +5,26 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createSmtpMailer } from '../../functions/src/auth/smtpMailer';
 import { systemClock } from '../../functions/src/core/systemClock';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
 import { createFakeMediaStore } from '../fakeMediaStore';
 import { createFakePushSender } from '../fakePush';
 import { applyEmulatorEnvironment } from './emulatorEnvironment';
 import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from './ports';
-import { appendRecord } from './recordLog';
 import { getRunPaths } from './runPaths';
 
 /** Connects to the servers that `startEmulators` runs at `portOffset`, from any Node process. */
 export function createDevDependencies(portOffset: number): Dependencies {
   applyEmulatorEnvironment(portOffset);
   const ports = getEmulatorPorts(portOffset);
-  const { mediaDirectory, pushLogPath } = getRunPaths(portOffset);
+  const { mediaDirectory } = getRunPaths(portOffset);
   // Without serviceAccountId, the SDK asks the cloud metadata server for one.
   const app = initializeApp({ projectId: PROJECT_ID, serviceAccountId: 'emulator@example.test' });
+  const firestore = getFirestore(app);
 
   return {
     auth: getAuth(app),
     clock: systemClock,
-    firestore: getFirestore(app),
+    firestore,
     logger: console,
     mailer: createSmtpMailer({
       url: `smtp://${EMULATOR_HOST}:${ports.smtp}?ignoreTLS=true`,
@@ -36,9 +35,7 @@ export function createDevDependencies(portOffset: number): Dependencies {
       clock: systemClock,
       getBaseUrl: () => `http://${EMULATOR_HOST}:${ports.media}`,
     }),
-    pushSender: createFakePushSender(push =>
-      appendRecord(pushLogPath, { ...push, id: randomUUID(), sentAt: Date.now() }),
-    ),
+    pushSender: createFakePushSender(createFirestorePushSender({ clock: systemClock, firestore })),
     secret: 'development-secret',
   };
 }

@@ -5,7 +5,6 @@ interface RunPaths {
   runDirectory: string;
   mediaDirectory: string;
   emailLogPath: string;
-  pushLogPath: string;
   emulatorLogPath: string;
 }
 
@@ -16,7 +15,6 @@ export function getRunPaths(portOffset: number): RunPaths {
     runDirectory,
     mediaDirectory: join(runDirectory, 'media'),
     emailLogPath: join(runDirectory, 'emails.jsonl'),
-    pushLogPath: join(runDirectory, 'pushes.jsonl'),
     emulatorLogPath: join(runDirectory, 'emulators.log'),
   };
 }

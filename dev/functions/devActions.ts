@@ -1,26 +1,14 @@
-import type { SentPush } from '../fakePush';
-
-export interface RecordedPush extends SentPush {
-  id: string;
-  sentAt: number;
-}
-
 /** The actions share one callable, because the emulator runs a process for each function. */
 export type DevRequest =
   /** Returns the last sign-in code sent to `email`, or to anyone. */
   | { action: 'getLastCode'; email?: string }
-  | { action: 'listPushes'; userId: string }
   /** Ends the day of one user now, as midnight would. */
   | { action: 'sealToday'; userId: string }
   /** Runs the named scheduled jobs, or all of them. The emulator has no scheduler. */
-  | { action: 'runJobs'; jobNames?: string[] }
-  | { action: 'resetRateLimits' };
+  | { action: 'runJobs'; jobNames?: string[] };
 
 export interface DevResponses {
   getLastCode: { email: string; code: string } | null;
-  /** Oldest first. */
-  listPushes: { pushes: RecordedPush[] };
   sealToday: void;
   runJobs: void;
-  resetRateLimits: void;
 }

@@ -2,11 +2,10 @@ import { normalizeIdentifier } from '@fernday/domain';
 
 import type { Email } from '../../functions/src/auth/mailer';
 import type { FunctionDefinitions } from '../../functions/src/core/functionDefinitions';
-import { deleteDocuments } from '../../functions/src/core/paging';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { readRecords } from '../emulators/recordLog';
 import { getRunPaths } from '../emulators/runPaths';
-import type { DevRequest, DevResponses, RecordedPush } from './devActions';
+import type { DevRequest, DevResponses } from './devActions';
 import { expireDrafts } from './expireDrafts';
 
 const MIDNIGHT_JOB_NAMES = ['sealMoments', 'expireGlobePosts'];
@@ -26,11 +25,6 @@ async function getLastCode(
   return email ? { email: email.to, code: email.subject.replace(/\D/g, '') } : null;
 }
 
-async function listPushes(logPath: string, userId: string): Promise<DevResponses['listPushes']> {
-  const pushes = await readRecords<RecordedPush>(logPath);
-  return { pushes: pushes.filter(({ token }) => token.startsWith(`${userId}_`)) };
-}
-
 async function runJobs(definitions: FunctionDefinitions, jobNames?: string[]): Promise<void> {
   for (const name of jobNames ?? Object.keys(definitions)) {
     const definition = definitions[name];
@@ -44,18 +38,13 @@ export async function runDevAction(
   { definitions, dependencies, portOffset }: DevContext,
   request: DevRequest,
 ): Promise<DevResponses[DevRequest['action']]> {
-  const { emailLogPath, pushLogPath } = getRunPaths(portOffset);
   switch (request.action) {
     case 'getLastCode':
-      return getLastCode(emailLogPath, request.email);
-    case 'listPushes':
-      return listPushes(pushLogPath, request.userId);
+      return getLastCode(getRunPaths(portOffset).emailLogPath, request.email);
     case 'sealToday':
       await expireDrafts(dependencies, request.userId);
       return runJobs(definitions, MIDNIGHT_JOB_NAMES);
     case 'runJobs':
       return runJobs(definitions, request.jobNames);
-    case 'resetRateLimits':
-      return deleteDocuments(dependencies.firestore.collection('rateLimits'));
   }
 }

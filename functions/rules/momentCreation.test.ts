@@ -1,7 +1,7 @@
 import { DAY_MS, getLocalDate, HOUR_MS, LATE_UPLOAD_WINDOW_MS, MINUTE_MS } from '@fernday/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { buildDraft, PLACE } from './testing/momentData';
+import { buildDraft, PLACE, WEATHER } from './testing/momentData';
 import { setUpRulesTest } from './testing/rulesTest';
 
 const { server, ada, ben, signedOut } = setUpRulesTest();
@@ -29,6 +29,13 @@ describe('ownership', () => {
 });
 
 describe('fields', () => {
+  it('validates every optional field within the limit of 1,000 expressions a request', () => {
+    const video = { mediaType: 'video', mediaKey: `${draft.keyPrefix}b.mp4`, durationMs: 1 };
+    const details = { mood: 'stressed', note: 'Note', weather: WEATHER, place: PLACE };
+
+    return assertSucceeds(createMoment(draft, { ...video, ...details, visibility: 'globe' }));
+  });
+
   it.each([
     { state: 'sealed' },
     { taggedUserIds: ['ben'] },

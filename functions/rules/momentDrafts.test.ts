@@ -1,7 +1,7 @@
 import { HOUR_MS, MAX_NOTE_LENGTH, MAX_VIDEO_DURATION_MS, MOODS } from '@fernday/domain';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 
-import { buildDraft, PLACE, withUpdateTime } from './testing/momentData';
+import { buildDraft, PLACE, WEATHER, withUpdateTime } from './testing/momentData';
 import { setUpRulesTest } from './testing/rulesTest';
 
 const { server, ada, ben } = setUpRulesTest();
@@ -13,7 +13,6 @@ const VIDEO = {
   mediaKey: `${keyPrefix}b.mp4`,
   durationMs: MAX_VIDEO_DURATION_MS,
 };
-const WEATHER = { tempC: -3.5, symbol: 'snow', fetchedAt: new Date(0) };
 
 function updateDraft(fields: object): Promise<void> {
   return ada.update(path, withUpdateTime(fields));

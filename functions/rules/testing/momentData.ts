@@ -4,6 +4,7 @@ import { serverTimestamp } from 'firebase/firestore/lite';
 import { buildMoment, toDocumentData } from '../../src/testing/documentBuilders';
 
 export const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
+export const WEATHER = { tempC: -3.5, symbol: 'snow', fetchedAt: new Date(0) };
 
 /**
  * Returns a moment of ada as her phone would create it. Rules read the real clock, so tests give
