@@ -38,7 +38,7 @@ export const historyStrings = {
     moodFilter: 'Filter by mood',
     resultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
     noResultsTitle: 'No moments match',
-    noResultsBody: 'Try another word or a different mood.',
+    noResultsBody: 'Try another word or mood.',
     clear: 'Clear search',
   },
   year: {
@@ -67,7 +67,7 @@ export const recapStrings = {
   emptyTitles: { week: 'A quiet week', month: 'A quiet month', year: 'A quiet year' },
   emptyBody: 'One moment is all a poster needs.',
   allPrivateTitle: 'These are all “Only me”',
-  allPrivateBody: 'Include them below to make this poster.',
+  allPrivateBody: 'Include them to make a poster.',
   poster: {
     label: (period: string, momentCount: number): string =>
       `Poster for ${period}, ${formatCount(momentCount, 'moment')}`,

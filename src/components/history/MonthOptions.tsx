@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { Button } from '@/components/ui/Button';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useJournalMonths } from '@/hooks/useJournal';
@@ -19,7 +19,6 @@ import {
   listYearMonthKeys,
 } from '@/lib/history/calendarDates';
 
-import { LabelScrim } from './LabelScrim';
 import { YearStepper } from './YearStepper';
 
 interface MonthOptionsProps {
@@ -71,25 +70,21 @@ function MonthOption({ monthKey, isSelected, isDisabled, onPress }: MonthOptionP
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
-      className={clsx(
-        'w-1/4 rounded-[20px] border-2 p-0.5',
-        isSelected ? 'border-primary' : 'border-transparent',
-        isDisabled && 'opacity-40',
-      )}
+      className={clsx('w-1/4 pb-1.5', isDisabled && 'opacity-40')}
     >
-      <View className="aspect-square overflow-hidden rounded-button bg-secondary">
-        {coverEntry && <MediaImage media={coverEntry} />}
-        {coverEntry && <LabelScrim />}
-        <Text
-          variant="label"
-          weight="bold"
-          tone={coverEntry ? 'onMedia' : 'muted'}
-          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          className="px-2.5 pt-1.5"
-        >
-          {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
-        </Text>
+      <View
+        className={clsx(
+          'rounded-[20px] border-2 p-0.5',
+          isSelected ? 'border-primary' : 'border-transparent',
+        )}
+      >
+        <View className="aspect-[5/4] overflow-hidden rounded-button bg-secondary">
+          {coverEntry && <MediaImage media={coverEntry} />}
+        </View>
       </View>
+      <Text variant="label" tone={isSelected ? 'accent' : 'default'} className="text-center">
+        {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
+      </Text>
     </Touchable>
   );
 }

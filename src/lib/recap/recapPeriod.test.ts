@@ -1,4 +1,4 @@
-import { getPeriodName, getRecapPeriod } from './recapPeriod';
+import { getInitialRecapDate, getPeriodName, getRecapPeriod } from './recapPeriod';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -30,11 +30,25 @@ describe('getRecapPeriod', () => {
   });
 });
 
+describe('getInitialRecapDate', () => {
+  it('is today when the current month has a moment', () => {
+    expect(getInitialRecapDate(['2027-02', '2027-03'], '2027-03-05')).toBe('2027-03-05');
+  });
+
+  it('is the end of the latest month with a moment when the current month has none', () => {
+    expect(getInitialRecapDate(['2027-01', '2027-02'], '2027-03-01')).toBe('2027-02-28');
+  });
+
+  it('is today when there are no moments', () => {
+    expect(getInitialRecapDate([], '2027-03-05')).toBe('2027-03-05');
+  });
+});
+
 describe('getPeriodName', () => {
   it.each([
     ['week', '2027-08-04', { title: '2–8 Aug', subtitle: '2027' }],
     ['week', '2027-08-01', { title: '26 Jul – 1 Aug', subtitle: '2027' }],
-    ['week', '2027-01-01', { title: '28 Dec – 3 Jan', subtitle: '2026–2027' }],
+    ['week', '2027-01-01', { title: '28 Dec – 3 Jan', subtitle: '2027' }],
     ['month', '2027-09-15', { title: 'September', subtitle: '2027' }],
     ['year', '2027-09-15', { title: '2027' }],
   ] as const)('names the %s of %s as %j', (unit, localDate, expectedName) => {

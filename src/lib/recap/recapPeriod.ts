@@ -1,4 +1,4 @@
-import { getMonthKey, listMonthDates, type LocalDate } from '@fernday/domain';
+import { getMonthKey, listMonthDates, type LocalDate, type MonthKey } from '@fernday/domain';
 import { formatLocalDate } from '@fernday/strings';
 
 import {
@@ -40,22 +40,28 @@ export function getRecapPeriod(
   return { unit, dates, startDate: dates[0] ?? localDate, endDate: dates.at(-1) ?? localDate };
 }
 
+/** Returns the last date, up to `today`, of the latest month that has a moment. */
+export function getInitialRecapDate(monthKeys: readonly MonthKey[], today: LocalDate): LocalDate {
+  const dates = listMonthDates(monthKeys.at(-1) ?? getMonthKey(today));
+  return dates.findLast(localDate => localDate <= today) ?? today;
+}
+
 interface PeriodName {
   /** "2–8 Aug", "September" or "2027". */
   title: string;
-  /** The year or years of a week or month. */
+  /** The year in which a week or month ends. */
   subtitle?: string;
 }
 
 export function getPeriodName({ unit, startDate, endDate }: RecapPeriod): PeriodName {
-  const years = [...new Set([startDate, endDate].map(getYear))].join('–');
+  const year = String(getYear(endDate));
   switch (unit) {
     case 'week':
-      return { title: formatDateRange(startDate, endDate), subtitle: years };
+      return { title: formatDateRange(startDate, endDate), subtitle: year };
     case 'month':
-      return { title: formatLocalDate(startDate, 'month'), subtitle: years };
+      return { title: formatLocalDate(startDate, 'month'), subtitle: year };
     case 'year':
-      return { title: years };
+      return { title: year };
   }
 }
 

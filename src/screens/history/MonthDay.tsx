@@ -7,9 +7,9 @@ import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { LabelScrim } from '@/components/history/LabelScrim';
 import { MediaImage } from '@/components/moment/MediaImage';
 import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
+import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
@@ -18,6 +18,7 @@ import { useOpenMoment } from '@/hooks/useOpenMoment';
 import { getDayOfMonth } from '@/lib/history/calendarDates';
 import { formatDayLabel } from '@/lib/history/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { FIXED_COLORS } from '@/theme/fixedColors';
 
 const MARK_CLASS =
   'absolute bottom-0.5 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/60';
@@ -63,7 +64,13 @@ function KeptDay({ entry, label, isToday }: KeptDayProps): ReactNode {
     <Touchable aria-label={label} onPress={() => openMoment(entry)} className="flex-1 p-0.5">
       <View className="flex-1 overflow-hidden rounded-cell bg-muted p-px">
         <MediaImage media={entry} />
-        <LabelScrim />
+        <Gradient
+          topColor={FIXED_COLORS.black}
+          bottomColor={FIXED_COLORS.black}
+          topOpacity={0.65}
+          bottomOpacity={0}
+          className="inset-x-0 top-0 h-10"
+        />
         <DayNumber localDate={localDate} tone="onMedia" />
         {syncStatus.kind !== 'saved' && (
           <View className={clsx(MARK_CLASS, 'left-0.5')}>

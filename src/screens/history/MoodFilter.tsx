@@ -30,7 +30,7 @@ export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactN
       aria-label={historyStrings.search.moodFilter}
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="grow gap-0.5 px-3.5"
+      contentContainerClassName="grow px-4"
     >
       {MOODS.map(mood => {
         const isSelected = selectedMoods.includes(mood);
@@ -42,7 +42,7 @@ export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactN
             aria-label={moodNames[mood]}
             onPress={() => toggleMood(mood)}
             className={clsx(
-              'min-w-14 grow items-center rounded-input border-[1.5px] px-0.5 py-1.5',
+              'min-w-11 grow items-center rounded-input border-[1.5px] px-0.5 py-1.5',
               isSelected ? 'border-primary bg-accent' : 'border-transparent',
             )}
           >

@@ -45,7 +45,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
         aria-label={historyStrings.month.label(monthKey, entries?.length ?? 0)}
         disabled={!isMonthInRange(monthKey, monthRange)}
         onPress={() => onOpen(monthKey)}
-        className="absolute inset-0 px-1.5"
+        className="absolute inset-0 px-2"
       >
         <Text
           variant="caption"
@@ -57,7 +57,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
         </Text>
       </Touchable>
       <StaggeredFadeIn index={index} isReady={entries !== undefined}>
-        <View className="flex-row flex-wrap px-[5px] pt-[22px]" style={PASS_THROUGH_STYLE}>
+        <View className="flex-row flex-wrap px-[7px] pt-[22px]" style={PASS_THROUGH_STYLE}>
           {cells.map((localDate, cellIndex) =>
             localDate === null ? (
               <YearSpacer key={cellIndex} />

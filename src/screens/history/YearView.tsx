@@ -32,7 +32,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
         maxIndex={getYear(lastMonthKey)}
         onChange={setYear}
         renderPage={pageYear => (
-          <View className="flex-row flex-wrap gap-y-1.5 px-2.5">
+          <View className="flex-row flex-wrap gap-y-3 px-3">
             {listYearMonthKeys(pageYear).map((monthKey, index) => (
               <YearMonth key={monthKey} monthKey={monthKey} index={index} onOpen={onOpenMonth} />
             ))}

@@ -3,11 +3,12 @@ import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
+import { useBottomBar } from '@/hooks/useBottomBar';
 import type { Recap } from '@/lib/recap/buildRecap';
 import type { PosterImageLoader } from '@/lib/recap/posterImageLoader';
 import { POSTER_SIZE } from '@/lib/recap/posterLayout';
@@ -15,7 +16,9 @@ import { POSTER_SIZE } from '@/lib/recap/posterLayout';
 import { Poster } from './Poster';
 
 const HORIZONTAL_MARGIN = 16;
-const MAX_SCREEN_HEIGHT_FRACTION = 0.53;
+/** The height of the header and of the controls above and below the poster. */
+const CONTROLS_HEIGHT = 232;
+const MIN_SCALE = 0.5;
 
 interface PosterPreviewProps {
   /** Undefined while it loads. */
@@ -26,11 +29,7 @@ interface PosterPreviewProps {
 
 /** Shows the same view that is captured for sharing, scaled to fit the screen. */
 export function PosterPreview({ recap, posterRef, imageLoader }: PosterPreviewProps): ReactNode {
-  const frame = useSafeAreaFrame();
-  const scale = Math.min(
-    (frame.width - 2 * HORIZONTAL_MARGIN) / POSTER_SIZE.width,
-    (frame.height * MAX_SCREEN_HEIGHT_FRACTION) / POSTER_SIZE.height,
-  );
+  const scale = usePosterScale();
   const size = { width: POSTER_SIZE.width * scale, height: POSTER_SIZE.height * scale };
 
   if (!recap) {
@@ -53,6 +52,16 @@ export function PosterPreview({ recap, posterRef, imageLoader }: PosterPreviewPr
       </View>
     </View>
   );
+}
+
+/** Returns the largest scale that keeps the "Only me" switch on screen below the poster. */
+function usePosterScale(): number {
+  const { width, height } = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const { contentPadding } = useBottomBar();
+  const widthScale = (width - 2 * HORIZONTAL_MARGIN) / POSTER_SIZE.width;
+  const heightScale = (height - insets.top - contentPadding - CONTROLS_HEIGHT) / POSTER_SIZE.height;
+  return Math.max(Math.min(widthScale, heightScale), MIN_SCALE);
 }
 
 function EmptyPoster({ recap, minHeight }: { recap: Recap; minHeight: number }): ReactNode {

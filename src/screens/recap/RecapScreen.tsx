@@ -1,4 +1,3 @@
-import type { LocalDate } from '@fernday/domain';
 import { recapStrings } from '@fernday/strings';
 import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -8,8 +7,14 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/useClock';
+import { useJournalSummary } from '@/hooks/useJournal';
 import { useFirstWeekday } from '@/hooks/useLocale';
-import { getRecapPeriod, RECAP_UNITS, type RecapUnit } from '@/lib/recap/recapPeriod';
+import {
+  getInitialRecapDate,
+  getRecapPeriod,
+  RECAP_UNITS,
+  type RecapUnit,
+} from '@/lib/recap/recapPeriod';
 
 import { PosterPreview } from './PosterPreview';
 import { RecapNotice } from './RecapNotice';
@@ -23,9 +28,10 @@ const UNIT_SEGMENTS = RECAP_UNITS.map(value => ({ value, label: recapStrings.uni
 export function RecapScreen(): ReactNode {
   const today = useToday();
   const firstWeekday = useFirstWeekday();
+  const { monthKeys } = useJournalSummary();
   const posterRef = useRef<View>(null);
   const [unit, setUnit] = useState<RecapUnit>('month');
-  const [selectedDate, setSelectedDate] = useState<LocalDate>(today);
+  const [selectedDate, setSelectedDate] = useState(() => getInitialRecapDate(monthKeys, today));
   const [includesPrivate, setIncludesPrivate] = useState(true);
   const period = getRecapPeriod(unit, selectedDate, firstWeekday);
   const recap = useRecap(period, includesPrivate);

@@ -21,7 +21,7 @@ export function RecapStepper({ period, selectedDate, onSelect }: RecapStepperPro
   const today = useToday();
   const { firstMonthKey } = useMonthRange();
   const { unit, startDate, endDate } = period;
-  const title = <PeriodTitle {...getPeriodName(period)} />;
+  const { title, subtitle } = getPeriodName(period);
   return (
     <View className="px-1">
       <PeriodStepper
@@ -31,13 +31,13 @@ export function RecapStepper({ period, selectedDate, onSelect }: RecapStepperPro
         onStep={offset => onSelect(addLocalDays(offset < 0 ? startDate : endDate, offset))}
       >
         {unit === 'year' ? (
-          title
+          <PeriodTitle title={title} />
         ) : (
           <MonthPicker
             monthKey={getMonthKey(selectedDate)}
             onSelect={monthKey => onSelect(getMonthStart(monthKey))}
           >
-            {title}
+            <PeriodTitle title={title} subtitle={unit === 'month' ? subtitle : undefined} />
           </MonthPicker>
         )}
       </PeriodStepper>

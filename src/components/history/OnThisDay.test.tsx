@@ -1,0 +1,45 @@
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { pressButton, renderApp } from '@/testing/renderApp';
+
+it('is absent when no moment is from a month or a year ago', async () => {
+  const services = createTestServices();
+  services.server.seedMoment({ localDate: '2026-03-04' });
+
+  await renderApp(services);
+
+  expect(screen.queryByText('On this day')).toBeNull();
+});
+
+it('opens the moment from a month ago, also when today has been captured', async () => {
+  const services = createTestServices();
+  services.server.seedMoment({ localDate: '2027-02-05', note: 'Pancakes' });
+  services.server.seedMoment({ localDate: '2027-03-05' });
+  await renderApp(services);
+
+  await pressButton('A month ago, 5 February');
+
+  expect(screen.getByText('Pancakes')).toBeOnTheScreen();
+});
+
+it('shows 28 and 29 February 2028 with their true dates on 28 February 2029', async () => {
+  const services = createTestServices();
+  services.clock.setTime('2029-02-28T12:00:00Z');
+  services.server.seedMoment({ localDate: '2028-02-28' });
+  services.server.seedMoment({ localDate: '2028-02-29' });
+
+  await renderApp(services);
+
+  expect(screen.getByRole('button', { name: 'A year ago, 28 Feb 2028' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'A year ago, 29 Feb 2028' })).toBeOnTheScreen();
+});
+
+it('leaves out a day that is hidden from memories', async () => {
+  const services = createTestServices({ user: { hiddenDates: ['2026-03-05'] } });
+  services.server.seedMoment({ localDate: '2026-03-05' });
+
+  await renderApp(services);
+
+  expect(screen.queryByText('On this day')).toBeNull();
+});

@@ -1,0 +1,69 @@
+import type { Moment } from '@fernday/domain';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { enterText, pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
+
+import { openCalendar } from './testing/openCalendar';
+
+const MOMENTS: Partial<Moment>[] = [
+  { localDate: '2027-03-02', mood: 'happy', note: 'Note: rain all day' },
+  { localDate: '2027-02-10', mood: 'calm', note: 'Note: river walk' },
+  { localDate: '2024-06-09', mood: 'happy', note: 'Note: Café with Jo' },
+];
+
+async function openTimeline(services = createTestServices()) {
+  await openCalendar(MOMENTS, services);
+  await pressControl('radio', 'Timeline');
+  return services;
+}
+
+function listRowLabels(): string[] {
+  return screen.queryAllByLabelText(/Note: /).map(row => row.props.accessibilityLabel);
+}
+
+it('lists moments newest first', async () => {
+  await openTimeline();
+
+  expect(listRowLabels().slice(0, 2)).toEqual([
+    'Tuesday 2 March, photo, happy. Note: rain all day',
+    'Wednesday 10 February, photo, calm. Note: river walk',
+  ]);
+});
+
+it('shows times on a 12-hour clock when the phone does', async () => {
+  const services = createTestServices();
+  services.locale.uses24HourClock.mockReturnValue(false);
+
+  await openTimeline(services);
+
+  expect(screen.getByLabelText(/rain all day/)).toHaveTextContent(/Only me · 9:00 AM/);
+});
+
+describe('search without a network', () => {
+  beforeEach(async () => {
+    const { network } = await openTimeline();
+    await runAndSettle(() => network.setOnline(false));
+    await pressButton('Search and filter');
+  });
+
+  it('finds a note from years ago, ignoring case and accents', async () => {
+    await enterText('Search your notes', 'CAFE');
+
+    expect(listRowLabels()).toEqual([expect.stringContaining('Café with Jo')]);
+  });
+
+  it('filters by mood', async () => {
+    await pressControl('checkbox', 'Calm');
+
+    expect(listRowLabels()).toEqual([expect.stringContaining('river walk')]);
+  });
+
+  it('offers to clear a search that finds nothing', async () => {
+    await enterText('Search your notes', 'zeppelin');
+
+    await pressButton('Clear search');
+
+    expect(screen.getByLabelText(/rain all day/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,163 @@
+import { AppError, type Moment } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { openCalendar } from '@/screens/history/testing/openCalendar';
+import { createTestServices } from '@/testing/createTestServices';
+import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
+
+const SHARED_PHOTO: Partial<Moment> = { localDate: '2027-03-01', visibility: 'friends' };
+const PRIVATE_VIDEO: Partial<Moment> = { localDate: '2027-03-02', mediaType: 'video' };
+const PRIVATE_SWITCH_LABEL = 'Include “Only me” moments';
+
+async function openRecap(moments: Partial<Moment>[], services = createTestServices()) {
+  await openCalendar(moments, services);
+  await pressButton('Recap');
+  return services;
+}
+
+function loadImages(images = screen.getAllByTestId('poster-image')): Promise<void> {
+  return runAndSettle(() => images.forEach(image => fireEvent(image, 'load')));
+}
+
+function expectPoster(description: string): void {
+  expect(screen.getByRole('img', { name: `Poster for ${description}` })).toBeOnTheScreen();
+}
+
+describe('content', () => {
+  it('leaves out "Only me" moments on request', async () => {
+    await openRecap([SHARED_PHOTO, PRIVATE_VIDEO]);
+    expectPoster('March 2027, 2 moments');
+
+    await pressControl('switch', PRIVATE_SWITCH_LABEL);
+
+    expectPoster('March 2027, 1 moment');
+  });
+
+  it('leaves out a day that is hidden from memories', async () => {
+    const services = createTestServices({ user: { hiddenDates: ['2027-03-02'] } });
+
+    await openRecap([SHARED_PHOTO, PRIVATE_VIDEO], services);
+
+    expectPoster('March 2027, 1 moment');
+  });
+
+  it('has nothing to share when every moment is left out', async () => {
+    await openRecap([PRIVATE_VIDEO]);
+
+    await pressControl('switch', PRIVATE_SWITCH_LABEL);
+
+    expect(screen.getByText('These are all “Only me”')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share poster' })).toBeDisabled();
+  });
+
+  it('steps back as far as the first year', async () => {
+    await openRecap([{ localDate: '2026-06-09' }, SHARED_PHOTO]);
+
+    await pressControl('radio', 'Year');
+    await pressButton('Previous year');
+
+    expectPoster('2026, 1 moment');
+    expect(screen.getByRole('button', { name: 'Previous year' })).toBeDisabled();
+  });
+
+  it('starts a week on the first weekday of the phone', async () => {
+    const services = createTestServices();
+    services.locale.getFirstWeekday.mockReturnValue(0);
+    await openRecap([{ localDate: '2027-02-28' }, SHARED_PHOTO], services);
+
+    await pressControl('radio', 'Week');
+
+    expectPoster('28 Feb – 6 Mar 2027, 2 moments');
+  });
+
+  it.each([
+    { captureZone: 'Pacific/Pago_Pago', phoneZone: 'Pacific/Kiritimati' },
+    { captureZone: 'Pacific/Kiritimati', phoneZone: 'Pacific/Pago_Pago' },
+  ])(
+    'keeps 17 January from $captureZone on its date in $phoneZone',
+    async ({ captureZone, phoneZone }) => {
+      const services = createTestServices();
+      services.clock.setTime('2027-01-20T12:00:00Z');
+      services.clock.setTimeZone(phoneZone);
+
+      await openRecap([{ localDate: '2027-01-17', timeZone: captureZone }], services);
+
+      expect(screen.getByText('17 Jan')).toBeOnTheScreen();
+    },
+  );
+});
+
+describe('images', () => {
+  it('shows progress, and no share button, until every image is drawn', async () => {
+    await openRecap([SHARED_PHOTO, PRIVATE_VIDEO]);
+
+    await loadImages(screen.getAllByTestId('poster-image').slice(1));
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+    expect(screen.queryByRole('button', { name: 'Share poster' })).toBeNull();
+  });
+
+  async function openUncachedMonthOffline() {
+    const services = await openRecap([{ localDate: '2027-02-10' }, SHARED_PHOTO]);
+    await runAndSettle(() => services.network.setOnline(false));
+    await pressButton('Previous month');
+    return services;
+  }
+
+  it('reports an image that is unavailable offline, and still allows sharing', async () => {
+    await openUncachedMonthOffline();
+
+    expect(screen.getByText('1 picture didn’t load')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share poster' })).toBeEnabled();
+  });
+
+  it('fetches a missing image after a reconnect', async () => {
+    const { network } = await openUncachedMonthOffline();
+
+    await runAndSettle(() => network.setOnline(true));
+
+    expect(screen.getByTestId('poster-image')).toBeOnTheScreen();
+  });
+});
+
+describe('sharing', () => {
+  it('passes a capture 1,080 pixels wide to the share sheet', async () => {
+    const { shareSheet, viewCapture } = await openRecap([SHARED_PHOTO]);
+    viewCapture.captureView.mockResolvedValue('/cache/poster.png');
+    await loadImages();
+
+    await pressButton('Share poster');
+
+    expect(viewCapture.captureView).toHaveBeenCalledWith(expect.anything(), {
+      widthPx: 1080,
+      heightPx: 1350,
+    });
+    expect(shareSheet.shareFile).toHaveBeenCalledWith({
+      path: '/cache/poster.png',
+      fileName: 'fernday-month-2027-03-01.png',
+      contentType: 'image/png',
+    });
+  });
+
+  it('removes the temporary file afterwards', async () => {
+    const { fileSystem, viewCapture } = await openRecap([SHARED_PHOTO]);
+    const posterPath = fileSystem.createTemporaryFile('poster', 'png');
+    viewCapture.captureView.mockResolvedValue(posterPath);
+    await loadImages();
+
+    await pressButton('Share poster');
+
+    expect(fileSystem.files.has(posterPath)).toBe(false);
+  });
+
+  it('says why a capture failed', async () => {
+    const { viewCapture } = await openRecap([SHARED_PHOTO]);
+    viewCapture.captureView.mockRejectedValue(new AppError('storage-full', 'The disk is full'));
+    await loadImages();
+
+    await pressButton('Share poster');
+
+    expect(screen.getByText(errorMessages['storage-full'])).toBeOnTheScreen();
+  });
+});
