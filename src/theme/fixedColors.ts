@@ -22,12 +22,12 @@ export type BadgeColor = keyof typeof BADGE_COLORS;
 /** The glass surface on phones without system glass. */
 export const GLASS_FALLBACK_STYLES = {
   light: {
-    backgroundColor: 'rgba(255,253,250,0.94)',
+    backgroundColor: 'rgba(255,253,250,0.96)',
     borderColor: 'rgba(255,255,255,0.82)',
     borderWidth: 1,
   },
   dark: {
-    backgroundColor: 'rgba(42,41,39,0.94)',
+    backgroundColor: 'rgba(42,41,39,0.96)',
     borderColor: 'rgba(255,255,255,0.18)',
     borderWidth: 1,
   },

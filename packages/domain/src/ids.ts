@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { localDateSchema } from './dates';
+
 /** Excludes "_" and "/", which separate the parts of document ids and media keys. */
 export const USER_ID_PATTERN = '[A-Za-z0-9-]{1,64}';
 export const LOCAL_DATE_PATTERN = '\\d{4}-\\d{2}-\\d{2}';
@@ -8,7 +10,8 @@ export const userIdSchema = z.string().regex(new RegExp(`^${USER_ID_PATTERN}$`))
 
 export const momentIdSchema = z
   .string()
-  .regex(new RegExp(`^${USER_ID_PATTERN}_${LOCAL_DATE_PATTERN}$`));
+  .regex(new RegExp(`^${USER_ID_PATTERN}_${LOCAL_DATE_PATTERN}$`))
+  .refine(momentId => localDateSchema.safeParse(parseMomentId(momentId).localDate).success);
 
 /** The id contains the date, which lets the rules enforce one moment per owner and day. */
 export function getMomentId(ownerId: string, localDate: string): string {
