@@ -8,14 +8,21 @@ injectData(require('../.cache/native-styles.json'));
 // A warning from React or a library fails the test that caused it.
 const CONSOLE_METHOD_NAMES = ['warn', 'error'];
 
+// bottom-sheet logs this because the test renderer creates no native views.
+const MISSING_NODE_HANDLE_WARNING = "Couldn't find the scrollable node handle id!";
+
 beforeEach(() => {
   CONSOLE_METHOD_NAMES.forEach(methodName => jest.spyOn(console, methodName).mockImplementation());
 });
 
 afterEach(() => {
-  const calls = CONSOLE_METHOD_NAMES.flatMap(methodName => console[methodName].mock.calls);
+  const unexpectedMessage = CONSOLE_METHOD_NAMES.flatMap(
+    methodName => console[methodName].mock.calls,
+  )
+    .map(args => format(...args))
+    .find(message => message !== MISSING_NODE_HANDLE_WARNING);
   jest.restoreAllMocks();
-  if (calls.length > 0) {
-    throw new Error(`Unexpected console output: ${format(...calls[0])}`);
+  if (unexpectedMessage !== undefined) {
+    throw new Error(`Unexpected console output: ${unexpectedMessage}`);
   }
 });

@@ -52,9 +52,11 @@ export function pressButton(name: string | RegExp): Promise<void> {
   return pressControl('button', name);
 }
 
+export function getTextInput(label: string) {
+  return screen.getAllByLabelText(label).find(element => String(element.type) === 'TextInput')!;
+}
+
 export function enterText(label: string, text: string): Promise<void> {
-  const input = screen
-    .getAllByLabelText(label)
-    .find(element => String(element.type) === 'TextInput');
-  return runAndSettle(() => fireEvent.changeText(input!, text));
+  const input = getTextInput(label);
+  return runAndSettle(() => fireEvent.changeText(input, text));
 }

@@ -1,0 +1,157 @@
+import { FRIENDS_LINK, getMomentLink, TODAY_LINK } from '@fernday/domain';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAndSettle,
+} from '@/testing/renderApp';
+import { renderWithMoment } from '@/testing/renderMoment';
+
+const BEN_LINK = getMomentLink('ben_2027-03-05');
+const CLEO_LINK = getMomentLink('cleo_2027-03-05');
+
+function renderWithFriendMoments(options?: Parameters<typeof createTestServices>[0]) {
+  const services = createTestServices({ user: { friendIds: ['ben', 'cleo'] }, ...options });
+  services.server.seedMoment({ ownerId: 'ben', visibility: 'friends', note: 'From Ben' });
+  services.server.seedMoment({ ownerId: 'cleo', visibility: 'friends', note: 'From Cleo' });
+  return renderApp(services);
+}
+
+function expectSelectedTab(name: string) {
+  expect(screen.getByRole('tab', { name })).toBeSelected();
+}
+
+describe('start-up', () => {
+  it('hides the splash screen', async () => {
+    const { splashScreen } = await renderApp();
+
+    expect(splashScreen.hide).toHaveBeenCalled();
+  });
+
+  it('shows today’s moment after an offline restart', async () => {
+    const services = await renderWithMoment({ note: 'Fog' });
+    await runAndSettle(() => services.network.setOnline(false));
+
+    await restartApp(services);
+
+    expect(screen.getByText('Fog')).toBeOnTheScreen();
+  });
+});
+
+describe('a moment link', () => {
+  it('opens the moment on a cold start', async () => {
+    await renderWithFriendMoments({ initialUrl: BEN_LINK });
+
+    expect(screen.getByText('From Ben')).toBeOnTheScreen();
+  });
+
+  it('returns to Today from a cold start', async () => {
+    await renderWithFriendMoments({ initialUrl: BEN_LINK });
+
+    await pressButton('Back');
+
+    expectSelectedTab('Today');
+  });
+
+  it.each(['Calendar', 'Friends', 'Globe'])(
+    'returns to Today when it opens over %s',
+    async tabName => {
+      const { links } = await renderWithFriendMoments();
+      await pressControl('tab', tabName);
+      await runAndSettle(() => links.openUrl(BEN_LINK));
+
+      await pressButton('Back');
+
+      expectSelectedTab('Today');
+    },
+  );
+
+  it('replaces the moment of the previous link', async () => {
+    const { links } = await renderWithFriendMoments({ initialUrl: BEN_LINK });
+    await runAndSettle(() => links.openUrl(CLEO_LINK));
+    expect(screen.getByText('From Cleo')).toBeOnTheScreen();
+
+    await pressButton('Back');
+
+    expectSelectedTab('Today');
+  });
+
+  it('opens the same moment twice in a row', async () => {
+    const { links } = await renderWithFriendMoments({ initialUrl: BEN_LINK });
+    await pressButton('Back');
+
+    await runAndSettle(() => links.openUrl(BEN_LINK));
+
+    expect(screen.getByText('From Ben')).toBeOnTheScreen();
+  });
+
+  it('closes a sheet that was open', async () => {
+    const { links } = await renderWithMoment();
+    await pressButton('Mood');
+
+    await runAndSettle(() => links.openUrl(BEN_LINK));
+
+    expect(screen.queryByText('How did today feel?')).toBeNull();
+  });
+
+  it.each(['ada_2027-03-05', 'ben_2027-03-04'])(
+    'says that the missing moment %s is no longer available',
+    async momentId => {
+      await renderWithFriendMoments({ initialUrl: getMomentLink(momentId) });
+
+      expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
+    },
+  );
+
+  it('waits for sign-in, across a restart', async () => {
+    const services = await renderWithFriendMoments({ isSignedIn: false });
+    await runAndSettle(() => services.links.openUrl(BEN_LINK));
+    await restartApp(services);
+
+    await runAndSettle(() =>
+      services.repositories.auth.signInWithCode('ada@example.com', TEST_SIGN_IN_CODE),
+    );
+
+    expect(screen.getByText('From Ben')).toBeOnTheScreen();
+  });
+});
+
+describe('a notification', () => {
+  it('opens the existing draft when it is an old reminder', async () => {
+    const { notifications } = await renderWithMoment({ note: 'Fog' });
+    await pressButton('Settings');
+
+    await runAndSettle(() => notifications.openNotification(TODAY_LINK));
+
+    expect(screen.getByRole('button', { name: 'Edit note: Fog' })).toBeOnTheScreen();
+  });
+
+  it('opens Friends when it is a pushed friend request', async () => {
+    const { pushGateway } = await renderApp();
+
+    await runAndSettle(() => pushGateway.openNotification(FRIENDS_LINK));
+
+    expectSelectedTab('Friends');
+  });
+});
+
+describe('the error boundary', () => {
+  it('offers a way back to Today after a screen fails to render', async () => {
+    const { locale } = await renderWithMoment();
+    locale.getFirstWeekday.mockImplementation(() => {
+      throw new Error('The locale is unavailable');
+    });
+    await pressControl('tab', 'Calendar');
+    // React logs the error that the boundary caught.
+    jest.mocked(console.error).mockClear();
+
+    await pressButton('Back to Today');
+
+    expectSelectedTab('Today');
+  });
+});
