@@ -9,11 +9,11 @@ import {
   type PendingCapture,
   type PendingChange,
 } from './pendingChange';
+import { planCapture } from './planCapture';
 import { addRejection, removeRejections } from './rejections';
 import { runMomentTransaction, throwContentError } from './runMomentTransaction';
 import type { SyncContext } from './syncContext';
 import { NO_WRITE } from './writePlans';
-import { planCapture } from './planCapture';
 
 /**
  * Commits `capture` with the details beside it, or settles it against the server's copy. Without

@@ -15,8 +15,8 @@ import {
   type PendingCapture,
   type PendingChange,
 } from './pendingChange';
-import type { SyncContext } from './syncContext';
 import { type CapturePlan, planCapture } from './planCapture';
+import type { SyncContext } from './syncContext';
 
 type Step = Task['run'];
 

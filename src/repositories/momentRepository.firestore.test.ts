@@ -1,0 +1,48 @@
+import fc from 'fast-check';
+import { disableNetwork, Timestamp } from 'firebase/firestore';
+
+import { createMoment, createUser } from '../../functions/src/testing/factories';
+import { setUpTestBackend } from '../../functions/src/testing/testBackend';
+import { setUpTestClients } from '../../functions/src/testing/testClients';
+import { toExactTimestamp } from './momentDocuments';
+import { createMomentRepository } from './momentRepository';
+
+const backend = setUpTestBackend();
+const { createClients } = setUpTestClients(backend);
+
+it('converts the milliseconds of any Firestore timestamp back to that timestamp', () => {
+  const property = fc.property(fc.nat(2_100_000_000), fc.nat(999_999), (seconds, microseconds) => {
+    const timestamp = new Timestamp(seconds, microseconds * 1_000);
+
+    return toExactTimestamp(timestamp.toMillis()).isEqual(timestamp);
+  });
+
+  fc.assert(property, { seed: 1, numRuns: 10_000 });
+});
+
+it('skips a malformed document without ending the pages', async () => {
+  await createUser(backend, 'ada');
+  const { id } = await createMoment(backend, { ownerId: 'ada', localDate: '2025-01-02' });
+  await createMoment(backend, { ownerId: 'ada', localDate: '2025-01-03' });
+  await backend.firestore.doc(`moments/${id}`).update({ mood: 'unheard-of' });
+
+  const page = await createMomentRepository(createClients('ada')).listMoments(
+    'ada',
+    '2026-01-01',
+    2,
+  );
+
+  expect(page).toMatchObject({
+    moments: [{ localDate: '2025-01-03' }],
+    nextBeforeDate: '2025-01-02',
+  });
+});
+
+it('fails a page offline instead of returning an empty one from the cache', async () => {
+  const clients = createClients('ada');
+  await disableNetwork(clients.firestore);
+
+  const page = createMomentRepository(clients).listMoments('ada', '2026-01-01', 2);
+
+  await expect(page).rejects.toMatchObject({ reason: 'unreachable' });
+});
