@@ -11,7 +11,7 @@ export const signInStrings = {
   code: {
     title: 'Check your email',
     sentTo: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
-    hint: 'It works for 10 minutes. Not there? Look in your spam folder.',
+    hint: 'It works for 10 minutes. Not there? Check your spam.',
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',

@@ -6,8 +6,6 @@ import {
   type Weather,
 } from '@fernday/domain';
 
-import { formatCount } from './common';
-
 export const moodNames: Record<Mood, string> = {
   happy: 'Happy',
   calm: 'Calm',
@@ -91,10 +89,12 @@ export const momentStrings = {
     title: 'Who can see this?',
     change: (visibility: Visibility): string => `Visible to: ${visibilityNames[visibility]}`,
     privateHint: 'Only you can see this moment.',
-    friendsHint: (friendCount: number): string =>
-      friendCount === 0
-        ? 'Friends you add will see this moment.'
-        : `Your ${formatCount(friendCount, 'friend')} can see this moment.`,
+    friendsHint(friendCount: number): string {
+      if (friendCount === 0) {
+        return 'Friends you add will see this moment.';
+      }
+      return `Your ${friendCount === 1 ? 'friend' : `${friendCount} friends`} can see this moment.`;
+    },
     globeNeedsLocation: 'The globe needs location, which is off.',
     globeNeedsPlace: 'Add a place to use the globe.',
     clearTagsTitle: 'Remove the tags too?',

@@ -22,7 +22,7 @@ export const todayStrings = {
   },
   permission: {
     requestTitle: 'Ready for today’s moment?',
-    requestBody: 'Fernday needs the camera for your photo, and the microphone for sound in videos.',
+    requestBody: 'Fernday needs the camera, and the microphone for sound in videos.',
     request: 'Continue',
     deniedTitle: 'The camera is off',
     deniedBody: 'Allow Fernday to use the camera in settings to keep today’s moment.',

@@ -1,7 +1,7 @@
 import { countGraphemes, type Moment } from '@fernday/domain';
 import { commonStrings, errorMessages, momentStrings, syncStrings } from '@fernday/strings';
 import Copy from 'lucide-react-native/icons/copy';
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { Keyboard, TextInput, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -29,6 +29,7 @@ interface NoteSheetProps {
 
 export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNode {
   const { colors, colorScheme } = useTheme();
+  const inputRef = useRef<TextInput>(null);
   const inputHeight = useSafeAreaFrame().height * INPUT_HEIGHT_FRACTION;
   const { text, isTooLong, isSealed, setText, saveNow } = useNoteDraft(moment);
   // Closing would lose the text that is over the limit.
@@ -46,11 +47,12 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
     <Sheet
       isOpen={isOpen}
       onClose={closeSheet}
+      onOpened={() => inputRef.current?.focus()}
       title={strings.label}
       titlePosition="hidden"
       isSwipeEnabled={false}
     >
-      <View className="-my-2 flex-row items-center gap-3">
+      <View className="-mb-1 flex-row items-center gap-3">
         <Text
           role="heading"
           variant="heading"
@@ -75,10 +77,10 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
         />
       </View>
       <TextInput
+        ref={inputRef}
         aria-label={strings.label}
         value={text}
         placeholder={strings.placeholder}
-        autoFocus
         multiline
         readOnly={isSealed}
         keyboardAppearance={colorScheme}

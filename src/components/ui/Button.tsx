@@ -19,6 +19,8 @@ const VARIANTS = {
   destructiveTinted: { className: 'bg-secondary', tone: 'destructive' },
 } as const;
 
+const DISABLED_VARIANT = { className: 'bg-muted', tone: 'muted' } as const;
+
 const SIZES = {
   large: { className: 'min-h-control gap-2 rounded-button px-5', text: 'body', iconSize: 20 },
   small: { className: 'min-h-11 gap-1.5 rounded-full px-4', text: 'label', iconSize: 16 },
@@ -48,7 +50,7 @@ export function Button({
   accessibilityLabel,
   className,
 }: ButtonProps): ReactNode {
-  const { tone } = VARIANTS[variant];
+  const { className: colorClass, tone } = isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   return (
     <SpringPressable
       aria-label={accessibilityLabel ?? label}
@@ -60,9 +62,8 @@ export function Button({
       <View
         className={clsx(
           'flex-row items-center justify-center py-2',
-          VARIANTS[variant].className,
+          colorClass,
           SIZES[size].className,
-          isDisabled && 'opacity-45',
         )}
       >
         {isLoading && <Spinner tone={tone} />}

@@ -21,6 +21,8 @@ const MIN_BOTTOM_PADDING = 16;
 interface SheetProps {
   isOpen: boolean;
   onClose(): void;
+  /** Called when the sheet has slid in, which is the time to focus a field inside it. */
+  onOpened?(): void;
   title: string;
   /** A hidden title still names the sheet for screen readers. */
   titlePosition?: 'start' | 'center' | 'hidden';
@@ -56,6 +58,7 @@ export function Sheet(props: SheetProps): ReactNode {
 function SheetSurface({
   isOpen,
   onClose,
+  onOpened,
   title,
   titlePosition = 'start',
   isSwipeEnabled = true,
@@ -98,6 +101,7 @@ function SheetSurface({
         enablePanDownToClose={isSwipeEnabled}
         enableContentPanningGesture={isSwipeEnabled}
         topInset={insets.top}
+        onChange={index => index === 0 && onOpened?.()}
         onClose={() => isOpen && onClose()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">

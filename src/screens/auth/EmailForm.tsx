@@ -38,7 +38,7 @@ export function EmailForm(): ReactNode {
   });
 
   return (
-    <View className="mb-1 gap-3">
+    <View className="mb-2 gap-3">
       <TextField
         ref={ref}
         label={signInStrings.email}

@@ -1,3 +1,4 @@
+import { AppError } from '@fernday/domain';
 import { todayStrings } from '@fernday/strings';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -39,7 +40,7 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
 
 function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelProps): ReactNode {
   const { CameraView, logger } = useServices();
-  const { showToast } = useToast();
+  const { showToast, showErrorToast } = useToast();
   const isActive = useIsScreenVisible() && isShown;
   const isAudioEnabled = useMicrophoneAccess(isShown);
   const cameraRef = useRef<CameraController>(null);
@@ -48,8 +49,12 @@ function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelPr
   const { saveCapture, globeRetake } = useCaptureSaving(onRetakeEnd);
 
   function handleCameraError(error: unknown): void {
-    logger.warn('The camera failed', error);
-    showToast(todayStrings.camera.failed);
+    if (error instanceof AppError) {
+      showErrorToast(error);
+    } else {
+      logger.warn('The camera failed', error);
+      showToast(todayStrings.camera.failed);
+    }
   }
 
   function startCapture(method: 'takePhoto' | 'recordVideo'): void {

@@ -6,7 +6,7 @@ const FRAME_ASPECT_RATIO = 3 / 4;
 const FRAME_MARGIN = 12;
 const MIN_FRAME_HEIGHT = 220;
 const HEADER_HEIGHT = 68;
-const EDITOR_HEIGHT = 200;
+const EDITOR_HEIGHT = 212;
 
 /** Returns the height of the media frame: 3:4, or less where that would hide the controls. */
 export function useFrameHeight(hasEditor: boolean): number {

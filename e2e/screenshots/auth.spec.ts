@@ -1,0 +1,75 @@
+import { createUniqueHandle, getTestEmail } from '../../dev/seed/accounts';
+import { expect, type Phone, readSignInCode, saveScreenshots, test } from '../support';
+
+async function submitEmail({ page }: Phone, email: string) {
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+}
+
+test('sign-in', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await saveScreenshots(phone, 'sign-in-empty', { variants: ['small', 'large-text'] });
+
+  await submitEmail(phone, 'mina');
+  await saveScreenshots(phone, 'sign-in-invalid');
+
+  await phone.setAirplaneMode(true);
+  await submitEmail(phone, 'mina@example.com');
+  await saveScreenshots(phone, 'sign-in-offline');
+
+  await phone.updateSettings({ isAirplaneModeEnabled: false, networkLatencyMs: 600_000 });
+  await submitEmail(phone, 'mina@example.com');
+  await saveScreenshots(phone, 'sign-in-loading');
+});
+
+test('terms and privacy notice', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.getByRole('link', { name: 'Terms' }).click();
+  await saveScreenshots(phone, 'legal-terms');
+
+  await phone.page.getByRole('button', { name: 'Back' }).click();
+  await phone.page.getByRole('link', { name: 'Privacy notice' }).click();
+  await saveScreenshots(phone, 'legal-privacy');
+});
+
+test('sign-in code', async ({ openPhone, consoleProblems }) => {
+  consoleProblems.allowMessage(/Failed to load resource/);
+  const phone = await openPhone();
+  const codeField = phone.page.getByLabel('Sign-in code');
+  await submitEmail(phone, getTestEmail(createUniqueHandle('Mina')));
+  await codeField.fill('482');
+  await saveScreenshots(phone, 'sign-in-code-typing', { variants: ['small', 'large-text'] });
+
+  await codeField.fill('000000');
+  await expect(codeField).toBeEmpty();
+  await saveScreenshots(phone, 'sign-in-code-incorrect');
+
+  await phone.updateSettings({ clockOffsetMs: 60_000 });
+  for (const code of ['000001', '000002', '000003', '000004', '000005']) {
+    await codeField.fill(code);
+    await expect(codeField).toBeEmpty();
+  }
+  await saveScreenshots(phone, 'sign-in-code-attempts-exceeded');
+});
+
+test('profile setup', async ({ backend, openPhone }) => {
+  const email = getTestEmail(createUniqueHandle('Mina'));
+  const phone = await openPhone();
+  const { page } = phone;
+  await submitEmail(phone, email);
+  await page.getByText('Check your email').waitFor();
+  await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
+  await page.getByText('Make it yours').waitFor();
+  await saveScreenshots(phone, 'profile-setup-empty');
+
+  await page.getByRole('radio', { name: 'Black cat' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Mina Park');
+  await page.getByRole('textbox', { name: 'Handle' }).fill('mina');
+  await page.getByText('Available').waitFor();
+  await saveScreenshots(phone, 'profile-setup-full', { variants: ['small', 'large-text'] });
+
+  await page.getByRole('textbox', { name: 'Name' }).fill('Wilhelmina Featherstonehaugh-Park');
+  await page.getByRole('textbox', { name: 'Handle' }).fill('sam');
+  await page.getByText('That handle is taken').waitFor();
+  await saveScreenshots(phone, 'profile-setup-error');
+});

@@ -1,0 +1,141 @@
+import { addLocalDays, getInstant } from '@fernday/domain';
+
+import {
+  createAccount,
+  createFriendship,
+  createMoment,
+  getToday,
+  type Phone,
+  readAccount,
+  saveScreenshots,
+  tapShutter,
+  test,
+  waitUntilSaved,
+} from '../support';
+
+const NOTE = 'First walk by the river with Miso. She found every single puddle.';
+const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
+
+async function saveSheet(phone: Phone, name: string) {
+  await phone.page.getByRole('dialog').waitFor();
+  await saveScreenshots(phone, name);
+  await phone.page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 70 } });
+}
+
+test('camera', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  await phone.page.getByText('A year ago').waitFor();
+  await saveScreenshots(phone, 'today-camera', { variants: ['small', 'large-text'] });
+});
+
+test('recording', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await createAccount(backend) });
+  await phone.page.getByRole('button', { name: 'Shutter' }).hover();
+  await phone.page.mouse.down();
+  await phone.page.getByText('0:02').waitFor();
+  await saveScreenshots(phone, 'today-recording');
+
+  await phone.page.mouse.up();
+  await waitUntilSaved(phone);
+  await saveScreenshots(phone, 'today-video');
+});
+
+test('camera permission', async ({ backend, openPhone }) => {
+  const phone = await openPhone({
+    account: await createAccount(backend),
+    permissions: { camera: 'undetermined' },
+  });
+  await saveScreenshots(phone, 'today-camera-undetermined', { variants: ['small', 'large-text'] });
+
+  await phone.setPermission('camera', 'denied');
+  await saveScreenshots(phone, 'today-camera-denied');
+});
+
+test('draft and its sheets', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const friend = await createAccount(backend, { displayName: 'Jonas', avatarValue: 'fox' });
+  await createFriendship(backend, account, friend);
+  await createMoment(backend, account, {
+    note: NOTE,
+    mood: 'happy',
+    place: PLACE,
+    visibility: 'friends',
+    taggedUserIds: [friend.id],
+  });
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await waitUntilSaved(phone);
+  await saveScreenshots(phone, 'today-draft', { variants: ['small', 'large-text'] });
+
+  await page.getByRole('button', { name: 'Mood' }).click();
+  await saveSheet(phone, 'today-mood-sheet');
+  await page.getByRole('button', { name: PLACE.label }).click();
+  await saveSheet(phone, 'today-place-sheet');
+  await page.getByRole('radio', { name: 'Only me' }).click();
+  await saveSheet(phone, 'today-clear-tags-sheet');
+
+  await page.getByRole('button', { name: 'Retake' }).click();
+  await saveScreenshots(phone, 'today-retake');
+
+  for (const accent of ['rose', 'purple'] as const) {
+    await phone.setAccent(accent);
+    await saveScreenshots(phone, `today-draft-${accent}`);
+  }
+});
+
+test('note', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account);
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  const longNote = `${NOTE} `.repeat(5);
+  await page.getByRole('button', { name: 'Add a note' }).click();
+  await page.getByRole('textbox').fill(longNote);
+  await saveScreenshots(phone, 'note-sheet-too-long');
+
+  await page.getByRole('textbox').fill(longNote.slice(0, 280));
+  await saveScreenshots(phone, 'note-sheet-full', { variants: ['small', 'large-text'] });
+  await page.getByRole('button', { name: 'Done' }).click();
+  await waitUntilSaved(phone);
+  await saveScreenshots(phone, 'today-long-note');
+
+  await page.getByRole('button', { name: 'Edit note' }).click();
+  await page.getByRole('textbox').fill(longNote);
+  await phone.setTime(getInstant(addLocalDays(getToday(account), 1), '00:01', account.timeZone));
+  await saveScreenshots(phone, 'note-sheet-sealed');
+
+  await page.getByRole('button', { name: 'Done' }).click();
+  await saveScreenshots(phone, 'today-rejected-content');
+  await page.getByRole('button', { name: 'Review' }).click();
+  await saveSheet(phone, 'today-rejected-content-sheet');
+});
+
+test('sync states', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/has not begun/);
+  const account = await createAccount(backend);
+  const phone = await openPhone({ account, permissions: { location: 'denied' } });
+  await phone.updateSettings({ isStorageFull: true });
+  await tapShutter(phone);
+  await saveScreenshots(phone, 'today-storage-full');
+
+  await phone.updateSettings({ isStorageFull: false, isAirplaneModeEnabled: true });
+  await phone.setTime(getInstant(addLocalDays(getToday(account), 5), '12:00', account.timeZone));
+  await phone.restart();
+  await tapShutter(phone);
+  await phone.page.getByText('Waiting for network').waitFor();
+  await saveScreenshots(phone, 'today-offline', { variants: ['small'] });
+  await phone.page.getByRole('button', { name: 'Place' }).click();
+  await saveSheet(phone, 'today-location-denied');
+
+  await phone.setAirplaneMode(false);
+  await phone.page.getByText('Not saved').waitFor();
+  await saveScreenshots(phone, 'today-refused');
+});
+
+test('sealed after travel', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account, { state: 'sealed', note: NOTE });
+  const phone = await openPhone({ account });
+  await waitUntilSaved(phone);
+  await saveScreenshots(phone, 'today-sealed');
+});

@@ -1,0 +1,195 @@
+import { errorMessages } from '@fernday/strings';
+import { screen } from '@testing-library/react-native';
+
+import {
+  enterText,
+  getTextInput,
+  pressButton,
+  pressControl,
+  runAndSettle,
+} from '@/testing/renderApp';
+import { renderWithMoment } from '@/testing/renderMoment';
+
+const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
+const FULL_NOTE = `${'a'.repeat(279)}👨‍👩‍👧‍👦`;
+
+async function typeNote(text: string) {
+  await pressButton('Add a note');
+  await enterText('Note', text);
+}
+
+async function typeAcrossMidnight() {
+  const services = await renderWithMoment();
+  await runAndSettle(() => services.clock.setTime(services.moment.sealAt - 30_000));
+  await typeNote('Almost midnight');
+  await runAndSettle(() => services.clock.advanceTime(40_000));
+  return services;
+}
+
+describe('the note', () => {
+  it('saves without a button press', async () => {
+    const { getServerMoment } = await renderWithMoment();
+
+    await typeNote('Fog on the river ');
+
+    expect(getServerMoment()?.note).toBe('Fog on the river');
+  });
+
+  it('counts a family emoji as one of 280 characters', async () => {
+    const { getServerMoment } = await renderWithMoment();
+
+    await typeNote(FULL_NOTE);
+
+    expect(screen.getByText('280/280')).toBeOnTheScreen();
+    expect(getServerMoment()?.note).toBe(FULL_NOTE);
+  });
+
+  it('refuses one more character and keeps the text', async () => {
+    await renderWithMoment();
+    await typeNote(`${FULL_NOTE}!`);
+
+    await pressButton('Dismiss');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['note-too-long']);
+    expect(getTextInput('Note')).toHaveDisplayValue(`${FULL_NOTE}!`);
+  });
+
+  it('re-renders neither the media nor the tab bar while it is typed', async () => {
+    const { GlassView, VideoPlayer } = await renderWithMoment({ mediaType: 'video' });
+    await pressButton('Add a note');
+    GlassView.mockClear();
+    VideoPlayer.mockClear();
+
+    await enterText('Note', 'Fog');
+
+    expect(VideoPlayer).not.toHaveBeenCalled();
+    expect(GlassView).not.toHaveBeenCalled();
+  });
+
+  it('turns read-only at midnight, keeps its text and says why', async () => {
+    await typeAcrossMidnight();
+
+    expect(getTextInput('Note').props).toMatchObject({ readOnly: true, value: 'Almost midnight' });
+    expect(screen.getByRole('alert')).toHaveTextContent(/sealed at midnight/);
+  });
+
+  it('creates no moment for the new day when it is closed after midnight', async () => {
+    const { server } = await typeAcrossMidnight();
+
+    await pressButton('Done');
+
+    expect([...server.moments.values()]).toMatchObject([{ note: 'Almost midnight' }]);
+  });
+
+  it('can be copied when it reached the server only after sealing', async () => {
+    const { clock, moment, network, shareSheet } = await renderWithMoment();
+    await runAndSettle(() => network.setOnline(false));
+    await typeNote('Written in a tunnel');
+    await pressButton('Done');
+    await runAndSettle(() => clock.setTime(moment.sealAt));
+    await runAndSettle(() => network.setOnline(true));
+
+    await pressButton('Review');
+    await pressButton('Copy or share note');
+
+    expect(shareSheet.shareText).toHaveBeenCalledWith('Written in a tunnel');
+  });
+});
+
+describe('the chips', () => {
+  it('set the mood', async () => {
+    const { getServerMoment } = await renderWithMoment();
+
+    await pressButton('Mood');
+    await pressControl('radio', 'Calm');
+
+    expect(getServerMoment()?.mood).toBe('calm');
+  });
+
+  it('clear the mood', async () => {
+    const { getServerMoment } = await renderWithMoment({ mood: 'calm' });
+
+    await pressButton('Mood: Calm');
+    await pressButton('No mood');
+
+    expect(getServerMoment()?.mood).toBeNull();
+  });
+
+  it('add the place', async () => {
+    const { getServerMoment } = await renderWithMoment();
+
+    await pressButton('Place');
+
+    expect(getServerMoment()?.place).toEqual(PLACE);
+  });
+
+  it('take the moment off the globe when the place is removed', async () => {
+    const { getServerMoment } = await renderWithMoment({ place: PLACE, visibility: 'globe' });
+
+    await pressButton(PLACE.label);
+    await pressButton('Remove place');
+
+    expect(getServerMoment()).toMatchObject({ place: null, visibility: 'friends' });
+  });
+
+  it('remove the weather', async () => {
+    const { getServerMoment } = await renderWithMoment({
+      weather: { tempC: 7.6, symbol: 'rain', fetchedAt: 0 },
+    });
+
+    await pressButton('8 °C, rain');
+    await pressButton('Remove weather');
+
+    expect(getServerMoment()?.weather).toBeNull();
+  });
+});
+
+describe('the visibility selector', () => {
+  it('shares with friends', async () => {
+    const { getServerMoment } = await renderWithMoment();
+
+    await pressControl('radio', 'Friends');
+
+    expect(getServerMoment()?.visibility).toBe('friends');
+  });
+
+  it('disables the globe, with the reason, when location is denied', async () => {
+    await renderWithMoment({}, { permissions: { location: 'denied' } });
+
+    expect(screen.getByRole('radio', { name: 'Globe' })).toBeDisabled();
+    expect(screen.getByText(/needs location/)).toBeOnTheScreen();
+  });
+
+  it('does not share to the globe when the explanation is declined', async () => {
+    const { getServerMoment } = await renderWithMoment({ place: PLACE });
+
+    await pressControl('radio', 'Globe');
+    await pressButton('Not now');
+
+    expect(getServerMoment()?.visibility).toBe('private');
+  });
+
+  it('explains the globe only before the first share', async () => {
+    const { getServerMoment } = await renderWithMoment({ place: PLACE });
+    await pressControl('radio', 'Globe');
+    await pressButton('Share on the globe');
+    await pressControl('radio', 'Friends');
+
+    await pressControl('radio', 'Globe');
+
+    expect(getServerMoment()?.visibility).toBe('globe');
+  });
+
+  it('asks before a change to private clears the tags', async () => {
+    const { getServerMoment } = await renderWithMoment({
+      visibility: 'friends',
+      taggedUserIds: ['ben'],
+    });
+    await pressControl('radio', 'Only me');
+    expect(getServerMoment()?.visibility).toBe('friends');
+
+    await pressButton('Make it private');
+
+    expect(getServerMoment()).toMatchObject({ visibility: 'private', taggedUserIds: [] });
+  });
+});

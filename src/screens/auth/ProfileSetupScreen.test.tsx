@@ -1,0 +1,116 @@
+import { AppError } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { buildUser } from '@/testing/fakeUserRepository';
+import { TEST_TIME_ZONE, TEST_USER_ID } from '@/testing/momentFactory';
+import { enterText, pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+
+function renderProfileSetup() {
+  return renderApp(createTestServices({ user: null }));
+}
+
+async function submitProfile(name = 'Mina Park', handle = 'mina') {
+  await enterText('Name', name);
+  await enterText('Handle', handle);
+  await pressButton('Start my journal');
+}
+
+describe('ProfileSetupScreen', () => {
+  it('creates the profile from normalized input', async () => {
+    const { repositories } = await renderProfileSetup();
+    await pressControl('radio', 'Black cat');
+
+    await submitProfile('  Mina   Park ', '@Mina');
+
+    expect(repositories.users.getUser(TEST_USER_ID)).toMatchObject({
+      displayName: 'Mina Park',
+      handle: 'mina',
+      avatarValue: 'black-cat',
+      timeZone: TEST_TIME_ZONE,
+    });
+  });
+
+  it('leads to Today', async () => {
+    await renderProfileSetup();
+
+    await submitProfile();
+
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  it('uploads a chosen photo as the avatar', async () => {
+    const { repositories, server } = await renderProfileSetup();
+    await pressControl('radio', 'Choose a photo');
+
+    await submitProfile();
+
+    expect(server.media.get(repositories.users.getUser(TEST_USER_ID).avatarValue)).toContain(
+      'portrait',
+    );
+  });
+
+  it('marks a free handle while typing', async () => {
+    await renderProfileSetup();
+
+    await enterText('Handle', 'mina');
+
+    expect(await screen.findByText('Available')).toBeOnTheScreen();
+  });
+
+  it('reports a taken handle while typing', async () => {
+    const { repositories } = await renderProfileSetup();
+    await runAndSettle(() => repositories.users.setUser('ben', buildUser({ handle: 'mina' })));
+
+    await enterText('Handle', 'Mina');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(errorMessages['handle-taken']);
+  });
+
+  it('reports a handle that someone took after the check', async () => {
+    const { repositories } = await renderProfileSetup();
+    jest
+      .spyOn(repositories.users, 'createProfile')
+      .mockRejectedValue(new AppError('handle-taken', ''));
+
+    await submitProfile();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['handle-taken']);
+  });
+
+  it('reports a forbidden character while typing', async () => {
+    await renderProfileSetup();
+
+    await enterText('Handle', 'mina!');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['handle-invalid']);
+  });
+
+  it('refuses a blank name', async () => {
+    await renderProfileSetup();
+
+    await submitProfile(' ');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['name-required']);
+  });
+
+  it('returns to sign-in on request', async () => {
+    await renderProfileSetup();
+
+    await pressButton('Use a different email');
+
+    expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+  });
+});
+
+describe('ProfileLoadingScreen', () => {
+  it('explains the wait when the first load happens offline', async () => {
+    const services = createTestServices();
+    services.network.setOnline(false);
+
+    await renderApp(services);
+
+    expect(screen.getByText(/will open when you reconnect/)).toBeOnTheScreen();
+  });
+});

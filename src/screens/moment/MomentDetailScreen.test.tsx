@@ -1,0 +1,189 @@
+import { screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { TEST_USER_ID } from '@/testing/momentFactory';
+import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
+import { renderMomentDetail } from '@/testing/renderMoment';
+
+const SEALED_MOMENT = { localDate: '2027-01-17', note: 'No wind', mood: 'calm' } as const;
+const FRIEND_MOMENT = { ownerId: 'ben', visibility: 'friends', note: 'Top deck' } as const;
+const WITH_FRIEND = { user: { friendIds: ['ben'] } };
+
+function swipePage(translationX: number) {
+  return runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('day-pager'), [{ translationX, velocityX: 0 }]),
+  );
+}
+
+describe('an unsealed moment', () => {
+  it('can be edited', async () => {
+    const { getServerMoment } = await renderMomentDetail();
+
+    await pressButton('Mood');
+    await pressControl('radio', 'Loved');
+
+    expect(getServerMoment()?.mood).toBe('loved');
+  });
+
+  it('is deleted only after a confirmation', async () => {
+    const { getServerMoment } = await renderMomentDetail();
+    await pressButton('More');
+    await pressButton('Delete moment');
+    expect(getServerMoment()).not.toBeNull();
+
+    await pressButton('Delete');
+
+    expect(getServerMoment()).toBeNull();
+  });
+
+  it('turns read-only at midnight', async () => {
+    const { clock, moment } = await renderMomentDetail();
+
+    await runAndSettle(() => clock.setTime(moment.sealAt));
+
+    expect(screen.queryByRole('button', { name: /note|Mood/ })).toBeNull();
+  });
+});
+
+describe('a sealed moment', () => {
+  it('cannot be deleted', async () => {
+    await renderMomentDetail(SEALED_MOMENT);
+
+    await pressButton('More');
+
+    expect(screen.queryByRole('button', { name: 'Delete moment' })).toBeNull();
+  });
+
+  it('can change its visibility', async () => {
+    const { getServerMoment } = await renderMomentDetail(SEALED_MOMENT);
+
+    await pressButton('Visible to: Only me');
+    await pressControl('radio', 'Friends');
+
+    expect(getServerMoment()?.visibility).toBe('friends');
+  });
+
+  it('cannot return to the globe', async () => {
+    await renderMomentDetail({ ...SEALED_MOMENT, visibility: 'globe' });
+
+    await pressButton('Visible to: Friends');
+
+    expect(screen.queryByRole('radio', { name: 'Globe' })).toBeNull();
+  });
+
+  it.each(['Pacific/Pago_Pago', 'Pacific/Kiritimati'])('keeps its date in %s', async timeZone => {
+    const { clock } = await renderMomentDetail(SEALED_MOMENT);
+    clock.setTimeZone(timeZone);
+
+    await runAndSettle(() => clock.advanceTime(60_000));
+
+    expect(screen.getByRole('heading', { name: 'Sunday 17 January' })).toBeOnTheScreen();
+  });
+
+  it('can be hidden from memories', async () => {
+    const { repositories } = await renderMomentDetail(SEALED_MOMENT);
+
+    await pressButton('More');
+    await pressButton('Hide from memories');
+
+    expect(repositories.users.getUser(TEST_USER_ID).hiddenDates).toEqual(['2027-01-17']);
+  });
+
+  it('returns to memories on undo', async () => {
+    const { repositories } = await renderMomentDetail(SEALED_MOMENT);
+    await pressButton('More');
+    await pressButton('Hide from memories');
+
+    await pressButton('Undo');
+
+    expect(repositories.users.getUser(TEST_USER_ID).hiddenDates).toEqual([]);
+  });
+
+  it.each([
+    ['Share photo', 'shareFile'],
+    ['Save photo', 'saveFile'],
+  ] as const)('passes its file to the system on "%s"', async (actionName, methodName) => {
+    const { fileSystem, shareSheet } = await renderMomentDetail(SEALED_MOMENT);
+
+    await pressButton('More');
+    await pressButton(actionName);
+
+    const [file] = shareSheet[methodName].mock.lastCall!;
+    expect([file.fileName, fileSystem.files.get(file.path)]).toEqual([
+      'fernday-2027-01-17.jpg',
+      'media of 2027-01-17',
+    ]);
+  });
+});
+
+describe('swiping', () => {
+  it('reaches the previous moment across empty months', async () => {
+    const { server } = await renderMomentDetail(SEALED_MOMENT);
+    await runAndSettle(() => server.seedMoment({ localDate: '2026-08-15' }));
+
+    await swipePage(200);
+
+    expect(screen.getByRole('heading', { name: 'Saturday 15 August 2026' })).toBeOnTheScreen();
+  });
+
+  it('stops at the latest moment', async () => {
+    await renderMomentDetail(SEALED_MOMENT);
+
+    await swipePage(-200);
+
+    expect(screen.getByRole('heading', { name: 'Sunday 17 January' })).toBeOnTheScreen();
+  });
+});
+
+describe('the media', () => {
+  it('zooms with a pinch in the whole-picture view', async () => {
+    await renderMomentDetail(SEALED_MOMENT);
+    await pressButton('Show the whole photo');
+
+    await runAndSettle(() =>
+      fireGestureHandler(getByGestureTestId('viewer-pinch'), [
+        { scale: 1 },
+        { scale: 1 },
+        { scale: 2 },
+      ]),
+    );
+
+    expect(getAnimatedStyle(screen.getByTestId('zoomed-content')).transform).toContainEqual({
+      scale: 2,
+    });
+  });
+
+  it('plays a video with sound on request', async () => {
+    await renderMomentDetail({ ...SEALED_MOMENT, mediaType: 'video' });
+
+    await pressButton('Unmute');
+
+    expect(screen.getByTestId('video-player').props.isMuted).toBe(false);
+  });
+
+  it('pauses a video while the app is hidden', async () => {
+    const { appState } = await renderMomentDetail({ ...SEALED_MOMENT, mediaType: 'video' });
+
+    await runAndSettle(() => appState.setActive(false));
+
+    expect(screen.getByTestId('video-player').props.isPaused).toBe(true);
+  });
+});
+
+describe('a friend’s moment', () => {
+  it('shows its note and no controls of the owner', async () => {
+    await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
+
+    expect(screen.getByText('Top deck')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /More|Visible to|note/ })).toBeNull();
+  });
+
+  it('says that it is no longer available once it is deleted', async () => {
+    const { server } = await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
+
+    await runAndSettle(() => server.deleteMoment('ben_2027-03-05'));
+
+    expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,210 @@
+import { AppError, DAY_MS } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { TEST_DATE, TEST_USER_ID } from '@/testing/momentFactory';
+import { pressButton, renderApp, runAndSettle } from '@/testing/renderApp';
+import { renderWithMoment } from '@/testing/renderMoment';
+
+const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
+
+async function retakePhoto() {
+  await pressButton('Retake');
+  await pressButton('Shutter');
+}
+
+describe('a new moment', () => {
+  it('shows before it is compressed', async () => {
+    const { mediaProcessor } = await renderApp();
+    jest.spyOn(mediaProcessor, 'resizePhoto').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByRole('button', { name: 'Open today’s moment' })).toBeOnTheScreen();
+  });
+
+  it.each(['private', 'friends'] as const)(
+    'takes the default visibility %s',
+    async defaultVisibility => {
+      const { server } = await renderApp(createTestServices({ user: { defaultVisibility } }));
+
+      await pressButton('Shutter');
+
+      expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.visibility).toBe(defaultVisibility);
+    },
+  );
+
+  it('gets the rounded place', async () => {
+    const { server } = await renderApp();
+
+    await pressButton('Shutter');
+
+    expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.place).toEqual(PLACE);
+  });
+
+  it('uploads without waiting for a position', async () => {
+    const { location } = await renderApp();
+    location.getCoordinates.mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
+  it('reads no position when location is denied', async () => {
+    const { location } = await renderApp(
+      createTestServices({ permissions: { location: 'denied' } }),
+    );
+
+    await pressButton('Shutter');
+
+    expect(location.getCoordinates).not.toHaveBeenCalled();
+  });
+
+  it('is followed by the location prompt and then the notification prompt', async () => {
+    const { permissions } = await renderApp(
+      createTestServices({
+        permissions: { location: 'undetermined', notifications: 'undetermined' },
+      }),
+    );
+    expect(permissions.requestPermission).not.toHaveBeenCalled();
+
+    await pressButton('Shutter');
+
+    expect(permissions.requestPermission.mock.calls).toEqual([['location'], ['notifications']]);
+  });
+
+  it('can be saved again after the disk was full', async () => {
+    const { fileSystem } = await renderApp();
+    jest.spyOn(fileSystem, 'moveFile').mockRejectedValueOnce(new AppError('storage-full', ''));
+    await pressButton('Shutter');
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['storage-full']);
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+});
+
+describe('the sync status', () => {
+  it('shows an upload in progress', async () => {
+    const { repositories } = await renderApp();
+    jest.spyOn(repositories.media, 'put').mockReturnValue(new Promise(() => {}));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByText('Uploading')).toBeOnTheScreen();
+  });
+
+  it('shows that an offline capture is waiting', async () => {
+    const { network } = await renderApp();
+    await runAndSettle(() => network.setOnline(false));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByText('Waiting for network')).toBeOnTheScreen();
+  });
+
+  it('shows the reason of a refusal', async () => {
+    const { repositories } = await renderApp();
+    jest.spyOn(repositories.media, 'put').mockRejectedValue(new AppError('media-too-large', ''));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByText(errorMessages['media-too-large'])).toBeOnTheScreen();
+  });
+});
+
+describe('a retake', () => {
+  it('replaces the media and keeps the details', async () => {
+    const { getServerMoment, moment } = await renderWithMoment({ note: 'Fog', mood: 'calm' });
+
+    await retakePhoto();
+
+    expect(getServerMoment()).toMatchObject({
+      note: 'Fog',
+      mood: 'calm',
+      mediaKey: expect.not.stringContaining(moment.mediaKey),
+    });
+  });
+
+  it('can be cancelled', async () => {
+    await renderWithMoment();
+    await pressButton('Retake');
+
+    await pressButton('Keep the current moment');
+
+    expect(screen.getByRole('button', { name: 'Open today’s moment' })).toBeOnTheScreen();
+  });
+
+  it('of a globe moment is not saved before the user answers', async () => {
+    const { getServerMoment, moment } = await renderWithMoment({
+      visibility: 'globe',
+      place: PLACE,
+    });
+
+    await retakePhoto();
+
+    expect(getServerMoment()?.mediaKey).toBe(moment.mediaKey);
+  });
+
+  it.each([
+    ['Keep on the globe', 'globe'],
+    ['Friends only', 'friends'],
+  ])(
+    'of a globe moment answered with "%s" has visibility %s',
+    async (answer, expectedVisibility) => {
+      const { getServerMoment } = await renderWithMoment({ visibility: 'globe', place: PLACE });
+      await retakePhoto();
+
+      await pressButton(answer);
+
+      expect(getServerMoment()?.visibility).toBe(expectedVisibility);
+    },
+  );
+
+  it('of a globe moment is saved for friends when the user leaves without answering', async () => {
+    const { appState, getServerMoment } = await renderWithMoment({
+      visibility: 'globe',
+      place: PLACE,
+    });
+    await retakePhoto();
+
+    await runAndSettle(() => appState.setActive(false));
+
+    expect(getServerMoment()?.visibility).toBe('friends');
+  });
+});
+
+describe('the date', () => {
+  it('rolls over at midnight while the app is open', async () => {
+    const { clock, moment } = await renderWithMoment();
+
+    await runAndSettle(() => clock.setTime(moment.sealAt));
+
+    expect(screen.getByText('Saturday 6 March')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Shutter' })).toBeOnTheScreen();
+  });
+
+  it('rolls over on resume, when no timer ran in the background', async () => {
+    const { appState, clock } = await renderWithMoment();
+    await runAndSettle(() => appState.setActive(false));
+    jest.spyOn(clock, 'now').mockReturnValue(new Date(clock.now().getTime() + DAY_MS));
+
+    await runAndSettle(() => appState.setActive(true));
+
+    expect(screen.getByText('Saturday 6 March')).toBeOnTheScreen();
+  });
+
+  it('shows the sealed moment when it repeats after a flight from Auckland to Honolulu', async () => {
+    const services = createTestServices();
+    services.server.seedMoment({ timeZone: 'Pacific/Auckland' });
+    services.clock.setTimeZone('Pacific/Honolulu');
+
+    await renderApp(services);
+
+    expect(screen.getByText('Sealed')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /Shutter|Retake/ })).toBeNull();
+  });
+});
