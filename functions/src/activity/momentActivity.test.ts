@@ -182,6 +182,15 @@ describe('delivery', () => {
     },
   );
 
+  it('does not announce a moment to a later friend when its event arrives again', async () => {
+    const changes = await postMoment();
+    await backend.firestore.doc('users/ada').update({ friendIds: ['ben', 'cleo', 'dora'] });
+
+    await backend.deliverChanges(changes);
+
+    expect(await readKinds('dora')).toEqual([]);
+  });
+
   it('sends one push when an event is delivered twice at once', async () => {
     await createMoment(backend, { ownerId: 'ada', visibility: 'friends' });
     const changes = await backend.takeChanges();

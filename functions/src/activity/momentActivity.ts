@@ -44,8 +44,8 @@ function isRecent(moment: Moment, now: Date): boolean {
 }
 
 /**
- * Derives a moment's activity items and tag documents from its current state. It is announced only
- * when `isNewlyShared`, so a later edit does not present it as new to a friend added in between.
+ * Derives a moment's activity items and tag documents from its current state. It is announced once,
+ * when it is shared, so a later event does not present it as new to a friend added in between.
  */
 export async function reconcileMoment(
   dependencies: Dependencies,
@@ -65,8 +65,12 @@ export async function reconcileMoment(
     const createdEvents = await reconcileActivity(dependencies, transaction, {
       refId: momentId,
       events: isShared ? listMomentEvents(momentId, moment, owner.friendIds) : [],
-      canCreate: ({ kind }) =>
-        isShared && isRecent(moment, clock.now()) && (kind === 'tagged' || isNewlyShared),
+      canCreate(kind, existingKinds) {
+        const isFirstAnnouncement = isNewlyShared && !existingKinds.includes('posted');
+        return (
+          isShared && isRecent(moment, clock.now()) && (kind === 'tagged' || isFirstAnnouncement)
+        );
+      },
     });
     reconcileTagDocuments(dependencies, transaction, tagSnapshots, {
       momentId,

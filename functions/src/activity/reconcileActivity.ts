@@ -10,8 +10,8 @@ export type ActivityEvent = Pick<Activity, 'userId' | 'actorId' | 'kind' | 'refI
 interface ExpectedActivity {
   refId: string;
   events: ActivityEvent[];
-  /** Events for which this is false keep an existing item, but get no new one. */
-  canCreate?(event: ActivityEvent): boolean;
+  /** Events of a kind for which this is false keep an existing item, but get no new one. */
+  canCreate?(kind: Activity['kind'], existingKinds: Activity['kind'][]): boolean;
 }
 
 /** An event has one id however often it is reported, which makes the triggers idempotent. */
@@ -41,8 +41,9 @@ export async function reconcileActivity(
   }
 
   const existingIds = new Set(docs.map(snapshot => snapshot.id));
+  const existingKinds = docs.map(snapshot => snapshot.get('kind'));
   const newEvents = events.filter(
-    event => !existingIds.has(getActivityId(event)) && canCreate(event),
+    event => !existingIds.has(getActivityId(event)) && canCreate(event.kind, existingKinds),
   );
   const createdAt = clock.now();
   const expiresAt = new Date(createdAt.getTime() + ACTIVITY_TTL_MS);
