@@ -23,7 +23,7 @@ export function createFakeFriendServer(): FakeFriendServer {
     activity: [],
     deviceTokens: [],
     inviterIdsByCode: {},
-    profiles: buildProfiles(['ben', 'cleo', 'dev']),
+    profiles: buildProfiles([TEST_USER_ID, 'ben', 'cleo', 'dev']),
     pushMessages: [],
     requests: [],
   }));

@@ -1,0 +1,102 @@
+import { getMomentId, getMomentLink, type Moment } from '@fernday/domain';
+import { screen } from '@testing-library/react-native';
+
+import { createTestServices } from '@/testing/createTestServices';
+import { TEST_DATE } from '@/testing/momentFactory';
+import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+
+describe('MomentTags', () => {
+  /** Opens Ben's sealed moment. Cleo is the user's friend, and Dev is not. */
+  function renderTaggedMoment(taggedUserIds: string[]) {
+    const localDate = '2027-03-01';
+    const services = createTestServices({
+      user: { friendIds: ['ben', 'cleo'] },
+      initialUrl: getMomentLink(getMomentId('ben', localDate)),
+    });
+    services.server.seedMoment({ ownerId: 'ben', localDate, visibility: 'friends', taggedUserIds });
+    return renderApp(services);
+  }
+
+  it('shows the user first, one more name and the count', async () => {
+    await renderTaggedMoment(['cleo', 'dev', 'ada']);
+
+    expect(screen.getByRole('button', { name: '3 people tagged' })).toHaveTextContent('YouCleo3');
+  });
+
+  it('removes the user’s tag with one tap', async () => {
+    await renderTaggedMoment(['ada', 'cleo']);
+    await pressButton('2 people tagged');
+
+    await pressButton('Remove me');
+
+    expect(screen.getByRole('button', { name: '1 person tagged' })).toBeOnTheScreen();
+  });
+
+  it('offers “Remove me” only to a tagged user', async () => {
+    await renderTaggedMoment(['cleo']);
+
+    await pressButton('1 person tagged');
+
+    expect(screen.queryByRole('button', { name: 'Remove me' })).not.toBeOnTheScreen();
+  });
+
+  it('opens the story of a tagged friend', async () => {
+    await renderTaggedMoment(['cleo']);
+    await pressButton('1 person tagged');
+
+    await pressButton('Cleo');
+
+    expect(screen.getByRole('heading', { name: 'Cleo' })).toBeOnTheScreen();
+  });
+
+  it('sends a request to a tagged person who is not a friend', async () => {
+    await renderTaggedMoment(['cleo', 'dev']);
+    await pressButton('2 people tagged');
+
+    await pressButton(/Add friend/);
+
+    expect(screen.getByRole('button', { name: 'Dev, Request sent' })).toBeOnTheScreen();
+  });
+});
+
+describe('TagPickerSheet', () => {
+  async function renderPicker(fields: Partial<Moment> = {}, friendIds = ['ben', 'cleo']) {
+    const services = createTestServices({ user: { friendIds } });
+    services.server.seedMoment({ visibility: 'friends', ...fields });
+    await renderApp(services);
+    await pressButton('Tag');
+    return services;
+  }
+
+  it('adds and removes tags', async () => {
+    const { server } = await renderPicker({ taggedUserIds: ['ben'] });
+
+    await pressControl('checkbox', 'Cleo');
+    await pressControl('checkbox', 'Ben');
+
+    expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual(['cleo']);
+  });
+
+  it('works offline', async () => {
+    const { network } = await renderPicker();
+    await runAndSettle(() => network.setOnline(false));
+
+    await pressControl('checkbox', 'Cleo');
+
+    expect(screen.getByRole('checkbox', { name: 'Cleo' })).toBeChecked();
+  });
+
+  it('disables a friend who removed their own tag', async () => {
+    await renderPicker({ untaggedUserIds: ['ben'] });
+
+    expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeDisabled();
+  });
+
+  it('leads a user without friends to adding one', async () => {
+    await renderPicker({}, []);
+
+    await pressButton('Add a friend');
+
+    expect(screen.getByRole('heading', { name: 'Add a friend' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,218 @@
+import { AppError } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+
+import { ACTIVITY_PAGE_SIZE } from '@/repositories/activityRepository';
+import { createTestServices } from '@/testing/createTestServices';
+import { buildActivity, buildRequest } from '@/testing/fakeFriendServer';
+import {
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+  runAndSettle,
+} from '@/testing/renderApp';
+
+import { createFriendsTabServices, shareMoment } from './testing/friendsTab';
+
+const queryButton = (name: string | RegExp) => screen.queryByRole('button', { name });
+
+function pullToRefresh(): Promise<void> {
+  return runAndSettle(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+}
+
+describe('today’s moments', () => {
+  it('shows a moment as soon as a friend shares it', async () => {
+    const services = await renderApp(createFriendsTabServices());
+    expect(screen.getByText('A quiet day so far')).toBeOnTheScreen();
+
+    await runAndSettle(() => shareMoment(services, { mood: 'calm' }));
+
+    expect(queryButton('Ben’s photo, 4 h ago, Calm')).toBeOnTheScreen();
+  });
+
+  it('lists friends with a moment today first', async () => {
+    const services = createFriendsTabServices();
+    shareMoment(services, { ownerId: 'cleo' });
+
+    await renderApp(services);
+
+    expect(screen.getAllByRole('button', { name: /’s story/ })[0]).toHaveAccessibleName(
+      'Cleo’s story, new today',
+    );
+  });
+
+  it('opens a stored moment after an offline restart', async () => {
+    const services = createFriendsTabServices();
+    shareMoment(services, { note: 'Sailing' });
+    await renderApp(services);
+    await runAndSettle(() => services.network.setOnline(false));
+    await restartApp(services);
+
+    await pressButton(/Ben’s photo/);
+
+    expect(screen.getByText('Sailing')).toBeOnTheScreen();
+  });
+
+  it('says so when they cannot be loaded', async () => {
+    const services = createFriendsTabServices();
+    jest
+      .spyOn(services.repositories.sharedMoments, 'subscribeToTodayMoments')
+      .mockImplementation((_friendIds, _now, { onError }) => {
+        onError(new AppError('unreachable', 'The server is down'));
+        return () => {};
+      });
+
+    await renderApp(services);
+
+    expect(screen.getByText('Today’s moments didn’t load')).toBeOnTheScreen();
+  });
+});
+
+describe('activity', () => {
+  async function renderUnreadItem() {
+    const services = createTestServices({ user: { friendIds: ['ben'] } });
+    services.friendServer.setState({ activity: [buildActivity()] });
+    shareMoment(services, { note: 'Sailing' });
+    return renderApp(services);
+  }
+
+  it('clears the tab’s badge on a visit', async () => {
+    await renderUnreadItem();
+
+    await pressControl('tab', 'Friends, 1 new');
+
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Friends');
+  });
+
+  it('marks an item as new only during the first visit', async () => {
+    await renderUnreadItem();
+    await pressControl('tab', /Friends/);
+    expect(queryButton('Ben kept a moment, Just now, new')).toBeOnTheScreen();
+
+    await pressControl('tab', 'Today');
+    await pressControl('tab', 'Friends');
+
+    expect(queryButton('Ben kept a moment, Just now')).toBeOnTheScreen();
+  });
+
+  it('opens the moment of an item', async () => {
+    await renderUnreadItem();
+    await pressControl('tab', /Friends/);
+
+    await pressButton(/Ben kept a moment/);
+
+    expect(screen.getByText('Sailing')).toBeOnTheScreen();
+  });
+
+  it('opens the story of a new friend', async () => {
+    const services = createFriendsTabServices();
+    services.friendServer.setState({ activity: [buildActivity({ kind: 'accepted' })] });
+    await renderApp(services);
+
+    await pressButton(/Ben is now your friend/);
+
+    expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
+  });
+
+  it('runs the query again on pull-to-refresh', async () => {
+    const { repositories } = await renderApp(createFriendsTabServices());
+    jest
+      .spyOn(repositories.activity, 'listActivity')
+      .mockResolvedValue([buildActivity({ kind: 'tagged', readAt: 1 })]);
+
+    await pullToRefresh();
+
+    expect(queryButton(/Ben tagged you/)).toBeOnTheScreen();
+  });
+
+  it('ends a pull-to-refresh with a message while offline', async () => {
+    const { network } = await renderApp(createFriendsTabServices());
+    await runAndSettle(() => network.setOnline(false));
+
+    await pullToRefresh();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
+    expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
+  });
+
+  it('requests the next page at the end of the list', async () => {
+    const services = createFriendsTabServices();
+    const activity = Array.from({ length: ACTIVITY_PAGE_SIZE }, (_, index) =>
+      buildActivity({ id: `item-${index}`, readAt: 1 }),
+    );
+    services.friendServer.setState({ activity });
+    const listActivity = jest.spyOn(services.repositories.activity, 'listActivity');
+    await renderApp(services);
+
+    await runAndSettle(() => fireEvent(screen.getByTestId('friends-feed'), 'endReached'));
+
+    expect(listActivity.mock.calls).toEqual([['ada', activity.at(-1)]]);
+  });
+});
+
+describe.each([
+  ['with friends', ['ben']],
+  ['without friends', []],
+])('a request to a user %s', (_title, friendIds) => {
+  function renderRequest() {
+    const services = createFriendsTabServices(friendIds);
+    services.friendServer.setState({ requests: [buildRequest('cleo', 'ada')] });
+    return renderApp(services);
+  }
+
+  it('is accepted after a notice about earlier moments', async () => {
+    await renderRequest();
+
+    await pressButton('Accept Cleo’s request');
+    expect(screen.getByText(/earlier ones too/)).toBeOnTheScreen();
+    await pressButton('Accept');
+
+    expect(queryButton('Cleo’s story')).toBeOnTheScreen();
+  });
+
+  it('disappears when declined', async () => {
+    await renderRequest();
+
+    await pressButton('Decline Cleo’s request');
+
+    expect(screen.queryByText('Cleo')).not.toBeOnTheScreen();
+  });
+
+  it('shows the limit message when the server refuses the accept', async () => {
+    const { repositories } = await renderRequest();
+    jest
+      .spyOn(repositories.friends, 'acceptRequest')
+      .mockRejectedValue(new AppError('other-friend-limit-reached', 'Full'));
+
+    await pressButton('Accept Cleo’s request');
+    await pressButton('Accept');
+
+    expect(
+      screen.getByText(/already have 25 friends/, { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('lets a user without friends share an invite', async () => {
+  const { shareSheet } = await renderApp(createFriendsTabServices([]));
+
+  await pressButton('Invite a friend');
+  await pressButton('Share invite link');
+
+  expect(shareSheet.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/fernday:\/\/invite\/ABCDE12345 .* ABCDE-12345/),
+  );
+});
+
+it('opens the moment of a tapped push notification', async () => {
+  const services = await renderApp(createFriendsTabServices());
+  await runAndSettle(() => shareMoment(services, { note: 'Sailing' }));
+
+  await runAndSettle(() =>
+    services.pushGateway.openNotification('fernday://moment/ben_2027-03-05'),
+  );
+
+  expect(screen.getByText('Sailing')).toBeOnTheScreen();
+});
