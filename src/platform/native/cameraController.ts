@@ -11,6 +11,8 @@ import type {
 import type { CameraController } from '@/platform/camera';
 import type { Logger } from '@/platform/logger';
 
+import { classifyWriteError } from './fileSystem';
+
 /** iPhones allow a digital zoom of over 100, which shows nothing useful. */
 const MAX_ZOOM_FACTOR = 10;
 
@@ -40,8 +42,12 @@ export function createCameraController(options: CameraControllerOptions): Camera
     async takePhoto() {
       const hasFlash = cameraRef.current?.controller?.device.hasFlash;
       const flashMode = isFlashEnabled && hasFlash ? 'on' : 'off';
-      const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
-      return filePath;
+      try {
+        const { filePath } = await photoOutput.capturePhotoToFile({ flashMode }, {});
+        return filePath;
+      } catch (error) {
+        throw await classifyWriteError(error);
+      }
     },
 
     async startRecording({ maxDurationMs, onFinished, onError }) {
@@ -54,7 +60,7 @@ export function createCameraController(options: CameraControllerOptions): Camera
         },
         error => {
           setTorchMode('off');
-          onError(error);
+          classifyWriteError(error).then(onError, onError);
         },
       );
       if (recorder.isRecording) {

@@ -8,16 +8,16 @@ import { getParentDirectory, toFileUri } from './filePaths';
 
 const { fs } = BlobUtil;
 
-/** blob-util has no error code for a full disk, so a failure below this much space counts as one. */
+/** No library has an error code for a full disk, so a failure below this much space counts as one. */
 const MIN_FREE_BYTES = 50_000_000;
 
-/** Call after a failed write to `path`. */
-export async function throwIfStorageFull(path: string): Promise<void> {
+/** Returns the error of a failed write, with the reason `storage-full` when the disk is full. */
+export async function classifyWriteError(error: unknown): Promise<unknown> {
   const diskUsage = await fs.df();
   const freeByteCount = Number(diskUsage.free ?? diskUsage.internal_free);
-  if (freeByteCount < MIN_FREE_BYTES) {
-    throw new AppError('storage-full', `Cannot write "${path}" with ${freeByteCount} bytes free`);
-  }
+  return freeByteCount < MIN_FREE_BYTES
+    ? new AppError('storage-full', `A write failed with ${freeByteCount} bytes free: ${error}`)
+    : error;
 }
 
 async function createDirectory(directory: string): Promise<void> {
@@ -49,8 +49,7 @@ export async function replacePath(path: string, write: () => Promise<unknown>): 
     await removePath(path);
     await write();
   } catch (error) {
-    await throwIfStorageFull(path);
-    throw error;
+    throw await classifyWriteError(error);
   }
 }
 

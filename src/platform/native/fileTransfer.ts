@@ -3,7 +3,7 @@ import BlobUtil, { type FetchBlobResponse, type StatefulPromise } from 'react-na
 import type { FileTransfer } from '@/platform/fileTransfer';
 import { systemClock } from '@/platform/systemClock';
 
-import { assertFileExists, throwIfStorageFull } from './fileSystem';
+import { assertFileExists, classifyWriteError } from './fileSystem';
 import { runTransfer, type TransferTask } from './runTransfer';
 
 function toTransferTask(fetchTask: StatefulPromise<FetchBlobResponse>): TransferTask {
@@ -36,8 +36,7 @@ export const fileTransfer: FileTransfer = {
         ),
       );
     } catch (error) {
-      await throwIfStorageFull(path);
-      throw error;
+      throw await classifyWriteError(error);
     }
   },
 };

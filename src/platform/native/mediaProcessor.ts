@@ -76,12 +76,7 @@ export const mediaProcessor: MediaProcessor = {
       maxSize: maxLongEdgePx,
       minimumFileSizeForCompress: 0,
     });
-    const outputPath = toFilePath(outputUri);
-    // On iOS, a failed export resolves with the input, which the caller does not own.
-    if (outputPath === path) {
-      throw new Error(`The export of the video at "${path}" failed`);
-    }
-    return outputPath;
+    return toFilePath(outputUri);
   },
 
   async extractVideoFrame(path) {

@@ -2,6 +2,7 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share, { type ShareOptions } from 'react-native-share';
 
+import { getShareDirectory } from '@/platform/shareDirectory';
 import type { SharedFile, ShareResult, ShareSheet } from '@/platform/shareSheet';
 
 import { toFileUri } from './filePaths';
@@ -23,12 +24,9 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   }
 }
 
-/**
- * Copies the file to the cache directory, the only one that Android can share from. The receiver
- * may read the copy after the sheet closes, so it stays until the next share.
- */
+/** Copies the file into the cache directory, the only one that Android can share from. */
 async function prepareFile({ path, fileName, contentType }: SharedFile): Promise<ShareOptions> {
-  const shareDirectory = `${fileSystem.cacheDirectory}/share`;
+  const shareDirectory = getShareDirectory(fileSystem);
   const sharedPath = `${shareDirectory}/${fileName}`;
   await fileSystem.removePath(shareDirectory);
   await fileSystem.copyFile(path, sharedPath);
