@@ -1,0 +1,92 @@
+import type { SeedBackend } from '../../dev/seed/seedBackend';
+import {
+  type Account,
+  createAccount,
+  createFriendship,
+  createMoment,
+  expect,
+  type Phone,
+  test,
+} from '../support';
+
+async function createFriendMoment(backend: SeedBackend, viewer: Account, displayName: string) {
+  const friend = await createAccount(backend, { displayName });
+  await createFriendship(backend, viewer, friend);
+  return createMoment(backend, friend, { visibility: 'friends', note: `A note by ${displayName}` });
+}
+
+async function tapWidgetTile(phone: Phone, name: string): Promise<void> {
+  await phone.showHomeScreen();
+  await phone.page
+    .getByRole('group', { name: 'Medium widget' })
+    .getByRole('link', { name })
+    .click();
+}
+
+/** Returns the URL with which a tap on the first friend's tile would launch a closed app. */
+async function readFriendTileUrl({ page }: Phone): Promise<string | undefined> {
+  const url = await page.waitForFunction(
+    () => window.phone.widget.snapshotStore.getState().friendTiles[0]?.url,
+  );
+  return url.jsonValue();
+}
+
+async function expectBackToOpenToday({ page }: Phone): Promise<void> {
+  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Shutter' })).toBeVisible();
+}
+
+test('back from a friend’s moment on the widget opens Today', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createFriendMoment(backend, account, 'Ada');
+  const phone = await openPhone({ account });
+  await phone.page.getByRole('tab', { name: 'Calendar' }).click();
+
+  await tapWidgetTile(phone, 'Ada’s moment');
+
+  await expect(phone.page.getByText('A note by Ada')).toBeVisible();
+  await expectBackToOpenToday(phone);
+});
+
+test('back opens Today when the tap launched the app', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createFriendMoment(backend, account, 'Ada');
+  const phone = await openPhone({ account });
+  const tileUrl = await readFriendTileUrl(phone);
+
+  await phone.restart(tileUrl);
+
+  await expect(phone.page.getByText('A note by Ada')).toBeVisible();
+  await expectBackToOpenToday(phone);
+});
+
+test('back opens Today after two taps in a row', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createFriendMoment(backend, account, 'Ada');
+  await createFriendMoment(backend, account, 'Ben');
+  const phone = await openPhone({ account });
+  await tapWidgetTile(phone, 'Ada’s moment');
+  await expect(phone.page.getByText('A note by Ada')).toBeVisible();
+
+  await tapWidgetTile(phone, 'Ben’s moment');
+
+  await expect(phone.page.getByText('A note by Ben')).toBeVisible();
+  await expectBackToOpenToday(phone);
+});
+
+test('a tile whose moment was deleted says that it is no longer available', async ({
+  backend,
+  openPhone,
+}) => {
+  const account = await createAccount(backend);
+  const moment = await createFriendMoment(backend, account, 'Ben');
+  const phone = await openPhone({ account });
+  const tileUrl = await readFriendTileUrl(phone);
+  await backend.firestore.doc(`moments/${moment.id}`).delete();
+
+  await phone.restart(tileUrl);
+
+  await expect(phone.page.getByText('no longer available')).toBeVisible();
+  await expectBackToOpenToday(phone);
+});

@@ -1,0 +1,28 @@
+import {
+  createAccount,
+  createFriendship,
+  createMoment,
+  expect,
+  saveScreenshots,
+  test,
+} from '../support';
+
+test('widget', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const phone = await openPhone({ account });
+  const tiles = phone.page.getByRole('group', { name: 'Medium widget' }).getByRole('link');
+  await phone.showHomeScreen();
+  await saveScreenshots(phone, 'widget-empty');
+
+  for (const [mediaIndex, avatarValue] of ['ghost', 'fox', 'slime'].entries()) {
+    const friend = await createAccount(backend, { avatarValue });
+    await createFriendship(backend, account, friend);
+    await createMoment(backend, friend, { visibility: 'friends', mediaIndex });
+  }
+  await expect(tiles).toHaveCount(4);
+  await saveScreenshots(phone, 'widget-before-capture');
+
+  await createMoment(backend, account, { mediaIndex: 7 });
+  await expect(tiles.first()).toHaveAccessibleName('Your moment for today');
+  await saveScreenshots(phone, 'widget-full', { variants: ['small'] });
+});
