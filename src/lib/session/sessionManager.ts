@@ -6,6 +6,7 @@ import { removeDeviceToken } from '@/lib/push/deviceToken';
 import { clearAccountStorage } from '@/lib/storage/accountStorage';
 import { clearWidget } from '@/lib/widget/clearWidget';
 import type { Services } from '@/platform/services';
+import { getShareDirectory } from '@/platform/shareDirectory';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { readActiveUserId, writeActiveUserId } from './activeUserId';
@@ -32,7 +33,7 @@ interface Account {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const { logger, notifications, repositories } = services;
+  const { fileSystem, logger, notifications, repositories } = services;
   const stateStore = createStore<SessionState>(() => ({ status: 'restoring' }));
   const runExclusively = pLimit(1);
   let account: Account | null = null;
@@ -94,6 +95,7 @@ export function createSessionManager(services: Services): SessionManager {
       await closeAccount();
       await Promise.all([
         clearAccountStorage(services, userId, 'cache'),
+        fileSystem.removePath(getShareDirectory(fileSystem)),
         notifications.cancelAllNotifications(),
       ]);
       await writeActiveUserId(services, null);
