@@ -50,7 +50,7 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode 
       <View
         role="radiogroup"
         aria-label={profileStrings.avatar}
-        className="-mx-1.5 flex-row flex-wrap gap-y-1 self-stretch"
+        className="flex-row flex-wrap gap-y-1 self-stretch"
       >
         {AVATAR_CHARACTERS.map(character => (
           <AvatarOption

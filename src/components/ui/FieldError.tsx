@@ -8,7 +8,7 @@ export function FieldError({ message }: { message: string | undefined }): ReactN
   useAnnouncement(message);
   return (
     message !== undefined && (
-      <Text role="alert" variant="caption" weight="medium" tone="destructive">
+      <Text role="alert" variant="caption" weight="medium" tone="destructive" className="px-1">
         {message}
       </Text>
     )

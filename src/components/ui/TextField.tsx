@@ -33,7 +33,7 @@ export function TextField({
   return (
     <View className="gap-2">
       {!isLabelHidden && (
-        <Text variant="overline" tone="muted" aria-hidden>
+        <Text variant="overline" tone="muted" aria-hidden className="px-1">
           {label}
         </Text>
       )}

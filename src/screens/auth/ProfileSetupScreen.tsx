@@ -69,8 +69,8 @@ export function ProfileSetupScreen({ route }: RootScreenProps<'ProfileSetup'>): 
         />
       }
     >
-      <View className="gap-5 px-1">
-        <Text tone="muted" className="-mt-2">
+      <View className="gap-5">
+        <Text tone="muted" className="-mt-2 px-1">
           {profileStrings.subtitle}
         </Text>
         <AvatarPicker value={avatar} onChange={setAvatar} />

@@ -70,21 +70,19 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
         />
       }
     >
-      <View className="gap-4 px-1">
-        <View>
-          <Text tone="muted">{signInStrings.code.sentTo}</Text>
-          <Text weight="semibold">{email}</Text>
-        </View>
-        <CodeField
-          value={code}
-          errorMessage={errorReason ? errorMessages[errorReason] : undefined}
-          onChange={enterCode}
-        />
-        <Text variant="caption" tone="muted">
-          {signInStrings.code.hint}
-        </Text>
-        <ResendButton sentAt={sentAt} isLoading={resend.isPending} onPress={resend.mutate} />
+      <View className="px-1">
+        <Text tone="muted">{signInStrings.code.sentTo}</Text>
+        <Text weight="semibold">{email}</Text>
       </View>
+      <CodeField
+        value={code}
+        errorMessage={errorReason ? errorMessages[errorReason] : undefined}
+        onChange={enterCode}
+      />
+      <Text variant="caption" tone="muted" className="px-1">
+        {signInStrings.code.hint}
+      </Text>
+      <ResendButton sentAt={sentAt} isLoading={resend.isPending} onPress={resend.mutate} />
     </StackScreen>
   );
 }
