@@ -1,0 +1,55 @@
+import { settingsStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import FileText from 'lucide-react-native/icons/file-text';
+import Mail from 'lucide-react-native/icons/mail';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { Wordmark } from '@/components/ui/Wordmark';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+const strings = settingsStrings.about;
+
+export function AboutGroup(): ReactNode {
+  const navigation = useNavigation();
+  const { appInfo, links } = useServices();
+  const { showToast } = useToast();
+
+  /** Shows the address instead on a phone without a mail app. */
+  function contactSupport(): void {
+    const subject = encodeURIComponent(strings.supportSubject(appInfo.version));
+    links
+      .openExternalUrl(`mailto:${appInfo.supportEmail}?subject=${subject}`)
+      .catch(() => showToast(strings.supportAddress(appInfo.supportEmail)));
+  }
+
+  return (
+    <>
+      <ListGroup title={settingsStrings.groups.about}>
+        <ListRow icon={Mail} iconColor="blue" label={strings.support} onPress={contactSupport} />
+        <ListRow
+          icon={ShieldCheck}
+          iconColor="green"
+          label={strings.privacy}
+          onPress={() => navigation.navigate('Legal', { documentName: 'privacy' })}
+        />
+        <ListRow
+          icon={FileText}
+          label={strings.terms}
+          onPress={() => navigation.navigate('Legal', { documentName: 'terms' })}
+        />
+      </ListGroup>
+      <View className="items-center gap-1.5 pt-3">
+        <Wordmark />
+        <Text variant="caption" tone="muted">
+          {strings.version(appInfo.version)}
+        </Text>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { blockedPeopleStrings as strings, getDisplayName } from '@fernday/strings';
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { PersonLabel } from '@/components/friends/PersonLabel';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useProfile } from '@/hooks/useProfile';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+
+export function BlockedPersonRow({ userId }: { userId: string }): ReactNode {
+  const { repositories } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const profile = useProfile(userId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const unblockMutation = useMutation({
+    mutationFn: () => repositories.friends.unblockUser(userId),
+    onSuccess: () => showToast(strings.unblocked),
+    onError: showErrorToast,
+    onSettled: () => setIsSheetOpen(false),
+  });
+  return (
+    <View className="flex-row flex-wrap items-center justify-end gap-2 py-2.5">
+      <View className="min-w-36 flex-1 flex-row">
+        <PersonLabel userId={userId} />
+      </View>
+      <Button
+        label={strings.unblock}
+        accessibilityLabel={strings.unblockPerson(getDisplayName(profile))}
+        variant="tinted"
+        size="small"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={strings.confirmTitle(profile?.displayName)}
+        body={strings.confirmBody}
+        confirmLabel={strings.unblock}
+        isLoading={unblockMutation.isPending}
+        onConfirm={unblockMutation.mutate}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import { AppError } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { enterText, getTextInput, pressButton, runAndSettle } from '@/testing/renderApp';
+
+import {
+  listAccountKeys,
+  renderSettings,
+  renderSettingsWithPendingChange,
+} from './testing/renderSettings';
+
+const FIELD_LABEL = 'Type DELETE to confirm';
+
+async function enterConfirmation(text: string) {
+  await pressButton('Delete account');
+  await enterText(FIELD_LABEL, text);
+}
+
+it('offers an export first', async () => {
+  await renderSettings();
+
+  await pressButton('Delete account');
+  await pressButton('Export first');
+
+  expect(screen.getByRole('button', { name: 'Create export' })).toBeOnTheScreen();
+});
+
+it.each(['', 'DELET', 'delete'])('stays disabled for the confirmation "%s"', async text => {
+  await renderSettings();
+
+  await enterConfirmation(text);
+
+  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+});
+
+it('explains that the confirmation is in capital letters', async () => {
+  await renderSettings();
+
+  await enterConfirmation('delete');
+  await runAndSettle(() => fireEvent(getTextInput(FIELD_LABEL), 'blur'));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Type DELETE, in capital letters.');
+});
+
+it('deletes the account and returns to sign-in', async () => {
+  const { repositories } = await renderSettings();
+  const deleteAccount = jest.spyOn(repositories.account, 'deleteAccount');
+
+  await enterConfirmation('DELETE ');
+  await pressButton('Delete my account');
+
+  expect(deleteAccount).toHaveBeenCalledWith('DELETE');
+  expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+it('wipes the phone, pending changes included', async () => {
+  const services = await renderSettingsWithPendingChange();
+
+  await enterConfirmation('DELETE');
+  await pressButton('Delete my account');
+
+  expect(await listAccountKeys(services)).toEqual([]);
+  expect([...services.fileSystem.files.keys()]).toEqual([]);
+});
+
+it('wipes nothing when the server cannot be reached', async () => {
+  const services = await renderSettingsWithPendingChange();
+  const accountKeys = await listAccountKeys(services);
+  jest
+    .spyOn(services.repositories.account, 'deleteAccount')
+    .mockRejectedValue(new AppError('unreachable', 'Offline'));
+
+  await enterConfirmation('DELETE');
+  await pressButton('Delete my account');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
+  expect(await listAccountKeys(services)).toEqual(accountKeys);
+});

@@ -1,0 +1,105 @@
+import { accountRequestSchemas } from '@fernday/domain';
+import { deleteAccountStrings as strings, getIssueMessage } from '@fernday/strings';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Download from 'lucide-react-native/icons/download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { Button } from '@/components/ui/Button';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useServices } from '@/hooks/useServices';
+import { useSessionManager, useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { InfoRow } from './InfoRow';
+
+export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
+  const { repositories } = useServices();
+  const { eraseAccount } = useSessionManager();
+  const { showToast, showErrorToast } = useToast();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(accountRequestSchemas.deleteAccount),
+    defaultValues: { confirmation: '' },
+    mode: 'onTouched',
+  });
+  const { field, fieldState, formState } = useController({ control, name: 'confirmation' });
+
+  const deleteMutation = useMutation({
+    async mutationFn(confirmation: string) {
+      await repositories.account.deleteAccount(confirmation);
+      await eraseAccount();
+    },
+    onSuccess: () => showToast(strings.done),
+    onError: showErrorToast,
+  });
+
+  return (
+    <StackScreen
+      title={strings.title}
+      action={
+        <Button
+          label={strings.action}
+          variant="destructive"
+          isDisabled={!formState.isValid}
+          isLoading={deleteMutation.isPending}
+          onPress={handleSubmit(({ confirmation }) => deleteMutation.mutate(confirmation))}
+        />
+      }
+    >
+      <Text tone="muted" className="-mt-2 px-1">
+        {strings.warning}
+      </Text>
+      <ExportOffer onPress={() => navigation.navigate('Export')} />
+      <Consequences />
+      <TextField
+        label={strings.confirmationLabel}
+        value={field.value}
+        errorMessage={getIssueMessage(fieldState.error)}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+      />
+    </StackScreen>
+  );
+}
+
+function ExportOffer({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <ListGroup>
+      <InfoRow
+        icon={Download}
+        iconColor="green"
+        title={strings.exportTitle}
+        body={strings.exportBody}
+      >
+        <Button
+          label={strings.exportAction}
+          variant="tinted"
+          size="small"
+          className="mt-2 self-start"
+          onPress={onPress}
+        />
+      </InfoRow>
+    </ListGroup>
+  );
+}
+
+function Consequences(): ReactNode {
+  const { handle } = useUser();
+  const { title, immediate, eventual } = strings.consequences;
+  return (
+    <ListGroup title={title}>
+      <InfoRow icon={EyeOff} iconColor="orange" title={immediate.title} body={immediate.body} />
+      <InfoRow icon={Trash} iconColor="red" title={eventual.title} body={eventual.body(handle)} />
+    </ListGroup>
+  );
+}

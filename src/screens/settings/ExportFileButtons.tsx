@@ -1,0 +1,43 @@
+import { commonStrings, exportStrings } from '@fernday/strings';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { SharedFile } from '@/platform/shareSheet';
+
+export function ExportFileButtons({ file }: { file: SharedFile }): ReactNode {
+  const { shareSheet } = useServices();
+  const { showToast, showErrorToast } = useToast();
+  const shareMutation = useMutation({
+    mutationFn: () => shareSheet.shareFile(file),
+    onError: showErrorToast,
+  });
+  const saveMutation = useMutation({
+    mutationFn: () => shareSheet.saveFile(file),
+    onSuccess: result => result === 'completed' && showToast(exportStrings.saved),
+    onError: showErrorToast,
+  });
+  // Each action first copies the archive, which can take several seconds.
+  return (
+    <View className="flex-row gap-2.5">
+      <Button
+        label={exportStrings.share}
+        variant="tinted"
+        className="flex-1"
+        isDisabled={saveMutation.isPending}
+        isLoading={shareMutation.isPending}
+        onPress={shareMutation.mutate}
+      />
+      <Button
+        label={commonStrings.save}
+        className="flex-1"
+        isDisabled={shareMutation.isPending}
+        isLoading={saveMutation.isPending}
+        onPress={saveMutation.mutate}
+      />
+    </View>
+  );
+}

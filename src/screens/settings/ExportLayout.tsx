@@ -1,0 +1,29 @@
+import { exportStrings } from '@fernday/strings';
+import Images from 'lucide-react-native/icons/images';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ListGroup } from '@/components/ui/ListGroup';
+
+import { InfoRow } from './InfoRow';
+
+interface ExportLayoutProps {
+  action?: ReactNode;
+  children: ReactNode;
+}
+
+export function ExportLayout({ action, children }: ExportLayoutProps): ReactNode {
+  const { title, media, details, account } = exportStrings.contents;
+  return (
+    <StackScreen title={exportStrings.title} action={action}>
+      {children}
+      <ListGroup title={title}>
+        <InfoRow icon={Images} iconColor="blue" {...media} />
+        <InfoRow icon={NotebookPen} iconColor="orange" {...details} />
+        <InfoRow icon={UserRound} iconColor="purple" {...account} />
+      </ListGroup>
+    </StackScreen>
+  );
+}

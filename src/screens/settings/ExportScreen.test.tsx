@@ -1,0 +1,159 @@
+import { AppError, EXPORT_TIMEOUT_MS, EXPORT_TTL_MS, type ReadyExportJob } from '@fernday/domain';
+import { errorMessages } from '@fernday/strings';
+import { screen } from '@testing-library/react-native';
+
+import { seedExport } from '@/lib/export/testing/seedExport';
+import { createTestServices, type TestServices } from '@/testing/createTestServices';
+import { pressButton, runAndSettle } from '@/testing/renderApp';
+
+import { renderSettings } from './testing/renderSettings';
+
+async function renderExport(services = createTestServices()) {
+  await renderSettings(services);
+  await pressButton('Export everything');
+  return services;
+}
+
+function finishExport(services: TestServices, fields: Partial<ReadyExportJob> = {}): void {
+  const job = seedExport(services.server, services.clock.now());
+  services.repositories.account.setExportJob({ ...job, ...fields });
+}
+
+function renderReadyExport(fields?: Partial<ReadyExportJob>) {
+  const services = createTestServices();
+  finishExport(services, fields);
+  return renderExport(services);
+}
+
+/** Makes the next download stop at `fraction` until it is aborted. */
+function stallDownload({ fileTransfer }: TestServices, fraction: number): void {
+  jest.spyOn(fileTransfer, 'downloadFile').mockImplementationOnce(({ onProgress, signal }) => {
+    onProgress?.(fraction);
+    return new Promise((_resolve, reject) => signal?.addEventListener('abort', reject));
+  });
+}
+
+function expectHeading(name: string): void {
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+}
+
+describe('the job', () => {
+  it('cannot be requested again while it is queued', async () => {
+    await renderExport();
+
+    await pressButton('Create export');
+
+    expect(screen.getByRole('button', { name: 'Preparing…' })).toBeDisabled();
+  });
+
+  it('shows its size and expiry when it becomes ready', async () => {
+    const services = await renderExport();
+    await pressButton('Create export');
+
+    await runAndSettle(() => finishExport(services, { momentCount: 3, byteCount: 1_200_000 }));
+
+    expect(screen.getByText('3 moments · 1.2 MB Available until 13:00 tomorrow')).toBeOnTheScreen();
+  });
+
+  it('can be retried after it has died', async () => {
+    const { clock } = await renderExport();
+    await pressButton('Create export');
+    await runAndSettle(() => clock.advanceTime(EXPORT_TIMEOUT_MS));
+
+    await pressButton('Try again');
+
+    expectHeading('Packing up your journal');
+  });
+
+  it('expires after 24 hours', async () => {
+    const { clock } = await renderReadyExport();
+
+    await runAndSettle(() => clock.advanceTime(EXPORT_TTL_MS));
+
+    expectHeading('Your last export has expired');
+  });
+
+  it('can be replaced while it is ready', async () => {
+    await renderReadyExport();
+
+    await pressButton('Start a new export');
+
+    expectHeading('Packing up your journal');
+  });
+
+  it('says how many files are missing', async () => {
+    await renderReadyExport({ missingFileCount: 2 });
+
+    expect(screen.getByText('2 files couldn’t be found')).toBeOnTheScreen();
+  });
+
+  it('loads on retry after an error', async () => {
+    const services = createTestServices();
+    jest
+      .spyOn(services.repositories.account, 'subscribeToExportJob')
+      .mockImplementationOnce((_userId, observer) => {
+        observer.onError(new AppError('unreachable', 'Offline'));
+        return () => {};
+      });
+    await renderExport(services);
+
+    await pressButton('Try again');
+
+    expectHeading('Your journal, to keep');
+  });
+});
+
+describe('the download', () => {
+  it.each([
+    ['Save', 'saveFile'],
+    ['Share', 'shareFile'],
+  ] as const)('is passed to the system on %s', async (buttonName, methodName) => {
+    const { shareSheet } = await renderReadyExport();
+
+    await pressButton('Download');
+    await pressButton(buttonName);
+
+    expect(shareSheet[methodName]).toHaveBeenCalledWith(
+      expect.objectContaining({ fileName: 'fernday-2027-03-05.zip' }),
+    );
+  });
+
+  it('shows its progress', async () => {
+    stallDownload(await renderReadyExport(), 0.42);
+
+    await pressButton('Download');
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 42 });
+  });
+
+  it('is cancelled without an error', async () => {
+    stallDownload(await renderReadyExport(), 0.42);
+    await pressButton('Download');
+
+    await pressButton('Cancel');
+
+    expectHeading('Your export is ready');
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  it('says when the phone is out of space', async () => {
+    const { fileTransfer } = await renderReadyExport();
+    jest
+      .spyOn(fileTransfer, 'downloadFile')
+      .mockRejectedValue(new AppError('storage-full', 'Full'));
+
+    await pressButton('Download');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['storage-full']);
+  });
+
+  it('is removed from the app when the screen closes', async () => {
+    const { fileSystem } = await renderReadyExport();
+    await pressButton('Download');
+    expect(fileSystem.files.size).toBe(1);
+
+    await pressButton('Back');
+
+    expect(fileSystem.files.size).toBe(0);
+  });
+});

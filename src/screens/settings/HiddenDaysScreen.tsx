@@ -1,0 +1,65 @@
+import type { LocalDate } from '@fernday/domain';
+import { commonStrings, hiddenDaysStrings, momentStrings } from '@fernday/strings';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import type { ReactNode } from 'react';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { Text } from '@/components/ui/Text';
+import { useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { HiddenDayRow } from './HiddenDayRow';
+import { useUpdateUser } from './useUpdateUser';
+
+export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>): ReactNode {
+  const { hiddenDates } = useUser();
+  const { showToast } = useToast();
+  const updateUser = useUpdateUser();
+  const datesNewestFirst = [...hiddenDates].sort().reverse();
+
+  function unhideDate(localDate: LocalDate): void {
+    updateUser({ kind: 'hidden-date', localDate, isHidden: false });
+    showToast(momentStrings.detail.unhidden, {
+      label: commonStrings.undo,
+      onPress: () => updateUser({ kind: 'hidden-date', localDate, isHidden: true }),
+    });
+  }
+
+  return (
+    <StackScreen title={hiddenDaysStrings.title}>
+      {hiddenDates.length === 0 ? (
+        <EmptyState
+          art={<BadgedCharacterArt character="ghost" icon={EyeOff} />}
+          title={hiddenDaysStrings.emptyTitle}
+          body={hiddenDaysStrings.emptyBody}
+        >
+          <Button
+            label={hiddenDaysStrings.emptyAction}
+            variant="tinted"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Calendar' })}
+          />
+        </EmptyState>
+      ) : (
+        <>
+          <Text tone="muted" className="-mt-2 px-1">
+            {hiddenDaysStrings.hint}
+          </Text>
+          <ListGroup>
+            {datesNewestFirst.map(localDate => (
+              <HiddenDayRow
+                key={localDate}
+                localDate={localDate}
+                onUnhide={() => unhideDate(localDate)}
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,106 @@
+import { getLocalDate, getLocalTime, type ReadyExportJob } from '@fernday/domain';
+import { commonStrings, exportStrings, formatLocalTime } from '@fernday/strings';
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Download from 'lucide-react-native/icons/download';
+import PackageCheck from 'lucide-react-native/icons/package-check';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useToday } from '@/hooks/useClock';
+import { useIs24HourClock } from '@/hooks/useLocale';
+import { useServices } from '@/hooks/useServices';
+
+import { ExportCard } from './ExportCard';
+import { ExportFileButtons } from './ExportFileButtons';
+import { ExportLayout } from './ExportLayout';
+import { useExportDownload } from './useExportDownload';
+
+interface ReadyExportProps {
+  job: ReadyExportJob;
+  isRestarting: boolean;
+  onRestart(): void;
+}
+
+export function ReadyExport(props: ReadyExportProps): ReactNode {
+  const { job } = props;
+  const { state, start, cancel } = useExportDownload(job);
+  return (
+    <ExportLayout
+      action={
+        <>
+          {state.status === 'idle' && (
+            <Button label={exportStrings.download} icon={Download} onPress={start} />
+          )}
+          {state.status === 'downloading' && (
+            <Button label={commonStrings.cancel} variant="neutral" onPress={cancel} />
+          )}
+          {state.status === 'downloaded' && <ExportFileButtons file={state.file} />}
+        </>
+      }
+    >
+      {state.status === 'idle' && <ReadyCard {...props} />}
+      {state.status === 'downloading' && <DownloadingCard fraction={state.fraction} />}
+      {state.status === 'downloaded' && (
+        <ExportCard
+          icon={Check}
+          title={exportStrings.downloadedTitle}
+          body={exportStrings.downloadedBody}
+        />
+      )}
+      {job.missingFileCount > 0 && (
+        <Notice
+          icon={CircleAlert}
+          iconColor="orange"
+          title={exportStrings.missingTitle(job.missingFileCount)}
+          body={exportStrings.missingBody}
+        />
+      )}
+    </ExportLayout>
+  );
+}
+
+function ReadyCard({ job, isRestarting, onRestart }: ReadyExportProps): ReactNode {
+  const { clock } = useServices();
+  const is24Hour = useIs24HourClock();
+  const today = useToday();
+  const expiry = new Date(job.expiresAt);
+  const availability = exportStrings.availableUntil(
+    formatLocalTime(getLocalTime(expiry, clock.getTimeZone()), is24Hour),
+    getLocalDate(expiry, clock.getTimeZone()) === today,
+  );
+  return (
+    <ExportCard
+      icon={PackageCheck}
+      title={exportStrings.readyTitle}
+      body={`${exportStrings.summary(job.momentCount, job.byteCount)}\n${availability}`}
+    >
+      <Button
+        label={exportStrings.restart}
+        variant="link"
+        size="small"
+        className="-mb-3"
+        isLoading={isRestarting}
+        onPress={onRestart}
+      />
+    </ExportCard>
+  );
+}
+
+function DownloadingCard({ fraction }: { fraction: number }): ReactNode {
+  const { downloadingTitle, downloadProgress, finishing } = exportStrings;
+  return (
+    <ExportCard
+      icon={Download}
+      title={downloadingTitle}
+      body={fraction < 1 ? downloadProgress(Math.floor(fraction * 100)) : finishing}
+    >
+      <View className="mb-1 mt-3 self-stretch">
+        <ProgressBar label={downloadingTitle} fraction={fraction} />
+      </View>
+    </ExportCard>
+  );
+}

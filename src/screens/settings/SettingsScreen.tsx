@@ -1,0 +1,71 @@
+import {
+  blockedPeopleStrings,
+  deleteAccountStrings,
+  exportStrings,
+  hiddenDaysStrings,
+  settingsStrings,
+} from '@fernday/strings';
+import Ban from 'lucide-react-native/icons/ban';
+import Download from 'lucide-react-native/icons/download';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactNode } from 'react';
+
+import { StackScreen } from '@/components/layout/StackScreen';
+import { ListGroup } from '@/components/ui/ListGroup';
+import { ListRow } from '@/components/ui/ListRow';
+import { useUser } from '@/hooks/useSession';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+
+import { AboutGroup } from './AboutGroup';
+import { DefaultVisibilityRow } from './DefaultVisibilityRow';
+import { EveryDayGroup } from './EveryDayGroup';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
+
+function formatRowCount(items: readonly unknown[]): string | undefined {
+  return items.length > 0 ? String(items.length) : undefined;
+}
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
+  const { hiddenDates, blockedUserIds } = useUser();
+  return (
+    <StackScreen title={settingsStrings.title} dismissKind="close">
+      <ProfileCard onPress={() => navigation.navigate('EditProfile')} />
+      <EveryDayGroup />
+      <ListGroup title={settingsStrings.groups.privacy}>
+        <DefaultVisibilityRow />
+        <ListRow
+          icon={EyeOff}
+          iconColor="blue"
+          label={hiddenDaysStrings.title}
+          value={formatRowCount(hiddenDates)}
+          onPress={() => navigation.navigate('HiddenDays')}
+        />
+        <ListRow
+          icon={Ban}
+          label={blockedPeopleStrings.title}
+          value={formatRowCount(blockedUserIds)}
+          onPress={() => navigation.navigate('BlockedPeople')}
+        />
+      </ListGroup>
+      <ListGroup title={settingsStrings.groups.data}>
+        <ListRow
+          icon={Download}
+          iconColor="green"
+          label={exportStrings.row}
+          onPress={() => navigation.navigate('Export')}
+        />
+        <SignOutRow />
+        <ListRow
+          icon={Trash}
+          iconColor="red"
+          label={deleteAccountStrings.title}
+          isDestructive
+          onPress={() => navigation.navigate('DeleteAccount')}
+        />
+      </ListGroup>
+      <AboutGroup />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import { settingsStrings } from '@fernday/strings';
+import { useMutation } from '@tanstack/react-query';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { type ReactNode, useState } from 'react';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { useJournalValue } from '@/hooks/useJournal';
+import { useSessionManager } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+
+const strings = settingsStrings.signOut;
+
+export function SignOutRow(): ReactNode {
+  const { signOut } = useSessionManager();
+  const { showErrorToast } = useToast();
+  const unsyncedCount = useJournalValue(journal => journal.getUnsyncedDates().length);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const signOutMutation = useMutation({ mutationFn: signOut, onError: showErrorToast });
+  return (
+    <>
+      <ListRow icon={LogOut} label={strings.action} onPress={() => setIsSheetOpen(true)} />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={strings.title}
+        body={unsyncedCount > 0 ? strings.unsyncedBody(unsyncedCount) : strings.body}
+        confirmLabel={strings.action}
+        cancelLabel={strings.cancel}
+        isDestructive={unsyncedCount > 0}
+        isLoading={signOutMutation.isPending}
+        onConfirm={signOutMutation.mutate}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { DEFAULT_REMINDER_TIME } from '@fernday/domain';
+import { useState } from 'react';
+
+import { usePermission } from '@/hooks/usePermission';
+import { useServices } from '@/hooks/useServices';
+import { useUser } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+
+import { useUpdateUser } from './useUpdateUser';
+
+interface ReminderSetting {
+  /** The `HH:MM` at which a reminder is delivered. Null when it is off or not permitted. */
+  activeTime: string | null;
+  isPermissionDenied: boolean;
+  setEnabled(isEnabled: boolean): void;
+  setTime(time: string): void;
+  openSystemSettings(): void;
+}
+
+export function useReminderSetting(): ReminderSetting {
+  const { permissions } = useServices();
+  const { reminderTime } = useUser();
+  const { showErrorToast } = useToast();
+  const updateUser = useUpdateUser();
+  // Assumed to be granted until checked, so that the switch does not move when the screen opens.
+  const { status = 'granted', requestOnce } = usePermission('notifications');
+  const [previousTime, setPreviousTime] = useState<string | null>(null);
+
+  function setTime(time: string | null): void {
+    updateUser({ kind: 'settings', settings: { reminderTime: time } });
+  }
+
+  /** Stores the time first, so that reminders start as soon as the permission is granted. */
+  async function enableReminder(): Promise<void> {
+    setTime(reminderTime ?? previousTime ?? DEFAULT_REMINDER_TIME);
+    // After a denial the system shows no prompt, and only its settings can grant the permission.
+    await (status === 'denied' ? permissions.openSystemSettings() : requestOnce());
+  }
+
+  function disableReminder(): void {
+    setPreviousTime(reminderTime);
+    setTime(null);
+  }
+
+  return {
+    activeTime: status === 'granted' ? reminderTime : null,
+    isPermissionDenied: status === 'denied',
+    setEnabled: isEnabled =>
+      isEnabled ? enableReminder().catch(showErrorToast) : disableReminder(),
+    setTime,
+    openSystemSettings: () => permissions.openSystemSettings().catch(showErrorToast),
+  };
+}

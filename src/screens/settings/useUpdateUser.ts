@@ -1,0 +1,10 @@
+import { useSession } from '@/hooks/useSession';
+import { useToast } from '@/hooks/useToast';
+import type { UserChange } from '@/lib/session/userChanges';
+
+/** Returns a function that queues a change, and shows a toast when it cannot be stored. */
+export function useUpdateUser(): (change: UserChange) => void {
+  const { updateUser } = useSession();
+  const { showErrorToast } = useToast();
+  return change => void updateUser(change).catch(showErrorToast);
+}
