@@ -1,0 +1,22 @@
+import { defineCallable } from '../core/defineCallable';
+import { defineJob } from '../core/defineJob';
+import { defineTrigger } from '../core/defineTrigger';
+import type { FunctionDefinitions } from '../core/functionDefinitions';
+import type { RuntimeOptions } from '../core/runtimeOptions';
+import type { GetDependencies } from '../dependencies';
+import { getExportUrl } from './getExportUrl';
+import { removeExpiredExports } from './removeExpiredExports';
+import { requestExport } from './requestExport';
+import { runExportJob } from './runExportJob';
+
+/** An export uses a whole CPU. 540 s is the longest timeout that a Firestore trigger can have. */
+const EXPORT_RUNTIME: RuntimeOptions = { concurrency: 1, memory: '1GiB', timeoutSeconds: 540 };
+
+export function createExportFunctions(getDependencies: GetDependencies): FunctionDefinitions {
+  return {
+    requestExport: defineCallable(getDependencies, 'requestExport', requestExport),
+    getExportUrl: defineCallable(getDependencies, 'getExportUrl', getExportUrl),
+    runExportJob: defineTrigger(getDependencies, 'exportJobs', runExportJob, EXPORT_RUNTIME),
+    removeExpiredExports: defineJob(getDependencies, '*/30 * * * *', removeExpiredExports),
+  };
+}

@@ -1,0 +1,7 @@
+import { randomUUID } from 'node:crypto';
+
+export const EXPORT_KEY_PREFIX = 'exports/';
+
+export function createExportKey(userId: string): string {
+  return `${EXPORT_KEY_PREFIX}${userId}/${randomUUID()}.zip`;
+}

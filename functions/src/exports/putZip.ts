@@ -1,0 +1,52 @@
+import { once } from 'node:events';
+
+import { EXPORT_CONTENT_TYPE } from '@fernday/domain';
+import type ZipStream from 'zip-stream';
+
+import type { MediaStore } from '../media/mediaStore';
+
+export interface ZipEntry {
+  path: string;
+  content: Buffer | string;
+  modifiedAt: Date;
+}
+
+function addEntry(zip: ZipStream, { path, content, modifiedAt }: ZipEntry): Promise<void> {
+  return new Promise((resolve, reject) => {
+    zip.entry(content, { name: path, date: modifiedAt }, error =>
+      error ? reject(error) : resolve(),
+    );
+  });
+}
+
+async function addEntries(zip: ZipStream, entries: AsyncIterable<ZipEntry>): Promise<void> {
+  for await (const entry of entries) {
+    await addEntry(zip, entry);
+    if (zip.writableNeedDrain) {
+      await once(zip, 'drain');
+    }
+  }
+  zip.finalize();
+}
+
+/** Streams `entries` into a ZIP object, one at a time. The format becomes ZIP64 beyond 4 GiB. */
+export async function putZip(
+  mediaStore: Pick<MediaStore, 'putStream'>,
+  key: string,
+  entries: AsyncIterable<ZipEntry>,
+): Promise<{ byteCount: number }> {
+  // Loaded on first use, so that other functions start without it.
+  const zipStreamModule = await import('zip-stream');
+  // JPEG and MP4 data does not compress further.
+  const zip = new zipStreamModule.default({ store: true });
+  try {
+    const [storedObject] = await Promise.all([
+      mediaStore.putStream(key, zip, EXPORT_CONTENT_TYPE),
+      addEntries(zip, entries),
+    ]);
+    return storedObject;
+  } finally {
+    // Aborts the upload when `entries` has failed.
+    zip.destroy();
+  }
+}

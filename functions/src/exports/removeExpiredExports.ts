@@ -1,0 +1,18 @@
+import { EXPORT_TIMEOUT_MS, EXPORT_TTL_MS } from '@fernday/domain';
+
+import type { Dependencies } from '../dependencies';
+import { removeObjects } from '../media/removeObjects';
+import { EXPORT_KEY_PREFIX } from './exportKeys';
+
+/** A store can date an object from the start of its upload, but a link is valid from the end. */
+const MAX_ARCHIVE_AGE_MS = EXPORT_TTL_MS + EXPORT_TIMEOUT_MS;
+
+/** Selects archives by age, so that it also removes those of replaced and interrupted jobs. */
+export async function removeExpiredExports({ mediaStore }: Dependencies, now: Date): Promise<void> {
+  for await (const archives of mediaStore.listPages(EXPORT_KEY_PREFIX)) {
+    const expiredKeys = archives
+      .filter(archive => now.getTime() - archive.modifiedAt >= MAX_ARCHIVE_AGE_MS)
+      .map(archive => archive.key);
+    await removeObjects(mediaStore, expiredKeys);
+  }
+}

@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+import { DAY_MS, exportJobSchema, getExportState } from '@fernday/domain';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+
+import type { Caller } from '../core/callers';
+import { parseSnapshot } from '../core/documents';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
+import type { Dependencies } from '../dependencies';
+
+const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxCount: 10, windowMs: DAY_MS };
+
+export async function requestExport(
+  dependencies: Dependencies,
+  _request: unknown,
+  { userId }: Caller,
+): Promise<void> {
+  const { clock, firestore } = dependencies;
+  const now = clock.now();
+  const jobRef = firestore.doc(`exportJobs/${userId}`);
+  const isQueued = (snapshot: DocumentSnapshot): boolean =>
+    getExportState(parseSnapshot(exportJobSchema, snapshot), now).status === 'queued';
+
+  // Checked before the transaction too, so that a repeated request does not count against the limit.
+  if (isQueued(await jobRef.get())) {
+    return;
+  }
+  await consumeRateLimit(dependencies, EXPORT_RATE_LIMIT, { userId });
+  await firestore.runTransaction(async transaction => {
+    if (!isQueued(await transaction.get(jobRef))) {
+      transaction.set(jobRef, { id: randomUUID(), userId, status: 'queued', createdAt: now });
+    }
+  });
+}
