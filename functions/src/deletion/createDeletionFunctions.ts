@@ -1,0 +1,13 @@
+import { defineCallable } from '../core/defineCallable';
+import { defineJob } from '../core/defineJob';
+import type { FunctionDefinitions } from '../core/functionDefinitions';
+import type { GetDependencies } from '../dependencies';
+import { deleteAccount } from './deleteAccount';
+import { runDeletionJobs } from './runDeletionJobs';
+
+export function createDeletionFunctions(getDependencies: GetDependencies): FunctionDefinitions {
+  return {
+    deleteAccount: defineCallable(getDependencies, 'deleteAccount', deleteAccount),
+    runDeletionJobs: defineJob(getDependencies, '*/10 * * * *', runDeletionJobs),
+  };
+}

@@ -1,0 +1,70 @@
+import { createUser } from '../testing/factories';
+import { expectRefusal, readAllDocuments, readDocument } from '../testing/inspection';
+import { setUpTestBackend } from '../testing/testBackend';
+import { createGlobePost } from './testing/activeAccount';
+
+const backend = setUpTestBackend();
+
+const deleteAccount = (confirmation = 'DELETE') =>
+  backend.call('deleteAccount', 'ada', { confirmation });
+
+beforeEach(() => createUser(backend, 'ada', { friendIds: ['ben'] }));
+
+it.each(['', 'delete', 'DELETE ME'])('changes nothing for the confirmation "%s"', async text => {
+  const documents = await readAllDocuments(backend);
+
+  await expectRefusal(deleteAccount(text), 'confirmation-incorrect');
+
+  expect(await readAllDocuments(backend)).toEqual(documents);
+});
+
+it('accepts the space that a keyboard adds after the confirmation', async () => {
+  await deleteAccount('DELETE ');
+
+  expect(await readDocument(backend, 'users/ada')).toBeUndefined();
+});
+
+it('ends every session by deleting the auth user', async () => {
+  await deleteAccount();
+
+  await expect(backend.auth.getUser('ada')).rejects.toMatchObject({ code: 'auth/user-not-found' });
+});
+
+it('refuses calls with a token that has not expired yet', async () => {
+  await deleteAccount();
+
+  await expectRefusal(backend.call('requestExport', 'ada', {}), 'account-deleted');
+});
+
+it('hides the profile at once', async () => {
+  await deleteAccount();
+
+  expect(await readDocument(backend, 'profiles/ada')).toBeUndefined();
+});
+
+it('removes only this account from the lists of its friends', async () => {
+  await createUser(backend, 'ben', { friendIds: ['ada', 'cleo'] });
+
+  await deleteAccount();
+
+  expect(await readDocument(backend, 'users/ben')).toMatchObject({ friendIds: ['cleo'] });
+});
+
+it('withdraws a globe post at once, even while the media store is down', async () => {
+  const postPath = `globePosts/${await createGlobePost(backend, 'ada')}`;
+  expect(await readDocument(backend, postPath)).toBeDefined();
+  jest.spyOn(backend.mediaStore, 'remove').mockRejectedValue(new Error('Unavailable'));
+
+  await deleteAccount();
+
+  expect(await readDocument(backend, postPath)).toBeUndefined();
+});
+
+it('leaves the auth user to the job while Authentication is down', async () => {
+  jest.spyOn(backend.auth, 'deleteUser').mockRejectedValueOnce(new Error('Unavailable'));
+  await deleteAccount();
+
+  await backend.runJob('runDeletionJobs');
+
+  expect((await backend.auth.listUsers()).users).toEqual([]);
+});

@@ -1,0 +1,42 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import type { Caller } from '../core/callers';
+import type { Dependencies } from '../dependencies';
+import { deleteGlobeData } from '../globe/deleteGlobeData';
+import { deleteAuthUser } from './deleteAuthUser';
+
+/**
+ * Ends all access in one commit: without `users/{userId}` no phone of the account can write, and
+ * without the id in their `friendIds` no friend can read.
+ */
+function closeAccount({ clock, firestore }: Dependencies, userId: string): Promise<void> {
+  const now = clock.now();
+  return firestore.runTransaction(async transaction => {
+    const friends = await transaction.get(
+      firestore.collection('users').where('friendIds', 'array-contains', userId),
+    );
+    friends.forEach(friend =>
+      transaction.update(friend.ref, { friendIds: FieldValue.arrayRemove(userId) }),
+    );
+    transaction.delete(firestore.doc(`users/${userId}`));
+    transaction.delete(firestore.doc(`profiles/${userId}`));
+    transaction.set(firestore.doc(`deletionJobs/${userId}`), { createdAt: now, nextRunAt: now });
+  });
+}
+
+/** Makes the account unusable and invisible. `runDeletionJobs` then removes its data. */
+export async function deleteAccount(
+  dependencies: Dependencies,
+  _request: unknown,
+  { userId }: Caller,
+): Promise<void> {
+  await closeAccount(dependencies, userId);
+
+  // The deletion is now irreversible and the job repeats these steps, so the call must not fail.
+  const logFailure = (error: unknown): void =>
+    dependencies.logger.error(`A step of deleting ${userId} is deferred to its job`, error);
+  await Promise.all([
+    deleteAuthUser(dependencies, userId).catch(logFailure),
+    deleteGlobeData(dependencies, userId).catch(logFailure),
+  ]);
+}

@@ -1,0 +1,55 @@
+import { deleteDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
+import { EXPORT_KEY_PREFIX } from '../exports/exportKeys';
+import { deleteFriendData } from '../friends/deleteFriendData';
+import { deleteGlobeData } from '../globe/deleteGlobeData';
+import { removeObjectsByPrefix } from '../media/removeObjects';
+import { deleteAuthUser } from './deleteAuthUser';
+
+/** Collections whose documents name their owner in `userId`. */
+const OWNED_COLLECTION_NAMES = [
+  'deviceTokens',
+  'exportJobs',
+  'handles',
+  'mediaSweeps',
+  'pushMessages',
+  'rateLimits',
+];
+
+/** Each is followed by the owner's id. */
+const OWNED_KEY_PREFIXES = ['avatars/', EXPORT_KEY_PREFIX, 'moments/'];
+
+type DeletionStep = (dependencies: Dependencies, userId: string) => Promise<void>;
+
+function deleteMoments({ firestore }: Dependencies, userId: string): Promise<void> {
+  return deleteDocuments(firestore.collection('moments').where('ownerId', '==', userId));
+}
+
+function deleteRelationships({ firestore }: Dependencies, userId: string): Promise<void> {
+  return deleteFriendData(firestore, userId);
+}
+
+async function deleteOwnedDocuments({ firestore }: Dependencies, userId: string): Promise<void> {
+  for (const name of OWNED_COLLECTION_NAMES) {
+    await deleteDocuments(firestore.collection(name).where('userId', '==', userId));
+  }
+}
+
+async function removeOwnedMedia({ mediaStore }: Dependencies, userId: string): Promise<void> {
+  for (const prefix of OWNED_KEY_PREFIXES) {
+    await removeObjectsByPrefix(mediaStore, `${prefix}${userId}/`);
+  }
+}
+
+/**
+ * Each step is idempotent and finds its data from the user id alone, so an interrupted sweep needs
+ * no cursor: it starts again and finds what is left.
+ */
+export const DELETION_STEPS: readonly DeletionStep[] = [
+  deleteAuthUser,
+  deleteGlobeData,
+  deleteMoments,
+  deleteRelationships,
+  deleteOwnedDocuments,
+  removeOwnedMedia,
+];

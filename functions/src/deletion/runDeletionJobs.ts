@@ -1,0 +1,36 @@
+import { HOUR_MS, timestampSchema } from '@fernday/domain';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { processDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
+import { DELETION_STEPS } from './deletionSteps';
+
+/** A custom token is valid for an hour, and so is the ID token that it is exchanged for. */
+const MAX_TOKEN_LIFETIME_MS = 2 * HOUR_MS;
+
+async function runDeletionJob(
+  dependencies: Dependencies,
+  job: QueryDocumentSnapshot,
+  now: Date,
+): Promise<void> {
+  for (const runStep of DELETION_STEPS) {
+    await runStep(dependencies, job.id);
+  }
+  const tokenExpiry = new Date(timestampSchema.parse(job.get('createdAt')) + MAX_TOKEN_LIFETIME_MS);
+  if (now < tokenExpiry) {
+    await job.ref.update({ nextRunAt: tokenExpiry });
+  } else {
+    await job.ref.delete();
+  }
+}
+
+/**
+ * Sweeps each deleted account twice. The second sweep runs after its last token has expired, and
+ * removes what a request, trigger or upload that was already in flight wrote after the first.
+ */
+export function runDeletionJobs(dependencies: Dependencies, now: Date): Promise<void> {
+  const dueJobs = dependencies.firestore.collection('deletionJobs').where('nextRunAt', '<=', now);
+  return processDocuments(dependencies.logger, dueJobs, job =>
+    runDeletionJob(dependencies, job, now),
+  );
+}
