@@ -9,8 +9,6 @@ const STORAGE_KEY = 'preferences';
 
 const preferencesSchema = z.object({
   accent: z.enum(ACCENTS).default('green'),
-  /** Accounts that have confirmed, on this phone, what sharing to the globe reveals. */
-  globeConsentUserIds: z.array(z.string()).default([]),
 });
 
 /** Choices that belong to this phone rather than to an account. */

@@ -10,9 +10,9 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { useEffectiveVisibility, useIsSealed } from '@/hooks/useClock';
 import { usePermission } from '@/hooks/usePermission';
-import { usePreference } from '@/hooks/usePreferences';
 import { useUser } from '@/hooks/useSession';
 
+import { useGlobeConsent } from './useGlobeConsent';
 import { useUpdateDetails } from './useUpdateDetails';
 
 const strings = momentStrings.visibility;
@@ -23,7 +23,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   const isSealed = useIsSealed(moment);
   const visibility = useEffectiveVisibility(moment);
   const globeDisabledReason = useGlobeDisabledReason(moment);
-  const [consentUserIds, setConsentUserIds] = usePreference('globeConsentUserIds');
+  const { hasConsented, recordConsent } = useGlobeConsent();
   const [unconfirmedVisibility, setUnconfirmedVisibility] = useState<Visibility | null>(null);
 
   function applyVisibility(nextVisibility: Visibility): void {
@@ -32,8 +32,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   }
 
   function requestVisibility(nextVisibility: Visibility): void {
-    const isFirstGlobeShare =
-      nextVisibility === 'globe' && !consentUserIds.includes(moment.ownerId);
+    const isFirstGlobeShare = nextVisibility === 'globe' && !hasConsented;
     const clearsTags = nextVisibility === 'private' && moment.taggedUserIds.length > 0;
     if (isFirstGlobeShare || clearsTags) {
       setUnconfirmedVisibility(nextVisibility);
@@ -43,7 +42,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   }
 
   function confirmGlobeShare(): void {
-    setConsentUserIds([...consentUserIds, moment.ownerId]);
+    recordConsent();
     applyVisibility('globe');
   }
 

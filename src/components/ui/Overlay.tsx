@@ -1,7 +1,7 @@
 import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { type ReactNode, useContext, useEffect } from 'react';
+import { type ReactNode, useContext, useEffect, useId } from 'react';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,6 +21,7 @@ interface OverlayProps {
 export function Overlay({ isOpen, label, onClose, children }: OverlayProps): ReactNode {
   const { colorScheme } = useTheme();
   const navigation = useContext(NavigationContext);
+  const overlayId = useId();
   useBackButton(isOpen, onClose);
   useOverlayRegistration(isOpen);
   useEffect(
@@ -28,10 +29,11 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps): Rea
     [isOpen, navigation, onClose],
   );
 
-  // A portal renders at its host, so the screen's contexts are provided again.
+  // A portal renders at its host, so the screen's contexts are provided again. The host lists
+  // its portals without keys, so without one an overlay would inherit the state of a closing one.
   return (
     <Portal>
-      <NavigationContext value={navigation}>
+      <NavigationContext key={overlayId} value={navigation}>
         <ThemeScope
           colorScheme={colorScheme}
           role="dialog"

@@ -9,7 +9,7 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Overlay } from './Overlay';
@@ -65,6 +65,7 @@ function SheetSurface({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const frameWidth = useSafeAreaFrame().width;
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -90,6 +91,8 @@ function SheetSurface({
         />
       </Animated.View>
       <BottomSheet
+        // An open sheet keeps its height when the window is resized, as on a foldable phone.
+        key={frameWidth}
         ref={sheetRef}
         accessible={false}
         accessibilityRole={null}

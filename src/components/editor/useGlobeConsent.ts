@@ -1,0 +1,35 @@
+import { useQuery } from '@tanstack/react-query';
+import { z } from 'zod';
+
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { getAccountStorageKey } from '@/lib/storage/accountStorage';
+import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+
+const QUERY_KEY = ['globe-consent'];
+
+interface GlobeConsent {
+  hasConsented: boolean;
+  recordConsent(): void;
+}
+
+/** Tracks whether the user has confirmed, on this phone, what sharing to the globe reveals. */
+export function useGlobeConsent(): GlobeConsent {
+  const services = useServices();
+  const { queryClient, userId } = useSession();
+  const storageKey = getAccountStorageKey(userId, 'cache', 'globe-consent');
+  const { data } = useQuery({
+    queryKey: QUERY_KEY,
+    queryFn: () => readRecord(services, storageKey, z.boolean()),
+  });
+  return {
+    hasConsented: data === true,
+
+    recordConsent() {
+      queryClient.setQueryData(QUERY_KEY, true);
+      writeRecord(services, storageKey, true).catch(error =>
+        services.logger.warn('Failed to store the globe consent', error),
+      );
+    },
+  };
+}
