@@ -8,6 +8,7 @@ import { useBottomBar } from '@/hooks/useBottomBar';
 
 import { BackButton } from './BackButton';
 import { BottomBar } from './BottomBar';
+import { BottomFade } from './BottomFade';
 import { ScreenHeader } from './ScreenHeader';
 
 interface StackScreenProps {
@@ -63,6 +64,7 @@ export function StackScreen({
           </>
         )}
       </View>
+      <BottomFade />
       <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
         {dismissButton ?? <BackButton kind={dismissKind} />}
         {action && <View className="flex-1">{action}</View>}

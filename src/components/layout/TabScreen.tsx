@@ -8,6 +8,7 @@ import { Avatar } from '@/components/profile/Avatar';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/useSession';
 
+import { BottomFade } from './BottomFade';
 import { ScreenHeader } from './ScreenHeader';
 
 interface TabScreenProps {
@@ -23,6 +24,7 @@ export function TabScreen({ title, overline, children }: TabScreenProps): ReactN
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
       <ScreenHeader title={title} overline={overline} trailing={<ProfileButton />} />
       {children}
+      <BottomFade />
     </View>
   );
 }
