@@ -19,8 +19,8 @@ function removeUserFromLists(documents: Query, fieldName: string, userId: string
   });
 }
 
-/** Ends every friendship and request of `userId`, which hides their moments at once. Idempotent. */
-export async function endAllFriendships(firestore: Firestore, userId: string): Promise<void> {
+/** Ends every friendship and request of `userId`. */
+async function endAllFriendships(firestore: Firestore, userId: string): Promise<void> {
   await removeUserFromLists(firestore.collection('users'), 'friendIds', userId);
   await deleteDocuments(
     firestore.collection('friendships').where('userIds', 'array-contains', userId),

@@ -11,6 +11,9 @@ import {
 import { formatCount } from './common';
 import { mediaTypeNames, moodNames } from './moment';
 
+const FRIENDSHIP_EFFECT =
+  'see each other’s shared moments, earlier ones too. “Only me” moments stay private.';
+
 /** Returns a neutral name for a profile that is not loaded or no longer exists. */
 export function getDisplayName(profile: Profile | null | undefined): string {
   return profile?.displayName ?? 'Someone';
@@ -37,7 +40,7 @@ export const friendStrings = {
   quietTitle: 'A quiet day so far',
   quietBody: 'Moments your friends share today will appear here.',
   todayUnavailableTitle: 'Today’s moments didn’t load',
-  todayUnavailableBody: 'They’ll appear as soon as we can reach Fernday.',
+  todayUnavailableBody: 'They’ll appear once you’re connected.',
   emptyTitle: 'Better with a few close friends',
   emptyBody: 'See one moment from each other’s day. You choose what they see.',
   invite: 'Invite a friend',
@@ -55,8 +58,7 @@ export const friendRequestStrings = {
   accept: 'Accept',
   acceptFrom: (name: string): string => `Accept ${name}’s request`,
   acceptTitle: (name: string): string => `Be friends with ${name}?`,
-  visibilityNotice:
-    'As friends, you’ll see each other’s shared moments, earlier ones too. “Only me” moments stay private.',
+  visibilityNotice: `As friends, you’ll ${FRIENDSHIP_EFFECT}`,
   accepted: (name: string): string => `You and ${name} are now friends`,
   decline: 'Decline',
   declineFrom: (name: string): string => `Decline ${name}’s request`,
@@ -114,13 +116,12 @@ export const inviteStrings = {
   revoked: 'Invite revoked',
   title: 'Invite',
   invitedBy: (name: string): string => `${name} invited you`,
-  offer: (handle: string): string =>
-    `Become friends with @${handle}? ${friendRequestStrings.visibilityNotice}`,
+  offer: (handle: string): string => `You and @${handle} will ${FRIENDSHIP_EFFECT}`,
   accept: 'Accept invite',
   ownTitle: 'This is your own invite',
   ownBody: 'Send it to someone you’d like to share your days with.',
   friendsTitle: (name: string): string => `You and ${name} are friends`,
-  friendsBody: 'You can already see each other’s moments.',
+  friendsBody: 'There’s nothing more to do here.',
   openStory: 'See their story',
   unavailableTitle: 'This invite doesn’t work',
 } as const;
@@ -211,7 +212,7 @@ export const friendErrorMessages = {
   'own-friend-limit-reached': `You have ${MAX_FRIEND_COUNT} friends, which is the limit. Remove one to add someone new.`,
   'other-friend-limit-reached': `They already have ${MAX_FRIEND_COUNT} friends, which is the limit.`,
   'friend-request-not-found': 'That request is no longer open.',
-  'invite-code-invalid': `An invite code has ${INVITE_CODE_LENGTH} letters and numbers. Check it and try again.`,
+  'invite-code-invalid': `An invite code has ${INVITE_CODE_LENGTH} letters and numbers.`,
   'invite-not-found':
     'The invite may be mistyped, expired or revoked. Ask your friend for a new one.',
   'tags-on-private-moment': 'A moment only you can see can’t have tags.',

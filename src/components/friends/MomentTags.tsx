@@ -12,8 +12,9 @@ import { useSession } from '@/hooks/useSession';
 
 import { TagSheet } from './TagSheet';
 
-/** As many as stay readable beside the badge on the narrowest phone. */
-const MAX_NAME_COUNT = 2;
+/** The widths below which a name or the count would be cut off. */
+const NAME_CAPSULE_WIDTH = 96;
+const COUNT_CAPSULE_WIDTH = 60;
 
 interface MomentTagsProps {
   moment: Pick<Moment, 'ownerId' | 'localDate' | 'taggedUserIds'>;
@@ -25,26 +26,31 @@ interface MomentTagsProps {
 export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): ReactNode {
   const { userId } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [rowWidth, setRowWidth] = useState(0);
   const taggedUserIds = [
     ...moment.taggedUserIds.filter(id => id === userId),
     ...moment.taggedUserIds.filter(id => id !== userId),
   ];
   const tagCount = taggedUserIds.length;
+  const needsCount = hasBadge || tagCount * NAME_CAPSULE_WIDTH > rowWidth;
+  const namesWidth = needsCount ? rowWidth - COUNT_CAPSULE_WIDTH : rowWidth;
+  const nameCount = Math.max(1, Math.floor(namesWidth / NAME_CAPSULE_WIDTH));
 
   return (
     <>
       {tagCount > 0 && (
         <Touchable
           aria-label={tagStrings.badge(tagCount)}
+          onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
           onPress={() => setIsSheetOpen(true)}
           className="min-h-11 flex-row items-center gap-1.5"
         >
-          {taggedUserIds.slice(0, MAX_NAME_COUNT).map(id => (
+          {taggedUserIds.slice(0, nameCount).map(id => (
             <NameCapsule key={id} userId={id} isSelf={id === userId} />
           ))}
-          {tagCount > MAX_NAME_COUNT && !hasBadge && (
+          {tagCount > nameCount && !hasBadge && (
             <View>
-              <MediaCapsule label={tagStrings.more(tagCount - MAX_NAME_COUNT)} />
+              <MediaCapsule label={tagStrings.more(tagCount - nameCount)} />
             </View>
           )}
           {hasBadge && (

@@ -23,7 +23,7 @@ export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
     <View className="flex-1 flex-row items-center gap-3">
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
       <View className="flex-1 gap-0.5">
-        <Text weight="semibold" numberOfLines={2}>
+        <Text weight="semibold" numberOfLines={3}>
           {isSelf ? commonStrings.you : getDisplayName(profile)}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={caption ? 2 : 1}>

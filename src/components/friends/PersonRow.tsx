@@ -12,7 +12,7 @@ import { useSession } from '@/hooks/useSession';
 import { PersonLabel } from './PersonLabel';
 
 /** The minimum width makes the actions wrap below the name when text is large. */
-const LABEL_CLASS = 'min-h-16 min-w-36 flex-1 flex-row items-center gap-2 py-2';
+const LABEL_CLASS = 'min-h-16 min-w-[56%] flex-1 flex-row items-center gap-2 py-2';
 
 interface PersonRowProps {
   userId: string;

@@ -39,7 +39,7 @@ export function TagPickerSheet({
   const hasFriends = useUser().friendIds.length > 0;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={tagStrings.pickerTitle} titlePosition="hidden">
-      <View className="-my-2 flex-row items-center gap-3">
+      <View className="-mb-2 flex-row items-center gap-3">
         <Text variant="heading" role="heading" className="flex-1">
           {tagStrings.pickerTitle}
         </Text>

@@ -1,5 +1,5 @@
 import { getMomentId, getMomentLink, type Moment } from '@fernday/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_DATE } from '@/testing/momentFactory';
@@ -17,11 +17,20 @@ describe('MomentTags', () => {
     return renderApp(services);
   }
 
-  it('shows the user first, one more name and the count', async () => {
-    await renderTaggedMoment(['cleo', 'dev', 'ada']);
+  it.each([
+    [360, 'YouCleoDev3'],
+    [280, 'YouCleo3'],
+  ])(
+    'shows the user first, the names that fit in %d points, and the count',
+    async (width, expectedText) => {
+      await renderTaggedMoment(['cleo', 'dev', 'ada']);
+      const tagRow = screen.getByRole('button', { name: '3 people tagged' });
 
-    expect(screen.getByRole('button', { name: '3 people tagged' })).toHaveTextContent('YouCleo3');
-  });
+      await runAndSettle(() => fireEvent(tagRow, 'layout', { nativeEvent: { layout: { width } } }));
+
+      expect(tagRow).toHaveTextContent(expectedText);
+    },
+  );
 
   it('removes the user’s tag with one tap', async () => {
     await renderTaggedMoment(['ada', 'cleo']);

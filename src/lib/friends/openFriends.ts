@@ -5,6 +5,7 @@ import { type ActivityFeed, openActivityFeed } from './activityFeed';
 import { startFormerFriendCleanup } from './formerFriendCleanup';
 import { type FriendRequests, openFriendRequests } from './friendRequests';
 import type { FriendServices } from './friendServices';
+import { startProfilePrefetch } from './profilePrefetch';
 import { startProfileStorage } from './profiles';
 import { openTodayMoments, type TodayMoments } from './todayMoments';
 
@@ -33,6 +34,7 @@ export async function openFriends(
     requests.close,
     todayMoments.close,
     stopProfileStorage,
+    startProfilePrefetch(services, session, requests),
     startFormerFriendCleanup(services, session),
   ]);
   return { activity, requests, todayMoments, close };

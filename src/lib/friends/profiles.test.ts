@@ -18,3 +18,13 @@ it.each([
 
   expect(await queryClient.fetchQuery(profileQuery)).toEqual(expectedProfile);
 });
+
+it('reads each friend’s profile once, before any screen asks for it', async () => {
+  const services = createTestServices();
+  const getProfile = jest.spyOn(services.repositories.friends, 'getProfile');
+
+  (await openTestFriends(services, ['ben'])).close();
+  await openTestFriends(services, ['ben', 'cleo']);
+
+  expect(getProfile.mock.calls).toEqual([['ben'], ['cleo']]);
+});

@@ -2,6 +2,7 @@ import { addLocalDays, AppError } from '@fernday/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
+import type { TestServices } from '@/testing/createTestServices';
 import { buildRequest } from '@/testing/fakeFriendServer';
 import { TEST_DATE } from '@/testing/momentFactory';
 import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
@@ -17,6 +18,12 @@ async function renderStory(services = createFriendsTabServices()) {
 async function chooseMenuAction(name: string): Promise<void> {
   await pressButton('More');
   await pressButton(name);
+}
+
+function failNextStoryQuery({ repositories }: TestServices): void {
+  jest
+    .spyOn(repositories.sharedMoments, 'listStoryMoments')
+    .mockRejectedValueOnce(new AppError('unreachable', 'The server is down'));
 }
 
 function getTileNames(): string[] {
@@ -80,12 +87,23 @@ describe('moments', () => {
     expect(screen.getByText('Nothing shared yet')).toBeOnTheScreen();
   });
 
+  it('shows today’s stored moment after a failure, and the rest after a retry', async () => {
+    const services = createFriendsTabServices();
+    shareMoment(services);
+    shareMoment(services, { localDate: '2027-03-03' });
+    failNextStoryQuery(services);
+    await renderStory(services);
+    expect(getTileNames()).toEqual(['Ben’s photo, Today']);
+
+    await pressButton('Try again');
+
+    expect(getTileNames()).toHaveLength(2);
+  });
+
   it('can be retried after a failure', async () => {
     const services = createFriendsTabServices();
     shareMoment(services, { localDate: '2027-03-03' });
-    jest
-      .spyOn(services.repositories.sharedMoments, 'listStoryMoments')
-      .mockRejectedValueOnce(new AppError('unreachable', 'The server is down'));
+    failNextStoryQuery(services);
     await renderStory(services);
 
     await pressButton('Try again');

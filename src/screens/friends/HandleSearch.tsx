@@ -54,7 +54,7 @@ export function HandleSearch(): ReactNode {
   }
 
   return (
-    <View className="gap-2">
+    <View className="mb-1 mt-2 gap-2">
       <TextField
         label={addFriendStrings.handleLabel}
         placeholder={addFriendStrings.handlePlaceholder}
@@ -84,7 +84,7 @@ export function HandleSearch(): ReactNode {
       />
       {search.data && <SearchResult userId={search.data.userId} />}
       {!search.data && errorMessage === undefined && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" className="px-1">
           {addFriendStrings.ownHandle(user.handle)}
         </Text>
       )}

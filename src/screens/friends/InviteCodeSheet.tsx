@@ -18,7 +18,7 @@ export function InviteCodeSheet({
   onClose(): void;
 }): ReactNode {
   const navigation = useNavigation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { code: '' },
     resolver: zodResolver(friendRequestSchemas.findInviter),
   });
@@ -27,12 +27,18 @@ export function InviteCodeSheet({
   );
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={addFriendStrings.enterCode}>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      onOpened={() => setFocus('code')}
+      title={addFriendStrings.enterCode}
+    >
       <Controller
         control={control}
         name="code"
         render={({ field, fieldState }) => (
           <TextField
+            ref={field.ref}
             label={addFriendStrings.codeLabel}
             placeholder={addFriendStrings.codePlaceholder}
             value={field.value}
@@ -40,7 +46,7 @@ export function InviteCodeSheet({
             autoCapitalize="characters"
             autoComplete="off"
             autoCorrect={false}
-            autoFocus
+
             enterKeyHint="go"
             onChangeText={field.onChange}
             onSubmitEditing={() => openInvite()}

@@ -1,5 +1,10 @@
 import type { Person } from '@fernday/domain';
-import { commonStrings, friendRequestStrings, inviteStrings } from '@fernday/strings';
+import {
+  commonStrings,
+  friendRequestStrings,
+  friendStrings,
+  inviteStrings,
+} from '@fernday/strings';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -29,7 +34,13 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
 
   if (relationship === 'self') {
     return (
-      <EmptyState art={inviterAvatar} title={inviteStrings.ownTitle} body={inviteStrings.ownBody} />
+      <EmptyState art={inviterAvatar} title={inviteStrings.ownTitle} body={inviteStrings.ownBody}>
+        <Button
+          label={friendStrings.invite}
+          variant="tinted"
+          onPress={() => navigation.dispatch(StackActions.popTo('AddFriend'))}
+        />
+      </EmptyState>
     );
   }
   if (relationship === 'friend' && !accept.isPending) {

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { CharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
@@ -35,13 +36,7 @@ export function InvitePrompt(): ReactNode {
         <SentRequests />
       </View>
       <EmptyState
-        art={
-          <AvatarGroup
-            left={<CharacterArt character="ghost" size={88} />}
-            center={<CharacterArt character="marshmallow" size={104} />}
-            right={<CharacterArt character="slime" size={88} />}
-          />
-        }
+        art={<FriendsArt />}
         title={friendStrings.emptyTitle}
         body={friendStrings.emptyBody}
       >
@@ -60,5 +55,18 @@ export function InvitePrompt(): ReactNode {
         <InvitePanel />
       </Sheet>
     </ScrollableState>
+  );
+}
+
+/** Shrinks on a short screen, so that both buttons stay above the tab bar. */
+function FriendsArt(): ReactNode {
+  const centerSize = Math.min(104, Math.round(useSafeAreaFrame().height / 8));
+  const sideSize = Math.round(centerSize * 0.85);
+  return (
+    <AvatarGroup
+      left={<CharacterArt character="ghost" size={sideSize} />}
+      center={<CharacterArt character="marshmallow" size={centerSize} />}
+      right={<CharacterArt character="slime" size={sideSize} />}
+    />
   );
 }

@@ -8,11 +8,15 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { MoodArt } from '@/components/ui/Artwork';
+import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
-import { Scrim } from '@/components/ui/Scrim';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProfile } from '@/hooks/useProfile';
+import { FIXED_COLORS } from '@/theme/fixedColors';
+
+/** Darker than `Scrim`, because the caption has no capsule behind it. */
+const CAPTION_SCRIM_OPACITY = 0.8;
 
 interface MomentTileProps {
   moment: Moment;
@@ -41,7 +45,13 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
       )}
     >
       <MediaImage media={moment} photoKey={photoKey} />
-      <Scrim edge="bottom" />
+      <Gradient
+        topColor={FIXED_COLORS.black}
+        bottomColor={FIXED_COLORS.black}
+        topOpacity={0}
+        bottomOpacity={CAPTION_SCRIM_OPACITY}
+        className="inset-x-0 bottom-0 h-[45%]"
+      />
       <View className={clsx('flex-1 justify-between', isLarge ? 'p-3' : 'p-2')}>
         <View className="flex-row items-center">
           {moment.durationMs !== null && (

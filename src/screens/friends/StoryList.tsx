@@ -11,6 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Spinner } from '@/components/ui/Spinner';
 import { useBottomBar } from '@/hooks/useBottomBar';
+import { useTodayMoments } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { getStoryQueryKey } from '@/lib/friends/stories';
@@ -33,7 +34,10 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
     // Every visit asks again, because a moment can have turned private since the last one.
     staleTime: 0,
   });
-  const [newestMoment, ...earlierMoments] = story.data?.pages.flat() ?? [];
+  // Today's moment is stored on the phone, so it shows at once and offline.
+  const todayMoments = (useTodayMoments().value ?? []).filter(moment => moment.ownerId === userId);
+  const [newestMoment, ...earlierMoments] = story.data?.pages.flat() ?? todayMoments;
+  const isIncomplete = story.hasNextPage || story.data === undefined;
 
   function loadNextPage(): void {
     if (story.hasNextPage && !story.isFetching && !story.isError) {
@@ -60,8 +64,8 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
       ListHeaderComponent={<NewestTile moment={newestMoment} />}
       ListFooterComponent={
         <View className="min-h-12 justify-center px-2">
-          {story.isFetchingNextPage && <Spinner />}
-          {story.hasNextPage && story.isError && !story.isFetching && (
+          {isIncomplete && story.isFetching && <Spinner />}
+          {isIncomplete && story.isError && !story.isFetching && (
             <RetryRow message={storyStrings.moreFailed} onRetry={story.fetchNextPage} />
           )}
         </View>

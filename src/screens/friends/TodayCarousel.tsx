@@ -40,10 +40,17 @@ export function TodayCarousel(): ReactNode {
       </Skeleton>
     );
   }
-  if (moments === null || moments.length === 0) {
+  if (!moments?.[0]) {
     return (
       <View style={{ minHeight: height }}>
         <NoMoments isServerReachable={isOnline && error === null} />
+      </View>
+    );
+  }
+  if (moments.length === 1) {
+    return (
+      <View className="px-4" style={{ height }}>
+        <TodayCard moment={moments[0]} />
       </View>
     );
   }
