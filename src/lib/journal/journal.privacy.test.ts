@@ -25,6 +25,16 @@ describe('a narrower visibility', () => {
     expect(phone.getServerMoment()?.visibility).toBe('private');
   });
 
+  it('does not restart the upload in progress', async () => {
+    const phone = await startPhone();
+    const put = jest.spyOn(phone.repositories.media, 'put').mockImplementation(neverSettle);
+    await phone.saveCapture('beach', 'friends');
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(put.mock.calls.map(([, , signal]) => signal?.aborted)).toEqual([false, false]);
+  });
+
   it('is sent although the edit beside it is refused', async () => {
     const phone = await startPhoneWithDraft('friends');
     await phone.setOnline(false);

@@ -72,12 +72,20 @@ function expectNothingTooVisible({ server, captures }: SimulationResult) {
   expect(tooVisibleMoments).toEqual([]);
 }
 
-/** The server itself removes the uploads of a capture that missed its deadline. */
 function expectNoOrphanMedia({ server, finalSnapshots }: SimulationResult) {
-  const referencedKeys = finalSnapshots
+  // The server's media sweep, which is not simulated, clears the days that missed their deadline.
+  const sweptPrefixes = finalSnapshots
     .flatMap(snapshot => snapshot.entries)
-    .flatMap(entry => [entry.mediaKey, entry.thumbKey]);
-  expect(referencedKeys).toEqual(expect.arrayContaining([...server.media.keys()]));
+    .filter(entry => entry.syncStatus.kind === 'local-only')
+    .map(entry => `moments/${entry.ownerId}/${entry.localDate}/`);
+  const storedKeys = [...server.media.keys()].filter(
+    key => !sweptPrefixes.some(prefix => key.startsWith(prefix)),
+  );
+  const referencedKeys = [...server.moments.values()].flatMap(moment => [
+    moment.mediaKey,
+    moment.thumbKey,
+  ]);
+  expect(storedKeys.sort()).toEqual(referencedKeys.sort());
   for (const { offeredCaptures, outboxCaptures } of finalSnapshots) {
     expect(new Set(outboxCaptures)).toEqual(new Set(offeredCaptures));
   }

@@ -1,5 +1,7 @@
 import { MINUTE_MS, type Visibility } from '@fernday/domain';
 
+import { flushPromises } from '@/testing/flushPromises';
+
 import {
   loseNextResponse,
   SEAL_TIME,
@@ -34,6 +36,23 @@ describe('two phones that each make the first capture of a day', () => {
     await offlinePhone.setOnline(true);
 
     expect(offlinePhone.getServerMedia()).toBe('later|2048px');
+    expect(await offlinePhone.readRejectedMedia()).toEqual(['earlier|2048px']);
+  });
+
+  it('keep the files of a capture that is rejected while an edit of it is being stored', async () => {
+    const { onlinePhone, offlinePhone } = await startPhones();
+    await offlinePhone.saveCapture('earlier');
+    await onlinePhone.advanceTime(MINUTE_MS);
+    await onlinePhone.saveCapture('later');
+    const { setItem } = offlinePhone.storage;
+    jest.spyOn(offlinePhone.storage, 'setItem').mockImplementationOnce((key, rejectionRecord) => {
+      void offlinePhone.updateDetails({ mood: 'calm' });
+      return flushPromises().then(() => setItem(key, rejectionRecord));
+    });
+
+    await offlinePhone.setOnline(true);
+    await flushPromises();
+
     expect(await offlinePhone.readRejectedMedia()).toEqual(['earlier|2048px']);
   });
 

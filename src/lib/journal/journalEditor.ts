@@ -10,6 +10,7 @@ import { v4 as createUuid } from 'uuid';
 
 import { applyPendingChange } from '@/lib/sync/applyPendingChange';
 import { linkLocalMedia, removeLocalMedia } from '@/lib/sync/localMedia';
+import { isMediaDiscarded } from '@/lib/sync/pendingChange';
 import { removeRejections } from '@/lib/sync/rejections';
 import type { SyncEngine } from '@/lib/sync/startSyncEngine';
 import type { SyncContext } from '@/lib/sync/syncContext';
@@ -51,7 +52,7 @@ export function createJournalEditor(
       const moment = applyPendingChange(history.getMoment(localDate), queue.getChange(localDate));
       await edit(moment, now);
       engine.retryWrite(localDate);
-      if (moment && queue.getChange(localDate).obsoleteKeys.includes(moment.mediaKey)) {
+      if (moment && isMediaDiscarded(queue.getChange(localDate), moment.mediaKey)) {
         await removeLocalMedia(context, moment);
       }
     });

@@ -17,7 +17,12 @@ import {
   type PendingChange,
   type Rejection,
 } from '@/lib/sync/pendingChange';
-import { addRejection, rejectNote, removeRejections } from '@/lib/sync/rejections';
+import {
+  addRejection,
+  rejectNote,
+  removeMomentRejection,
+  removeRejections,
+} from '@/lib/sync/rejections';
 import { getAllowedVisibility, isNarrower } from '@/lib/sync/visibility';
 import { omitUnchangedFields } from '@/lib/sync/writePlans';
 
@@ -142,10 +147,7 @@ function recordVisibility(
 }
 
 function discardMedia(change: PendingChange, moment: Moment): PendingChange {
-  return removeRejections(
-    addObsoleteKeys(change, moment),
-    rejection => rejection.media?.mediaKey === moment.mediaKey,
-  );
+  return removeMomentRejection(addObsoleteKeys(change, moment), moment);
 }
 
 /** Edits of a moment that another phone has deleted must not become part of a new one. */

@@ -23,7 +23,6 @@ const HTTP_FORBIDDEN = 403;
 const HTTP_NOT_FOUND = 404;
 
 export function createMediaDownloader({
-  fileSystem,
   fileTransfer,
   network,
   repositories,

@@ -10,7 +10,7 @@ import {
   type PendingChange,
 } from './pendingChange';
 import { planCapture } from './planCapture';
-import { addRejection, removeRejections } from './rejections';
+import { addRejection, removeMomentRejection } from './rejections';
 import { runMomentTransaction, throwContentError } from './runMomentTransaction';
 import type { SyncContext } from './syncContext';
 import { NO_WRITE } from './writePlans';
@@ -63,11 +63,7 @@ function rejectCapture(
 ): PendingChange {
   const note = removeSyncedDetails(change, moment).details.note ?? null;
   // The server's copy stays, so an earlier rejection of it is void.
-  const remainingChange = removeRejections(
-    clearContent(change),
-    rejection => moment !== null && rejection.media?.mediaKey === moment.mediaKey,
-  );
-  return addRejection(remainingChange, { reason, media, note });
+  return addRejection(removeMomentRejection(clearContent(change), moment), { reason, media, note });
 }
 
 /**

@@ -2,7 +2,7 @@ import { AppError, getMomentId, type Moment } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
 import { hasDetailsChange, hasMediaChange, type PendingChange } from './pendingChange';
-import { rejectNote } from './rejections';
+import { rejectNote, removeMomentRejection } from './rejections';
 import {
   isPermissionDenied,
   runMomentTransaction,
@@ -21,21 +21,21 @@ import {
 // has changed it meanwhile. Repeating a step is harmless, so the app can be killed at any point.
 
 export async function sendDeletion(context: SyncContext, sentChange: PendingChange): Promise<void> {
-  try {
-    await runMomentTransaction(context, sentChange, (moment, now) =>
-      planDeletion(sentChange, moment, now),
-    );
-  } catch (error) {
+  const { moment } = await runMomentTransaction(context, sentChange, (serverMoment, now) =>
+    planDeletion(sentChange, serverMoment, now),
+  ).catch(error => {
     if (!isPermissionDenied(error)) {
       throw error;
     }
     // The server's clock has passed sealAt, although the phone's has not.
-    await runMomentTransaction(context, sentChange, (moment, now) =>
-      planDeletion(sentChange, moment && { ...moment, state: 'sealed' }, now),
+    return runMomentTransaction(context, sentChange, (serverMoment, now) =>
+      planDeletion(sentChange, serverMoment && { ...serverMoment, state: 'sealed' }, now),
     );
-  }
+  });
   await context.queue.updateChange(sentChange.localDate, change =>
-    isEqual(change.obsoleteKeys, sentChange.obsoleteKeys) ? { ...change, deletedAt: null } : change,
+    isEqual(change.obsoleteKeys, sentChange.obsoleteKeys)
+      ? removeMomentRejection({ ...change, deletedAt: null }, moment)
+      : change,
   );
 }
 

@@ -37,7 +37,7 @@ export function removeLocalMedia(
  * screen can still be showing their URIs. A failure only costs a later download.
  */
 export async function cacheLocalMedia(
-  { files, mediaCache, services }: SyncContext,
+  { files, mediaCache, queue, services }: SyncContext,
   keys: MediaKeys,
 ): Promise<void> {
   const { mediaPath, thumbPath } = files.getPaths(keys);
@@ -45,7 +45,10 @@ export async function cacheLocalMedia(
     await mediaCache.addFile(keys.thumbKey, thumbPath);
     await mediaCache.addFile(keys.mediaKey, mediaPath);
   } catch (error) {
-    services.logger.warn(`Caching mediaKey "${keys.mediaKey}" failed`, error);
+    // A retake or deletion made during the commit has already removed the files.
+    if (!queue.listChanges().some(change => change.obsoleteKeys.includes(keys.mediaKey))) {
+      services.logger.warn(`Caching mediaKey "${keys.mediaKey}" failed`, error);
+    }
   }
 }
 

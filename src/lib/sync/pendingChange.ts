@@ -101,6 +101,12 @@ export function listLocalMedia({ capture, rejections }: PendingChange): LocalMed
   return [capture, ...rejections].flatMap(content => content?.media ?? []);
 }
 
+/** Rejected media is obsolete on the server as well, but its files on the phone must stay. */
+export function isMediaDiscarded(change: PendingChange, mediaKey: string): boolean {
+  const isKept = listLocalMedia(change).some(media => media.mediaKey === mediaKey);
+  return change.obsoleteKeys.includes(mediaKey) && !isKept;
+}
+
 export function getUploadDeadline(capture: PendingCapture): number {
   return capture.sealAt + LATE_UPLOAD_WINDOW_MS;
 }

@@ -1,4 +1,4 @@
-import type { ErrorReason } from '@fernday/domain';
+import type { ErrorReason, Moment } from '@fernday/domain';
 import { v4 as createUuid } from 'uuid';
 
 import type { PendingChange, Rejection } from './pendingChange';
@@ -15,6 +15,12 @@ export function removeRejections(
   isRemoved: (rejection: Rejection) => boolean,
 ): PendingChange {
   return { ...change, rejections: change.rejections.filter(rejection => !isRemoved(rejection)) };
+}
+
+export function removeMomentRejection(change: PendingChange, moment: Moment | null): PendingChange {
+  return moment
+    ? removeRejections(change, ({ media }) => media?.mediaKey === moment.mediaKey)
+    : change;
 }
 
 /** Adds nothing when the user has typed on, and the longer note is already kept. */

@@ -31,9 +31,9 @@ export interface SyncEngine {
 export function startSyncEngine(context: SyncContext): SyncEngine {
   const { history, mediaCache, queue, services } = context;
   const { appState, clock, logger, network } = services;
-  const syncTasks = createSyncTasks(context);
+  const syncTasks = createSyncTasks(context, isTaskRunning);
   const runner = createTaskRunner(services, {
-    listTasks: () => syncTasks.listTasks(isTaskRunning),
+    listTasks: syncTasks.listTasks,
     isRetryable: reason => RETRYABLE_REASONS.includes(reason),
   });
   let cancelWakeTimer: Unsubscribe | undefined;

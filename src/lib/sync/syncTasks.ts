@@ -22,7 +22,7 @@ type Step = Task['run'];
 
 /** Derives from the queue what to do next. Transfers are separate tasks, so no write waits for one. */
 export interface SyncTasks {
-  listTasks(isTaskRunning: (taskId: string) => boolean): Task[];
+  listTasks(): Task[];
   /** Returns the times, past or future, at which the clock alone changes a task or a status. */
   listWakeTimes(): number[];
 }
@@ -40,7 +40,10 @@ export function predictOutcome(
   return planCapture(change, capture, storedCopy, services.clock.now()).outcome;
 }
 
-export function createSyncTasks(context: SyncContext): SyncTasks {
+export function createSyncTasks(
+  context: SyncContext,
+  isTaskRunning: (taskId: string) => boolean,
+): SyncTasks {
   const { clock, network } = context.services;
   const mediaSteps = createMediaSteps(context);
   /** Not stored: by the next start, another phone or the server can have removed the media. */
@@ -59,7 +62,9 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
       capture?.media === media &&
       !uploadedMediaKeys.has(media.mediaKey) &&
       predictOutcome(context, change, capture) === 'commit';
-    if (!isUploadRequired || !network.isOnline() || getPrivacyStep(change)) {
+    // A privacy write delays the start of an upload, but does not abort one.
+    const isDelayed = getPrivacyStep(change) && !isTaskRunning(getMediaTaskId(media.mediaKey));
+    if (!isUploadRequired || !network.isOnline() || isDelayed) {
       return null;
     }
     return async signal => {
@@ -106,26 +111,30 @@ export function createSyncTasks(context: SyncContext): SyncTasks {
     );
   }
 
-  function listChangeTasks(change: PendingChange, isUploadEnding: boolean): Task[] {
+  /** Waits for an aborted upload to end, since it could otherwise store its key after the removal. */
+  function getCleanupStep(change: PendingChange): Step | null {
+    const { obsoleteKeys } = change;
+    const isDelayed =
+      hasMediaChange(change) || obsoleteKeys.map(getMediaTaskId).some(isTaskRunning);
+    return obsoleteKeys.length > 0 && !isDelayed
+      ? () => mediaSteps.removeObsoleteMedia(change)
+      : null;
+  }
+
+  function listChangeTasks(change: PendingChange): Task[] {
     const steps = new Map<string, Step | null>();
     for (const media of listLocalMedia(change)) {
       steps.set(getMediaTaskId(media.mediaKey), getMediaStep(change, media));
     }
     if (network.isOnline()) {
       steps.set(getWriteTaskId(change.localDate), getWriteStep(change));
-      if (change.obsoleteKeys.length > 0 && !hasMediaChange(change) && !isUploadEnding) {
-        steps.set(`cleanup/${change.localDate}`, () => mediaSteps.removeObsoleteMedia(change));
-      }
+      steps.set(`cleanup/${change.localDate}`, getCleanupStep(change));
     }
     return [...steps].flatMap(([id, run]) => (run ? { id, run } : []));
   }
 
   return {
-    listTasks: isTaskRunning =>
-      context.queue.listChanges().flatMap(change => {
-        const isUploadEnding = change.obsoleteKeys.map(getMediaTaskId).some(isTaskRunning);
-        return listChangeTasks(change, isUploadEnding);
-      }),
+    listTasks: () => context.queue.listChanges().flatMap(listChangeTasks),
 
     listWakeTimes: () => [
       nextNoteWriteTime,

@@ -21,7 +21,7 @@ function interceptMethods<Service extends object>(
 ): Service {
   return new Proxy(service, {
     get(target, name) {
-      const value = Reflect.get(target, name);
+      const value: unknown = Reflect.get(target, name);
       return typeof value === 'function'
         ? (...args: unknown[]) => intercept(() => value(...args))
         : value;
