@@ -1,3 +1,5 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
+
 module.exports = {
   // nativewind/babel includes the worklets plugin that Reanimated needs.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
@@ -6,5 +8,11 @@ module.exports = {
     '@babel/plugin-transform-export-namespace-from',
     ['module-resolver', { alias: { '@': './src' } }],
   ],
+  env: {
+    production: {
+      // Without the runtime's version, Babel copies its newer helpers into every module.
+      presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
+    },
+  },
   overrides: [{ test: './src', plugins: ['babel-plugin-react-compiler'] }],
 };
