@@ -2,7 +2,10 @@ import type { Coordinates } from '@fernday/domain';
 import type { ReactNode, Ref } from 'react';
 
 export const MIN_MAP_ZOOM = 2;
-export const MAX_MAP_ZOOM = 6;
+
+/** One level beyond the bundled tiles. Any closer, they look blurred. */
+export const MAX_MAP_ZOOM = 5;
+
 export const MARKER_SIZE = 72;
 export const MOVE_DURATION_MS = 320;
 

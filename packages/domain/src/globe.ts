@@ -8,7 +8,7 @@ import type { Coordinates } from './place';
 /** One decimal of a degree is about 10 km. */
 export const GLOBE_DECIMAL_COUNT = 1;
 
-/** A cell of this length is about 150 km wide, which is a few pins at the map's closest zoom. */
+/** A cell of this length is about 150 km wide, less than a pin at the map's closest zoom. */
 export const MAX_GEOHASH_LENGTH = 3;
 
 export const GLOBE_REPORT_REASONS = [

@@ -66,7 +66,7 @@ export const globeStrings = {
     `${formatCount(count, 'moment')} ${describePosition(coverPost)}`,
   empty: {
     title: 'No moments yet today',
-    body: 'Share yours and be the first. Nobody will see who it’s from.',
+    body: 'Be the first. Your name never appears on the globe.',
     action: 'Go to Today',
   },
   list: {
@@ -94,15 +94,14 @@ export const globeStrings = {
   },
   consent: {
     title: 'Share on the globe?',
-    strangersTitle: 'Strangers see the moment, not you',
-    strangersBody:
-      'They get your photo or video with its sound, the mood and the weather. Never your name, note or tags.',
+    strangersTitle: 'Anyone on Fernday can see it',
+    strangersBody: 'The picture, sound, mood and weather. Never your name, note or tags.',
     placeTitle: 'The pin is approximate',
-    placeBody: 'It’s rounded to about 10 km. Check that the picture doesn’t give away more.',
+    placeBody: 'It’s rounded to about 10 km.',
     friendsTitle: 'Friends see it too',
     friendsBody: 'With your name and note, as usual.',
     expiryTitle: 'It leaves at midnight',
-    expiryBody: 'Then it becomes a Friends moment. You can take it off sooner.',
+    expiryBody: 'Then it changes to Friends.',
     confirm: 'Share on the globe',
   },
   retake: {

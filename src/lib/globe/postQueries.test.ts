@@ -1,6 +1,7 @@
 import { getGeohashPrefixes } from '@fernday/domain';
 import fc from 'fast-check';
 
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
 import { getWorldSize, projectCoordinates, unprojectPoint } from '@/platform/map/mercator';
 import { buildGlobePost } from '@/testing/globePostFactory';
 
@@ -14,7 +15,7 @@ function createRange(min: number, max: number): fc.Arbitrary<number> {
 const phoneViewports = fc
   .record({
     center: fc.record({ lat: createRange(-85, 85), lon: createRange(-180, 180) }),
-    zoom: createRange(2, 6),
+    zoom: createRange(MIN_MAP_ZOOM, MAX_MAP_ZOOM),
   })
   .map(buildViewport);
 

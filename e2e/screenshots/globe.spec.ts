@@ -1,0 +1,130 @@
+import { DAY_MS } from '@fernday/domain';
+
+import { generatePosts, storePosts } from '../../dev/seed/globe';
+import {
+  openTab,
+  type Phone,
+  runJobs,
+  saveScreenshots,
+  tapShutter,
+  test as baseTest,
+} from '../support';
+import { createAccountAt, waitForTodayMoment } from '../support/globe';
+
+const CROWDED_POST_COUNT = 480;
+const ALL_VARIANTS: Parameters<typeof saveScreenshots>[2] = { variants: ['small', 'large-text'] };
+
+const test = baseTest.extend<{ phone: Phone }>({
+  async phone({ backend, openPhone }, provide) {
+    const phone = await openPhone({
+      account: await createAccountAt(backend, { lat: 40.9, lon: 11.5 }),
+    });
+    await waitForTodayMoment(phone);
+    await provide(phone);
+  },
+});
+
+// There is one globe, so the crowded state must not overlap the others.
+test.describe.configure({ mode: 'default' });
+
+function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
+
+async function openLoadedGlobe(phone: Phone): Promise<void> {
+  await openTab(phone, 'Globe');
+  await phone.page.getByText(/\d moments today/).waitFor();
+}
+
+async function zoomInOnRome(phone: Phone): Promise<void> {
+  await pressButton(phone, 'Zoom in');
+  await pressButton(phone, 'Zoom in');
+}
+
+async function saveMapAndList(
+  phone: Phone,
+  state: string,
+  options?: typeof ALL_VARIANTS,
+): Promise<void> {
+  await saveScreenshots(phone, `globe-${state}`, options);
+  await pressButton(phone, 'Show as a list');
+  await saveScreenshots(phone, `globe-list-${state}`, options);
+  await pressButton(phone, 'Back');
+}
+
+test('globe with posts, then offline', async ({ phone }) => {
+  await openLoadedGlobe(phone);
+  await saveMapAndList(phone, 'full', ALL_VARIANTS);
+  await phone.setAirplaneMode(true);
+  await saveMapAndList(phone, 'offline');
+});
+
+test('pin and report sheets', async ({ phone }) => {
+  await openLoadedGlobe(phone);
+  await pressButton(phone, /Someone’s video.*38\.7° N/);
+  await saveScreenshots(phone, 'globe-pin-video');
+  await phone.page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 80 } });
+  await pressButton(phone, /Someone’s photo.*60\.2° N/);
+  await saveScreenshots(phone, 'globe-pin-photo', ALL_VARIANTS);
+  await pressButton(phone, 'Report');
+  await phone.page.getByRole('radio', { name: 'Spam or advertising' }).click();
+  await saveScreenshots(phone, 'globe-report-selected', ALL_VARIANTS);
+  await phone.setAirplaneMode(true);
+  await pressButton(phone, 'Report and hide');
+  await phone.page.getByRole('alert').waitFor();
+  await saveScreenshots(phone, 'globe-report-offline');
+  await pressButton(phone, 'Cancel');
+  await phone.setAirplaneMode(false);
+  await zoomInOnRome(phone);
+  await pressButton(phone, /^2 moments near 41\.9° N/);
+  await saveScreenshots(phone, 'globe-pin-cluster');
+});
+
+test('globe while loading', async ({ phone }) => {
+  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await openTab(phone, 'Globe');
+  await saveMapAndList(phone, 'loading');
+});
+
+test('globe without posts', async ({ phone }) => {
+  await openLoadedGlobe(phone);
+  await phone.setTime(new Date(Date.now() + 2 * DAY_MS));
+  await phone.page.getByText('No moments yet today').waitFor();
+  await saveMapAndList(phone, 'empty', ALL_VARIANTS);
+});
+
+test('globe that cannot load', async ({ phone }) => {
+  await phone.setAirplaneMode(true);
+  await openTab(phone, 'Globe');
+  await phone.page.getByRole('button', { name: 'Try again' }).waitFor();
+  await saveMapAndList(phone, 'error');
+});
+
+test('consent and retake sheets', async ({ phone }) => {
+  await phone.page.getByRole('radio', { name: 'Globe' }).click();
+  await saveScreenshots(phone, 'globe-consent-open', ALL_VARIANTS);
+  await pressButton(phone, 'Share on the globe');
+  await pressButton(phone, 'Retake');
+  await tapShutter(phone);
+  await phone.page.getByRole('button', { name: 'Keep on the globe' }).waitFor();
+  await saveScreenshots(phone, 'globe-retake-open');
+  await pressButton(phone, 'Friends only');
+  await phone.waitForNetworkIdle();
+});
+
+test('crowded globe', async ({ backend, phone }) => {
+  const posts = generatePosts(CROWDED_POST_COUNT, new Date());
+  await Promise.all(posts.map((post, index) => backend.mediaLibrary.storeMedia(post, index)));
+  await storePosts(backend, posts);
+  try {
+    await runJobs(backend, ['expireGlobePosts']);
+    await openLoadedGlobe(phone);
+    await saveScreenshots(phone, 'globe-crowded');
+    await zoomInOnRome(phone);
+    await saveScreenshots(phone, 'globe-crowded-closest');
+    await pressButton(phone, /^(9|\d\d) moments near 4[0-4]\.\d° N, 1\d\.\d° E/);
+    await saveScreenshots(phone, 'globe-list-area');
+  } finally {
+    await Promise.all(posts.map(({ id }) => backend.firestore.doc(`globePosts/${id}`).delete()));
+  }
+});
