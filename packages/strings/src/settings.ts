@@ -31,7 +31,7 @@ export const settingsStrings = {
   },
   appearance: {
     title: 'Appearance',
-    hint: 'Pick a colour. Light and dark follow your phone.',
+    hint: 'Light and dark follow your phone.',
     accentNames: { green: 'Green', rose: 'Rose', purple: 'Purple' },
   },
   defaultVisibility: {
@@ -46,7 +46,7 @@ export const settingsStrings = {
   signOut: {
     action: 'Sign out',
     title: 'Sign out?',
-    body: 'Your journal will be here when you sign back in.',
+    body: 'Your journal is safe. It will all be here when you sign back in.',
     unsyncedBody: (count: number): string =>
       count === 1
         ? '1 moment hasn’t finished uploading. It stays on this phone until you sign back in here.'
@@ -79,7 +79,7 @@ export const hiddenDaysStrings = {
   unhide: 'Unhide',
   unhideDate: (date: string): string => `Unhide ${date}`,
   emptyTitle: 'No hidden days',
-  emptyBody: 'If you’d rather not be reminded of a day, open it and choose Hide from memories.',
+  emptyBody: 'Rather not be reminded of a day? Open it and tap Hide from memories.',
   emptyAction: 'Open the calendar',
 } as const;
 
@@ -131,14 +131,14 @@ export const exportStrings = {
   downloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
   finishing: 'Finishing up…',
   downloadedTitle: 'Choose where to keep it',
-  downloadedBody: 'Save it before you leave this screen. It includes your private moments.',
+  downloadedBody: 'Save it before you leave this screen.\nIt includes your private moments.',
   share: 'Share',
   saved: 'Saved to your files',
   missingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
   missingBody: 'Everything else is included, and account.json lists what is missing.',
   contents: {
     title: 'What’s inside',
-    media: { title: 'Photos and videos', body: 'Named by date, even those only on this phone' },
+    media: { title: 'Photos and videos', body: 'Even those only on this phone' },
     details: { title: 'The details', body: 'Every note, mood, place and tag' },
     account: { title: 'Your account', body: 'Profile, settings and friends' },
   },
@@ -147,7 +147,7 @@ export const exportStrings = {
 
 export const deleteAccountStrings = {
   title: 'Delete account',
-  warning: 'This can’t be undone, even for sealed moments.',
+  warning: 'This erases your whole journal, sealed moments included. It can’t be undone.',
   exportTitle: 'Take your journal with you',
   exportBody: 'Save a copy of every moment before you go.',
   exportAction: 'Export first',
@@ -164,6 +164,6 @@ export const deleteAccountStrings = {
     },
   },
   confirmationLabel: `Type ${DELETE_CONFIRMATION} to confirm`,
-  action: 'Delete my account',
+  action: 'Delete forever',
   done: 'Your account has been deleted',
 } as const;

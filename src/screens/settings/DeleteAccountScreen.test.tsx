@@ -1,8 +1,8 @@
 import { AppError } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { enterText, getTextInput, pressButton, runAndSettle } from '@/testing/renderApp';
+import { enterText, pressButton } from '@/testing/renderApp';
 
 import {
   listAccountKeys,
@@ -10,11 +10,9 @@ import {
   renderSettingsWithPendingChange,
 } from './testing/renderSettings';
 
-const FIELD_LABEL = 'Type DELETE to confirm';
-
 async function enterConfirmation(text: string) {
   await pressButton('Delete account');
-  await enterText(FIELD_LABEL, text);
+  await enterText('Type DELETE to confirm', text);
 }
 
 it('offers an export first', async () => {
@@ -31,14 +29,13 @@ it.each(['', 'DELET', 'delete'])('stays disabled for the confirmation "%s"', asy
 
   await enterConfirmation(text);
 
-  expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Delete forever' })).toBeDisabled();
 });
 
 it('explains that the confirmation is in capital letters', async () => {
   await renderSettings();
 
   await enterConfirmation('delete');
-  await runAndSettle(() => fireEvent(getTextInput(FIELD_LABEL), 'blur'));
 
   expect(screen.getByRole('alert')).toHaveTextContent('Type DELETE, in capital letters.');
 });
@@ -48,7 +45,7 @@ it('deletes the account and returns to sign-in', async () => {
   const deleteAccount = jest.spyOn(repositories.account, 'deleteAccount');
 
   await enterConfirmation('DELETE ');
-  await pressButton('Delete my account');
+  await pressButton('Delete forever');
 
   expect(deleteAccount).toHaveBeenCalledWith('DELETE');
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
@@ -58,7 +55,7 @@ it('wipes the phone, pending changes included', async () => {
   const services = await renderSettingsWithPendingChange();
 
   await enterConfirmation('DELETE');
-  await pressButton('Delete my account');
+  await pressButton('Delete forever');
 
   expect(await listAccountKeys(services)).toEqual([]);
   expect([...services.fileSystem.files.keys()]).toEqual([]);
@@ -72,7 +69,7 @@ it('wipes nothing when the server cannot be reached', async () => {
     .mockRejectedValue(new AppError('unreachable', 'Offline'));
 
   await enterConfirmation('DELETE');
-  await pressButton('Delete my account');
+  await pressButton('Delete forever');
 
   expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
   expect(await listAccountKeys(services)).toEqual(accountKeys);

@@ -1,4 +1,4 @@
-import { accountRequestSchemas } from '@fernday/domain';
+import { accountRequestSchemas, DELETE_CONFIRMATION } from '@fernday/domain';
 import { deleteAccountStrings as strings, getIssueMessage } from '@fernday/strings';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
@@ -27,9 +27,10 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(accountRequestSchemas.deleteAccount),
     defaultValues: { confirmation: '' },
-    mode: 'onTouched',
+    mode: 'onChange',
   });
   const { field, fieldState, formState } = useController({ control, name: 'confirmation' });
+  const isIncomplete = DELETE_CONFIRMATION.startsWith(field.value.trim());
 
   const deleteMutation = useMutation({
     async mutationFn(confirmation: string) {
@@ -61,7 +62,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
       <TextField
         label={strings.confirmationLabel}
         value={field.value}
-        errorMessage={getIssueMessage(fieldState.error)}
+        errorMessage={isIncomplete ? undefined : getIssueMessage(fieldState.error)}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -17,18 +18,19 @@ interface ExportCardProps {
   icon: LucideIcon;
   title: string;
   body: string;
+  isError?: boolean;
   children?: ReactNode;
 }
 
 /** Shows the state of the export, and announces each change of it to a screen reader. */
-export function ExportCard({ icon, title, body, children }: ExportCardProps): ReactNode {
+export function ExportCard({ icon, title, body, isError, children }: ExportCardProps): ReactNode {
   useAnnouncement(title);
   return (
     <Card>
       <RecentMomentsArt />
       <View className={CONTENT_CLASS}>
-        <View className={`${BADGE_CLASS} bg-primary`}>
-          <Icon icon={icon} size={22} tone="onPrimary" />
+        <View className={clsx(BADGE_CLASS, isError ? 'bg-destructive' : 'bg-primary')}>
+          <Icon icon={icon} size={22} tone={isError ? 'onDestructive' : 'onPrimary'} />
         </View>
         <Text role="heading" variant="heading" className="mt-2 text-center">
           {title}
@@ -47,7 +49,7 @@ export function ExportCardSkeleton(): ReactNode {
     <Card>
       <RecentMomentsArt />
       <View className={CONTENT_CLASS}>
-        <View className={`${BADGE_CLASS} bg-muted`} />
+        <View className={clsx(BADGE_CLASS, 'bg-muted')} />
         <Skeleton className="items-center gap-2 pb-1 pt-3">
           <View className="mb-[3px] h-5 w-48 rounded-full bg-muted" />
           <View className="h-3.5 w-60 rounded-full bg-muted" />

@@ -11,10 +11,11 @@ import { InfoRow } from './InfoRow';
 
 interface ExportLayoutProps {
   action?: ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function ExportLayout({ action, children }: ExportLayoutProps): ReactNode {
+export function ExportLayout({ action, footer, children }: ExportLayoutProps): ReactNode {
   const { title, media, details, account } = exportStrings.contents;
   return (
     <StackScreen title={exportStrings.title} action={action}>
@@ -24,6 +25,7 @@ export function ExportLayout({ action, children }: ExportLayoutProps): ReactNode
         <InfoRow icon={NotebookPen} iconColor="orange" {...details} />
         <InfoRow icon={UserRound} iconColor="purple" {...account} />
       </ListGroup>
+      {footer}
     </StackScreen>
   );
 }

@@ -61,7 +61,12 @@ export function ExportScreen(): ReactNode {
     <ExportLayout
       action={<Button label={action} isLoading={isBusy} onPress={requestMutation.mutate} />}
     >
-      <ExportCard icon={STATUS_ICONS[state.status]} title={title} body={body} />
+      <ExportCard
+        icon={STATUS_ICONS[state.status]}
+        title={title}
+        body={body}
+        isError={state.status === 'failed'}
+      />
     </ExportLayout>
   );
 }

@@ -20,7 +20,7 @@ export function HiddenDayRow({ localDate, onUnhide }: HiddenDayRowProps): ReactN
   const openMoment = useOpenMoment();
   const fullDate = formatLocalDate(localDate, 'weekdayDayMonthYear');
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 py-2.5">
+    <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
       <Touchable
         aria-label={fullDate}
         onPress={() => openMoment({ ownerId: userId, localDate })}

@@ -34,7 +34,7 @@ export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>):
     <StackScreen title={hiddenDaysStrings.title}>
       {hiddenDates.length === 0 ? (
         <EmptyState
-          art={<BadgedCharacterArt character="ghost" icon={EyeOff} />}
+          art={<BadgedCharacterArt character="marshmallow" icon={EyeOff} />}
           title={hiddenDaysStrings.emptyTitle}
           body={hiddenDaysStrings.emptyBody}
         >

@@ -25,8 +25,7 @@ interface ReadyExportProps {
   onRestart(): void;
 }
 
-export function ReadyExport(props: ReadyExportProps): ReactNode {
-  const { job } = props;
+export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps): ReactNode {
   const { state, start, cancel } = useExportDownload(job);
   return (
     <ExportLayout
@@ -41,8 +40,20 @@ export function ReadyExport(props: ReadyExportProps): ReactNode {
           {state.status === 'downloaded' && <ExportFileButtons file={state.file} />}
         </>
       }
+      footer={
+        state.status === 'idle' && (
+          <Button
+            label={exportStrings.restart}
+            variant="link"
+            size="small"
+            className="-mt-2"
+            isLoading={isRestarting}
+            onPress={onRestart}
+          />
+        )
+      }
     >
-      {state.status === 'idle' && <ReadyCard {...props} />}
+      {state.status === 'idle' && <ReadyCard job={job} />}
       {state.status === 'downloading' && <DownloadingCard fraction={state.fraction} />}
       {state.status === 'downloaded' && (
         <ExportCard
@@ -63,7 +74,7 @@ export function ReadyExport(props: ReadyExportProps): ReactNode {
   );
 }
 
-function ReadyCard({ job, isRestarting, onRestart }: ReadyExportProps): ReactNode {
+function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
   const { clock } = useServices();
   const is24Hour = useIs24HourClock();
   const today = useToday();
@@ -77,16 +88,7 @@ function ReadyCard({ job, isRestarting, onRestart }: ReadyExportProps): ReactNod
       icon={PackageCheck}
       title={exportStrings.readyTitle}
       body={`${exportStrings.summary(job.momentCount, job.byteCount)}\n${availability}`}
-    >
-      <Button
-        label={exportStrings.restart}
-        variant="link"
-        size="small"
-        className="-mb-3"
-        isLoading={isRestarting}
-        onPress={onRestart}
-      />
-    </ExportCard>
+    />
   );
 }
 
