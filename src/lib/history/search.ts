@@ -1,5 +1,5 @@
 import type { Mood } from '@fernday/domain';
-import { deburr } from 'es-toolkit/string';
+import deburr from 'es-toolkit/compat/deburr';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -1,4 +1,3 @@
-import type { MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
 import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
@@ -30,12 +29,12 @@ export function TimelineView(): ReactNode {
 function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
   const { isRestoring } = useJournalSummary();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const [visibleMonthKey, setVisibleMonthKey] = useState<MonthKey>();
+  const [topRowIndex, setTopRowIndex] = useState(0);
   const { entries, isLoading, hasOlderMonths } = useTimelineEntries(monthCount);
   // The bar above the list names the topmost month, so it replaces the first heading.
-  const [firstHeading, ...rows] = buildTimelineRows(entries);
-  const titleMonthKey = visibleMonthKey ?? firstHeading?.monthKey;
-  const firstEntry = isRestoring || isLoading || hasOlderMonths ? undefined : entries.at(-1);
+  const rows = buildTimelineRows(entries).slice(1);
+  const titleMonthKey = rows[topRowIndex]?.monthKey;
+  const oldestEntry = isRestoring || isLoading || hasOlderMonths ? undefined : entries.at(-1);
 
   function loadOlderMonths(): void {
     if (hasOlderMonths && !isLoading) {
@@ -56,13 +55,13 @@ function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
         onEndReachedThreshold={3}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) =>
-          setVisibleMonthKey(monthKey => viewableItems[0]?.item.monthKey ?? monthKey)
+          setTopRowIndex(index => viewableItems[0]?.index ?? index)
         }
         ListFooterComponent={
-          firstEntry ? (
+          oldestEntry ? (
             <Text variant="caption" tone="muted" className="px-5 py-3 text-center">
               {historyStrings.timeline.start(
-                formatLocalDate(firstEntry.localDate, 'dayShortMonthYear'),
+                formatLocalDate(oldestEntry.localDate, 'dayShortMonthYear'),
               )}
             </Text>
           ) : (
