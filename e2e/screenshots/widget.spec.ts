@@ -9,7 +9,8 @@ import {
 
 test('widget', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
-  const phone = await openPhone({ account });
+  // A notification banner would cover the widget.
+  const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
   const tiles = phone.page.getByRole('group', { name: 'Medium widget' }).getByRole('link');
   await phone.showHomeScreen();
   await saveScreenshots(phone, 'widget-empty');
