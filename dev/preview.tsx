@@ -6,6 +6,7 @@ import { App } from '@/App';
 import { PreviewPage } from './preview/controls/PreviewPage';
 import { createPhone } from './preview/phone/createPhone';
 import { enableDragScrolling } from './preview/phone/dragScrolling';
+import { eraseStaleData } from './preview/phone/eraseStaleData';
 import { APP_START_MARK, PHONE_READY_EVENT } from './preview/phone/phoneController';
 import { PhoneScreen } from './preview/phone/PhoneScreen';
 import { PREVIEW_CONFIG_URL, type PreviewConfig } from './preview/previewConfig';
@@ -18,6 +19,7 @@ function renderPage(page: ReactNode): void {
 }
 
 async function startPhone(config: PreviewConfig): Promise<void> {
+  await eraseStaleData(String(config.runId));
   performance.mark(APP_START_MARK);
   const phone = await createPhone(config);
   window.phone = phone;

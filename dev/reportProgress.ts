@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@fernday/domain';
 
-const PROGRESS_INTERVAL_MS = 20 * SECOND_MS;
+const PROGRESS_INTERVAL_MS = 30 * SECOND_MS;
 
 /** Prints `label` when `runStep` starts, at intervals while it runs, and when it has succeeded. */
 export async function reportProgress<Result>(

@@ -17,7 +17,7 @@ test('the desktop preview shows the e-mailed code beside the phone', async ({
   await expect(page.getByText(`sent to ${email}`)).toBeVisible();
   await phone
     .getByLabel('Sign-in code')
-    .fill(await page.getByLabel('Last e-mailed code').innerText());
+    .fill(await page.getByLabel('Last emailed code').innerText());
 
   await expect(phone.getByRole('button', { name: 'Shutter' })).toBeVisible();
 });

@@ -34,7 +34,7 @@ export function setFontScale(page: Page, fontScale: number): Promise<void> {
       .getAnimations()
       .filter(({ id }) => id === animationId)
       .forEach(animation => animation.cancel());
-    [...document.querySelectorAll('[dir="auto"]')]
+    [...document.querySelectorAll('[dir="auto"], [dir="auto"] span')]
       .map(element => ({ element, style: getScaledStyle(element) }))
       .forEach(({ element, style }) =>
         element.animate([style], { id: animationId, fill: 'forwards' }),

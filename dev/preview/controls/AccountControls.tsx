@@ -18,7 +18,7 @@ export function AccountControls({ phone, config }: AccountControlsProps): ReactN
   return (
     <>
       <section>
-        <h2>Sign in by e-mail</h2>
+        <h2>Sign in by email</h2>
         {signedInUserId ? (
           <div className="button-row">
             <button onClick={phone.services.repositories.auth.signOut}>Sign out</button>
@@ -60,10 +60,10 @@ function LastSignInCode({ portOffset }: { portOffset: number }): ReactNode {
 
   return lastCode ? (
     <p className="sign-in-code">
-      <output aria-label="Last e-mailed code">{lastCode.code}</output>
+      <output aria-label="Last emailed code">{lastCode.code}</output>
       <small>sent to {lastCode.email}</small>
     </p>
   ) : (
-    <small>Enter any address on the phone. The e-mailed code appears here.</small>
+    <small>Enter any address on the phone. The emailed code appears here.</small>
   );
 }

@@ -52,7 +52,11 @@ export function PreviewPage({ config }: { config: PreviewConfig }): ReactNode {
       </aside>
 
       <div className="phone-stage">
-        <div className="phone-frame" data-size={size} style={{ scale: String(scale) }}>
+        <div
+          className="phone-frame"
+          data-size={size}
+          style={{ transform: `translate(-50%, -50%) scale(${scale})` }}
+        >
           <iframe
             ref={iframeRef}
             title="Phone"

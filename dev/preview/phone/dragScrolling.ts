@@ -30,6 +30,7 @@ function trackDrag(downEvent: PointerEvent): void {
       return;
     }
     tracking.abort();
+    suppressReleaseClick();
     const axis = distanceX > distanceY ? 'left' : 'top';
     const scrollView = ancestors.find(element => isScrollable(element, axis));
     if (scrollView) {
@@ -39,6 +40,14 @@ function trackDrag(downEvent: PointerEvent): void {
 
   document.addEventListener('pointermove', handleMove, options);
   document.addEventListener('pointerup', () => tracking.abort(), options);
+}
+
+/** A mouse drag ends with a click, directly after `pointerup`. A touch drag does not. */
+function suppressReleaseClick(): void {
+  const suppression = new AbortController();
+  const options = { capture: true, signal: suppression.signal };
+  document.addEventListener('click', event => event.stopPropagation(), options);
+  document.addEventListener('pointerup', () => setTimeout(() => suppression.abort()), options);
 }
 
 function isScrollable(element: HTMLElement, axis: Axis): boolean {
@@ -65,12 +74,10 @@ function scrollWithPointer(scrollView: HTMLElement, axis: Axis, downEvent: Point
   function handleRelease(): void {
     scrollView.style.scrollSnapType = '';
     scrollView.scrollBy({ [axis]: velocityPxPerMs * MOMENTUM_DURATION_MS, behavior: 'smooth' });
-    // The click that ends the drag is dispatched after pointerup and must still be suppressed.
-    setTimeout(() => dragging.abort());
+    dragging.abort();
   }
 
   scrollView.style.scrollSnapType = 'none';
   document.addEventListener('pointermove', handleMove, options);
   document.addEventListener('pointerup', handleRelease, options);
-  document.addEventListener('click', event => event.stopPropagation(), options);
 }

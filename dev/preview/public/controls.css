@@ -13,6 +13,7 @@
 
   aside {
     display: grid;
+    grid-template-columns: 100%;
     gap: 12px;
     padding: 16px 0;
   }
@@ -93,7 +94,6 @@
   position: absolute;
   top: 50%;
   left: 50%;
-  translate: -50% -50%;
   padding: 10px;
   border-radius: calc(var(--screen-radius) + 10px);
   background: #0c0e0d;
