@@ -33,7 +33,7 @@ export function MonthGrid({ monthKey, renderDay }: MonthGridProps): ReactNode {
       {buildMonthGrid(monthKey, firstWeekday).map((row, rowIndex) => (
         <View key={rowIndex} testID="month-row" className="flex-row">
           {row.map((localDate, columnIndex) => (
-            <View key={columnIndex} className="aspect-[0.78] flex-1">
+            <View key={columnIndex} className="aspect-[4/5] flex-1">
               {localDate !== null && renderDay(localDate)}
             </View>
           ))}

@@ -59,8 +59,9 @@ function KeptDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): R
       onPress={() => openMoment(entry)}
       className={CELL_CLASS}
     >
+      {/* The border keeps a night photo distinct from a missed day in dark mode. */}
       <View
-        className="flex-1 overflow-hidden rounded bg-primary"
+        className="flex-1 overflow-hidden rounded border-[0.5px] border-white/25 bg-primary"
         style={{ backgroundColor: getThumbHashColor(thumbHash) }}
       >
         {deferredThumbHash !== '' && <ThumbHashImage thumbHash={deferredThumbHash} />}

@@ -67,9 +67,7 @@ function YearLayout({ recap, imageLoader }: PosterBodyProps): ReactNode {
           <View className="flex-1 overflow-hidden rounded-lg bg-white/10">
             <TileGrid gapClassName="gap-px">
               {(entriesByMonth[monthKey] ?? []).map(entry => (
-                <View key={entry.localDate} className="flex-1">
-                  <PosterImage entry={entry} imageLoader={imageLoader} />
-                </View>
+                <PosterImage key={entry.localDate} entry={entry} imageLoader={imageLoader} />
               ))}
             </TileGrid>
           </View>

@@ -12,12 +12,12 @@ interface PosterImageProps {
   imageLoader: PosterImageLoader;
 }
 
-/** Fills its parent. Unlike `MediaImage` it never fades, since a capture would freeze the fade. */
+/** Fills the free space. Unlike `MediaImage` it never fades, which a capture would freeze. */
 export function PosterImage({ entry, imageLoader }: PosterImageProps): ReactNode {
   const { localDate, thumbHash } = entry;
   const image = useStore(imageLoader.store, images => images[localDate]);
   return (
-    <View style={[StyleSheet.absoluteFill, { backgroundColor: getThumbHashColor(thumbHash) }]}>
+    <View className="flex-1" style={{ backgroundColor: getThumbHashColor(thumbHash) }}>
       {image?.status === 'failed' && thumbHash !== '' && <ThumbHashImage thumbHash={thumbHash} />}
       {image && image.status !== 'failed' && (
         <Image
