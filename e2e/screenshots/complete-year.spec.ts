@@ -1,0 +1,38 @@
+import { addLocalDays } from '@fernday/domain';
+
+import { generateMomentOptions } from '../../dev/seed/history';
+import { createMoments } from '../../dev/seed/moments';
+import { runWithoutTriggers, type SeedBackend } from '../../dev/seed/seedBackend';
+import { type Account, createAccount, expect, openTab, saveScreenshots, test } from '../support';
+import { getDateOptions } from '../support/dateOptions';
+
+/** Creates an account with a moment on each of the 366 days of 2024. */
+async function createCompleteAccount(backend: SeedBackend): Promise<Account> {
+  const account = await createAccount(backend);
+  const optionsList = Array.from({ length: 366 }, (_, index) => ({
+    ...generateMomentOptions(account, index),
+    localDate: addLocalDays('2024-01-01', index),
+  }));
+  await runWithoutTriggers(backend, () => createMoments(backend, account, optionsList));
+  return account;
+}
+
+test('a leap year with a moment on every day', async ({ backend, openPhone }) => {
+  const account = await createCompleteAccount(backend);
+  const phone = await openPhone(getDateOptions(account, '2024-12-31'));
+  const { page } = phone;
+  await openTab(phone, 'Calendar');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await expect(page.getByTestId('year-day-kept').locator('img')).toHaveCount(366);
+  await saveScreenshots(phone, 'calendar-year-complete');
+
+  await page.getByRole('button', { name: 'Recap' }).click();
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  for (const unit of ['week', 'month', 'year']) {
+    await page.getByRole('radio', { name: unit }).click();
+    await expect(page.getByRole('button', { name: 'Share poster' })).toBeEnabled({
+      timeout: 90_000,
+    });
+    await saveScreenshots(phone, `recap-${unit}-complete`);
+  }
+});

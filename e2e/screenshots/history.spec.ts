@@ -1,0 +1,145 @@
+import { DAY_MS } from '@fernday/domain';
+import type { Page } from '@playwright/test';
+
+import {
+  createAccount,
+  createMoment,
+  expect,
+  readAccount,
+  saveScreenshots,
+  tapShutter,
+  test,
+} from '../support';
+import { getDateOptions } from '../support/dateOptions';
+
+const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
+const LONG_NOTE =
+  'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';
+
+async function openCalendar(page: Page, viewName = 'Month'): Promise<void> {
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByText(/moments? kept/)).toBeVisible();
+  await page.getByRole('radio', { name: viewName }).click();
+}
+
+test('month', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  const { page } = phone;
+  await openCalendar(page);
+  await saveScreenshots(phone, 'calendar-month-current');
+
+  await page.getByRole('button', { name: 'Previous month' }).click();
+  await saveScreenshots(phone, 'calendar-month-full', ALL_VARIANTS);
+
+  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
+  await saveScreenshots(phone, 'calendar-month-picker', ALL_VARIANTS);
+});
+
+test('timeline and search', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  const { page } = phone;
+  await openCalendar(page, 'Timeline');
+  await saveScreenshots(phone, 'calendar-timeline-full', ALL_VARIANTS);
+
+  await page.getByRole('button', { name: 'Search and filter' }).click();
+  await page.getByRole('textbox', { name: 'Search your notes' }).fill('morning');
+  await page.getByRole('checkbox', { name: 'Calm' }).click();
+  await saveScreenshots(phone, 'calendar-search-results', ALL_VARIANTS);
+
+  await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
+  await saveScreenshots(phone, 'calendar-search-empty');
+});
+
+test('timeline with a long note', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account, {
+    daysAgo: 1,
+    mediaType: 'video',
+    mood: 'loved',
+    note: LONG_NOTE,
+  });
+  const phone = await openPhone({ account });
+  await openCalendar(phone.page, 'Timeline');
+  await saveScreenshots(phone, 'calendar-timeline-long-text', ALL_VARIANTS);
+
+  await phone.page.getByRole('button', { name: 'Search and filter' }).click();
+  await phone.page.getByRole('textbox', { name: 'Search your notes' }).fill('lighthouse');
+  await saveScreenshots(phone, 'calendar-search-long-text');
+});
+
+test('year', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  await openCalendar(phone.page, 'Year');
+  await saveScreenshots(phone, 'calendar-year-current');
+
+  await phone.page.getByRole('button', { name: 'Previous year' }).click();
+  await saveScreenshots(phone, 'calendar-year-previous', ALL_VARIANTS);
+});
+
+test('empty calendar', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await createAccount(backend) });
+  await phone.page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(phone.page.getByText('Your first moment starts today')).toBeVisible();
+  await saveScreenshots(phone, 'calendar-empty', ALL_VARIANTS);
+});
+
+test('restore that fails, loses the network and resumes', async ({
+  consoleProblems,
+  openPhone,
+}) => {
+  consoleProblems.allowMessage(/restore/i);
+  const phone = await openPhone();
+  const { page } = phone;
+  // The profile and the history share one Firestore connection, so no route can fail only one.
+  await page.evaluate(() => {
+    window.phone.services.repositories.moments.listMoments = () =>
+      Promise.reject(new Error('The restore failed'));
+  });
+  await phone.signIn({ id: 'sam' });
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await saveScreenshots(phone, 'calendar-error');
+
+  await page.evaluate(() => {
+    window.phone.services.repositories.moments.listMoments = () => new Promise(() => {});
+  });
+  await phone.setAirplaneMode(true);
+  await saveScreenshots(phone, 'calendar-restore-offline');
+
+  await phone.setAirplaneMode(false);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await saveScreenshots(phone, 'calendar-loading');
+});
+
+test('offline with captures that have not uploaded', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account, { daysAgo: 1, mediaType: 'video', mood: 'happy' });
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await openCalendar(page);
+  await phone.waitForNetworkIdle();
+  await phone.setAirplaneMode(true);
+
+  await page.getByRole('tab', { name: 'Today' }).click();
+  for (const dayCount of [0, 4]) {
+    await phone.setTime(new Date(Date.now() + dayCount * DAY_MS));
+    await tapShutter(phone);
+    await expect(page.getByText('Waiting for network')).toBeVisible();
+  }
+
+  await openCalendar(page);
+  await saveScreenshots(phone, 'calendar-month-offline', ALL_VARIANTS);
+  await page.getByRole('radio', { name: 'Timeline' }).click();
+  await saveScreenshots(phone, 'calendar-timeline-offline');
+});
+
+test('On this day at the end of February', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const localDates = ['2024-02-28', '2024-02-29', '2025-01-28', '2025-01-30', '2025-01-31'];
+  for (const [mediaIndex, localDate] of localDates.entries()) {
+    await createMoment(backend, account, { localDate, mediaIndex });
+  }
+  const phone = await openPhone(getDateOptions(account, '2025-02-28'));
+  await phone.page.getByText('On this day').evaluate(heading => heading.scrollIntoView());
+  await saveScreenshots(phone, 'on-this-day-full', ALL_VARIANTS);
+});
