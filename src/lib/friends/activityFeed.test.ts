@@ -1,3 +1,5 @@
+import { AppError } from '@fernday/domain';
+
 import { ACTIVITY_PAGE_SIZE } from '@/repositories/activityRepository';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { buildActivity } from '@/testing/fakeFriendServer';
@@ -87,6 +89,18 @@ it('marks an item of a later page as read', async () => {
 
   const readItems = feed.store.getState().value?.items.filter(item => item.readAt !== null);
   expect(readItems?.map(item => item.id)).toEqual(lastIds);
+});
+
+it('drops a deleted item that cannot be marked as read', async () => {
+  await feed.loadNextPage();
+  await setServerItems(ALL_IDS.slice(0, -1));
+  jest
+    .spyOn(services.repositories.activity, 'markAsRead')
+    .mockRejectedValue(new AppError('permission-denied', 'An item does not exist'));
+
+  await feed.markAsRead(ALL_IDS);
+
+  expect(getLoadedState().ids).not.toContain(ALL_IDS.at(-1));
 });
 
 it('stores no reply that arrives after sign-out', async () => {

@@ -1,4 +1,4 @@
-import { type Activity, activitySchema } from '@fernday/domain';
+import { type Activity, activitySchema, getErrorReason } from '@fernday/domain';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -51,6 +51,22 @@ export async function openActivityFeed(
     }
   }
 
+  async function refreshItems(): Promise<void> {
+    showPage([], await repositories.activity.listActivity(userId, null));
+  }
+
+  /** The subscription reports this change only for the first page. */
+  function showAsRead(activityIds: string[]): void {
+    const { value } = stored.store.getState();
+    const readAt = clock.now().getTime();
+    if (value) {
+      const items = value.items.map(item =>
+        item.readAt === null && activityIds.includes(item.id) ? { ...item, readAt } : item,
+      );
+      stored.setValue({ ...value, items });
+    }
+  }
+
   const getItems = (): Activity[] => stored.store.getState().value?.items ?? [];
   const unsubscribe = keepSubscribed<Activity[]>(
     clock,
@@ -61,9 +77,7 @@ export async function openActivityFeed(
   return {
     store: stored.store,
 
-    async refreshItems() {
-      showPage([], await repositories.activity.listActivity(userId, null));
-    },
+    refreshItems,
 
     async loadNextPage() {
       const lastItem = getItems().at(-1) ?? null;
@@ -75,14 +89,15 @@ export async function openActivityFeed(
     },
 
     async markAsRead(activityIds) {
-      await repositories.activity.markAsRead(activityIds);
-      const { value } = stored.store.getState();
-      const readAt = clock.now().getTime();
-      if (value) {
-        const items = value.items.map(item =>
-          item.readAt === null && activityIds.includes(item.id) ? { ...item, readAt } : item,
-        );
-        stored.setValue({ ...value, items });
+      try {
+        await repositories.activity.markAsRead(activityIds);
+        showAsRead(activityIds);
+      } catch (error) {
+        if (getErrorReason(error) !== 'permission-denied') {
+          throw error;
+        }
+        // The rules refuse the whole write when one of the items has been deleted.
+        await refreshItems();
       }
     },
 

@@ -9,11 +9,11 @@ import { View } from 'react-native';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { Spinner } from '@/components/ui/Spinner';
 import { useBottomBar } from '@/hooks/useBottomBar';
 import { useTodayMoments } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
+import { requireNetwork } from '@/lib/friends/requireNetwork';
 import { getStoryQueryKey } from '@/lib/friends/stories';
 import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
 
@@ -24,11 +24,12 @@ import { EarlierTile, NewestTile, StorySkeleton } from './StoryTiles';
 const LIST_MARGIN = 12;
 
 export function StoryList({ userId }: { userId: string }): ReactNode {
-  const { repositories } = useServices();
+  const { network, repositories } = useServices();
   const { contentPadding } = useBottomBar();
   const story = useInfiniteQuery({
     queryKey: getStoryQueryKey(userId),
-    queryFn: ({ pageParam }) => repositories.sharedMoments.listStoryMoments(userId, pageParam),
+    queryFn: ({ pageParam }) =>
+      requireNetwork(network, () => repositories.sharedMoments.listStoryMoments(userId, pageParam)),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: page => (page.length === STORY_PAGE_SIZE ? page.at(-1)?.localDate : null),
     // Every visit asks again, because a moment can have turned private since the last one.
@@ -48,7 +49,11 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
   if (!newestMoment) {
     return (
       <ScrollableState>
-        {story.isPending && <StorySkeleton />}
+        {story.isPending && (
+          <View style={{ paddingHorizontal: LIST_MARGIN }}>
+            <StorySkeleton hasNewestTile />
+          </View>
+        )}
         {story.isError && <ErrorState error={story.error} onRetry={story.refetch} />}
         {story.isSuccess && <EmptyStory userId={userId} />}
       </ScrollableState>
@@ -63,12 +68,14 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
       renderItem={({ item }) => <EarlierTile moment={item} />}
       ListHeaderComponent={<NewestTile moment={newestMoment} />}
       ListFooterComponent={
-        <View className="min-h-12 justify-center px-2">
-          {isIncomplete && story.isFetching && <Spinner />}
+        <>
+          {isIncomplete && story.isFetching && <StorySkeleton hasNewestTile={false} />}
           {isIncomplete && story.isError && !story.isFetching && (
-            <RetryRow message={storyStrings.moreFailed} onRetry={story.fetchNextPage} />
+            <View className="px-2">
+              <RetryRow message={storyStrings.moreFailed} onRetry={story.fetchNextPage} />
+            </View>
           )}
-        </View>
+        </>
       }
       contentContainerStyle={{ paddingHorizontal: LIST_MARGIN, paddingBottom: contentPadding }}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -61,12 +61,14 @@ export function EarlierTile({ moment }: { moment: Moment }): ReactNode {
   );
 }
 
-export function StorySkeleton(): ReactNode {
+export function StorySkeleton({ hasNewestTile }: { hasNewestTile: boolean }): ReactNode {
   return (
-    <Skeleton className="px-3">
-      <View className={NEWEST_TILE_CLASS}>
-        <View className="flex-1 rounded-[26px] bg-muted" />
-      </View>
+    <Skeleton>
+      {hasNewestTile && (
+        <View className={NEWEST_TILE_CLASS}>
+          <View className="flex-1 rounded-[26px] bg-muted" />
+        </View>
+      )}
       <View className="flex-row">
         {[0, 1, 2].map(index => (
           <View key={index} className={`flex-1 ${EARLIER_TILE_CLASS}`}>

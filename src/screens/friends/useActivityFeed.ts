@@ -5,8 +5,10 @@ import { useStore } from 'zustand';
 
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { usePendingRequests } from '@/hooks/useFriends';
+import { useServices } from '@/hooks/useServices';
 import { useSession, useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
+import { requireNetwork } from '@/lib/friends/requireNetwork';
 
 import { useUnreadMarks } from './useUnreadMarks';
 
@@ -27,6 +29,7 @@ interface Feed {
 
 /** Pending requests come first, so that newer activity never pushes one out of sight. */
 export function useActivityFeed(): Feed {
+  const { network } = useServices();
   const { activity } = useSession().friends;
   const { friendIds } = useUser();
   const { requesterIds } = usePendingRequests();
@@ -34,7 +37,9 @@ export function useActivityFeed(): Feed {
   const isOnline = useIsOnline();
   const { value, error } = useStore(activity.store);
   const unreadIds = useUnreadMarks(value?.items);
-  const nextPage = useMutation({ mutationFn: activity.loadNextPage });
+  const nextPage = useMutation({
+    mutationFn: () => requireNetwork(network, activity.loadNextPage),
+  });
   // RefreshControl stops its spinner unless `refreshing` is true in the very next render.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -63,8 +68,7 @@ export function useActivityFeed(): Feed {
   function refresh(): void {
     nextPage.reset();
     setIsRefreshing(true);
-    void activity
-      .refreshItems()
+    void requireNetwork(network, activity.refreshItems)
       .catch(showErrorToast)
       .then(() => setIsRefreshing(false));
   }
