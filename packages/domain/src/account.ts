@@ -34,7 +34,7 @@ export const exportJobSchema = z.discriminatedUnion('status', [
 ]);
 export type ExportJob = z.infer<typeof exportJobSchema>;
 
-export type ExportState = ReadyExportJob | { status: 'none' | 'queued' | 'failed' | 'expired' };
+type ExportState = ReadyExportJob | { status: 'none' | 'queued' | 'failed' | 'expired' };
 
 /** Returns the state in force at `now`. A timeout and an expiry need no write to take effect. */
 export function getExportState(job: ExportJob | null, now: Date): ExportState {
