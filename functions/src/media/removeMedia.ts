@@ -2,7 +2,7 @@ import type { CallableRequest } from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
-import { requireOwnMediaKey, removeUnreferencedObjects } from './mediaReferences';
+import { removeUnreferencedObjects, requireOwnMediaKey } from './mediaReferences';
 
 /** Removes the caller's own objects, and skips any that a moment or profile still refers to. */
 export async function removeMedia(
