@@ -19,10 +19,10 @@ export function VideoPlayer({
       paused={isPaused}
       muted={isMuted}
       repeat
-      // A muted video must neither stop the user's music nor take the audio session from the camera.
+      // Android: a muted video must not stop the user's music.
       disableFocus={isMuted}
-      disableAudioSessionManagement={isMuted}
-      ignoreSilentSwitch="ignore"
+      // iOS: the player would take the audio session from the camera. AppDelegate.swift sets it.
+      disableAudioSessionManagement
       // Keeps the thumbnail below visible until the first frame.
       shutterColor="transparent"
       onError={onError}
