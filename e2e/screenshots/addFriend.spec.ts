@@ -1,0 +1,84 @@
+import { getInviteLink, inviteCodeSchema } from '@fernday/domain';
+
+import { createAccount, openTab, saveScreenshots, test } from '../support';
+import { ALL_VARIANTS, createPerson, pressButton } from './friendScenes';
+
+test('add a friend', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/status of 400/);
+  const noor = await createPerson(backend, 'Noor Haddad');
+  const phone = await openPhone({ account: await createAccount(backend) });
+  const { page } = phone;
+  const handleField = page.getByRole('textbox', { name: 'Find by handle' });
+  await openTab(phone, 'Friends');
+
+  await phone.setAirplaneMode(true);
+  await pressButton(phone, 'Add by handle');
+  await saveScreenshots(phone, 'add-friend-offline');
+
+  await phone.setAirplaneMode(false);
+  await page.getByText('Expires on').waitFor();
+  await saveScreenshots(phone, 'add-friend-empty', ALL_VARIANTS);
+
+  await handleField.fill('nobody_here');
+  await pressButton(phone, 'Find');
+  await page.getByText('couldn’t find').waitFor();
+  await saveScreenshots(phone, 'add-friend-error');
+
+  await handleField.fill(noor.handle);
+  await pressButton(phone, 'Find');
+  await page.getByText('Noor Haddad').waitFor();
+  await saveScreenshots(phone, 'add-friend-result', ALL_VARIANTS);
+
+  await pressButton(phone, 'Add friend');
+  await page.getByText('Request sent to').waitFor();
+  await saveScreenshots(phone, 'add-friend-sent');
+
+  await handleField.clear();
+  await pressButton(phone, 'Revoke your invite');
+  await saveScreenshots(phone, 'add-friend-revoke');
+  await pressButton(phone, /^Cancel$/);
+
+  await pressButton(phone, 'Enter an invite code');
+  await page.getByRole('textbox', { name: 'Code or link' }).fill('ABC');
+  await pressButton(phone, 'Open invite');
+  await saveScreenshots(phone, 'add-friend-code');
+});
+
+test('invite', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/status of 400/);
+  const inviterPhone = await openPhone({
+    account: await createPerson(backend, 'Priya Nair', 'ghost'),
+  });
+  await openTab(inviterPhone, 'Friends');
+  await pressButton(inviterPhone, 'Invite a friend');
+  await pressButton(inviterPhone, 'Share invite link');
+  const message = await inviterPhone.page.getByTestId('shared-text').textContent();
+  const inviteLink = getInviteLink(inviteCodeSchema.parse(message));
+  await inviterPhone.restart(inviteLink);
+  await inviterPhone.page.getByText('your own invite').waitFor();
+  await saveScreenshots(inviterPhone, 'invite-own');
+
+  const phone = await openPhone({ account: await createAccount(backend) });
+  const { page } = phone;
+  await phone.setAirplaneMode(true);
+  await phone.openUrl(inviteLink);
+  await saveScreenshots(phone, 'invite-offline');
+
+  await phone.setAirplaneMode(false);
+  await page.getByText('invited you').waitFor();
+  await saveScreenshots(phone, 'invite-full', ALL_VARIANTS);
+
+  await pressButton(phone, 'Accept invite');
+  await page.getByText('are now friends').waitFor();
+  await phone.restart(inviteLink);
+  await page.getByText('See their story').waitFor();
+  await saveScreenshots(phone, 'invite-accepted');
+
+  await phone.openUrl(getInviteLink('0000000000'));
+  await page.getByText('doesn’t work').waitFor();
+  await saveScreenshots(phone, 'invite-expired');
+
+  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await phone.openUrl(getInviteLink('1111111111'));
+  await saveScreenshots(phone, 'invite-loading');
+});

@@ -1,0 +1,128 @@
+import { MAX_FRIEND_COUNT } from '@fernday/domain';
+
+import { createAccount, createFriendship, openTab, saveScreenshots, test } from '../support';
+import {
+  ALL_VARIANTS,
+  createFriend,
+  createFriends,
+  createPerson,
+  LONG_NAMES,
+  pressButton,
+  shareMoment,
+  WITHOUT_BANNERS,
+} from './friendScenes';
+
+const SHORT_NAMES =
+  'Aiko Bea Cleo Dev Elif Finn Gus Hana Ivo Jun Kemi Leo Maya Nia Omar Pia Quinn Rui Sol Tomás Uma Vik Wren'.split(
+    ' ',
+  );
+
+test('friends', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const priya = await createFriend(backend, account, 'Priya Nair', 'ghost');
+  const jonas = await createFriend(backend, account, 'Jonas', 'fox');
+  const theo = await createFriend(backend, account, 'Theo', 'slime');
+  await createFriend(backend, account, 'Mina', 'black-cat');
+  await createFriends(backend, account, ['Ada', 'Luis']);
+  const stranger = await createFriend(backend, priya, 'Kofi Mensah', 'frog');
+  await createFriendship(backend, priya, jonas);
+  await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
+  await shareMoment(backend, theo, 9);
+  await shareMoment(backend, jonas, 7, { mediaType: 'video' });
+  await shareMoment(backend, priya, 2, { taggedUserIds: [account.id, jonas.id, stranger.id] });
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+
+  await openTab(phone, 'Friends');
+  await phone.page.getByText('tagged you').waitFor();
+  await saveScreenshots(phone, 'friends-full', ALL_VARIANTS);
+
+  await pressButton(phone, 'Accept Noor');
+  await saveScreenshots(phone, 'friends-accept', ALL_VARIANTS);
+  await pressButton(phone, 'Not now');
+
+  await pressButton(phone, 'Priya Nair’s photo');
+  await saveScreenshots(phone, 'tags-photo');
+  await pressButton(phone, '3 people tagged');
+  await saveScreenshots(phone, 'tags-sheet', ALL_VARIANTS);
+
+  await phone.setAirplaneMode(true);
+  await phone.setAccent('rose');
+  await openTab(phone, 'Friends');
+  await saveScreenshots(phone, 'friends-offline');
+});
+
+test('friends at the limit, with long names', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const friends = await createFriends(backend, account, [...LONG_NAMES, ...SHORT_NAMES]);
+  await Promise.all(
+    friends.slice(0, 4).map((friend, index) => shareMoment(backend, friend, index)),
+  );
+  await createFriendship(backend, await createPerson(backend, LONG_NAMES[0]), account, 'pending');
+  await shareMoment(backend, account, 5, { taggedUserIds: friends.map(friend => friend.id) });
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+
+  await saveScreenshots(phone, 'tags-long', ALL_VARIANTS);
+  await pressButton(phone, /^Tag$/);
+  await saveScreenshots(phone, 'tag-picker-long', ALL_VARIANTS);
+  await pressButton(phone, 'Done');
+  await pressButton(phone, `${MAX_FRIEND_COUNT} people tagged`);
+  await saveScreenshots(phone, 'tags-sheet-long');
+
+  await phone.restart();
+  await openTab(phone, 'Friends');
+  await saveScreenshots(phone, 'friends-long', ALL_VARIANTS);
+  await phone.page
+    .getByText('Activity', { exact: true })
+    .evaluate(heading => heading.scrollIntoView());
+  await saveScreenshots(phone, 'friends-activity', ALL_VARIANTS);
+
+  await pressButton(phone, 'Add a friend');
+  await saveScreenshots(phone, 'add-friend-limit');
+});
+
+test('friends without content', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await shareMoment(backend, account, 0);
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const { page } = phone;
+
+  await pressButton(phone, /^Tag$/);
+  await saveScreenshots(phone, 'tag-picker-empty');
+  await pressButton(phone, 'Done');
+
+  await openTab(phone, 'Friends');
+  await saveScreenshots(phone, 'friends-empty', ALL_VARIANTS);
+  await pressButton(phone, 'Invite a friend');
+  await page.getByText('Expires on').waitFor();
+  await saveScreenshots(phone, 'friends-invite');
+  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 100 } });
+
+  await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
+  await createFriendship(backend, account, await createPerson(backend, 'Theo', 'fox'), 'pending');
+  await page.getByText('Theo', { exact: true }).waitFor();
+  await saveScreenshots(phone, 'friends-requests', ALL_VARIANTS);
+
+  await createFriend(backend, account, 'Jonas', 'fox');
+  await page.getByText('A quiet day').waitFor();
+  await saveScreenshots(phone, 'friends-quiet', ALL_VARIANTS);
+});
+
+test('friends before the first answer from the server', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createFriends(backend, account, ['Ada', 'Luis', 'Mina']);
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  await phone.waitForNetworkIdle();
+  await phone.setAirplaneMode(true);
+  await phone.page.evaluate(async () => {
+    const { storage } = window.phone.services;
+    const keys = await storage.getAllKeys();
+    await storage.removeMany(keys.filter(key => /activity|friend-moments|profiles/.test(key)));
+  });
+
+  await phone.restart('fernday://friends');
+  await saveScreenshots(phone, 'friends-error');
+
+  await phone.updateSettings({ isAirplaneModeEnabled: false, networkLatencyMs: 600_000 });
+  await phone.restart('fernday://friends');
+  await saveScreenshots(phone, 'friends-loading');
+});

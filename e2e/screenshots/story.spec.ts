@@ -1,0 +1,77 @@
+import {
+  createAccount,
+  createFriendship,
+  createHistory,
+  openTab,
+  saveScreenshots,
+  test,
+} from '../support';
+import {
+  ALL_VARIANTS,
+  createFriend,
+  createPerson,
+  LONG_NAMES,
+  pressButton,
+  shareMoment,
+  WITHOUT_BANNERS,
+} from './friendScenes';
+
+test('story', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const jonas = await createFriend(backend, account, 'Jonas', 'fox');
+  await createHistory(backend, jonas, 8, { visibility: 'friends' });
+  const { mediaKey } = await shareMoment(backend, jonas, 1, {
+    note: 'No wind for two hours and nobody minded.',
+  });
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  await openTab(phone, 'Friends');
+  await phone.page.getByTestId(mediaKey).waitFor();
+
+  await phone.setAirplaneMode(true);
+  await pressButton(phone, 'Jonas’s story');
+  await saveScreenshots(phone, 'story-offline');
+
+  await phone.setAirplaneMode(false);
+  await phone.restart('fernday://friends');
+  await pressButton(phone, 'Jonas’s story');
+  await phone.page.getByRole('button', { name: 'Jonas’s photo' }).nth(3).waitFor();
+  await saveScreenshots(phone, 'story-full', ALL_VARIANTS);
+
+  await pressButton(phone, 'More');
+  await saveScreenshots(phone, 'story-menu');
+  await pressButton(phone, 'Remove friend');
+  await saveScreenshots(phone, 'story-remove');
+  await pressButton(phone, 'Cancel');
+
+  await pressButton(phone, 'More');
+  await pressButton(phone, 'Report');
+  await saveScreenshots(phone, 'story-report', ALL_VARIANTS);
+});
+
+test('story without moments', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createFriend(backend, account, LONG_NAMES[0], 'penguin');
+  await createFriend(backend, account, 'Theo', 'slime');
+  await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
+  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  await openTab(phone, 'Friends');
+
+  await pressButton(phone, `${LONG_NAMES[0]}’s story`);
+  await phone.page.getByText('Nothing shared yet').waitFor();
+  await saveScreenshots(phone, 'story-empty', ALL_VARIANTS);
+  await pressButton(phone, 'Back');
+
+  await pressButton(phone, 'Noor Haddad, Wants to be friends');
+  await saveScreenshots(phone, 'story-request', ALL_VARIANTS);
+  await pressButton(phone, 'More');
+  await pressButton(phone, 'Block');
+  await saveScreenshots(phone, 'story-block');
+  await pressButton(phone, 'Block');
+  await phone.page.getByText('Unblock').waitFor();
+  await saveScreenshots(phone, 'story-blocked');
+  await pressButton(phone, 'Back');
+
+  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await pressButton(phone, 'Theo’s story');
+  await saveScreenshots(phone, 'story-loading');
+});
