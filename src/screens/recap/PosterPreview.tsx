@@ -17,8 +17,8 @@ import { Poster } from './Poster';
 
 const HORIZONTAL_MARGIN = 16;
 /** The height of the header and of the controls above and below the poster. */
-const CONTROLS_HEIGHT = 232;
-const MIN_SCALE = 0.5;
+const CONTROLS_HEIGHT = 256;
+const MIN_SCALE = 0.48;
 
 interface PosterPreviewProps {
   /** Undefined while it loads. */
