@@ -29,13 +29,11 @@ const emulatorStart = reportProgress('Starting the Firebase emulators', () =>
 );
 
 async function seedEmulators(): Promise<void> {
-  await emulatorStart;
-  if (!flags['skip-seed']) {
-    const backend = createSeedBackend(portOffset);
-    await reportProgress('Seeding the test accounts', () =>
-      runWithoutTriggers(backend, () => seedSampleData(backend)),
-    );
-  }
+  const backend = createSeedBackend(portOffset);
+  await Promise.all([emulatorStart, backend.mediaLibrary.renderAllMedia()]);
+  await reportProgress('Seeding the test accounts', () =>
+    runWithoutTriggers(backend, () => seedSampleData(backend)),
+  );
 }
 
 function bundlePreview(): Promise<void> {
@@ -60,7 +58,7 @@ async function stopAndExit(exitCode: number): Promise<never> {
 }
 
 async function runServers(): Promise<never> {
-  await Promise.all([seedEmulators(), bundlePreview()]);
+  await Promise.all([flags['skip-seed'] ? emulatorStart : seedEmulators(), bundlePreview()]);
   console.log(`\nFernday is ready at ${getPreviewUrl(portOffset)}\nPress Ctrl-C to stop.`);
   warmUpCallables(portOffset).catch(console.error);
   if (!flags['skip-jobs']) {

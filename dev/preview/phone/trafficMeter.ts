@@ -1,8 +1,8 @@
 import type { EmulatorPorts } from '../../emulators/ports';
+import { type ListenResponse, readListenStream } from './listenStream';
 
 /** Matches a document, or the report of a missing one, in a Firestore response. */
 const DOCUMENT_PATTERN = /"(?:name|missing)":\s*"projects\/[^"]*?\/documents\/([^"]+)"/g;
-const TARGET_PATTERN = /"targetChangeType":\s*"ADD"/g;
 const WRITE_PATTERN = /"(?:update":\{"name|delete)":"projects\//g;
 
 /** What the app has exchanged with the servers. */
@@ -36,18 +36,33 @@ function createEmptyTraffic(): Traffic {
 
 /** Counts at `fetch` and `XMLHttpRequest`, so the figures include whatever the SDK does unasked. */
 export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
+  const deliveredChanges = new Set<string>();
   let traffic = createEmptyTraffic();
 
-  function recordFirestoreRequest(body: string): void {
+  function recordDocumentWrites(body: string): void {
     // A stream's messages are form-encoded; a transaction's are JSON.
     const json = body.startsWith('{') ? body : [...new URLSearchParams(body).values()].join();
     traffic.documentWriteCount += [...json.matchAll(WRITE_PATTERN)].length;
   }
 
-  function recordFirestoreResponse(text: string): void {
-    traffic.queryCount += [...text.matchAll(TARGET_PATTERN)].length;
+  function recordDocumentReads(text: string): void {
     for (const [, path = ''] of text.matchAll(DOCUMENT_PATTERN)) {
       traffic.documentReads.push(path);
+    }
+  }
+
+  /** Ignores repeats, since only the emulator resends a listener's unchanged documents. */
+  function recordListenResponse({ documentChange, targetChange }: ListenResponse): void {
+    if (targetChange?.targetChangeType === 'ADD') {
+      traffic.queryCount += 1;
+    }
+    if (documentChange) {
+      const { name, updateTime } = documentChange.document;
+      const change = JSON.stringify({ name, updateTime, targetIds: documentChange.targetIds });
+      if (!deliveredChanges.has(change)) {
+        deliveredChanges.add(change);
+        recordDocumentReads(change);
+      }
     }
   }
 
@@ -59,9 +74,10 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
       const [upload, download] = await Promise.all([request.blob(), response.blob()]);
       traffic.mediaUploadByteCount += upload.size;
       traffic.mediaDownloadByteCount += download.size;
+    } else if (Number(port) === ports.firestore && request.method === 'GET') {
+      await readListenStream(response, recordListenResponse);
     } else if (Number(port) === ports.firestore) {
-      recordFirestoreRequest(await request.text());
-      await readLines(response, recordFirestoreResponse);
+      recordDocumentWrites(await request.text());
     }
   }
 
@@ -77,8 +93,8 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
 
   window.XMLHttpRequest = class extends XMLHttpRequest {
     override send(body?: XMLHttpRequestBodyInit | null): void {
-      recordFirestoreRequest(String(body));
-      this.addEventListener('load', () => recordFirestoreResponse(this.responseText));
+      recordDocumentWrites(String(body));
+      this.addEventListener('load', () => recordDocumentReads(this.responseText));
       super.send(body);
     }
   };
@@ -90,20 +106,4 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
       return completedTraffic;
     },
   };
-}
-
-/** Reports the complete lines of a streaming response as they arrive. */
-async function readLines(response: Response, onLines: (lines: string) => void): Promise<void> {
-  let pendingText = '';
-  await response.body?.pipeThrough(new TextDecoderStream()).pipeTo(
-    new WritableStream({
-      write(chunk) {
-        const text = pendingText + chunk;
-        const endIndex = text.lastIndexOf('\n') + 1;
-        onLines(text.slice(0, endIndex));
-        pendingText = text.slice(endIndex);
-      },
-      close: () => onLines(pendingText),
-    }),
-  );
 }
