@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-export const BOTTOM_BAR_HEIGHT = 56;
+const BOTTOM_BAR_HEIGHT = 56;
 
 const MIN_BOTTOM_OFFSET = 12;
 const CONTENT_GAP = 16;

@@ -1,4 +1,4 @@
-export interface PixelBuffer {
+interface PixelBuffer {
   width: number;
   height: number;
   rgba: Uint8Array;

@@ -11,7 +11,7 @@ import { z } from 'zod';
 type ServerField =
   'state' | 'taggedUserIds' | 'untaggedUserIds' | 'globeStatus' | 'createdAt' | 'updatedAt';
 
-export type NewMoment = Omit<Moment, ServerField | 'visibilityChosenAt'>;
+type NewMoment = Omit<Moment, ServerField | 'visibilityChosenAt'>;
 
 export type MomentUpdate = Partial<
   Omit<Moment, ServerField | 'ownerId' | 'localDate' | 'timeZone' | 'sealAt'>

@@ -15,7 +15,7 @@ import type { FirebaseClients } from './firebaseClients';
 import { throwAppError, toAppError } from './firebaseErrors';
 
 /** The fields of `users/{userId}` that its owner replaces as a whole. */
-export type UserSettings = Pick<
+type UserSettings = Pick<
   User,
   'displayName' | 'avatarKind' | 'avatarValue' | 'timeZone' | 'reminderTime' | 'defaultVisibility'
 >;

@@ -9,7 +9,7 @@ export interface StoredObject {
   modifiedAt: number;
 }
 
-export interface UploadConstraints {
+interface UploadConstraints {
   byteCount: number;
   contentType: string;
   ttlMs: number;

@@ -40,7 +40,7 @@ export const errorMessages: Record<ErrorReason, string> = {
 
   'moment-sealed': 'The day sealed before this change arrived.',
   'moment-too-late': 'This moment was offline for more than 48 hours after its day ended.',
-  'moment-superseded': 'A capture from your other phone replaced this one.',
+  'moment-superseded': 'You kept a moment on two phones that day, and the other one was saved.',
   'clock-incorrect': 'This phone’s date looks wrong. Check it in system settings.',
   'note-too-long': `A note can have up to ${MAX_NOTE_LENGTH} characters.`,
 

@@ -12,7 +12,7 @@ export function serializeRecord(value: unknown): string {
 }
 
 /** Throws when `json` is not a record of the current format that matches `schema`. */
-export function parseRecord<Value>(json: string, schema: z.ZodType<Value>): Value {
+function parseRecord<Value>(json: string, schema: z.ZodType<Value>): Value {
   return schema.parse(envelopeSchema.parse(JSON.parse(json)).value);
 }
 
