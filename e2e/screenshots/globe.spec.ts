@@ -67,8 +67,8 @@ test('pin and report sheets', async ({ phone }) => {
   await pressButton(phone, /Someone’s photo.*60\.2° N/);
   await saveScreenshots(phone, 'globe-pin-photo', ALL_VARIANTS);
   await pressButton(phone, 'Report');
+  await saveScreenshots(phone, 'globe-report-open', ALL_VARIANTS);
   await phone.page.getByRole('radio', { name: 'Spam or advertising' }).click();
-  await saveScreenshots(phone, 'globe-report-selected', ALL_VARIANTS);
   await phone.setAirplaneMode(true);
   await pressButton(phone, 'Report and hide');
   await phone.page.getByRole('alert').waitFor();
