@@ -1,5 +1,11 @@
-const { version: runtimeVersion } = require('@babel/runtime/package.json');
+const RELEASE_PRESET_OPTIONS = {
+  // Without the runtime's version, Babel copies its newer helpers into every module.
+  enableBabelRuntime: require('@babel/runtime/package.json').version,
+  // Keeps class syntax, which Hermes supports. React Native 0.87 makes this profile the default.
+  unstable_transformProfile: 'hermes-stable',
+};
 
+// Metro's cache does not track this file. Pass --reset-cache after changing it.
 module.exports = {
   // nativewind/babel includes the worklets plugin that Reanimated needs.
   presets: ['module:@react-native/babel-preset', 'nativewind/babel'],
@@ -9,10 +15,7 @@ module.exports = {
     ['module-resolver', { alias: { '@': './src' } }],
   ],
   env: {
-    production: {
-      // Without the runtime's version, Babel copies its newer helpers into every module.
-      presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
-    },
+    production: { presets: [['module:@react-native/babel-preset', RELEASE_PRESET_OPTIONS]] },
   },
   overrides: [{ test: './src', plugins: ['babel-plugin-react-compiler'] }],
 };

@@ -19,7 +19,7 @@ function renderPage(page: ReactNode): void {
 }
 
 async function startPhone(config: PreviewConfig): Promise<void> {
-  await eraseStaleData(String(config.runId));
+  await eraseStaleData(config.runId);
   performance.mark(APP_START_MARK);
   const phone = await createPhone(config);
   window.phone = phone;
