@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 
 import type { Clock } from '../functions/src/dependencies';
 import type { MediaStore } from '../functions/src/media/mediaStore';
-import { openObjectDirectory } from './fakeMedia/objectDirectory';
+import { openObjectDirectory, STREAM_OPTIONS } from './fakeMedia/objectDirectory';
 import { createSignedUrl } from './fakeMedia/signatures';
 
 const DEFAULT_PAGE_SIZE = 1_000;
@@ -44,7 +44,8 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
       return { byteCount: (await stat(objects.getPath(key))).size };
     },
 
-    getStream: async key => objects.findObject(key) && createReadStream(objects.getPath(key)),
+    getStream: async key =>
+      objects.findObject(key) && createReadStream(objects.getPath(key), STREAM_OPTIONS),
 
     exists: async key => objects.findObject(key) !== null,
 

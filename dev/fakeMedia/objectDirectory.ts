@@ -10,6 +10,9 @@ import type { StoredObject } from '../../functions/src/media/mediaStore';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
+/** Most photos fit in one chunk. The default sizes make the store the bottleneck of an export. */
+export const STREAM_OPTIONS = { highWaterMark: 256 * 1_024 };
+
 export interface ObjectDirectory {
   getPath(key: string): string;
   findObject(key: string): StoredObject | null;
@@ -31,7 +34,7 @@ export function openObjectDirectory(directory: string, clock: Clock): ObjectDire
     const partialPath = join(directory, randomUUID() + PARTIAL_FILE_SUFFIX);
     try {
       mkdirSync(directory, { recursive: true });
-      await pipeline(content, createWriteStream(partialPath));
+      await pipeline(content, createWriteStream(partialPath, STREAM_OPTIONS));
       await utimes(partialPath, clock.now(), clock.now());
       await publishFile(partialPath, getPath(key));
     } finally {

@@ -13,8 +13,6 @@ import type { ExportContext } from './exportContext';
 import type { ZipEntry } from './putZip';
 import { EXPORT_AVATAR_PATH, readExportedAccount } from './readExportedAccount';
 
-const PAGE_SIZE = 100;
-
 /** Hides the store's latency, and bounds memory at a few files of at most 8 MB each. */
 const DOWNLOAD_CONCURRENCY = 4;
 
@@ -41,7 +39,7 @@ async function* readMoments(
   manifest: ArchiveManifest,
 ): AsyncGenerator<Moment> {
   const query = firestore.collection('moments').where('ownerId', '==', userId);
-  for await (const snapshots of readPages(query, PAGE_SIZE)) {
+  for await (const snapshots of readPages(query)) {
     for (const snapshot of snapshots) {
       const { data: moment, error } = momentSchema.safeParse(snapshot.data());
       if (moment) {
