@@ -1,4 +1,4 @@
-import { BulkWriter } from 'firebase-admin/firestore';
+import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { readMoment } from '../core/documents';
 import { createMoment, createUser } from '../testing/factories';
@@ -54,7 +54,9 @@ describe('sealMoments', () => {
     beforeEach(async () => {
       const { sealAt } = await createMoment(backend, { ownerId: 'ada' });
       await createMoment(backend, { ownerId: 'ben' });
-      jest.spyOn(BulkWriter.prototype, 'update').mockRejectedValueOnce(new Error('Write failed'));
+      const writeError = new Error('Write failed');
+      jest.spyOn(WriteBatch.prototype, 'commit').mockRejectedValueOnce(writeError);
+      jest.spyOn(DocumentReference.prototype, 'update').mockRejectedValueOnce(writeError);
       await sealMomentsAt(sealAt);
     });
 

@@ -1,35 +1,68 @@
-import { type DocumentSnapshot, FieldValue } from 'firebase-admin/firestore';
+import { Readable } from 'node:stream';
+
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  FieldValue,
+  type Query,
+} from 'firebase-admin/firestore';
 
 import type { DocumentChange } from '../core/defineTrigger';
-import { readPages } from '../core/paging';
 import type { Dependencies } from '../dependencies';
 
-/** Large, because the query returns only the id and `sealAt` of each draft. */
-const PAGE_SIZE = 5_000;
+const BATCH_SIZE = 250;
+const BATCH_CONCURRENCY = 4;
 
 const SEALED_FIELDS = { state: 'sealed', updatedAt: FieldValue.serverTimestamp() };
 
-/** Seals every draft whose `sealAt` has passed. */
-export async function sealMoments(
-  { firestore, logger }: Pick<Dependencies, 'firestore' | 'logger'>,
-  now: Date,
+type SealDependencies = Pick<Dependencies, 'firestore' | 'logger'>;
+
+/** Streams one query, so that writing overlaps reading and only a few batches are in memory. */
+async function* readRefBatches(query: Query): AsyncGenerator<DocumentReference[]> {
+  const snapshots: AsyncIterable<DocumentSnapshot> = Readable.from(query.stream());
+  let refs: DocumentReference[] = [];
+  for await (const { ref } of snapshots) {
+    refs.push(ref);
+    if (refs.length === BATCH_SIZE) {
+      yield refs;
+      refs = [];
+    }
+  }
+  if (refs.length > 0) {
+    yield refs;
+  }
+}
+
+async function sealBatch(
+  { firestore, logger }: SealDependencies,
+  refs: DocumentReference[],
 ): Promise<void> {
-  const dueDrafts = firestore
+  try {
+    const batch = firestore.batch();
+    refs.forEach(ref => batch.update(ref, SEALED_FIELDS));
+    await batch.commit();
+  } catch {
+    // One bad document fails its whole batch, so each is tried alone.
+    await Promise.all(
+      refs.map(ref =>
+        ref.update(SEALED_FIELDS).catch(error => logger.error(`Failed to seal ${ref.path}`, error)),
+      ),
+    );
+  }
+}
+
+/** Seals every draft whose `sealAt` has passed. */
+export async function sealMoments(dependencies: SealDependencies, now: Date): Promise<void> {
+  const dueDrafts = dependencies.firestore
     .collection('moments')
     .where('state', '==', 'draft')
     .where('sealAt', '<=', now)
+    // The SDK needs `sealAt` as its cursor when it resumes an interrupted stream.
     .select('sealAt');
-  // Unlike a batch, a bulk writer lets one write fail alone. Its default rate is 500 writes a second.
-  const writer = firestore.bulkWriter({ throttling: false });
-  for await (const drafts of readPages(dueDrafts, PAGE_SIZE)) {
-    for (const { ref } of drafts) {
-      writer
-        .update(ref, SEALED_FIELDS)
-        .catch(error => logger.error(`Failed to seal ${ref.path}`, error));
-    }
-    await writer.flush();
-  }
-  await writer.close();
+  await Readable.from(readRefBatches(dueDrafts), { highWaterMark: 1 }).forEach(
+    refs => sealBatch(dependencies, refs),
+    { concurrency: BATCH_CONCURRENCY },
+  );
 }
 
 function isDueDraft(snapshot: DocumentSnapshot, now: Date): boolean {
