@@ -1,4 +1,3 @@
-import { notificationChannelNames } from '@fernday/strings';
 import notifee, {
   AlarmType,
   type Event,
@@ -10,25 +9,13 @@ import { Platform } from 'react-native';
 
 import type { LocalNotification, Notifications } from '@/platform/notifications';
 
+import { buildNotifeeChannel, buildNotifeeNotification } from './notifeeOptions';
 import { createUrlEmitter } from './urlEmitter';
 
 /** Also creates the Android channel, without which the notification is dropped. */
 async function prepareNotification(notification: LocalNotification): Promise<Notification> {
-  const { id, channel, title, body, url } = notification;
-  await notifee.createChannel({ id: channel, name: notificationChannelNames[channel] });
-  return {
-    id,
-    title: toNotificationText(title),
-    body: toNotificationText(body),
-    data: { url },
-    // Without pressAction, a tap does not open the app.
-    android: { channelId: channel, smallIcon: 'ic_notification', pressAction: { id: 'default' } },
-  };
-}
-
-/** On Android, Notifee parses text as HTML, and the text can contain a friend's name. */
-function toNotificationText(text: string): string {
-  return Platform.OS === 'android' ? text.replaceAll('&', '&amp;').replaceAll('<', '&lt;') : text;
+  await notifee.createChannel(buildNotifeeChannel(notification.channel));
+  return buildNotifeeNotification(notification, Platform.OS);
 }
 
 /** Call once, while the entry file loads: Android drops a background event that has no handler. */
