@@ -6,7 +6,7 @@ import type { TransferRequest } from '@/platform/fileTransfer';
 /** Android file downloads have no read timeout, so a dead connection would never fail. */
 export const STALL_TIMEOUT_MS = 45 * SECOND_MS;
 
-export interface TransferTask {
+interface TransferTask {
   /** Resolves with the HTTP status. Rejects on a connection failure and after `cancel`. */
   status: Promise<number>;
   cancel(): void;
