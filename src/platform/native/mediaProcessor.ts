@@ -1,4 +1,4 @@
-import { AppError, SECOND_MS } from '@fernday/domain';
+import { AppError, MINUTE_MS, SECOND_MS } from '@fernday/domain';
 import pTimeout from 'p-timeout';
 import {
   createVideoThumbnail,
@@ -14,10 +14,14 @@ import { convertToRgba } from './convertToRgba';
 import { toFilePath, toFileUri } from './filePaths';
 import { assertFileExists, fileSystem, writeTemporaryFile } from './fileSystem';
 
-const INTERMEDIATE_JPEG_QUALITY = 0.95;
+/** On iOS, compressor replaces a quality that is not exactly a 32-bit float, such as 0.95, with 0.8. */
+const INTERMEDIATE_JPEG_QUALITY = Math.fround(0.95);
 
 /** On iOS, getVideoMetaData never settles for a file without a video track. */
 const VIDEO_METADATA_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Neither platform detects a stalled encoder, and later captures wait for this compression. */
+const VIDEO_COMPRESSION_TIMEOUT_MS = 3 * MINUTE_MS;
 
 /**
  * Passes upright, scaled pixels to `convertImage`. It takes two libraries: compressor applies the
@@ -71,12 +75,12 @@ export const mediaProcessor: MediaProcessor = {
   },
 
   async compressVideo(path, { maxLongEdgePx }) {
-    const outputUri = await VideoCompressor.compress(toFileUri(path), {
+    const pendingUri = VideoCompressor.compress(toFileUri(path), {
       compressionMethod: 'auto',
       maxSize: maxLongEdgePx,
       minimumFileSizeForCompress: 0,
     });
-    return toFilePath(outputUri);
+    return toFilePath(await pTimeout(pendingUri, { milliseconds: VIDEO_COMPRESSION_TIMEOUT_MS }));
   },
 
   async extractVideoFrame(path) {
