@@ -56,6 +56,14 @@ describe('the app', () => {
     });
   });
 
+  it('disables the HTTP cache', () => {
+    expect(readText('Fernday/AppDelegate.swift')).toMatch(/URLCache\.shared = .*diskCapacity: 0/);
+  });
+
+  it('reports the colour scheme to a runtime that started in the background', () => {
+    expect(readText('Fernday/SceneDelegate.swift')).toContain('.RCTUserInterfaceStyleDidChange');
+  });
+
   it('declares that it does not track', () => {
     expect(readPlist('Fernday/PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
   });
