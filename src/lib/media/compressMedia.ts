@@ -10,7 +10,7 @@ import {
 import type { VideoMetadata } from '@/platform/mediaProcessor';
 import type { Services } from '@/platform/services';
 
-type CompressionServices = Pick<Services, 'fileSystem' | 'logger' | 'mediaProcessor'>;
+type CompressionServices = Pick<Services, 'appState' | 'fileSystem' | 'logger' | 'mediaProcessor'>;
 
 const RETRY_SHORT_EDGE_PX = 480;
 
@@ -24,11 +24,21 @@ export async function compressMedia(
     const options = { maxLongEdgePx: PHOTO_MAX_LONG_EDGE_PX, quality: PHOTO_JPEG_QUALITY };
     return services.mediaProcessor.resizePhoto(path, options);
   }
+  let isInterrupted = !services.appState.isActive();
+  const unsubscribe = services.appState.subscribe(() => {
+    isInterrupted = true;
+  });
   try {
     return await compressVideo(services, path, VIDEO_MAX_SHORT_EDGE_PX);
   } catch (error) {
+    // iOS fails an encode in the background. The queue repeats it, at full size, on foreground.
+    if (isInterrupted) {
+      throw error;
+    }
     services.logger.warn(`Retrying video compression at ${RETRY_SHORT_EDGE_PX} px`, error);
     return compressVideo(services, path, RETRY_SHORT_EDGE_PX);
+  } finally {
+    unsubscribe();
   }
 }
 

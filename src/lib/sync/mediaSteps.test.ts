@@ -28,6 +28,19 @@ it('compresses one video at a time', async () => {
   expect(compressVideo).toHaveBeenCalledTimes(1);
 });
 
+it('keeps a video at 720p when leaving the app interrupts its compression', async () => {
+  const phone = await startPhone();
+  jest.spyOn(phone.mediaProcessor, 'compressVideo').mockImplementationOnce(async () => {
+    phone.appState.setActive(false);
+    throw new Error('The operation was interrupted');
+  });
+  await phone.saveCapture('waves', 'private', { mediaType: 'video' });
+
+  await phone.setActive(true);
+
+  expect(phone.getServerMedia()).toBe('waves|720x1280');
+});
+
 it('leaves no temporary file', async () => {
   const phone = await startPhone();
 
