@@ -10,7 +10,5 @@ export async function attachPlace(
   localDate: LocalDate,
 ): Promise<void> {
   const place = createPlace(await location.getCoordinates());
-  if (journal.getEntry(localDate)) {
-    await journal.updateDetails(localDate, { place });
-  }
+  await journal.updateDetails(localDate, { place });
 }

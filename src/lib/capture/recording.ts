@@ -27,7 +27,7 @@ export function startRecording(
   camera: CameraController,
   listener: RecordingListener,
 ): Recording {
-  const unsubscribes: Unsubscribe[] = [appState.subscribe(isActive => isActive || requestStop())];
+  const unsubscribes: Unsubscribe[] = [appState.subscribe(handleAppStateChange)];
   let startedAt: number | null = null;
   let durationMs: number | null = null;
   let isStopRequested = false;
@@ -66,6 +66,12 @@ export function startRecording(
       unsubscribes.push(clock.setTimer(stopCamera, remainingMs));
     } else {
       stopCamera();
+    }
+  }
+
+  function handleAppStateChange(isActive: boolean): void {
+    if (!isActive) {
+      requestStop();
     }
   }
 
