@@ -1,8 +1,8 @@
 import { type Moment, parseMomentId } from '@fernday/domain';
 import { useEffect, useState } from 'react';
 
-import { keepSubscribed } from '@/lib/friends/keepSubscribed';
 import { findStoryMoment, getStoryQueryKey } from '@/lib/friends/stories';
+import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 
 import { useIsOnline } from './useDeviceState';
 import { useTodayMoments } from './useFriends';

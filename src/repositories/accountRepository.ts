@@ -1,12 +1,11 @@
-import { AppError, type ExportJob, exportJobSchema, getErrorReason } from '@fernday/domain';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { type ExportJob, exportJobSchema, getErrorReason } from '@fernday/domain';
+import { doc } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { toAppError } from './firebaseErrors';
-import type { Observer } from './snapshotObserver';
+import { observeDocument, type Observer } from './snapshotObserver';
 
 export interface AccountRepository {
   requestExport(): Promise<void>;
@@ -31,18 +30,7 @@ export function createAccountRepository({
     },
 
     subscribeToExportJob: (userId, observer) =>
-      onSnapshot(
-        doc(firestore, 'exportJobs', userId),
-        { includeMetadataChanges: true },
-        snapshot => {
-          if (!snapshot.metadata.fromCache) {
-            observer.onValue(snapshot.exists() ? exportJobSchema.parse(snapshot.data()) : null);
-          } else if (!snapshot.exists()) {
-            observer.onError(new AppError('unreachable', 'The server has not sent the export job'));
-          }
-        },
-        error => observer.onError(toAppError(error)),
-      ),
+      observeDocument(doc(firestore, 'exportJobs', userId), exportJobSchema, observer),
 
     async deleteAccount(confirmation) {
       try {

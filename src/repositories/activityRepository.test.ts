@@ -33,7 +33,7 @@ it('reports the user’s own items, newest first', async () => {
   await createItem({ id: 'other', userId: 'ben' });
   const observer = createRecordingObserver<Activity[]>();
 
-  const unsubscribe = repository.subscribeToActivity('ada', observer);
+  const unsubscribe = repository.subscribeToActivity('ada', ACTIVITY_PAGE_SIZE, observer);
 
   expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject([
     { id: 'newer' },

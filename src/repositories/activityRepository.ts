@@ -3,13 +3,10 @@ import {
   collection,
   doc,
   documentId,
-  getDocsFromServer,
   limit,
   orderBy,
   type Query,
   query,
-  type QuerySnapshot,
-  runTransaction,
   serverTimestamp,
   startAfter,
   where,
@@ -18,53 +15,49 @@ import {
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError } from './firebaseErrors';
+import { commitTransaction, fetchDocuments } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
 export const ACTIVITY_PAGE_SIZE = 20;
 
 export interface ActivityRepository {
-  /** Reports the first page, newest first. */
-  subscribeToActivity(userId: string, observer: Observer<Activity[]>): Unsubscribe;
+  /** Reports the latest `maxCount` items, newest first. */
+  subscribeToActivity(
+    userId: string,
+    maxCount: number,
+    observer: Observer<Activity[]>,
+  ): Unsubscribe;
   /** Returns the page that follows `lastItem`, or the first page when it is null. */
   listActivity(userId: string, lastItem: Activity | null): Promise<Activity[]>;
   markAsRead(activityIds: string[]): Promise<void>;
 }
 
-function parseActivity({ docs }: QuerySnapshot): Activity[] {
-  return docs.map(snapshot => activitySchema.parse({ ...snapshot.data(), id: snapshot.id }));
-}
-
 export function createActivityRepository({ firestore }: FirebaseClients): ActivityRepository {
   const activity = collection(firestore, 'activity');
 
-  function createPageQuery(userId: string, lastItem: Activity | null): Query {
+  function createPageQuery(userId: string, lastItem: Activity | null, maxCount: number): Query {
     return query(
       activity,
       where('userId', '==', userId),
       orderBy('createdAt', 'desc'),
       orderBy(documentId(), 'desc'),
       ...(lastItem ? [startAfter(new Date(lastItem.createdAt), lastItem.id)] : []),
-      limit(ACTIVITY_PAGE_SIZE),
+      limit(maxCount),
     );
   }
 
   return {
-    subscribeToActivity: (userId, observer) =>
-      observeQuery(createPageQuery(userId, null), parseActivity, observer),
+    subscribeToActivity: (userId, maxCount, observer) =>
+      observeQuery(createPageQuery(userId, null, maxCount), activitySchema, observer),
 
     listActivity: (userId, lastItem) =>
-      getDocsFromServer(createPageQuery(userId, lastItem)).then(parseActivity, throwAppError),
+      fetchDocuments(createPageQuery(userId, lastItem, ACTIVITY_PAGE_SIZE), activitySchema),
 
     markAsRead: activityIds =>
-      runTransaction(
-        firestore,
-        async transaction => {
-          for (const activityId of activityIds) {
-            transaction.update(doc(activity, activityId), { readAt: serverTimestamp() });
-          }
-        },
-        { maxAttempts: 1 },
-      ).catch(throwAppError),
+      commitTransaction(firestore, async transaction => {
+        for (const activityId of activityIds) {
+          transaction.update(doc(activity, activityId), { readAt: serverTimestamp() });
+        }
+      }),
   };
 }

@@ -8,21 +8,13 @@ import {
   profileSchema,
   type UserReportReason,
 } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  limit,
-  orderBy,
-  query,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError } from './firebaseErrors';
+import { fetchDocument } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
 const MAX_PENDING_REQUEST_COUNT = 50;
@@ -52,11 +44,7 @@ export function createFriendRepository({
   functions,
 }: FirebaseClients): FriendRepository {
   return {
-    async getProfile(userId) {
-      const profileRef = doc(firestore, 'profiles', userId);
-      const snapshot = await getDocFromServer(profileRef).catch(throwAppError);
-      return snapshot.exists() ? profileSchema.parse(snapshot.data()) : null;
-    },
+    getProfile: userId => fetchDocument(doc(firestore, 'profiles', userId), profileSchema),
 
     subscribeToRequests: (userId, observer) =>
       observeQuery(
@@ -67,7 +55,7 @@ export function createFriendRepository({
           orderBy('createdAt', 'desc'),
           limit(MAX_PENDING_REQUEST_COUNT),
         ),
-        ({ docs }) => docs.map(snapshot => friendshipSchema.parse(snapshot.data())),
+        friendshipSchema,
         observer,
       ),
 

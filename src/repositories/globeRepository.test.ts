@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { EventEmitter, once } from 'node:events';
 
 import { type GlobePost, HOUR_MS } from '@fernday/domain';
 import { disableNetwork } from 'firebase/firestore';
@@ -10,6 +9,7 @@ import { setUpGlobeBackend } from '../../functions/src/globe/testing/globeBacken
 import { toDocumentData } from '../../functions/src/testing/documentBuilders';
 import { setUpTestClients } from '../../functions/src/testing/testClients';
 import { createGlobeRepository, type GlobeRepository } from './globeRepository';
+import { createRecordingObserver } from './testing/createRecordingObserver';
 
 const backend = setUpGlobeBackend();
 const { createClients } = setUpTestClients(backend);
@@ -34,14 +34,10 @@ async function storePost(overrides: Partial<GlobePost> = {}): Promise<GlobePost>
   return { id, ...fields };
 }
 
-function subscribeToWorld(repository: GlobeRepository): EventEmitter {
-  const emitter = new EventEmitter();
-  unsubscribe = repository.subscribeToPosts(
-    WORLD_QUERY,
-    posts => emitter.emit('posts', posts),
-    error => emitter.emit('failure', error),
-  );
-  return emitter;
+function subscribeToWorld(repository: GlobeRepository) {
+  const observer = createRecordingObserver<GlobePost[]>();
+  unsubscribe = repository.subscribeToPosts(WORLD_QUERY, observer);
+  return observer;
 }
 
 describe('listPosts', () => {
@@ -84,25 +80,33 @@ describe('listPosts', () => {
 describe('subscribeToPosts', () => {
   it('reports a withdrawal', async () => {
     const post = await storePost();
-    const emitter = subscribeToWorld(createRepository());
-    expect(await once(emitter, 'posts')).toEqual([[post]]);
+    const observer = subscribeToWorld(createRepository());
+    expect(await observer.waitForValue()).toEqual([post]);
 
-    const nextEvent = once(emitter, 'posts');
     await backend.firestore.doc(`globePosts/${post.id}`).delete();
 
-    expect(await nextEvent).toEqual([[]]);
+    expect(await observer.waitForValue(posts => posts[0]?.id !== post.id)).toEqual([]);
+  });
+
+  it('skips a malformed post', async () => {
+    const [post, malformedPost] = await Promise.all([storePost(), storePost()]);
+    await backend.firestore.doc(`globePosts/${malformedPost.id}`).update({ mediaType: 'audio' });
+
+    const observer = subscribeToWorld(createRepository());
+
+    expect(await observer.waitForValue()).toEqual([post]);
   });
 
   it('reports unreachable, not an empty globe, while offline', async () => {
-    const emitter = subscribeToWorld(await createOfflineRepository());
+    const observer = subscribeToWorld(await createOfflineRepository());
 
-    expect(await once(emitter, 'failure')).toMatchObject([{ reason: 'unreachable' }]);
+    expect(await observer.waitForError()).toMatchObject({ reason: 'unreachable' });
   });
 
   it('reports permission-denied when signed out', async () => {
-    const emitter = subscribeToWorld(createRepository(null));
+    const observer = subscribeToWorld(createRepository(null));
 
-    expect(await once(emitter, 'failure')).toMatchObject([{ reason: 'permission-denied' }]);
+    expect(await observer.waitForError()).toMatchObject({ reason: 'permission-denied' });
   });
 });
 

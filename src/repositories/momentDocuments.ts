@@ -2,7 +2,6 @@ import { type Moment, momentSchema } from '@fernday/domain';
 import {
   type DocumentData,
   type DocumentSnapshot,
-  type QuerySnapshot,
   serverTimestamp,
   Timestamp,
 } from 'firebase/firestore';
@@ -25,15 +24,6 @@ export type MomentWrite =
   | { kind: 'create'; fields: NewMoment }
   | { kind: 'update'; fields: MomentUpdate }
   | { kind: 'delete'; tombstone: Tombstone };
-
-export function parseMomentSnapshot(snapshot: DocumentSnapshot): Moment | null {
-  return snapshot.exists() ? momentSchema.parse(snapshot.data()) : null;
-}
-
-/** Skips a document that does not parse, so that it cannot hide the others. */
-export function parseMomentQuery(snapshot: QuerySnapshot): Moment[] {
-  return snapshot.docs.flatMap(document => momentSchema.safeParse(document.data()).data ?? []);
-}
 
 /** Parses `recentDeletions` of `users/{userId}`, oldest first. */
 export function parseTombstones(userSnapshot: DocumentSnapshot): Tombstone[] {

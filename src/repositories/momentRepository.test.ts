@@ -3,12 +3,8 @@ import { addLocalDays, createPlace, getLocalDate, getMomentId, type Moment } fro
 import { buildMoment } from '@/testing/momentFactory';
 
 import type { MomentUpdate, MomentWrite } from './momentDocuments';
-import {
-  getMiddayTimeZone,
-  setUpEmulatorServer,
-  setUpFakeServer,
-  waitForEvent,
-} from './testing/momentServers';
+import { createRecordingObserver } from './testing/createRecordingObserver';
+import { getMiddayTimeZone, setUpEmulatorServer, setUpFakeServer } from './testing/momentServers';
 
 // The rules compare with the real time, so the tests use a zone in which midnight is far away.
 const timeZone = getMiddayTimeZone(new Date());
@@ -182,23 +178,23 @@ describe.each([
       await createMoment(YESTERDAY);
       const cursor = await getLastUpdateTime('ada');
       await createMoment(TODAY);
+      const observer = createRecordingObserver<Moment[]>();
 
-      const moments = await waitForEvent<Moment[]>((...callbacks) =>
-        subscribeToUpdates('ada', cursor, ...callbacks),
-      );
+      const unsubscribe = subscribeToUpdates('ada', cursor, observer);
 
-      expect(moments).toMatchObject([{ localDate: TODAY }]);
+      expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject([
+        { localDate: TODAY },
+      ]);
     });
 
     it('reports a deleted draft as null', async () => {
       const { subscribeToMoment } = server.getRepository();
       await deleteMoment(await seedMoment(TODAY));
+      const observer = createRecordingObserver<Moment | null>();
 
-      const moment = await waitForEvent((...callbacks) =>
-        subscribeToMoment(`ada_${TODAY}`, ...callbacks),
-      );
+      const unsubscribe = subscribeToMoment(`ada_${TODAY}`, observer);
 
-      expect(moment).toBeNull();
+      expect(await observer.waitForValue().finally(unsubscribe)).toBeNull();
     });
   });
 });

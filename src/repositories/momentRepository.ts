@@ -1,16 +1,14 @@
-import { type LocalDate, type Moment, parseMomentId } from '@fernday/domain';
+import { type LocalDate, type Moment, momentSchema, parseMomentId } from '@fernday/domain';
 import {
   collection,
   doc,
   getDocsFromServer,
   limit,
-  onSnapshot,
   orderBy,
   type Query,
   query,
   type QueryConstraint,
   type QuerySnapshot,
-  runTransaction,
   where,
 } from 'firebase/firestore';
 
@@ -18,14 +16,16 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError, toAppError } from './firebaseErrors';
-import { parseMomentQuery, parseMomentSnapshot, toExactTimestamp } from './momentDocuments';
+import { throwAppError } from './firebaseErrors';
+import { commitTransaction, parseDocuments } from './firestoreRequests';
+import { toExactTimestamp } from './momentDocuments';
 import {
   type CreateWritePlan,
   executeWritePlan,
   type WritePlan,
   type WriteResult,
 } from './momentTransaction';
+import { observeDocument, observeQuery, type Observer } from './snapshotObserver';
 
 interface MomentPage {
   moments: Moment[];
@@ -50,18 +50,10 @@ export interface MomentRepository {
   subscribeToUpdates(
     ownerId: string,
     updatedAfter: number,
-    listener: (moments: Moment[]) => void,
-    onError: (error: Error) => void,
+    observer: Observer<Moment[]>,
   ): Unsubscribe;
-  subscribeToMoment(
-    momentId: string,
-    listener: (moment: Moment | null) => void,
-    onError: (error: Error) => void,
-  ): Unsubscribe;
+  subscribeToMoment(momentId: string, observer: Observer<Moment | null>): Unsubscribe;
 }
-
-/** Without this option, a cached result that the server then confirms raises no second event. */
-const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 export function createMomentRepository({
   firestore,
@@ -77,12 +69,9 @@ export function createMomentRepository({
 
   return {
     writeMoment: (momentId, createPlan) =>
-      runTransaction(
-        firestore,
-        transaction => executeWritePlan(firestore, transaction, momentId, createPlan),
-        // The sync queue has its own backoff.
-        { maxAttempts: 1 },
-      ).catch(throwAppError),
+      commitTransaction(firestore, transaction =>
+        executeWritePlan(firestore, transaction, momentId, createPlan),
+      ),
 
     async setTags(momentId, taggedUserIds) {
       const { localDate } = parseMomentId(momentId);
@@ -103,35 +92,17 @@ export function createMomentRepository({
         limit(pageSize),
       );
       const nextBeforeDate = snapshot.docs[pageSize - 1]?.get('localDate') ?? null;
-      return { moments: parseMomentQuery(snapshot), nextBeforeDate };
+      return { moments: parseDocuments(snapshot, momentSchema), nextBeforeDate };
     },
 
-    subscribeToUpdates: (ownerId, updatedAfter, listener, onError) =>
-      onSnapshot(
+    subscribeToUpdates: (ownerId, updatedAfter, observer) =>
+      observeQuery(
         createOwnerQuery(ownerId, where('updatedAt', '>', toExactTimestamp(updatedAfter))),
-        LISTEN_OPTIONS,
-        snapshot => {
-          if (!snapshot.metadata.fromCache) {
-            listener(parseMomentQuery(snapshot));
-          }
-        },
-        error => onError(toAppError(error)),
+        momentSchema,
+        observer,
       ),
 
-    subscribeToMoment: (momentId, listener, onError) =>
-      onSnapshot(
-        doc(firestore, 'moments', momentId),
-        LISTEN_OPTIONS,
-        snapshot => {
-          try {
-            if (!snapshot.metadata.fromCache) {
-              listener(parseMomentSnapshot(snapshot));
-            }
-          } catch (error) {
-            onError(toAppError(error));
-          }
-        },
-        error => onError(toAppError(error)),
-      ),
+    subscribeToMoment: (momentId, observer) =>
+      observeDocument(doc(firestore, 'moments', momentId), momentSchema, observer),
   };
 }

@@ -1,9 +1,9 @@
-import { type Moment, parseMomentId } from '@fernday/domain';
+import { type Moment, momentSchema, parseMomentId } from '@fernday/domain';
 import { doc, type Firestore, serverTimestamp, type Transaction } from 'firebase/firestore';
 
+import { parseDocument } from './firestoreRequests';
 import {
   type MomentWrite,
-  parseMomentSnapshot,
   parseTombstones,
   toDocumentData,
   type Tombstone,
@@ -39,7 +39,7 @@ export async function executeWritePlan<Plan extends WritePlan>(
   const userRef = doc(firestore, 'users', ownerId);
   const readTombstones = (): Promise<Tombstone[]> => transaction.get(userRef).then(parseTombstones);
 
-  const previousMoment = parseMomentSnapshot(await transaction.get(momentRef));
+  const previousMoment = parseDocument(await transaction.get(momentRef), momentSchema);
   const tombstones = previousMoment ? [] : await readTombstones();
   const tombstone = tombstones.find(candidate => candidate.localDate === localDate) ?? null;
   const plan = createPlan(previousMoment, tombstone);

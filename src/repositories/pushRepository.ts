@@ -1,19 +1,11 @@
 import { timestampSchema } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  query,
-  runTransaction,
-  serverTimestamp,
-  type Transaction,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
 import { z } from 'zod';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError } from './firebaseErrors';
+import { commitTransaction } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
 const pushMessageSchema = z.object({
@@ -48,25 +40,17 @@ export interface PushRepository {
 export function createPushRepository({ firestore }: FirebaseClients): PushRepository {
   const deviceTokens = collection(firestore, 'deviceTokens');
 
-  /** A transaction fails when offline, whereas a plain write is replayed later. */
-  function commitWrite(write: (transaction: Transaction) => void): Promise<void> {
-    return runTransaction(firestore, async transaction => void write(transaction), {
-      maxAttempts: 1,
-    }).catch(throwAppError);
-  }
-
   return {
     saveDeviceToken: (device, platform) =>
-      commitWrite(transaction =>
-        transaction.set(doc(deviceTokens, device.token), {
-          ...device,
-          platform,
-          updatedAt: serverTimestamp(),
-        }),
-      ),
+      commitTransaction(firestore, async transaction => {
+        const fields = { ...device, platform, updatedAt: serverTimestamp() };
+        transaction.set(doc(deviceTokens, device.token), fields);
+      }),
 
     removeDeviceToken: token =>
-      commitWrite(transaction => transaction.delete(doc(deviceTokens, token))),
+      commitTransaction(firestore, async transaction => {
+        transaction.delete(doc(deviceTokens, token));
+      }),
 
     subscribeToMessages: ({ userId, token }, startTime, observer) =>
       observeQuery(
@@ -76,8 +60,7 @@ export function createPushRepository({ firestore }: FirebaseClients): PushReposi
           where('token', '==', token),
           where('createdAt', '>', startTime),
         ),
-        ({ docs }) =>
-          docs.map(snapshot => pushMessageSchema.parse({ ...snapshot.data(), id: snapshot.id })),
+        pushMessageSchema,
         observer,
       ),
   };

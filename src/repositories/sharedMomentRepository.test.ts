@@ -93,6 +93,14 @@ describe('one moment', () => {
     expect(moment?.untaggedUserIds).toEqual(['ada']);
   });
 
+  it('treats a malformed moment as not readable', async () => {
+    const { id, observer } = await followTaggedMoment();
+
+    await backend.firestore.doc(`moments/${id}`).update({ thumbHash: 'A' });
+
+    expect(await observer.waitForError()).toMatchObject({ reason: 'permission-denied' });
+  });
+
   it('fails when the moment turns private', async () => {
     const { id, observer } = await followTaggedMoment();
 

@@ -2,13 +2,10 @@ import { AppError, type LocalDate, type Moment, momentSchema } from '@fernday/do
 import {
   collection,
   doc,
-  getDocsFromServer,
   limit,
-  onSnapshot,
   orderBy,
   type Query,
   query,
-  type QuerySnapshot,
   startAfter,
   where,
 } from 'firebase/firestore';
@@ -17,8 +14,8 @@ import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError, toAppError } from './firebaseErrors';
-import { observeQuery, type Observer } from './snapshotObserver';
+import { fetchDocuments } from './firestoreRequests';
+import { observeDocument, observeQuery, type Observer } from './snapshotObserver';
 
 /** The newest moment and six rows of three. */
 export const STORY_PAGE_SIZE = 19;
@@ -42,13 +39,11 @@ export interface SharedMomentRepository {
   removeOwnTag(momentId: string): Promise<void>;
 }
 
-/** Another user's phone wrote these documents, so a malformed one is skipped and hides no others. */
-function parseMoments({ docs }: QuerySnapshot): Moment[] {
-  return docs.flatMap(snapshot => momentSchema.safeParse(snapshot.data()).data ?? []);
-}
+/** Another user's phone wrote the document, so a malformed one counts as missing. */
+const readableMomentSchema = momentSchema.nullable().catch(null);
 
 function listMoments(momentQuery: Query): Promise<Moment[]> {
-  return getDocsFromServer(momentQuery).then(parseMoments, throwAppError);
+  return fetchDocuments(momentQuery, momentSchema);
 }
 
 export function createSharedMomentRepository({
@@ -80,7 +75,7 @@ export function createSharedMomentRepository({
       const results = new Map<Query, Moment[]>();
       return combineUnsubscribes(
         queries.map(todayQuery =>
-          observeQuery(todayQuery, parseMoments, {
+          observeQuery(todayQuery, momentSchema, {
             onError,
             onValue(result) {
               results.set(todayQuery, result);
@@ -94,20 +89,16 @@ export function createSharedMomentRepository({
     },
 
     subscribeToMoment: (momentId, { onValue, onError }) =>
-      onSnapshot(
-        doc(moments, momentId),
-        { includeMetadataChanges: true },
-        snapshot => {
-          const moment = momentSchema.safeParse(snapshot.data()).data;
+      observeDocument(doc(moments, momentId), readableMomentSchema, {
+        onError,
+        onValue(moment) {
           if (moment) {
             onValue(moment);
           } else {
-            const reason = snapshot.metadata.fromCache ? 'unreachable' : 'permission-denied';
-            onError(new AppError(reason, `moments/${momentId} is not readable`));
+            onError(new AppError('permission-denied', `moments/${momentId} is not readable`));
           }
         },
-        error => onError(toAppError(error)),
-      ),
+      }),
 
     listStoryMoments: (ownerId, beforeDate) =>
       listMoments(

@@ -1,18 +1,12 @@
 import { type CallableRequest, type LocalDate, type User, userSchema } from '@fernday/domain';
-import {
-  arrayRemove,
-  arrayUnion,
-  doc,
-  type DocumentData,
-  onSnapshot,
-  runTransaction,
-} from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, type DocumentData } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError, toAppError } from './firebaseErrors';
+import { commitTransaction, fetchDocument } from './firestoreRequests';
+import { observeDocument, type Observer } from './snapshotObserver';
 
 /** The fields of `users/{userId}` that its owner replaces as a whole. */
 type UserSettings = Pick<
@@ -25,22 +19,16 @@ export interface UserRepository {
   createProfile(profile: CallableRequest<'createProfile'>): Promise<void>;
   updateSettings(userId: string, settings: Partial<UserSettings>): Promise<void>;
   setDateHidden(userId: string, localDate: LocalDate, isHidden: boolean): Promise<void>;
-  /** Reports the server's copy, or null when there is no profile. Reports nothing while offline. */
-  subscribeToUser(
-    userId: string,
-    listener: (user: User | null) => void,
-    onError: (error: Error) => void,
-  ): Unsubscribe;
+  /** Resolves with null before profile setup and after account deletion. */
+  fetchUser(userId: string): Promise<User | null>;
+  subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
 }
 
 export function createUserRepository({ firestore, functions }: FirebaseClients): UserRepository {
-  /** A transaction fails when offline, whereas `updateDoc` stays pending and is replayed later. */
   function updateUser(userId: string, fields: DocumentData): Promise<void> {
-    return runTransaction(
-      firestore,
-      async transaction => void transaction.update(doc(firestore, 'users', userId), fields),
-      { maxAttempts: 1 },
-    ).catch(throwAppError);
+    return commitTransaction(firestore, async transaction => {
+      transaction.update(doc(firestore, 'users', userId), fields);
+    });
   }
 
   return {
@@ -58,16 +46,9 @@ export function createUserRepository({ firestore, functions }: FirebaseClients):
         hiddenDates: isHidden ? arrayUnion(localDate) : arrayRemove(localDate),
       }),
 
-    subscribeToUser: (userId, listener, onError) =>
-      onSnapshot(
-        doc(firestore, 'users', userId),
-        { includeMetadataChanges: true },
-        snapshot => {
-          if (!snapshot.metadata.fromCache) {
-            listener(snapshot.exists() ? userSchema.parse(snapshot.data()) : null);
-          }
-        },
-        error => onError(toAppError(error)),
-      ),
+    fetchUser: userId => fetchDocument(doc(firestore, 'users', userId), userSchema),
+
+    subscribeToUser: (userId, observer) =>
+      observeDocument(doc(firestore, 'users', userId), userSchema, observer),
   };
 }

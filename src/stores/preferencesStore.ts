@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 import { ACCENTS } from '@/theme/palettes';
 
@@ -19,7 +19,7 @@ export type PreferencesStore = StoreApi<Preferences>;
 export async function loadPreferencesStore(
   services: Pick<Services, 'storage' | 'logger'>,
 ): Promise<PreferencesStore> {
-  const storedPreferences = await readRecord(services, STORAGE_KEY, preferencesSchema);
+  const storedPreferences = await readReplaceableRecord(services, STORAGE_KEY, preferencesSchema);
   const store = createStore(() => storedPreferences ?? preferencesSchema.parse({}));
   store.subscribe(preferences => {
     writeRecord(services, STORAGE_KEY, preferences).catch(error =>

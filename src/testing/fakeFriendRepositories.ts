@@ -169,7 +169,8 @@ function createFakeActivityRepository(backend: FakeBackend): ActivityRepository 
   }
 
   return {
-    subscribeToActivity: (_userId, observer) => observeValue(backend, getPage, observer),
+    subscribeToActivity: (_userId, maxCount, observer) =>
+      observeValue(backend, () => friendServer.getState().activity.slice(0, maxCount), observer),
     listActivity: (_userId, lastItem) => callServer(backend, () => getPage(lastItem?.id)),
     markAsRead: activityIds =>
       callServer(backend, () => {

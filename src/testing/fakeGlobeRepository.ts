@@ -54,17 +54,14 @@ export function createFakeGlobeRepository(
       return selectPosts(postQuery);
     },
 
-    subscribeToPosts(postQuery, listener) {
-      function notifyListener(): void {
+    subscribeToPosts(postQuery, observer) {
+      function reportPosts(): void {
         if (network.isOnline()) {
-          listener(selectPosts(postQuery));
+          observer.onValue(selectPosts(postQuery));
         }
       }
-      notifyListener();
-      return combineUnsubscribes([
-        emitter.subscribe(notifyListener),
-        network.subscribe(notifyListener),
-      ]);
+      reportPosts();
+      return combineUnsubscribes([emitter.subscribe(reportPosts), network.subscribe(reportPosts)]);
     },
 
     async getPostCount() {

@@ -105,7 +105,7 @@ export function createFakeMomentRepository(
       return { moments: countReads(moments.slice(0, pageSize)), nextBeforeDate };
     },
 
-    subscribeToUpdates(ownerId, updatedAfter, listener) {
+    subscribeToUpdates(ownerId, updatedAfter, observer) {
       let lastUpdateTime = updatedAfter;
       return listen(() => {
         const moments = listOwnMoments(ownerId).filter(
@@ -113,17 +113,17 @@ export function createFakeMomentRepository(
         );
         if (moments.length > 0) {
           lastUpdateTime = Math.max(...moments.map(moment => moment.updatedAt));
-          listener(countReads(moments));
+          observer.onValue(countReads(moments));
         }
       });
     },
 
-    subscribeToMoment(momentId, listener) {
+    subscribeToMoment(momentId, observer) {
       let lastMoment: Moment | null | undefined;
       return listen(() => {
         if ((server.moments.get(momentId) ?? null) !== lastMoment) {
           lastMoment = readMoment(momentId);
-          listener(lastMoment);
+          observer.onValue(lastMoment);
         }
       });
     },

@@ -75,10 +75,17 @@ export function createFakeUserRepository(network: NetworkMonitor): FakeUserRepos
       );
     },
 
-    subscribeToUser(userId, listener) {
+    async fetchUser(userId) {
+      assertOnline(network);
+      return usersStore.getState()[userId] ?? null;
+    },
+
+    subscribeToUser(userId, observer) {
       function reportUser() {
         if (network.isOnline()) {
-          listener(usersStore.getState()[userId] ?? null);
+          observer.onValue(usersStore.getState()[userId] ?? null);
+        } else {
+          observer.onError(new AppError('unreachable', 'The fake network is offline'));
         }
       }
       reportUser();

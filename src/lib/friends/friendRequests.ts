@@ -1,10 +1,10 @@
 import { type Friendship, friendshipSchema } from '@fernday/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import { combineUnsubscribes } from '@/platform/subscription';
 
 import type { FriendServices } from './friendServices';
-import { keepSubscribed } from './keepSubscribed';
 import { openStoredValue, type ServerValue } from './storedValue';
 
 export interface FriendRequests {

@@ -3,7 +3,7 @@ import type { ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
 export interface ServerValue<Value> {
@@ -29,7 +29,7 @@ export async function openStoredValue<Value>(
   schema: ZodType<Value>,
 ): Promise<StoredValue<Value>> {
   const key = getAccountStorageKey(userId, 'cache', name);
-  const storedValue = await readRecord(services, key, schema);
+  const storedValue = await readReplaceableRecord(services, key, schema);
   const store = createStore<ServerValue<Value>>(() => ({ value: storedValue, error: null }));
   let isClosed = false;
 

@@ -8,11 +8,11 @@ import {
 } from '@fernday/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
 import type { FriendServices } from './friendServices';
-import { keepSubscribed } from './keepSubscribed';
 import { openStoredValue, type ServerValue } from './storedValue';
 
 export interface TodayMoments {

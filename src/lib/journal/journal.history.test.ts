@@ -185,8 +185,8 @@ describe('an open journal', () => {
     const services = createFakeJournalServices();
     jest
       .spyOn(services.repositories.moments, 'subscribeToUpdates')
-      .mockImplementationOnce((...[, , , onError]) => {
-        onError(unreachableError);
+      .mockImplementationOnce((_ownerId, _updatedAfter, observer) => {
+        observer.onError(new AppError('unknown', 'The listener failed'));
         return () => {};
       });
     const phone = await startPhone(services);

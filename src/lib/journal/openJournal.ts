@@ -52,8 +52,7 @@ export async function openJournal(
       engine.stop();
       historySync.stop();
       await editor.close();
-      stopUploadWarnings();
-      await Promise.all([queue.close(), history.close()]);
+      await Promise.all([stopUploadWarnings(), queue.close(), history.close()]);
       await removeUnusedMedia(context);
       await files.close();
     },

@@ -2,9 +2,9 @@ import { AppError, MINUTE_MS } from '@fernday/domain';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
-import { keepSubscribed } from '@/lib/friends/keepSubscribed';
 import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
 import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { PushGateway } from '@/platform/pushGateway';
 import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
@@ -55,7 +55,7 @@ function startDelivery(services: InboxServices, device: Device): Unsubscribe {
         }
       },
       onError(error) {
-        if (error.reason !== 'unreachable') {
+        if (isTerminalError(error)) {
           logger.warn('The subscription to push messages failed', error);
         }
       },

@@ -7,11 +7,12 @@ import {
 } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
 
+import type { ScheduledNotification } from '@/lib/notifications/replaceSchedule';
 import type { LocalNotification } from '@/platform/notifications';
 
 /** Android allows 50 pending notifications, and upload warnings need some of them. */
 const REMINDER_DAY_COUNT = 30;
-const REMINDER_ID_PREFIX = 'reminder-';
+export const REMINDER_ID_PREFIX = 'reminder-';
 
 export interface ReminderInputs {
   dates: LocalDate[];
@@ -19,11 +20,6 @@ export interface ReminderInputs {
   /** Null when reminders are off or not permitted. */
   reminderTime: string | null;
   timeZone: string;
-}
-
-interface Reminder {
-  notification: LocalNotification;
-  deliveryTime: Date;
 }
 
 /** The server's reminder for `localDate` has the same id. Ids sort in date order. */
@@ -47,7 +43,7 @@ function createNotification(localDate: LocalDate): LocalNotification {
 }
 
 /** Each date gets its own trigger: a repeating one cannot skip a date or follow a clock change. */
-export function listReminders(inputs: ReminderInputs, now: Date): Reminder[] {
+export function listReminders(inputs: ReminderInputs, now: Date): ScheduledNotification[] {
   const { dates, capturedDates, reminderTime, timeZone } = inputs;
   if (reminderTime === null) {
     return [];

@@ -96,7 +96,7 @@ describe('schedule', () => {
     const phone = await startReminderPhone();
 
     const pendingChange = phone.setReminderTime('21:00');
-    phone.stopReminders();
+    await phone.stopReminders();
     await phone.notifications.cancelAllNotifications();
     await pendingChange;
 

@@ -2,17 +2,18 @@ import { getMonthKey, MINUTE_MS } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 
+import { replaceSchedule } from '@/lib/notifications/replaceSchedule';
 import type { Session } from '@/lib/session/sessionTypes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes } from '@/platform/subscription';
 
 import { writeHandledDates } from './isReminderHandled';
 import {
   getReminderId,
-  isReminderId,
   listReminderDates,
   listReminders,
+  REMINDER_ID_PREFIX,
   type ReminderInputs,
 } from './reminders';
 
@@ -39,33 +40,28 @@ async function readInputs(
   };
 }
 
-/** Keeps a reminder scheduled for each coming date without a moment. Stopping cancels none. */
-export function startReminders(services: ReminderServices, session: ReminderSession): Unsubscribe {
+/**
+ * Keeps a reminder scheduled for each coming date without a moment. The returned function stops
+ * that and cancels none; it resolves when no further reminder can be scheduled.
+ */
+export function startReminders(
+  services: ReminderServices,
+  session: ReminderSession,
+): () => Promise<void> {
   const { clock, logger, notifications } = services;
   const runExclusively = pLimit(1);
   let appliedInputs: ReminderInputs | null = null;
-  let isStopped = false;
 
   async function applyInputs(inputs: ReminderInputs): Promise<void> {
     await writeHandledDates(services, session.userId, inputs.dates);
-    const reminders = listReminders(inputs, clock.now());
-    const reminderIds = reminders.map(({ notification }) => notification.id);
-    const scheduledIds = await notifications.listScheduledIds();
-    await notifications.cancelNotifications([
-      ...scheduledIds.filter(id => isReminderId(id) && !reminderIds.includes(id)),
-      // A capture also dismisses a reminder that has already been delivered.
-      ...inputs.capturedDates.map(getReminderId),
-    ]);
-    for (const { notification, deliveryTime } of reminders) {
-      if (!isStopped) {
-        await notifications.scheduleNotification(notification, deliveryTime);
-      }
-    }
+    // A capture also dismisses a reminder that has already been delivered.
+    await notifications.cancelNotifications(inputs.capturedDates.map(getReminderId));
+    await replaceSchedule(services, REMINDER_ID_PREFIX, listReminders(inputs, clock.now()));
   }
 
   async function reconcileReminders(): Promise<void> {
     const inputs = await readInputs(services, session);
-    if (!isStopped && !isEqual(inputs, appliedInputs)) {
+    if (!isEqual(inputs, appliedInputs)) {
       // Stays null after a failure, so the next run tries again.
       appliedInputs = null;
       await applyInputs(inputs);
@@ -89,8 +85,8 @@ export function startReminders(services: ReminderServices, session: ReminderSess
   requestReconciliation();
 
   return () => {
-    isStopped = true;
-    runExclusively.clearQueue();
     unsubscribe();
+    runExclusively.clearQueue();
+    return runExclusively(() => {});
   };
 }

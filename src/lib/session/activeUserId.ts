@@ -17,7 +17,11 @@ export function readActiveUserId(
 
 export function writeActiveUserId(
   services: Pick<Services, 'storage'>,
-  userId: string | null,
+  userId: string,
 ): Promise<void> {
   return writeRecord(services, STORAGE_KEY, userId);
+}
+
+export function clearActiveUserId({ storage }: Pick<Services, 'storage'>): Promise<void> {
+  return storage.removeItem(STORAGE_KEY);
 }

@@ -12,7 +12,7 @@ import { combineUnsubscribes } from '@/platform/subscription';
 import { createQueryClient, startQueryRefresh } from './queryClient';
 import type { Session } from './sessionTypes';
 import { startTimeZoneSync } from './timeZoneSync';
-import { openUserReplica } from './userReplica';
+import { readUserChanges, startUserReplica } from './userReplica';
 
 export interface SessionHandle {
   session: Session;
@@ -27,10 +27,11 @@ export async function openSession(
   user: User,
 ): Promise<SessionHandle> {
   const mediaCache = createMediaCache(services, userId);
-  const [journal, userReplica] = await Promise.all([
-    openJournal(services, { userId, mediaCache }),
-    openUserReplica(services, userId, user),
-  ]);
+  // Only these two can reject. They go first, so that a failure leaves nothing running.
+  const userChanges = await readUserChanges(services, userId);
+  const journal = await openJournal(services, { userId, mediaCache });
+
+  const userReplica = startUserReplica(services, userId, user, userChanges);
   const { userStore, updateUser, setServerUser } = userReplica;
   const queryClient = createQueryClient();
   const friends = await openFriends(services, { userId, userStore, mediaCache, queryClient });
@@ -44,10 +45,10 @@ export async function openSession(
     queryClient,
   };
 
+  const stopReminders = startReminders(services, session);
   const stopTasks = combineUnsubscribes([
     startPushRegistration(services, session),
     startQueryRefresh(services, queryClient),
-    startReminders(services, session),
     startTimeZoneSync(services, session),
     startWidgetUpdates(services, session),
   ]);
@@ -59,9 +60,9 @@ export async function openSession(
     async close() {
       stopTasks();
       friends.close();
-      userReplica.close();
+      userReplica.stop();
       queryClient.clear();
-      await journal.close();
+      await Promise.all([stopReminders(), journal.close()]);
       await mediaCache.close();
     },
   };

@@ -1,19 +1,24 @@
-import type { User } from '@fernday/domain';
+import { SECOND_MS, type User } from '@fernday/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { removeDeviceToken } from '@/lib/push/deviceToken';
-import { clearAccountStorage } from '@/lib/storage/accountStorage';
-import { clearWidget } from '@/lib/widget/clearWidget';
+import type { StorageScope } from '@/lib/storage/accountStorage';
+import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { Services } from '@/platform/services';
-import { getShareDirectory } from '@/platform/shareDirectory';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { readActiveUserId, writeActiveUserId } from './activeUserId';
 import { openSession, type SessionHandle } from './openSession';
 import type { SessionState } from './sessionTypes';
+import {
+  clearAccountData,
+  completeSignOut,
+  readPendingSignOut,
+  writePendingSignOut,
+} from './signOut';
 import { readStoredUser } from './userReplica';
-import { watchUser } from './watchUser';
+
+const REOPEN_DELAY_MS = 10 * SECOND_MS;
 
 export interface SessionManager {
   stateStore: StoreApi<SessionState>;
@@ -27,13 +32,14 @@ export interface SessionManager {
 
 interface Account {
   userId: string;
-  /** Null until the user's document is known. */
+  /** Null until the user's document is known and the session has opened. */
   handle: SessionHandle | null;
-  stopWatching: Unsubscribe;
+  unsubscribeFromUser: Unsubscribe;
+  cancelReopen?: Unsubscribe;
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const { fileSystem, logger, notifications, repositories } = services;
+  const { clock, logger, repositories } = services;
   const stateStore = createStore<SessionState>(() => ({ status: 'restoring' }));
   const runExclusively = pLimit(1);
   let account: Account | null = null;
@@ -43,7 +49,20 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   function enqueueTransition(transition: () => Promise<void>): void {
-    runExclusively(transition).catch(error => logger.error('A session transition failed', error));
+    void runExclusively(() => transition().catch(handleFailure));
+  }
+
+  /** When a session fails to open, the loading screen replaces the splash and offers sign-out. */
+  function handleFailure(error: unknown): void {
+    logger.error('A session transition failed', error);
+    if (account && !account.handle) {
+      setState({ status: 'loading-profile' });
+      account.cancelReopen?.();
+      account.cancelReopen = clock.setTimer(
+        () => enqueueTransition(reopenAccount),
+        REOPEN_DELAY_MS,
+      );
+    }
   }
 
   async function activateSession(target: Account, user: User): Promise<SessionHandle> {
@@ -61,17 +80,29 @@ export function createSessionManager(services: Services): SessionManager {
       await handle.setServerUser(user);
     } else if (account.handle) {
       // The document existed before, so the account has been deleted, possibly on another phone.
-      await eraseAccount();
+      await signOut(['cache', 'outbox']);
     } else {
       setState({ status: 'needs-profile', userId });
     }
   }
 
-  async function enterAccount(userId: string): Promise<void> {
-    const stopWatching = watchUser(services, userId, user =>
-      enqueueTransition(() => applyServerUser(userId, user)),
+  function subscribeToUser(userId: string): Unsubscribe {
+    return keepSubscribed<User | null>(
+      clock,
+      observer => repositories.users.subscribeToUser(userId, observer),
+      {
+        onValue: user => enqueueTransition(() => applyServerUser(userId, user)),
+        onError(error) {
+          if (isTerminalError(error)) {
+            logger.warn(`The subscription to users/${userId} failed`, error);
+          }
+        },
+      },
     );
-    account = { userId, handle: null, stopWatching };
+  }
+
+  async function openAccount(userId: string): Promise<void> {
+    account = { userId, handle: null, unsubscribeFromUser: subscribeToUser(userId) };
     const storedUser = await readStoredUser(services, userId);
     if (storedUser) {
       await activateSession(account, storedUser);
@@ -84,51 +115,56 @@ export function createSessionManager(services: Services): SessionManager {
   async function closeAccount(): Promise<void> {
     const closingAccount = account;
     account = null;
-    closingAccount?.stopWatching();
+    closingAccount?.cancelReopen?.();
+    closingAccount?.unsubscribeFromUser();
     await closingAccount?.handle?.close();
   }
 
-  async function leaveAccount(): Promise<void> {
-    const userId = account?.userId;
-    setState({ status: 'signed-out' });
-    if (userId) {
+  async function reopenAccount(): Promise<void> {
+    if (account && !account.handle) {
+      const { userId } = account;
       await closeAccount();
-      await Promise.all([
-        clearAccountStorage(services, userId, 'cache'),
-        fileSystem.removePath(getShareDirectory(fileSystem)),
-        notifications.cancelAllNotifications(),
-      ]);
-      await writeActiveUserId(services, null);
-      await clearWidget(services);
+      await openAccount(userId);
     }
   }
 
   async function switchAccount(userId: string | null): Promise<void> {
-    if (userId === account?.userId) {
+    const previousUserId = account?.userId;
+    if (userId === previousUserId) {
       return;
     }
-    if (account || userId === null) {
-      await leaveAccount();
+    if (previousUserId) {
+      setState({ status: 'signed-out' });
+      await closeAccount();
+      await clearAccountData(services, { userId: previousUserId, scopes: ['cache'] });
     }
-    if (userId !== null) {
-      await enterAccount(userId);
-    }
-  }
-
-  async function signOut(): Promise<void> {
-    setState({ status: 'signed-out' });
-    if (account) {
-      await removeDeviceToken(services, account.userId);
-    }
-    // The credentials go last: without them, the server would refuse the queue's writes.
-    await leaveAccount().finally(repositories.auth.signOut);
-  }
-
-  async function eraseAccount(): Promise<void> {
-    const userId = account?.userId;
-    await signOut();
     if (userId) {
-      await clearAccountStorage(services, userId, 'outbox');
+      await openAccount(userId);
+    } else {
+      setState({ status: 'signed-out' });
+    }
+  }
+
+  async function restoreAccount(): Promise<void> {
+    const [userId, pendingSignOut] = await Promise.all([
+      readActiveUserId(services),
+      readPendingSignOut(services),
+    ]);
+    if (pendingSignOut) {
+      setState({ status: 'signed-out' });
+      await completeSignOut(services, pendingSignOut);
+    } else {
+      await switchAccount(userId);
+    }
+  }
+
+  async function signOut(scopes: StorageScope[]): Promise<void> {
+    if (account) {
+      const request = { userId: account.userId, scopes };
+      await writePendingSignOut(services, request);
+      setState({ status: 'signed-out' });
+      await closeAccount();
+      await completeSignOut(services, request);
     }
   }
 
@@ -136,9 +172,10 @@ export function createSessionManager(services: Services): SessionManager {
     stateStore,
 
     start() {
-      enqueueTransition(async () => switchAccount(await readActiveUserId(services)));
-      const unsubscribeFromAuth = repositories.auth.subscribeToUserId(userId =>
-        enqueueTransition(() => switchAccount(userId)),
+      enqueueTransition(restoreAccount);
+      // The id is read again, because a sign-out ahead in the queue outdates the reported one.
+      const unsubscribeFromAuth = repositories.auth.subscribeToUserId(() =>
+        enqueueTransition(async () => switchAccount(await repositories.auth.getUserId())),
       );
       return () => {
         unsubscribeFromAuth();
@@ -146,7 +183,7 @@ export function createSessionManager(services: Services): SessionManager {
       };
     },
 
-    signOut: () => runExclusively(signOut),
-    eraseAccount: () => runExclusively(eraseAccount),
+    signOut: () => runExclusively(() => signOut(['cache'])),
+    eraseAccount: () => runExclusively(() => signOut(['cache', 'outbox'])),
   };
 }

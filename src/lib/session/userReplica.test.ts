@@ -63,6 +63,31 @@ describe('updateUser', () => {
     ]);
   });
 
+  it('reverts a change that cannot be stored', async () => {
+    const { getSession, services } = await startOffline();
+    jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+
+    const update = getSession().updateUser(HIDE_DATE);
+
+    await expect(update).rejects.toMatchObject({ reason: 'storage-full' });
+    expect(getSession().userStore.getState().hiddenDates).toEqual([]);
+  });
+
+  it('caches nothing when its response arrives after sign-out', async () => {
+    const { getSession, manager, services } = await startSession();
+    let sendResponse = () => {};
+    jest
+      .spyOn(services.repositories.users, 'setDateHidden')
+      .mockReturnValue(new Promise(resolve => (sendResponse = resolve)));
+    await getSession().updateUser(HIDE_DATE);
+    await manager.signOut();
+
+    sendResponse();
+    await flushPromises();
+
+    expect([...services.storage.items.keys()].filter(key => key.includes('cache'))).toEqual([]);
+  });
+
   it('reverts a change that the server refuses', async () => {
     const { getSession, services } = await startSession();
     jest

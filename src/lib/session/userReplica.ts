@@ -1,66 +1,81 @@
-import { getErrorReason, SECOND_MS, type User, userSchema } from '@fernday/domain';
+import { getErrorReason, type User, userSchema } from '@fernday/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Services } from '@/platform/services';
-import type { Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes } from '@/platform/subscription';
 
 import { applyUserChange, type UserChange, userChangeSchema } from './userChanges';
 
-const RETRY_DELAY_MS = 30 * SECOND_MS;
-
-type ReplicaServices = Pick<Services, 'clock' | 'logger' | 'network' | 'repositories' | 'storage'>;
+type ReplicaServices = Pick<
+  Services,
+  'appState' | 'clock' | 'logger' | 'network' | 'repositories' | 'storage'
+>;
 
 /** The phone's copy of `users/{userId}`, with a durable queue of changes not yet sent. */
 interface UserReplica {
   userStore: StoreApi<User>;
   updateUser(change: UserChange): Promise<void>;
   setServerUser(user: User): Promise<void>;
-  close(): void;
+  stop(): void;
+}
+
+function getUserKey(userId: string): string {
+  return getAccountStorageKey(userId, 'cache', 'user');
+}
+
+function getQueueKey(userId: string): string {
+  return getAccountStorageKey(userId, 'outbox', 'user-changes');
 }
 
 export function readStoredUser(services: ReplicaServices, userId: string): Promise<User | null> {
-  return readRecord(services, getAccountStorageKey(userId, 'cache', 'user'), userSchema);
+  return readReplaceableRecord(services, getUserKey(userId), userSchema);
 }
 
-export async function openUserReplica(
+export async function readUserChanges(
+  services: ReplicaServices,
+  userId: string,
+): Promise<UserChange[]> {
+  return (await readRecord(services, getQueueKey(userId), userChangeSchema.array())) ?? [];
+}
+
+export function startUserReplica(
   services: ReplicaServices,
   userId: string,
   initialUser: User,
-): Promise<UserReplica> {
-  const { clock, logger, network, repositories } = services;
-  const queueKey = getAccountStorageKey(userId, 'outbox', 'user-changes');
-  const queue = (await readRecord(services, queueKey, userChangeSchema.array())) ?? [];
+  storedChanges: UserChange[],
+): UserReplica {
+  const { appState, logger, network, repositories } = services;
+  const queue = new Set(storedChanges);
   let serverUser = initialUser;
-  let isSending = false;
-  let isClosed = false;
-  let cancelRetry: Unsubscribe | undefined;
-  const userStore = createStore(() => queue.reduce(applyUserChange, serverUser));
+  const userStore = createStore(() => storedChanges.reduce(applyUserChange, serverUser));
+  const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
 
   /** Keeps the identity of unchanged fields, so that subscribers can compare by reference. */
   function publishUser(): void {
-    const user = queue.reduce(applyUserChange, serverUser);
+    const user = [...queue].reduce(applyUserChange, serverUser);
     userStore.setState(replaceEqualDeep(userStore.getState(), user), true);
+  }
+
+  function storeQueue(): Promise<void> {
+    return writeRecord(services, getQueueKey(userId), [...queue]);
   }
 
   async function setServerUser(user: User): Promise<void> {
     serverUser = user;
     publishUser();
-    await writeRecord(services, getAccountStorageKey(userId, 'cache', 'user'), user);
-  }
-
-  function sendChange(change: UserChange): Promise<void> {
-    return change.kind === 'settings'
-      ? repositories.users.updateSettings(userId, change.settings)
-      : repositories.users.setDateHidden(userId, change.localDate, change.isHidden);
+    await writeRecord(services, getUserKey(userId), user);
   }
 
   /** Returns the server's user after `change`. A refused change is dropped, so it reverts. */
   async function commitChange(change: UserChange): Promise<User> {
     try {
-      await sendChange(change);
+      await (change.kind === 'settings'
+        ? repositories.users.updateSettings(userId, change.settings)
+        : repositories.users.setDateHidden(userId, change.localDate, change.isHidden));
       return applyUserChange(serverUser, change);
     } catch (error) {
       if (getErrorReason(error) !== 'permission-denied') {
@@ -71,45 +86,47 @@ export async function openUserReplica(
     }
   }
 
-  async function drainQueue(): Promise<void> {
-    if (isSending || !network.isOnline()) {
-      return;
-    }
-    isSending = true;
-    cancelRetry?.();
-    try {
-      while (queue[0] && !isClosed) {
-        const user = await commitChange(queue[0]);
-        if (!isClosed) {
-          queue.shift();
-          await Promise.all([setServerUser(user), writeRecord(services, queueKey, queue)]);
-        }
-      }
-    } catch {
-      cancelRetry = clock.setTimer(drainQueue, RETRY_DELAY_MS);
-    } finally {
-      isSending = false;
+  async function sendChange(change: UserChange, signal: AbortSignal): Promise<void> {
+    const user = await commitChange(change);
+    // After an abort, the cache can have been cleared. Sending the change again is harmless.
+    if (!signal.aborted) {
+      queue.delete(change);
+      await Promise.all([setServerUser(user), storeQueue()]);
     }
   }
 
-  const unsubscribeFromNetwork = network.subscribe(drainQueue);
-  void drainQueue();
+  function listTasks(): Task[] {
+    const [oldestChange] = queue;
+    return oldestChange && network.isOnline()
+      ? [{ id: 'user-change', run: signal => sendChange(oldestChange, signal) }]
+      : [];
+  }
+
+  runner.reconcileTasks();
 
   return {
     userStore,
     setServerUser,
 
     async updateUser(change) {
-      queue.push(change);
+      // The queue compares by identity, and a caller can pass the same object twice.
+      const queuedChange = { ...change };
+      queue.add(queuedChange);
       publishUser();
-      await writeRecord(services, queueKey, queue);
-      void drainQueue();
+      try {
+        await storeQueue();
+      } catch (error) {
+        queue.delete(queuedChange);
+        publishUser();
+        throw error;
+      }
+      runner.retryTasks();
     },
 
-    close() {
-      isClosed = true;
-      cancelRetry?.();
-      unsubscribeFromNetwork();
-    },
+    stop: combineUnsubscribes([
+      appState.subscribe(() => runner.retryTasks()),
+      network.subscribe(runner.reconcileTasks),
+      runner.stop,
+    ]),
   };
 }

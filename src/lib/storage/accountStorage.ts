@@ -5,7 +5,8 @@ import type { Services } from '@/platform/services';
  * `cache` holds copies of server data and is cleared on sign-out. `outbox` holds what the server
  * does not have yet; it survives sign-out and is cleared only when the account is deleted.
  */
-export type StorageScope = 'cache' | 'outbox';
+export const STORAGE_SCOPES = ['cache', 'outbox'] as const;
+export type StorageScope = (typeof STORAGE_SCOPES)[number];
 
 export function getAccountStorageKey(userId: string, scope: StorageScope, name: string): string {
   return `accounts/${userId}/${scope}/${name}`;

@@ -1,3 +1,4 @@
+import { AppError } from '@fernday/domain';
 import { z } from 'zod';
 
 import type { Services } from '@/platform/services';
@@ -31,10 +32,25 @@ export async function readRecord<Value>(
   }
 }
 
+/** For a record that the server or a default can replace: a failed read also returns null. */
+export function readReplaceableRecord<Value>(
+  services: Pick<Services, 'storage' | 'logger'>,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  return readRecord(services, key, schema).catch(error => {
+    services.logger.warn(`The stored record with key "${key}" is unreadable`, error);
+    return null;
+  });
+}
+
 export function writeRecord(
   { storage }: Pick<Services, 'storage'>,
   key: string,
   value: unknown,
 ): Promise<void> {
-  return storage.setItem(key, serializeRecord(value));
+  return storage.setItem(key, serializeRecord(value)).catch(error => {
+    // AsyncStorage has no error code for a full disk, which is why its writes fail in practice.
+    throw new AppError('storage-full', `Storing the record with key "${key}" failed: ${error}`);
+  });
 }

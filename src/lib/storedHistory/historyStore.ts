@@ -9,7 +9,7 @@ import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, serializeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, serializeRecord } from '@/lib/storage/storedRecord';
 import { createEmitter } from '@/lib/tasks/emitter';
 import { createWriteLock } from '@/lib/tasks/writeLock';
 import type { Services } from '@/platform/services';
@@ -63,7 +63,8 @@ export async function openHistoryStore(
   const emitter = createEmitter<MomentChange[]>();
   const lock = createWriteLock();
   let index =
-    (await readRecord(services, getKey('index'), historyIndexSchema)) ?? INITIAL_HISTORY_INDEX;
+    (await readReplaceableRecord(services, getKey('index'), historyIndexSchema)) ??
+    INITIAL_HISTORY_INDEX;
 
   function getMoment(localDate: LocalDate): Moment | null {
     const moments = months.get(getMonthKey(localDate));
@@ -72,7 +73,9 @@ export async function openHistoryStore(
 
   async function loadMonth(monthKey: MonthKey): Promise<void> {
     const isStored = monthKey in index.momentCountsByMonth;
-    const moments = isStored ? await readRecord(services, getKey(monthKey), monthSchema) : [];
+    const moments = isStored
+      ? await readReplaceableRecord(services, getKey(monthKey), monthSchema)
+      : [];
     // A concurrent load can finish first, and its month can have changed since.
     if (!months.has(monthKey)) {
       months.set(monthKey, moments ?? []);

@@ -1,9 +1,11 @@
 import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
+import { isTerminalError } from '@/lib/tasks/keepSubscribed';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 import type { MomentRepository } from '@/repositories/momentRepository';
+import type { Observer } from '@/repositories/snapshotObserver';
 
 import type { HistoryStore } from './historyStore';
 
@@ -23,9 +25,10 @@ const RESTORE_PAGE_SIZE = 200;
 const RESTORE_TASK_ID = 'history/restore';
 
 /** Wraps a server listener, so that the task runner resubscribes with backoff when it fails. */
-function createListenerTask(
+function createListenerTask<Value>(
   id: string,
-  subscribe: (onError: (error: unknown) => void) => Unsubscribe,
+  subscribe: (observer: Observer<Value>) => Unsubscribe,
+  storeValue: (value: Value) => Promise<void>,
 ): Task {
   return {
     id,
@@ -33,7 +36,14 @@ function createListenerTask(
       let unsubscribe: Unsubscribe | undefined;
       return new Promise<void>((resolve, reject) => {
         signal.addEventListener('abort', () => resolve());
-        unsubscribe = subscribe(reject);
+        unsubscribe = subscribe({
+          onValue: value => void storeValue(value).catch(reject),
+          onError(error) {
+            if (isTerminalError(error)) {
+              reject(error);
+            }
+          },
+        });
       }).finally(() => unsubscribe?.());
     },
   };
@@ -73,23 +83,18 @@ export function startHistorySync(
   }
 
   function createUpdatesTask(updateCursor: number): Task {
-    return createListenerTask('history/updates', onError =>
-      repository.subscribeToUpdates(
-        userId,
-        updateCursor,
-        moments => void storeUpdates(moments).catch(onError),
-        onError,
-      ),
+    return createListenerTask(
+      'history/updates',
+      observer => repository.subscribeToUpdates(userId, updateCursor, observer),
+      storeUpdates,
     );
   }
 
   function createDraftTask(localDate: LocalDate): Task {
-    return createListenerTask(`history/drafts/${localDate}`, onError =>
-      repository.subscribeToMoment(
-        getMomentId(userId, localDate),
-        moment => void storeDraft(localDate, moment).catch(onError),
-        onError,
-      ),
+    return createListenerTask<Moment | null>(
+      `history/drafts/${localDate}`,
+      observer => repository.subscribeToMoment(getMomentId(userId, localDate), observer),
+      moment => storeDraft(localDate, moment),
     );
   }
 

@@ -1,10 +1,10 @@
 import { getMomentId, getMomentLink, HOUR_MS } from '@fernday/domain';
 import { uploadStrings } from '@fernday/strings';
 import isEqual from 'fast-deep-equal';
-import pLimit from 'p-limit';
 
+import { replaceSchedule, type ScheduledNotification } from '@/lib/notifications/replaceSchedule';
+import { createWriteLock } from '@/lib/tasks/writeLock';
 import type { LocalNotification } from '@/platform/notifications';
-import type { Unsubscribe } from '@/platform/subscription';
 
 import { getUploadDeadline, type PendingChange } from './pendingChange';
 import type { SyncContext } from './syncContext';
@@ -14,12 +14,7 @@ const WARNING_ID_PREFIX = 'upload-';
 /** The deadline is a midnight, so the warning arrives at noon. */
 const WARNING_LEAD_HOURS = 12;
 
-interface Warning {
-  notification: LocalNotification;
-  deliveryTime: Date;
-}
-
-function listWarnings({ ownerId, localDate, capture }: PendingChange): Warning[] {
+function listWarnings({ ownerId, localDate, capture }: PendingChange): ScheduledNotification[] {
   if (!capture) {
     return [];
   }
@@ -36,12 +31,13 @@ function listWarnings({ ownerId, localDate, capture }: PendingChange): Warning[]
 
 /**
  * Keeps one notification scheduled for each pending capture, ahead of its upload deadline. They stay
- * scheduled after stopping, since they matter most while the app is closed.
+ * scheduled after stopping, since they matter most while the app is closed. The returned function
+ * resolves when no further warning can be scheduled.
  */
-export function startUploadWarnings({ queue, services }: SyncContext): Unsubscribe {
-  const { clock, logger, notifications } = services;
-  const enqueue = pLimit(1);
-  let scheduledWarnings: Warning[] | null = null;
+export function startUploadWarnings({ queue, services }: SyncContext): () => Promise<void> {
+  const { logger, notifications } = services;
+  const lock = createWriteLock();
+  let scheduledWarnings: ScheduledNotification[] | null = null;
 
   async function reconcileWarnings(): Promise<void> {
     const warnings = queue.listChanges().flatMap(listWarnings);
@@ -49,25 +45,23 @@ export function startUploadWarnings({ queue, services }: SyncContext): Unsubscri
       return;
     }
     const ids = warnings.map(warning => warning.notification.id);
-    // A warning that has been delivered is no longer listed, but is still on display.
-    const knownIds = (await notifications.listScheduledIds())
-      .filter(id => id.startsWith(WARNING_ID_PREFIX))
-      .concat(scheduledWarnings?.map(warning => warning.notification.id) ?? []);
-    await notifications.cancelNotifications(knownIds.filter(id => !ids.includes(id)));
-    for (const { notification, deliveryTime } of warnings) {
-      if (deliveryTime > clock.now()) {
-        await notifications.scheduleNotification(notification, deliveryTime);
-      }
-    }
+    const previousIds = scheduledWarnings?.map(warning => warning.notification.id) ?? [];
+    // A warning that has been delivered is no longer scheduled, but is still on display.
+    await notifications.cancelNotifications(previousIds.filter(id => !ids.includes(id)));
+    await replaceSchedule(services, WARNING_ID_PREFIX, warnings);
     scheduledWarnings = warnings;
   }
 
   function requestReconciliation(): void {
-    enqueue(reconcileWarnings).catch(error =>
-      logger.warn('Scheduling upload warnings failed', error),
-    );
+    lock
+      .runExclusive(reconcileWarnings)
+      .catch(error => logger.warn('Scheduling upload warnings failed', error));
   }
 
   requestReconciliation();
-  return queue.subscribe(requestReconciliation);
+  const unsubscribe = queue.subscribe(requestReconciliation);
+  return () => {
+    unsubscribe();
+    return lock.close();
+  };
 }

@@ -1,4 +1,4 @@
-import { AppError, type LocalDate } from '@fernday/domain';
+import type { LocalDate } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
@@ -76,10 +76,7 @@ export async function openSyncQueue(
 
     updateChange: (localDate, update) =>
       lock.runExclusive(async () => {
-        // AsyncStorage has no error code for a full disk, which is why its writes fail in practice.
-        await storeChange(update(getChange(localDate))).catch(error => {
-          throw new AppError('storage-full', `Storing the change of ${localDate} failed: ${error}`);
-        });
+        await storeChange(update(getChange(localDate)));
         emitter.emit();
       }),
   };

@@ -1,5 +1,3 @@
-import { MINUTE_MS } from '@fernday/domain';
-
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE, TEST_USER_ID } from '@/testing/momentFactory';
 
@@ -59,10 +57,7 @@ it('draws the stored moments and ends when it is offline', async () => {
   const phone = await createClosedPhone();
   await phone.setOnline(false);
 
-  const refresh = phone.refreshInBackground();
-  await flushPromises();
-  phone.clock.advanceTime(MINUTE_MS);
-  await refresh;
+  await phone.refreshInBackground();
 
   expect(phone.listFriendUrls()).toEqual([BEN_URL]);
 });

@@ -5,8 +5,8 @@ import { createOutboxFiles } from '@/lib/sync/outboxFiles';
 import type { Services } from '@/platform/services';
 
 import { buildWidgetSnapshot, type ImagePaths } from './buildWidgetSnapshot';
-import { clearWidget } from './clearWidget';
 import { fetchFriendMoments } from './fetchFriendMoments';
+import { EMPTY_SNAPSHOT } from './snapshotTiles';
 import {
   EMPTY_CONTENT,
   listAvatarKeys,
@@ -77,7 +77,7 @@ export async function refreshWidgetInBackground(services: Services): Promise<voi
   try {
     const userId = await readActiveUserId(services);
     if (userId === null) {
-      await clearWidget(services);
+      await services.widget.publishSnapshot(EMPTY_SNAPSHOT);
       return;
     }
     // Drops expired tiles and fills a new widget, even when the server cannot be reached.

@@ -101,12 +101,11 @@ describe('friends’ tiles', () => {
   });
 
   it('show a photo avatar from a local file', async () => {
-    const phone = await startWidgetPhone();
     const avatarValue = getAvatarKey('ben', 'portrait');
-    phone.server.media.set(avatarValue, 'portrait');
-    phone.friendServer.setState({
-      profiles: { ben: { handle: 'ben', displayName: 'Ben', avatarKind: 'photo', avatarValue } },
+    const phone = await startWidgetPhone({
+      ben: { handle: 'ben', displayName: 'Ben', avatarKind: 'photo', avatarValue },
     });
+    phone.server.media.set(avatarValue, 'portrait');
 
     await phone.postFriendMoment('ben');
 

@@ -2,7 +2,7 @@ import { type Moment, momentSchema, profileSchema } from '@fernday/domain';
 import { z } from 'zod';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
 const MAX_FRIEND_TILE_COUNT = 3;
@@ -45,7 +45,10 @@ export async function readWidgetContent(
   services: Pick<Services, 'logger' | 'storage'>,
   userId: string,
 ): Promise<WidgetContent> {
-  return (await readRecord(services, getStorageKey(userId), widgetContentSchema)) ?? EMPTY_CONTENT;
+  return (
+    (await readReplaceableRecord(services, getStorageKey(userId), widgetContentSchema)) ??
+    EMPTY_CONTENT
+  );
 }
 
 export function writeWidgetContent(

@@ -1,6 +1,5 @@
 import type { Moment } from '@fernday/domain';
 
-import type { Unsubscribe } from '@/platform/subscription';
 import { createFakeMomentRepository } from '@/testing/fakeMomentRepository';
 import { createFakeNetwork } from '@/testing/fakeNetwork';
 import { createFakeServer, type FakeServer } from '@/testing/fakeServer';
@@ -48,13 +47,4 @@ export function getMiddayTimeZone(instant: Date): string {
   // The sign in these names is the opposite of the UTC offset.
   const hourCount = instant.getUTCHours() - 12;
   return `Etc/GMT${hourCount < 0 ? '' : '+'}${hourCount}`;
-}
-
-export function waitForEvent<Event>(
-  subscribe: (listener: (event: Event) => void, onError: (error: Error) => void) => Unsubscribe,
-): Promise<Event> {
-  let unsubscribe: Unsubscribe;
-  return new Promise<Event>((resolve, reject) => {
-    unsubscribe = subscribe(resolve, reject);
-  }).finally(() => unsubscribe());
 }

@@ -99,7 +99,7 @@ describe('the map', () => {
     const services = createTestServices();
     jest
       .spyOn(services.repositories.globe, 'subscribeToPosts')
-      .mockImplementationOnce((_query, _listener, onError) => {
+      .mockImplementationOnce((_query, { onError }) => {
         onError(new AppError('unknown', 'The listener failed'));
         return () => {};
       });

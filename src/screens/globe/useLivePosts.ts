@@ -42,7 +42,7 @@ export function useLivePosts(sampleName: SampleName, postQuery: PostQuery | null
         queryClient.setQueryData(['globe', sampleName], posts);
         setError(null);
       };
-      return globe.subscribeToPosts(activeQuery, storePosts, setError);
+      return globe.subscribeToPosts(activeQuery, { onValue: storePosts, onError: setError });
     }
   }, [globe, queryClient, sampleName, activeQuery, isScreenVisible, attemptCount]);
 

@@ -2,6 +2,7 @@ import { AppError } from '@fernday/domain';
 
 import type { Unsubscribe } from '@/platform/subscription';
 import type { MomentRepository } from '@/repositories/momentRepository';
+import type { Observer } from '@/repositories/snapshotObserver';
 import type { FakeJournalServices } from '@/testing/fakeJournalServices';
 
 import type { Scheduler } from './scheduler';
@@ -63,15 +64,18 @@ export function createScheduledServices(
   }
 
   /** Firestore delivers the events of all listeners over one stream: late, but in order. */
-  function scheduleEvents<Event>(
-    subscribe: (listener: (event: Event) => void) => Unsubscribe,
-    listener: (event: Event) => void,
+  function scheduleEvents<Value>(
+    subscribe: (observer: Observer<Value>) => Unsubscribe,
+    { onValue, onError }: Observer<Value>,
   ): Unsubscribe {
     let isSubscribed = true;
-    const unsubscribe = subscribe(event => {
-      lastDelivery = lastDelivery
-        .then(() => scheduler.waitForTurn(killSignal))
-        .then(() => (isSubscribed ? listener(event) : undefined));
+    const unsubscribe = subscribe({
+      onError,
+      onValue(value) {
+        lastDelivery = lastDelivery
+          .then(() => scheduler.waitForTurn(killSignal))
+          .then(() => (isSubscribed ? onValue(value) : undefined));
+      },
     });
     return cancelOnKill(() => {
       isSubscribed = false;
@@ -99,16 +103,17 @@ export function createScheduledServices(
       });
     },
 
-    subscribeToUpdates: (ownerId, updatedAfter, listener, onError) =>
+    subscribeToUpdates: (ownerId, updatedAfter, observer) =>
       scheduleEvents(
-        onEvent => repositories.moments.subscribeToUpdates(ownerId, updatedAfter, onEvent, onError),
-        listener,
+        scheduledObserver =>
+          repositories.moments.subscribeToUpdates(ownerId, updatedAfter, scheduledObserver),
+        observer,
       ),
 
-    subscribeToMoment: (momentId, listener, onError) =>
+    subscribeToMoment: (momentId, observer) =>
       scheduleEvents(
-        onEvent => repositories.moments.subscribeToMoment(momentId, onEvent, onError),
-        listener,
+        scheduledObserver => repositories.moments.subscribeToMoment(momentId, scheduledObserver),
+        observer,
       ),
   };
 

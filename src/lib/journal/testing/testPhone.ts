@@ -13,6 +13,24 @@ export const SEAL_TIME = Date.parse('2027-03-05T23:00:00Z');
 
 export type TestPhone = Awaited<ReturnType<typeof startPhone>>;
 
+/** Writes `content` to a camera file. By default the capture is a photo taken now. */
+export function createCapture(
+  { clock, fileSystem }: Pick<FakeJournalServices, 'clock' | 'fileSystem'>,
+  content: string,
+  overrides: Partial<Capture> = {},
+): Capture {
+  const { capturedAt = clock.now().getTime(), mediaType = 'photo' } = overrides;
+  return {
+    path: fileSystem.createTemporaryFile(content),
+    mediaType,
+    durationMs: mediaType === 'video' ? 5_000 : null,
+    capturedAt,
+    localDate: getLocalDate(new Date(capturedAt), clock.getTimeZone()),
+    timeZone: clock.getTimeZone(),
+    ...overrides,
+  };
+}
+
 /** Opens the real journal over in-memory services. Each action resolves when syncing is idle. */
 export async function startPhone(
   services: FakeJournalServices = createFakeJournalServices(),
@@ -32,30 +50,18 @@ export async function startPhone(
     return fileSystem.readText(await mediaCache.getPath(key));
   }
 
-  function createCapture(content: string, overrides: Partial<Capture> = {}): Capture {
-    const { capturedAt = clock.now().getTime(), mediaType = 'photo' } = overrides;
-    return {
-      path: fileSystem.createTemporaryFile(content),
-      mediaType,
-      durationMs: mediaType === 'video' ? 5_000 : null,
-      capturedAt,
-      localDate: getLocalDate(new Date(capturedAt), clock.getTimeZone()),
-      timeZone: clock.getTimeZone(),
-      ...overrides,
-    };
-  }
-
   return {
     ...services,
     services,
     journal,
     mediaCache,
-    createCapture,
+    createCapture: (content: string, overrides?: Partial<Capture>) =>
+      createCapture(services, content, overrides),
     saveCapture: (
       content: string,
       visibility: Visibility = 'private',
       overrides?: Partial<Capture>,
-    ) => runAction(journal.saveCapture(createCapture(content, overrides), visibility)),
+    ) => runAction(journal.saveCapture(createCapture(services, content, overrides), visibility)),
     updateDetails: (details: Partial<MomentDetails>) =>
       runAction(journal.updateDetails(TEST_DATE, details)),
     deleteMoment: () => runAction(journal.deleteMoment(TEST_DATE)),

@@ -1,3 +1,4 @@
+import { createCapture } from '@/lib/journal/testing/testPhone';
 import { createSessionManager } from '@/lib/session/sessionManager';
 import type { Services } from '@/platform/services';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
@@ -9,17 +10,23 @@ export async function startSession(services: TestServices = createTestServices()
   const stop = manager.start();
   await flushPromises();
 
+  function getSession() {
+    const state = manager.stateStore.getState();
+    if (state.status !== 'active') {
+      throw new Error(`Expected status "active", received "${state.status}"`);
+    }
+    return state.session;
+  }
+
   return {
     services,
     manager,
+    getSession,
     getStatus: () => manager.stateStore.getState().status,
 
-    getSession() {
-      const state = manager.stateStore.getState();
-      if (state.status !== 'active') {
-        throw new Error(`Expected status "active", received "${state.status}"`);
-      }
-      return state.session;
+    async saveCapture(content: string) {
+      await getSession().journal.saveCapture(createCapture(services, content), 'private');
+      await flushPromises();
     },
 
     async stop() {

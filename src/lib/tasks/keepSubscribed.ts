@@ -1,7 +1,15 @@
-import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
+import type { AppError } from '@fernday/domain';
+
 import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { Observer } from '@/repositories/snapshotObserver';
+
+import { getRetryDelayMs } from './retryDelay';
+
+/** False when the subscription that reported `error` is only waiting for the network. */
+export function isTerminalError(error: AppError): boolean {
+  return error.reason !== 'unreachable';
+}
 
 /** Subscribes again, with backoff, after each error that ends the subscription. */
 export function keepSubscribed<Value>(
@@ -26,7 +34,7 @@ export function keepSubscribed<Value>(
         observer.onValue(value);
       },
       onError(error) {
-        if (error.reason !== 'unreachable') {
+        if (isTerminalError(error)) {
           failureCount += 1;
           cancelRetry?.();
           const delayMs = getRetryDelayMs(failureCount, Math.random());

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { removeDeviceToken } from '@/lib/push/deviceToken';
+import { clearAccountStorage, STORAGE_SCOPES } from '@/lib/storage/accountStorage';
+import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { EMPTY_SNAPSHOT } from '@/lib/widget/snapshotTiles';
+import type { Services } from '@/platform/services';
+import { getShareDirectory } from '@/platform/shareDirectory';
+
+import { clearActiveUserId } from './activeUserId';
+
+const STORAGE_KEY = 'pending-sign-out';
+
+const signOutRequestSchema = z.object({
+  userId: z.string(),
+  /** The account's storage to clear. */
+  scopes: z.array(z.enum(STORAGE_SCOPES)),
+});
+type SignOutRequest = z.infer<typeof signOutRequestSchema>;
+
+/** Returns the sign-out that was in progress when the app was last closed, if any. */
+export function readPendingSignOut(services: Services): Promise<SignOutRequest | null> {
+  return readRecord(services, STORAGE_KEY, signOutRequestSchema);
+}
+
+/**
+ * Sign-out can wait for the network while the sign-in screen already shows. Without this record,
+ * closing the app then would leave the account signed in. Never rejects.
+ */
+export function writePendingSignOut(services: Services, request: SignOutRequest): Promise<void> {
+  return writeRecord(services, STORAGE_KEY, request).catch(error =>
+    services.logger.warn('Failed to store the pending sign-out', error),
+  );
+}
+
+/** Removes the account from the phone. A step that fails is logged and prevents no other. */
+export async function clearAccountData(
+  services: Services,
+  { userId, scopes }: SignOutRequest,
+): Promise<void> {
+  const { fileSystem, logger, notifications, widget } = services;
+  const logFailure = (error: unknown): void =>
+    logger.error(`Failed to clear data of user ${userId}`, error);
+
+  // This goes first: it makes the widget's background task remove whatever it writes later.
+  await clearActiveUserId(services).catch(logFailure);
+  const steps = [
+    widget.publishSnapshot(EMPTY_SNAPSHOT),
+    notifications.cancelAllNotifications(),
+    fileSystem.removePath(getShareDirectory(fileSystem)),
+    ...scopes.map(scope => clearAccountStorage(services, userId, scope)),
+  ];
+  await Promise.all(steps.map(step => step.catch(logFailure)));
+}
+
+/** Call it once the session is closed. Every step is safe to repeat. */
+export async function completeSignOut(services: Services, request: SignOutRequest): Promise<void> {
+  await removeDeviceToken(services, request.userId);
+  await clearAccountData(services, request);
+  await services.repositories.auth.signOut();
+  await services.storage.removeItem(STORAGE_KEY);
+}

@@ -1,0 +1,59 @@
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  getDocFromServer,
+  getDocsFromServer,
+  type Query,
+  type QuerySnapshot,
+  runTransaction,
+  type Transaction,
+} from 'firebase/firestore';
+import type { ZodType } from 'zod';
+
+import { throwAppError } from './firebaseErrors';
+
+/** Returns null for a missing document, and throws for one that does not match `schema`. */
+export function parseDocument<Value>(
+  snapshot: DocumentSnapshot,
+  schema: ZodType<Value>,
+): Value | null {
+  return snapshot.exists() ? schema.parse(snapshot.data()) : null;
+}
+
+/**
+ * Parses each document's fields and `id`. Skips one that does not match `schema`, such as one from
+ * a newer release, so that it cannot hide the others.
+ */
+export function parseDocuments<Value>({ docs }: QuerySnapshot, schema: ZodType<Value>): Value[] {
+  return docs
+    .map(snapshot => schema.safeParse({ ...snapshot.data(), id: snapshot.id }))
+    .filter(result => result.success)
+    .map(result => result.data);
+}
+
+export function fetchDocument<Value>(
+  reference: DocumentReference,
+  schema: ZodType<Value>,
+): Promise<Value | null> {
+  return getDocFromServer(reference)
+    .then(snapshot => parseDocument(snapshot, schema))
+    .catch(throwAppError);
+}
+
+export function fetchDocuments<Value>(query: Query, schema: ZodType<Value>): Promise<Value[]> {
+  return getDocsFromServer(query)
+    .then(snapshot => parseDocuments(snapshot, schema))
+    .catch(throwAppError);
+}
+
+/**
+ * Every write goes through here: offline, a transaction fails, whereas a plain write stays pending
+ * and later overwrites newer data. There is one attempt, because callers have their own backoff.
+ */
+export function commitTransaction<Result>(
+  firestore: Firestore,
+  execute: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return runTransaction(firestore, execute, { maxAttempts: 1 }).catch(throwAppError);
+}
