@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import { profileSchema, type User } from '@fernday/domain';
 
+import { createAuthUser } from '../../functions/src/auth/authUsers';
 import { buildUser, toDocumentData } from '../../functions/src/testing/documentBuilders';
 import type { SeedBackend } from './seedBackend';
 
@@ -38,7 +39,7 @@ export async function createAccount(
   });
   const email = getTestEmail(user.handle);
 
-  await auth.createUser({ uid: id, email, emailVerified: true });
+  await createAuthUser(auth, id, email);
   await firestore
     .batch()
     .create(firestore.doc(`users/${id}`), toDocumentData({ ...user, nextReminderAt: null }))

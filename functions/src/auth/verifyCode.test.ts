@@ -21,9 +21,9 @@ describe('account', () => {
   });
 
   it('is reused on a later sign-in', async () => {
-    await createUser(backend, 'sam');
+    const userId = await verifyCode(code);
 
-    expect(await verifyCode(code)).toBe('sam');
+    expect(await verifyCode(await requestCode())).toBe(userId);
   });
 
   it('is new when the previous one is being deleted', async () => {
@@ -31,6 +31,23 @@ describe('account', () => {
     await backend.firestore.doc('deletionJobs/sam').set({});
 
     expect(await verifyCode(code)).not.toBe('sam');
+  });
+});
+
+describe.each([false, true])('an address that another user set, verified: %s', emailVerified => {
+  beforeEach(async () => {
+    await createUser(backend, 'eve');
+    await backend.auth.updateUser('eve', { email: EMAIL, emailVerified });
+  });
+
+  it('signs its owner in to a new account', async () => {
+    expect(await verifyCode(code)).not.toBe('eve');
+  });
+
+  it('is removed from the other user, who is not deleted', async () => {
+    await verifyCode(code);
+
+    expect((await backend.auth.getUser('eve')).email).not.toBe(EMAIL);
   });
 });
 

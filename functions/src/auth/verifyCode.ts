@@ -1,4 +1,4 @@
-import { randomUUID, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import {
   AppError,
@@ -10,9 +10,9 @@ import {
 } from '@fernday/domain';
 
 import type { AnonymousCaller } from '../core/callers';
-import { isAccountDeleted } from '../core/documents';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
+import { findOrCreateUserId } from './authUsers';
 import { computeCodeHash, getCodeRef, parseUnexpiredCode } from './signInCodes';
 
 const IP_LIMIT: RateLimit = { name: 'attempts-per-ip', maxCount: 150, windowMs: HOUR_MS };
@@ -45,22 +45,6 @@ function consumeCode(
       ? 'code-incorrect'
       : 'code-attempts-exceeded';
   });
-}
-
-/** Returns the user id of `email`. An address whose account is being deleted gets a new account. */
-async function findOrCreateUserId(
-  { auth, firestore }: Dependencies,
-  email: string,
-): Promise<string> {
-  const [existingUser] = (await auth.getUsers([{ email }])).users;
-  if (existingUser) {
-    if (!(await isAccountDeleted(firestore, existingUser.uid))) {
-      return existingUser.uid;
-    }
-    await auth.deleteUser(existingUser.uid);
-  }
-  const { uid } = await auth.createUser({ uid: randomUUID(), email, emailVerified: true });
-  return uid;
 }
 
 export async function verifyCode(

@@ -6,6 +6,7 @@ import {
   type User,
 } from '@fernday/domain';
 
+import { createAuthUser } from '../auth/authUsers';
 import type { Dependencies } from '../dependencies';
 import { buildMoment, buildUser, type MomentFields, toDocumentData } from './documentBuilders';
 
@@ -17,7 +18,7 @@ export async function createUser(
 ): Promise<User> {
   const user = buildUser(userId, clock.now(), fields);
   await Promise.all([
-    auth.createUser({ uid: userId, email: `${userId}@example.test`, emailVerified: true }),
+    createAuthUser(auth, userId, `${userId}@example.test`),
     firestore
       .batch()
       .set(firestore.doc(`users/${userId}`), toDocumentData({ nextReminderAt: null, ...user }))
