@@ -16,8 +16,8 @@ export interface DocumentChange {
 }
 
 /**
- * Defines a function that runs after every write to `collectionName` and is retried until it
- * succeeds. Events arrive at least once and in any order, so `handleChange` must act on the
+ * Defines a function that runs after every write to `collectionName` and is retried for up to 24
+ * hours. Events arrive at least once and in any order, so `handleChange` must act on the
  * document's current state and use the change only to skip irrelevant writes.
  */
 export function defineTrigger(

@@ -1,10 +1,18 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type {
+  DocumentData,
+  DocumentReference,
+  Query,
+  QueryDocumentSnapshot,
+  WriteBatch,
+} from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 
 import type { Logger } from '../dependencies';
 
 const PAGE_SIZE = 500;
-const DOCUMENT_CONCURRENCY = 20;
+
+/** About 500 documents a second, the most that Firestore advises without a gradual ramp-up. */
+const DOCUMENT_CONCURRENCY = 50;
 
 /** Yields the results of `query` in non-empty pages. Documents may change during the iteration. */
 export async function* readPages(
@@ -38,10 +46,21 @@ export async function processDocuments(
   }
 }
 
-export async function deleteDocuments(query: Query): Promise<void> {
+async function writeInBatches(
+  query: Query,
+  addWrite: (batch: WriteBatch, ref: DocumentReference) => void,
+): Promise<void> {
   for await (const snapshots of readPages(query)) {
     const batch = query.firestore.batch();
-    snapshots.forEach(snapshot => batch.delete(snapshot.ref));
+    snapshots.forEach(snapshot => addWrite(batch, snapshot.ref));
     await batch.commit();
   }
+}
+
+export function deleteDocuments(query: Query): Promise<void> {
+  return writeInBatches(query, (batch, ref) => batch.delete(ref));
+}
+
+export function updateDocuments(query: Query, fields: DocumentData): Promise<void> {
+  return writeInBatches(query, (batch, ref) => batch.update(ref, fields));
 }

@@ -3,15 +3,17 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
+import { excludeFromInvites } from './invites';
 import { endFriendship, updateRelationship } from './relationship';
 
 /** Also ends a friendship or a pending request in either direction. */
-export function blockUser(
+export async function blockUser(
   dependencies: Dependencies,
   { userId }: CallableRequest<'blockUser'>,
   caller: Caller,
 ): Promise<void> {
-  return updateRelationship(dependencies, caller.userId, userId, relationship => {
+  await excludeFromInvites(dependencies.firestore, caller.userId, userId);
+  await updateRelationship(dependencies, caller.userId, userId, relationship => {
     endFriendship(relationship);
     relationship.transaction.update(relationship.caller.ref, {
       blockedUserIds: FieldValue.arrayUnion(userId),

@@ -1,8 +1,7 @@
 import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore';
 
 import { queryActorPushMessages } from '../activity/activityPushes';
-import { deleteDocuments } from '../core/paging';
-import { updateDocuments } from '../core/updateDocuments';
+import { deleteDocuments, updateDocuments } from '../core/paging';
 import { removeUserFromMoments } from '../tags/removeUserFromMoments';
 import { queryInvites } from './invites';
 

@@ -92,6 +92,15 @@ it('looks expired to a user whom the inviter blocked', async () => {
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
 });
 
+it('does not let a blocked user back in after the block is lifted', async () => {
+  await acceptInvite('ben');
+  await backend.call('blockUser', 'ada', { userId: 'ben' });
+
+  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+
+  await expectRefusal(acceptInvite('ben'), 'invite-not-found');
+});
+
 describe('after the inviter removes a friend', () => {
   beforeEach(async () => {
     await acceptInvite('ben');
@@ -102,6 +111,14 @@ describe('after the inviter removes a friend', () => {
     expectRefusal(acceptInvite('ben'), 'invite-not-found'));
 
   it('still works for others', () => expect(acceptInvite('cleo')).resolves.toBeUndefined());
+
+  it('lets that person accept an invite that is shared afterwards', async () => {
+    const { code } = await backend.call('getOrCreateInvite', 'ada', {});
+
+    await acceptInvite('ben', code);
+
+    expect(await readFriendIds(backend, 'ada')).toEqual(['ben']);
+  });
 });
 
 it('keeps the inviter within the friend limit', async () => {

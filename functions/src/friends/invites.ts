@@ -15,25 +15,28 @@ import { z } from 'zod';
 
 import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
-import { deleteDocuments } from '../core/paging';
+import { deleteDocuments, updateDocuments } from '../core/paging';
 import { consumeRateLimit } from '../core/rateLimits';
-import { updateDocuments } from '../core/updateDocuments';
 import type { Dependencies } from '../dependencies';
 import { readVisiblePerson } from './findUser';
 import { LOOKUP_LIMIT } from './friendRateLimits';
 import { startFriendship, updateRelationship } from './relationship';
 
 const INVITE_TTL_MS = 7 * DAY_MS;
-
-/** An invite closer to its expiry stays valid, but is not offered for sharing again. */
 const MIN_REMAINING_TTL_MS = 2 * DAY_MS;
 
 const inviteDocumentSchema = z.object({
   inviterId: z.string(),
-  /** People whom the inviter has removed since creating the invite. */
+  /** People whom the inviter has removed or blocked since creating the invite. */
   excludedUserIds: z.array(z.string()),
   expiresAt: timestampSchema,
 });
+type InviteDocument = z.infer<typeof inviteDocumentSchema>;
+
+/** An invite that expires soon or excludes somebody stays valid, but may fail its next recipient. */
+function canShareAgain({ excludedUserIds, expiresAt }: InviteDocument, nowMs: number): boolean {
+  return excludedUserIds.length === 0 && expiresAt - nowMs >= MIN_REMAINING_TTL_MS;
+}
 
 function generateInviteCode(): string {
   return Array.from({ length: INVITE_CODE_LENGTH }, () =>
@@ -53,10 +56,10 @@ export async function getOrCreateInvite(
   const nowMs = clock.now().getTime();
   const { docs } = await queryInvites(firestore, userId).get();
   const currentInvite = docs
-    .map(snapshot => ({ code: snapshot.id, expiresAt: snapshot.get('expiresAt').toMillis() }))
-    .find(({ expiresAt }) => expiresAt - nowMs >= MIN_REMAINING_TTL_MS);
+    .map(snapshot => ({ code: snapshot.id, ...inviteDocumentSchema.parse(snapshot.data()) }))
+    .find(storedInvite => canShareAgain(storedInvite, nowMs));
   if (currentInvite) {
-    return currentInvite;
+    return { code: currentInvite.code, expiresAt: currentInvite.expiresAt };
   }
 
   const invite = { code: generateInviteCode(), expiresAt: nowMs + INVITE_TTL_MS };
@@ -74,7 +77,7 @@ export function revokeInvites(
   return deleteDocuments(queryInvites(firestore, userId));
 }
 
-/** Stops a removed friend from returning with a code that the inviter shared earlier. */
+/** Stops `userId` from returning with a code that the inviter shared earlier. */
 export async function excludeFromInvites(
   firestore: Firestore,
   inviterId: string,

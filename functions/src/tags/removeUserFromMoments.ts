@@ -1,6 +1,6 @@
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 
-import { updateDocuments } from '../core/updateDocuments';
+import { updateDocuments } from '../core/paging';
 
 /** Removes `userId` from the list `fieldName` of each of `moments`, sealed or not. */
 export function removeUserFromMoments(
