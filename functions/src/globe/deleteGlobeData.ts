@@ -4,7 +4,7 @@ import { removeObjectsByPrefix } from '../media/removeObjects';
 import { getPostKeyPrefix, postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
 
 /**
- * Deletes the posts of `userId` with their media and reports, and every report that the user made.
+ * Deletes the posts of `userId` with their media and the reports about them.
  * Call it after `users/{userId}` is deleted, which stops new posts. Safe to interrupt and repeat.
  */
 export async function deleteGlobeData(
@@ -22,5 +22,4 @@ export async function deleteGlobeData(
     await deleteDocuments(queryPostReports(firestore, postId));
   }
   await deleteDocuments(postOwners);
-  await deleteDocuments(firestore.collection('reports').where('reporterId', '==', userId));
 }

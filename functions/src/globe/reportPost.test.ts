@@ -42,6 +42,31 @@ it('counts three simultaneous reports', async () => {
   expect(await backend.listPosts()).toEqual([]);
 });
 
+it('accepts reports of a day that is captured again after its reported post expired', async () => {
+  const { moment, post } = await backend.publishMoment();
+  await backend.reportPost(post, ['sven']);
+  await backend.deleteMoment(moment);
+  await backend.runTriggers();
+  backend.clock.setTime(moment.sealAt);
+  await backend.runJob('expireGlobePosts');
+  const { post: secondPost } = await backend.publishMoment({ timeZone: 'America/New_York' });
+
+  await backend.reportPost(secondPost, STRANGER_IDS);
+
+  expect(await backend.listPosts()).toEqual([]);
+});
+
+it('keeps the post and its other reports when a reporter’s account is deleted', async () => {
+  const { post } = await backend.publishMoment();
+  await backend.reportPost(post, ['sven', 'tara']);
+
+  await backend.call('deleteAccount', 'sven', { confirmation: 'DELETE' });
+  await backend.runJob('runDeletionJobs');
+
+  expect(await readCollection(backend, 'reports')).toMatchObject([{ reporterId: 'tara' }]);
+  expect(await backend.listPosts()).toEqual([post]);
+});
+
 it('refuses an unknown post', async () => {
   await expectRefusal(backend.reportPost({ id: randomUUID() }, ['sven']), 'globe-post-gone');
 });

@@ -1,7 +1,7 @@
 import { AppError, type CallableRequest, DAY_MS } from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
-import { consumeRateLimit } from '../core/rateLimits';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 import { postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
 import { writePost } from './writePost';
@@ -9,7 +9,7 @@ import { writePost } from './writePost';
 /** This many different reporters withdraw a post for everyone. */
 const REMOVAL_REPORT_COUNT = 3;
 
-const REPORT_RATE_LIMIT = { name: 'reportGlobePost', maxCount: 50, windowMs: DAY_MS };
+const REPORT_RATE_LIMIT: RateLimit = { name: 'post-report', maxCount: 50, windowMs: DAY_MS };
 
 export async function reportPost(
   dependencies: Dependencies,

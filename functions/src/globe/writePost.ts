@@ -95,8 +95,9 @@ export function writePost(
     const postOwner = {
       ...(storedOwner ?? createPostOwner(ownerId, moment.sealAt)),
       ...(invalidKey && { invalidKey }),
-      // A moment that is deleted and captured again in another time zone has a new `sealAt`.
+      // A moment that is deleted and captured again further west outlasts its first post.
       expiresAt: moment.sealAt,
+      isArchived: false,
     };
     const isBanned = userSnapshot.get('isGlobeBanned') === true;
     const { status, mediaCopy } = getPublication({ moment, postOwner, isBanned, newCopy });

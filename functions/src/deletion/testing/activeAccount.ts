@@ -1,6 +1,7 @@
 import { getAvatarKey, type Moment } from '@fernday/domain';
-import sharp from 'sharp';
 
+import { createFriendship, createUsers } from '../../friends/testing/friendFactories';
+import { createTaggedPhoto } from '../../globe/testing/mediaFixtures';
 import { createFirestorePushSender } from '../../push/firestorePushSender';
 import { createDeviceToken, createMedia, createMoment, createUser } from '../../testing/factories';
 import { listMediaKeys, readAllDocuments, readDocument } from '../../testing/inspection';
@@ -11,11 +12,6 @@ export const USER_ID = 'zelda';
 
 const LOCAL_DATE = '2027-03-05';
 
-async function createFriendship(backend: TestBackend, userId: string, otherUserId: string) {
-  await backend.call('sendFriendRequest', userId, { userId: otherUserId });
-  await backend.call('acceptFriendRequest', otherUserId, { userId });
-}
-
 /** Publishes today's moment of `ownerId` and returns the id of its post. */
 export async function createGlobePost(backend: TestBackend, ownerId: string): Promise<string> {
   const place: Moment['place'] = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
@@ -25,9 +21,7 @@ export async function createGlobePost(backend: TestBackend, ownerId: string): Pr
     place,
     visibility: 'globe',
   });
-  const jpeg = await sharp({ create: { width: 3, height: 4, channels: 3, background: 'green' } })
-    .jpeg()
-    .toBuffer();
+  const jpeg = await createTaggedPhoto();
   await backend.mediaStore.put(moment.mediaKey, jpeg, 'image/jpeg');
   await backend.mediaStore.put(moment.thumbKey, jpeg, 'image/jpeg');
   await backend.runTriggers();
@@ -39,7 +33,7 @@ export async function createOtherAccounts(backend: TestBackend): Promise<void> {
   jest
     .spyOn(backend.pushSender, 'send')
     .mockImplementation(createFirestorePushSender(backend).send);
-  await Promise.all(['ben', 'cleo', 'dev', 'eli', 'fay'].map(id => createUser(backend, id)));
+  await createUsers(backend, 'ben', 'cleo', 'dev', 'eli', 'fay');
   await createDeviceToken(backend, 'ben');
   await createFriendship(backend, 'ben', 'cleo');
   await createMoment(backend, { ownerId: 'cleo', visibility: 'friends' });
