@@ -38,6 +38,10 @@ service cloud.firestore {
         && value <= max;
     }
 
+    function isBase64(value) {
+      return value.matches('([A-Za-z0-9+/]{4})*([A-Za-z0-9+/]{2}==|[A-Za-z0-9+/]{3}=)?');
+    }
+
     function isTimeZone(value) {
       return value.matches('[A-Za-z0-9_/+:-]{1,64}');
     }
@@ -102,7 +106,8 @@ service cloud.firestore {
           && (isVideo ? isBetween(moment.durationMs, 0, 10000) : moment.durationMs == null)
           && hasRandomId(moment.mediaKey, keyPrefix, isVideo ? '[.]mp4' : '[.]jpg')
           && hasRandomId(moment.thumbKey, keyPrefix, '[.]thumb[.]jpg')
-          && moment.thumbHash.matches('[A-Za-z0-9+/=]{0,64}')
+          && isText(moment.thumbHash, 64)
+          && isBase64(moment.thumbHash)
           && moment.capturedAt < moment.sealAt;
       }
 

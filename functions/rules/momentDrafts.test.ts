@@ -44,6 +44,8 @@ describe('update', () => {
     ["another date's media", { mediaKey: 'moments/ada/2020-01-01/b.jpg' }],
     ["another user's thumbnail", { thumbKey: `${keyPrefix.replace('ada', 'ben')}b.thumb.jpg` }],
     ['a ThumbHash that is not base64', { thumbHash: '<svg>' }],
+    ['a ThumbHash without padding, which momentSchema refuses', { thumbHash: 'AAA+/w' }],
+    ['a ThumbHash of 68 characters', { thumbHash: 'A'.repeat(68) }],
     ['a capture at sealAt', { capturedAt: new Date(sealAt) }],
     ['an unknown mood', { mood: 'bored' }],
     ['a note of 4,201 UTF-16 units', { note: 'a'.repeat(4_201) }],
