@@ -1,5 +1,6 @@
 import { FRIENDS_LINK, getMomentLink, TODAY_LINK } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard } from 'react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
@@ -137,6 +138,29 @@ describe('a notification', () => {
     await runAndSettle(() => pushGateway.openNotification(FRIENDS_LINK));
 
     expectSelectedTab('Friends');
+  });
+});
+
+describe('the keyboard', () => {
+  it('closes when a sheet opens', async () => {
+    await renderWithMoment();
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await pressButton('Mood');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  it('moves toasts up by its height', async () => {
+    await renderApp();
+    const layoutEvent = { persist() {}, nativeEvent: { layout: { y: 0, height: 844 } } };
+    await runAndSettle(() => screen.getByTestId('toast-layer').props.onLayout(layoutEvent));
+
+    await runAndSettle(() =>
+      DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 544 } }),
+    );
+
+    expect(screen.getByTestId('toast-layer')).toHaveStyle({ paddingBottom: 300 });
   });
 });
 

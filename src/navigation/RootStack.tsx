@@ -53,7 +53,12 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
       {status === 'active' && (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
-          <Stack.Screen name="MomentDetail" component={MomentDetailScreen} />
+          <Stack.Screen
+            name="MomentDetail"
+            component={MomentDetailScreen}
+            // From iOS 26 a swipe anywhere goes back by default, in place of showing the earlier day.
+            options={{ fullScreenGestureEnabled: false }}
+          />
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />

@@ -2,21 +2,17 @@ import { countGraphemes, type Moment } from '@fernday/domain';
 import { commonStrings, errorMessages, momentStrings, syncStrings } from '@fernday/strings';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useRef } from 'react';
-import { Keyboard, TextInput, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { Keyboard, type TextInput, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
-import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
-import { useTheme } from '@/hooks/useTheme';
 import { useToast } from '@/hooks/useToast';
 
+import { NoteInput } from './NoteInput';
 import { useNoteDraft } from './useNoteDraft';
-
-/** Leaves room for the keyboard and the sheet's header on the smallest phones. */
-const INPUT_HEIGHT_FRACTION = 0.22;
 
 const strings = momentStrings.note;
 
@@ -28,9 +24,7 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNode {
-  const { colors, colorScheme } = useTheme();
   const inputRef = useRef<TextInput>(null);
-  const inputHeight = useSafeAreaFrame().height * INPUT_HEIGHT_FRACTION;
   const { text, isTooLong, isSealed, setText, saveNow } = useNoteDraft(moment);
   // Closing would lose the text that is over the limit.
   const canClose = isSealed || !isTooLong;
@@ -76,22 +70,7 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
           onPress={closeSheet}
         />
       </View>
-      <TextInput
-        ref={inputRef}
-        aria-label={strings.label}
-        value={text}
-        placeholder={strings.placeholder}
-        multiline
-        readOnly={isSealed}
-        keyboardAppearance={colorScheme}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.mutedForeground}
-        selectionColor={colors.primary}
-        textAlignVertical="top"
-        onChangeText={setText}
-        className="rounded-input bg-secondary p-3.5 text-body text-foreground"
-        style={{ height: inputHeight }}
-      />
+      <NoteInput ref={inputRef} initialText={text} isReadOnly={isSealed} onChange={setText} />
       {isSealed ? (
         <SealedNoteNotice text={text} />
       ) : (

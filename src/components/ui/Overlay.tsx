@@ -2,6 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { NavigationContext } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { type ReactNode, useContext, useEffect, useId } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTheme } from '@/hooks/useTheme';
@@ -28,6 +29,13 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps): Rea
     () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
     [isOpen, navigation, onClose],
   );
+
+  // The keyboard of a field on the screen below would cover the overlay.
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+    }
+  }, [isOpen]);
 
   // A portal renders at its host, so the screen's contexts are provided again. The host lists
   // its portals without keys, so without one an overlay would inherit the state of a closing one.

@@ -1,6 +1,6 @@
 import { getErrorMessage } from '@fernday/strings';
 import { type ReactNode, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBottomBar } from '@/hooks/useBottomBar';
@@ -37,7 +37,14 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={controller}>
       {children}
-      {toast && <ToastView key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      {/* Always mounted, because it does not detect a keyboard that opened before it mounted. */}
+      <KeyboardAvoidingView
+        testID="toast-layer"
+        behavior="padding"
+        style={[PASS_THROUGH_STYLE, StyleSheet.absoluteFill, styles.layer]}
+      >
+        {toast && <ToastView key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -46,37 +53,33 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss(): void }
   const { contentPadding } = useBottomBar();
   useAnnouncement(message);
   return (
-    <View
-      className="absolute inset-x-5 items-center"
-      style={[PASS_THROUGH_STYLE, { bottom: contentPadding }]}
-    >
-      <SpringInView initialScale={0.85} style={styles.toast}>
-        <ThemeScope
-          colorScheme="dark"
-          className="min-h-12 flex-row items-center gap-4 rounded-card bg-raised px-5"
-        >
-          <Text role="alert" variant="label" weight="medium" className="shrink py-3">
-            {message}
-          </Text>
-          {action && (
-            <Touchable
-              onPress={() => {
-                onDismiss();
-                action.onPress();
-              }}
-              className="min-h-11 min-w-11 justify-center"
-            >
-              <Text variant="label" weight="bold" tone="accent">
-                {action.label}
-              </Text>
-            </Touchable>
-          )}
-        </ThemeScope>
-      </SpringInView>
-    </View>
+    <SpringInView initialScale={0.85} style={[styles.toast, { marginBottom: contentPadding }]}>
+      <ThemeScope
+        colorScheme="dark"
+        className="min-h-12 flex-row items-center gap-4 rounded-card bg-raised px-5"
+      >
+        <Text role="alert" variant="label" weight="medium" className="shrink py-3">
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            onPress={() => {
+              onDismiss();
+              action.onPress();
+            }}
+            className="min-h-11 min-w-11 justify-center"
+          >
+            <Text variant="label" weight="bold" tone="accent">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </ThemeScope>
+    </SpringInView>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 20 },
   toast: { ...SHADOWS.floating, borderRadius: 22, maxWidth: '100%' },
 });

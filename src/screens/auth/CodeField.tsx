@@ -14,7 +14,10 @@ interface CodeFieldProps {
   onChange(code: string): void;
 }
 
-/** One invisible input covers the digit boxes, so paste and autofill work as in any field. */
+/**
+ * One invisible input covers the digit boxes, so paste and autofill work as in any field. It has
+ * no `caretHidden`, because Android shows no paste menu without a caret.
+ */
 export function CodeField({ value, errorMessage, onChange }: CodeFieldProps): ReactNode {
   function getBorderClass(index: number): string {
     if (errorMessage !== undefined) {
@@ -46,7 +49,6 @@ export function CodeField({ value, errorMessage, onChange }: CodeFieldProps): Re
           value={value}
           autoComplete="one-time-code"
           autoFocus
-          caretHidden
           inputMode="numeric"
           onChangeText={text =>
             onChange(normalizeIdentifier(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))

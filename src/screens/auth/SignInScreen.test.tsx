@@ -4,7 +4,14 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
-import { enterText, pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+import {
+  enterText,
+  getTextInput,
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '@/testing/renderApp';
 
 function renderSignIn() {
   return renderApp(createTestServices({ isSignedIn: false }));
@@ -92,6 +99,12 @@ describe('SignInCodeScreen', () => {
       expect(screen.getByRole('alert')).toHaveTextContent(errorMessages[reason]);
     },
   );
+
+  it('keeps the caret, without which Android offers no paste menu', async () => {
+    await renderCodeEntry();
+
+    expect(getTextInput('Sign-in code')).not.toHaveProp('caretHidden');
+  });
 
   it('keeps the code for another try when the server was unreachable', async () => {
     const { network } = await renderCodeEntry();

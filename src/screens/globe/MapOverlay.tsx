@@ -49,7 +49,8 @@ export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps
           className="w-full max-w-md shrink rounded-[28px] border border-border bg-background"
           style={SHADOWS.floating}
         >
-          <ScrollView alwaysBounceVertical={false}>
+          {/* With its default flexGrow of 1, Yoga would stretch the card to the map's height. */}
+          <ScrollView alwaysBounceVertical={false} className="grow-0">
             {showsError ? <ErrorState error={error} onRetry={onRetry} /> : <GlobeEmptyState />}
           </ScrollView>
         </View>

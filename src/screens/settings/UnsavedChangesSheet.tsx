@@ -1,7 +1,6 @@
 import { editProfileStrings } from '@fernday/strings';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
@@ -9,10 +8,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 export function UnsavedChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(hasChanges, ({ data }) => {
-    Keyboard.dismiss();
-    setBlockedAction(data.action);
-  });
+  usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
