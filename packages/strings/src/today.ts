@@ -5,6 +5,7 @@ export const todayStrings = {
   openMoment: 'Open today’s moment',
   retake: 'Retake',
   cancelRetake: 'Keep the current moment',
+  saveFailed: 'This moment isn’t saved yet',
   sealedHint: 'This day is sealed. The camera returns tomorrow.',
   camera: {
     hint: 'Tap for a photo, hold for video',

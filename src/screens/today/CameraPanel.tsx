@@ -15,6 +15,7 @@ import { CameraControls } from './CameraControls';
 import { CameraGestures } from './CameraGestures';
 import { CameraPermissionPrompt } from './CameraPermissionPrompt';
 import { CapturePreview } from './CapturePreview';
+import { FailedCaptureSheet } from './FailedCaptureSheet';
 import { useCaptureSaving } from './useCaptureSaving';
 
 interface CameraPanelProps {
@@ -46,7 +47,8 @@ function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelPr
   const cameraRef = useRef<CameraController>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [isFlashEnabled, setIsFlashEnabled] = useState(false);
-  const { saveCapture, globeRetake } = useCaptureSaving(onRetakeEnd);
+  const { saveCapture, globeRetake, saveFailure } = useCaptureSaving(onRetakeEnd);
+  const unsavedCapture = (globeRetake ?? saveFailure)?.capture;
 
   function handleCameraError(error: unknown): void {
     if (error instanceof AppError) {
@@ -88,7 +90,8 @@ function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelPr
           />
         </>
       )}
-      {globeRetake && <CapturePreview capture={globeRetake.capture} />}
+      {unsavedCapture && <CapturePreview capture={unsavedCapture} />}
+      {saveFailure && <FailedCaptureSheet failure={saveFailure} />}
       <GlobeRetakeSheet
         isOpen={globeRetake !== null}
         onKeepOnGlobe={() => globeRetake?.resolve('globe')}

@@ -1,4 +1,4 @@
-import { AppError, DAY_MS } from '@fernday/domain';
+import { AppError, DAY_MS, MINUTE_MS } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { screen } from '@testing-library/react-native';
 
@@ -73,6 +73,17 @@ describe('a new moment', () => {
     await pressButton('Shutter');
 
     expect(permissions.requestPermission.mock.calls).toEqual([['location'], ['notifications']]);
+  });
+
+  it('can still be saved a minute after the disk was full', async () => {
+    const { fileSystem } = await renderApp();
+    jest.spyOn(fileSystem, 'moveFile').mockRejectedValueOnce(new AppError('storage-full', ''));
+    await pressButton('Shutter');
+    await runAndSettle(() => jest.advanceTimersByTime(MINUTE_MS));
+
+    await pressButton('Try again');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
   });
 
   it('can be saved again after the disk was full', async () => {

@@ -1,12 +1,10 @@
 import type { LocalDate, Visibility } from '@fernday/domain';
-import { commonStrings, getErrorMessage } from '@fernday/strings';
 import { useEffect, useState } from 'react';
 
 import { usePermission } from '@/hooks/usePermission';
 import { usePlaceAttachment } from '@/hooks/usePlaceAttachment';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import type { Capture } from '@/lib/journal/journalTypes';
 
 /** A retake of a globe moment, waiting for the user to say whether strangers may see it too. */
@@ -15,19 +13,28 @@ interface GlobeRetake {
   resolve(visibility: Visibility): void;
 }
 
+/** A capture that could not be stored, waiting for the user to retry or discard it. */
+export interface SaveFailure {
+  capture: Capture;
+  error: unknown;
+  retry(): void;
+  discard(): void;
+}
+
 interface CaptureSaving {
-  /** Never rejects: a failure shows its reason and offers to save the same capture again. */
+  /** Never rejects: a failure is reported as `saveFailure`. */
   saveCapture(capture: Capture): Promise<void>;
   globeRetake: GlobeRetake | null;
+  saveFailure: SaveFailure | null;
 }
 
 export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   const { appState } = useServices();
   const { journal, userStore } = useSession();
-  const { showToast } = useToast();
   const { attachCurrentPlace } = usePlaceAttachment();
   const notificationPermission = usePermission('notifications');
   const [globeRetake, setGlobeRetake] = useState<GlobeRetake | null>(null);
+  const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
 
   // Leaving the app declines, so that the capture is saved before the system can end the process.
   useEffect(
@@ -62,13 +69,16 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   }
 
   function saveCapture(capture: Capture): Promise<void> {
+    setSaveFailure(null);
     return storeCapture(capture).catch(error =>
-      showToast(getErrorMessage(error), {
-        label: commonStrings.retry,
-        onPress: () => saveCapture(capture),
+      setSaveFailure({
+        capture,
+        error,
+        retry: () => saveCapture(capture),
+        discard: () => setSaveFailure(null),
       }),
     );
   }
 
-  return { saveCapture, globeRetake };
+  return { saveCapture, globeRetake, saveFailure };
 }

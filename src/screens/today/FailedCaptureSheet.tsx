@@ -1,0 +1,24 @@
+import { commonStrings, getErrorMessage, syncStrings, todayStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+
+import type { SaveFailure } from './useCaptureSaving';
+
+/** Unlike a toast, it keeps the capture while the user leaves the app to free some space. */
+export function FailedCaptureSheet({ failure }: { failure: SaveFailure }): ReactNode {
+  return (
+    <Sheet isOpen title={todayStrings.saveFailed} onClose={failure.discard}>
+      <Text role="alert" tone="muted" className="-mt-2">
+        {getErrorMessage(failure.error)}
+      </Text>
+      <View className="mt-1 gap-1">
+        <Button label={commonStrings.retry} onPress={failure.retry} />
+        <Button label={syncStrings.discard} variant="plain" onPress={failure.discard} />
+      </View>
+    </Sheet>
+  );
+}
