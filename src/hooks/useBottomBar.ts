@@ -1,6 +1,6 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const BOTTOM_BAR_HEIGHT = 56;
+const MIN_BAR_HEIGHT = 56;
 
 const MIN_BOTTOM_OFFSET = 12;
 const CONTENT_GAP = 16;
@@ -12,7 +12,9 @@ interface BottomBarLayout {
   contentPadding: number;
 }
 
-export function useBottomBar(): BottomBarLayout {
+/** `controlHeight` is the measured height of a control whose text can make the bar taller. */
+export function useBottomBar(controlHeight = 0): BottomBarLayout {
   const bottomOffset = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_OFFSET);
-  return { bottomOffset, contentPadding: bottomOffset + BOTTOM_BAR_HEIGHT + CONTENT_GAP };
+  const barHeight = Math.max(controlHeight, MIN_BAR_HEIGHT);
+  return { bottomOffset, contentPadding: bottomOffset + barHeight + CONTENT_GAP };
 }

@@ -2,10 +2,14 @@ import { commonStrings } from '@fernday/strings';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/useDeviceState';
+
+/** On a narrower screen the badge's text would wrap the date beside it. */
+const MIN_WIDTH_FOR_BADGE_TEXT = 375;
 
 interface ScreenHeaderProps {
   title: string;
@@ -28,15 +32,26 @@ export function ScreenHeader({ title, overline, trailing }: ScreenHeaderProps): 
           {title}
         </Text>
       </View>
-      {!isOnline && (
-        <View className="min-h-7 flex-row items-center gap-1.5 rounded-full bg-muted px-2.5">
-          <Icon icon={CloudOff} size={13} tone="muted" />
-          <Text variant="micro" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {commonStrings.offlineBadge}
-          </Text>
-        </View>
-      )}
+      {!isOnline && <OfflineBadge />}
       {trailing}
+    </View>
+  );
+}
+
+function OfflineBadge(): ReactNode {
+  const hasText = useSafeAreaFrame().width >= MIN_WIDTH_FOR_BADGE_TEXT;
+  return (
+    <View
+      accessible
+      aria-label={commonStrings.offlineBadge}
+      className="min-h-7 flex-row items-center gap-1.5 rounded-full bg-muted px-2"
+    >
+      <Icon icon={CloudOff} size={13} tone="muted" />
+      {hasText && (
+        <Text variant="micro" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {commonStrings.offlineBadge}
+        </Text>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -37,7 +37,8 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { contentPadding } = useBottomBar();
+  const [actionHeight, setActionHeight] = useState(0);
+  const { contentPadding } = useBottomBar(actionHeight);
   const header = <ScreenHeader title={title} overline={overline} trailing={headerTrailing} />;
   return (
     <KeyboardSafeView>
@@ -67,7 +68,14 @@ export function StackScreen({
       <BottomFade />
       <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
         {dismissButton ?? <BackButton kind={dismissKind} />}
-        {action && <View className="flex-1">{action}</View>}
+        {action && (
+          <View
+            className="flex-1"
+            onLayout={event => setActionHeight(event.nativeEvent.layout.height)}
+          >
+            {action}
+          </View>
+        )}
       </BottomBar>
     </KeyboardSafeView>
   );

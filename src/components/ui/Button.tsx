@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { SpringPressable } from './SpringPressable';
-import { Text } from './Text';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 
 const VARIANTS = {
   primary: { className: 'bg-primary', tone: 'onPrimary' },
@@ -72,6 +72,7 @@ export function Button({
           variant={SIZES[size].text}
           weight="semibold"
           tone={tone}
+          maxFontSizeMultiplier={variant === 'onMedia' ? COMPACT_FONT_SCALE : MAX_FONT_SCALE}
           className="shrink text-center"
         >
           {label}

@@ -1,6 +1,7 @@
 import { AppError } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { buildUser } from '@/testing/fakeUserRepository';
@@ -93,6 +94,20 @@ describe('ProfileSetupScreen', () => {
     await submitProfile(' ');
 
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['name-required']);
+  });
+
+  it('ends the form above a button whose label wraps', async () => {
+    await renderProfileSetup();
+    const button = screen.getByRole('button', { name: 'Start my journal' });
+
+    await runAndSettle(() =>
+      fireEvent(button, 'layout', { nativeEvent: { layout: { height: 104 } } }),
+    );
+
+    // The bottom inset, the button and the gap.
+    expect(screen.UNSAFE_getByType(ScrollView).props.style).toEqual({
+      marginBottom: 34 + 104 + 16,
+    });
   });
 
   it('returns to sign-in on request', async () => {

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { MoodArt } from '@/components/ui/Artwork';
-import { Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/hooks/useServices';
 
@@ -47,7 +47,11 @@ export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactN
             )}
           >
             <MoodArt mood={mood} size={32} />
-            <Text variant="micro" tone={isSelected ? 'accent' : 'muted'}>
+            <Text
+              variant="micro"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              tone={isSelected ? 'accent' : 'muted'}
+            >
               {moodNames[mood]}
             </Text>
           </Touchable>

@@ -2,8 +2,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useBottomBar } from '@/hooks/useBottomBar';
 
-const PANEL_HEIGHTS = { summary: 172, editor: 276 };
-const MIN_HEIGHT_FRACTION = 0.5;
+const PANEL_HEIGHTS = { summary: 172, summaryWithNotice: 240, editor: 276 };
+const MIN_HEIGHT_FRACTION = 0.35;
 
 export type PanelKind = keyof typeof PANEL_HEIGHTS;
 

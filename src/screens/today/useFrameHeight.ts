@@ -4,7 +4,7 @@ import { useBottomBar } from '@/hooks/useBottomBar';
 
 const FRAME_ASPECT_RATIO = 3 / 4;
 const FRAME_MARGIN = 12;
-const MIN_FRAME_HEIGHT = 220;
+const MIN_FRAME_HEIGHT = 190;
 const HEADER_HEIGHT = 68;
 const EDITOR_HEIGHT = 212;
 
