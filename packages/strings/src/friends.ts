@@ -179,7 +179,6 @@ export const personMenuStrings = {
   report: 'Report',
   reportTitle: (name: string): string => `Report ${name}`,
   reportBody: 'What’s wrong? They won’t know who reported them.',
-  reportReason: 'Reason',
   reportReasons: {
     harassment: 'Bullying or harassment',
     inappropriate: 'Inappropriate content',

@@ -4,11 +4,10 @@ import {
   type GlobePost,
   type GlobeReportReason,
   type GlobeStatus,
-  HOUR_MS,
-  MINUTE_MS,
 } from '@fernday/domain';
 
 import { formatCount } from './common';
+import { formatDuration } from './dates';
 import { mediaTypeNames, moodNames } from './moment';
 
 export const globeErrorMessages = {
@@ -36,12 +35,6 @@ const REPORT_REASON_NAMES: Record<GlobeReportReason, string> = {
   spam: 'Spam or advertising',
   other: 'Something else',
 };
-
-function formatRemainingTime(remainingMs: number): string {
-  return remainingMs < HOUR_MS
-    ? `${Math.max(Math.floor(remainingMs / MINUTE_MS), 1)} min`
-    : `${Math.round(remainingMs / HOUR_MS)} h`;
-}
 
 function describePosition(post: GlobePost): string {
   return `near ${formatCoordinates(post, GLOBE_DECIMAL_COUNT)}`;
@@ -76,21 +69,20 @@ export const globeStrings = {
   },
   post: {
     title: 'Someone, today',
-    expiry: (remainingMs: number): string =>
-      `Leaves the globe in ${formatRemainingTime(remainingMs)}`,
+    expiry: (remainingMs: number): string => `Leaves the globe in ${formatDuration(remainingMs)}`,
     position: (index: number, count: number): string => `${index + 1} of ${count}`,
     previous: 'Previous moment',
     next: 'Next moment',
     gone: 'That moment has left the globe.',
     showArea: 'More from around here',
+    report: 'Report',
   },
-  report: {
-    action: 'Report',
+  reportSheet: {
     title: 'Report this moment',
     body: 'You won’t see it again, and whoever shared it won’t know it was you.',
-    reasons: REPORT_REASON_NAMES,
-    confirm: 'Report and hide',
-    done: 'Thank you. You won’t see it again.',
+    reasonNames: REPORT_REASON_NAMES,
+    confirmLabel: 'Report and hide',
+    successMessage: 'Thank you. You won’t see it again.',
   },
   consent: {
     title: 'Share on the globe?',

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Button } from './Button';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -31,10 +30,7 @@ export function ConfirmSheet({
   onClose,
 }: ConfirmSheetProps): ReactNode {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <Text tone="muted" className="-mt-2">
-        {body}
-      </Text>
+    <Sheet isOpen={isOpen} onClose={onClose} title={title} body={body}>
       <View className="mt-1 gap-1">
         <Button
           label={confirmLabel}

@@ -26,6 +26,8 @@ interface SheetProps {
   title: string;
   /** A hidden title still names the sheet for screen readers. */
   titlePosition?: 'start' | 'center' | 'hidden';
+  /** Explanatory text below the title. */
+  body?: string;
   /** Set to false when the content scrolls by itself or `onClose` may decline to close. */
   isSwipeEnabled?: boolean;
   children: ReactNode;
@@ -61,6 +63,7 @@ function SheetSurface({
   onOpened,
   title,
   titlePosition = 'start',
+  body,
   isSwipeEnabled = true,
   children,
 }: SheetProps): ReactNode {
@@ -119,6 +122,11 @@ function SheetSurface({
                 className={clsx(titlePosition === 'center' && 'text-center')}
               >
                 {title}
+              </Text>
+            )}
+            {body !== undefined && (
+              <Text tone="muted" className="-mt-2">
+                {body}
               </Text>
             )}
             {children}

@@ -2,10 +2,10 @@ import { activityStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 
-import { RetryRow } from './RetryRow';
 import type { FeedStatus } from './useActivityFeed';
 
 export function FeedStatusRow({

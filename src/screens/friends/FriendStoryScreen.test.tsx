@@ -145,6 +145,14 @@ describe('the menu', () => {
     expect(repositories.users.getUser('ada').blockedUserIds).toEqual([]);
   });
 
+  it('sends no report before a reason is chosen', async () => {
+    await renderStory();
+
+    await chooseMenuAction('Report');
+
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
+  });
+
   it('reports the person with the chosen reason', async () => {
     const { repositories } = await renderStory();
     const reportUser = jest.spyOn(repositories.friends, 'reportUser');

@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Avatar } from '@/components/profile/Avatar';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
@@ -13,7 +14,6 @@ import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { PersonMenu } from './PersonMenu';
 import { RelationshipActions } from './RelationshipActions';
-import { ScrollableState } from './ScrollableState';
 import { StoryList } from './StoryList';
 
 export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): ReactNode {
@@ -39,7 +39,7 @@ export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): Re
       {isFriend ? (
         <StoryList userId={userId} />
       ) : (
-        <ScrollableState>
+        <ScreenScrollView>
           {profile === null ? (
             <EmptyState
               art={<BadgedCharacterArt character="ghost" icon={UserX} />}
@@ -54,7 +54,7 @@ export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): Re
               <RelationshipActions userId={userId} />
             </EmptyState>
           )}
-        </ScrollableState>
+        </ScreenScrollView>
       )}
     </StackScreen>
   );

@@ -11,13 +11,12 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-
-import { RetryRow } from './RetryRow';
 
 export const INVITE_QUERY_KEY = ['invite'];
 

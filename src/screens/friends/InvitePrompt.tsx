@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { CharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +16,6 @@ import { usePendingRequests } from '@/hooks/useFriends';
 import { AvatarGroup } from './AvatarGroup';
 import { InvitePanel } from './InvitePanel';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
-import { ScrollableState } from './ScrollableState';
 import { SentRequests } from './SentRequests';
 
 /** The Friends tab of a user without friends. */
@@ -24,7 +24,7 @@ export function InvitePrompt(): ReactNode {
   const { requesterIds } = usePendingRequests();
   const [isInviteOpen, setIsInviteOpen] = useState(false);
   return (
-    <ScrollableState>
+    <ScreenScrollView>
       <View className="gap-4 px-4">
         {requesterIds.length > 0 && (
           <ListGroup title={friendRequestStrings.receivedList}>
@@ -54,7 +54,7 @@ export function InvitePrompt(): ReactNode {
       >
         <InvitePanel />
       </Sheet>
-    </ScrollableState>
+    </ScreenScrollView>
   );
 }
 

@@ -1,17 +1,15 @@
-import { getMomentId, type Moment } from '@fernday/domain';
-import { formatVideoDuration, friendStrings, getDisplayName } from '@fernday/strings';
-import { useNavigation } from '@react-navigation/native';
+import type { Moment } from '@fernday/domain';
+import { friendStrings, getDisplayName } from '@fernday/strings';
 import { clsx } from 'clsx';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
+import { VideoBadge, VideoDurationBadge } from '@/components/moment/VideoBadges';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Gradient } from '@/components/ui/Gradient';
-import { Icon } from '@/components/ui/Icon';
-import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { Touchable } from '@/components/ui/Touchable';
+import { useOpenMoment } from '@/hooks/useOpenMoment';
 import { useProfile } from '@/hooks/useProfile';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
@@ -30,15 +28,14 @@ interface MomentTileProps {
 
 /** Fills its parent with a friend's moment, and opens its detail screen. */
 export function MomentTile({ moment, size, timeLabel, children }: MomentTileProps): ReactNode {
-  const navigation = useNavigation();
+  const openMoment = useOpenMoment();
   const ownerName = getDisplayName(useProfile(moment.ownerId));
-  const momentId = getMomentId(moment.ownerId, moment.localDate);
   const isLarge = size === 'large';
   const photoKey = isLarge && moment.mediaType === 'photo' ? moment.mediaKey : undefined;
   return (
     <Touchable
       aria-label={friendStrings.openMoment(ownerName, timeLabel, moment)}
-      onPress={() => navigation.navigate('MomentDetail', { momentId })}
+      onPress={() => openMoment(moment)}
       className={clsx(
         'flex-1 overflow-hidden bg-muted',
         isLarge ? 'rounded-[26px]' : 'rounded-button',
@@ -54,24 +51,17 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
       />
       <View className={clsx('flex-1 justify-between', isLarge ? 'p-3' : 'p-2')}>
         <View className="flex-row items-center">
-          {moment.durationMs !== null && (
-            <VideoMark durationMs={moment.durationMs} isLarge={isLarge} />
-          )}
+          {moment.durationMs !== null &&
+            (isLarge ? (
+              <VideoDurationBadge durationMs={moment.durationMs} />
+            ) : (
+              <VideoBadge size={24} />
+            ))}
           <View className="flex-1" />
           {moment.mood && <MoodArt mood={moment.mood} size={isLarge ? 32 : 24} />}
         </View>
         {children}
       </View>
     </Touchable>
-  );
-}
-
-function VideoMark({ durationMs, isLarge }: { durationMs: number; isLarge: boolean }): ReactNode {
-  return isLarge ? (
-    <MediaCapsule icon={Play} label={formatVideoDuration(durationMs)} />
-  ) : (
-    <View className="h-6 w-6 items-center justify-center rounded-full bg-black/55">
-      <Icon icon={Play} size={11} tone="onMedia" isFilled />
-    </View>
   );
 }

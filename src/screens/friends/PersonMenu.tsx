@@ -1,3 +1,4 @@
+import { USER_REPORT_REASONS } from '@fernday/domain';
 import { getDisplayName, personMenuStrings as strings } from '@fernday/strings';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -9,13 +10,14 @@ import { useFriendAction } from '@/components/friends/useFriendAction';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
+import { ReportSheet } from '@/components/ui/ReportSheet';
 import { useRelationship } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
-
-import { ReportSheet } from './ReportSheet';
+import { useServices } from '@/hooks/useServices';
 
 /** The button and sheets that remove, block or report a person. */
 export function PersonMenu({ userId }: { userId: string }): ReactNode {
+  const { repositories } = useServices();
   const name = getDisplayName(useProfile(userId));
   const relationship = useRelationship(userId);
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'block' | 'report' | null>(null);
@@ -81,7 +83,17 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         onConfirm={block.run}
         onClose={closeSheet}
       />
-      <ReportSheet isOpen={openSheet === 'report'} userId={userId} onClose={closeSheet} />
+      <ReportSheet
+        isOpen={openSheet === 'report'}
+        title={strings.reportTitle(name)}
+        body={strings.reportBody}
+        reasons={USER_REPORT_REASONS}
+        reasonNames={strings.reportReasons}
+        confirmLabel={strings.reportConfirm}
+        successMessage={strings.reported}
+        onSubmit={reason => repositories.friends.reportUser(userId, reason)}
+        onClose={closeSheet}
+      />
     </>
   );
 }

@@ -6,9 +6,11 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { RetryRow } from '@/components/ui/RetryRow';
 import { useBottomBar } from '@/hooks/useBottomBar';
 import { useTodayMoments } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
@@ -17,8 +19,6 @@ import { requireNetwork } from '@/lib/friends/requireNetwork';
 import { getStoryQueryKey } from '@/lib/friends/stories';
 import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
 
-import { RetryRow } from './RetryRow';
-import { ScrollableState } from './ScrollableState';
 import { EarlierTile, NewestTile, StorySkeleton } from './StoryTiles';
 
 const LIST_MARGIN = 12;
@@ -48,7 +48,7 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
 
   if (!newestMoment) {
     return (
-      <ScrollableState>
+      <ScreenScrollView>
         {story.isPending && (
           <View style={{ paddingHorizontal: LIST_MARGIN }}>
             <StorySkeleton hasNewestTile />
@@ -56,7 +56,7 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
         )}
         {story.isError && <ErrorState error={story.error} onRetry={story.refetch} />}
         {story.isSuccess && <EmptyStory userId={userId} />}
-      </ScrollableState>
+      </ScreenScrollView>
     );
   }
   return (

@@ -1,7 +1,6 @@
 import { getMomentId, type Moment } from '@fernday/domain';
 import { formatTimeAgo, friendStrings, getShortName } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,6 +11,7 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { UnreachableState } from '@/components/ui/UnreachableState';
 import { useNow } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useTodayMoments } from '@/hooks/useFriends';
@@ -111,8 +111,7 @@ function NoMoments({ isServerReachable }: { isServerReachable: boolean }): React
       body={friendStrings.quietBody}
     />
   ) : (
-    <EmptyState
-      art={<BadgedCharacterArt character="ghost" icon={CloudOff} />}
+    <UnreachableState
       title={friendStrings.todayUnavailableTitle}
       body={friendStrings.todayUnavailableBody}
     />

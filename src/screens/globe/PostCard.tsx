@@ -1,12 +1,11 @@
 import type { GlobePost } from '@fernday/domain';
 import { globeStrings, moodNames } from '@fernday/strings';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
+import { VideoBadge } from '@/components/moment/VideoBadges';
 import { MoodArt } from '@/components/ui/Artwork';
-import { Icon } from '@/components/ui/Icon';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Touchable } from '@/components/ui/Touchable';
@@ -23,11 +22,7 @@ export function PostCard({ post, onPress }: { post: GlobePost; onPress(): void }
       className={CARD_CLASS}
     >
       <MediaImage media={post} />
-      {mediaType === 'video' && (
-        <View className="absolute right-2 top-2 h-8 w-8 items-center justify-center rounded-full bg-black/55">
-          <Icon icon={Play} size={13} tone="onMedia" isFilled />
-        </View>
-      )}
+      {mediaType === 'video' && <VideoBadge size={32} className="absolute right-2 top-2" />}
       {mood && (
         <View className="absolute inset-x-2 bottom-2 flex-row">
           <MediaCapsule leading={<MoodArt mood={mood} size={22} />} label={moodNames[mood]} />

@@ -1,12 +1,12 @@
-import { commonStrings, getErrorMessage } from '@fernday/strings';
+import { getErrorMessage } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { RetryRow } from '@/components/ui/RetryRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { Text } from '@/components/ui/Text';
 import { useBottomBar } from '@/hooks/useBottomBar';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
@@ -27,11 +27,9 @@ export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
   }
   if (!posts?.length) {
     return (
-      <ScrollView contentContainerClassName="grow">
-        <View className="grow" style={{ paddingBottom: contentPadding }}>
-          {error ? <ErrorState error={error} onRetry={retry} /> : <GlobeEmptyState />}
-        </View>
-      </ScrollView>
+      <ScreenScrollView>
+        {error ? <ErrorState error={error} onRetry={retry} /> : <GlobeEmptyState />}
+      </ScreenScrollView>
     );
   }
   return (
@@ -64,11 +62,8 @@ function GridFooter({ error, isLoadingMore, retry }: PostPages): ReactNode {
   }
   return (
     error && (
-      <View className="items-center gap-3 px-6 pt-5">
-        <Text variant="caption" tone="muted" className="text-center">
-          {getErrorMessage(error)}
-        </Text>
-        <Button size="small" variant="tinted" label={commonStrings.retry} onPress={retry} />
+      <View className="px-2">
+        <RetryRow message={getErrorMessage(error)} onRetry={retry} />
       </View>
     )
   );

@@ -62,7 +62,7 @@ export function PostSheet({
           size="small"
           variant="neutral"
           icon={Flag}
-          label={globeStrings.report.action}
+          label={globeStrings.post.report}
           onPress={onReport}
         />
       </View>

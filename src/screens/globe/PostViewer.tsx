@@ -1,12 +1,13 @@
-import type { GlobePost } from '@fernday/domain';
+import { GLOBE_REPORT_REASONS, type GlobePost } from '@fernday/domain';
 import { globeStrings } from '@fernday/strings';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { ReportSheet } from '@/components/ui/ReportSheet';
 import { useToast } from '@/hooks/useToast';
 
 import { PostPager } from './PostPager';
 import { PostSheet } from './PostSheet';
-import { ReportSheet } from './ReportSheet';
+import { useReportPost } from './useReports';
 
 interface PostViewerProps {
   /** The posts that the arrows step through. */
@@ -25,6 +26,7 @@ export function PostViewer({
   onShowArea,
 }: PostViewerProps): ReactNode {
   const { showToast } = useToast();
+  const reportPost = useReportPost();
   const [isReporting, setIsReporting] = useState(false);
   const index = posts.findIndex(({ id }) => id === selectedPostId);
   const selectedPost = posts[index];
@@ -62,7 +64,13 @@ export function PostViewer({
           onReport={openReport}
           onClose={() => onSelect(null)}
         />
-        <ReportSheet isOpen={isReporting} postId={post.id} onClose={() => setIsReporting(false)} />
+        <ReportSheet
+          isOpen={isReporting}
+          {...globeStrings.reportSheet}
+          reasons={GLOBE_REPORT_REASONS}
+          onSubmit={reason => reportPost(post.id, reason)}
+          onClose={() => setIsReporting(false)}
+        />
       </>
     )
   );

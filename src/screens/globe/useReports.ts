@@ -1,22 +1,11 @@
 import type { GlobeReportReason } from '@fernday/domain';
-import {
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  useQueryClient,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useIsScreenVisible } from '@/hooks/useDeviceState';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 
 const QUERY_KEY = ['globe', 'reportedPostIds'];
-
-interface Report {
-  postId: string;
-  reason: GlobeReportReason;
-}
 
 /** Refetches whenever the screen appears, because the user's other phone may have added a report. */
 export function useReportedPostIds(): UseQueryResult<string[]> {
@@ -30,15 +19,13 @@ export function useReportedPostIds(): UseQueryResult<string[]> {
   });
 }
 
-export function useReportPost(): UseMutationResult<void, Error, Report> {
+export function useReportPost(): (postId: string, reason: GlobeReportReason) => Promise<void> {
   const { globe } = useServices().repositories;
   const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: ({ postId, reason }: Report) => globe.reportPost(postId, reason),
-    async onSuccess(_, { postId }) {
-      // A request that began before the report would bring the post back.
-      await queryClient.cancelQueries({ queryKey: QUERY_KEY });
-      queryClient.setQueryData<string[]>(QUERY_KEY, postIds => postIds?.concat(postId));
-    },
-  });
+  return async (postId, reason) => {
+    await globe.reportPost(postId, reason);
+    // A request that began before the report would bring the post back.
+    await queryClient.cancelQueries({ queryKey: QUERY_KEY });
+    queryClient.setQueryData<string[]>(QUERY_KEY, postIds => postIds?.concat(postId));
+  };
 }

@@ -3,29 +3,27 @@ import { historyStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
 import Camera from 'lucide-react-native/icons/camera';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
+import { UnreachableState } from '@/components/ui/UnreachableState';
 import { useToday } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useJournalSummary } from '@/hooks/useJournal';
 import { useSession } from '@/hooks/useSession';
 
-import { CalendarScrollView } from './CalendarScrollView';
 import { MonthSkeleton } from './MonthPage';
 
 /** The phone has no moments. The account is called empty only after a restore confirms it. */
 export function EmptyCalendar(): ReactNode {
   const { isRestoring } = useJournalSummary();
   return (
-    <CalendarScrollView>
-      {isRestoring ? <RestoreStatus /> : <FirstMomentPrompt />}
-    </CalendarScrollView>
+    <ScreenScrollView>{isRestoring ? <RestoreStatus /> : <FirstMomentPrompt />}</ScreenScrollView>
   );
 }
 
@@ -36,8 +34,7 @@ function RestoreStatus(): ReactNode {
   const isOnline = useIsOnline();
   if (!isOnline) {
     return (
-      <EmptyState
-        art={<BadgedCharacterArt character="penguin" icon={CloudOff} />}
+      <UnreachableState
         title={historyStrings.restorePausedTitle}
         body={historyStrings.restorePausedBody}
       />

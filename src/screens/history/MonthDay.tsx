@@ -3,12 +3,12 @@ import { historyStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import Camera from 'lucide-react-native/icons/camera';
-import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
+import { VideoBadge } from '@/components/moment/VideoBadges';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
@@ -19,9 +19,6 @@ import { getDayOfMonth } from '@/lib/history/calendarDates';
 import { formatDayLabel } from '@/lib/history/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
-
-const MARK_CLASS =
-  'absolute bottom-0.5 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/60';
 
 interface MonthDayProps {
   localDate: LocalDate;
@@ -73,14 +70,12 @@ function KeptDay({ entry, label, isToday }: KeptDayProps): ReactNode {
         />
         <DayNumber localDate={localDate} tone="onMedia" />
         {syncStatus.kind !== 'saved' && (
-          <View className={clsx(MARK_CLASS, 'left-0.5')}>
+          <View className="absolute bottom-0.5 left-0.5 h-[18px] w-[18px] items-center justify-center rounded-full bg-black/55">
             <Icon icon={SYNC_STATUS_ICONS[syncStatus.kind]} size={12} tone="onMedia" />
           </View>
         )}
         {mediaType === 'video' && (
-          <View className={clsx(MARK_CLASS, 'right-0.5')}>
-            <Icon icon={Play} size={9} tone="onMedia" isFilled />
-          </View>
+          <VideoBadge size={18} className="absolute bottom-0.5 right-0.5" />
         )}
       </View>
       {isToday && <TodayRing />}

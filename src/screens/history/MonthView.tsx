@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { MonthPicker } from '@/components/history/MonthPicker';
 import { PeriodStepper } from '@/components/history/PeriodStepper';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Pager } from '@/components/ui/Pager';
 import { useMonthRange } from '@/hooks/useMonthRange';
 import { getMonthIndex } from '@/lib/history/calendarDates';
 
-import { CalendarScrollView } from './CalendarScrollView';
 import { MonthPage } from './MonthPage';
 import { MonthTitle } from './MonthTitle';
-import { Pager } from './Pager';
 
 interface MonthViewProps {
   monthKey: MonthKey;
@@ -22,7 +22,7 @@ export function MonthView({ monthKey, onChange }: MonthViewProps): ReactNode {
   const monthIndex = getMonthIndex(monthKey);
   const getPageKey = (index: number): MonthKey => addMonthsToKey(monthKey, index - monthIndex);
   return (
-    <CalendarScrollView>
+    <ScreenScrollView>
       <View className="px-5">
         <PeriodStepper
           unit="month"
@@ -42,6 +42,6 @@ export function MonthView({ monthKey, onChange }: MonthViewProps): ReactNode {
         onChange={index => onChange(getPageKey(index))}
         renderPage={index => <MonthPage monthKey={getPageKey(index)} />}
       />
-    </CalendarScrollView>
+    </ScreenScrollView>
   );
 }

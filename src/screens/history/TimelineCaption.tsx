@@ -1,5 +1,4 @@
-import { getEffectiveVisibility, getLocalTime } from '@fernday/domain';
-import { formatLocalDate, formatLocalTime, visibilityNames } from '@fernday/strings';
+import { formatLocalDate, visibilityNames } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,15 +6,14 @@ import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useClock';
-import { useIs24HourClock } from '@/hooks/useLocale';
+import { useCaptureTime } from '@/hooks/useCaptureTime';
+import { useEffectiveVisibility } from '@/hooks/useClock';
 import { getDayOfMonth } from '@/lib/history/calendarDates';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
-  const is24Hour = useIs24HourClock();
-  const visibility = getEffectiveVisibility(entry, useNow());
-  const captureTime = getLocalTime(new Date(entry.capturedAt), entry.timeZone);
+  const visibility = useEffectiveVisibility(entry);
+  const captureTime = useCaptureTime(entry);
   return (
     <View className="min-h-[60px] flex-row items-center gap-3 px-2 pb-1 pt-2.5">
       <View className="min-w-8 items-center">
@@ -36,7 +34,7 @@ export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
         <View className="flex-row items-center gap-1">
           <Icon icon={VISIBILITY_ICONS[visibility]} size={12} tone="muted" />
           <Text variant="caption" tone="muted" className="shrink">
-            {`${visibilityNames[visibility]} · ${formatLocalTime(captureTime, is24Hour)}`}
+            {`${visibilityNames[visibility]} · ${captureTime}`}
           </Text>
         </View>
       </View>

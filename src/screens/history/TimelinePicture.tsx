@@ -1,12 +1,11 @@
-import { formatVideoDuration, syncStrings } from '@fernday/strings';
-import Play from 'lucide-react-native/icons/play';
+import { syncStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
-import { Icon } from '@/components/ui/Icon';
+import { VideoDurationBadge } from '@/components/moment/VideoBadges';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -28,16 +27,7 @@ export function TimelinePicture({ entry }: { entry: JournalEntry }): ReactNode {
             label={syncStrings.status[syncStatus.kind]}
           />
         )}
-        {durationMs !== null && (
-          <MediaCapsule
-            leading={
-              <View className="pl-1.5">
-                <Icon icon={Play} size={12} tone="onMedia" isFilled />
-              </View>
-            }
-            label={formatVideoDuration(durationMs)}
-          />
-        )}
+        {durationMs !== null && <VideoDurationBadge durationMs={durationMs} />}
       </View>
     </View>
   );

@@ -40,6 +40,16 @@ it('shows times on a 12-hour clock when the phone does', async () => {
   expect(screen.getByLabelText(/rain all day/)).toHaveTextContent(/Only me · 9:00 AM/);
 });
 
+it('shows a capture time in the phone’s zone when the phone lacks the capture zone', async () => {
+  const services = createTestServices();
+  const moment = services.server.seedMoment({ localDate: '2027-03-04', note: 'New zone' });
+  services.server.saveMoment({ ...moment, timeZone: 'America/Future_City' });
+
+  await openTimeline(services);
+
+  expect(screen.getByLabelText(/New zone/)).toHaveTextContent(/Only me · 09:00/);
+});
+
 describe('search without a network', () => {
   beforeEach(async () => {
     const { network } = await openTimeline();

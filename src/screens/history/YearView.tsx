@@ -4,12 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { YearStepper } from '@/components/history/YearStepper';
+import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
+import { Pager } from '@/components/ui/Pager';
 import { useJournalMonths } from '@/hooks/useJournal';
 import { useMonthRange } from '@/hooks/useMonthRange';
 import { getYear, listYearMonthKeys } from '@/lib/history/calendarDates';
 
-import { CalendarScrollView } from './CalendarScrollView';
-import { Pager } from './Pager';
 import { YearMonth } from './YearMonth';
 
 interface YearViewProps {
@@ -22,7 +22,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
   const [year, setYear] = useState(initialYear);
   const caption = useDaysKeptCaption(year);
   return (
-    <CalendarScrollView>
+    <ScreenScrollView>
       <View className="px-5">
         <YearStepper year={year} caption={caption} onChange={setYear} />
       </View>
@@ -39,7 +39,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
           </View>
         )}
       />
-    </CalendarScrollView>
+    </ScreenScrollView>
   );
 }
 

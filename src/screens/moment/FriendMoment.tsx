@@ -1,15 +1,15 @@
 import type { Moment } from '@fernday/domain';
 import { commonStrings, formatFullDate, momentStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 
 import { BackButton } from '@/components/layout/BackButton';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { BottomFade } from '@/components/layout/BottomFade';
 import { Avatar } from '@/components/profile/Avatar';
-import { BadgedCharacterArt } from '@/components/ui/Artwork';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { Touchable } from '@/components/ui/Touchable';
+import { UnreachableState } from '@/components/ui/UnreachableState';
+import { useCaptureTime } from '@/hooks/useCaptureTime';
 import { useToday } from '@/hooks/useClock';
 import { useProfile } from '@/hooks/useProfile';
 import { useSharedMoment } from '@/hooks/useSharedMoment';
@@ -18,7 +18,6 @@ import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
 import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
 import { MomentSummary } from './MomentSummary';
-import { useCaptureTime } from './useCaptureTime';
 
 export function FriendMoment({ momentId }: { momentId: string }): ReactNode {
   const state = useSharedMoment(momentId);
@@ -28,12 +27,9 @@ export function FriendMoment({ momentId }: { momentId: string }): ReactNode {
       {state.status === 'loading' && <MomentSkeleton />}
       {state.status === 'gone' && <MomentUnavailable />}
       {state.status === 'offline' && (
-        <EmptyState
-          art={<BadgedCharacterArt character="ghost" icon={CloudOff} />}
-          title={commonStrings.offline}
-          body={momentStrings.detail.offlineBody}
-        />
+        <UnreachableState title={commonStrings.offline} body={momentStrings.detail.offlineBody} />
       )}
+      <BottomFade />
       <BottomBar>
         <BackButton />
       </BottomBar>

@@ -12,7 +12,7 @@ const WITH_FRIEND = { user: { friendIds: ['ben'] } };
 
 function swipePage(translationX: number) {
   return runAndSettle(() =>
-    fireGestureHandler(getByGestureTestId('day-pager'), [{ translationX, velocityX: 0 }]),
+    fireGestureHandler(getByGestureTestId('pager'), [{ translationX, velocityX: 0 }]),
   );
 }
 
@@ -125,6 +125,16 @@ describe('swiping', () => {
     await swipePage(200);
 
     expect(screen.getByRole('heading', { name: 'Saturday 15 August 2026' })).toBeOnTheScreen();
+  });
+
+  it('returns to the later moment with the arrow', async () => {
+    const { server } = await renderMomentDetail(SEALED_MOMENT);
+    await runAndSettle(() => server.seedMoment({ localDate: '2026-08-15' }));
+    await swipePage(200);
+
+    await pressButton('Later moment');
+
+    expect(screen.getByRole('heading', { name: 'Sunday 17 January' })).toBeOnTheScreen();
   });
 
   it('stops at the latest moment', async () => {

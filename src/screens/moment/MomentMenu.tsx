@@ -1,4 +1,4 @@
-import { commonStrings, formatFullDate, momentStrings, syncStrings } from '@fernday/strings';
+import { formatFullDate, momentStrings, syncStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import Download from 'lucide-react-native/icons/download';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -14,6 +14,7 @@ import { GlassButton } from '@/components/ui/GlassButton';
 import { useIsSealed, useToday } from '@/hooks/useClock';
 import { useMediaSharing } from '@/hooks/useMediaSharing';
 import { useSession, useUser } from '@/hooks/useSession';
+import { useSetDateHidden } from '@/hooks/useSetDateHidden';
 import { useToast } from '@/hooks/useToast';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -77,23 +78,12 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
 }
 
 function useHideAction({ localDate }: JournalEntry): SheetAction {
-  const { updateUser } = useSession();
-  const { showToast, showErrorToast } = useToast();
+  const setDateHidden = useSetDateHidden();
   const isHidden = useUser().hiddenDates.includes(localDate);
-
-  function setHidden(shouldHide: boolean): void {
-    updateUser({ kind: 'hidden-date', localDate, isHidden: shouldHide }).catch(showErrorToast);
-  }
 
   return {
     label: isHidden ? strings.unhide : strings.hide,
     icon: isHidden ? Eye : EyeOff,
-    onPress() {
-      setHidden(!isHidden);
-      showToast(isHidden ? strings.unhidden : strings.hidden, {
-        label: commonStrings.undo,
-        onPress: () => setHidden(isHidden),
-      });
-    },
+    onPress: () => setDateHidden(localDate, !isHidden),
   };
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { MomentEditor } from '@/components/editor/MomentEditor';
 import { SyncNotice } from '@/components/moment/SyncNotice';
+import { useCaptureTime } from '@/hooks/useCaptureTime';
 import { useIsSealed, useToday } from '@/hooks/useClock';
 import { useJournalEntry, useJournalSummary } from '@/hooks/useJournal';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
@@ -13,7 +14,6 @@ import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
 import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
 import { MomentSummary } from './MomentSummary';
-import { useCaptureTime } from './useCaptureTime';
 
 interface PageProps {
   isCurrent: boolean;
@@ -41,12 +41,13 @@ function EntryPage({
   const isSealed = useIsSealed(entry);
   const captureTime = useCaptureTime(entry);
   const isSettled = isSealed && entry.syncStatus.kind === 'saved';
+  const sealedPanelKind = entry.syncStatus.kind === 'local-only' ? 'summaryWithNotice' : 'summary';
   return (
     <MomentPage
       moment={entry}
       syncStatus={isSettled ? undefined : entry.syncStatus}
       isCurrent={isCurrent}
-      panelKind={isSealed ? 'summary' : 'editor'}
+      panelKind={isSealed ? sealedPanelKind : 'editor'}
     >
       <MomentHeading
         title={formatFullDate(entry.localDate, today)}

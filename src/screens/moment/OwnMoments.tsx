@@ -7,12 +7,13 @@ import { type ReactNode, useState } from 'react';
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { BackButton } from '@/components/layout/BackButton';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { BottomFade } from '@/components/layout/BottomFade';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
+import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { useJournalEntry } from '@/hooks/useJournal';
 
-import { DayPager, type PageStep } from './DayPager';
 import { MomentMenu } from './MomentMenu';
 import { OwnMomentPage } from './OwnMomentPage';
 import { useAdjacentDates } from './useAdjacentDates';
@@ -23,27 +24,44 @@ export function OwnMoments({ initialDate }: { initialDate: LocalDate }): ReactNo
   const { earlierDate, laterDate } = useAdjacentDates(localDate);
   const { noteSheet, editNote } = useNoteSheet();
 
-  function stepPage(step: PageStep): void {
-    const nextDate = step === -1 ? earlierDate : laterDate;
-    if (nextDate !== null) {
-      setPage({ localDate: nextDate, pageIndex: pageIndex + step });
+  const datesByIndex = {
+    [pageIndex - 1]: earlierDate,
+    [pageIndex]: localDate,
+    [pageIndex + 1]: laterDate,
+  };
+
+  function showPage(index: number): void {
+    const date = datesByIndex[index];
+    if (date) {
+      setPage({ localDate: date, pageIndex: index });
     }
+  }
+
+  function renderPage(index: number): ReactNode {
+    const date = datesByIndex[index];
+    return (
+      date && (
+        <OwnMomentPage
+          key={date}
+          localDate={date}
+          isCurrent={index === pageIndex}
+          onEditNote={editNote}
+        />
+      )
+    );
   }
 
   return (
     <>
-      <DayPager
-        dates={[earlierDate, localDate, laterDate]}
-        pageIndex={pageIndex}
-        renderPage={pageDate => (
-          <OwnMomentPage
-            localDate={pageDate}
-            isCurrent={pageDate === localDate}
-            onEditNote={editNote}
-          />
-        )}
-        onStep={stepPage}
+      <Pager
+        index={pageIndex}
+        minIndex={earlierDate === null ? pageIndex : pageIndex - 1}
+        maxIndex={laterDate === null ? pageIndex : pageIndex + 1}
+        preloadsNeighbors
+        onChange={showPage}
+        renderPage={renderPage}
       />
+      <BottomFade />
       <BottomBar className="justify-between">
         <BackButton />
         {entry && (earlierDate !== null || laterDate !== null) && (
@@ -52,7 +70,7 @@ export function OwnMoments({ initialDate }: { initialDate: LocalDate }): ReactNo
               icon={ArrowLeft}
               label={momentStrings.detail.previous}
               isDisabled={earlierDate === null}
-              onPress={() => stepPage(-1)}
+              onPress={() => showPage(pageIndex - 1)}
             />
             <Text
               aria-hidden
@@ -66,7 +84,7 @@ export function OwnMoments({ initialDate }: { initialDate: LocalDate }): ReactNo
               icon={ArrowRight}
               label={momentStrings.detail.next}
               isDisabled={laterDate === null}
-              onPress={() => stepPage(1)}
+              onPress={() => showPage(pageIndex + 1)}
             />
           </GlassPanel>
         )}

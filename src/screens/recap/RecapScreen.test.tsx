@@ -2,6 +2,7 @@ import { AppError, type Moment } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { neverSettle } from '@/lib/journal/testing/testPhone';
 import { openCalendar } from '@/screens/history/testing/openCalendar';
 import { createTestServices } from '@/testing/createTestServices';
 import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
@@ -49,6 +50,15 @@ describe('content', () => {
 
     expect(screen.getByText('These are all “Only me”')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share poster' })).toBeDisabled();
+  });
+
+  it('says that moments may be missing during a restore', async () => {
+    const services = createTestServices();
+    jest.spyOn(services.repositories.moments, 'listMoments').mockImplementation(neverSettle);
+
+    await openRecap([SHARED_PHOTO], services);
+
+    expect(screen.getByText('Still restoring your moments')).toBeOnTheScreen();
   });
 
   it('steps back as far as the first year', async () => {
@@ -110,6 +120,19 @@ describe('images', () => {
 
     expect(screen.getByText('1 picture didn’t load')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share poster' })).toBeEnabled();
+  });
+
+  it('fetches a missing image on "Try again"', async () => {
+    const { repositories } = await openRecap([{ localDate: '2027-02-10' }, SHARED_PHOTO]);
+    const getUrl = jest
+      .spyOn(repositories.media, 'getUrl')
+      .mockRejectedValue(new AppError('unreachable', 'The server did not respond'));
+    await pressButton('Previous month');
+    getUrl.mockRestore();
+
+    await pressButton('Try again');
+
+    expect(screen.getByTestId('poster-image')).toBeOnTheScreen();
   });
 
   it('fetches a missing image after a reconnect', async () => {

@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { usePreference } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 import { type Accent, ACCENTS } from '@/theme/palettes';
@@ -35,10 +34,7 @@ export function AppearanceRow(): ReactNode {
         value={strings.accentNames[selectedAccent]}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet isOpen={isSheetOpen} title={strings.title} onClose={closeSheet}>
-        <Text tone="muted" className="-mt-2">
-          {strings.hint}
-        </Text>
+      <Sheet isOpen={isSheetOpen} title={strings.title} body={strings.hint} onClose={closeSheet}>
         <View role="radiogroup" aria-label={strings.title} className="flex-row gap-2">
           {ACCENTS.map(accent => (
             <AccentOption

@@ -8,10 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useSession';
-
-import { useUpdateUser } from './useUpdateUser';
+import { useUpdateUser } from '@/hooks/useUpdateUser';
 
 const strings = settingsStrings.defaultVisibility;
 
@@ -34,10 +32,12 @@ export function DefaultVisibilityRow(): ReactNode {
         value={visibilityNames[defaultVisibility]}
         onPress={() => setIsSheetOpen(true)}
       />
-      <Sheet isOpen={isSheetOpen} title={strings.title} onClose={() => setIsSheetOpen(false)}>
-        <Text tone="muted" className="-mt-2">
-          {strings.hint}
-        </Text>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={strings.title}
+        body={strings.hint}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <View role="radiogroup" aria-label={strings.title} className="gap-2">
           {DEFAULT_VISIBILITIES.map(visibility => (
             <RadioCard

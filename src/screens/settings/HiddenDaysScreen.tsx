@@ -1,5 +1,4 @@
-import type { LocalDate } from '@fernday/domain';
-import { commonStrings, hiddenDaysStrings, momentStrings } from '@fernday/strings';
+import { hiddenDaysStrings } from '@fernday/strings';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactNode } from 'react';
 
@@ -10,25 +9,15 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useSetDateHidden } from '@/hooks/useSetDateHidden';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { HiddenDayRow } from './HiddenDayRow';
-import { useUpdateUser } from './useUpdateUser';
 
 export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>): ReactNode {
   const { hiddenDates } = useUser();
-  const { showToast } = useToast();
-  const updateUser = useUpdateUser();
+  const setDateHidden = useSetDateHidden();
   const datesNewestFirst = [...hiddenDates].sort().reverse();
-
-  function unhideDate(localDate: LocalDate): void {
-    updateUser({ kind: 'hidden-date', localDate, isHidden: false });
-    showToast(momentStrings.detail.unhidden, {
-      label: commonStrings.undo,
-      onPress: () => updateUser({ kind: 'hidden-date', localDate, isHidden: true }),
-    });
-  }
 
   return (
     <StackScreen title={hiddenDaysStrings.title}>
@@ -54,7 +43,7 @@ export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>):
               <HiddenDayRow
                 key={localDate}
                 localDate={localDate}
-                onUnhide={() => unhideDate(localDate)}
+                onUnhide={() => setDateHidden(localDate, false)}
               />
             ))}
           </ListGroup>

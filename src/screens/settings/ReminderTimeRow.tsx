@@ -5,7 +5,6 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { Text } from '@/components/ui/Text';
 import { useIs24HourClock } from '@/hooks/useLocale';
 import { useServices } from '@/hooks/useServices';
 import { useTheme } from '@/hooks/useTheme';
@@ -43,10 +42,14 @@ export function ReminderTimeRow({ time, onChange }: ReminderTimeRowProps): React
         value={formatLocalTime(time, is24Hour)}
         onPress={openSheet}
       />
-      <Sheet isOpen={isSheetOpen} title={strings.time} onClose={() => setIsSheetOpen(false)}>
-        <Text tone="muted" className="-mt-2">
-          {strings.timeHint}
-        </Text>
+      <Sheet
+        isOpen={isSheetOpen}
+        title={strings.time}
+        body={strings.timeHint}
+        // A drag on the iOS picker's wheel would also move the sheet.
+        isSwipeEnabled={false}
+        onClose={() => setIsSheetOpen(false)}
+      >
         <TimePicker
           value={selectedTime}
           is24Hour={is24Hour}

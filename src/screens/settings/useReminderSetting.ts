@@ -5,8 +5,7 @@ import { usePermission } from '@/hooks/usePermission';
 import { useServices } from '@/hooks/useServices';
 import { useUser } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-
-import { useUpdateUser } from './useUpdateUser';
+import { useUpdateUser } from '@/hooks/useUpdateUser';
 
 interface ReminderSetting {
   /** The `HH:MM` at which a reminder is delivered. Null when it is off or not permitted. */

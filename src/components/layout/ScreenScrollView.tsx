@@ -3,8 +3,8 @@ import { ScrollView, View } from 'react-native';
 
 import { useBottomBar } from '@/hooks/useBottomBar';
 
-/** Fills the space below the view switch, and scrolls its content clear of the tab bar. */
-export function CalendarScrollView({ children }: { children: ReactNode }): ReactNode {
+/** Fills the free space of a screen, and scrolls its content clear of the bottom bar. */
+export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {
   const { contentPadding } = useBottomBar();
   return (
     <ScrollView contentContainerClassName="grow">

@@ -24,15 +24,21 @@ interface PagerProps {
   index: number;
   minIndex: number;
   maxIndex: number;
+  /** Mounts both neighbours ahead of a swipe, which downloads their thumbnails. */
+  preloadsNeighbors?: boolean;
   onChange(index: number): void;
   renderPage(index: number): ReactNode;
 }
 
-/**
- * Swipes between screen-wide pages. It mounts the current page and at most one other, where a
- * paging list would mount both neighbours ahead of time and download their thumbnails.
- */
-export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: PagerProps): ReactNode {
+/** Swipes between screen-wide pages. By default a second page mounts only when it slides. */
+export function Pager({
+  index,
+  minIndex,
+  maxIndex,
+  preloadsNeighbors = false,
+  onChange,
+  renderPage,
+}: PagerProps): ReactNode {
   const { width } = useSafeAreaFrame();
   const position = useSharedValue(index);
   const [renderedIndex, setRenderedIndex] = useState(index);
@@ -50,6 +56,9 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
 
   const previousIndex = Math.max(index - 1, minIndex);
   const nextIndex = Math.min(index + 1, maxIndex);
+  const mountedIndexes = preloadsNeighbors
+    ? [previousIndex, index, nextIndex]
+    : [secondaryIndex, index];
   const panGesture = usePanGesture({
     testID: 'pager',
     activeOffsetX: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
@@ -71,8 +80,8 @@ export function Pager({ index, minIndex, maxIndex, onChange, renderPage }: Pager
 
   return (
     <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} className="grow overflow-hidden">
-        {[...new Set([secondaryIndex, index])].map(pageIndex => (
+      <View collapsable={false} className="shrink grow overflow-hidden">
+        {[...new Set(mountedIndexes)].map(pageIndex => (
           <Page
             key={pageIndex}
             index={pageIndex}
@@ -102,7 +111,7 @@ function Page({ index, isCurrent, position, children }: PageProps): ReactNode {
   return (
     <Animated.View
       aria-hidden={!isCurrent}
-      style={[!isCurrent && styles.secondaryPage, animatedStyle]}
+      style={[isCurrent ? styles.currentPage : styles.secondaryPage, animatedStyle]}
     >
       {children}
     </Animated.View>
@@ -110,5 +119,6 @@ function Page({ index, isCurrent, position, children }: PageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  secondaryPage: { position: 'absolute', top: 0, width: '100%', pointerEvents: 'none' },
+  currentPage: { flexGrow: 1, flexShrink: 1 },
+  secondaryPage: { position: 'absolute', width: '100%', height: '100%', pointerEvents: 'none' },
 });

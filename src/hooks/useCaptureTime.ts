@@ -1,17 +1,14 @@
 import { getLocalTime, isValidTimeZone, type Moment } from '@fernday/domain';
 import { formatLocalTime } from '@fernday/strings';
 
-import { useTimeZone } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
+import { useTimeZone } from './useClock';
+import { useIs24HourClock } from './useLocale';
 
 /** Returns the time of day at which the moment was captured, on its owner's clock. */
 export function useCaptureTime({ capturedAt, timeZone }: Moment): string {
-  const { locale } = useServices();
+  const is24Hour = useIs24HourClock();
   const phoneTimeZone = useTimeZone();
-  // A friend's phone can have a time zone that this phone's zone data lacks.
+  // The capturing phone can have a time zone that this phone's zone data lacks.
   const knownTimeZone = isValidTimeZone(timeZone) ? timeZone : phoneTimeZone;
-  return formatLocalTime(
-    getLocalTime(new Date(capturedAt), knownTimeZone),
-    locale.uses24HourClock(),
-  );
+  return formatLocalTime(getLocalTime(new Date(capturedAt), knownTimeZone), is24Hour);
 }

@@ -1,6 +1,7 @@
-import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import type { UserChange } from '@/lib/session/userChanges';
+
+import { useSession } from './useSession';
+import { useToast } from './useToast';
 
 /** Returns a function that queues a change, and shows a toast when it cannot be stored. */
 export function useUpdateUser(): (change: UserChange) => void {

@@ -2,8 +2,8 @@ import { commonStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { Button } from './Button';
+import { Text } from './Text';
 
 /** Reports that one part of a screen failed to load. */
 export function RetryRow({ message, onRetry }: { message: string; onRetry(): void }): ReactNode {
