@@ -8,10 +8,13 @@ import { Text } from '@/components/ui/Text';
 
 import type { SaveFailure } from './useCaptureSaving';
 
-/** Unlike a toast, it keeps the capture while the user leaves the app to free some space. */
+/**
+ * Keeps the capture while the user leaves the app to free some space. Only its buttons close it, so
+ * that a stray tap or the back button cannot discard the capture.
+ */
 export function FailedCaptureSheet({ failure }: { failure: SaveFailure }): ReactNode {
   return (
-    <Sheet isOpen title={todayStrings.saveFailed} onClose={failure.discard}>
+    <Sheet isOpen title={todayStrings.saveFailed} isSwipeEnabled={false} onClose={() => {}}>
       <Text role="alert" tone="muted" className="-mt-2">
         {getErrorMessage(failure.error)}
       </Text>
