@@ -1,7 +1,7 @@
 const ES_MODULE_PACKAGES =
   'compress-commons|crc32-stream|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|uuid|yocto-queue|zip-stream';
 const REACT_NATIVE_PACKAGES =
-  '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary|@?firebase';
+  '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary';
 
 const nodeProject = {
   testEnvironment: 'node',

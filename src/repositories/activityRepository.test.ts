@@ -1,4 +1,4 @@
-import type { Activity } from '@fernday/domain';
+import { type Activity, ACTIVITY_PAGE_SIZE } from '@fernday/domain';
 
 import { buildActivity } from '@/testing/fakeFriendServer';
 
@@ -6,11 +6,7 @@ import { toDocumentData } from '../../functions/src/testing/documentBuilders';
 import { createUser } from '../../functions/src/testing/factories';
 import { setUpTestBackend } from '../../functions/src/testing/testBackend';
 import { setUpTestClients } from '../../functions/src/testing/testClients';
-import {
-  ACTIVITY_PAGE_SIZE,
-  type ActivityRepository,
-  createActivityRepository,
-} from './activityRepository';
+import { type ActivityRepository, createActivityRepository } from './activityRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 
 const backend = setUpTestBackend();

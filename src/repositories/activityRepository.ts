@@ -1,4 +1,4 @@
-import { type Activity, activitySchema } from '@fernday/domain';
+import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema } from '@fernday/domain';
 import {
   collection,
   doc,
@@ -17,8 +17,6 @@ import type { Unsubscribe } from '@/platform/subscription';
 import type { FirebaseClients } from './firebaseClients';
 import { commitTransaction, fetchDocuments } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
-
-export const ACTIVITY_PAGE_SIZE = 20;
 
 export interface ActivityRepository {
   /** Reports the latest `maxCount` items, newest first. */

@@ -1,4 +1,10 @@
-import { addLocalDays, HOUR_MS, MAX_FRIEND_COUNT, type Moment } from '@fernday/domain';
+import {
+  addLocalDays,
+  HOUR_MS,
+  MAX_FRIEND_COUNT,
+  type Moment,
+  STORY_PAGE_SIZE,
+} from '@fernday/domain';
 import { disableNetwork } from 'firebase/firestore';
 
 import { createMoment, createUser } from '../../functions/src/testing/factories';
@@ -8,7 +14,6 @@ import type { FirebaseClients } from './firebaseClients';
 import {
   createSharedMomentRepository,
   type SharedMomentRepository,
-  STORY_PAGE_SIZE,
 } from './sharedMomentRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 

@@ -1,4 +1,10 @@
-import { AppError, type LocalDate, type Moment, momentSchema } from '@fernday/domain';
+import {
+  AppError,
+  type LocalDate,
+  type Moment,
+  momentSchema,
+  STORY_PAGE_SIZE,
+} from '@fernday/domain';
 import {
   collection,
   doc,
@@ -16,9 +22,6 @@ import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
 import { fetchDocuments } from './firestoreRequests';
 import { observeDocument, observeQuery, type Observer } from './snapshotObserver';
-
-/** The newest moment and six rows of three. */
-export const STORY_PAGE_SIZE = 19;
 
 const SHARED_VISIBILITIES = ['friends', 'globe'];
 

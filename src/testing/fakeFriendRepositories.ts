@@ -1,14 +1,19 @@
-import { AppError, DAY_MS, type Moment, type Person, type User } from '@fernday/domain';
+import {
+  ACTIVITY_PAGE_SIZE,
+  AppError,
+  DAY_MS,
+  type Moment,
+  type Person,
+  STORY_PAGE_SIZE,
+  type User,
+} from '@fernday/domain';
 
 import type { NetworkMonitor } from '@/platform/network';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
-import { ACTIVITY_PAGE_SIZE, type ActivityRepository } from '@/repositories/activityRepository';
+import type { ActivityRepository } from '@/repositories/activityRepository';
 import type { FriendRepository } from '@/repositories/friendRepository';
 import type { PushRepository } from '@/repositories/pushRepository';
-import {
-  type SharedMomentRepository,
-  STORY_PAGE_SIZE,
-} from '@/repositories/sharedMomentRepository';
+import type { SharedMomentRepository } from '@/repositories/sharedMomentRepository';
 import type { Observer } from '@/repositories/snapshotObserver';
 
 import { buildRequest, type FakeFriendServer } from './fakeFriendServer';

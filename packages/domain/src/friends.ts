@@ -7,6 +7,9 @@ import { normalizeIdentifier } from './text';
 import { handleSchema, type Profile } from './user';
 
 export const MAX_FRIEND_COUNT = 25;
+export const ACTIVITY_PAGE_SIZE = 20;
+/** The newest moment and six rows of three. */
+export const STORY_PAGE_SIZE = 19;
 
 /** Crockford's Base32, which leaves out the letters that are misread as digits. */
 export const INVITE_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

@@ -1,4 +1,5 @@
-import { ACTIVITY_PAGE_SIZE } from '@/repositories/activityRepository';
+import { ACTIVITY_PAGE_SIZE } from '@fernday/domain';
+
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { buildActivity } from '@/testing/fakeFriendServer';
 import { flushPromises } from '@/testing/flushPromises';

@@ -1,10 +1,9 @@
-import { type Activity, activitySchema } from '@fernday/domain';
+import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema } from '@fernday/domain';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { Unsubscribe } from '@/platform/subscription';
-import { ACTIVITY_PAGE_SIZE } from '@/repositories/activityRepository';
 
 import type { FriendServices } from './friendServices';
 import { openStoredValue, type ServerValue } from './storedValue';

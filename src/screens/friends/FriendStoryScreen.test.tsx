@@ -1,7 +1,6 @@
-import { addLocalDays, AppError } from '@fernday/domain';
+import { addLocalDays, AppError, STORY_PAGE_SIZE } from '@fernday/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
 import type { TestServices } from '@/testing/createTestServices';
 import { buildRequest } from '@/testing/fakeFriendServer';
 import { TEST_DATE } from '@/testing/momentFactory';

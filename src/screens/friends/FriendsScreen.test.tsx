@@ -1,9 +1,8 @@
-import { AppError } from '@fernday/domain';
+import { ACTIVITY_PAGE_SIZE, AppError } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { ACTIVITY_PAGE_SIZE } from '@/repositories/activityRepository';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildActivity, buildRequest } from '@/testing/fakeFriendServer';
 import {

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@fernday/domain';
+import { type LocalDate, STORY_PAGE_SIZE } from '@fernday/domain';
 import { getShortName, storyStrings } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
@@ -17,7 +17,6 @@ import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
 import { requireNetwork } from '@/lib/friends/requireNetwork';
 import { getStoryQueryKey } from '@/lib/friends/stories';
-import { STORY_PAGE_SIZE } from '@/repositories/sharedMomentRepository';
 
 import { EarlierTile, NewestTile, StorySkeleton } from './StoryTiles';
 
