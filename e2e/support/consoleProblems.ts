@@ -15,7 +15,7 @@ export interface ConsoleProblems {
   listUnexpectedMessages(): string[];
 }
 
-/** Collects console warnings, console errors and uncaught exceptions. */
+/** Collects console warnings, console errors, uncaught exceptions and missing images. */
 export function createConsoleProblems(): ConsoleProblems {
   const allowedPatterns = [...NETWORK_MESSAGE_PATTERNS];
   const messages: string[] = [];
@@ -23,6 +23,11 @@ export function createConsoleProblems(): ConsoleProblems {
   return {
     watchContext(context) {
       context.on('weberror', event => messages.push(event.error().stack ?? event.error().message));
+      context.on('response', response => {
+        if (response.request().resourceType() === 'image' && response.status() === 404) {
+          messages.push(`The image ${response.url()} does not exist`);
+        }
+      });
       context.on('console', message => {
         if (['warning', 'error'].includes(message.type())) {
           messages.push(message.text());

@@ -21,6 +21,8 @@ const STYLESHEET_PATH = 'global.css';
 const STATIC_DIRECTORIES_BY_URL = {
   '/': 'dev/preview/public',
   '/art': 'assets/art',
+  // The path under which Metro registers the app's images.
+  '/assets/assets/images': 'assets/images',
   '/fonts': 'node_modules/@fontsource-variable/inter/files',
   '/map-tiles': 'assets/map-tiles',
 };
