@@ -39,7 +39,8 @@ test('add a friend', async ({ backend, consoleProblems, openPhone }) => {
   await pressButton(phone, /^Cancel$/);
 
   await pressButton(phone, 'Enter an invite code');
-  await page.getByRole('textbox', { name: 'Code or link' }).fill('ABC');
+  // The field takes focus once its sheet has slid in.
+  await page.getByRole('dialog').locator('input:focus').fill('ABC');
   await pressButton(phone, 'Open invite');
   await saveScreenshots(phone, 'add-friend-code');
 });

@@ -4,6 +4,7 @@ import {
   createAccount,
   createFriendship,
   createMoment,
+  expect,
   getToday,
   type Phone,
   readAccount,
@@ -90,6 +91,7 @@ test('note', async ({ backend, openPhone }) => {
   const { page } = phone;
   const longNote = `${NOTE} `.repeat(5);
   await page.getByRole('button', { name: 'Add a note' }).click();
+  await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(longNote);
   await saveScreenshots(phone, 'note-sheet-too-long');
 
@@ -100,6 +102,7 @@ test('note', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'today-long-note');
 
   await page.getByRole('button', { name: 'Edit note' }).click();
+  await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(longNote);
   await phone.setTime(getInstant(addLocalDays(getToday(account), 1), '00:01', account.timeZone));
   await saveScreenshots(phone, 'note-sheet-sealed');

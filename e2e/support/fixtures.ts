@@ -1,4 +1,4 @@
-import { type BrowserContext, expect, test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 
 import { createSeedBackend, type SeedBackend } from '../../dev/seed/seedBackend';
 import { PORT_OFFSET } from './baseConfig';
@@ -23,15 +23,16 @@ export const test = baseTest.extend<TestFixtures, { backend: SeedBackend }>({
   },
 
   async openPhone({ browser, consoleProblems }, provide) {
-    const contexts: BrowserContext[] = [];
+    const phones: Phone[] = [];
 
     await provide(async (options = {}) => {
       const context = await createPhoneContext(browser, PORT_OFFSET, options);
-      contexts.push(context);
       consoleProblems.watchContext(context);
-      return launchApp(context, options.account);
+      const phone = await launchApp(context, options.account);
+      phones.push(phone);
+      return phone;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(phones.map(phone => phone.close()));
   },
 });

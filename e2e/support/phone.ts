@@ -14,6 +14,7 @@ export interface Phone {
   page: Page;
   /** Ends the app and starts it again, optionally from a `fernday://` URL. Stored data remains. */
   restart(launchUrl?: string): Promise<void>;
+  close(): Promise<void>;
   /** Signs in without the e-mailed code and waits for the tab bar. */
   signIn(account: Pick<Account, 'id'>): Promise<void>;
   updateSettings(settings: Partial<DeviceSettings>): Promise<void>;
@@ -40,6 +41,10 @@ export function createPhone(page: Page): Phone {
   const updateSettings = (settings: Partial<DeviceSettings>): Promise<void> =>
     page.evaluate(changes => void window.phone.device.settings.setState(changes), settings);
 
+  // `window.phone` is not set before the first start.
+  const disconnectFirestore = (): Promise<void> =>
+    page.evaluate(() => window.phone?.disconnectFirestore());
+
   return {
     page,
     updateSettings,
@@ -47,9 +52,15 @@ export function createPhone(page: Page): Phone {
 
     async restart(launchUrl) {
       const query = new URLSearchParams(launchUrl ? { [LAUNCH_URL_PARAMETER]: launchUrl } : {});
+      await disconnectFirestore();
       await page.goto(`/?${query}`);
       await page.getByTestId('app').waitFor();
       await page.getByTestId('splash-screen').waitFor({ state: 'hidden' });
+    },
+
+    async close() {
+      await disconnectFirestore();
+      await page.context().close();
     },
 
     async signIn({ id }) {

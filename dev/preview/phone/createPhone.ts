@@ -1,5 +1,6 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
+import { disableNetwork } from 'firebase/firestore';
 
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import { consoleLogger } from '@/platform/consoleLogger';
@@ -89,6 +90,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     widget,
     openApp,
     changePermission: (name, status) => changePermission(device, name, status),
+    disconnectFirestore: () => disableNetwork(clients.firestore),
     showHomeScreen: () => device.systemUi.setState({ foreground: 'home-screen' }),
 
     async signIn(userId) {
