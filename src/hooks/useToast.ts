@@ -11,6 +11,7 @@ export interface ToastController {
   showToast(message: string, action?: ToastAction): void;
   /** Shows the user's text for a thrown error. */
   showErrorToast(error: unknown): void;
+  dismissToast(): void;
 }
 
 export const ToastContext = createContext<ToastController | null>(null);

@@ -6,6 +6,7 @@ import { Keyboard } from 'react-native';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { useTheme } from '@/hooks/useTheme';
+import { useToast } from '@/hooks/useToast';
 
 import { useOverlayRegistration } from './OverlayHost';
 import { ThemeScope } from './ThemeScope';
@@ -22,9 +23,12 @@ interface OverlayProps {
 export function Overlay({ isOpen, label, onClose, children }: OverlayProps): ReactNode {
   const { colorScheme } = useTheme();
   const navigation = useContext(NavigationContext);
+  const { dismissToast } = useToast();
   const overlayId = useId();
   useBackButton(isOpen, onClose);
   useOverlayRegistration(isOpen);
+  // An earlier toast would cover the overlay's buttons.
+  useEffect(() => dismissToast(), [dismissToast]);
   useEffect(
     () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
     [isOpen, navigation, onClose],

@@ -25,6 +25,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [controller] = useState<ToastController>(() => ({
     showToast: (message, action) => setToast({ message, action }),
     showErrorToast: error => setToast({ message: getErrorMessage(error) }),
+    dismissToast: () => setToast(null),
   }));
 
   useEffect(() => {
@@ -43,7 +44,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
         behavior="padding"
         style={[PASS_THROUGH_STYLE, StyleSheet.absoluteFill, styles.layer]}
       >
-        {toast && <ToastView key={toast.message} {...toast} onDismiss={() => setToast(null)} />}
+        {toast && <ToastView key={toast.message} {...toast} onDismiss={controller.dismissToast} />}
       </KeyboardAvoidingView>
     </ToastContext>
   );

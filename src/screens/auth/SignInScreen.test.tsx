@@ -122,7 +122,7 @@ describe('SignInCodeScreen', () => {
 
     await runAndSettle(() => clock.advanceTime(SIGN_IN_CODE_RESEND_DELAY_MS - 1_000));
 
-    expect(screen.getByRole('button', { name: 'Send a new code in 1 s' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'New code in 1 s' })).toBeDisabled();
   });
 
   it('resends the code after 30 seconds', async () => {
