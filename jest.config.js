@@ -1,3 +1,8 @@
+const { availableParallelism } = require('node:os');
+
+const MAX_WORKER_COUNT = 6;
+const MIN_COVERAGE = { statements: 90 };
+
 const ES_MODULE_PACKAGES =
   'compress-commons|crc32-stream|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|uuid|yocto-queue|zip-stream';
 const REACT_NATIVE_PACKAGES =
@@ -15,6 +20,15 @@ const nodeProject = {
 };
 
 module.exports = {
+  collectCoverageFrom: ['{functions/src,packages,src/lib}/**/*.ts', '!**/testing/**'],
+  coverageReporters: ['text'],
+  coverageThreshold: {
+    './functions/src/': MIN_COVERAGE,
+    './packages/': MIN_COVERAGE,
+    './src/lib/': MIN_COVERAGE,
+  },
+  // The default leaves a two-core machine with one worker.
+  maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   // The first screen test of a cold run also transforms React Native.
   testTimeout: 120_000,
   projects: [

@@ -12,7 +12,6 @@ export function createFakeStorage(): FakeStorage {
     getItem: async key => items.get(key) ?? null,
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async key => void items.delete(key),
-    getMany: async keys => Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
     setMany: async entries => Object.entries(entries).forEach(entry => items.set(...entry)),
     removeMany: async keys => keys.forEach(key => items.delete(key)),
     getAllKeys: async () => [...items.keys()],
