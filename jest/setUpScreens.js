@@ -1,3 +1,4 @@
+/* global afterEach, beforeEach, jest */
 const { format } = require('node:util');
 const { injectData } = require('react-native-css-interop/dist/runtime/native/styles');
 
