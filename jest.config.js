@@ -47,7 +47,8 @@ module.exports = {
       fakeTimers: { enableGlobally: true },
       resolver: './jest/resolver.js',
       globalSetup: './jest/compileStyles.js',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      // UTCDateMini must extend the real Date: the Date of the fake timers cannot be subclassed.
+      setupFiles: ['@date-fns/utc/date/mini', 'react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./jest/setUpScreens.js'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns: [
