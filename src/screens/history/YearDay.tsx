@@ -61,7 +61,7 @@ function KeptDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): R
     >
       {/* The border keeps a night photo distinct from a missed day in dark mode. */}
       <View
-        className="flex-1 overflow-hidden rounded border-white/25 bg-primary dark:border-[0.5px]"
+        className="flex-1 overflow-hidden rounded border-white/10 bg-primary dark:border-[0.5px]"
         style={{ backgroundColor: getThumbHashColor(thumbHash) }}
       >
         {deferredThumbHash !== '' && <ThumbHashImage thumbHash={deferredThumbHash} />}
