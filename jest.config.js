@@ -8,19 +8,19 @@ const ES_MODULE_PACKAGES =
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary';
 
+const swcTransformer = [
+  '@swc/jest',
+  { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./src/*'] } } },
+];
+
 const nodeProject = {
   testEnvironment: 'node',
-  transform: {
-    '\\.(ts|m?js)$': [
-      '@swc/jest',
-      { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./src/*'] } } },
-    ],
-  },
+  transform: { '\\.(ts|m?js)$': swcTransformer },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
 module.exports = {
-  collectCoverageFrom: ['{functions/src,packages,src/lib}/**/*.ts', '!**/testing/**'],
+  collectCoverageFrom: ['{functions/src,packages,src/lib}/**/*.ts', '!**/{*.test.ts,testing/**}'],
   coverageReporters: ['text'],
   coverageThreshold: {
     './functions/src/': MIN_COVERAGE,
@@ -50,7 +50,9 @@ module.exports = {
       // UTCDateMini must extend the real Date: the Date of the fake timers cannot be subclassed.
       setupFiles: ['@date-fns/utc/date/mini', 'react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['./jest/setUpScreens.js'],
-      transform: { '\\.mjs$': 'babel-jest' },
+      // Coverage merges only between projects that use the same transformer for a file.
+      coveragePathIgnorePatterns: ['<rootDir>/src/'],
+      transform: { '\\.mjs$': 'babel-jest', '/packages/\\w+/src/.+\\.ts$': swcTransformer },
       transformIgnorePatterns: [
         `node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})/)`,
       ],
