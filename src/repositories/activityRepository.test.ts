@@ -58,3 +58,13 @@ it('marks only the given items as read', async () => {
     { readAt: expect.any(Number) },
   ]);
 });
+
+it('marks the remaining items as read when one has been deleted', async () => {
+  await createItem({ id: 'remaining' });
+
+  await repository.markAsRead(['deleted', 'remaining']);
+
+  expect(await repository.listActivity('ada', null)).toMatchObject([
+    { readAt: expect.any(Number) },
+  ]);
+});

@@ -1,4 +1,4 @@
-import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema } from '@fernday/domain';
+import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema, getErrorReason } from '@fernday/domain';
 import {
   collection,
   doc,
@@ -27,6 +27,7 @@ export interface ActivityRepository {
   ): Unsubscribe;
   /** Returns the page that follows `lastItem`, or the first page when it is null. */
   listActivity(userId: string, lastItem: Activity | null): Promise<Activity[]>;
+  /** Skips items that no longer exist. */
   markAsRead(activityIds: string[]): Promise<void>;
 }
 
@@ -44,6 +45,19 @@ export function createActivityRepository({ firestore }: FirebaseClients): Activi
     );
   }
 
+  async function markItemAsRead(activityId: string): Promise<void> {
+    try {
+      await commitTransaction(firestore, async transaction => {
+        transaction.update(doc(activity, activityId), { readAt: serverTimestamp() });
+      });
+    } catch (error) {
+      // The rules deny the update of an item that the server has deleted in the meantime.
+      if (getErrorReason(error) !== 'permission-denied') {
+        throw error;
+      }
+    }
+  }
+
   return {
     subscribeToActivity: (userId, maxCount, observer) =>
       observeQuery(createPageQuery(userId, null, maxCount), activitySchema, observer),
@@ -51,11 +65,8 @@ export function createActivityRepository({ firestore }: FirebaseClients): Activi
     listActivity: (userId, lastItem) =>
       fetchDocuments(createPageQuery(userId, lastItem, ACTIVITY_PAGE_SIZE), activitySchema),
 
-    markAsRead: activityIds =>
-      commitTransaction(firestore, async transaction => {
-        for (const activityId of activityIds) {
-          transaction.update(doc(activity, activityId), { readAt: serverTimestamp() });
-        }
-      }),
+    async markAsRead(activityIds) {
+      await Promise.all(activityIds.map(markItemAsRead));
+    },
   };
 }
