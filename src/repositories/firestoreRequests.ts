@@ -13,6 +13,8 @@ import type { ZodType } from 'zod';
 
 import { throwAppError } from './firebaseErrors';
 
+const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition'];
+
 /** Returns null for a missing document, and throws for one that does not match `schema`. */
 export function parseDocument<Value>(
   snapshot: DocumentSnapshot,
@@ -49,11 +51,15 @@ export function fetchDocuments<Value>(query: Query, schema: ZodType<Value>): Pro
 
 /**
  * Every write goes through here: offline, a transaction fails, whereas a plain write stays pending
- * and later overwrites newer data. There is one attempt, because callers have their own backoff.
+ * and later overwrites newer data. Only a conflict with another write is retried, and only once,
+ * because callers have their own backoff.
  */
 export function commitTransaction<Result>(
   firestore: Firestore,
   execute: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  return runTransaction(firestore, execute, { maxAttempts: 1 }).catch(throwAppError);
+  const runAttempt = (): Promise<Result> => runTransaction(firestore, execute, { maxAttempts: 1 });
+  return runAttempt()
+    .catch(error => (CONFLICT_CODES.includes(error.code) ? runAttempt() : Promise.reject(error)))
+    .catch(throwAppError);
 }

@@ -1,0 +1,32 @@
+import { doc } from 'firebase/firestore';
+
+import { createUser } from '../../functions/src/testing/factories';
+import { readDocument } from '../../functions/src/testing/inspection';
+import { setUpTestBackend } from '../../functions/src/testing/testBackend';
+import { setUpTestClients } from '../../functions/src/testing/testClients';
+import { commitTransaction } from './firestoreRequests';
+
+const backend = setUpTestBackend();
+const { createClients } = setUpTestClients(backend);
+
+it('commits a transaction whose document the server changed after the read', async () => {
+  await createUser(backend, 'ada');
+  const { firestore } = createClients('ada');
+  const userRef = doc(firestore, 'users', 'ada');
+  const writeConflictOnce = jest
+    .fn()
+    .mockImplementationOnce(() =>
+      backend.firestore.doc('users/ada').update({ friendIds: ['ben'] }),
+    );
+
+  await commitTransaction(firestore, async transaction => {
+    await transaction.get(userRef);
+    await writeConflictOnce();
+    transaction.update(userRef, { reminderTime: '08:00' });
+  });
+
+  expect(await readDocument(backend, 'users/ada')).toMatchObject({
+    friendIds: ['ben'],
+    reminderTime: '08:00',
+  });
+});
