@@ -20,6 +20,8 @@ export interface SimulatedCamera {
   setFlashEnabled(isFlashEnabled: boolean): void;
   /** Makes the next `takePhoto` return `jpeg` unchanged, for example with an EXIF orientation. */
   enqueuePhoto(jpeg: Blob): void;
+  /** Makes the next recording return `mp4` unchanged, for example with a rotation. */
+  enqueueVideo(mp4: Blob): void;
 }
 
 /** Creates a camera that sees the images at `sceneUrls`, one per capture. */
@@ -31,6 +33,7 @@ export function createSimulatedCamera(
   const viewfinder = Object.assign(document.createElement('canvas'), VIDEO_SIZE);
   const scene: SceneOptions = { image: new Image(), zoomFactor: 1, isFlashEnabled: false };
   const queuedPhotos: Blob[] = [];
+  const queuedVideos: Blob[] = [];
   let recording = new AbortController();
 
   function drawViewfinder(options: SceneOptions, elapsedMs?: number): void {
@@ -67,7 +70,7 @@ export function createSimulatedCamera(
         stopSignal: recording.signal,
         drawFrame: elapsedMs => drawViewfinder(scene, elapsedMs),
       })
-        .then(mp4 => storeCapture(mp4, 'mp4'))
+        .then(mp4 => storeCapture(queuedVideos.shift() ?? mp4, 'mp4'))
         .then(onFinished, onError);
     },
 
@@ -97,5 +100,6 @@ export function createSimulatedCamera(
     },
 
     enqueuePhoto: jpeg => void queuedPhotos.push(jpeg),
+    enqueueVideo: mp4 => void queuedVideos.push(mp4),
   };
 }
