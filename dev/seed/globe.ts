@@ -10,17 +10,15 @@ import {
   MOODS,
   roundCoordinates,
 } from '@fernday/domain';
-import { chunk } from 'es-toolkit';
 
 import { reconcilePost } from '../../functions/src/globe/reconcilePost';
-import { toDocumentData } from '../../functions/src/testing/documentBuilders';
 import { createAccount } from './accounts';
 import { CITIES } from './cities';
 import { createMoment } from './moments';
 import { getCyclicItem, hashToInteger } from './sampling';
 import type { SeedBackend } from './seedBackend';
+import { writeDocuments } from './writeDocuments';
 
-const BATCH_SIZE = 500;
 const VIDEO_INTERVAL = 10;
 const MAX_CITY_OFFSET_DEGREES = 5;
 
@@ -70,12 +68,6 @@ export function generatePosts(postCount: number, now: Date): GlobePost[] {
   });
 }
 
-export async function storePosts({ firestore }: SeedBackend, posts: GlobePost[]): Promise<void> {
-  for (const batchPosts of chunk(posts, BATCH_SIZE)) {
-    const batch = firestore.batch();
-    for (const { id, ...fields } of batchPosts) {
-      batch.create(firestore.doc(`globePosts/${id}`), toDocumentData(fields));
-    }
-    await batch.commit();
-  }
+export function storePosts({ firestore }: SeedBackend, posts: GlobePost[]): Promise<void> {
+  return writeDocuments(firestore, 'globePosts', posts);
 }

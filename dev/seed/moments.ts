@@ -11,8 +11,7 @@ import { buildMoment, toDocumentData } from '../../functions/src/testing/documen
 import type { Account } from './accounts';
 import { hashToInteger } from './sampling';
 import type { SeedBackend } from './seedBackend';
-
-const MAX_BATCH_SIZE = 500;
+import { writeDocuments } from './writeDocuments';
 
 export type SeededMoment = Moment & { id: string };
 
@@ -40,17 +39,10 @@ export async function createMoments(
   owner: Account,
   optionsList: MomentOptions[],
 ): Promise<SeededMoment[]> {
-  const { firestore } = backend;
   const moments = await Promise.all(
     optionsList.map(options => prepareMoment(backend, owner, options)),
   );
-  for (let index = 0; index < moments.length; index += MAX_BATCH_SIZE) {
-    const batch = firestore.batch();
-    for (const { id, ...moment } of moments.slice(index, index + MAX_BATCH_SIZE)) {
-      batch.create(firestore.doc(`moments/${id}`), toDocumentData(moment));
-    }
-    await batch.commit();
-  }
+  await writeDocuments(backend.firestore, 'moments', moments);
   return moments;
 }
 

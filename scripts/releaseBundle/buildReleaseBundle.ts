@@ -13,7 +13,7 @@ const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
 };
 const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_NAMES[process.platform]}/hermesc`;
 
-const MEGABYTE = 1_000_000;
+const BYTES_PER_MB = 1_000_000;
 
 interface BundleSize {
   javaScriptMegabytes: number;
@@ -67,8 +67,8 @@ export async function buildReleaseBundle(platform: Platform): Promise<BundleSize
   cpSync('assets/map-tiles', `${assetDirectory}/map-tiles`, { recursive: true });
 
   return {
-    javaScriptMegabytes: statSync(bundlePath).size / MEGABYTE,
+    javaScriptMegabytes: statSync(bundlePath).size / BYTES_PER_MB,
     totalMegabytes:
-      (statSync(bytecodePath).size + getDirectoryByteCount(assetDirectory)) / MEGABYTE,
+      (statSync(bytecodePath).size + getDirectoryByteCount(assetDirectory)) / BYTES_PER_MB,
   };
 }
