@@ -4,10 +4,10 @@ interface PixelBuffer {
   rgba: Uint8Array;
 }
 
+/** The size of the stored frames, which a player may rotate. */
 export interface VideoMetadata {
   width: number;
   height: number;
-  durationMs: number;
 }
 
 /** A method that returns a path has written a new temporary file, which the caller owns. */

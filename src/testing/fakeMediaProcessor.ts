@@ -15,7 +15,7 @@ export function createFakeMediaProcessor(fileSystem: FakeFileSystem): MediaProce
   async function getVideoMetadata(path: string): Promise<VideoMetadata> {
     const content = await fileSystem.readText(path);
     const [, width = 1080, height = 1920] = /(\d+)x(\d+)$/.exec(content) ?? [];
-    return { width: Number(width), height: Number(height), durationMs: 5_000 };
+    return { width: Number(width), height: Number(height) };
   }
 
   return {

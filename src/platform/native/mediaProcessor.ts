@@ -67,11 +67,11 @@ export const mediaProcessor: MediaProcessor = {
 
   async getVideoMetadata(path) {
     await assertFileExists(path);
-    const { width, height, duration } = await pTimeout(getVideoMetaData(toFileUri(path)), {
+    const { width, height } = await pTimeout(getVideoMetaData(toFileUri(path)), {
       milliseconds: VIDEO_METADATA_TIMEOUT_MS,
       message: new AppError('media-invalid', `The file at "${path}" has no readable video track`),
     });
-    return { width, height, durationMs: Math.round(duration * SECOND_MS) };
+    return { width, height };
   },
 
   async compressVideo(path, { maxLongEdgePx }) {
