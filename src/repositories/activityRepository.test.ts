@@ -6,7 +6,11 @@ import { toDocumentData } from '../../functions/src/testing/documentBuilders';
 import { createUser } from '../../functions/src/testing/factories';
 import { setUpTestBackend } from '../../functions/src/testing/testBackend';
 import { setUpTestClients } from '../../functions/src/testing/testClients';
-import { type ActivityRepository, createActivityRepository } from './activityRepository';
+import {
+  type ActivityRepository,
+  createActivityRepository,
+  type LatestActivity,
+} from './activityRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 
 const backend = setUpTestBackend();
@@ -18,6 +22,17 @@ async function createItem(fields: Partial<Activity>): Promise<void> {
   await backend.firestore.doc(`activity/${id}`).set(toDocumentData(item));
 }
 
+async function createMalformedItem(createdAt: number): Promise<void> {
+  await createItem({ id: 'malformed', createdAt });
+  await backend.firestore.doc('activity/malformed').update({ kind: 'unknown-kind' });
+}
+
+function readLatestActivity(maxCount: number) {
+  const observer = createRecordingObserver<LatestActivity>();
+  const unsubscribe = repository.subscribeToActivity('ada', maxCount, observer);
+  return observer.waitForValue().finally(unsubscribe);
+}
+
 beforeEach(async () => {
   await createUser(backend, 'ada');
   repository = createActivityRepository(createClients('ada'));
@@ -27,14 +42,27 @@ it('reports the user’s own items, newest first', async () => {
   await createItem({ id: 'older', createdAt: 1 });
   await createItem({ id: 'newer', createdAt: 2 });
   await createItem({ id: 'other', userId: 'ben' });
-  const observer = createRecordingObserver<Activity[]>();
 
-  const unsubscribe = repository.subscribeToActivity('ada', ACTIVITY_PAGE_SIZE, observer);
+  expect(await readLatestActivity(ACTIVITY_PAGE_SIZE)).toMatchObject({
+    items: [{ id: 'newer' }, { id: 'older' }],
+    hasMore: false,
+  });
+});
 
-  expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject([
-    { id: 'newer' },
-    { id: 'older' },
-  ]);
+it('reports that there are more items when one of the latest is malformed', async () => {
+  await createItem({ id: 'older', createdAt: 1 });
+  await createItem({ id: 'newer', createdAt: 2 });
+  await createMalformedItem(3);
+
+  expect(await readLatestActivity(2)).toMatchObject({ items: [{ id: 'newer' }], hasMore: true });
+});
+
+it('returns a full page although it skips a malformed item', async () => {
+  const ids = Array.from({ length: ACTIVITY_PAGE_SIZE + 1 }, (_, index) => `item-${index}`);
+  await Promise.all(ids.map(id => createItem({ id, createdAt: 1 })));
+  await createMalformedItem(2);
+
+  expect(await repository.listActivity('ada', null)).toHaveLength(ACTIVITY_PAGE_SIZE);
 });
 
 it('pages items with the same time without skipping or repeating one', async () => {

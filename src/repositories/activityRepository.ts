@@ -15,15 +15,25 @@ import {
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FirebaseClients } from './firebaseClients';
-import { commitTransaction, fetchDocuments } from './firestoreRequests';
+import { commitTransaction, fetchPage } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
+/** A malformed document becomes null, because it still counts towards the limit of its query. */
+const readableActivitySchema = activitySchema.nullable().catch(null);
+
+export interface LatestActivity {
+  /** Newest first. */
+  items: Activity[];
+  /** False when no item is older than `items`. */
+  hasMore: boolean;
+}
+
 export interface ActivityRepository {
-  /** Reports the latest `maxCount` items, newest first. */
+  /** Reports the items among the latest `maxCount` documents. */
   subscribeToActivity(
     userId: string,
     maxCount: number,
-    observer: Observer<Activity[]>,
+    observer: Observer<LatestActivity>,
   ): Unsubscribe;
   /** Returns the page that follows `lastItem`, or the first page when it is null. */
   listActivity(userId: string, lastItem: Activity | null): Promise<Activity[]>;
@@ -34,14 +44,13 @@ export interface ActivityRepository {
 export function createActivityRepository({ firestore }: FirebaseClients): ActivityRepository {
   const activity = collection(firestore, 'activity');
 
-  function createPageQuery(userId: string, lastItem: Activity | null, maxCount: number): Query {
+  function createOrderedQuery(userId: string, lastItem: Activity | null): Query {
     return query(
       activity,
       where('userId', '==', userId),
       orderBy('createdAt', 'desc'),
       orderBy(documentId(), 'desc'),
       ...(lastItem ? [startAfter(new Date(lastItem.createdAt), lastItem.id)] : []),
-      limit(maxCount),
     );
   }
 
@@ -59,11 +68,22 @@ export function createActivityRepository({ firestore }: FirebaseClients): Activi
   }
 
   return {
-    subscribeToActivity: (userId, maxCount, observer) =>
-      observeQuery(createPageQuery(userId, null, maxCount), activitySchema, observer),
+    subscribeToActivity: (userId, maxCount, { onValue, onError }) =>
+      observeQuery(
+        query(createOrderedQuery(userId, null), limit(maxCount)),
+        readableActivitySchema,
+        {
+          onError,
+          onValue: items =>
+            onValue({
+              items: items.filter(item => item !== null),
+              hasMore: items.length === maxCount,
+            }),
+        },
+      ),
 
     listActivity: (userId, lastItem) =>
-      fetchDocuments(createPageQuery(userId, lastItem, ACTIVITY_PAGE_SIZE), activitySchema),
+      fetchPage(createOrderedQuery(userId, lastItem), activitySchema, ACTIVITY_PAGE_SIZE),
 
     async markAsRead(activityIds) {
       await Promise.all(activityIds.map(markItemAsRead));

@@ -4,9 +4,12 @@ import {
   type Firestore,
   getDocFromServer,
   getDocsFromServer,
+  limit,
   type Query,
+  query,
   type QuerySnapshot,
   runTransaction,
+  startAfter,
   type Transaction,
 } from 'firebase/firestore';
 import type { ZodType } from 'zod';
@@ -43,10 +46,34 @@ export function fetchDocument<Value>(
     .catch(throwAppError);
 }
 
-export function fetchDocuments<Value>(query: Query, schema: ZodType<Value>): Promise<Value[]> {
-  return getDocsFromServer(query)
-    .then(snapshot => parseDocuments(snapshot, schema))
-    .catch(throwAppError);
+export function fetchSnapshot(documentQuery: Query): Promise<QuerySnapshot> {
+  return getDocsFromServer(documentQuery).catch(throwAppError);
+}
+
+export async function fetchDocuments<Value>(
+  documentQuery: Query,
+  schema: ZodType<Value>,
+): Promise<Value[]> {
+  return parseDocuments(await fetchSnapshot(documentQuery), schema);
+}
+
+/** Replaces skipped documents with later ones, so only the last page is shorter than `pageSize`. */
+export async function fetchPage<Value>(
+  orderedQuery: Query,
+  schema: ZodType<Value>,
+  pageSize: number,
+): Promise<Value[]> {
+  const values: Value[] = [];
+  let pageQuery = query(orderedQuery, limit(pageSize));
+  while (values.length < pageSize) {
+    const snapshot = await fetchSnapshot(pageQuery);
+    values.push(...parseDocuments(snapshot, schema));
+    if (snapshot.size < pageSize) {
+      break;
+    }
+    pageQuery = query(pageQuery, startAfter(snapshot.docs.at(-1)));
+  }
+  return values.slice(0, pageSize);
 }
 
 /**

@@ -52,6 +52,15 @@ describe('listPosts', () => {
     expect(await repository.listPosts({ ...pageQuery, afterSamplingKey: 0.2 })).toEqual([third]);
   });
 
+  it('continues past a whole page of malformed posts', async () => {
+    const posts = await Promise.all([0.1, 0.2, 0.3].map(samplingKey => storePost({ samplingKey })));
+    await backend.firestore.doc(`globePosts/${posts[1]!.id}`).update({ mediaType: 'audio' });
+
+    const pageQuery = { geohashes: null, maxCount: 1, afterSamplingKey: 0.1 };
+
+    expect(await createRepository().listPosts(pageQuery)).toEqual([posts[2]]);
+  });
+
   it('returns only posts in the given cells', async () => {
     const berlinPost = await storePost({ lat: 52.5, lon: 13.4 });
     await storePost({ lat: 35.7, lon: 139.7 });

@@ -15,7 +15,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { fetchDocument, fetchDocuments } from './firestoreRequests';
+import { fetchDocument, fetchDocuments, fetchPage } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
 const postSchema = globePostSchema.extend({ id: z.string() });
@@ -41,21 +41,25 @@ export interface GlobeRepository {
 }
 
 export function createGlobeRepository({ firestore, functions }: FirebaseClients): GlobeRepository {
-  function buildQuery({ geohashes, maxCount, afterSamplingKey }: PostQuery): Query {
+  function createOrderedQuery({ geohashes, afterSamplingKey }: PostQuery): Query {
     return query(
       collection(firestore, 'globePosts'),
       ...(geohashes ? [where('geohashPrefixes', 'array-contains-any', geohashes)] : []),
       orderBy('samplingKey'),
       ...(afterSamplingKey === undefined ? [] : [startAfter(afterSamplingKey)]),
-      limit(maxCount),
     );
   }
 
   return {
-    listPosts: postQuery => fetchDocuments(buildQuery(postQuery), postSchema),
+    listPosts: postQuery =>
+      fetchPage(createOrderedQuery(postQuery), postSchema, postQuery.maxCount),
 
     subscribeToPosts: (postQuery, observer) =>
-      observeQuery(buildQuery(postQuery), postSchema, observer),
+      observeQuery(
+        query(createOrderedQuery(postQuery), limit(postQuery.maxCount)),
+        postSchema,
+        observer,
+      ),
 
     async getPostCount() {
       const stats = await fetchDocument(doc(firestore, 'globeStats/current'), statsSchema);

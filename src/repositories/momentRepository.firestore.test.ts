@@ -23,6 +23,7 @@ it('converts the milliseconds of any Firestore timestamp back to that timestamp'
 it('skips a malformed document without ending the pages', async () => {
   await createUser(backend, 'ada');
   const { id } = await createMoment(backend, { ownerId: 'ada', localDate: '2025-01-02' });
+  await createMoment(backend, { ownerId: 'ada', localDate: '2025-01-01' });
   await createMoment(backend, { ownerId: 'ada', localDate: '2025-01-03' });
   await backend.firestore.doc(`moments/${id}`).update({ mood: 'unheard-of' });
 
@@ -33,8 +34,8 @@ it('skips a malformed document without ending the pages', async () => {
   );
 
   expect(page).toMatchObject({
-    moments: [{ localDate: '2025-01-03' }],
-    nextBeforeDate: '2025-01-02',
+    moments: [{ localDate: '2025-01-03' }, { localDate: '2025-01-01' }],
+    nextBeforeDate: '2025-01-01',
   });
 });
 

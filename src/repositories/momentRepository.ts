@@ -2,13 +2,11 @@ import { type LocalDate, type Moment, momentSchema, parseMomentId } from '@fernd
 import {
   collection,
   doc,
-  getDocsFromServer,
   limit,
   orderBy,
   type Query,
   query,
   type QueryConstraint,
-  type QuerySnapshot,
   where,
 } from 'firebase/firestore';
 
@@ -16,8 +14,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError } from './firebaseErrors';
-import { commitTransaction, parseDocuments } from './firestoreRequests';
+import { commitTransaction, fetchPage, fetchSnapshot } from './firestoreRequests';
 import { toExactTimestamp } from './momentDocuments';
 import {
   type CreateWritePlan,
@@ -63,10 +60,6 @@ export function createMomentRepository({
     return query(collection(firestore, 'moments'), where('ownerId', '==', ownerId), ...constraints);
   }
 
-  function runQuery(ownerId: string, ...constraints: QueryConstraint[]): Promise<QuerySnapshot> {
-    return getDocsFromServer(createOwnerQuery(ownerId, ...constraints)).catch(throwAppError);
-  }
-
   return {
     writeMoment: (momentId, createPlan) =>
       commitTransaction(firestore, transaction =>
@@ -80,19 +73,20 @@ export function createMomentRepository({
     },
 
     async getLastUpdateTime(ownerId) {
-      const snapshot = await runQuery(ownerId, orderBy('updatedAt', 'desc'), limit(1));
+      const snapshot = await fetchSnapshot(
+        createOwnerQuery(ownerId, orderBy('updatedAt', 'desc'), limit(1)),
+      );
       return snapshot.docs[0]?.get('updatedAt').toMillis() ?? 0;
     },
 
     async listMoments(ownerId, beforeDate, pageSize) {
-      const snapshot = await runQuery(
+      const orderedQuery = createOwnerQuery(
         ownerId,
         where('localDate', '<', beforeDate),
         orderBy('localDate', 'desc'),
-        limit(pageSize),
       );
-      const nextBeforeDate = snapshot.docs[pageSize - 1]?.get('localDate') ?? null;
-      return { moments: parseDocuments(snapshot, momentSchema), nextBeforeDate };
+      const moments = await fetchPage(orderedQuery, momentSchema, pageSize);
+      return { moments, nextBeforeDate: moments[pageSize - 1]?.localDate ?? null };
     },
 
     subscribeToUpdates: (ownerId, updatedAfter, observer) =>

@@ -115,20 +115,37 @@ describe('one moment', () => {
   });
 });
 
-it('pages a story, newest first and without private moments', async () => {
-  const expectedDates = Array.from({ length: STORY_PAGE_SIZE + 2 }, (_, index) =>
+describe('a story', () => {
+  const SHARED_DATES = Array.from({ length: STORY_PAGE_SIZE + 2 }, (_, index) =>
     addLocalDays('2025-06-01', -index),
   );
-  await createMoment(backend, { ownerId: 'friend-0', localDate: '2025-06-02' });
-  await Promise.all(
-    expectedDates.map(localDate =>
-      createMoment(backend, { ownerId: 'friend-0', localDate, visibility: 'friends' }),
+
+  async function listStoryDates(beforeDate: string | null): Promise<string[]> {
+    const moments = await repository.listStoryMoments('friend-0', beforeDate);
+    return moments.map(moment => moment.localDate);
+  }
+
+  beforeEach(() =>
+    Promise.all(
+      SHARED_DATES.map(localDate =>
+        createMoment(backend, { ownerId: 'friend-0', localDate, visibility: 'friends' }),
+      ),
     ),
   );
 
-  const firstPage = await repository.listStoryMoments('friend-0', null);
-  const secondPage = await repository.listStoryMoments('friend-0', firstPage.at(-1)!.localDate);
+  it('is listed in pages, newest first and without private moments', async () => {
+    await createMoment(backend, { ownerId: 'friend-0', localDate: '2025-06-02' });
 
-  expect(firstPage).toHaveLength(STORY_PAGE_SIZE);
-  expect([...firstPage, ...secondPage].map(moment => moment.localDate)).toEqual(expectedDates);
+    const firstPage = await listStoryDates(null);
+    const secondPage = await listStoryDates(firstPage.at(-1)!);
+
+    expect(firstPage).toEqual(SHARED_DATES.slice(0, STORY_PAGE_SIZE));
+    expect(secondPage).toEqual(SHARED_DATES.slice(STORY_PAGE_SIZE));
+  });
+
+  it('has a full page although it skips a malformed moment', async () => {
+    await backend.firestore.doc('moments/friend-0_2025-06-01').update({ thumbHash: 'A' });
+
+    expect(await listStoryDates(null)).toEqual(SHARED_DATES.slice(1, STORY_PAGE_SIZE + 1));
+  });
 });

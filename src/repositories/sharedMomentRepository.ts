@@ -5,22 +5,13 @@ import {
   momentSchema,
   STORY_PAGE_SIZE,
 } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, orderBy, type Query, query, startAfter, where } from 'firebase/firestore';
 
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { fetchDocuments } from './firestoreRequests';
+import { fetchDocuments, fetchPage } from './firestoreRequests';
 import { observeDocument, observeQuery, type Observer } from './snapshotObserver';
 
 const SHARED_VISIBILITIES = ['friends', 'globe'];
@@ -45,10 +36,6 @@ export interface SharedMomentRepository {
 /** Another user's phone wrote the document, so a malformed one counts as missing. */
 const readableMomentSchema = momentSchema.nullable().catch(null);
 
-function listMoments(momentQuery: Query): Promise<Moment[]> {
-  return fetchDocuments(momentQuery, momentSchema);
-}
-
 export function createSharedMomentRepository({
   firestore,
   functions,
@@ -70,7 +57,8 @@ export function createSharedMomentRepository({
   return {
     async listTodayMoments(friendIds, now) {
       const queries = friendIds.length > 0 ? createTodayQueries(friendIds, now) : [];
-      return (await Promise.all(queries.map(listMoments))).flat();
+      const requests = queries.map(todayQuery => fetchDocuments(todayQuery, momentSchema));
+      return (await Promise.all(requests)).flat();
     },
 
     subscribeToTodayMoments(friendIds, now, { onValue, onError }) {
@@ -104,15 +92,16 @@ export function createSharedMomentRepository({
       }),
 
     listStoryMoments: (ownerId, beforeDate) =>
-      listMoments(
+      fetchPage(
         query(
           moments,
           where('ownerId', '==', ownerId),
           where('visibility', 'in', SHARED_VISIBILITIES),
           orderBy('localDate', 'desc'),
           ...(beforeDate === null ? [] : [startAfter(beforeDate)]),
-          limit(STORY_PAGE_SIZE),
         ),
+        momentSchema,
+        STORY_PAGE_SIZE,
       ),
 
     removeOwnTag: momentId => callFunction(functions, 'removeOwnTag', { momentId }),

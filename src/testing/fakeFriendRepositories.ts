@@ -167,6 +167,11 @@ function createFakeSharedMomentRepository(backend: FakeBackend): SharedMomentRep
 function createFakeActivityRepository(backend: FakeBackend): ActivityRepository {
   const { friendServer, server } = backend;
 
+  function getLatestActivity(maxCount: number) {
+    const { activity } = friendServer.getState();
+    return { items: activity.slice(0, maxCount), hasMore: activity.length >= maxCount };
+  }
+
   function getPage(lastItemId?: string) {
     const { activity } = friendServer.getState();
     const startIndex = activity.findIndex(item => item.id === lastItemId) + 1;
@@ -175,7 +180,7 @@ function createFakeActivityRepository(backend: FakeBackend): ActivityRepository 
 
   return {
     subscribeToActivity: (_userId, maxCount, observer) =>
-      observeValue(backend, () => friendServer.getState().activity.slice(0, maxCount), observer),
+      observeValue(backend, () => getLatestActivity(maxCount), observer),
     listActivity: (_userId, lastItem) => callServer(backend, () => getPage(lastItem?.id)),
     markAsRead: activityIds =>
       callServer(backend, () => {

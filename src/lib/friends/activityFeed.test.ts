@@ -75,6 +75,19 @@ it('leaves no gap when more than a page of new items arrives', async () => {
   });
 });
 
+it('keeps the next page when the subscription has skipped a whole page', async () => {
+  const { activity } = services.repositories;
+  const { subscribeToActivity } = activity;
+  activity.subscribeToActivity = (userId, maxCount, observer) =>
+    subscribeToActivity(userId, maxCount - ACTIVITY_PAGE_SIZE, observer);
+  feed = (await openTestFriends(services)).activity;
+
+  await feed.loadNextPage();
+  await flushPromises();
+
+  expect(getLoadedState()).toEqual({ ids: FIRST_PAGE_IDS, hasMore: true });
+});
+
 it('returns to the first page on a refresh', async () => {
   await feed.loadNextPage();
 

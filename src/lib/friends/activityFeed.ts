@@ -4,15 +4,16 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { Unsubscribe } from '@/platform/subscription';
+import type { LatestActivity } from '@/repositories/activityRepository';
 
 import type { FriendServices } from './friendServices';
 import { openStoredValue, type ServerValue } from './storedValue';
 
-const loadedActivitySchema = z.object({ items: activitySchema.array(), hasMore: z.boolean() });
+const latestActivitySchema = z.object({ items: activitySchema.array(), hasMore: z.boolean() });
 
 /** The user's activity, newest first. Later pages load on request, and all loaded pages are live. */
 export interface ActivityFeed {
-  store: StoreApi<ServerValue<z.infer<typeof loadedActivitySchema>>>;
+  store: StoreApi<ServerValue<LatestActivity>>;
   /** Runs the query again and replaces all loaded pages with the first. */
   refreshItems(): Promise<void>;
   loadNextPage(): Promise<void>;
@@ -25,27 +26,25 @@ export async function openActivityFeed(
   userId: string,
 ): Promise<ActivityFeed> {
   const { clock, repositories } = services;
-  const stored = await openStoredValue(services, userId, 'activity', loadedActivitySchema);
+  const stored = await openStoredValue(services, userId, 'activity', latestActivitySchema);
   let subscription = subscribeToItems(ACTIVITY_PAGE_SIZE);
   let isClosed = false;
 
-  function showItems(items: Activity[], maxCount: number): void {
-    stored.setValue({ items, hasMore: items.length === maxCount });
-  }
-
   function subscribeToItems(maxCount: number): { maxCount: number; unsubscribe: Unsubscribe } {
-    const unsubscribe = keepSubscribed<Activity[]>(
+    const unsubscribe = keepSubscribed<LatestActivity>(
       clock,
       observer => repositories.activity.subscribeToActivity(userId, maxCount, observer),
-      { onValue: items => showItems(items, maxCount), onError: stored.setError },
+      { onValue: stored.setValue, onError: stored.setError },
     );
     return { maxCount, unsubscribe };
   }
 
   /** Resizes the subscription to the shown items, so that a deleted one leaves any page at once. */
-  function showPage(earlierItems: Activity[], page: Activity[]): void {
-    const maxCount = earlierItems.length + ACTIVITY_PAGE_SIZE;
-    showItems([...earlierItems, ...page], maxCount);
+  function showPage(earlierItems: Activity[], page: Activity[], maxCount: number): void {
+    stored.setValue({
+      items: [...earlierItems, ...page],
+      hasMore: page.length === ACTIVITY_PAGE_SIZE,
+    });
     if (!isClosed && maxCount !== subscription.maxCount) {
       subscription.unsubscribe();
       subscription = subscribeToItems(maxCount);
@@ -58,7 +57,7 @@ export async function openActivityFeed(
     store: stored.store,
 
     async refreshItems() {
-      showPage([], await repositories.activity.listActivity(userId, null));
+      showPage([], await repositories.activity.listActivity(userId, null), ACTIVITY_PAGE_SIZE);
     },
 
     async loadNextPage() {
@@ -66,7 +65,9 @@ export async function openActivityFeed(
       const page = await repositories.activity.listActivity(userId, lastItem);
       // A refresh or another call can have changed the end of the list in the meantime.
       if (getItems().at(-1)?.id === lastItem?.id) {
-        showPage(getItems(), page);
+        // Skipped documents count towards `maxCount`; items restored from storage can exceed it.
+        const documentCount = Math.max(subscription.maxCount, getItems().length);
+        showPage(getItems(), page, documentCount + ACTIVITY_PAGE_SIZE);
       }
     },
 
