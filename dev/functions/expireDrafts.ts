@@ -19,9 +19,10 @@ export async function expireDrafts(
     batch.update(draft.ref, { sealAt: now, updatedAt: FieldValue.serverTimestamp() });
     const postOwner = await firestore.doc(`globePostOwners/${draft.id}`).get();
     if (postOwner.exists) {
+      batch.update(postOwner.ref, { expiresAt: now });
       const post = await firestore.doc(`globePosts/${postOwner.get('postId')}`).get();
-      for (const { ref } of [postOwner, post].filter(snapshot => snapshot.exists)) {
-        batch.update(ref, { expiresAt: now });
+      if (post.exists) {
+        batch.update(post.ref, { expiresAt: now });
       }
     }
   }

@@ -3,6 +3,7 @@ import { normalizeIdentifier } from '@fernday/domain';
 import type { Email } from '../../functions/src/auth/mailer';
 import type { FunctionDefinitions } from '../../functions/src/core/functionDefinitions';
 import type { Dependencies } from '../../functions/src/dependencies';
+import { createFunctionInvoker } from '../../functions/src/testing/functionInvoker';
 import { readRecords } from '../emulators/recordLog';
 import { getRunPaths } from '../emulators/runPaths';
 import type { DevRequest, DevResponses } from './devActions';
@@ -25,12 +26,14 @@ async function getLastCode(
   return email ? { email: email.to, code: email.subject.replace(/\D/g, '') } : null;
 }
 
-async function runJobs(definitions: FunctionDefinitions, jobNames?: string[]): Promise<void> {
-  for (const name of jobNames ?? Object.keys(definitions)) {
-    const definition = definitions[name];
-    if (definition?.kind === 'job') {
-      await definition.run({ scheduleTime: new Date().toISOString() });
-    }
+function listJobNames(definitions: FunctionDefinitions): string[] {
+  return Object.keys(definitions).filter(name => definitions[name]?.kind === 'job');
+}
+
+async function runJobs(definitions: FunctionDefinitions, jobNames: string[]): Promise<void> {
+  const { runJob } = createFunctionInvoker(definitions);
+  for (const name of jobNames) {
+    await runJob(name);
   }
 }
 
@@ -45,6 +48,6 @@ export async function runDevAction(
       await expireDrafts(dependencies, request.userId);
       return runJobs(definitions, MIDNIGHT_JOB_NAMES);
     case 'runJobs':
-      return runJobs(definitions, request.jobNames);
+      return runJobs(definitions, request.jobNames ?? listJobNames(definitions));
   }
 }
