@@ -35,12 +35,9 @@ function checkCodegen(platform: Platform, linkedModules: NativeModule[]): void {
   rmSync(outputDirectory, { recursive: true, force: true });
   execFileSync(process.execPath, [
     CODEGEN_SCRIPT_PATH,
-    '-p',
-    '.',
-    '-t',
-    platform,
-    '-o',
-    outputDirectory,
+    '--path=.',
+    `--targetPlatform=${platform}`,
+    `--outputPath=${outputDirectory}`,
   ]);
 
   const outputPaths = readdirSync(outputDirectory, { recursive: true, encoding: 'utf8' });

@@ -6,7 +6,7 @@ import sharp from 'sharp';
 const SOURCE_DIRECTORY = 'assets/art';
 const OUTPUT_DIRECTORY = 'assets/images';
 
-/** Widths are three times the largest size on screen. The other scenes are used only by dev/. */
+/** Widths are three times the largest size on screen. The app displays no other scene. */
 const WIDTHS_PX_BY_PREFIX = {
   'app-icon': 120,
   'avatar-': 360,

@@ -23,12 +23,12 @@ function createSvg(width: number, height: number, content: string): string {
 }
 
 /** Scales `svg` to cover `frame` and clips it to the frame's rounded corners. */
-function placeSvg(svg: string, { x, y, width, height, cornerRadius }: Frame): string {
+function embedSvg(svg: string, { x, y, width, height, cornerRadius }: Frame): string {
   const bounds = `x="${x}" y="${y}" width="${width}" height="${height}"`;
   const clipId = `frame-${x}-${y}`;
-  const placedSvg = svg.replace('<svg ', `<svg ${bounds} preserveAspectRatio="xMidYMid slice" `);
+  const nestedSvg = svg.replace('<svg ', `<svg ${bounds} preserveAspectRatio="xMidYMid slice" `);
   return `<clipPath id="${clipId}"><rect ${bounds} rx="${cornerRadius}"/></clipPath>
-    <g clip-path="url(#${clipId})">${placedSvg}</g>`;
+    <g clip-path="url(#${clipId})">${nestedSvg}</g>`;
 }
 
 /** Centres a square `svg` on a transparent square, of whose width it takes `scale`. */
@@ -37,7 +37,7 @@ export function scaleIcon(svg: string, scale: number): string {
   const offset = (ICON_SIZE - size) / 2;
   const cornerRadius = ICON_CORNER_RADIUS * scale;
   const frame = { x: offset, y: offset, width: size, height: size, cornerRadius };
-  return createSvg(ICON_SIZE, ICON_SIZE, placeSvg(svg, frame));
+  return createSvg(ICON_SIZE, ICON_SIZE, embedSvg(svg, frame));
 }
 
 /** Returns the app icon without its background, which is its only rectangle. */
@@ -49,14 +49,14 @@ export function readIconForeground(): string {
 export function createWidgetPreview(): string {
   const tileFrame = { y: 9, height: 142, cornerRadius: 14 };
   const card = `<rect width="338" height="160" rx="22" fill="${PALETTES.green.light.card}"/>`;
-  const ownTile = placeSvg(readArt('scene-mountain-lake'), { ...tileFrame, x: 9, width: 131 });
+  const ownTile = embedSvg(readArt('scene-mountain-lake'), { ...tileFrame, x: 9, width: 131 });
   const friendTiles = [
     { scene: 'coffee', character: 'ghost', x: 145 },
     { scene: 'sailboat', character: 'fox', x: 208 },
     { scene: 'tulips', character: 'slime', x: 271 },
   ].flatMap(({ scene, character, x }) => [
-    placeSvg(readArt(`scene-${scene}`), { ...tileFrame, x, width: 58 }),
-    placeSvg(readArt(`avatar-${character}`), {
+    embedSvg(readArt(`scene-${scene}`), { ...tileFrame, x, width: 58 }),
+    embedSvg(readArt(`avatar-${character}`), {
       x: x + 16,
       y: 118,
       width: 26,

@@ -80,10 +80,13 @@ it('requests only the permissions that the app uses', () => {
   ]);
 });
 
-it('opens the app’s links in its one activity', () => {
+it('registers the scheme of the app’s links', () => {
   const [, linkFilter] = application.activity['intent-filter'];
 
   expect(`${linkFilter.data.scheme}://`).toBe(LINK_PREFIX);
+});
+
+it('opens a link in the running activity', () => {
   expect(application.activity.launchMode).toBe('singleTask');
 });
 
