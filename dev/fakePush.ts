@@ -1,4 +1,5 @@
 import type { PushPayload, PushSender } from '../functions/src/push/pushSender';
+import { createEmitter } from '../src/lib/tasks/emitter';
 import type { PushGateway } from '../src/platform/pushGateway';
 
 interface SentPush {
@@ -28,14 +29,11 @@ export function createFakePushSender(nextSender?: PushSender): FakePushSender {
 }
 
 export function createFakePushGateway(getUserId: () => Promise<string | null>): FakePushGateway {
-  const handlers = new Set<(url: string) => void>();
+  const notificationTaps = createEmitter<string>();
   return {
     register: async () => `${await getUserId()}_fake-installation`,
     unregister() {},
-    onOpen(handler) {
-      handlers.add(handler);
-      return () => void handlers.delete(handler);
-    },
-    openNotification: url => handlers.forEach(handler => handler(url)),
+    onOpen: notificationTaps.subscribe,
+    openNotification: notificationTaps.emit,
   };
 }

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import type { CameraController, CameraFacing } from '@/platform/camera';
 
 import type { Device } from '../phone/device';
@@ -49,8 +51,8 @@ export function createSimulatedCamera(
     return path;
   }
 
-  const drawUnlitScene = (): void => drawViewfinder({ ...scene, isFlashEnabled: false });
-  scene.image.addEventListener('load', drawUnlitScene);
+  const drawIdleViewfinder = (): void => drawViewfinder({ ...scene, isFlashEnabled: false });
+  scene.image.addEventListener('load', drawIdleViewfinder);
 
   const controller: CameraController = {
     async takePhoto() {
@@ -79,8 +81,8 @@ export function createSimulatedCamera(
     focusAt: () => void viewfinder.animate({ filter: ['blur(3px)', 'none'] }, FOCUS_DURATION_MS),
 
     setZoom(zoomFactor) {
-      scene.zoomFactor = Math.min(Math.max(zoomFactor, 1), MAX_ZOOM_FACTOR);
-      drawUnlitScene();
+      scene.zoomFactor = clamp(zoomFactor, 1, MAX_ZOOM_FACTOR);
+      drawIdleViewfinder();
       return scene.zoomFactor;
     },
   };

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { callDevAction } from '../../functions/callDevAction';
+import type { DevResponses } from '../../functions/devActions';
 import type { PhoneController } from '../phone/phoneController';
 import type { PreviewConfig } from '../previewConfig';
 import { useUserId } from './useUserId';
@@ -48,7 +49,7 @@ export function AccountControls({ phone, config }: AccountControlsProps): ReactN
 }
 
 function LastSignInCode({ portOffset }: { portOffset: number }): ReactNode {
-  const [lastCode, setLastCode] = useState<{ email: string; code: string } | null>(null);
+  const [lastCode, setLastCode] = useState<DevResponses['getLastCode']>(null);
 
   useEffect(() => {
     const intervalId = setInterval(

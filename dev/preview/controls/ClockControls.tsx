@@ -46,10 +46,14 @@ export function ClockControls({ phone, portOffset }: ClockControlsProps): ReactN
 
 function SealTodayButton(props: { userId: string; portOffset: number }): ReactNode {
   const { userId, portOffset } = props;
-  const [errorMessage, sealToday, isSealing] = useActionState<string | null>(
-    () => callDevAction(portOffset, { action: 'sealToday', userId }).then(() => null, String),
-    null,
-  );
+  const [errorMessage, sealToday, isSealing] = useActionState<string | null>(async () => {
+    try {
+      await callDevAction(portOffset, { action: 'sealToday', userId });
+      return null;
+    } catch (error) {
+      return String(error);
+    }
+  }, null);
 
   return (
     <form action={sealToday}>

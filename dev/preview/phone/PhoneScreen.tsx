@@ -39,13 +39,7 @@ export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
         )}
         {foreground === 'home-screen' && (
           <div className="phone-layer">
-            <HomeScreen
-              widget={phone.widget}
-              fileSystem={phone.fileSystem}
-              clock={phone.clock}
-              onOpenUrl={phone.openUrl}
-              onOpenApp={phone.openApp}
-            />
+            <HomeScreen phone={phone} />
           </div>
         )}
         <SystemBars phone={phone} />

@@ -3,6 +3,7 @@ import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 import { disableNetwork } from 'firebase/firestore';
 
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
+import { createEmitter } from '@/lib/tasks/emitter';
 import { consoleLogger } from '@/platform/consoleLogger';
 import { createTileMap } from '@/platform/map/createTileMap';
 import type { Services } from '@/platform/services';
@@ -16,21 +17,18 @@ import { createSimulatedCamera } from '../camera/simulatedCamera';
 import type { PreviewConfig } from '../previewConfig';
 import { createMovableClock } from '../services/clock';
 import { createDeviceServices } from '../services/deviceServices';
-import {
-  createImagePicker,
-  createShareSheet,
-  createViewCapture,
-  createZipArchive,
-} from '../services/fileServices';
 import { openFileSystem } from '../services/fileSystem';
 import { createFileTransfer } from '../services/fileTransfer';
 import { GlassView } from '../services/GlassView';
+import { createImagePicker } from '../services/imagePicker';
 import { createLinks } from '../services/links';
 import { createMediaProcessor } from '../services/mediaProcessor';
 import { createNotifications } from '../services/notifications';
+import { createShareSheet } from '../services/shareSheet';
 import { TimePicker } from '../services/TimePicker';
-import { createUrlEmitter } from '../services/urlEmitter';
 import { VideoPlayer } from '../services/VideoPlayer';
+import { createViewCapture } from '../services/viewCapture';
+import { createZipArchive } from '../services/zipArchive';
 import { createPreviewWidget } from '../widget/previewWidget';
 import { changePermission, createDevice } from './device';
 import { simulateNetworkConditions } from './networkConditions';
@@ -49,8 +47,8 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
   const fileTransfer = createFileTransfer(fileSystem);
   const repositories = createRepositories(clients, { fileSystem, fileTransfer });
   const camera = createSimulatedCamera(device, fileSystem, config.sceneUrls);
-  const linkTaps = createUrlEmitter();
-  const notificationTaps = createUrlEmitter();
+  const linkTaps = createEmitter<string>();
+  const notificationTaps = createEmitter<string>();
   const widget = createPreviewWidget();
 
   const services: Omit<Services, 'pushGateway'> = {
@@ -100,12 +98,12 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
 
     openUrl(url) {
       openApp();
-      linkTaps.emitUrl(url);
+      linkTaps.emit(url);
     },
 
     openNotification({ url }) {
       openApp();
-      notificationTaps.emitUrl(url);
+      notificationTaps.emit(url);
     },
   };
 }

@@ -3,6 +3,7 @@ import { type ListenResponse, readListenStream } from './listenStream';
 
 /** Matches a document, or the report of a missing one, in a Firestore response. */
 const DOCUMENT_PATTERN = /"(?:name|missing)":\s*"projects\/[^"]*?\/documents\/([^"]+)"/g;
+const DATABASE_PREFIX_PATTERN = /^projects\/.*?\/documents\//;
 const WRITE_PATTERN = /"(?:update":\{"name|delete)":"projects\//g;
 
 /** What the app has exchanged with the servers. */
@@ -34,9 +35,9 @@ function createEmptyTraffic(): Traffic {
   };
 }
 
-/** Counts at `fetch` and `XMLHttpRequest`, so the figures include whatever the SDK does unasked. */
+/** Counts at `fetch` and `XMLHttpRequest`, so the SDK's own requests are included. */
 export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
-  const deliveredChanges = new Set<string>();
+  const deliveredChangeKeys = new Set<string>();
   let traffic = createEmptyTraffic();
 
   function recordDocumentWrites(body: string): void {
@@ -58,10 +59,10 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
     }
     if (documentChange) {
       const { name, updateTime } = documentChange.document;
-      const change = JSON.stringify({ name, updateTime, targetIds: documentChange.targetIds });
-      if (!deliveredChanges.has(change)) {
-        deliveredChanges.add(change);
-        recordDocumentReads(change);
+      const changeKey = JSON.stringify([name, updateTime, documentChange.targetIds]);
+      if (!deliveredChangeKeys.has(changeKey)) {
+        deliveredChangeKeys.add(changeKey);
+        traffic.documentReads.push(name.replace(DATABASE_PREFIX_PATTERN, ''));
       }
     }
   }

@@ -9,7 +9,7 @@ const STEPS_BY_KEY: Record<string, number> = { ArrowUp: -1, ArrowDown: 1 };
 const padNumber = (value: number): string => String(value).padStart(2, '0');
 
 const MINUTE_LABELS = Array.from({ length: 60 }, (_, minute) => padNumber(minute));
-const HOUR_24_LABELS = MINUTE_LABELS.slice(0, 24);
+const HOUR_24_LABELS = Array.from({ length: 24 }, (_, hour) => padNumber(hour));
 const HOUR_12_LABELS = Array.from({ length: 12 }, (_, hour) => String(hour || 12));
 
 export function TimePicker(props: TimePickerProps): ReactNode {
@@ -62,7 +62,7 @@ function Wheel({ name, labels, selectedIndex, onSelect }: WheelProps): ReactNode
   }, [selectedIndex]);
 
   function selectIndex(index: number): void {
-    if (index !== selectedIndex && index in labels) {
+    if (index !== selectedIndex && index >= 0 && index < labels.length) {
       onSelect(index);
     }
   }

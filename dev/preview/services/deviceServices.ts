@@ -1,21 +1,21 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { PermissionName, Permissions, PermissionStatus } from '@/platform/permissions';
 import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { type Device, setPermissionStatus } from '../phone/device';
+import type { Device } from '../phone/device';
+import { createPermissions } from './permissions';
 
-/** Creates the stand-ins that only report the state of `device`. */
+/** Creates the stand-ins that need nothing but the state of `device`. */
 export function createDeviceServices(
   device: Device,
 ): Pick<Services, 'appState' | 'locale' | 'location' | 'network' | 'permissions' | 'splashScreen'> {
   const { settings, systemUi } = device;
-  const activity = selectFlag(
+  const activity = observeFlag(
     systemUi,
     ({ foreground, permissionPrompts }) => foreground === 'app' && permissionPrompts.length === 0,
   );
-  const connectivity = selectFlag(settings, state => !state.isAirplaneModeEnabled);
+  const connectivity = observeFlag(settings, state => !state.isAirplaneModeEnabled);
 
   return {
     appState: { isActive: activity.getValue, subscribe: activity.subscribe },
@@ -38,7 +38,7 @@ export function createDeviceServices(
   };
 }
 
-function selectFlag<State>(
+function observeFlag<State>(
   store: StoreApi<State>,
   selector: (state: State) => boolean,
 ): { getValue(): boolean; subscribe(listener: (value: boolean) => void): Unsubscribe } {
@@ -50,31 +50,5 @@ function selectFlag<State>(
           listener(selector(state));
         }
       }),
-  };
-}
-
-function createPermissions(device: Device): Permissions {
-  const { settings, systemUi } = device;
-
-  async function showPrompt(name: PermissionName): Promise<PermissionStatus> {
-    const status = await new Promise<PermissionStatus>(resolve =>
-      systemUi.setState(state => ({
-        permissionPrompts: [...state.permissionPrompts, { name, resolve }],
-      })),
-    );
-    setPermissionStatus(device, name, status);
-    systemUi.setState(state => ({ permissionPrompts: state.permissionPrompts.slice(1) }));
-    return status;
-  }
-
-  return {
-    getStatus: async name => settings.getState().permissions[name],
-
-    async requestPermission(name) {
-      const status = settings.getState().permissions[name];
-      return status === 'undetermined' ? showPrompt(name) : status;
-    },
-
-    openSystemSettings: async () => systemUi.setState({ foreground: 'system-settings' }),
   };
 }

@@ -1,4 +1,3 @@
-import { SECOND_MS } from '@fernday/domain';
 import {
   BlobSource,
   Conversion,
@@ -51,11 +50,7 @@ export function createMediaProcessor(fileSystem: BlobFileSystem): MediaProcessor
       return { width, height, rgba: new Uint8Array(data.buffer) };
     },
 
-    async getVideoMetadata(path) {
-      const track = await openVideoTrack(path);
-      const durationMs = Math.round((await track.computeDuration()) * SECOND_MS);
-      return { ...(await getDisplaySize(track)), durationMs };
-    },
+    getVideoMetadata: async path => getDisplaySize(await openVideoTrack(path)),
 
     async compressVideo(path, { maxLongEdgePx }) {
       const track = await openVideoTrack(path);

@@ -1,12 +1,12 @@
 import { persist } from 'zustand/middleware';
 import { createStore } from 'zustand/vanilla';
 
+import type { Emitter } from '@/lib/tasks/emitter';
 import type { Clock } from '@/platform/clock';
 import type { LocalNotification, Notifications } from '@/platform/notifications';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { Device } from '../phone/device';
-import type { UrlEmitter } from './urlEmitter';
 
 interface Schedule {
   entries: { notification: LocalNotification; deliveryTimeMs: number }[];
@@ -16,7 +16,7 @@ interface Schedule {
 export function createNotifications(
   { settings, systemUi }: Device,
   clock: Clock,
-  notificationTaps: UrlEmitter,
+  notificationTaps: Emitter<string>,
 ): Notifications {
   const schedule = createStore(
     persist((): Schedule => ({ entries: [] }), { name: 'notification-schedule' }),

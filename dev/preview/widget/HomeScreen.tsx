@@ -1,15 +1,13 @@
-import { MINUTE_MS } from '@fernday/domain';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import { Image, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { removeExpiredTiles } from '@/lib/widget/snapshotTiles';
-import type { Clock } from '@/platform/clock';
-import type { FileSystem } from '@/platform/fileSystem';
 import { APP_ICON_IMAGE } from '@/theme/artwork';
 
-import type { PreviewWidget } from './previewWidget';
+import type { PhoneController } from '../phone/phoneController';
+import { useClockTime } from '../phone/useClockTime';
 import { FriendTiles, OwnTile, useWidgetPalette } from './WidgetTiles';
 
 const WALLPAPER_STYLE = {
@@ -18,28 +16,13 @@ const WALLPAPER_STYLE = {
   background: 'linear-gradient(160deg, #86aebd, #3d6070 55%, #24333f)',
 } as const;
 
-interface HomeScreenProps {
-  widget: PreviewWidget;
-  fileSystem: FileSystem;
-  clock: Clock;
-  onOpenUrl(url: string): void;
-  onOpenApp(): void;
-}
-
 /** Draws the medium and small widgets from the snapshot that a phone's widget would receive. */
-export function HomeScreen({
-  widget,
-  fileSystem,
-  clock,
-  onOpenUrl,
-  onOpenApp,
-}: HomeScreenProps): ReactNode {
-  const [now, setNow] = useState(clock.now);
-  useEffect(() => clock.setTimer(() => setNow(clock.now()), MINUTE_MS), [clock, now]);
-  const snapshot = removeExpiredTiles(useStore(widget.snapshotStore), now);
+export function HomeScreen({ phone }: { phone: PhoneController }): ReactNode {
+  const now = useClockTime(phone);
+  const snapshot = removeExpiredTiles(useStore(phone.widget.snapshotStore), now);
   const palette = useWidgetPalette();
   const insets = useSafeAreaInsets();
-  const tileProps = { snapshot, fileSystem, onOpenUrl };
+  const tileProps = { snapshot, fileSystem: phone.fileSystem, onOpenUrl: phone.openUrl };
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + 32 }]}>
@@ -58,7 +41,7 @@ export function HomeScreen({
         <View role="group" aria-label="Small widget" style={[styles.widget, styles.smallWidget]}>
           <OwnTile {...tileProps} />
         </View>
-        <Pressable role="button" style={styles.app} onPress={onOpenApp}>
+        <Pressable role="button" style={styles.app} onPress={phone.openApp}>
           <Image source={APP_ICON_IMAGE} style={styles.appIcon} />
           <Text style={styles.appName}>Fernday</Text>
         </Pressable>
