@@ -34,17 +34,17 @@ export async function seedFriends(backend: SeedBackend): Promise<void> {
   }
   const nowMs = backend.clock.now().getTime();
   await reconcileFriendship(
-    fixClock(backend, nowMs - 2 * DAY_MS),
+    freezeClock(backend, nowMs - 2 * DAY_MS),
     getFriendshipId(SAM.id, 'tomas'),
   );
   await reconcileFriendship(
-    fixClock(backend, nowMs - MINUTE_MS),
+    freezeClock(backend, nowMs - MINUTE_MS),
     getFriendshipId(SAM.id, REQUESTER.id),
   );
   await Promise.all([SAM, ...FRIENDS].map(({ id }) => markEarlierActivityAsRead(backend, id)));
 }
 
-function fixClock(backend: SeedBackend, timeMs: number): SeedBackend {
+function freezeClock(backend: SeedBackend, timeMs: number): SeedBackend {
   return { ...backend, clock: { now: () => new Date(timeMs) } };
 }
 
@@ -65,7 +65,7 @@ async function listSharedMoments(
 async function seedMomentActivity(backend: SeedBackend, ownerId: string): Promise<void> {
   for (const [index, snapshot] of (await listSharedMoments(backend, ownerId)).entries()) {
     await snapshot.ref.update({ taggedUserIds: TAGS_BY_OWNER_ID[ownerId]?.[index] ?? [] });
-    await reconcileMoment(fixClock(backend, snapshot.get('capturedAt').toMillis()), snapshot.id);
+    await reconcileMoment(freezeClock(backend, snapshot.get('capturedAt').toMillis()), snapshot.id);
   }
 }
 

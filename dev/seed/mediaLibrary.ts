@@ -3,7 +3,7 @@ import { link, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 
-import { type MediaKeys, type MediaType } from '@fernday/domain';
+import type { MediaKeys, MediaType } from '@fernday/domain';
 import { once } from 'es-toolkit';
 
 import { computeThumbHash, renderThumbnail } from '../../functions/src/globe/thumbnails';

@@ -5,6 +5,7 @@ import {
   getLocalDate,
   getOnThisDayDates,
 } from '@fernday/domain';
+import { range } from 'es-toolkit';
 
 import { type Account, createAccount } from './accounts';
 import { seedFriends } from './friends';
@@ -54,7 +55,7 @@ async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> 
     anniversaryDates.includes(addLocalDays(today, -daysAgo)) ||
     hashToInteger(`missed ${daysAgo}`) % 100 >= MISSED_DAY_PERCENTAGE;
 
-  const optionsList = Array.from({ length: JOURNAL_DAY_COUNT }, (_, index) => index + 1)
+  const optionsList = range(1, JOURNAL_DAY_COUNT + 1)
     .filter(hasMoment)
     .map(daysAgo => generateMomentOptions(owner, daysAgo));
   await createMoments(backend, owner, optionsList);
