@@ -9,6 +9,7 @@ export interface RecordingOptions {
   onError(error: unknown): void;
 }
 
+/** A capture that is requested while the camera is starting waits for it. */
 export interface CameraController {
   /** Returns the path of a temporary JPEG, which may carry an EXIF orientation and metadata. */
   takePhoto(): Promise<string>;

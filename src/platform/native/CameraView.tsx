@@ -1,4 +1,4 @@
-import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -14,6 +14,8 @@ import type { CameraViewProps } from '@/platform/camera';
 import { consoleLogger } from '@/platform/consoleLogger';
 
 import { createCameraController } from './cameraController';
+import { createCameraSession } from './cameraSession';
+import { classifyWriteError } from './fileSystem';
 
 /** Without a frame rate, indoor exposures lengthen and the preview blurs. */
 const CONSTRAINTS: Constraint[] = [{ fps: 30 }];
@@ -28,6 +30,7 @@ export function CameraView({
 }: CameraViewProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const recorderRef = useRef<Recorder>(null);
+  const [session] = useState(createCameraSession);
   // The defaults on iOS are HEIC and QuickTime. The hooks compare targetResolution by identity.
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.QHD_4_3,
@@ -45,12 +48,14 @@ export function CameraView({
       createCameraController({
         cameraRef,
         recorderRef,
+        session,
         photoOutput,
         videoOutput,
         isFlashEnabled,
         logger: consoleLogger,
+        classifyWriteError,
       }),
-    [photoOutput, videoOutput, isFlashEnabled],
+    [session, photoOutput, videoOutput, isFlashEnabled],
   );
 
   return (
@@ -68,6 +73,8 @@ export function CameraView({
       orientationSource="interface"
       allowHapticsAndSystemSoundsPlayback
       allowBackgroundAudioPlayback
+      onStarted={session.handleStart}
+      onStopped={session.handleStop}
       onError={onError}
     />
   );

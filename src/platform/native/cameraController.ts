@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@fernday/domain';
+import { clamp } from 'es-toolkit/math';
 import type { RefObject } from 'react';
 import type {
   CameraPhotoOutput,
@@ -11,7 +12,7 @@ import type {
 import type { CameraController } from '@/platform/camera';
 import type { Logger } from '@/platform/logger';
 
-import { classifyWriteError } from './fileSystem';
+import type { CameraSession } from './cameraSession';
 
 /** iPhones allow a digital zoom of over 100, which shows nothing useful. */
 const MAX_ZOOM_FACTOR = 10;
@@ -20,15 +21,25 @@ interface CameraControllerOptions {
   cameraRef: RefObject<CameraRef | null>;
   /** Outlives the controller, which is recreated when the flash setting changes. */
   recorderRef: RefObject<Recorder | null>;
+  session: CameraSession;
   photoOutput: CameraPhotoOutput;
   videoOutput: CameraVideoOutput;
   isFlashEnabled: boolean;
   logger: Logger;
+  classifyWriteError(error: unknown): Promise<unknown>;
 }
 
-export function createCameraController(options: CameraControllerOptions): CameraController {
-  const { cameraRef, recorderRef, photoOutput, videoOutput, isFlashEnabled, logger } = options;
-
+/** A capture waits for `session`, because the library rejects one whose output is not connected. */
+export function createCameraController({
+  cameraRef,
+  recorderRef,
+  session,
+  photoOutput,
+  videoOutput,
+  isFlashEnabled,
+  logger,
+  classifyWriteError,
+}: CameraControllerOptions): CameraController {
   function setTorchMode(mode: TorchMode): void {
     const controller = cameraRef.current?.controller;
     if (isFlashEnabled && controller?.device.hasTorch) {
@@ -40,6 +51,7 @@ export function createCameraController(options: CameraControllerOptions): Camera
 
   return {
     async takePhoto() {
+      await session.waitUntilRunning();
       const hasFlash = cameraRef.current?.controller?.device.hasFlash;
       const flashMode = isFlashEnabled && hasFlash ? 'on' : 'off';
       try {
@@ -51,6 +63,7 @@ export function createCameraController(options: CameraControllerOptions): Camera
     },
 
     async startRecording({ maxDurationMs, onFinished, onError }) {
+      await session.waitUntilRunning();
       const recorder = await videoOutput.createRecorder({ maxDuration: maxDurationMs / SECOND_MS });
       recorderRef.current = recorder;
       await recorder.startRecording(
@@ -79,11 +92,8 @@ export function createCameraController(options: CameraControllerOptions): Camera
       if (!controller) {
         return 1;
       }
-      const clampedZoom = Math.min(
-        Math.max(zoomFactor, controller.minZoom),
-        controller.maxZoom,
-        MAX_ZOOM_FACTOR,
-      );
+      const maxZoom = Math.min(controller.maxZoom, MAX_ZOOM_FACTOR);
+      const clampedZoom = clamp(zoomFactor, controller.minZoom, maxZoom);
       controller.setZoom(clampedZoom).catch(ignoreSupersededRequest);
       return clampedZoom;
     },
