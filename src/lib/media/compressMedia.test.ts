@@ -27,6 +27,13 @@ it.each([
   expect(await compressVideo()).toBe(`${size}|${expectedSize}`);
 });
 
+it('accepts the upright output for a video that is stored rotated by 90°', async () => {
+  const { compressVideo, encoder, fileSystem } = setUpVideo('1920x1080');
+  encoder.mockResolvedValueOnce(fileSystem.createTemporaryFile('720x1280'));
+
+  expect(await compressVideo()).toBe('720x1280');
+});
+
 it.each([
   { fault: 'over 8 MB', output: '|720x1280'.padStart(MAX_MEDIA_BYTES + 1) },
   { fault: 'over 720p', output: '1080x1920' },
