@@ -1,4 +1,5 @@
 import type { Friendship } from '@fernday/domain';
+import { disableNetwork } from 'firebase/firestore';
 
 import { readUser } from '../../functions/src/core/documents';
 import { createFriendship, createUsers } from '../../functions/src/friends/testing/friendFactories';
@@ -23,6 +24,16 @@ it('reads a profile by id', async () => {
 
 it('reads null for a deleted account', async () => {
   expect(await connectAs('ada').getProfile('deleted')).toBeNull();
+});
+
+// Null makes the phone erase that account's pending uploads, so only a deletion may cause it.
+it('rejects instead of reading null while offline', async () => {
+  const clients = createClients('ada');
+  await disableNetwork(clients.firestore);
+
+  await expect(createFriendRepository(clients).getProfile('ben')).rejects.toMatchObject({
+    reason: 'unreachable',
+  });
 });
 
 it('rejects with the server’s reason', async () => {

@@ -9,6 +9,7 @@ import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes } from '@/platform/subscription';
 
+import { clearDeletedAccounts } from './clearDeletedAccounts';
 import { createQueryClient, startQueryRefresh } from './queryClient';
 import type { Session } from './sessionTypes';
 import { startTimeZoneSync } from './timeZoneSync';
@@ -52,6 +53,9 @@ export async function openSession(
     startTimeZoneSync(services, session),
     startWidgetUpdates(services, session),
   ]);
+  if (services.network.isOnline()) {
+    void clearDeletedAccounts(services, userId);
+  }
 
   return {
     session,

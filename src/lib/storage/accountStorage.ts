@@ -8,6 +8,8 @@ import type { Services } from '@/platform/services';
 export const STORAGE_SCOPES = ['cache', 'outbox'] as const;
 export type StorageScope = (typeof STORAGE_SCOPES)[number];
 
+const ACCOUNT_KEY_REGEX = /^accounts\/([^/]+)\//;
+
 export function getAccountStorageKey(userId: string, scope: StorageScope, name: string): string {
   return `accounts/${userId}/${scope}/${name}`;
 }
@@ -20,6 +22,12 @@ export function getAccountDirectory(
   const rootDirectory =
     scope === 'cache' ? fileSystem.cacheDirectory : fileSystem.documentDirectory;
   return `${rootDirectory}/accounts/${userId}`;
+}
+
+/** Returns the id of each account that has a record on this phone. */
+export async function listStoredUserIds({ storage }: Pick<Services, 'storage'>): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return [...new Set(keys.flatMap(key => ACCOUNT_KEY_REGEX.exec(key)?.[1] ?? []))];
 }
 
 /** Removes the records and files of `userId` in `scope`. */
