@@ -70,14 +70,18 @@ describe('isFilterActive', () => {
 });
 
 describe('markMatches', () => {
-  it('marks the matching words as they were written', () => {
-    const parts = markMatches('Two cafés by the river', 'cafe RIV');
+  it.each([
+    ['Two cafés by the river', 'cafe RIV', ['cafés', 'river']],
+    ['Misty morning, sunny evening!', 'morning evening', ['morning', 'evening']],
+    ['Misty morning, 5.30 start', 'morning, 5.30', ['morning', '5.30']],
+  ])('marks the words of %j that match %j', (note, query, expectedWords) => {
+    const parts = markMatches(note, query);
 
-    expect(parts.filter(part => part.isMatch).map(part => part.text)).toEqual(['cafés', 'river']);
+    expect(parts.filter(part => part.isMatch).map(part => part.text)).toEqual(expectedWords);
   });
 
   it('preserves the text of the note', () => {
-    const note = 'Two  cafés\nby the river 👨‍👩‍👧‍👦';
+    const note = 'Two  cafés,\nby the river 👨‍👩‍👧‍👦';
 
     expect(
       markMatches(note, 'cafe')

@@ -3,6 +3,9 @@ import deburr from 'es-toolkit/compat/deburr';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+/** Whitespace or the end of the text, with the punctuation before it. */
+const WORD_SEPARATOR_REGEX = /([.,:;!?…]*(?:\s+|$))/g;
+
 export interface SearchFilter {
   query: string;
   /** An empty list matches every entry, including those without a mood. */
@@ -46,10 +49,10 @@ export function searchEntries(index: SearchIndex, { query, moods }: SearchFilter
     .filter(({ mood }) => moods.length === 0 || (mood !== null && moods.includes(mood)));
 }
 
-/** Splits `note` into words and whitespace, and marks the words that contain a term of `query`. */
+/** Splits `note` into words and separators, and marks the words that contain a term of `query`. */
 export function markMatches(note: string, query: string): { text: string; isMatch: boolean }[] {
-  const terms = parseTerms(query);
+  const terms = parseTerms(query.replace(WORD_SEPARATOR_REGEX, ' '));
   return note
-    .split(/(\s+)/)
+    .split(WORD_SEPARATOR_REGEX)
     .map(text => ({ text, isMatch: terms.some(term => normalizeText(text).includes(term)) }));
 }
