@@ -2,7 +2,7 @@ import { FRIENDS_LINK, getMomentLink, TODAY_LINK } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 import { DeviceEventEmitter, Keyboard } from 'react-native';
 
-import { createTestServices } from '@/testing/createTestServices';
+import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
 import {
   pressButton,
@@ -21,6 +21,12 @@ function renderWithFriendMoments(options?: Parameters<typeof createTestServices>
   services.server.seedMoment({ ownerId: 'ben', visibility: 'friends', note: 'From Ben' });
   services.server.seedMoment({ ownerId: 'cleo', visibility: 'friends', note: 'From Cleo' });
   return renderApp(services);
+}
+
+async function openFromHomeScreen({ appState, links }: TestServices, url: string) {
+  await runAndSettle(() => appState.setActive(false));
+  await runAndSettle(() => links.openUrl(url));
+  await runAndSettle(() => appState.setActive(true));
 }
 
 function expectSelectedTab(name: string) {
@@ -73,13 +79,25 @@ describe('a moment link', () => {
   );
 
   it('replaces the moment of the previous link', async () => {
-    const { links } = await renderWithFriendMoments({ initialUrl: BEN_LINK });
-    await runAndSettle(() => links.openUrl(CLEO_LINK));
+    const services = await renderWithFriendMoments({ initialUrl: BEN_LINK });
+
+    await openFromHomeScreen(services, CLEO_LINK);
     expect(screen.getByText('From Cleo')).toBeOnTheScreen();
 
     await pressButton('Back');
 
     expectSelectedTab('Today');
+  });
+
+  it('says that a moment it has opened before is no longer available once deleted', async () => {
+    const services = await renderWithFriendMoments({ initialUrl: BEN_LINK });
+    await openFromHomeScreen(services, CLEO_LINK);
+    await pressButton('Back');
+
+    await runAndSettle(() => services.server.deleteMoment('cleo_2027-03-05'));
+    await openFromHomeScreen(services, CLEO_LINK);
+
+    expect(screen.getByText(/no longer available/)).toBeOnTheScreen();
   });
 
   it('opens the same moment twice in a row', async () => {

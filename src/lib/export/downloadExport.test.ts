@@ -166,3 +166,21 @@ it("keeps the server's copy of a moment with a pending retake", async () => {
   expect(moments).toMatchObject([{ source: 'server' }]);
   expect(files['media/2027-03-05.jpg']).toBe(phone.getServerMedia());
 });
+
+it.each([
+  ['Pacific/Pago_Pago', '2027-01-17T23:00-11:00', 'Pacific/Kiritimati'],
+  ['Pacific/Kiritimati', '2027-01-17T01:00+14:00', 'Pacific/Pago_Pago'],
+])(
+  'dates a pending capture in %s at %s on 17 January in %s',
+  async (captureZone, time, phoneZone) => {
+    jest.spyOn(phone.repositories.media, 'put').mockRejectedValue(new Error('Unavailable'));
+    await phone.setTime(time);
+    phone.clock.setTimeZone(captureZone);
+    await phone.saveCapture('beach');
+    phone.clock.setTimeZone(phoneZone);
+
+    const { moments } = await readArchive(createExport());
+
+    expect(moments).toMatchObject([{ localDate: '2027-01-17', file: 'media/2027-01-17.jpg' }]);
+  },
+);

@@ -55,15 +55,6 @@ describe('a transient failure', () => {
     expect(phone.getStatus()).toEqual({ kind: 'saved' });
   });
 
-  it('ends, after a restart, in one moment with the same bytes and no orphan file', async () => {
-    const phone = await restartPhone(await startPhoneWithFailedUpload(unreachableError));
-    await phone.journal.close();
-
-    expect(phone.server.moments.size).toBe(1);
-    expect([...phone.server.media.values()].sort()).toEqual(['beach|2048px', 'beach|360px']);
-    expect(phone.listOutboxPaths()).toEqual([]);
-  });
-
   it('does not repeat a commit whose response was lost', async () => {
     const phone = await startPhone();
     loseNextResponse(phone);
@@ -86,6 +77,32 @@ describe('a transient failure', () => {
     await phone.setOnline(true);
 
     expect(phone.getStatus()).toEqual({ kind: 'saved' });
+  });
+});
+
+describe('an upload that fails halfway, followed by an offline restart', () => {
+  /** The thumbnail reaches the server, and the photo does not. */
+  async function restartAfterPartialUpload() {
+    const phone = await startPhoneWithFailedUpload(unreachableError);
+    await phone.setOnline(false);
+    return restartPhone(phone);
+  }
+
+  it('stays pending', async () => {
+    const phone = await restartAfterPartialUpload();
+
+    expect(phone.getStatus()).toEqual({ kind: 'waiting' });
+  });
+
+  it('ends on reconnect in one moment with the same bytes and no orphan file', async () => {
+    const phone = await restartAfterPartialUpload();
+
+    await phone.setOnline(true);
+    await phone.journal.close();
+
+    expect(phone.server.moments.size).toBe(1);
+    expect([...phone.server.media.values()].sort()).toEqual(['beach|2048px', 'beach|360px']);
+    expect(phone.listOutboxPaths()).toEqual([]);
   });
 });
 

@@ -44,7 +44,19 @@ it('does not start the sync queue', async () => {
   expect(phone.server.getMoment(TEST_USER_ID, TEST_DATE)).toBeNull();
 });
 
-it('shows "Capture today" when the app has stayed closed past midnight', async () => {
+it('shows "Capture today" on Tuesday when the app has stayed closed since Monday', async () => {
+  const phone = await startWidgetPhone();
+  await phone.setTime('2027-03-08T18:00+01:00');
+  await phone.saveCapture('beach');
+  await phone.closeApp();
+
+  await phone.setTime('2027-03-09T00:00+01:00');
+  await phone.refreshInBackground();
+
+  expect(phone.getSnapshot()?.ownTile).toBeNull();
+});
+
+it('drops every tile that expired while the app was closed', async () => {
   const phone = await createClosedPhone();
   await phone.setTime('2027-03-05T23:00Z');
 

@@ -85,6 +85,19 @@ describe('activity', () => {
     expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Friends');
   });
 
+  it('clears the tab’s badge on a visit by a user without friends', async () => {
+    const services = createTestServices();
+    services.friendServer.setState({
+      activity: [buildActivity({ kind: 'request' })],
+      requests: [buildRequest('ben', 'ada')],
+    });
+    await renderApp(services);
+
+    await pressControl('tab', 'Friends, 1 new');
+
+    expect(screen.getByRole('tab', { selected: true })).toHaveAccessibleName('Friends');
+  });
+
   it('marks an item as new only during the first visit', async () => {
     await renderUnreadItem();
     await pressControl('tab', /Friends/);

@@ -71,15 +71,22 @@ describe('content', () => {
     expect(screen.getByRole('button', { name: 'Previous year' })).toBeDisabled();
   });
 
-  it('starts a week on the first weekday of the phone', async () => {
-    const services = createTestServices();
-    services.locale.getFirstWeekday.mockReturnValue(0);
-    await openRecap([{ localDate: '2027-02-28' }, SHARED_PHOTO], services);
+  it.each([
+    { firstWeekday: 0, expectedWeek: '1–7 Aug 2027' },
+    { firstWeekday: 1, expectedWeek: '26 Jul – 1 Aug 2027' },
+  ])(
+    'puts 1 August in $expectedWeek for first weekday $firstWeekday',
+    async ({ firstWeekday, expectedWeek }) => {
+      const services = createTestServices();
+      services.clock.setTime('2027-08-01T12:00:00Z');
+      services.locale.getFirstWeekday.mockReturnValue(firstWeekday);
+      await openRecap([{ localDate: '2027-08-01' }], services);
 
-    await pressControl('radio', 'Week');
+      await pressControl('radio', 'Week');
 
-    expectPoster('28 Feb – 6 Mar 2027, 2 moments');
-  });
+      expectPoster(`${expectedWeek}, 1 moment`);
+    },
+  );
 
   it.each([
     { captureZone: 'Pacific/Pago_Pago', phoneZone: 'Pacific/Kiritimati' },
