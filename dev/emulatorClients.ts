@@ -11,7 +11,15 @@ export function createEmulatorClients(
   portOffset = 0,
 ): FirebaseClients {
   const ports = getEmulatorPorts(portOffset);
-  const clients = createFirebaseClients({ projectId: PROJECT_ID, apiKey: 'demo' }, authPersistence);
+  const clients = createFirebaseClients(
+    { projectId: PROJECT_ID, apiKey: 'demo' },
+    authPersistence,
+    {
+      // On a busy machine the detection cancels the first response. The emulator does not resend its
+      // messages, so the first queries would never resolve.
+      experimentalAutoDetectLongPolling: false,
+    },
+  );
   connectAuthEmulator(clients.auth, `http://${EMULATOR_HOST}:${ports.auth}`, {
     disableWarnings: true,
   });

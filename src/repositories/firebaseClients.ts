@@ -1,6 +1,6 @@
 import { type FirebaseOptions, initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
-import { type Firestore, getFirestore } from 'firebase/firestore';
+import { type Firestore, type FirestoreSettings, initializeFirestore } from 'firebase/firestore';
 import { type Functions, getFunctions } from 'firebase/functions';
 
 export interface FirebaseClients {
@@ -12,11 +12,12 @@ export interface FirebaseClients {
 export function createFirebaseClients(
   options: FirebaseOptions,
   authPersistence: Persistence,
+  firestoreSettings: FirestoreSettings = {},
 ): FirebaseClients {
   const app = initializeApp(options);
   return {
     auth: initializeAuth(app, { persistence: authPersistence }),
-    firestore: getFirestore(app),
+    firestore: initializeFirestore(app, firestoreSettings),
     functions: getFunctions(app),
   };
 }
