@@ -17,12 +17,15 @@ import { AvatarGroup } from './AvatarGroup';
 import { InvitePanel } from './InvitePanel';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { SentRequests } from './SentRequests';
+import { useUnreadMarks } from './useUnreadMarks';
 
 /** The Friends tab of a user without friends. */
 export function InvitePrompt(): ReactNode {
   const navigation = useNavigation();
   const { requesterIds } = usePendingRequests();
   const [isInviteOpen, setIsInviteOpen] = useState(false);
+  // Clears the tab's badge, which a received request sets.
+  useUnreadMarks();
   return (
     <ScreenScrollView>
       <View className="gap-4 px-4">

@@ -36,7 +36,7 @@ export function useActivityFeed(): Feed {
   const { showErrorToast } = useToast();
   const isOnline = useIsOnline();
   const { value, error } = useStore(activity.store);
-  const unreadIds = useUnreadMarks(value?.items);
+  const unreadIds = useUnreadMarks();
   const nextPage = useMutation({
     mutationFn: () => requireNetwork(network, activity.loadNextPage),
   });

@@ -1,6 +1,7 @@
 import type { Activity } from '@fernday/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useIsOnline, useIsScreenVisible } from '@/hooks/useDeviceState';
 import { useServices } from '@/hooks/useServices';
@@ -11,12 +12,13 @@ function listUnreadIds(items: Activity[] = []): string[] {
 }
 
 /**
- * Marks `items` as read while the screen is visible, which clears the tab's badge. Returns the ids
+ * Marks activity as read while the screen is visible, which clears the tab's badge. Returns the ids
  * that show an unread mark; a mark stays until the user leaves the screen.
  */
-export function useUnreadMarks(items: Activity[] | undefined): Set<string> {
+export function useUnreadMarks(): Set<string> {
   const { logger } = useServices();
   const { activity } = useSession().friends;
+  const items = useStore(activity.store, ({ value }) => value?.items);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isScreenVisible = useIsScreenVisible();
