@@ -1,4 +1,5 @@
 import { MAX_VIDEO_DURATION_MS, SECOND_MS } from '@fernday/domain';
+import { clamp } from 'es-toolkit/math';
 
 import type { CameraController } from '@/platform/camera';
 import type { Services } from '@/platform/services';
@@ -39,10 +40,7 @@ export function startRecording(
   /** Fixes the duration at the first sign of the end, and returns it. */
   function markStopped(): number {
     if (durationMs === null) {
-      durationMs = Math.min(
-        Math.max(getElapsedMs(), MIN_RECORDING_DURATION_MS),
-        MAX_VIDEO_DURATION_MS,
-      );
+      durationMs = clamp(getElapsedMs(), MIN_RECORDING_DURATION_MS, MAX_VIDEO_DURATION_MS);
       listener.onStop();
     }
     return durationMs;

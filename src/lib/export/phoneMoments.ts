@@ -7,6 +7,7 @@ import {
   toExportedMoment,
   toExportedPerson,
 } from '@fernday/domain';
+import { sortBy } from 'es-toolkit/array';
 
 import type { Journal, JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -66,8 +67,8 @@ export async function addPhoneMoments(
     for (const entry of absentEntries) {
       moments.push(await exportEntry(services, session, entry, contentDirectory));
     }
-    moments.sort((first, second) => (first.localDate < second.localDate ? -1 : 1));
-    await fileSystem.writeText(momentsPath, JSON.stringify(moments, null, 2));
+    const sortedMoments = sortBy(moments, ['localDate']);
+    await fileSystem.writeText(momentsPath, JSON.stringify(sortedMoments, null, 2));
     await zipArchive.createArchive(contentDirectory, archivePath);
   }
   await fileSystem.removePath(contentDirectory);

@@ -1,4 +1,5 @@
 import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import { sortBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 
 import type { HistorySync } from '@/lib/storedHistory/startHistorySync';
@@ -54,9 +55,8 @@ function mergeEntries(
     .filter(moment => !overrides.some(override => override.localDate === moment.localDate))
     .map(moment => toEntry(moment, { kind: 'saved' }))
     .concat(overrides.flatMap(override => override.entry ?? []))
-    .sort((a, b) => (a.localDate < b.localDate ? -1 : 1))
     .map(entry => reuseIfEqual(previousEntriesByDate.get(entry.localDate), entry));
-  return reuseIfEqual(previousEntries, entries);
+  return reuseIfEqual(previousEntries, sortBy(entries, ['localDate']));
 }
 
 /** Merges stored history with the queue into the values that screens read. */

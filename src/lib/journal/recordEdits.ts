@@ -8,6 +8,7 @@ import {
   type Moment,
   type Visibility,
 } from '@fernday/domain';
+import { clamp } from 'es-toolkit/math';
 
 import {
   addObsoleteKeys,
@@ -157,5 +158,5 @@ function clearOrphanedEdits(change: PendingChange): PendingChange {
 }
 
 function clampDuration(durationMs: number): number {
-  return Math.min(Math.max(Math.round(durationMs), 1), MAX_VIDEO_DURATION_MS);
+  return clamp(Math.round(durationMs), 1, MAX_VIDEO_DURATION_MS);
 }

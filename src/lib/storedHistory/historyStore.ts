@@ -5,6 +5,7 @@ import {
   momentSchema,
   type MonthKey,
 } from '@fernday/domain';
+import { sortBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
@@ -95,9 +96,8 @@ export async function openHistoryStore(
     const monthKey = getMonthKey(localDate);
     const moments = (months.get(monthKey) ?? [])
       .filter(moment => moment.localDate !== localDate)
-      .concat(after ?? [])
-      .sort((a, b) => (a.localDate < b.localDate ? -1 : 1));
-    months.set(monthKey, moments);
+      .concat(after ?? []);
+    months.set(monthKey, sortBy(moments, ['localDate']));
     dirtyMonthKeys.add(monthKey);
   }
 

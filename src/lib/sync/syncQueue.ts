@@ -1,4 +1,5 @@
 import type { LocalDate } from '@fernday/domain';
+import { sortBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
@@ -69,7 +70,7 @@ export async function openSyncQueue(
 
   return {
     listCorruptDates: () => [...corruptDates],
-    listChanges: () => [...changes.values()].sort((a, b) => (a.localDate < b.localDate ? -1 : 1)),
+    listChanges: () => sortBy([...changes.values()], ['localDate']),
     getChange,
     subscribe: emitter.subscribe,
     close: lock.close,

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@fernday/domain';
+import { clamp } from 'es-toolkit/math';
 
 /** The width of the world at zoom 0, and of every tile at its own zoom, in points. */
 export const TILE_SIZE = 256;
@@ -27,7 +28,7 @@ export function getWrappedOffset(fromX: number, toX: number): number {
 }
 
 export function projectCoordinates({ lat, lon }: Coordinates): WorldPoint {
-  const latitudeRadians = (Math.max(-MAX_LATITUDE, Math.min(lat, MAX_LATITUDE)) * Math.PI) / 180;
+  const latitudeRadians = (clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * Math.PI) / 180;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latitudeRadians)) / (2 * Math.PI) };
 }
 

@@ -1,3 +1,5 @@
+import { clamp } from 'es-toolkit/math';
+
 import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
 
 import { getWorldSize, TILE_SIZE } from './mercator';
@@ -29,6 +31,6 @@ export function convertToCamera(region: Region, { width }: MapSize): MapCamera {
   const zoom = Math.log2((360 * width) / region.longitudeDelta / TILE_SIZE);
   return {
     center: { lat: region.latitude, lon: region.longitude },
-    zoom: Math.max(MIN_MAP_ZOOM, Math.min(zoom, MAX_MAP_ZOOM)),
+    zoom: clamp(zoom, MIN_MAP_ZOOM, MAX_MAP_ZOOM),
   };
 }
