@@ -50,8 +50,8 @@ export function createFakeMomentRepository(
     });
   }
 
-  /** Calls `deliver` asynchronously: at first, after server changes and after reconnecting. */
-  function listen(deliver: () => void): Unsubscribe {
+  /** Calls `deliverValue` asynchronously: at first, after server changes and after reconnecting. */
+  function subscribeToServer(deliverValue: () => void): Unsubscribe {
     let isSubscribed = true;
     let isScheduled = false;
 
@@ -61,7 +61,7 @@ export function createFakeMomentRepository(
         await Promise.resolve();
         isScheduled = false;
         if (isSubscribed && network.isOnline()) {
-          deliver();
+          deliverValue();
         }
       }
     }
@@ -107,7 +107,7 @@ export function createFakeMomentRepository(
 
     subscribeToUpdates(ownerId, updatedAfter, observer) {
       let lastUpdateTime = updatedAfter;
-      return listen(() => {
+      return subscribeToServer(() => {
         const moments = listOwnMoments(ownerId).filter(
           ({ updatedAt }) => updatedAt > lastUpdateTime,
         );
@@ -120,7 +120,7 @@ export function createFakeMomentRepository(
 
     subscribeToMoment(momentId, observer) {
       let lastMoment: Moment | null | undefined;
-      return listen(() => {
+      return subscribeToServer(() => {
         if ((server.moments.get(momentId) ?? null) !== lastMoment) {
           lastMoment = readMoment(momentId);
           observer.onValue(lastMoment);

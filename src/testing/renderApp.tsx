@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
@@ -59,4 +60,9 @@ export function getTextInput(label: string) {
 export function enterText(label: string, text: string): Promise<void> {
   const input = getTextInput(label);
   return runAndSettle(() => fireEvent.changeText(input, text));
+}
+
+export function swipePage(translationX: number): Promise<void> {
+  const event = { translationX, velocityX: 0 };
+  return runAndSettle(() => fireGestureHandler(getByGestureTestId('pager'), [event, event, event]));
 }

@@ -3,6 +3,7 @@ import { MAX_VIDEO_DURATION_MS } from '@fernday/domain';
 import { createTestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE, TEST_TIME, TEST_TIME_ZONE } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
 import { MIN_RECORDING_DURATION_MS, RECORDING_TIMEOUT_MS } from './recording';
 import { createShutter } from './shutter';
@@ -144,7 +145,7 @@ describe('recordVideo', () => {
 
   it('rejects when the camera never reports a result', async () => {
     const { recordVideo, clock, camera } = setUpShutter();
-    camera.startRecording.mockReturnValue(new Promise(() => {}));
+    camera.startRecording.mockImplementation(neverSettle);
     const recording = recordVideo();
 
     clock.advanceTime(RECORDING_TIMEOUT_MS);

@@ -41,6 +41,7 @@ describe('getViewportQuery', () => {
           expect(geohashes?.filter(geohash => prefixes.includes(geohash))).toHaveLength(1);
         },
       ),
+      { seed: 1 },
     );
   });
 
@@ -49,6 +50,7 @@ describe('getViewportQuery', () => {
       fc.property(phoneViewports, viewport => {
         expect(getViewportQuery(viewport).geohashes?.length).toBeLessThanOrEqual(30);
       }),
+      { seed: 1 },
     );
   });
 

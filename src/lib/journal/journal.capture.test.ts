@@ -2,8 +2,9 @@ import { AppError, createPlace } from '@fernday/domain';
 
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
-import { neverSettle, restartPhone, SEAL_TIME, startPhone } from './testing/testPhone';
+import { restartPhone, SEAL_TIME, startPhone, startPhoneWithDraft } from './testing/testPhone';
 
 const PLACE = createPlace({ lat: 52.52, lon: 13.4 });
 
@@ -73,8 +74,7 @@ describe('a capture', () => {
 
 describe('a retake', () => {
   it('replaces the media and keeps the details', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     await phone.updateDetails({ mood: 'calm', note: 'Low tide' });
 
     await phone.saveCapture('dunes');
@@ -85,8 +85,7 @@ describe('a retake', () => {
   });
 
   it('removes the replaced media from the server and the phone', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
 
     await phone.saveCapture('dunes');
 
@@ -95,8 +94,7 @@ describe('a retake', () => {
   });
 
   it('leaves the old media on the server until the new media is stored', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     jest.spyOn(phone.repositories.media, 'put').mockImplementation(neverSettle);
 
     await phone.saveCapture('dunes');
@@ -115,8 +113,7 @@ describe('an edit', () => {
   });
 
   it('accepts a note of 280 graphemes', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     const note = `${'a'.repeat(279)}👨‍👩‍👧‍👦`;
 
     await phone.updateDetails({ note });
@@ -125,8 +122,7 @@ describe('an edit', () => {
   });
 
   it('refuses a note of 281 graphemes', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
 
     const update = phone.updateDetails({ note: `${'a'.repeat(280)}👨‍👩‍👧‍👦` });
 
@@ -134,8 +130,7 @@ describe('an edit', () => {
   });
 
   it('stores a blank note as null', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     await phone.updateDetails({ note: 'Low tide' });
 
     await phone.updateDetails({ note: ' \n' });
@@ -144,8 +139,7 @@ describe('an edit', () => {
   });
 
   it('sends a place, globe and tags that were chosen offline', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     await phone.setOnline(false);
     const details = { place: PLACE, visibility: 'globe' as const, taggedUserIds: ['ben'] };
     await phone.updateDetails(details);
@@ -156,8 +150,7 @@ describe('an edit', () => {
   });
 
   it('does not bring back a deleted moment', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     await phone.deleteMoment();
 
     await phone.updateDetails({ place: PLACE });
@@ -169,8 +162,7 @@ describe('an edit', () => {
 
 describe('a deletion', () => {
   it('leaves nothing on the server or the disk', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
 
     await phone.deleteMoment();
 
@@ -180,8 +172,7 @@ describe('a deletion', () => {
   });
 
   it('makes the next capture a new moment without the old details', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     await phone.updateDetails({ note: 'Low tide' });
     await phone.setOnline(false);
     await phone.deleteMoment();
@@ -198,8 +189,7 @@ describe('a full disk', () => {
   const storageFullError = new AppError('storage-full', 'ENOSPC');
 
   it('fails a retake, and keeps both the old moment and the new file', async () => {
-    const phone = await startPhone();
-    await phone.saveCapture('beach');
+    const phone = await startPhoneWithDraft();
     const retake = phone.createCapture('dunes');
     jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 

@@ -14,6 +14,7 @@ import { TEST_DATE } from '@/testing/momentFactory';
 import {
   restartPhone,
   SEAL_TIME,
+  startOfflinePhoneWithCapture,
   startPhone,
   startPhoneWithDraft,
   type TestPhone,
@@ -173,13 +174,6 @@ describe('an offline edit that arrives after midnight', () => {
 });
 
 describe('a first capture that arrives after midnight', () => {
-  async function startOfflinePhoneWithCapture() {
-    const phone = await startPhone();
-    await phone.setOnline(false);
-    await phone.saveCapture('beach');
-    return phone;
-  }
-
   it('is sealed with its details and tags, and globe becomes friends', async () => {
     const phone = await startOfflinePhoneWithCapture();
     const details = { place: createPlace({ lat: 52.52, lon: 13.4 }), taggedUserIds: ['ben'] };

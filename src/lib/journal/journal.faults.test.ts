@@ -3,10 +3,10 @@ import { AppError, DAY_MS, MINUTE_MS, SECOND_MS } from '@fernday/domain';
 import { clearAccountStorage } from '@/lib/storage/accountStorage';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
 import {
   loseNextResponse,
-  neverSettle,
   restartPhone,
   SEAL_TIME,
   startPhone,

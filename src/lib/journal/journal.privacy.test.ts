@@ -5,14 +5,9 @@ import { createFakeJournalServices } from '@/testing/fakeJournalServices';
 import { createFakeServer } from '@/testing/fakeServer';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_TIME } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
-import {
-  loseNextResponse,
-  neverSettle,
-  SEAL_TIME,
-  startPhone,
-  startPhoneWithDraft,
-} from './testing/testPhone';
+import { loseNextResponse, SEAL_TIME, startPhone, startPhoneWithDraft } from './testing/testPhone';
 
 describe('a narrower visibility', () => {
   it('is sent while the upload of a retake is stalled', async () => {

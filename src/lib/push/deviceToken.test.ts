@@ -1,6 +1,7 @@
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_USER_ID } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
 import { removeDeviceToken, startPushRegistration } from './deviceToken';
 
@@ -79,9 +80,7 @@ describe('removeDeviceToken', () => {
 
   it('lets sign-out continue when the server does not answer', async () => {
     jest.useFakeTimers();
-    jest
-      .spyOn(services.repositories.push, 'removeDeviceToken')
-      .mockReturnValue(new Promise(() => {}));
+    jest.spyOn(services.repositories.push, 'removeDeviceToken').mockImplementation(neverSettle);
 
     const removal = removeDeviceToken(services, TEST_USER_ID);
     await jest.runAllTimersAsync();

@@ -1,6 +1,5 @@
 import { AppError } from '@fernday/domain';
 
-import { neverSettle } from '@/lib/journal/testing/testPhone';
 import { EMPTY_SNAPSHOT } from '@/lib/widget/snapshotTiles';
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
@@ -8,6 +7,7 @@ import { buildProfiles } from '@/testing/fakeFriendServer';
 import { buildUser } from '@/testing/fakeUserRepository';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE, TEST_USER_ID } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
 import { startSession } from './testing/startSession';
 

@@ -2,9 +2,10 @@ import { DAY_MS } from '@fernday/domain';
 import { toByteArray } from 'base64-js';
 import { thumbHashToAverageRGBA } from 'thumbhash';
 
-import { neverSettle, startPhone } from '@/lib/journal/testing/testPhone';
+import { startPhone } from '@/lib/journal/testing/testPhone';
+import { neverSettle } from '@/testing/neverSettle';
 
-it('stores a ThumbHash with the color of the thumbnail', async () => {
+it('stores a ThumbHash with the colour of the thumbnail', async () => {
   const phone = await startPhone();
   const redPixel = { width: 1, height: 1, rgba: Uint8Array.of(255, 0, 0, 255) };
   jest.spyOn(phone.mediaProcessor, 'readPixels').mockResolvedValue(redPixel);

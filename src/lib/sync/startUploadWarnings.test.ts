@@ -1,13 +1,11 @@
 import { HOUR_MS } from '@fernday/domain';
 
-import { restartPhone, SEAL_TIME, startPhone } from '@/lib/journal/testing/testPhone';
-
-async function startOfflinePhoneWithCapture() {
-  const phone = await startPhone();
-  await phone.setOnline(false);
-  await phone.saveCapture('beach');
-  return phone;
-}
+import {
+  restartPhone,
+  SEAL_TIME,
+  startOfflinePhoneWithCapture,
+  startPhone,
+} from '@/lib/journal/testing/testPhone';
 
 it('warns of a pending capture 12 hours before its deadline', async () => {
   const { notifications } = await startOfflinePhoneWithCapture();

@@ -1,7 +1,7 @@
 import { getAvatarKey, MINUTE_MS } from '@fernday/domain';
 
-import { neverSettle } from '@/lib/journal/testing/testPhone';
 import { flushPromises } from '@/testing/flushPromises';
+import { neverSettle } from '@/testing/neverSettle';
 
 import { EMPTY_SNAPSHOT } from './snapshotTiles';
 import { startWidgetPhone } from './testing/widgetPhone';

@@ -27,6 +27,7 @@ it('unprojects a point in any repetition of the world to its coordinates', () =>
         });
       },
     ),
+    { seed: 1 },
   );
 });
 

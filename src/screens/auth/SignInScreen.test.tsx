@@ -4,6 +4,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
+import { neverSettle } from '@/testing/neverSettle';
 import {
   enterText,
   getTextInput,
@@ -48,7 +49,7 @@ describe('SignInScreen', () => {
 
   it('shows a spinner while the request is pending', async () => {
     const { repositories } = await renderSignIn();
-    jest.spyOn(repositories.auth, 'requestCode').mockReturnValue(new Promise(() => {}));
+    jest.spyOn(repositories.auth, 'requestCode').mockImplementation(neverSettle);
 
     await submitEmail();
 

@@ -1,8 +1,8 @@
 import { AppError } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 
-import { neverSettle } from '@/lib/journal/testing/testPhone';
 import { createTestServices } from '@/testing/createTestServices';
+import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, pressControl, restartApp, runAndSettle } from '@/testing/renderApp';
 
 import { openCalendar } from './testing/openCalendar';

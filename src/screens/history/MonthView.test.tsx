@@ -1,16 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '@fernday/domain';
 import { screen, within } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTestServices } from '@/testing/createTestServices';
-import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+import { pressButton, pressControl, renderApp, runAndSettle, swipePage } from '@/testing/renderApp';
 
 import { openCalendar } from './testing/openCalendar';
-
-function swipePage(translationX: number): Promise<void> {
-  const event = { translationX, velocityX: 0 };
-  return runAndSettle(() => fireGestureHandler(getByGestureTestId('pager'), [event, event, event]));
-}
 
 function expectMonthTitle(title: string): void {
   expect(screen.getByRole('heading', { name: title })).toBeOnTheScreen();

@@ -3,18 +3,12 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { TEST_USER_ID } from '@/testing/momentFactory';
-import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
+import { pressButton, pressControl, runAndSettle, swipePage } from '@/testing/renderApp';
 import { renderMomentDetail } from '@/testing/renderMoment';
 
 const SEALED_MOMENT = { localDate: '2027-01-17', note: 'No wind', mood: 'calm' } as const;
 const FRIEND_MOMENT = { ownerId: 'ben', visibility: 'friends', note: 'Top deck' } as const;
 const WITH_FRIEND = { user: { friendIds: ['ben'] } };
-
-function swipePage(translationX: number) {
-  return runAndSettle(() =>
-    fireGestureHandler(getByGestureTestId('pager'), [{ translationX, velocityX: 0 }]),
-  );
-}
 
 describe('an unsealed moment', () => {
   it('can be edited', async () => {
@@ -186,7 +180,16 @@ describe('a friend’s moment', () => {
     await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
 
     expect(screen.getByText('Top deck')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /More|Visible to|note/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /Visible to|note/ })).toBeNull();
+  });
+
+  it('offers to report its owner, and not to delete it', async () => {
+    await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
+
+    await pressButton('More');
+
+    expect(screen.getByRole('button', { name: 'Report' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete moment' })).toBeNull();
   });
 
   it('says that it is no longer available once it is deleted', async () => {

@@ -2,9 +2,9 @@ import { AppError, type Moment } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { neverSettle } from '@/lib/journal/testing/testPhone';
 import { openCalendar } from '@/screens/history/testing/openCalendar';
 import { createTestServices } from '@/testing/createTestServices';
+import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
 const SHARED_PHOTO: Partial<Moment> = { localDate: '2027-03-01', visibility: 'friends' };

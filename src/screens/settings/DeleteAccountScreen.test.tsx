@@ -51,7 +51,7 @@ it('deletes the account and returns to sign-in', async () => {
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
 });
 
-it('wipes the phone, pending changes included', async () => {
+it('erases the account’s stored data, pending changes included', async () => {
   const services = await renderSettingsWithPendingChange();
 
   await enterConfirmation('DELETE');
@@ -61,7 +61,7 @@ it('wipes the phone, pending changes included', async () => {
   expect([...services.fileSystem.files.keys()]).toEqual([]);
 });
 
-it('wipes nothing when the server cannot be reached', async () => {
+it('erases nothing when the server cannot be reached', async () => {
   const services = await renderSettingsWithPendingChange();
   const accountKeys = await listAccountKeys(services);
   jest

@@ -55,7 +55,7 @@ describe('the job', () => {
     expect(screen.getByText('3 moments · 1.2 MB Available until 13:00 tomorrow')).toBeOnTheScreen();
   });
 
-  it('can be retried after it has died', async () => {
+  it('can be retried after it has timed out', async () => {
     const { clock } = await renderExport();
     await pressButton('Create export');
     await runAndSettle(() => clock.advanceTime(EXPORT_TIMEOUT_MS));

@@ -54,7 +54,7 @@ export function createSimulatedUser(phone: SimulatedPhone, scheduler: Scheduler,
   }
 
   return {
-    async capture(mediaType: MediaType, visibility: Visibility): Promise<void> {
+    async saveCapture(mediaType: MediaType, visibility: Visibility): Promise<void> {
       const { journal, userId } = phone.getSession();
       const localDate = getToday();
       const entry = await viewEntry(localDate);
@@ -86,7 +86,7 @@ export function createSimulatedUser(phone: SimulatedPhone, scheduler: Scheduler,
       logChoice(record, visibility, write);
     },
 
-    async edit(dayOffset: number, details: Partial<MomentDetails>): Promise<void> {
+    async updateDetails(dayOffset: number, details: Partial<MomentDetails>): Promise<void> {
       const entry = await viewEntry(addLocalDays(getToday(), dayOffset));
       if (entry) {
         lastWrite = phone.getSession().journal.updateDetails(entry.localDate, details);

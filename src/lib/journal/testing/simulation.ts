@@ -46,9 +46,9 @@ export async function runSimulation(
     const { clock, network } = phone.services;
     switch (action.kind) {
       case 'capture':
-        return user.capture(action.mediaType, action.visibility);
+        return user.saveCapture(action.mediaType, action.visibility);
       case 'edit':
-        return user.edit(action.dayOffset, action.details);
+        return user.updateDetails(action.dayOffset, action.details);
       case 'delete':
         return user.deleteToday();
       case 'discard':

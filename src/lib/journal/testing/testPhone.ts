@@ -92,6 +92,14 @@ export async function startPhoneWithDraft(visibility: Visibility = 'private'): P
   return phone;
 }
 
+/** Starts an offline phone whose photo "beach" is in the queue. */
+export async function startOfflinePhoneWithCapture(): Promise<TestPhone> {
+  const phone = await startPhone();
+  await phone.setOnline(false);
+  await phone.saveCapture('beach');
+  return phone;
+}
+
 export async function restartPhone(phone: TestPhone): Promise<TestPhone> {
   await phone.journal.close();
   return startPhone(phone.services);
@@ -111,8 +119,4 @@ export function loseNextResponse({ network, repositories }: TestPhone): void {
     await write;
     throw new AppError('unreachable', 'The response was lost');
   });
-}
-
-export function neverSettle(): Promise<never> {
-  return new Promise(() => {});
 }
