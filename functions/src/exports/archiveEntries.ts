@@ -9,6 +9,7 @@ import {
 } from '@fernday/domain';
 
 import { readPages } from '../core/paging';
+import { readObject } from '../media/readObject';
 import type { ExportContext } from './exportContext';
 import type { ZipEntry } from './putZip';
 import { EXPORT_AVATAR_PATH, readExportedAccount } from './readExportedAccount';
@@ -26,11 +27,6 @@ export interface ArchiveManifest {
 interface LoadedMoment {
   moment: ExportedMoment;
   content: Buffer | null;
-}
-
-async function readObject({ mediaStore }: ExportContext, key: string): Promise<Buffer | null> {
-  const stream = await mediaStore.getStream(key);
-  return stream && Buffer.concat(await stream.toArray());
 }
 
 /** Yields the moments in date order, which is the order of their ids. */
@@ -54,7 +50,7 @@ async function* readMoments(
 
 async function loadMoment(context: ExportContext, moment: Moment): Promise<LoadedMoment> {
   const [content, tags] = await Promise.all([
-    readObject(context, moment.mediaKey),
+    readObject(context.mediaStore, moment.mediaKey),
     Promise.all(moment.taggedUserIds.map(context.readPerson)),
   ]);
   const details = { isFileMissing: content === null, tags, source: 'server' } as const;
@@ -76,7 +72,7 @@ async function* loadMediaFiles(
     yield { path: moment.file, content, modifiedAt: new Date(moment.capturedAt) };
   }
   if (user.avatarKind === 'photo') {
-    const content = await readObject(context, user.avatarValue);
+    const content = await readObject(context.mediaStore, user.avatarValue);
     yield { path: EXPORT_AVATAR_PATH, content, modifiedAt: now };
   }
 }

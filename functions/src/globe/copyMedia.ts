@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
 
 import { getGlobeMediaKeys, getMediaContentType, type Moment } from '@fernday/domain';
 
 import type { Dependencies } from '../dependencies';
-import type { MediaStore } from '../media/mediaStore';
+import { readObject } from '../media/readObject';
 import { assertPhotoLimits, assertVideoLimits } from './mediaLimits';
 import type { MediaCopy } from './postOwners';
 import { stripPhotoMetadata, stripVideoMetadata } from './stripMetadata';
@@ -15,12 +14,6 @@ export type CopyRequest = Pick<Moment, 'mediaType' | 'mediaKey' | 'thumbKey'> & 
 interface MediaFiles {
   media: Buffer;
   thumbnail: Buffer;
-}
-
-/** A missing object reads as empty, which no parser accepts. */
-async function readObject(mediaStore: MediaStore, key: string): Promise<Buffer> {
-  const stream = await mediaStore.getStream(key);
-  return stream ? buffer(stream) : Buffer.alloc(0);
 }
 
 /** Renders the thumbnail from the photo, so that a pin cannot show something else. */
@@ -47,6 +40,10 @@ export async function copyMedia(
     readObject(mediaStore, mediaKey),
     readObject(mediaStore, thumbKey),
   ]);
+  if (!media || !thumbnail) {
+    logger.warn(`${mediaKey} or its thumbnail is not in the media store`);
+    return null;
+  }
   const sanitizeFiles = mediaType === 'video' ? sanitizeVideo : sanitizePhoto;
   const files = await sanitizeFiles({ media, thumbnail }).catch(error => {
     logger.warn(`${mediaKey} is not valid globe media`, error);

@@ -1,10 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 
 import { HOUR_MS, MINUTE_MS, type SignedUpload } from '@fernday/domain';
 
 import type { ListOptions, MediaStore } from '../mediaStore';
+import { readObject } from '../readObject';
 import { removeObjectsByPrefix } from '../removeObjects';
 
 const MEBIBYTE = 1024 * 1024;
@@ -33,11 +33,6 @@ export function testMediaStoreContract(store: MediaStore): void {
 
   const putObject = (name: string) => store.put(prefix + name, CONTENT, 'image/jpeg');
 
-  async function readObject(): Promise<Buffer | null> {
-    const stream = await store.getStream(key);
-    return stream && buffer(stream);
-  }
-
   async function listNames(namePrefix: string, options?: ListOptions): Promise<string[][]> {
     const pages = [];
     for await (const objects of store.listPages(prefix + namePrefix, options)) {
@@ -53,12 +48,12 @@ export function testMediaStoreContract(store: MediaStore): void {
       await putObject('photo.jpg');
 
       expect(await store.exists(key)).toBe(true);
-      expect(await readObject()).toEqual(CONTENT);
+      expect(await readObject(store, key)).toEqual(CONTENT);
     });
 
     it('reports a missing key', async () => {
       expect(await store.exists(key)).toBe(false);
-      expect(await readObject()).toBeNull();
+      expect(await readObject(store, key)).toBeNull();
     });
 
     it('removes an object', async () => {
@@ -82,7 +77,7 @@ export function testMediaStoreContract(store: MediaStore): void {
       const result = await store.putStream(key, stream, 'application/zip');
 
       expect(result).toEqual({ byteCount });
-      expect((await readObject())?.equals(content)).toBe(true);
+      expect((await readObject(store, key))?.equals(content)).toBe(true);
     });
 
     it('stores nothing when the stream fails halfway', async () => {
@@ -131,7 +126,7 @@ export function testMediaStoreContract(store: MediaStore): void {
   describe('upload URL', () => {
     it('stores the declared content', async () => {
       expect(await sendUpload(await store.createUploadUrl(key, CONSTRAINTS))).toBe(200);
-      expect(await readObject()).toEqual(CONTENT);
+      expect(await readObject(store, key)).toEqual(CONTENT);
     });
 
     it.each([9, 11])('refuses %d bytes when 10 were declared', async byteCount => {
@@ -158,7 +153,7 @@ export function testMediaStoreContract(store: MediaStore): void {
       const upload = await store.createUploadUrl(key, CONSTRAINTS);
 
       expect(await sendUpload(upload, Buffer.alloc(CONTENT.length))).toBe(412);
-      expect(await readObject()).toEqual(CONTENT);
+      expect(await readObject(store, key)).toEqual(CONTENT);
     });
 
     it('refuses a request without If-None-Match', async () => {
