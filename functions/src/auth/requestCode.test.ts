@@ -1,8 +1,10 @@
-import { HOUR_MS, SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
+import { SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
 
+import { consumeRateLimit } from '../core/rateLimits';
 import { createUser } from '../testing/factories';
 import { expectRefusal, readAllDocuments } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
+import { IP_DAILY_LIMIT, IP_HOURLY_LIMIT } from './codeRequestLimits';
 import { createSignInSteps, EMAIL } from './testing/signInSteps';
 
 const backend = setUpTestBackend();
@@ -91,52 +93,49 @@ describe('resend', () => {
 });
 
 describe('limit per e-mail address', () => {
+  /** Each request comes from another IP address, and its code is used. */
   async function signInFiveTimes(): Promise<void> {
     for (let index = 0; index < 5; index++) {
       await verifyCode(await requestCode(EMAIL, { ipAddress: `198.51.100.${index}` }));
     }
   }
 
-  it('is five codes an hour', async () => {
-    await signInFiveTimes();
+  beforeEach(signInFiveTimes);
 
-    await expectRefusal(requestCode(), 'rate-limited');
-  });
+  it('is five codes an hour', () => expectRefusal(requestCode(), 'rate-limited'));
 
-  it('is ten codes a day', async () => {
-    for (let hourIndex = 0; hourIndex < 2; hourIndex++) {
+  describe('after ten codes', () => {
+    beforeEach(async () => {
+      backend.clock.setTime('2027-03-05T13:00Z');
       await signInFiveTimes();
-      backend.clock.advanceTime(HOUR_MS);
-    }
+    });
 
-    await expectRefusal(requestCode(), 'rate-limited');
+    it('refuses an eleventh in the next hour', async () => {
+      backend.clock.setTime('2027-03-05T14:23Z');
+
+      await expectRefusal(requestCode(), 'rate-limited');
+    });
+
+    it('lets the owner sign in 144 minutes after the first', async () => {
+      backend.clock.setTime('2027-03-05T14:24Z');
+
+      await expect(verifyCode(await requestCode())).resolves.toBeDefined();
+    });
   });
 });
 
-describe('limit per IP address', () => {
-  async function requestCodes(codeCount: number): Promise<void> {
-    for (let index = 0; index < codeCount; index++) {
-      await requestCode(`user${index}@example.test`, { ipAddress: '198.51.100.7' });
-    }
-  }
+describe.each([IP_HOURLY_LIMIT, IP_DAILY_LIMIT])('$name', limit => {
+  const ipAddress = '198.51.100.7';
 
-  it('is 30 codes an hour, whatever the client puts in X-Forwarded-For', async () => {
-    await requestCodes(30);
-
-    await expectRefusal(
-      requestCode(EMAIL, { ipAddress: '192.0.2.1, 198.51.100.7' }),
-      'rate-limited',
-    );
+  beforeEach(async () => {
+    await consumeRateLimit(backend, limit, { address: ipAddress }, limit.maxCount - 1);
+    await requestCode('ada@example.test', { ipAddress });
   });
 
-  it('is 100 codes a day', async () => {
-    for (let hourIndex = 0; hourIndex < 4; hourIndex++) {
-      await requestCodes(25);
-      backend.clock.advanceTime(HOUR_MS);
-    }
+  it('refuses the next code, whatever the client puts in X-Forwarded-For', () =>
+    expectRefusal(requestCode(EMAIL, { ipAddress: `192.0.2.1, ${ipAddress}` }), 'rate-limited'));
 
-    await expectRefusal(requestCode(EMAIL, { ipAddress: '198.51.100.7' }), 'rate-limited');
-  });
+  it('does not affect another IP address', () => expect(requestCode()).resolves.toBeDefined());
 });
 
 describe('when the SMTP server is down', () => {

@@ -3,8 +3,6 @@ import { randomInt } from 'node:crypto';
 import {
   AppError,
   type CallableRequest,
-  DAY_MS,
-  HOUR_MS,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_MAX_ATTEMPTS,
   SIGN_IN_CODE_RESEND_DELAY_MS,
@@ -14,30 +12,16 @@ import { getSignInEmailText } from '@fernday/strings';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 import type { AnonymousCaller } from '../core/callers';
-import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
+import { consumeRateLimit } from '../core/rateLimits';
+import { consumeToken } from '../core/tokenBucket';
 import type { Dependencies } from '../dependencies';
+import {
+  EMAIL_BUCKET,
+  EMAIL_HOURLY_LIMIT,
+  IP_DAILY_LIMIT,
+  IP_HOURLY_LIMIT,
+} from './codeRequestLimits';
 import { computeCodeHash, getCodeRef, parseUnexpiredCode, type StoredCode } from './signInCodes';
-
-const EMAIL_LIMITS: RateLimit[] = [
-  { name: 'codes-per-email-hourly', maxCount: 5, windowMs: HOUR_MS },
-  { name: 'codes-per-email-daily', maxCount: 10, windowMs: DAY_MS },
-];
-
-/** Higher than the e-mail limits, because a mobile network puts many people behind one address. */
-const IP_LIMITS: RateLimit[] = [
-  { name: 'codes-per-ip-hourly', maxCount: 30, windowMs: HOUR_MS },
-  { name: 'codes-per-ip-daily', maxCount: 100, windowMs: DAY_MS },
-];
-
-async function consumeRateLimits(
-  dependencies: Dependencies,
-  limits: RateLimit[],
-  address: string,
-): Promise<void> {
-  for (const limit of limits) {
-    await consumeRateLimit(dependencies, limit, { address });
-  }
-}
 
 function hasAttemptsLeft(storedCode: StoredCode | null): boolean {
   return storedCode !== null && storedCode.failedAttemptCount < SIGN_IN_CODE_MAX_ATTEMPTS;
@@ -84,10 +68,12 @@ export async function requestCode(
   const { clock, logger, mailer } = dependencies;
   const codeRef = getCodeRef(dependencies, email);
 
-  await consumeRateLimits(dependencies, IP_LIMITS, ipAddress);
+  await consumeRateLimit(dependencies, IP_HOURLY_LIMIT, { address: ipAddress });
+  await consumeRateLimit(dependencies, IP_DAILY_LIMIT, { address: ipAddress });
   // Also checked here, so that a refused resend does not count against the address.
   assertCanReplace(parseUnexpiredCode(await codeRef.get(), clock.now()), clock.now());
-  await consumeRateLimits(dependencies, EMAIL_LIMITS, email);
+  await consumeRateLimit(dependencies, EMAIL_HOURLY_LIMIT, { address: email });
+  await consumeToken(dependencies, EMAIL_BUCKET, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const previousData = await storeCode(dependencies, email, code);

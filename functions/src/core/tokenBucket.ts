@@ -1,0 +1,33 @@
+import { AppError } from '@fernday/domain';
+
+import type { Dependencies } from '../dependencies';
+import { computeKeyedHash } from './keyedHash';
+
+export interface TokenBucket {
+  name: string;
+  capacity: number;
+  /** The time in which one token is added. */
+  refillIntervalMs: number;
+}
+
+/**
+ * Takes a token from the bucket of `address`, and rejects with `rate-limited` when it is empty.
+ * A bucket is stored as `expiresAt`, the time at which it is full again.
+ */
+export function consumeToken(
+  { clock, firestore, secret }: Pick<Dependencies, 'clock' | 'firestore' | 'secret'>,
+  { name, capacity, refillIntervalMs }: TokenBucket,
+  address: string,
+): Promise<void> {
+  const bucketRef = firestore.doc(`rateLimits/${computeKeyedHash(secret, name, address)}`);
+  const nowMs = clock.now().getTime();
+  return firestore.runTransaction(async transaction => {
+    const bucket = await transaction.get(bucketRef);
+    const fullAt = Math.max(nowMs, bucket.get('expiresAt')?.toMillis() ?? 0);
+    const tokenCount = capacity - (fullAt - nowMs) / refillIntervalMs;
+    if (tokenCount < 1) {
+      throw new AppError('rate-limited', `${name} allows one use every ${refillIntervalMs} ms`);
+    }
+    transaction.set(bucketRef, { expiresAt: new Date(fullAt + refillIntervalMs) });
+  });
+}
