@@ -1,4 +1,5 @@
 import { type ExportedPerson, profileSchema, toExportedPerson } from '@fernday/domain';
+import { memoize } from 'es-toolkit/function';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { parseSnapshot } from '../core/documents';
@@ -7,16 +8,8 @@ export type PersonReader = (userId: string) => Promise<ExportedPerson>;
 
 /** Returns a reader that reads each profile once, however many moments name the person. */
 export function createPersonReader(firestore: Firestore): PersonReader {
-  const peopleById = new Map<string, Promise<ExportedPerson>>();
-
-  async function readPerson(userId: string): Promise<ExportedPerson> {
+  return memoize(async (userId: string) => {
     const snapshot = await firestore.doc(`profiles/${userId}`).get();
     return toExportedPerson(userId, parseSnapshot(profileSchema, snapshot));
-  }
-
-  return userId => {
-    const person = peopleById.get(userId) ?? readPerson(userId);
-    peopleById.set(userId, person);
-    return person;
-  };
+  });
 }

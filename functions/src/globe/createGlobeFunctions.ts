@@ -4,7 +4,7 @@ import { defineTrigger } from '../core/defineTrigger';
 import type { FunctionDefinitions } from '../core/functionDefinitions';
 import type { GetDependencies } from '../dependencies';
 import { expirePosts } from './expirePosts';
-import { handleMomentChange } from './reconcilePost';
+import { syncGlobePost } from './reconcilePost';
 import { reportPost } from './reportPost';
 
 export function createGlobeFunctions(getDependencies: GetDependencies): FunctionDefinitions {
@@ -12,7 +12,7 @@ export function createGlobeFunctions(getDependencies: GetDependencies): Function
     expireGlobePosts: defineJob(getDependencies, '*/5 * * * *', expirePosts),
     reportGlobePost: defineCallable(getDependencies, 'reportGlobePost', reportPost),
     // Each event can hold a video and its copy in memory.
-    syncGlobePost: defineTrigger(getDependencies, 'moments', handleMomentChange, {
+    syncGlobePost: defineTrigger(getDependencies, 'moments', syncGlobePost, {
       memory: '1GiB',
       concurrency: 16,
     }),

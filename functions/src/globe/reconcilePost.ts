@@ -61,7 +61,7 @@ export async function reconcilePost(dependencies: Dependencies, momentId: string
   await removeObsoleteMedia(dependencies, momentId);
 }
 
-export async function handleMomentChange(
+export async function syncGlobePost(
   dependencies: Dependencies,
   change: DocumentChange,
 ): Promise<void> {

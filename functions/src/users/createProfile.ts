@@ -2,7 +2,6 @@ import {
   AppError,
   type CallableRequest,
   DEFAULT_REMINDER_TIME,
-  parseMediaKey,
   profileSchema,
 } from '@fernday/domain';
 import type { DocumentData } from 'firebase-admin/firestore';
@@ -10,15 +9,13 @@ import type { DocumentData } from 'firebase-admin/firestore';
 import type { SignedInCaller } from '../core/callers';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
+import { requireOwnMediaKey } from '../media/mediaReferences';
 import type { MediaStore } from '../media/mediaStore';
 import { getNextReminderTime } from '../reminders/reminderSchedule';
 import { HANDLE_LOOKUP_LIMIT } from './checkHandle';
 
 async function assertOwnAvatar(mediaStore: MediaStore, key: string, userId: string): Promise<void> {
-  const parsedKey = parseMediaKey(key);
-  if (parsedKey?.kind !== 'avatar' || parsedKey.ownerId !== userId) {
-    throw new AppError('permission-denied', `${key} is not an avatar of user ${userId}`);
-  }
+  requireOwnMediaKey(key, userId);
   if (!(await mediaStore.exists(key))) {
     throw new AppError('media-missing', `${key} has not been uploaded`);
   }
