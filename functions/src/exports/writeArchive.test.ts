@@ -1,5 +1,13 @@
-import { addLocalDays } from '@fernday/domain';
+import { addLocalDays, getMediaContentType, type MediaType } from '@fernday/domain';
 
+import {
+  createTaggedPhoto,
+  createVideo,
+  PHOTO_ORIENTATIONS,
+  readPhotoLayout,
+  readVideoRotation,
+} from '../globe/testing/mediaFixtures';
+import { buildMoment, toDocumentData } from '../testing/documentBuilders';
 import { createMedia, createMoment, createUser } from '../testing/factories';
 import { setUpTestBackend } from '../testing/testBackend';
 import { downloadArchive, readExportJob } from './testing/exportActions';
@@ -21,10 +29,10 @@ describe('media', () => {
     const { files } = await downloadArchive(backend, 'ada');
 
     expect(files).toEqual({
-      'media/2027-03-04.jpg': photo.mediaKey,
-      'media/2027-03-05.mp4': video.mediaKey,
-      'moments.json': expect.any(String),
-      'account.json': expect.any(String),
+      'media/2027-03-04.jpg': Buffer.from(photo.mediaKey),
+      'media/2027-03-05.mp4': Buffer.from(video.mediaKey),
+      'moments.json': expect.any(Buffer),
+      'account.json': expect.any(Buffer),
     });
   });
 
@@ -35,7 +43,7 @@ describe('media', () => {
 
     const { files, account } = await downloadArchive(backend, 'ada');
 
-    expect(files[account.profile.avatarValue]).toBe(avatarValue);
+    expect(files[account.profile.avatarValue]).toEqual(Buffer.from(avatarValue));
   });
 
   it('names a missing file and exports the rest', async () => {
@@ -48,6 +56,31 @@ describe('media', () => {
     expect(moments.map(moment => moment.isFileMissing)).toEqual([true, false]);
     expect(account.missingFiles).toEqual(['media/2027-03-04.jpg']);
     expect(await readExportJob(backend, 'ada')).toMatchObject({ missingFileCount: 1 });
+  });
+});
+
+describe('orientation', () => {
+  /** Returns the archive's file for a moment whose media is `content`. */
+  async function exportContent(mediaType: MediaType, content: Buffer): Promise<Buffer> {
+    const { mediaKey } = await createMoment(backend, { ownerId: 'ada', mediaType });
+    await backend.mediaStore.put(mediaKey, content, getMediaContentType(mediaKey));
+    const { files, moments } = await downloadArchive(backend, 'ada');
+    return files[moments[0]!.file]!;
+  }
+
+  it.each(PHOTO_ORIENTATIONS)(
+    'keeps a photo with EXIF orientation $orientation upright',
+    async ({ orientation, expectedLayout }) => {
+      const photo = await exportContent('photo', await createTaggedPhoto({ orientation }));
+
+      expect(await readPhotoLayout(photo)).toBe(expectedLayout);
+    },
+  );
+
+  it.each([90, 180] as const)('keeps a video that is rotated by %i° upright', async rotation => {
+    const video = await exportContent('video', await createVideo({ rotation }));
+
+    expect(await readVideoRotation(video)).toBe(rotation);
   });
 });
 
@@ -104,12 +137,16 @@ describe('moments.json', () => {
     ]);
   });
 
-  it('lists more than one page of moments, oldest first', async () => {
-    const localDates = Array.from({ length: 105 }, (_, index) => addLocalDays('2026-01-01', index));
-    await Promise.all(
-      localDates.map(localDate => createMoment(backend, { ownerId: 'ada', localDate })),
+  it('lists 800 moments over three years, which is more than one page, oldest first', async () => {
+    const localDates = Array.from({ length: 800 }, (_, index) =>
+      addLocalDays('2024-03-01', Math.floor((index * 3 * 365) / 800)),
     );
-    await backend.takeChanges();
+    const batch = backend.firestore.batch();
+    for (const localDate of localDates) {
+      const moment = buildMoment(backend.clock.now(), { ownerId: 'ada', localDate });
+      batch.set(backend.firestore.doc(`moments/ada_${localDate}`), toDocumentData(moment));
+    }
+    await batch.commit();
 
     const { moments } = await downloadArchive(backend, 'ada');
 
@@ -119,7 +156,6 @@ describe('moments.json', () => {
   it('names a corrupt document and exports the rest', async () => {
     await backend.firestore.doc('moments/ada_2027-03-04').set({ ownerId: 'ada' });
     await createMoment(backend, { ownerId: 'ada' });
-    await backend.takeChanges();
 
     const { moments, account } = await downloadArchive(backend, 'ada');
 

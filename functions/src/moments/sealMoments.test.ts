@@ -1,3 +1,4 @@
+import { MAX_VIDEO_DURATION_MS } from '@fernday/domain';
 import { DocumentReference, WriteBatch } from 'firebase-admin/firestore';
 
 import { readMoment } from '../core/documents';
@@ -84,6 +85,16 @@ describe('sealLateMoment', () => {
     await backend.runTriggers();
 
     expect(await readState(id)).toBe('sealed');
+  });
+
+  it('seals a video that was started at 23:59:58 on 31 December under that date', async () => {
+    backend.clock.setTime('2026-12-31T23:59:58+01:00');
+    await createMoment(backend, { ownerId: 'ada', mediaType: 'video' });
+    backend.clock.advanceTime(MAX_VIDEO_DURATION_MS);
+
+    await backend.runTriggers();
+
+    expect(await readState('ada_2026-12-31')).toBe('sealed');
   });
 
   it("leaves today's moment a draft", async () => {

@@ -1,5 +1,6 @@
 import { type ExportedMoment, type ExportJob, exportJobSchema } from '@fernday/domain';
-import { strFromU8, unzipSync } from 'fflate';
+import { mapValues } from 'es-toolkit/object';
+import { unzipSync } from 'fflate';
 
 import { readDocument } from '../../testing/inspection';
 import type { TestBackend } from '../../testing/testBackend';
@@ -8,21 +9,20 @@ export async function readExportJob(backend: TestBackend, userId: string): Promi
   return exportJobSchema.parse(await readDocument(backend, `exportJobs/${userId}`));
 }
 
-/** Requests an export and runs its trigger. */
+/** Requests an export and delivers only its event. */
 export async function runExport(backend: TestBackend, userId: string): Promise<ExportJob> {
   await backend.call('requestExport', userId, {});
-  await backend.runTriggers();
+  const changes = await backend.takeChanges();
+  await backend.deliverChanges(changes.filter(({ after }) => after.ref.parent.id === 'exportJobs'));
   return readExportJob(backend, userId);
 }
 
-/** Runs an export, downloads it through its signed URL, and returns each file as text. */
+/** Runs an export, downloads it through its signed URL, and unpacks it. */
 export async function downloadArchive(backend: TestBackend, userId: string) {
   await runExport(backend, userId);
   const { url } = await backend.call('getExportUrl', userId, {});
   const bytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
-  const files = Object.fromEntries(
-    Object.entries(unzipSync(bytes)).map(([path, content]) => [path, strFromU8(content)]),
-  );
+  const files = mapValues(unzipSync(bytes), content => Buffer.from(content));
   const moments: ExportedMoment[] = JSON.parse(String(files['moments.json']));
   const account = JSON.parse(String(files['account.json']));
   return { files, moments, account, byteCount: bytes.length };

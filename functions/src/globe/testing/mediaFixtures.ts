@@ -35,7 +35,37 @@ export function createTaggedPhoto({ width = 60, height = 40, orientation = 1 } =
     .toBuffer();
 }
 
-export function openVideo(video: Buffer): Input {
+/** How `createTaggedPhoto` looks, for each EXIF orientation, when it is displayed upright. */
+export const PHOTO_ORIENTATIONS = [
+  { orientation: 1, expectedLayout: 'landscape, black top left' },
+  { orientation: 2, expectedLayout: 'landscape, black top right' },
+  { orientation: 3, expectedLayout: 'landscape, black bottom right' },
+  { orientation: 4, expectedLayout: 'landscape, black bottom left' },
+  { orientation: 5, expectedLayout: 'portrait, black top left' },
+  { orientation: 6, expectedLayout: 'portrait, black top right' },
+  { orientation: 7, expectedLayout: 'portrait, black bottom right' },
+  { orientation: 8, expectedLayout: 'portrait, black bottom left' },
+];
+
+/** Returns the shape and the darkest corner of `photo`, as an image viewer displays it. */
+export async function readPhotoLayout(photo: Uint8Array): Promise<string> {
+  const { width, height } = (await sharp(photo).metadata()).autoOrient;
+  const pixels = await sharp(photo)
+    .autoOrient()
+    .resize(2, 2, { fit: 'fill' })
+    .greyscale()
+    .raw()
+    .toBuffer();
+  const cornerNames = ['top left', 'top right', 'bottom left', 'bottom right'];
+  const cornerName = cornerNames[pixels.indexOf(Math.min(...pixels))];
+  return `${height > width ? 'portrait' : 'landscape'}, black ${cornerName}`;
+}
+
+export async function readVideoRotation(video: Uint8Array): Promise<Rotation | undefined> {
+  return (await openVideo(video).getPrimaryVideoTrack())?.getRotation();
+}
+
+export function openVideo(video: Uint8Array): Input {
   return new Input({ source: new BufferSource(video), formats: [MP4] });
 }
 
