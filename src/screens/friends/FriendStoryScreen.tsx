@@ -3,6 +3,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PersonMenu } from '@/components/friends/PersonMenu';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Avatar } from '@/components/profile/Avatar';
@@ -12,7 +13,6 @@ import { useRelationship } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
-import { PersonMenu } from './PersonMenu';
 import { RelationshipActions } from './RelationshipActions';
 import { StoryList } from './StoryList';
 

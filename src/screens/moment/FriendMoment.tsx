@@ -3,6 +3,7 @@ import { commonStrings, formatFullDate, momentStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { PersonMenu } from '@/components/friends/PersonMenu';
 import { BackButton } from '@/components/layout/BackButton';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { BottomFade } from '@/components/layout/BottomFade';
@@ -30,8 +31,9 @@ export function FriendMoment({ momentId }: { momentId: string }): ReactNode {
         <UnreachableState title={commonStrings.offline} body={momentStrings.detail.offlineBody} />
       )}
       <BottomFade />
-      <BottomBar>
+      <BottomBar className="justify-between">
         <BackButton />
+        {state.status === 'ready' && <PersonMenu userId={state.moment.ownerId} />}
       </BottomBar>
     </>
   );

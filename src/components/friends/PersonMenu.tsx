@@ -6,7 +6,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
 
-import { useFriendAction } from '@/components/friends/useFriendAction';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
@@ -14,6 +13,8 @@ import { ReportSheet } from '@/components/ui/ReportSheet';
 import { useRelationship } from '@/hooks/useFriends';
 import { useProfile } from '@/hooks/useProfile';
 import { useServices } from '@/hooks/useServices';
+
+import { useFriendAction } from './useFriendAction';
 
 /** The button and sheets that remove, block or report a person. */
 export function PersonMenu({ userId }: { userId: string }): ReactNode {
