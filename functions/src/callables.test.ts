@@ -1,6 +1,6 @@
 import type { CallableName, CallableRequest } from '@fernday/domain';
 
-import { createMoment, createUser } from './testing/factories';
+import { createMoment, createUserDocuments } from './testing/factories';
 import { listMediaKeys, readAllDocuments } from './testing/inspection';
 import { setUpTestBackend } from './testing/testBackend';
 
@@ -95,8 +95,7 @@ function getOversizedValue(validValue: unknown): unknown {
 
 beforeEach(() =>
   Promise.all([
-    createUser(backend, 'ada', { friendIds: ['ben'] }),
-    createUser(backend, 'ben', { friendIds: ['ada'] }),
+    createUserDocuments(backend, { ada: { friendIds: ['ben'] }, ben: { friendIds: ['ada'] } }),
     createMoment(backend, { ownerId: 'ada', visibility: 'friends' }),
   ]),
 );

@@ -1,19 +1,18 @@
 import { DAY_MS } from '@fernday/domain';
 import { WriteBatch } from 'firebase-admin/firestore';
 
+import type { DocumentChange } from './core/defineTrigger';
 import { createActiveAccount, createOtherAccounts } from './deletion/testing/activeAccount';
+import { storePushMessages } from './push/testing/storePushMessages';
 import { listMediaKeys, readAllDocuments, readCollection } from './testing/inspection';
+import { setUpSharedFixture } from './testing/sharedFixture';
 import { setUpTestBackend } from './testing/testBackend';
 
 const backend = setUpTestBackend();
+let changes: DocumentChange[];
 
 async function readState(): Promise<unknown[]> {
   return [await readAllDocuments(backend), await listMediaKeys(backend)];
-}
-
-async function createAccounts(): Promise<void> {
-  await createOtherAccounts(backend);
-  await createActiveAccount(backend);
 }
 
 async function runAllJobs(): Promise<void> {
@@ -36,14 +35,18 @@ async function runInterruptedJobs(writeCount: number): Promise<void> {
   commitSpy.mockRestore();
 }
 
+setUpSharedFixture(backend, async () => {
+  await createOtherAccounts(backend);
+  await createActiveAccount(backend);
+  changes = backend.getChangeLog();
+});
+beforeEach(() => storePushMessages(backend));
+
 describe('all triggers', () => {
   it.each(['original', 'reverse'])('change nothing when redelivered in %s order', async order => {
-    const runTriggers = jest.spyOn(backend, 'runTriggers');
-    await createAccounts();
-    const changes = (await Promise.all(runTriggers.mock.results.map(({ value }) => value))).flat();
     const expectedState = await readState();
 
-    await backend.deliverChanges(order === 'reverse' ? changes.reverse() : changes);
+    await backend.deliverChanges(order === 'reverse' ? [...changes].reverse() : changes);
 
     expect(changes.length).toBeGreaterThan(20);
     expect(await readState()).toEqual(expectedState);
@@ -51,10 +54,7 @@ describe('all triggers', () => {
 });
 
 describe('all jobs', () => {
-  beforeEach(async () => {
-    await createAccounts();
-    backend.clock.advanceTime(10 * DAY_MS);
-  });
+  beforeEach(() => backend.clock.advanceTime(10 * DAY_MS));
 
   it('change nothing when they run again', async () => {
     await runAllJobs();

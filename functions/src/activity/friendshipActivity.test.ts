@@ -6,17 +6,19 @@ import {
 } from '../friends/testing/friendFactories';
 import { createDeviceToken, createMoment } from '../testing/factories';
 import { readAllDocuments, readCollection } from '../testing/inspection';
+import { setUpSharedFixture } from '../testing/sharedFixture';
 import { setUpTestBackend } from '../testing/testBackend';
 
 const backend = setUpTestBackend();
 
-beforeEach(async () => {
+async function createAccounts(): Promise<void> {
   await createUsers(backend, 'ada', 'ben', 'cleo');
   await Promise.all([createDeviceToken(backend, 'ada'), createDeviceToken(backend, 'ben')]);
-});
+}
 
 describe('a request from ada to ben', () => {
   beforeEach(async () => {
+    await createAccounts();
     await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
     await backend.runTriggers();
   });
@@ -58,6 +60,7 @@ describe('a request from ada to ben', () => {
 });
 
 it('creates no item for a request whose sender was deleted before the trigger ran', async () => {
+  await createAccounts();
   await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
   await backend.firestore.doc('users/ada').delete();
 
@@ -72,7 +75,8 @@ describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
     return backend.runTriggers();
   }
 
-  beforeEach(async () => {
+  setUpSharedFixture(backend, async () => {
+    await createAccounts();
     await createFriendship(backend, 'ada', 'ben');
     await createFriendship(backend, 'cleo', 'ada');
     await createMoment(backend, {
@@ -87,7 +91,6 @@ describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
       taggedUserIds: ['ada'],
     });
     await backend.runTriggers();
-    backend.pushSender.sentPushes.length = 0;
   });
 
   it('ends the friendship for both before any trigger runs', async () => {

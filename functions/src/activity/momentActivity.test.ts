@@ -2,10 +2,11 @@ import { getMomentMediaKeys, HOUR_MS, type Moment } from '@fernday/domain';
 
 import { readMoment } from '../core/documents';
 import { readActivity } from '../friends/testing/friendFactories';
+import { injectConcurrentCall } from '../testing/concurrentCall';
 import { createDeviceToken, createMoment, createUser } from '../testing/factories';
 import { readAllDocuments, readCollection } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
-import { syncMomentActivity } from './momentActivity';
+import { reconcileMoment, syncMomentActivity } from './momentActivity';
 
 const backend = setUpTestBackend();
 const MOMENT_ID = 'ada_2027-03-05';
@@ -193,9 +194,9 @@ describe('delivery', () => {
 
   it('sends one push when an event is delivered twice at once', async () => {
     await createMoment(backend, { ownerId: 'ada', visibility: 'friends' });
-    const changes = await backend.takeChanges();
+    injectConcurrentCall(backend, () => reconcileMoment(backend, MOMENT_ID));
 
-    await Promise.all([backend.deliverChanges(changes), backend.deliverChanges(changes)]);
+    await reconcileMoment(backend, MOMENT_ID);
 
     expect(backend.pushSender.sentPushes).toHaveLength(1);
   });

@@ -25,10 +25,6 @@ function deleteMoments({ firestore }: Dependencies, userId: string): Promise<voi
   return deleteDocuments(firestore.collection('moments').where('ownerId', '==', userId));
 }
 
-function deleteRelationships({ firestore }: Dependencies, userId: string): Promise<void> {
-  return deleteFriendData(firestore, userId);
-}
-
 async function deleteOwnedDocuments({ firestore }: Dependencies, userId: string): Promise<void> {
   for (const name of OWNED_COLLECTION_NAMES) {
     await deleteDocuments(firestore.collection(name).where('userId', '==', userId));
@@ -49,7 +45,7 @@ export const DELETION_STEPS: readonly DeletionStep[] = [
   deleteAuthUser,
   deleteGlobeData,
   deleteMoments,
-  deleteRelationships,
+  deleteFriendData,
   deleteOwnedDocuments,
   removeOwnedMedia,
 ];

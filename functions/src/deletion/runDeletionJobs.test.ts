@@ -1,7 +1,12 @@
 import { HOUR_MS } from '@fernday/domain';
+import { mapValues, omit } from 'es-toolkit/object';
+import type { DocumentData } from 'firebase-admin/firestore';
 
+import type { DocumentChange } from '../core/defineTrigger';
+import { storePushMessages } from '../push/testing/storePushMessages';
 import { createMedia, createMoment, createUser } from '../testing/factories';
 import { listMediaKeys, readAllDocuments, readDocument } from '../testing/inspection';
+import { setUpSharedFixture } from '../testing/sharedFixture';
 import { setUpTestBackend } from '../testing/testBackend';
 import { DELETION_STEPS } from './deletionSteps';
 import {
@@ -25,11 +30,23 @@ async function runSweep(delayMs = 0): Promise<void> {
 }
 
 describe('an account that used every feature', () => {
-  beforeEach(() => createOtherAccounts(backend));
+  let terms: string[];
+  let changes: DocumentChange[];
+  let otherDocuments: Record<string, DocumentData>;
+  let otherMediaKeys: string[];
 
-  it('leaves no trace in any collection, the media store or Authentication', async () => {
-    const terms = [USER_ID, await createActiveAccount(backend)];
+  setUpSharedFixture(backend, async () => {
+    await createOtherAccounts(backend);
+    otherDocuments = await readAllDocuments(backend);
+    otherMediaKeys = await listMediaKeys(backend);
+    terms = [USER_ID, await createActiveAccount(backend)];
+    changes = backend.getChangeLog();
+  });
+  beforeEach(() => storePushMessages(backend));
+
+  it('is named in every location that can hold user data', async () => {
     const locations = (await findTraces(backend, terms)).map(path => path.split('/')[0]);
+
     expect([...new Set(locations)].sort()).toEqual([
       'activity',
       'auth',
@@ -53,7 +70,9 @@ describe('an account that used every feature', () => {
       'tags',
       'users',
     ]);
+  });
 
+  it('leaves no trace in any collection, the media store or Authentication', async () => {
     await deleteAccount();
     await runSweep();
     await runSweep(2 * HOUR_MS);
@@ -62,26 +81,21 @@ describe('an account that used every feature', () => {
   });
 
   it('leaves the documents and media of other accounts as they were', async () => {
-    const documents = await readAllDocuments(backend);
-    const mediaKeys = await listMediaKeys(backend);
-    for (const document of Object.values(documents)) {
-      // Adding a tag changes the first, and reporting a post changes the second.
-      delete document.updatedAt;
-      delete document.reportedKey;
-    }
-    await createActiveAccount(backend);
+    // Adding a tag changes `updatedAt`, and reporting a post changes `reportedKey`.
+    const expectedDocuments = mapValues(otherDocuments, data =>
+      omit(data, ['updatedAt', 'reportedKey']),
+    );
 
     await deleteAccount();
     await runSweep();
 
-    expect(await readAllDocuments(backend)).toMatchObject(documents);
-    expect(await listMediaKeys(backend)).toEqual(mediaKeys);
+    expect(await readAllDocuments(backend)).toMatchObject(expectedDocuments);
+    expect(await listMediaKeys(backend)).toEqual(otherMediaKeys);
   });
 
   it.each(DELETION_STEPS.map((step, index) => [step.name, index] as const))(
     'is removed by the next run after a crash that follows %s',
     async (_stepName, stepIndex) => {
-      const terms = [USER_ID, await createActiveAccount(backend)];
       await deleteAccount();
       for (const runStep of DELETION_STEPS.slice(0, stepIndex + 1)) {
         await runStep(backend, USER_ID);
@@ -95,13 +109,10 @@ describe('an account that used every feature', () => {
   );
 
   it('is not restored by triggers that are delivered late', async () => {
-    const runTriggers = jest.spyOn(backend, 'runTriggers');
-    const terms = [USER_ID, await createActiveAccount(backend)];
-    const changes = await Promise.all(runTriggers.mock.results.map(result => result.value));
     await deleteAccount();
     await runSweep();
 
-    await backend.deliverChanges(changes.flat());
+    await backend.deliverChanges(changes);
 
     expect(await findTraces(backend, terms)).toEqual([JOB_PATH]);
   });

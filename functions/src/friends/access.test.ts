@@ -1,20 +1,13 @@
 import { MEDIA_URL_TTL_MS, type Moment, VISIBILITIES, type Visibility } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  getDocFromServer,
-  getDocsFromServer,
-  query,
-  where,
-} from 'firebase/firestore';
+import { type QueryConstraint, where } from 'firebase/firestore/lite';
 
 import { createMoment } from '../testing/factories';
+import { readRules } from '../testing/readRules';
+import { createRulesClient } from '../testing/rulesClient';
 import { setUpTestBackend } from '../testing/testBackend';
-import { setUpTestClients } from '../testing/testClients';
 import { createFriendship, createUsers } from './testing/friendFactories';
 
 const backend = setUpTestBackend();
-const { createClients } = setUpTestClients(backend);
 
 interface Viewer {
   name: string;
@@ -84,28 +77,30 @@ function catchRefusal(error: { code?: string }): false {
 }
 
 async function checkAccess(userId: string | null, moment: Moment & { id: string }) {
-  const moments = collection(createClients(userId).firestore, 'moments');
-  const ownerQuery = query(moments, where('ownerId', 'in', [moment.ownerId]));
-  const visibilityQuery = query(ownerQuery, where('visibility', '==', moment.visibility));
+  const client = createRulesClient(
+    backend.projectId,
+    userId === null ? undefined : { sub: userId },
+  );
+  const ownerFilter = where('ownerId', 'in', [moment.ownerId]);
+  const canQuery = (...filters: QueryConstraint[]) =>
+    client.list('moments', ...filters).then(result => !result.empty, catchRefusal);
   const canSignUrl = (key: string) =>
     backend
       .call('getMediaUrls', userId, { keys: [key], ttlMs: MEDIA_URL_TTL_MS })
       .then(({ urls }) => urls[0] !== null, catchRefusal);
 
   return {
-    document: await getDocFromServer(doc(moments, moment.id)).then(
-      result => result.exists(),
-      catchRefusal,
-    ),
-    query: await getDocsFromServer(visibilityQuery).then(result => !result.empty, catchRefusal),
-    unfilteredQuery: await getDocsFromServer(ownerQuery).then(
-      result => !result.empty,
-      catchRefusal,
-    ),
+    document: await client
+      .get(`moments/${moment.id}`)
+      .then(result => result.exists(), catchRefusal),
+    query: await canQuery(ownerFilter, where('visibility', '==', moment.visibility)),
+    unfilteredQuery: await canQuery(ownerFilter),
     media: await canSignUrl(moment.mediaKey),
     thumbnail: await canSignUrl(moment.thumbKey),
   };
 }
+
+beforeAll(() => backend.loadRules(readRules()));
 
 // No trigger runs in this file, so access must not depend on one.
 describe.each(VIEWERS)('$name', ({ userId, setUp, visibilities }) => {

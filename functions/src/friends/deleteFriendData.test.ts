@@ -1,16 +1,15 @@
-import { createFirestorePushSender } from '../push/firestorePushSender';
+import { storePushMessages } from '../push/testing/storePushMessages';
 import { createDeviceToken, createMoment } from '../testing/factories';
 import { readAllDocuments, readDocument } from '../testing/inspection';
+import { setUpSharedFixture } from '../testing/sharedFixture';
 import { setUpTestBackend } from '../testing/testBackend';
 import { deleteFriendData } from './deleteFriendData';
 import { createFriendship, createUsers, readFriendIds } from './testing/friendFactories';
 
 const backend = setUpTestBackend();
 
-beforeEach(async () => {
-  jest
-    .spyOn(backend.pushSender, 'send')
-    .mockImplementation(createFirestorePushSender(backend).send);
+setUpSharedFixture(backend, async () => {
+  storePushMessages(backend);
   await createUsers(backend, 'quinn', 'ben', 'cleo', 'dora');
   await createDeviceToken(backend, 'ben');
   await createFriendship(backend, 'ben', 'quinn');
@@ -35,7 +34,7 @@ beforeEach(async () => {
   await backend.call('sendFriendRequest', 'quinn', { userId: 'cleo' });
   await backend.runTriggers();
 
-  await deleteFriendData(backend.firestore, 'quinn');
+  await deleteFriendData(backend, 'quinn');
 });
 
 it('leaves the user only in the documents that the rest of the deletion removes', async () => {

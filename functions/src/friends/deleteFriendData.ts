@@ -2,6 +2,7 @@ import { FieldValue, type Firestore, type Query } from 'firebase-admin/firestore
 
 import { queryActorPushMessages } from '../activity/activityPushes';
 import { deleteDocuments, updateDocuments } from '../core/paging';
+import type { Dependencies } from '../dependencies';
 import { removeUserFromMoments } from '../tags/removeUserFromMoments';
 import { queryInvites } from './invites';
 
@@ -27,7 +28,7 @@ async function endAllFriendships(firestore: Firestore, userId: string): Promise<
 }
 
 /** Removes every friendship, tag, invite, activity item, block and report that names `userId`. */
-export async function deleteFriendData(firestore: Firestore, userId: string): Promise<void> {
+export async function deleteFriendData({ firestore }: Dependencies, userId: string): Promise<void> {
   // Friendships go first, so that no trigger creates new activity for the user afterwards.
   await endAllFriendships(firestore, userId);
   await removeUserFromLists(firestore.collection('users'), 'blockedUserIds', userId);

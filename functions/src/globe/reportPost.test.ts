@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { injectConcurrentCall } from '../testing/concurrentCall';
 import { expectRefusal, readCollection } from '../testing/inspection';
 import { setUpGlobeBackend, STRANGER_IDS } from './testing/globeBackend';
 
@@ -36,8 +37,9 @@ it('keeps the post id when the moment is shared again, so it stays hidden for a 
 
 it('counts three simultaneous reports', async () => {
   const { post } = await backend.publishMoment();
+  injectConcurrentCall(backend, () => backend.reportPost(post, ['tara', 'uma']));
 
-  await Promise.all(STRANGER_IDS.map(userId => backend.reportPost(post, [userId])));
+  await backend.reportPost(post, ['sven']);
 
   expect(await backend.listPosts()).toEqual([]);
 });

@@ -31,9 +31,8 @@ export function createEmulatorProject() {
         method: 'PUT',
         body: JSON.stringify({ rules: { files: [{ content }] } }),
       }),
-    async clearData(): Promise<void> {
-      await sendRequest(`${firestoreUrl}/databases/(default)/documents`, { method: 'DELETE' });
-      await sendRequest(`${authUrl}/accounts`, { method: 'DELETE' });
-    },
+    clearDocuments: () =>
+      sendRequest(`${firestoreUrl}/databases/(default)/documents`, { method: 'DELETE' }),
+    clearAuthUsers: () => sendRequest(`${authUrl}/accounts`, { method: 'DELETE' }),
   };
 }

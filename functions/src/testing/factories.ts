@@ -10,23 +10,32 @@ import { createAuthUser } from '../auth/authUsers';
 import type { Dependencies } from '../dependencies';
 import { buildMoment, buildUser, type MomentFields, toDocumentData } from './documentBuilders';
 
-/** Creates the auth user `{userId}@example.test` and its user, profile and handle documents. */
-export async function createUser(
-  { auth, clock, firestore }: Dependencies,
-  userId: string,
-  fields: Partial<User> = {},
-): Promise<User> {
-  const user = buildUser(userId, clock.now(), fields);
-  await Promise.all([
-    createAuthUser(auth, userId, `${userId}@example.test`),
-    firestore
-      .batch()
+/** Creates the user, profile and handle documents of each user, in one commit. */
+export async function createUserDocuments(
+  { clock, firestore }: Dependencies,
+  fieldsByUserId: Record<string, Partial<User>>,
+): Promise<void> {
+  const batch = firestore.batch();
+  for (const [userId, fields] of Object.entries(fieldsByUserId)) {
+    const user = buildUser(userId, clock.now(), fields);
+    batch
       .set(firestore.doc(`users/${userId}`), toDocumentData({ nextReminderAt: null, ...user }))
       .set(firestore.doc(`profiles/${userId}`), profileSchema.parse(user))
-      .set(firestore.doc(`handles/${user.handle}`), { userId })
-      .commit(),
+      .set(firestore.doc(`handles/${user.handle}`), { userId });
+  }
+  await batch.commit();
+}
+
+/** Creates the documents of a user and its auth user, `{userId}@example.test`. */
+export async function createUser(
+  dependencies: Dependencies,
+  userId: string,
+  fields: Partial<User> = {},
+): Promise<void> {
+  await Promise.all([
+    createAuthUser(dependencies.auth, userId, `${userId}@example.test`),
+    createUserDocuments(dependencies, { [userId]: fields }),
   ]);
-  return user;
 }
 
 /** Stores an object whose content is its own key. */

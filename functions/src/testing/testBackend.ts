@@ -23,7 +23,7 @@ export type TestBackend = ReturnType<typeof setUpTestBackend>;
  * Call it once at the top of a test file. Each test starts with no data, at `TEST_START_TIME`.
  */
 export function setUpTestBackend() {
-  const { projectId, loadRules, clearData } = createEmulatorProject();
+  const { projectId, loadRules, clearDocuments, clearAuthUsers } = createEmulatorProject();
   const app = initializeApp({ projectId }, projectId);
   const clock = createFakeClock();
   const directory = mkdtempSync(join(tmpdir(), 'fernday-media-'));
@@ -45,18 +45,24 @@ export function setUpTestBackend() {
     definitions,
   );
 
-  beforeAll(async () => {
-    mediaServer = await startFakeMediaServer({ directory, clock });
-  });
-  afterEach(async () => {
+  async function resetState(): Promise<void> {
     jest.restoreAllMocks();
     jest.clearAllMocks();
     resetChanges();
     clock.setTime(TEST_START_TIME);
     dependencies.mailer.sentEmails.length = 0;
     dependencies.pushSender.sentPushes.length = 0;
-    await Promise.all([clearData(), rm(directory, { recursive: true, force: true })]);
+    await Promise.all([
+      clearDocuments(),
+      clearAuthUsers(),
+      rm(directory, { recursive: true, force: true }),
+    ]);
+  }
+
+  beforeAll(async () => {
+    mediaServer = await startFakeMediaServer({ directory, clock });
   });
+  afterEach(resetState);
   afterAll(async () => {
     await Promise.all([mediaServer.stop(), dependencies.firestore.terminate()]);
     await deleteApp(app);
@@ -69,5 +75,6 @@ export function setUpTestBackend() {
     projectId,
     definitions,
     loadRules,
+    resetState,
   };
 }

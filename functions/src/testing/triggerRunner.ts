@@ -23,6 +23,7 @@ export function createTriggerRunner(firestore: Firestore, definitions: FunctionD
   const triggers = Object.values(definitions).filter(definition => definition.kind === 'trigger');
   const collectionNames = [...new Set(triggers.map(trigger => trigger.collectionName))];
   let knownSnapshots = new Map<string, DocumentSnapshot>();
+  let changeLog: DocumentChange[] = [];
 
   /** Returns one change for each document written since the last call, and delivers none. */
   async function takeChanges(): Promise<DocumentChange[]> {
@@ -42,6 +43,7 @@ export function createTriggerRunner(firestore: Firestore, definitions: FunctionD
     const deletions = [...previousSnapshots.values()]
       .filter(before => !knownSnapshots.has(before.ref.path))
       .map(before => ({ before, after: createMissingSnapshot(before) }));
+    changeLog.push(...writes, ...deletions);
     return [...writes, ...deletions];
   }
 
@@ -70,5 +72,15 @@ export function createTriggerRunner(firestore: Firestore, definitions: FunctionD
     throw new Error(`Triggers still write documents after ${MAX_ROUND_COUNT} rounds`);
   }
 
-  return { takeChanges, deliverChanges, runTriggers, resetChanges: () => knownSnapshots.clear() };
+  /** Returns every change that was taken since the last reset, oldest first. */
+  function getChangeLog(): DocumentChange[] {
+    return [...changeLog];
+  }
+
+  function resetChanges(): void {
+    knownSnapshots.clear();
+    changeLog = [];
+  }
+
+  return { takeChanges, deliverChanges, runTriggers, getChangeLog, resetChanges };
 }

@@ -1,6 +1,7 @@
 import type { CallableRequest } from '@fernday/domain';
 
 import { readUser } from '../core/documents';
+import { injectConcurrentCall } from '../testing/concurrentCall';
 import { createMedia } from '../testing/factories';
 import { expectRefusal, readCollection, readDocument } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
@@ -53,8 +54,9 @@ describe('handle', () => {
   });
 
   it('goes to one of two concurrent callers', async () => {
-    await Promise.allSettled([createProfile('sam'), createProfile('ada')]);
+    injectConcurrentCall(backend, () => createProfile('sam'));
 
+    await expectRefusal(createProfile('ada'), 'handle-taken');
     expect(await readCollection(backend, 'users')).toHaveLength(1);
   });
 });

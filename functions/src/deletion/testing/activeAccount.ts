@@ -2,7 +2,7 @@ import { getAvatarKey, type Moment } from '@fernday/domain';
 
 import { createFriendship, createUsers } from '../../friends/testing/friendFactories';
 import { createTaggedPhoto } from '../../globe/testing/mediaFixtures';
-import { createFirestorePushSender } from '../../push/firestorePushSender';
+import { storePushMessages } from '../../push/testing/storePushMessages';
 import { createDeviceToken, createMedia, createMoment, createUser } from '../../testing/factories';
 import { listMediaKeys, readAllDocuments, readDocument } from '../../testing/inspection';
 import type { TestBackend } from '../../testing/testBackend';
@@ -30,9 +30,7 @@ export async function createGlobePost(backend: TestBackend, ownerId: string): Pr
 
 /** Creates friends ben and cleo, a globe post of ben's that tags cleo, and dev, eli and fay. */
 export async function createOtherAccounts(backend: TestBackend): Promise<void> {
-  jest
-    .spyOn(backend.pushSender, 'send')
-    .mockImplementation(createFirestorePushSender(backend).send);
+  storePushMessages(backend);
   await createUsers(backend, 'ben', 'cleo', 'dev', 'eli', 'fay');
   await createDeviceToken(backend, 'ben');
   await createFriendship(backend, 'ben', 'cleo');

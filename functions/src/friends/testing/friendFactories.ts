@@ -1,10 +1,11 @@
 import { readUser } from '../../core/documents';
 import { consumeRateLimit, type RateLimit } from '../../core/rateLimits';
-import { createUser } from '../../testing/factories';
+import { createUserDocuments } from '../../testing/factories';
 import type { TestBackend } from '../../testing/testBackend';
 
-export async function createUsers(backend: TestBackend, ...userIds: string[]): Promise<void> {
-  await Promise.all(userIds.map(userId => createUser(backend, userId)));
+/** Creates users with default fields and no auth user. */
+export function createUsers(backend: TestBackend, ...userIds: string[]): Promise<void> {
+  return createUserDocuments(backend, Object.fromEntries(userIds.map(userId => [userId, {}])));
 }
 
 /** Makes two users friends through the real callables. */
@@ -36,12 +37,10 @@ export async function readActivity({ firestore }: TestBackend, userId: string) {
   return docs.map(snapshot => snapshot.data());
 }
 
-export async function exhaustRateLimit(
+export function exhaustRateLimit(
   backend: TestBackend,
   limit: RateLimit,
   userId: string,
 ): Promise<void> {
-  for (let callCount = 0; callCount < limit.maxCount; callCount++) {
-    await consumeRateLimit(backend, limit, { userId });
-  }
+  return consumeRateLimit(backend, limit, { userId }, limit.maxCount);
 }

@@ -11,7 +11,8 @@ import {
   type Moment,
 } from '@fernday/domain';
 
-import { createMoment, createUser } from '../../testing/factories';
+import { createUsers } from '../../friends/testing/friendFactories';
+import { createMoment } from '../../testing/factories';
 import { listMediaKeys, readDocument } from '../../testing/inspection';
 import { setUpTestBackend } from '../../testing/testBackend';
 import { createTaggedPhoto, EXACT_POSITION, TAGGED_VIDEO } from './mediaFixtures';
@@ -25,7 +26,11 @@ type MomentOptions = Partial<Moment> & { content?: Buffer };
 /** A test backend with an owner, three strangers and the actions of the owner's phone. */
 export function setUpGlobeBackend() {
   const backend = setUpTestBackend();
-  beforeEach(() => Promise.all([OWNER_ID, ...STRANGER_IDS].map(id => createUser(backend, id))));
+  beforeEach(async () => {
+    await createUsers(backend, OWNER_ID, ...STRANGER_IDS);
+    // Discards the events of these users, whose delivery would change nothing.
+    await backend.takeChanges();
+  });
 
   async function storeMedia({ mediaKey, thumbKey }: MediaKeys, content?: Buffer): Promise<void> {
     const photo = await createTaggedPhoto();

@@ -1,0 +1,48 @@
+import { getMediaContentType } from '@fernday/domain';
+
+import { readObject } from '../media/readObject';
+import { listMediaKeys, readAllDocuments } from './inspection';
+import type { TestBackend } from './testBackend';
+
+type Backup = Awaited<ReturnType<typeof createBackup>>;
+
+async function createBackup(backend: TestBackend) {
+  const { users } = await backend.auth.listUsers();
+  const keys = await listMediaKeys(backend);
+  return {
+    authUsers: users.map(({ uid, email, customClaims }) => ({ uid, email, customClaims })),
+    documents: await readAllDocuments(backend),
+    objects: await Promise.all(
+      keys.map(async key => ({ key, content: (await readObject(backend.mediaStore, key))! })),
+    ),
+  };
+}
+
+async function restoreBackup(backend: TestBackend, backup: Backup): Promise<void> {
+  const { auth, firestore, mediaStore } = backend;
+  const batch = firestore.batch();
+  Object.entries(backup.documents).forEach(([path, data]) => batch.set(firestore.doc(path), data));
+  await Promise.all([
+    auth.importUsers(backup.authUsers),
+    batch.commit(),
+    ...backup.objects.map(({ key, content }) =>
+      mediaStore.put(key, content, getMediaContentType(key)),
+    ),
+  ]);
+  await backend.takeChanges();
+}
+
+/**
+ * Replaces a slow `beforeEach`: `createData` runs once, and each test starts with a copy of its
+ * documents, media and auth users, and with no pending trigger events.
+ */
+export function setUpSharedFixture(backend: TestBackend, createData: () => Promise<void>): void {
+  let backup: Backup;
+
+  beforeAll(async () => {
+    await createData();
+    backup = await createBackup(backend);
+    await backend.resetState();
+  });
+  beforeEach(() => restoreBackup(backend, backup));
+}
