@@ -3,6 +3,7 @@ import {
   expect,
   getCalendarDay,
   getToday,
+  getTodayMoment,
   openTab,
   readAccount,
   readMoments,
@@ -12,7 +13,7 @@ import {
   waitUntilSaved,
 } from '../support';
 
-test('a new account’s first tap keeps a photo draft and fills today in the calendar', async ({
+test('a new account’s first tap saves a photo draft and fills today in the calendar', async ({
   backend,
   openPhone,
 }) => {
@@ -37,7 +38,7 @@ test('a new account’s first tap keeps a photo draft and fills today in the cal
 
   await tapShutter(phone);
 
-  await expect(page.getByRole('button', { name: 'Open today’s moment' })).toBeVisible();
+  await expect(getTodayMoment(phone)).toBeVisible();
   await waitUntilSaved(phone);
   const account = await readAccount(backend, (await backend.auth.getUserByEmail(email)).uid);
   const today = getToday(account);

@@ -1,16 +1,23 @@
 import { BufferSource, Input, MP4 } from 'mediabunny';
 
-import { createAccount, expect, readMedia, readMoments, test, waitUntilSaved } from '../support';
+import {
+  createAccount,
+  expect,
+  holdShutter,
+  readMedia,
+  readMoments,
+  test,
+  waitUntilSaved,
+} from '../support';
 
-const HOLD_DURATION_MS = 15_000;
-
-test('holding the shutter for 15 s saves a video draft of 10 s', async ({ backend, openPhone }) => {
+test('a hold that outlasts 10 s saves a video draft of 10 s', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
   const phone = await openPhone({ account });
 
-  await phone.page.getByRole('button', { name: 'Shutter' }).click({ delay: HOLD_DURATION_MS });
-
+  await holdShutter(phone);
   await waitUntilSaved(phone);
+  await phone.page.mouse.up();
+
   const moments = await readMoments(backend, account);
   expect(moments).toMatchObject([{ mediaType: 'video', state: 'draft' }]);
   expect(moments[0].durationMs).toBeLessThanOrEqual(10_000);

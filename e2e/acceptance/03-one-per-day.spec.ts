@@ -4,8 +4,9 @@ import {
   expect,
   readMedia,
   readMoments,
-  tapShutter,
+  retakePhoto,
   test,
+  waitForRetake,
 } from '../support';
 
 test('a retake leaves one moment for today, showing the new media', async ({
@@ -18,15 +19,11 @@ test('a retake leaves one moment for today, showing the new media', async ({
   const phone = await openPhone({ account });
   await expect(phone.page.getByTestId(draft.mediaKey)).toBeVisible();
 
-  await phone.page.getByRole('button', { name: 'Retake' }).click();
-  await tapShutter(phone);
+  await retakePhoto(phone);
 
-  await expect
-    .poll(() => readMoments(backend, account))
-    .not.toMatchObject([{ mediaKey: draft.mediaKey }]);
-  const moments = await readMoments(backend, account);
-  expect(moments).toMatchObject([{ id: draft.id, note: 'First try' }]);
-  expect(originalMedia.equals(await readMedia(backend, moments[0].mediaKey))).toBe(false);
-  await expect(phone.page.getByTestId(moments[0].mediaKey)).toBeVisible();
+  const { mediaKey } = await waitForRetake(backend, draft);
+  expect(await readMoments(backend, account)).toMatchObject([{ id: draft.id, note: 'First try' }]);
+  expect(originalMedia.equals(await readMedia(backend, mediaKey))).toBe(false);
+  await expect(phone.page.getByTestId(mediaKey)).toBeVisible();
   await expect(phone.page.getByTestId(draft.mediaKey)).toBeHidden();
 });

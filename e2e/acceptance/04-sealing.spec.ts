@@ -3,8 +3,10 @@ import { deleteDoc, doc, getDoc } from 'firebase/firestore/lite';
 
 import {
   createAccount,
+  dismissSheet,
   expect,
   getToday,
+  getTodayMoment,
   sealToday,
   tapShutter,
   test,
@@ -28,7 +30,10 @@ test('a draft from 23:58 cannot be edited or deleted after midnight', async ({
     await phone.setTime(getInstant(today, '23:58', account.timeZone));
     await tapShutter(phone);
     await waitUntilSaved(phone);
-    await page.getByRole('button', { name: 'Open today’s moment' }).click();
+    await getTodayMoment(phone).click();
+    await expect(getTodayMoment(phone)).toBeHidden();
+    await expect(noteButton).toBeVisible();
+    await expect(moodButton).toBeVisible();
     await page.getByRole('button', { name: 'More' }).click();
     await expect(deleteButton).toBeVisible();
   });
@@ -36,7 +41,7 @@ test('a draft from 23:58 cannot be edited or deleted after midnight', async ({
   await test.step('after midnight the app offers neither', async () => {
     await phone.setTime(getInstant(addLocalDays(today, 1), '00:01', account.timeZone));
     await expect(deleteButton).toBeHidden();
-    await page.getByRole('button', { name: 'Dismiss' }).click();
+    await dismissSheet(phone);
     await expect(page.getByText('Sealed', { exact: true })).toBeVisible();
     await expect(noteButton).toBeHidden();
     await expect(moodButton).toBeHidden();

@@ -1,19 +1,17 @@
-import { expect, openTab, sealToday, test } from '../support';
-import { createAccountAt, openGlobe } from '../support/globe';
+import { expect, getTodayMoment, openTab, sealToday, test } from '../support';
+import { createAccountAt, getPin, openGlobe, shareOnGlobe } from '../support/globe';
 
-test('a moment leaves the globe for friends at the end of its day', async ({
+test('a globe moment changes to friends visibility at the end of its day', async ({
   backend,
+  globeCoordinates,
   openPhone,
 }) => {
-  const account = await createAccountAt(backend, { lat: -15.93, lon: -5.72 });
+  const account = await createAccountAt(backend, globeCoordinates);
   const phone = await openPhone({ account });
-  const { page } = phone;
-  const pin = page.getByRole('button', { name: 'Someone’s photo, near 15.9° S, 5.7° W' });
+  const pin = getPin(phone, globeCoordinates);
 
   await test.step('sharing puts a pin on the globe', async () => {
-    await page.getByRole('radio', { name: 'Globe' }).click();
-    await page.getByRole('button', { name: 'Share on the globe' }).click();
-    await expect(page.getByText('On the globe until midnight')).toBeVisible();
+    await shareOnGlobe(phone);
     await openGlobe(phone);
     await expect(pin).toBeVisible();
   });
@@ -25,7 +23,7 @@ test('a moment leaves the globe for friends at the end of its day', async ({
 
   await test.step('the detail screen shows friends visibility', async () => {
     await openTab(phone, 'Today');
-    await page.getByRole('button', { name: 'Open today’s moment' }).click();
-    await expect(page.getByRole('button', { name: 'Visible to: Friends' })).toBeVisible();
+    await getTodayMoment(phone).click();
+    await expect(phone.page.getByRole('button', { name: 'Visible to: Friends' })).toBeVisible();
   });
 });

@@ -1,4 +1,12 @@
-import { expect, openTab, readMoments, tapShutter, test, waitUntilSaved } from '../support';
+import {
+  captureOffline,
+  expect,
+  openTab,
+  readMoments,
+  test,
+  waitUntilQueued,
+  waitUntilSaved,
+} from '../support';
 import { createFriendPair } from '../support/friendPair';
 
 test('a moment captured and tagged offline reaches a friend after reconnecting', async ({
@@ -9,19 +17,21 @@ test('a moment captured and tagged offline reaches a friend after reconnecting',
   const adaPhone = await openPhone({ account: ada });
   await openTab(adaPhone, 'Friends');
   const benPhone = await openPhone({ account: ben });
-  await openTab(benPhone, 'Friends');
-  await benPhone.page.getByRole('button', { name: 'Ada’s story' }).waitFor();
-  await openTab(benPhone, 'Today');
+
+  await test.step('Ben’s phone caches Ada’s profile', async () => {
+    await openTab(benPhone, 'Friends');
+    await benPhone.page.getByRole('button', { name: 'Ada’s story' }).waitFor();
+    await openTab(benPhone, 'Today');
+  });
 
   await test.step('Ben captures and tags in airplane mode', async () => {
     const { page } = benPhone;
-    await benPhone.setAirplaneMode(true);
-    await tapShutter(benPhone);
+    await captureOffline(benPhone);
     await page.getByRole('radio', { name: 'Friends' }).click();
     await page.getByRole('button', { name: 'Tag', exact: true }).click();
     await page.getByRole('checkbox', { name: 'Ada' }).click();
     await page.getByRole('button', { name: 'Done' }).click();
-    await expect(page.getByText('Waiting for network')).toBeVisible();
+    await waitUntilQueued(benPhone);
     expect(await readMoments(backend, ben)).toEqual([]);
   });
 

@@ -13,7 +13,7 @@ test('the export of 3 moments holds 3 media files and 3 entries', async ({
   const { files, moments } = await exportArchive(await openPhone({ account }));
 
   const mediaFiles = Object.entries(files).filter(([path]) => path.startsWith('media/'));
-  expect(mediaFiles.map(([path, bytes]) => [path, Buffer.from(bytes)])).toEqual([
+  expect(mediaFiles).toEqual([
     [`media/${photo.localDate}.jpg`, await readMedia(backend, photo.mediaKey)],
     [`media/${video.localDate}.mp4`, await readMedia(backend, video.mediaKey)],
     [`media/${draft.localDate}.jpg`, await readMedia(backend, draft.mediaKey)],

@@ -1,3 +1,4 @@
+import type { SeededMoment } from '../../dev/seed/moments';
 import type { SeedBackend } from '../../dev/seed/seedBackend';
 import {
   type Account,
@@ -5,11 +6,18 @@ import {
   createFriendship,
   createMoment,
   expect,
+  getShutter,
+  openTab,
   type Phone,
+  pressBack,
   test,
 } from '../support';
 
-async function createFriendMoment(backend: SeedBackend, viewer: Account, displayName: string) {
+async function createFriendMoment(
+  backend: SeedBackend,
+  viewer: Account,
+  displayName: string,
+): Promise<SeededMoment> {
   const friend = await createAccount(backend, { displayName });
   await createFriendship(backend, viewer, friend);
   return createMoment(backend, friend, { visibility: 'friends', note: `A note by ${displayName}` });
@@ -25,23 +33,23 @@ async function tapWidgetTile(phone: Phone, name: string): Promise<void> {
 
 /** Returns the URL with which a tap on the first friend's tile would launch a closed app. */
 async function readFriendTileUrl({ page }: Phone): Promise<string | undefined> {
-  const url = await page.waitForFunction(
+  const urlHandle = await page.waitForFunction(
     () => window.phone.widget.snapshotStore.getState().friendTiles[0]?.url,
   );
-  return url.jsonValue();
+  return urlHandle.jsonValue();
 }
 
-async function expectBackToOpenToday({ page }: Phone): Promise<void> {
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
-  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Shutter' })).toBeVisible();
+async function expectBackToOpenToday(phone: Phone): Promise<void> {
+  await pressBack(phone);
+  await expect(phone.page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+  await expect(getShutter(phone)).toBeVisible();
 }
 
 test('back from a friend’s moment on the widget opens Today', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
   await createFriendMoment(backend, account, 'Ada');
   const phone = await openPhone({ account });
-  await phone.page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(phone, 'Calendar');
 
   await tapWidgetTile(phone, 'Ada’s moment');
 
@@ -61,7 +69,7 @@ test('back opens Today when the tap launched the app', async ({ backend, openPho
   await expectBackToOpenToday(phone);
 });
 
-test('back opens Today after two taps in a row', async ({ backend, openPhone }) => {
+test('back opens Today after two consecutive taps', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
   await createFriendMoment(backend, account, 'Ada');
   await createFriendMoment(backend, account, 'Ben');

@@ -1,23 +1,23 @@
 import { DAY_MS } from '@fernday/domain';
 
 import {
+  captureOffline,
   createAccount,
   createMoment,
   expect,
   type Phone,
   readMoments,
   runJobs,
-  tapShutter,
   test,
 } from '../support';
 import { exportArchive } from '../support/exportArchive';
 
-async function listAccountKeys({ page }: Phone, userId: string): Promise<string[]> {
+async function listStorageKeys({ page }: Phone, userId: string): Promise<string[]> {
   const keys = await page.evaluate(() => window.phone.services.storage.getAllKeys());
   return keys.filter(key => key.includes(userId));
 }
 
-test('deleting an account signs out and wipes both of its phones', async ({
+test('deleting an account signs out both of its phones and erases its data', async ({
   backend,
   openPhone,
 }) => {
@@ -26,6 +26,7 @@ test('deleting an account signs out and wipes both of its phones', async ({
   const phone = await openPhone({ account });
   const secondPhone = await openPhone({ account });
   const { page } = phone;
+  await expect.poll(() => listStorageKeys(secondPhone, account.id)).not.toEqual([]);
 
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page.getByRole('button', { name: 'Delete account' }).click();
@@ -33,9 +34,9 @@ test('deleting an account signs out and wipes both of its phones', async ({
   await page.getByRole('button', { name: 'Delete forever' }).click();
 
   await expect(page.getByText('Your account has been deleted')).toBeVisible();
-  for (const wipedPhone of [phone, secondPhone]) {
-    await expect(wipedPhone.page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
-    await expect.poll(() => listAccountKeys(wipedPhone, account.id)).toEqual([]);
+  for (const signedOutPhone of [phone, secondPhone]) {
+    await expect(signedOutPhone.page.getByRole('button', { name: 'Send me a code' })).toBeVisible();
+    await expect.poll(() => listStorageKeys(signedOutPhone, account.id)).toEqual([]);
   }
   await runJobs(backend, ['runDeletionJobs']);
   expect(await readMoments(backend, account)).toEqual([]);
@@ -45,9 +46,7 @@ test('an export includes a moment that is only on the phone', async ({ backend, 
   const account = await createAccount(backend);
   await createMoment(backend, account, { daysAgo: 1 });
   const phone = await openPhone({ account, clockOffsetMs: -5 * DAY_MS });
-  await phone.setAirplaneMode(true);
-  await tapShutter(phone);
-  await expect(phone.page.getByText('Waiting for network')).toBeVisible();
+  await captureOffline(phone);
   await phone.setTime(new Date());
   await phone.setAirplaneMode(false);
 

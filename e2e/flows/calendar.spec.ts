@@ -1,17 +1,19 @@
 import { addMonthsToKey } from '@fernday/domain';
+import { range } from 'es-toolkit';
 
-import { createAccount, createMoment, expect, test } from '../support';
+import { createAccount, createMoment, createMoments, expect, openTab, test } from '../support';
 import { getDateOptions } from '../support/dateOptions';
 
-test('a swipe that starts on a kept day changes the month and opens no moment', async ({
+test('a swipe that starts on a day with a moment changes the month and opens no moment', async ({
   backend,
   openPhone,
 }) => {
   const account = await createAccount(backend);
   await createMoment(backend, account, { localDate: '2024-08-15' });
   await createMoment(backend, account, { localDate: '2024-09-09' });
-  const { page } = await openPhone({ ...getDateOptions(account, '2024-09-30'), firstWeekday: 1 });
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  const phone = await openPhone({ ...getDateOptions(account, '2024-09-30'), firstWeekday: 1 });
+  const { page } = phone;
+  await openTab(phone, 'Calendar');
 
   await page
     .getByLabel('Monday 9 September')
@@ -25,13 +27,15 @@ test('the timeline loads older months as it scrolls, down to the first moment', 
   openPhone,
 }) => {
   const account = await createAccount(backend);
-  for (let monthCount = 0; monthCount < 14; monthCount += 1) {
-    await createMoment(backend, account, {
-      localDate: `${addMonthsToKey('2023-01', monthCount)}-10`,
-    });
-  }
-  const { page } = await openPhone({ account });
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  const monthKeys = range(14).map(monthCount => addMonthsToKey('2023-01', monthCount));
+  await createMoments(
+    backend,
+    account,
+    monthKeys.map(monthKey => ({ localDate: `${monthKey}-10` })),
+  );
+  const phone = await openPhone({ account });
+  const { page } = phone;
+  await openTab(phone, 'Calendar');
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await page.getByTestId('timeline-row').first().hover();
 

@@ -1,34 +1,40 @@
 import { createPlace } from '@fernday/domain';
+import type { Locator } from '@playwright/test';
 
 import { createAccount, createMoment, expect, test } from '../support';
-import { openGlobe } from '../support/globe';
+import { getPin, openGlobe } from '../support/globe';
 
-test('the tile map follows a double click and a drag', async ({ backend, openPhone }) => {
+async function getCenter(element: Locator): Promise<{ x: number; y: number }> {
+  const { x, y, width, height } = (await element.boundingBox())!;
+  return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
+}
+
+test('the tile map follows a double click and a drag', async ({
+  backend,
+  globeCoordinates,
+  openPhone,
+}) => {
   const account = await createAccount(backend);
   await createMoment(backend, account, {
     visibility: 'globe',
-    place: createPlace({ lat: -20.2, lon: 57.5 }),
+    place: createPlace(globeCoordinates),
   });
   const phone = await openPhone({ account });
   const { mouse } = phone.page;
-  const pin = phone.page.getByRole('button', { name: 'near 20.2° S, 57.5° E' });
-  async function getPinCenter() {
-    const { x, y, width, height } = (await pin.boundingBox())!;
-    return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
-  }
+  const pin = getPin(phone, globeCoordinates);
   await openGlobe(phone);
-  const { x, y } = await getPinCenter();
+  const { x, y } = await getCenter(pin);
 
   await test.step('a double click doubles the pin’s distance from the pointer', async () => {
     await mouse.dblclick(x + 50, y);
-    await expect.poll(getPinCenter).toEqual({ x: x - 50, y });
+    await expect.poll(() => getCenter(pin)).toEqual({ x: x - 50, y });
   });
 
   await test.step('a drag that starts on the pin moves it without opening it', async () => {
     await mouse.move(x - 50, y);
     await mouse.down();
     await mouse.move(x + 50, y, { steps: 20 });
-    await expect.poll(async () => (await getPinCenter()).x).toBeGreaterThan(x + 20);
+    await expect.poll(async () => (await getCenter(pin)).x).toBeGreaterThan(x + 20);
     await mouse.up();
     await phone.waitForNetworkIdle();
     await expect(phone.page.getByRole('dialog')).toBeHidden();

@@ -1,10 +1,11 @@
 import {
+  captureOffline,
   createAccount,
   createMoment,
   expect,
   readMoments,
-  tapShutter,
   test,
+  waitUntilQueued,
   waitUntilSaved,
 } from '../support';
 
@@ -31,12 +32,10 @@ test('an offline capture survives a restart and uploads on reconnect', async ({
 }) => {
   const account = await createAccount(backend);
   const phone = await openPhone({ account });
-  await phone.setAirplaneMode(true);
-  await tapShutter(phone);
-  await expect(phone.page.getByText('Waiting for network')).toBeVisible();
+  await captureOffline(phone);
 
   await phone.restart();
-  await expect(phone.page.getByText('Waiting for network')).toBeVisible();
+  await waitUntilQueued(phone);
   expect(await readMoments(backend, account)).toEqual([]);
   await phone.setAirplaneMode(false);
 

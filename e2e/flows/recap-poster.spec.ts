@@ -1,7 +1,6 @@
-import type { Page } from '@playwright/test';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
-import { createAccount, createMoment, expect, test } from '../support';
+import { createAccount, createMoment, expect, openTab, readSharedFile, test } from '../support';
 import { getDateOptions } from '../support/dateOptions';
 
 type Color = { r: number; g: number; b: number };
@@ -18,12 +17,6 @@ function createFlatJpeg(background: Color): Promise<Buffer> {
   return sharp({ create: { width: 270, height: 360, channels: 3, background } })
     .jpeg()
     .toBuffer();
-}
-
-async function downloadPoster(page: Page): Promise<Sharp> {
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Share poster' }).click();
-  return sharp(await (await download).path());
 }
 
 /** Returns the fraction of the RGB `pixels` that have `color`. */
@@ -54,12 +47,12 @@ test('the poster file is 1,080 pixels wide and shows only the chosen moments', a
     await backend.mediaStore.remove(mediaKey);
     await backend.mediaStore.put(mediaKey, await createFlatJpeg(color), 'image/jpeg');
   }
-  const { page } = await openPhone(getDateOptions(account, '2024-09-30'));
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await page.getByRole('button', { name: 'Recap' }).click();
-  await page.getByRole('switch', { name: 'Include “Only me” moments' }).click();
+  const phone = await openPhone(getDateOptions(account, '2024-09-30'));
+  await openTab(phone, 'Calendar');
+  await phone.page.getByRole('button', { name: 'Recap' }).click();
+  await phone.page.getByRole('switch', { name: 'Include “Only me” moments' }).click();
 
-  const poster = await downloadPoster(page);
+  const poster = sharp(await readSharedFile(phone, 'Share poster'));
 
   expect(await poster.metadata()).toMatchObject({ format: 'png', width: 1080, height: 1350 });
   const pixels = await poster.removeAlpha().raw().toBuffer();

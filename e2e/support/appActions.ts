@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { formatFullDate } from '@fernday/strings';
 import type { Locator } from '@playwright/test';
 
@@ -10,8 +12,45 @@ export function openTab(
   return page.getByRole('tab', { name }).click();
 }
 
-export function tapShutter({ page }: Phone): Promise<void> {
-  return page.getByRole('button', { name: 'Shutter' }).click();
+export function pressBack({ page }: Phone): Promise<void> {
+  return page.getByRole('button', { name: 'Back', exact: true }).click();
+}
+
+/** Presses the backdrop near its top, because a tall sheet covers its centre. */
+export function dismissSheet({ page }: Phone): Promise<void> {
+  return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 70 } });
+}
+
+export function getShutter({ page }: Phone): Locator {
+  return page.getByRole('button', { name: 'Shutter' });
+}
+
+export function tapShutter(phone: Phone): Promise<void> {
+  return getShutter(phone).click();
+}
+
+export async function retakePhoto(phone: Phone): Promise<void> {
+  await phone.page.getByRole('button', { name: 'Retake' }).click();
+  await tapShutter(phone);
+}
+
+/** Presses the shutter and resolves when the recording starts. `page.mouse.up()` releases it. */
+export async function holdShutter(phone: Phone): Promise<void> {
+  await getShutter(phone).hover();
+  await phone.page.mouse.down();
+  await phone.page.getByRole('button', { name: 'Stop recording' }).waitFor();
+}
+
+/** Enables airplane mode and takes a photo, which stays in the upload queue. */
+export async function captureOffline(phone: Phone): Promise<void> {
+  await phone.setAirplaneMode(true);
+  await tapShutter(phone);
+  await waitUntilQueued(phone);
+}
+
+/** Waits until Today reports that the moment is waiting for the network. */
+export function waitUntilQueued({ page }: Phone): Promise<void> {
+  return page.getByText('Waiting for network').waitFor();
 }
 
 /** Waits until Today reports that the server has the moment. */
@@ -19,7 +58,20 @@ export function waitUntilSaved({ page }: Phone): Promise<void> {
   return page.getByText('Saved', { exact: true }).waitFor();
 }
 
+/** Locates the media on Today, which opens the detail screen. */
+export function getTodayMoment({ page }: Phone): Locator {
+  return page.getByRole('button', { name: 'Open today’s moment' });
+}
+
 /** Locates the cell of `localDate` in the calendar's month grid. */
 export function getCalendarDay({ page }: Phone, localDate: string): Locator {
   return page.getByRole('button', { name: `${formatFullDate(localDate, localDate)},` });
+}
+
+/** Presses the button named `buttonName` and returns the file that the share sheet receives. */
+export async function readSharedFile({ page }: Phone, buttonName: string): Promise<Buffer> {
+  const downloadPromise = page.waitForEvent('download');
+  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  const download = await downloadPromise;
+  return readFile(await download.path());
 }

@@ -1,6 +1,8 @@
 import { buffer } from 'node:stream/consumers';
 
-import { getLocalDate, getMomentId, momentSchema, userSchema } from '@fernday/domain';
+import { getLocalDate, momentSchema, userSchema } from '@fernday/domain';
+import { expect } from '@playwright/test';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { callDevAction } from '../../dev/functions/callDevAction';
 import { type Account, getTestEmail } from '../../dev/seed/accounts';
@@ -17,15 +19,28 @@ export async function readAccount({ firestore }: SeedBackend, id: string): Promi
   return { ...user, id, email: getTestEmail(user.handle) };
 }
 
+function parseMoment(snapshot: DocumentSnapshot): SeededMoment {
+  return { ...momentSchema.parse(snapshot.data()), id: snapshot.id };
+}
+
 /** Reads the server's copy of every moment of `owner`, oldest first. */
 export async function readMoments(
   { firestore }: SeedBackend,
   owner: Pick<Account, 'id'>,
 ): Promise<SeededMoment[]> {
   const { docs } = await firestore.collection('moments').where('ownerId', '==', owner.id).get();
-  return docs
-    .map(snapshot => momentSchema.parse(snapshot.data()))
-    .map(moment => ({ ...moment, id: getMomentId(owner.id, moment.localDate) }));
+  return docs.map(parseMoment);
+}
+
+/** Waits until the server's copy of `moment` has other media, and returns it. */
+export async function waitForRetake(
+  { firestore }: SeedBackend,
+  { id, mediaKey }: SeededMoment,
+): Promise<SeededMoment> {
+  const readMoment = async (): Promise<SeededMoment> =>
+    parseMoment(await firestore.doc(`moments/${id}`).get());
+  await expect.poll(readMoment, { intervals: [100] }).not.toHaveProperty('mediaKey', mediaKey);
+  return readMoment();
 }
 
 export async function readMedia({ mediaStore }: SeedBackend, key: string): Promise<Buffer> {

@@ -1,20 +1,25 @@
-import { readFile } from 'node:fs/promises';
-
 import type { ExportedMoment } from '@fernday/domain';
-import { strFromU8, unzipSync } from 'fflate';
+import { mapValues } from 'es-toolkit';
+import { unzipSync } from 'fflate';
 
+import { readSharedFile } from './appActions';
 import type { Phone } from './phone';
 
-/** Exports from Settings, saves the ZIP and opens it. */
-export async function exportArchive({ page }: Phone) {
+interface ExportArchive {
+  /** File contents by path. */
+  files: Record<string, Buffer>;
+  moments: ExportedMoment[];
+}
+
+/** Starting on Today, creates an export, saves the ZIP and extracts it. */
+export async function exportArchive(phone: Phone): Promise<ExportArchive> {
+  const { page } = phone;
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
   await page.getByRole('button', { name: 'Export everything' }).click();
   await page.getByRole('button', { name: 'Create export' }).click();
   await page.getByRole('button', { name: 'Download' }).click();
-  const download = page.waitForEvent('download');
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  const zip = await readSharedFile(phone, 'Save');
 
-  const files = unzipSync(await readFile(await (await download).path()));
-  const moments: ExportedMoment[] = JSON.parse(strFromU8(files['moments.json']!));
-  return { files, moments };
+  const files = mapValues(unzipSync(zip), bytes => Buffer.from(bytes));
+  return { files, moments: JSON.parse(String(files['moments.json'])) };
 }

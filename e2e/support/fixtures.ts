@@ -1,14 +1,18 @@
+import type { Coordinates } from '@fernday/domain';
 import { expect, test as baseTest } from '@playwright/test';
 
 import { createSeedBackend, type SeedBackend } from '../../dev/seed/seedBackend';
 import { PORT_OFFSET } from './baseConfig';
 import { type ConsoleProblems, createConsoleProblems } from './consoleProblems';
+import { reserveCoordinates } from './globe';
 import type { Phone } from './phone';
 import { createPhoneContext, launchApp, type PhoneOptions } from './phoneContext';
 
 interface TestFixtures {
   /** Fails the test on any console warning or error that it has not allowed. */
   consoleProblems: ConsoleProblems;
+  /** A position without posts that no concurrent test uses. All accounts share one globe. */
+  globeCoordinates: Coordinates;
   /** Opens the app on a new phone. Call it again for a second phone. */
   openPhone(options?: PhoneOptions): Promise<Phone>;
 }
@@ -20,6 +24,10 @@ export const test = baseTest.extend<TestFixtures, { backend: SeedBackend }>({
     const consoleProblems = createConsoleProblems();
     await provide(consoleProblems);
     expect(consoleProblems.listUnexpectedMessages(), 'console warnings and errors').toEqual([]);
+  },
+
+  async globeCoordinates({ backend }, provide, { parallelIndex }) {
+    await provide(await reserveCoordinates(backend, parallelIndex));
   },
 
   async openPhone({ browser, consoleProblems }, provide) {

@@ -1,7 +1,7 @@
 export { type Account, createAccount } from '../../dev/seed/accounts';
 export { createFriendship } from '../../dev/seed/friendships';
 export { createHistory } from '../../dev/seed/history';
-export { createMoment } from '../../dev/seed/moments';
+export { createMoment, createMoments } from '../../dev/seed/moments';
 export * from './appActions';
 export * from './backendActions';
 export { test } from './fixtures';
