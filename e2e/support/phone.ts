@@ -29,6 +29,8 @@ export interface Phone {
   openApp(): Promise<void>;
   /** Makes the camera return `jpeg` as its next photo. */
   enqueuePhoto(jpeg: Buffer): Promise<void>;
+  /** Makes the camera return `mp4` as its next recording. */
+  enqueueVideo(mp4: Buffer): Promise<void>;
   /** Stores the accent as Settings does, and restarts the app. */
   setAccent(accent: Accent): Promise<void>;
   /** Waits until no request has been in flight for `idleDurationMs`, open streams aside. */
@@ -88,6 +90,12 @@ export function createPhone(page: Page): Phone {
       page.evaluate(
         bytes => window.phone.camera.enqueuePhoto(new Blob([bytes], { type: 'image/jpeg' })),
         new Uint8Array(jpeg),
+      ),
+
+    enqueueVideo: mp4 =>
+      page.evaluate(
+        bytes => window.phone.camera.enqueueVideo(new Blob([bytes], { type: 'video/mp4' })),
+        new Uint8Array(mp4),
       ),
 
     takeTraffic: () => page.evaluate(() => window.phone.trafficMeter.takeTraffic()),

@@ -1,0 +1,139 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import {
+  BufferTarget,
+  EncodedPacket,
+  EncodedVideoPacketSource,
+  Mp4OutputFormat,
+  Output,
+  type Rotation,
+} from 'mediabunny';
+import sharp, { type Sharp } from 'sharp';
+
+/** The quadrants of the pattern in reading order. A crop about the centre leaves them unchanged. */
+const UPRIGHT_COLORS = ['#f00', '#0f0', '#00f', '#ff0'];
+
+const PATTERN_SVG = `<svg viewBox="0 0 2 2" width="360" height="480" preserveAspectRatio="none">
+  <rect x="0" y="0" width="1" height="1" fill="${UPRIGHT_COLORS[0]}" />
+  <rect x="1" y="0" width="1" height="1" fill="${UPRIGHT_COLORS[1]}" />
+  <rect x="0" y="1" width="1" height="1" fill="${UPRIGHT_COLORS[2]}" />
+  <rect x="1" y="1" width="1" height="1" fill="${UPRIGHT_COLORS[3]}" />
+</svg>`;
+
+/** The mirroring, and then the clockwise rotation, that each EXIF orientation reverses. */
+const SENSOR_TRANSFORMS = {
+  1: { isMirrored: false, degrees: 0 },
+  2: { isMirrored: true, degrees: 0 },
+  3: { isMirrored: false, degrees: 180 },
+  4: { isMirrored: true, degrees: 180 },
+  5: { isMirrored: true, degrees: 270 },
+  6: { isMirrored: false, degrees: 270 },
+  7: { isMirrored: true, degrees: 90 },
+  8: { isMirrored: false, degrees: 90 },
+};
+
+const AVC_BASELINE_CODEC = 'avc1.42001f';
+const VIDEO_DURATION_SECONDS = 5;
+
+function renderPattern(): Sharp {
+  return sharp(Buffer.from(PATTERN_SVG));
+}
+
+/** Creates a JPEG that shows the pattern upright only when its EXIF `orientation` is applied. */
+export function createPatternPhoto(orientation: keyof typeof SENSOR_TRANSFORMS): Promise<Buffer> {
+  const { isMirrored, degrees } = SENSOR_TRANSFORMS[orientation];
+  const storedImage = renderPattern().flop(isMirrored).rotate(degrees);
+  return storedImage.withMetadata({ orientation }).jpeg().toBuffer();
+}
+
+/** Creates an MP4 that shows the pattern upright only when its track's `rotation` is applied. */
+export async function createPatternVideo(page: Page, rotation: Rotation): Promise<Buffer> {
+  const storedFrame = await renderPattern().rotate(-rotation).png().toBuffer();
+  const { bytes, metadata } = await encodeKeyFrame(page, storedFrame);
+  const source = new EncodedVideoPacketSource('avc');
+  const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
+  output.addVideoTrack(source, { rotation });
+  await output.start();
+  await source.add(new EncodedPacket(bytes, 'key', 0, VIDEO_DURATION_SECONDS), metadata);
+  await output.finalize();
+  return Buffer.from(output.target.buffer!);
+}
+
+interface KeyFrame {
+  bytes: Uint8Array;
+  metadata?: EncodedVideoChunkMetadata;
+}
+
+/** Runs in `page`, because Node has no video encoder. */
+function encodeKeyFrame(page: Page, png: Buffer): Promise<KeyFrame> {
+  return page.evaluate(
+    async ({ codec, pngBytes }) => {
+      const bitmap = await createImageBitmap(new Blob([pngBytes]));
+      const frame = new VideoFrame(bitmap, { timestamp: 0 });
+      return new Promise<KeyFrame>((resolve, reject) => {
+        const encoder = new VideoEncoder({
+          output(chunk, metadata) {
+            const bytes = new Uint8Array(chunk.byteLength);
+            chunk.copyTo(bytes);
+            resolve({ bytes, metadata });
+          },
+          error: reject,
+        });
+        // Annex B keeps the parameter sets in the bytes; `evaluate` cannot return an ArrayBuffer.
+        const { width, height } = bitmap;
+        encoder.configure({ codec, width, height, avc: { format: 'annexb' } });
+        encoder.encode(frame, { keyFrame: true });
+        encoder.flush().catch(reject);
+        frame.close();
+      });
+    },
+    { codec: AVC_BASELINE_CODEC, pngBytes: new Uint8Array(png) },
+  );
+}
+
+/** Returns the colour at the centre of each quadrant, with each channel rounded to 0 or f. */
+async function readQuadrantColors(image: Buffer): Promise<string[]> {
+  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
+
+  function readColor(xFraction: number, yFraction: number): string {
+    const x = Math.floor(xFraction * info.width);
+    const y = Math.floor(yFraction * info.height);
+    const offset = (y * info.width + x) * info.channels;
+    const rgb = [...data.subarray(offset, offset + 3)];
+    return `#${rgb.map(value => (value < 128 ? '0' : 'f')).join('')}`;
+  }
+
+  return [0.25, 0.75].flatMap(yFraction => [
+    readColor(0.25, yFraction),
+    readColor(0.75, yFraction),
+  ]);
+}
+
+/** Hides the rest of the page, so that a thumbnail under a loading `element` is not captured. */
+async function takeIsolatedScreenshot(element: Locator): Promise<Buffer> {
+  await element.evaluate(node => node.setAttribute('data-isolated', ''));
+  const png = await element.screenshot({
+    style: 'body { visibility: hidden } [data-isolated] { visibility: visible }',
+  });
+  await element.evaluate(node => node.removeAttribute('data-isolated'));
+  return png;
+}
+
+export function expectUprightElement(element: Locator): Promise<void> {
+  return expect
+    .poll(async () => readQuadrantColors(await takeIsolatedScreenshot(element)))
+    .toEqual(UPRIGHT_COLORS);
+}
+
+/** Plays `mp4` in a new page beside `page`, because Node has no video decoder. */
+export async function expectUprightVideo(mp4: Buffer, page: Page): Promise<void> {
+  const playerPage = await page.context().newPage();
+  await playerPage.setContent(`<video src="data:video/mp4;base64,${mp4.toString('base64')}">`);
+  await expectUprightElement(playerPage.locator('video'));
+  await playerPage.close();
+}
+
+/** Checks the stored pixels, which any viewer shows upright whether or not it reads EXIF. */
+export async function expectUprightImage(image: Buffer): Promise<void> {
+  expect(await readQuadrantColors(image)).toEqual(UPRIGHT_COLORS);
+  expect(await sharp(image).metadata()).not.toHaveProperty('exif');
+}
