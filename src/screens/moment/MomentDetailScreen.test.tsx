@@ -31,6 +31,18 @@ describe('an unsealed moment', () => {
     expect(getServerMoment()).toBeNull();
   });
 
+  it('does not leave its date hidden once it is deleted', async () => {
+    const { repositories } = await renderMomentDetail();
+    await pressButton('More');
+    await pressButton('Hide from memories');
+    await pressButton('More');
+    await pressButton('Delete moment');
+
+    await pressButton('Delete');
+
+    expect(repositories.users.getUser(TEST_USER_ID).hiddenDates).toEqual([]);
+  });
+
   it('turns read-only at midnight', async () => {
     const { clock, moment } = await renderMomentDetail();
 

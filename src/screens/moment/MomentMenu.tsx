@@ -16,6 +16,7 @@ import { useMediaSharing } from '@/hooks/useMediaSharing';
 import { useSession, useUser } from '@/hooks/useSession';
 import { useSetDateHidden } from '@/hooks/useSetDateHidden';
 import { useToast } from '@/hooks/useToast';
+import { useUpdateUser } from '@/hooks/useUpdateUser';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 const strings = momentStrings.detail;
@@ -27,12 +28,17 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
   const { saveMedia, shareMedia } = useMediaSharing();
   const today = useToday();
   const isSealed = useIsSealed(entry);
-  const hideAction = useHideAction(entry);
+  const isHidden = useUser().hiddenDates.includes(entry.localDate);
+  const setDateHidden = useSetDateHidden();
+  const updateUser = useUpdateUser();
   const [openSheet, setOpenSheet] = useState<'menu' | 'delete' | null>(null);
 
   function deleteMoment(): void {
     setOpenSheet(null);
     journal.deleteMoment(entry.localDate).then(() => {
+      if (isHidden) {
+        updateUser({ kind: 'hidden-date', localDate: entry.localDate, isHidden: false });
+      }
       navigation.goBack();
       showToast(momentStrings.delete.done);
     }, showErrorToast);
@@ -51,7 +57,11 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
       icon: Download,
       onPress: () => saveMedia(entry),
     },
-    hideAction,
+    {
+      label: isHidden ? strings.unhide : strings.hide,
+      icon: isHidden ? Eye : EyeOff,
+      onPress: () => setDateHidden(entry.localDate, !isHidden),
+    },
     ...(isSealed ? [] : [deleteAction]),
   ];
 
@@ -75,15 +85,4 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
       />
     </>
   );
-}
-
-function useHideAction({ localDate }: JournalEntry): SheetAction {
-  const setDateHidden = useSetDateHidden();
-  const isHidden = useUser().hiddenDates.includes(localDate);
-
-  return {
-    label: isHidden ? strings.unhide : strings.hide,
-    icon: isHidden ? Eye : EyeOff,
-    onPress: () => setDateHidden(localDate, !isHidden),
-  };
 }
