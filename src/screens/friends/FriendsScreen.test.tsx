@@ -149,10 +149,13 @@ describe('activity', () => {
     expect(screen.UNSAFE_getByType(RefreshControl).props.refreshing).toBe(false);
   });
 
-  it('requests the next page at the end of the list', async () => {
+  it.each([
+    ['shown items', 'ben'],
+    ['only the hidden items of a former friend', 'cleo'],
+  ])('requests the next page after a page of %s', async (_title, actorId) => {
     const services = createFriendsTabServices();
     const activity = Array.from({ length: ACTIVITY_PAGE_SIZE }, (_, index) =>
-      buildActivity({ id: `item-${index}`, readAt: 1 }),
+      buildActivity({ id: `item-${index}`, actorId, readAt: 1 }),
     );
     services.friendServer.setState({ activity });
     const listActivity = jest.spyOn(services.repositories.activity, 'listActivity');

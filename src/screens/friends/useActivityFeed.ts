@@ -79,7 +79,7 @@ export function useActivityFeed(): Feed {
     isRefreshing,
     refresh,
     loadNextPage() {
-      if (value?.hasMore && status === null) {
+      if (value?.hasMore && (status === null || status === 'empty')) {
         nextPage.mutate();
       }
     },
