@@ -20,9 +20,9 @@ export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
   const profile = useProfile(userId);
   const isSelf = useSession().userId === userId;
   return (
-    <View className="flex-1 flex-row items-center gap-3">
+    <View className="shrink flex-row items-center gap-3">
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
-      <View className="flex-1 gap-0.5">
+      <View className="shrink gap-0.5">
         <Text weight="semibold" numberOfLines={3}>
           {isSelf ? commonStrings.you : getDisplayName(profile)}
         </Text>

@@ -11,8 +11,8 @@ import { useSession } from '@/hooks/useSession';
 
 import { PersonLabel } from './PersonLabel';
 
-/** The minimum width makes the actions wrap below the name when text is large. */
-const LABEL_CLASS = 'min-h-16 min-w-[56%] flex-1 flex-row items-center gap-2 py-2';
+/** The label is as wide as its text, so the actions move below a name that needs the whole row. */
+const LABEL_CLASS = 'min-h-16 max-w-full grow flex-row items-center justify-between gap-2 py-2';
 
 interface PersonRowProps {
   userId: string;
@@ -41,7 +41,7 @@ export function PersonRow({ userId, caption, actions }: PersonRowProps): ReactNo
           {!actions && <Icon icon={ChevronRight} size={18} tone="muted" />}
         </Touchable>
       )}
-      {actions && <View className="flex-row gap-1.5 py-2">{actions}</View>}
+      {actions && <View className="flex-row gap-1.5 py-1">{actions}</View>}
     </View>
   );
 }

@@ -107,7 +107,7 @@ function FriendOption({ friend, isTagged, hasRemovedTag, onToggle }: FriendOptio
       accessibilityHint={caption}
       disabled={hasRemovedTag}
       onPress={onToggle}
-      className="flex-row items-center gap-3 py-2"
+      className="flex-row items-center justify-between gap-3 py-2"
     >
       <PersonLabel userId={friend.userId} caption={caption} />
       {!hasRemovedTag && (

@@ -1,5 +1,11 @@
 import type { Activity } from '@fernday/domain';
-import { activityStrings, formatActivity, formatTimeAgo, getDisplayName } from '@fernday/strings';
+import {
+  activityStrings,
+  formatActivity,
+  formatTimeAgo,
+  getDisplayName,
+  getShortName,
+} from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -35,7 +41,8 @@ export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: bool
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
       <View className="flex-1 gap-0.5">
         <Text>
-          <Text weight="semibold">{name}</Text> {activityStrings.actions[item.kind]}
+          <Text weight="semibold">{getShortName(profile)}</Text>{' '}
+          {activityStrings.actions[item.kind]}
         </Text>
         <View className="flex-row items-center gap-1.5">
           {isUnread && <View className="h-2 w-2 rounded-full bg-primary" />}

@@ -23,8 +23,7 @@ export function BlockedPersonRow({ userId }: { userId: string }): ReactNode {
   });
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
-      {/* The minimum width moves the button to its own line when text is large. */}
-      <View className="min-w-[58%] flex-1 flex-row">
+      <View className="max-w-full grow flex-row">
         <PersonLabel userId={userId} />
       </View>
       <Button
