@@ -8,6 +8,8 @@ const CONTENT_GAP = 16;
 interface BottomBarLayout {
   /** The distance from the screen's bottom edge to the floating bar. */
   bottomOffset: number;
+  /** The distance from the screen's bottom edge to the top of the bar. */
+  topOffset: number;
   /** The bottom padding with which scrolling content clears the bar. */
   contentPadding: number;
 }
@@ -15,6 +17,6 @@ interface BottomBarLayout {
 /** `controlHeight` is the measured height of a control whose text can make the bar taller. */
 export function useBottomBar(controlHeight = 0): BottomBarLayout {
   const bottomOffset = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_OFFSET);
-  const barHeight = Math.max(controlHeight, MIN_BAR_HEIGHT);
-  return { bottomOffset, contentPadding: bottomOffset + barHeight + CONTENT_GAP };
+  const topOffset = bottomOffset + Math.max(controlHeight, MIN_BAR_HEIGHT);
+  return { bottomOffset, topOffset, contentPadding: topOffset + CONTENT_GAP };
 }

@@ -74,7 +74,7 @@ function TabButton({ tab, isSelected, badgeCount }: TabButtonProps): ReactNode {
       <View>
         <Icon icon={tab.icon} size={21} tone={tone} />
         {badgeCount > 0 && (
-          <View className="absolute -top-1 left-3.5 h-4 min-w-4 items-center justify-center rounded-full bg-primary px-1">
+          <View className="absolute -top-1 left-[18px] h-4 min-w-4 items-center justify-center rounded-full bg-primary px-1">
             <Text variant="micro" tone="onPrimary" maxFontSizeMultiplier={1}>
               {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
             </Text>

@@ -16,7 +16,10 @@ export function BottomBar({
   const { bottomOffset } = useBottomBar();
   return (
     <View
-      className={clsx('absolute inset-x-5 flex-row items-center gap-2.5', className)}
+      className={clsx(
+        'absolute inset-x-3 flex-row items-center gap-2.5 min-[360px]:inset-x-5',
+        className,
+      )}
       style={[PASS_THROUGH_STYLE, { bottom: bottomOffset }]}
     >
       {children}

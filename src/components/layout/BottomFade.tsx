@@ -5,22 +5,25 @@ import { Gradient } from '@/components/ui/Gradient';
 import { useBottomBar } from '@/hooks/useBottomBar';
 import { useTheme } from '@/hooks/useTheme';
 
-/** Fades scrolling content out behind the floating controls. */
-export function BottomFade(): ReactNode {
+/** Fades scrolling content out behind the floating controls, or above a main button. */
+export function BottomFade({ actionHeight }: { actionHeight?: number }): ReactNode {
   const { background } = useTheme().colors;
-  const { contentPadding } = useBottomBar();
+  const { contentPadding, topOffset } = useBottomBar(actionHeight);
+  const opaqueHeight = actionHeight === undefined ? contentPadding / 4 : topOffset;
   return (
     <View
       className="pointer-events-none absolute inset-x-0 bottom-0"
       style={{ height: contentPadding }}
     >
-      <Gradient
-        topColor={background}
-        bottomColor={background}
-        topOpacity={0}
-        className="inset-x-0 bottom-1/4 top-0"
-      />
-      <View className="absolute inset-x-0 bottom-0 h-[26%] bg-background" />
+      <View className="-mb-px flex-1">
+        <Gradient
+          topColor={background}
+          bottomColor={background}
+          topOpacity={0}
+          className="inset-0"
+        />
+      </View>
+      <View className="bg-background" style={{ height: opaqueHeight }} />
     </View>
   );
 }

@@ -38,22 +38,23 @@ export function StackScreen({
 }: StackScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [actionHeight, setActionHeight] = useState(0);
-  const { contentPadding } = useBottomBar(actionHeight);
+  const { contentPadding, topOffset } = useBottomBar(actionHeight);
+  // With an action the viewport ends above the bar, so the bar never covers a focused field.
+  const viewportMargin = action ? topOffset : 0;
   const header = <ScreenHeader title={title} overline={overline} trailing={headerTrailing} />;
   return (
     <KeyboardSafeView>
       <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
         {isScrollable ? (
-          // With an action the viewport ends above the bar, so the bar never covers a focused field.
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
-            style={action ? { marginBottom: contentPadding } : undefined}
+            style={{ marginBottom: viewportMargin }}
           >
             {header}
             <View
               className="grow gap-4 px-4"
-              style={action ? undefined : { paddingBottom: contentPadding }}
+              style={{ paddingBottom: contentPadding - viewportMargin }}
             >
               {children}
             </View>
@@ -65,7 +66,7 @@ export function StackScreen({
           </>
         )}
       </View>
-      <BottomFade />
+      <BottomFade actionHeight={action ? actionHeight : undefined} />
       <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
         {dismissButton ?? <BackButton kind={dismissKind} />}
         {action && (

@@ -69,7 +69,11 @@ export function SegmentedControl<Value extends string>({
               segment.isDisabled && 'opacity-40',
             )}
           >
-            {segment.icon && <Icon icon={segment.icon} size={15} tone={tone} />}
+            {segment.icon && (
+              <View className="hidden min-[360px]:flex">
+                <Icon icon={segment.icon} size={15} tone={tone} />
+              </View>
+            )}
             <Text
               variant="label"
               tone={tone}

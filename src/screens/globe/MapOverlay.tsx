@@ -41,7 +41,7 @@ export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps
 
   return (
     <View
-      className="absolute inset-x-5 items-center justify-end"
+      className="absolute inset-x-3 items-center justify-end min-[360px]:inset-x-5"
       style={[PASS_THROUGH_STYLE, { top: insets.top, bottom: contentPadding }]}
     >
       {showsError || totalCount === 0 ? (
