@@ -1,6 +1,6 @@
 import { getMonthKey } from '@fernday/domain';
 import { formatLocalDate } from '@fernday/strings';
-import { groupBy } from 'es-toolkit/array';
+import { chunk, groupBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -12,6 +12,8 @@ import { isCollage } from '@/lib/recap/posterLayout';
 import { PosterImage } from './PosterImage';
 import { PosterText } from './PosterText';
 import { TileGrid } from './TileGrid';
+
+const MONTH_ROW_COUNT = 5;
 
 export interface PosterBodyProps {
   recap: Recap;
@@ -43,14 +45,21 @@ function CollageLayout({ recap, imageLoader }: PosterBodyProps): ReactNode {
 }
 
 function MonthLayout({ recap, imageLoader }: PosterBodyProps): ReactNode {
+  const columnCount = Math.ceil(recap.days.length / MONTH_ROW_COUNT);
   return (
-    <TileGrid gapClassName="gap-1">
-      {recap.days.map(({ localDate, entry }) => (
-        <View key={localDate} className="flex-1 overflow-hidden rounded-lg bg-white/10">
-          {entry && <PosterImage entry={entry} imageLoader={imageLoader} />}
+    <View className="-m-0.5 flex-1">
+      {chunk(recap.days, columnCount).map((days, rowIndex) => (
+        <View key={rowIndex} className="flex-1 flex-row">
+          {days.map(({ localDate, entry }) => (
+            <View key={localDate} className="p-0.5" style={{ width: `${100 / columnCount}%` }}>
+              <View className="flex-1 overflow-hidden rounded-lg bg-white/10">
+                {entry && <PosterImage entry={entry} imageLoader={imageLoader} />}
+              </View>
+            </View>
+          ))}
         </View>
       ))}
-    </TileGrid>
+    </View>
   );
 }
 
