@@ -23,7 +23,7 @@ test('a leap year with a moment on every day', async ({ backend, openPhone }) =>
   const { page } = phone;
   await openTab(phone, 'Calendar');
   await page.getByRole('radio', { name: 'Year' }).click();
-  await expect(page.getByTestId('year-day-kept').locator('img')).toHaveCount(366);
+  await expect(page.getByTestId('year-day-filled').locator('img')).toHaveCount(366);
   await saveScreenshots(phone, 'calendar-year-complete');
 
   await page.getByRole('button', { name: 'Recap' }).click();

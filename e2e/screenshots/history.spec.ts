@@ -73,7 +73,7 @@ test('year', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-year-current');
 
   await phone.page.getByRole('button', { name: 'Previous year' }).click();
-  await expect(phone.page.getByTestId('year-day-kept').last().locator('img')).toBeAttached();
+  await expect(phone.page.getByTestId('year-day-filled').last().locator('img')).toBeAttached();
   await saveScreenshots(phone, 'calendar-year-previous', ALL_VARIANTS);
 });
 

@@ -9,6 +9,7 @@ export const historyStrings = {
   overline: (momentCount: number): string =>
     momentCount === 0 ? 'One moment a day' : `${formatCount(momentCount, 'moment')} kept`,
   restoring: 'Restoring moments…',
+  restorePaused: 'Restore paused',
   restorePausedTitle: 'Waiting for a connection',
   restorePausedBody: 'Any moments you’ve kept will appear once this phone is back online.',
   viewLabel: 'Calendar view',

@@ -11,7 +11,7 @@ describe('getMonthStatistics', () => {
       TODAY,
     );
 
-    expect(statistics).toMatchObject({ keptDayCount: 2, elapsedDayCount: 5 });
+    expect(statistics).toMatchObject({ entryCount: 2, elapsedDayCount: 5 });
   });
 
   it('counts every day of a past month', () => {

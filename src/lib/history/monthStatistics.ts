@@ -3,7 +3,7 @@ import { listMonthDates, type LocalDate, type MonthKey, type Mood, MOODS } from 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface MonthStatistics {
-  keptDayCount: number;
+  entryCount: number;
   /** The days of the month that have begun. */
   elapsedDayCount: number;
   /** The moods that occur, most frequent first. */
@@ -26,7 +26,7 @@ export function getMonthStatistics(
     count: entries.filter(entry => entry.mood === mood).length,
   }));
   return {
-    keptDayCount: entries.length,
+    entryCount: entries.length,
     elapsedDayCount: elapsedDates.length,
     moodCounts: moodCounts.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
   };

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/useClock';
+import { useIsOnline } from '@/hooks/useDeviceState';
 import { useJournalSummary } from '@/hooks/useJournal';
 import { useMonthRange } from '@/hooks/useMonthRange';
 import { clampMonthKey, getYear } from '@/lib/history/calendarDates';
@@ -20,8 +21,11 @@ type ViewName = (typeof VIEW_NAMES)[number];
 const VIEW_SEGMENTS = VIEW_NAMES.map(value => ({ value, label: historyStrings.views[value] }));
 
 export function CalendarScreen(): ReactNode {
-  const { entryCount, isRestoring } = useJournalSummary();
-  const overline = isRestoring ? historyStrings.restoring : historyStrings.overline(entryCount);
+  const { entryCount, isRestoring, restoreError } = useJournalSummary();
+  const isOnline = useIsOnline();
+  const restoreStatus =
+    isOnline && !restoreError ? historyStrings.restoring : historyStrings.restorePaused;
+  const overline = isRestoring ? restoreStatus : historyStrings.overline(entryCount);
   return (
     <TabScreen title={historyStrings.title} overline={overline}>
       {entryCount === 0 ? <EmptyCalendar /> : <CalendarViews />}

@@ -16,17 +16,13 @@ interface MonthSummaryProps {
 }
 
 export function MonthSummary({ monthKey, entries, today }: MonthSummaryProps): ReactNode {
-  const { keptDayCount, elapsedDayCount, moodCounts } = getMonthStatistics(
-    monthKey,
-    entries,
-    today,
-  );
+  const { entryCount, elapsedDayCount, moodCounts } = getMonthStatistics(monthKey, entries, today);
   const caption = historyStrings.month.daysKept(elapsedDayCount);
   return (
     <Card className="mx-3.5 flex-row flex-wrap items-center justify-between gap-3 p-4">
-      <View accessible aria-label={`${keptDayCount} ${caption}`}>
+      <View accessible aria-label={`${entryCount} ${caption}`}>
         <Text variant="title" tone="accent">
-          {keptDayCount}
+          {entryCount}
         </Text>
         <Text variant="caption" tone="muted">
           {caption}

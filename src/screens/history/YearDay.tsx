@@ -54,7 +54,7 @@ function KeptDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): R
   const deferredThumbHash = useDeferredValue(thumbHash, '');
   return (
     <Touchable
-      testID="year-day-kept"
+      testID="year-day-filled"
       aria-label={formatDayLabel(localDate, entry, today)}
       onPress={() => openMoment(entry)}
       className={CELL_CLASS}

@@ -10,10 +10,10 @@ async function openYear(services = createTestServices()): Promise<void> {
   await pressControl('radio', 'Year');
 }
 
-it('divides the 365 days into kept, missed, today and future', async () => {
+it('divides the 365 days into filled, missed, today and future', async () => {
   await openYear();
 
-  const cellCounts = ['kept', 'missed', 'today', 'future'].map(
+  const cellCounts = ['filled', 'missed', 'today', 'future'].map(
     status => screen.getAllByTestId(`year-day-${status}`).length,
   );
 
