@@ -117,6 +117,7 @@ export const momentStrings = {
     hidden: 'Hidden from On this day and recaps',
     unhidden: 'Back in your memories',
     showWhole: (mediaType: MediaType): string => `Show the whole ${mediaTypeNames[mediaType]}`,
+    viewerLabel: (mediaType: MediaType): string => `Whole ${mediaTypeNames[mediaType]}`,
     previous: 'Earlier moment',
     next: 'Later moment',
     openStory: (name: string): string => `Open ${name}’s story`,

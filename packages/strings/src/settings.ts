@@ -131,7 +131,7 @@ export const exportStrings = {
   downloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
   finishing: 'Finishing up…',
   downloadedTitle: 'Choose where to keep it',
-  downloadedBody: 'Save it before you leave this screen.\nIt includes your private moments.',
+  downloadedBody: 'Save it before you leave this screen. It includes your private moments.',
   share: 'Share',
   saved: 'Saved to your files',
   missingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,

@@ -20,7 +20,12 @@ export function RemovableChip({
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Chip label={label} icon={icon} onPress={() => setIsConfirming(true)} />
+      <Chip
+        label={label}
+        icon={icon}
+        accessibilityHint={confirmation.confirmLabel}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         {...confirmation}
         isOpen={isConfirming}

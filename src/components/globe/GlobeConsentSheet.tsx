@@ -1,5 +1,5 @@
 import { commonStrings, globeStrings } from '@fernday/strings';
-import EyeOff from 'lucide-react-native/icons/eye-off';
+import Eye from 'lucide-react-native/icons/eye';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Moon from 'lucide-react-native/icons/moon';
 import Users from 'lucide-react-native/icons/users';
@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 const { consent } = globeStrings;
 
 const ROWS = [
-  { icon: EyeOff, color: 'green', title: consent.strangersTitle, body: consent.strangersBody },
+  { icon: Eye, color: 'green', title: consent.strangersTitle, body: consent.strangersBody },
   { icon: MapPin, color: 'orange', title: consent.placeTitle, body: consent.placeBody },
   { icon: Users, color: 'blue', title: consent.friendsTitle, body: consent.friendsBody },
   { icon: Moon, color: 'purple', title: consent.expiryTitle, body: consent.expiryBody },

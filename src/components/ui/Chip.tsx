@@ -13,6 +13,7 @@ interface ChipProps {
   /** Shown before the label, in place of `icon`. */
   leading?: ReactNode;
   accessibilityLabel?: string;
+  accessibilityHint?: string;
   /** Marks a pressable chip that sits among plain ones. */
   hasMenu?: boolean;
   /** Without it the chip is plain text. */
@@ -24,6 +25,7 @@ export function Chip({
   icon,
   leading,
   accessibilityLabel,
+  accessibilityHint,
   hasMenu = false,
   onPress,
 }: ChipProps): ReactNode {
@@ -39,6 +41,7 @@ export function Chip({
   return onPress ? (
     <Touchable
       aria-label={accessibilityLabel ?? label}
+      accessibilityHint={accessibilityHint}
       onPress={() => onPress()}
       className="max-w-full"
     >

@@ -13,9 +13,9 @@ export function Wordmark(): ReactNode {
   return (
     <View className="flex-row items-center justify-center gap-2">
       <Image aria-hidden source={APP_ICON_IMAGE} style={ICON_STYLE} />
-      <Text variant="heading" weight="extrabold">
+      <Text variant="heading" weight="extrabold" maxFontSizeMultiplier={1}>
         {prefix}
-        <Text variant="heading" weight="extrabold" tone="accent">
+        <Text variant="heading" weight="extrabold" tone="accent" maxFontSizeMultiplier={1}>
           {suffix}
         </Text>
       </Text>

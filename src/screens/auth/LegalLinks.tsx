@@ -30,7 +30,7 @@ function LegalLink({ documentName }: RootStackParamList['Legal']): ReactNode {
     <Touchable
       role="link"
       onPress={() => navigation.navigate('Legal', { documentName })}
-      className="min-h-11 min-w-11 items-center justify-center px-1"
+      className="-mx-1 min-h-11 justify-center px-2"
     >
       <Text variant="micro" tone="accent" className="underline">
         {legalStrings[documentName].title}

@@ -5,6 +5,7 @@ import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { Gradient } from '@/components/ui/Gradient';
 import { useToday } from '@/hooks/useClock';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
@@ -38,6 +39,7 @@ export function GlobeScreen(): ReactNode {
   const [pinPostIds, setPinPostIds] = useState<string[]>([]);
   const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
 
+  const waterColor = MAP_COLORS[colorScheme].water;
   const viewport = { ...camera, width, height };
   const { posts, totalCount, isPartial, error, retry } = useMapPosts(viewport);
   const pinIndex = createPinIndex(posts);
@@ -75,7 +77,7 @@ export function GlobeScreen(): ReactNode {
   }));
 
   return (
-    <View className="flex-1" style={{ backgroundColor: MAP_COLORS[colorScheme].water }}>
+    <View className="flex-1" style={{ backgroundColor: waterColor }}>
       <GlobeMap
         ref={mapRef}
         colorScheme={colorScheme}
@@ -83,6 +85,13 @@ export function GlobeScreen(): ReactNode {
         initialCamera={initialCamera}
         markers={markers}
         onCameraChange={setCamera}
+      />
+      {/* Keeps the status bar readable above pins. */}
+      <Gradient
+        topColor={waterColor}
+        bottomColor={waterColor}
+        bottomOpacity={0}
+        className="inset-x-0 top-0 h-24"
       />
       <MapOverlay
         totalCount={totalCount}

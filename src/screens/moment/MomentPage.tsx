@@ -79,7 +79,7 @@ export function MomentPage({
       </View>
       {isViewerOpen && (
         <MediaViewer
-          label={momentStrings.detail.showWhole(mediaType)}
+          label={momentStrings.detail.viewerLabel(mediaType)}
           control={muteButton}
           onClose={() => setIsViewerOpen(false)}
         >

@@ -73,7 +73,7 @@ export function CameraControls({
         weight="semibold"
         tone="onMedia"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="mx-4 self-center overflow-hidden rounded-full bg-black/40 px-3 py-1 text-center"
+        className="mx-4 self-center overflow-hidden rounded-full bg-black/55 px-3 py-1 text-center"
       >
         {state.phase === 'recording' ? recordingHint : strings.hint}
       </Text>
