@@ -1,10 +1,13 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
 /**
- * Resolves bottom-sheet to its source, as Metro does. Its CommonJS build captures the whole
- * react-native module in worklet closures.
+ * Resolved to their source, as Metro does. The CommonJS build of bottom-sheet captures the whole
+ * react-native module in worklet closures. gesture-handler imports from the source of Reanimated,
+ * which would otherwise load twice.
  */
+const SOURCE_PACKAGES = ['@gorhom/bottom-sheet', 'react-native-reanimated'];
+
 module.exports = function resolveModule(request, options) {
-  const sourceRequest = request === '@gorhom/bottom-sheet' ? `${request}/src` : request;
+  const sourceRequest = SOURCE_PACKAGES.includes(request) ? `${request}/src` : request;
   return resolveWithWorklets(sourceRequest, options);
 };

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { transform } from 'esbuild';
 import express, { type RequestHandler } from 'express';
 import { createConnectMiddleware, loadConfig, runBuild } from 'metro';
 
@@ -19,7 +20,13 @@ export async function createBundleMiddleware(mode: BundleMode): Promise<RequestH
   const middleware = express.Router();
 
   if (mode === 'production') {
-    const { code } = await runBuild(config, { entry: `${ENTRY_MODULE}.tsx`, platform: 'web' });
+    // Metro's own minifier would double the time of a first build.
+    const bundle = await runBuild(config, {
+      entry: `${ENTRY_MODULE}.tsx`,
+      minify: false,
+      platform: 'web',
+    });
+    const { code } = await transform(bundle.code, { minify: true });
     middleware.get(BUNDLE_URL, (_request, response) => response.type('js').send(code));
     return middleware;
   }
