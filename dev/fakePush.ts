@@ -16,14 +16,13 @@ export interface FakePushGateway extends PushGateway {
   openNotification(url: string): void;
 }
 
-/** Records sends in memory, and passes them on to `nextSender` so that a running app gets them. */
-export function createFakePushSender(nextSender?: PushSender): FakePushSender {
+/** Records sends in memory. */
+export function createFakePushSender(): FakePushSender {
   const sentPushes: SentPush[] = [];
   return {
     sentPushes,
     async send(token, payload) {
       sentPushes.push({ token, payload });
-      await nextSender?.send(token, payload);
     },
   };
 }

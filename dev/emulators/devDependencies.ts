@@ -7,7 +7,6 @@ import { systemClock } from '../../functions/src/core/systemClock';
 import type { Dependencies } from '../../functions/src/dependencies';
 import { createFirestorePushSender } from '../../functions/src/push/firestorePushSender';
 import { createFakeMediaStore } from '../fakeMediaStore';
-import { createFakePushSender } from '../fakePush';
 import { applyEmulatorEnvironment } from './emulatorEnvironment';
 import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from './ports';
 import { getRunPaths } from './runPaths';
@@ -35,7 +34,7 @@ export function createDevDependencies(portOffset: number): Dependencies {
       clock: systemClock,
       getBaseUrl: () => `http://${EMULATOR_HOST}:${ports.media}`,
     }),
-    pushSender: createFakePushSender(createFirestorePushSender({ clock: systemClock, firestore })),
+    pushSender: createFirestorePushSender({ clock: systemClock, firestore }),
     secret: 'development-secret',
   };
 }

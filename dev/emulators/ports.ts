@@ -32,3 +32,8 @@ export function getEmulatorPorts(portOffset = 0): EmulatorPorts {
     tasks: 9098 + portOffset,
   };
 }
+
+export function getCallableUrl(portOffset: number, name: string): string {
+  const port = getEmulatorPorts(portOffset).functions;
+  return `http://${EMULATOR_HOST}:${port}/${PROJECT_ID}/us-central1/${name}`;
+}

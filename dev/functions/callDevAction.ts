@@ -1,4 +1,4 @@
-import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from '../emulators/ports';
+import { getCallableUrl } from '../emulators/ports';
 import type { DevRequest, DevResponses } from './devActions';
 
 /** Invokes the dev-only callable of the emulators at `portOffset`, from Node or a browser. */
@@ -6,8 +6,7 @@ export async function callDevAction<Request extends DevRequest>(
   portOffset: number,
   request: Request,
 ): Promise<DevResponses[Request['action']]> {
-  const origin = `http://${EMULATOR_HOST}:${getEmulatorPorts(portOffset).functions}`;
-  const response = await fetch(`${origin}/${PROJECT_ID}/us-central1/runDevAction`, {
+  const response = await fetch(getCallableUrl(portOffset, 'runDevAction'), {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ data: request }),
