@@ -96,6 +96,17 @@ it('returns to the first page on a refresh', async () => {
   expect(getLoadedState()).toEqual({ ids: FIRST_PAGE_IDS, hasMore: true });
 });
 
+it('stays live after a refresh that fails', async () => {
+  jest
+    .spyOn(services.repositories.activity, 'listActivity')
+    .mockRejectedValue(new Error('Offline'));
+  await expect(feed.refreshItems()).rejects.toThrow('Offline');
+
+  await setServerItems(['new']);
+
+  expect(getLoadedState().ids).toEqual(['new']);
+});
+
 it('marks an item of a later page as read', async () => {
   const lastIds = ALL_IDS.slice(-1);
   await feed.loadNextPage();

@@ -39,13 +39,16 @@ export async function openActivityFeed(
     return { maxCount, unsubscribe };
   }
 
-  /** Resizes the subscription to the shown items, so that a deleted one leaves any page at once. */
-  function showPage(earlierItems: Activity[], page: Activity[], maxCount: number): void {
+  function showPage(earlierItems: Activity[], page: Activity[]): void {
     stored.setValue({
       items: [...earlierItems, ...page],
       hasMore: page.length === ACTIVITY_PAGE_SIZE,
     });
-    if (!isClosed && maxCount !== subscription.maxCount) {
+  }
+
+  /** `maxCount` covers all shown items, so that a deleted one leaves any page at once. */
+  function resubscribe(maxCount: number): void {
+    if (!isClosed) {
       subscription.unsubscribe();
       subscription = subscribeToItems(maxCount);
     }
@@ -57,7 +60,15 @@ export async function openActivityFeed(
     store: stored.store,
 
     async refreshItems() {
-      showPage([], await repositories.activity.listActivity(userId, null), ACTIVITY_PAGE_SIZE);
+      // The SDK would answer from the listener of the same query, without asking the server.
+      subscription.unsubscribe();
+      let { maxCount } = subscription;
+      try {
+        showPage([], await repositories.activity.listActivity(userId, null));
+        maxCount = ACTIVITY_PAGE_SIZE;
+      } finally {
+        resubscribe(maxCount);
+      }
     },
 
     async loadNextPage() {
@@ -67,7 +78,8 @@ export async function openActivityFeed(
       if (getItems().at(-1)?.id === lastItem?.id) {
         // Skipped documents count towards `maxCount`; items restored from storage can exceed it.
         const documentCount = Math.max(subscription.maxCount, getItems().length);
-        showPage(getItems(), page, documentCount + ACTIVITY_PAGE_SIZE);
+        showPage(getItems(), page);
+        resubscribe(documentCount + ACTIVITY_PAGE_SIZE);
       }
     },
 

@@ -130,6 +130,7 @@ describe('activity', () => {
 
   it('runs the query again on pull-to-refresh', async () => {
     const { repositories } = await renderApp(createFriendsTabServices());
+    jest.spyOn(repositories.activity, 'subscribeToActivity').mockReturnValue(() => {});
     jest
       .spyOn(repositories.activity, 'listActivity')
       .mockResolvedValue([buildActivity({ kind: 'tagged', readAt: 1 })]);
