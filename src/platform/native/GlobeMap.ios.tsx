@@ -2,6 +2,7 @@ import { type ReactNode, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { type GlobeMapProps, MAX_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
 import { convertToCamera, convertToRegion } from '@/platform/map/regions';
@@ -16,13 +17,14 @@ export function GlobeMap({
   markers,
   onCameraChange,
 }: GlobeMapProps): ReactNode {
+  const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => convertToRegion(initialCamera, size));
   const tilesUri = `file://${encodeURI(ReactNativeBlobUtil.fs.dirs.MainBundleDir)}/map-tiles`;
 
   useImperativeHandle(ref, () => ({
     animateCamera: camera =>
-      mapRef.current?.animateToRegion(convertToRegion(camera, size), MOVE_DURATION_MS),
+      mapRef.current?.animateToRegion(convertToRegion(camera, size), moveDurationMs),
   }));
 
   return (
