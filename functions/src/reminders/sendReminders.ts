@@ -1,4 +1,4 @@
-import { getLocalDate, getMomentId, TODAY_LINK, userSchema } from '@fernday/domain';
+import { getLocalDate, getMomentId, getReminderId, TODAY_LINK, userSchema } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
@@ -28,8 +28,7 @@ async function sendReminder(
   const moment = await dependencies.firestore.doc(`moments/${momentId}`).get();
   if (!moment.exists && localDate === getLocalDate(now, user.timeZone)) {
     await sendPushToUser(dependencies, snapshot.id, {
-      // The phone's own reminder has the same id, so the user never sees both.
-      id: `reminder-${localDate}`,
+      id: getReminderId(localDate),
       channel: 'reminders',
       url: TODAY_LINK,
       ...getReminderText(localDate),

@@ -25,3 +25,10 @@ export function parseMomentId(momentId: string): { ownerId: string; localDate: s
     localDate: momentId.slice(separatorIndex + 1),
   };
 }
+
+export const REMINDER_ID_PREFIX = 'reminder-';
+
+/** The phone and the server use the same id, so a day shows one reminder. Ids sort in date order. */
+export function getReminderId(localDate: string): string {
+  return `${REMINDER_ID_PREFIX}${localDate}`;
+}

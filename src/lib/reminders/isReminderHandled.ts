@@ -1,4 +1,4 @@
-import type { LocalDate } from '@fernday/domain';
+import { getReminderId, type LocalDate } from '@fernday/domain';
 import { z } from 'zod';
 
 import { readActiveUserId } from '@/lib/session/activeUserId';
@@ -6,7 +6,7 @@ import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
-import { getReminderId, isReminderId } from './reminders';
+import { isReminderId } from './reminders';
 
 function getStorageKey(userId: string): string {
   return getAccountStorageKey(userId, 'cache', 'handled-reminder-dates');

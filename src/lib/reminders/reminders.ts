@@ -2,7 +2,9 @@ import {
   addLocalDays,
   getInstant,
   getLocalDate,
+  getReminderId,
   type LocalDate,
+  REMINDER_ID_PREFIX,
   TODAY_LINK,
 } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
@@ -12,7 +14,6 @@ import type { LocalNotification } from '@/platform/notifications';
 
 /** Android allows 50 pending notifications, and upload warnings need some of them. */
 const REMINDER_DAY_COUNT = 30;
-export const REMINDER_ID_PREFIX = 'reminder-';
 
 export interface ReminderInputs {
   dates: LocalDate[];
@@ -20,11 +21,6 @@ export interface ReminderInputs {
   /** Null when reminders are off or not permitted. */
   reminderTime: string | null;
   timeZone: string;
-}
-
-/** The server's reminder for `localDate` has the same id. Ids sort in date order. */
-export function getReminderId(localDate: LocalDate): string {
-  return `${REMINDER_ID_PREFIX}${localDate}`;
 }
 
 export function isReminderId(notificationId: string): boolean {

@@ -1,4 +1,4 @@
-import { getMonthKey, MINUTE_MS } from '@fernday/domain';
+import { getMonthKey, getReminderId, MINUTE_MS, REMINDER_ID_PREFIX } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 
@@ -9,13 +9,7 @@ import type { Services } from '@/platform/services';
 import { combineUnsubscribes } from '@/platform/subscription';
 
 import { writeHandledDates } from './isReminderHandled';
-import {
-  getReminderId,
-  listReminderDates,
-  listReminders,
-  REMINDER_ID_PREFIX,
-  type ReminderInputs,
-} from './reminders';
+import { listReminderDates, listReminders, type ReminderInputs } from './reminders';
 
 type ReminderServices = Pick<
   Services,
