@@ -104,9 +104,9 @@ describe('ProfileSetupScreen', () => {
       fireEvent(button, 'layout', { nativeEvent: { layout: { height: 104 } } }),
     );
 
-    // The bottom inset, the button and the gap.
+    // The bottom inset and the button.
     expect(screen.UNSAFE_getByType(ScrollView).props.style).toEqual({
-      marginBottom: 34 + 104 + 16,
+      marginBottom: 34 + 104,
     });
   });
 

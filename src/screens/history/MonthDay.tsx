@@ -29,7 +29,7 @@ interface MonthDayProps {
 export function MonthDay({ localDate, entry, today }: MonthDayProps): ReactNode {
   const label = formatDayLabel(localDate, entry, today);
   if (entry) {
-    return <KeptDay entry={entry} label={label} isToday={localDate === today} />;
+    return <FilledDay entry={entry} label={label} isToday={localDate === today} />;
   }
   if (localDate === today) {
     return <EmptyToday today={today} label={label} />;
@@ -48,13 +48,13 @@ export function MonthDay({ localDate, entry, today }: MonthDayProps): ReactNode 
   );
 }
 
-interface KeptDayProps {
+interface FilledDayProps {
   entry: JournalEntry;
   label: string;
   isToday: boolean;
 }
 
-function KeptDay({ entry, label, isToday }: KeptDayProps): ReactNode {
+function FilledDay({ entry, label, isToday }: FilledDayProps): ReactNode {
   const openMoment = useOpenMoment();
   const { localDate, mediaType, syncStatus } = entry;
   return (

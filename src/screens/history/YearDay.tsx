@@ -21,10 +21,10 @@ interface YearDayProps {
   today: LocalDate;
 }
 
-/** Kept, missed and future days differ in shape as well as colour: a tile, a dot and an outline. */
+/** Filled, missed and future days differ in shape as well as colour: a tile, a dot and an outline. */
 export function YearDay({ localDate, entry, today }: YearDayProps): ReactNode {
   if (entry) {
-    return <KeptDay entry={entry} today={today} />;
+    return <FilledDay entry={entry} today={today} />;
   }
   if (localDate === today) {
     return <EmptyToday today={today} />;
@@ -47,7 +47,7 @@ export function YearSpacer(): ReactNode {
   return <View className={clsx(CELL_CLASS, 'pointer-events-none')} />;
 }
 
-function KeptDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): ReactNode {
+function FilledDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): ReactNode {
   const openMoment = useOpenMoment();
   const { localDate, thumbHash } = entry;
   // Decoding a year of hashes would delay the first paint, so that shows only the average colours.

@@ -32,7 +32,7 @@ interface YearMonthProps {
   onOpen(monthKey: MonthKey): void;
 }
 
-/** The month's button lies behind its days, so a tap anywhere but on a kept day opens the month. */
+/** The month's button lies behind its days, so a tap anywhere but on a filled day opens the month. */
 export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNode {
   const today = useToday();
   const firstWeekday = useFirstWeekday();

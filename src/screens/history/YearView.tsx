@@ -20,7 +20,7 @@ interface YearViewProps {
 export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode {
   const { firstMonthKey, lastMonthKey } = useMonthRange();
   const [year, setYear] = useState(initialYear);
-  const caption = useDaysKeptCaption(year);
+  const caption = useEntryCountCaption(year);
   return (
     <ScreenScrollView>
       <View className="px-5">
@@ -44,7 +44,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
 }
 
 /** Returns undefined until every month of `year` is loaded. */
-function useDaysKeptCaption(year: number): string | undefined {
+function useEntryCountCaption(year: number): string | undefined {
   const monthKeys = listYearMonthKeys(year);
   const months = useJournalMonths(monthKeys);
   return months.includes(undefined)
