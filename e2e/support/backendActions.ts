@@ -1,5 +1,3 @@
-import { buffer } from 'node:stream/consumers';
-
 import { getLocalDate, momentSchema, userSchema } from '@fernday/domain';
 import { expect } from '@playwright/test';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
@@ -8,6 +6,7 @@ import { callDevAction } from '../../dev/functions/callDevAction';
 import { type Account, getTestEmail } from '../../dev/seed/accounts';
 import type { SeededMoment } from '../../dev/seed/moments';
 import type { SeedBackend } from '../../dev/seed/seedBackend';
+import { readObject } from '../../functions/src/media/readObject';
 
 export function getToday({ timeZone }: Pick<Account, 'timeZone'>): string {
   return getLocalDate(new Date(), timeZone);
@@ -44,11 +43,11 @@ export async function waitForRetake(
 }
 
 export async function readMedia({ mediaStore }: SeedBackend, key: string): Promise<Buffer> {
-  const stream = await mediaStore.getStream(key);
-  if (!stream) {
+  const content = await readObject(mediaStore, key);
+  if (!content) {
     throw new Error(`The media store has no object with key "${key}"`);
   }
-  return buffer(stream);
+  return content;
 }
 
 /** Ends the day of `account` on the server and runs the real jobs, as its midnight would. */

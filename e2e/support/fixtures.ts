@@ -41,6 +41,8 @@ export const test = baseTest.extend<TestFixtures, { backend: SeedBackend }>({
       return phone;
     });
 
+    // The app logs the work that closing interrupts.
+    phones.forEach(({ page }) => page.context().removeAllListeners('console'));
     await Promise.all(phones.map(phone => phone.close()));
   },
 });

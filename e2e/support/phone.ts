@@ -9,6 +9,8 @@ import type { PermissionName, PermissionStatus } from '../../src/platform/permis
 import type { Accent } from '../../src/theme/palettes';
 import { createNetworkIdleWaiter } from './networkIdle';
 
+const QUIT_IDLE_DURATION_MS = 100;
+
 /** Operates the app and its simulated phone in one browser context. */
 export interface Phone {
   page: Page;
@@ -43,25 +45,24 @@ export function createPhone(page: Page): Phone {
   const updateSettings = (settings: Partial<DeviceSettings>): Promise<void> =>
     page.evaluate(changes => void window.phone.device.settings.setState(changes), settings);
 
-  // `window.phone` is not set before the first start.
-  const disconnectFirestore = (): Promise<void> =>
-    page.evaluate(() => window.phone?.disconnectFirestore());
+  const waitForNetworkIdle = createNetworkIdleWaiter(page);
 
   return {
     page,
     updateSettings,
-    waitForNetworkIdle: createNetworkIdleWaiter(page),
+    waitForNetworkIdle,
 
     async restart(launchUrl) {
       const query = new URLSearchParams(launchUrl ? { [LAUNCH_URL_PARAMETER]: launchUrl } : {});
-      await disconnectFirestore();
       await page.goto(`/?${query}`);
       await page.getByTestId('app').waitFor();
       await page.getByTestId('splash-screen').waitFor({ state: 'hidden' });
     },
 
     async close() {
-      await disconnectFirestore();
+      // Quitting removes the listeners. The emulator reruns those of a closed page at every write.
+      await page.evaluate(() => window.phone.quitApp());
+      await waitForNetworkIdle(QUIT_IDLE_DURATION_MS);
       await page.context().close();
     },
 
@@ -104,6 +105,7 @@ export function createPhone(page: Page): Phone {
       await page.evaluate(entries => window.phone.services.storage.setMany(entries), {
         preferences: serializeRecord({ accent }),
       });
+      await waitForNetworkIdle();
       await this.restart();
     },
   };

@@ -21,7 +21,7 @@ interface PhoneScreenProps {
 
 /** Fills the window with the app and draws the operating system's interface over it. */
 export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
-  const { foreground, isSplashVisible } = useStore(phone.device.systemUi);
+  const { foreground, isAppRunning, isSplashVisible } = useStore(phone.device.systemUi);
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = height < MIN_FULL_SCREEN_HEIGHT_PX ? COMPACT_INSETS : FULL_SCREEN_INSETS;
@@ -30,7 +30,7 @@ export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
         <div className="phone-layer" data-testid="app" data-covered={foreground === 'home-screen'}>
-          {children}
+          {isAppRunning && children}
         </div>
         {isSplashVisible && (
           <div className="phone-layer splash-screen" data-testid="splash-screen">

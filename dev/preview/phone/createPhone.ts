@@ -1,6 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
-import { disableNetwork } from 'firebase/firestore';
 
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import { createEmitter } from '@/lib/tasks/emitter';
@@ -88,7 +87,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     widget,
     openApp,
     changePermission: (name, status) => changePermission(device, name, status),
-    disconnectFirestore: () => disableNetwork(clients.firestore),
+    quitApp: () => device.systemUi.setState({ isAppRunning: false }),
     showHomeScreen: () => device.systemUi.setState({ foreground: 'home-screen' }),
 
     async signIn(userId) {

@@ -14,6 +14,7 @@ import {
 interface SystemUiState {
   banner: LocalNotification | null;
   foreground: 'app' | 'home-screen' | 'system-settings';
+  isAppRunning: boolean;
   isSplashVisible: boolean;
   /** Pending permission prompts, in request order. */
   permissionPrompts: { name: PermissionName; resolve(status: PermissionStatus): void }[];
@@ -32,6 +33,7 @@ export function createDevice(): Device {
     systemUi: createStore<SystemUiState>(() => ({
       banner: null,
       foreground: 'app',
+      isAppRunning: true,
       isSplashVisible: true,
       permissionPrompts: [],
       sharedText: null,

@@ -30,8 +30,8 @@ export interface PhoneController {
   /** Signs in without an e-mailed code, which only the Auth emulator allows. */
   signIn(userId: string): Promise<void>;
   changePermission(name: PermissionName, status: PermissionStatus): void;
-  /** Call it before closing the page, or the emulator keeps serving the page's listeners. */
-  disconnectFirestore(): Promise<void>;
+  /** Unmounts the app until the page reloads. */
+  quitApp(): void;
   showHomeScreen(): void;
   openApp(): void;
   openUrl(url: string): void;
