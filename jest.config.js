@@ -7,11 +7,21 @@ const ES_MODULE_PACKAGES =
   'compress-commons|crc32-stream|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|uuid|yocto-queue|zip-stream';
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary';
+const PACKAGES_WITHOUT_WORKLETS =
+  '@react-navigation|@shopify|lucide-react-native|nativewind|react-native-(css-interop|screens|svg)';
+const FLOW_PACKAGES = 'react-native|@react-native/virtualized-lists';
 
 const swcTransformer = [
   '@swc/jest',
   { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./src/*'] } } },
 ];
+
+/** Replaces Babel, which is much slower, for libraries that need none of its plugins. */
+function createLibraryTransformer(parser) {
+  const react = { runtime: 'automatic', importSource: 'react-native-css-interop' };
+  const transform = { react, useDefineForClassFields: false };
+  return ['@swc/jest', { jsc: { target: 'es2022', parser: { ...parser, jsx: true }, transform } }];
+}
 
 const nodeProject = {
   testEnvironment: 'node',
@@ -29,6 +39,7 @@ module.exports = {
   },
   // The default leaves a two-core machine with one worker.
   maxWorkers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
+  testSequencer: './jest/sequencer.js',
   // The first screen test of a cold run also transforms React Native.
   testTimeout: 120_000,
   projects: [
@@ -52,7 +63,18 @@ module.exports = {
       setupFilesAfterEnv: ['./jest/setUpScreens.js'],
       // Coverage merges only between projects that use the same transformer for a file.
       coveragePathIgnorePatterns: ['<rootDir>/src/'],
-      transform: { '\\.mjs$': 'babel-jest', '/packages/\\w+/src/.+\\.ts$': swcTransformer },
+      transform: {
+        [`node_modules/(${FLOW_PACKAGES})/.+\\.js$`]: createLibraryTransformer({
+          syntax: 'flow',
+          all: true,
+          components: true,
+          enums: true,
+        }),
+        [`node_modules/(${PACKAGES_WITHOUT_WORKLETS})/.+\\.m?js$`]: createLibraryTransformer({
+          syntax: 'ecmascript',
+        }),
+        '/packages/\\w+/src/.+\\.ts$': swcTransformer,
+      },
       transformIgnorePatterns: [
         `node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})/)`,
       ],

@@ -7,4 +7,5 @@ export default defineConfig({
   testDir: 'e2e',
   testIgnore: '**/screenshots/**',
   webServer: createWebServerConfig(['--skip-seed']),
+  workers: 2,
 });

@@ -1,5 +1,8 @@
 import { EMULATOR_HOST, getEmulatorPorts } from './ports';
 
+/** Turns off Java's optimising compiler, which costs more CPU time than it saves in a test run. */
+export const SHORT_RUN_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' };
+
 /** Points the Admin SDK of this process and its children at the emulators, and at nothing else. */
 export function applyEmulatorEnvironment(portOffset: number): void {
   const ports = getEmulatorPorts(portOffset);

@@ -1,13 +1,14 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-import { applyEmulatorEnvironment } from './emulatorEnvironment';
+import { applyEmulatorEnvironment, SHORT_RUN_ENVIRONMENT } from './emulatorEnvironment';
 import { startEmulators } from './startEmulators';
 
 const PORT_OFFSET = 100;
 
 /** Runs the Jest project "backend" against new emulators. Arguments are passed on to Jest. */
 async function runBackendTests(jestArguments: string[]): Promise<number> {
+  Object.assign(process.env, SHORT_RUN_ENVIRONMENT);
   const emulators = await startEmulators({
     portOffset: PORT_OFFSET,
     emulatorNames: ['auth', 'firestore'],

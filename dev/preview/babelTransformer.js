@@ -2,15 +2,15 @@ const { transformSync } = require('@babel/core');
 const reactNativeTransformer = require('@react-native/metro-babel-transformer');
 
 /**
- * Builds that only the browser loads. They are half of the bundle and already plain JavaScript, so
- * converting only their module syntax is four times faster than running the app's Babel presets.
+ * These libraries are most of the bundle and already plain JavaScript. Converting only their module
+ * syntax is four times faster than running the app's Babel presets.
  */
-const BROWSER_BUILD_PATTERN =
-  /node_modules\/(@firebase|fflate|html-to-image|mediabunny|re2js|react-dom|react-native-web)\//;
+const PLAIN_LIBRARY_PATTERN =
+  /node_modules\/(@firebase|@tanstack|es-toolkit|fflate|html-to-image|mediabunny|re2js|react-dom|react-hook-form|react-native-web|zod)\//;
 
 function transform(request) {
   const { filename, plugins, src } = request;
-  if (!BROWSER_BUILD_PATTERN.test(filename)) {
+  if (!PLAIN_LIBRARY_PATTERN.test(filename)) {
     return reactNativeTransformer.transform(request);
   }
   return transformSync(src, {
@@ -19,7 +19,11 @@ function transform(request) {
     code: false,
     configFile: false,
     filename,
-    plugins: [...plugins, require('@babel/plugin-transform-modules-commonjs')],
+    plugins: [
+      ...plugins,
+      require('@babel/plugin-transform-export-namespace-from'),
+      require('@babel/plugin-transform-modules-commonjs'),
+    ],
     sourceType: 'unambiguous',
   });
 }

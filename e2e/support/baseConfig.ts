@@ -3,6 +3,7 @@ import path from 'node:path';
 import { MINUTE_MS, SECOND_MS } from '@fernday/domain';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
+import { SHORT_RUN_ENVIRONMENT } from '../../dev/emulators/emulatorEnvironment';
 import { getMiddayTimeZone } from '../../dev/seed/accounts';
 import { getChromiumLaunchOptions } from './chromium';
 
@@ -26,7 +27,6 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
     launchOptions: getChromiumLaunchOptions(),
     screenshot: 'only-on-failure',
   },
-  workers: 1,
 };
 
 export function createWebServerConfig(flags: string[]): PlaywrightTestConfig['webServer'] {
@@ -36,7 +36,7 @@ export function createWebServerConfig(flags: string[]): PlaywrightTestConfig['we
     : {
         command: `node --import tsx dev/start.ts ${allFlags.join(' ')}`,
         cwd: PROJECT_ROOT,
-        env: { TZ: getMiddayTimeZone(new Date()) },
+        env: { ...SHORT_RUN_ENVIRONMENT, TZ: getMiddayTimeZone(new Date()) },
         gracefulShutdown: { signal: 'SIGINT', timeout: 30 * SECOND_MS },
         stdout: 'pipe',
         timeout: 10 * MINUTE_MS,

@@ -3,6 +3,22 @@ import which from 'which';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** Replaces the list that Playwright passes. */
+const DISABLED_FEATURES = [
+  // These contact Google's servers.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These start renderers that no page uses, for over a second of CPU time per context.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+];
+
 export function getChromiumLaunchOptions(): LaunchOptions {
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -15,6 +31,7 @@ export function getChromiumLaunchOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--disable-component-update',
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       '--disable-gpu',
       '--disable-quic',
       '--disable-sync',

@@ -4,6 +4,7 @@ import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import { memoize } from 'es-toolkit/function';
 import express, { type Express } from 'express';
 import postcss from 'postcss';
 import tailwindcss from 'tailwindcss';
@@ -33,7 +34,7 @@ export async function startPreviewServer(portOffset: number, mode: BundleMode): 
   await requireFreePort('preview', port);
 
   const [bundleMiddleware] = await Promise.all([createBundleMiddleware(mode), buildMapTiles()]);
-  const app = createPreviewApp(portOffset).use(bundleMiddleware);
+  const app = createPreviewApp(portOffset, mode).use(bundleMiddleware);
   await once(createServer(app).listen(port, EMULATOR_HOST), 'listening');
 
   // Metro builds a development bundle on its first request.
@@ -44,8 +45,9 @@ export async function startPreviewServer(portOffset: number, mode: BundleMode): 
   }
 }
 
-function createPreviewApp(portOffset: number): Express {
+function createPreviewApp(portOffset: number, mode: BundleMode): Express {
   const app = express();
+  const getCss = mode === 'production' ? memoize(compileCss) : compileCss;
   const scenePaths = listSourceImagePaths();
   const config: PreviewConfig = {
     portOffset,
@@ -55,7 +57,7 @@ function createPreviewApp(portOffset: number): Express {
   };
 
   app.get(PREVIEW_CONFIG_URL, (_request, response) => response.json(config));
-  app.get('/app.css', async (_request, response) => response.type('css').send(await compileCss()));
+  app.get('/app.css', async (_request, response) => response.type('css').send(await getCss()));
   scenePaths.forEach((scenePath, index) =>
     app.get(`/scenes/${index}`, async (_request, response) =>
       response.type(path.extname(scenePath)).send(await readFile(scenePath)),
