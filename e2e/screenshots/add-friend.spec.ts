@@ -1,10 +1,10 @@
 import { getInviteLink, inviteCodeSchema } from '@fernday/domain';
 
 import { createAccount, openTab, saveScreenshots, test } from '../support';
-import { ALL_VARIANTS, createPerson, pressButton } from './friendScenes';
+import { createPerson } from './friendFactories';
+import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
 
-test('add a friend', async ({ backend, consoleProblems, openPhone }) => {
-  consoleProblems.allowMessage(/status of 400/);
+test('add a friend', async ({ backend, openPhone }) => {
   const noor = await createPerson(backend, 'Noor Haddad');
   const phone = await openPhone({ account: await createAccount(backend) });
   const { page } = phone;
@@ -22,7 +22,7 @@ test('add a friend', async ({ backend, consoleProblems, openPhone }) => {
   await handleField.fill('nobody_here');
   await pressButton(phone, 'Find');
   await page.getByText('couldn’t find').waitFor();
-  await saveScreenshots(phone, 'add-friend-error');
+  await saveScreenshots(phone, 'add-friend-error', { variants: ['keyboard'] });
 
   await handleField.fill(noor.handle);
   await pressButton(phone, 'Find');
@@ -42,11 +42,10 @@ test('add a friend', async ({ backend, consoleProblems, openPhone }) => {
   // The field takes focus once its sheet has slid in.
   await page.getByRole('dialog').locator('input:focus').fill('ABC');
   await pressButton(phone, 'Open invite');
-  await saveScreenshots(phone, 'add-friend-code');
+  await saveScreenshots(phone, 'add-friend-code', { variants: ['keyboard'] });
 });
 
-test('invite', async ({ backend, consoleProblems, openPhone }) => {
-  consoleProblems.allowMessage(/status of 400/);
+test('invite', async ({ backend, openPhone }) => {
   const inviterPhone = await openPhone({
     account: await createPerson(backend, 'Priya Nair', 'ghost'),
   });
@@ -79,7 +78,7 @@ test('invite', async ({ backend, consoleProblems, openPhone }) => {
   await page.getByText('doesn’t work').waitFor();
   await saveScreenshots(phone, 'invite-expired');
 
-  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await phone.openUrl(getInviteLink('1111111111'));
   await saveScreenshots(phone, 'invite-loading');
 });

@@ -1,5 +1,13 @@
 import { createUniqueHandle, getTestEmail } from '../../dev/seed/accounts';
-import { expect, type Phone, readSignInCode, saveScreenshots, test } from '../support';
+import {
+  createAccount,
+  expect,
+  type Phone,
+  readSignInCode,
+  saveScreenshots,
+  test,
+} from '../support';
+import { STALLED_LATENCY_MS } from './steps';
 
 async function submitEmail({ page }: Phone, email: string) {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
@@ -8,7 +16,7 @@ async function submitEmail({ page }: Phone, email: string) {
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
-  await saveScreenshots(phone, 'sign-in-empty', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'sign-in-empty', { variants: ['small', 'large-text', 'keyboard'] });
 
   await submitEmail(phone, 'mina');
   await saveScreenshots(phone, 'sign-in-invalid');
@@ -17,7 +25,10 @@ test('sign-in', async ({ openPhone }) => {
   await submitEmail(phone, 'mina@example.com');
   await saveScreenshots(phone, 'sign-in-offline');
 
-  await phone.updateSettings({ isAirplaneModeEnabled: false, networkLatencyMs: 600_000 });
+  await phone.updateSettings({
+    isAirplaneModeEnabled: false,
+    networkLatencyMs: STALLED_LATENCY_MS,
+  });
   await submitEmail(phone, 'mina@example.com');
   await saveScreenshots(phone, 'sign-in-loading');
 });
@@ -32,13 +43,14 @@ test('terms and privacy notice', async ({ openPhone }) => {
   await saveScreenshots(phone, 'legal-privacy');
 });
 
-test('sign-in code', async ({ openPhone, consoleProblems }) => {
-  consoleProblems.allowMessage(/Failed to load resource/);
+test('sign-in code', async ({ openPhone }) => {
   const phone = await openPhone();
   const codeField = phone.page.getByLabel('Sign-in code');
   await submitEmail(phone, getTestEmail(createUniqueHandle('Mina')));
   await codeField.fill('482');
-  await saveScreenshots(phone, 'sign-in-code-typing', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'sign-in-code-typing', {
+    variants: ['small', 'large-text', 'keyboard'],
+  });
 
   await codeField.fill('000000');
   await expect(codeField).toBeEmpty();
@@ -50,6 +62,31 @@ test('sign-in code', async ({ openPhone, consoleProblems }) => {
     await expect(codeField).toBeEmpty();
   }
   await saveScreenshots(phone, 'sign-in-code-attempts-exceeded');
+});
+
+test('expired sign-in code', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await submitEmail(phone, getTestEmail(createUniqueHandle('Mina')));
+  // The server treats an address that has no code like one whose code has expired.
+  await phone.page.route('**/verifyCode', route =>
+    route.continue({ postData: { data: { email: getTestEmail('nobody'), code: '000000' } } }),
+  );
+  await phone.page.getByLabel('Sign-in code').fill('000000');
+  await phone.page.getByText('expired').waitFor();
+  await saveScreenshots(phone, 'sign-in-code-expired');
+});
+
+test('waiting for the profile', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const phone = await openPhone();
+  await phone.page.evaluate(async userId => {
+    window.phone.services.repositories.users.subscribeToUser = () => () => {};
+    await window.phone.signIn(userId);
+  }, account.id);
+  await saveScreenshots(phone, 'profile-loading');
+
+  await phone.setAirplaneMode(true);
+  await saveScreenshots(phone, 'profile-loading-offline', { variants: ['large-text'] });
 });
 
 test('profile setup', async ({ backend, openPhone }) => {
@@ -66,7 +103,9 @@ test('profile setup', async ({ backend, openPhone }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Mina Park');
   await page.getByRole('textbox', { name: 'Handle' }).fill('mina');
   await page.getByText('Available').waitFor();
-  await saveScreenshots(phone, 'profile-setup-full', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'profile-setup-full', {
+    variants: ['small', 'large-text', 'keyboard'],
+  });
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Wilhelmina Featherstonehaugh-Park');
   await page.getByRole('textbox', { name: 'Handle' }).fill('sam');

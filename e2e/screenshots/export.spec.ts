@@ -8,8 +8,7 @@ import {
   saveScreenshots,
   test,
 } from '../support';
-
-const ALL_VARIANTS: Parameters<typeof saveScreenshots>[2] = { variants: ['small', 'large-text'] };
+import { ALL_VARIANTS } from './steps';
 
 async function openExport({ page }: Phone): Promise<void> {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();

@@ -1,16 +1,22 @@
 import { MAX_FRIEND_COUNT } from '@fernday/domain';
 
-import { createAccount, createFriendship, openTab, saveScreenshots, test } from '../support';
 import {
-  ALL_VARIANTS,
+  createAccount,
+  createFriendship,
+  dismissSheet,
+  openTab,
+  saveScreenshots,
+  test,
+} from '../support';
+import {
   createFriend,
   createFriends,
   createPerson,
   LONG_NAMES,
-  pressButton,
   shareMoment,
   WITHOUT_BANNERS,
-} from './friendScenes';
+} from './friendFactories';
+import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
 
 const SHORT_NAMES =
   'Aiko Bea Cleo Dev Elif Finn Gus Hana Ivo Jun Kemi Leo Maya Nia Omar Pia Quinn Rui Sol Tomás Uma Vik Wren'.split(
@@ -95,7 +101,7 @@ test('friends without content', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Invite a friend');
   await page.getByText('Expires on').waitFor();
   await saveScreenshots(phone, 'friends-invite');
-  await page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 100 } });
+  await dismissSheet(phone);
 
   await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
   await createFriendship(backend, account, await createPerson(backend, 'Theo', 'fox'), 'pending');
@@ -122,7 +128,10 @@ test('friends before the first answer from the server', async ({ backend, openPh
   await phone.restart('fernday://friends');
   await saveScreenshots(phone, 'friends-error');
 
-  await phone.updateSettings({ isAirplaneModeEnabled: false, networkLatencyMs: 600_000 });
+  await phone.updateSettings({
+    isAirplaneModeEnabled: false,
+    networkLatencyMs: STALLED_LATENCY_MS,
+  });
   await phone.restart('fernday://friends');
   await saveScreenshots(phone, 'friends-loading');
 });

@@ -2,6 +2,7 @@ import { DAY_MS } from '@fernday/domain';
 
 import { generatePosts, storePosts } from '../../dev/seed/globe';
 import {
+  dismissSheet,
   openTab,
   type Phone,
   runJobs,
@@ -10,9 +11,9 @@ import {
   test as baseTest,
 } from '../support';
 import { createAccountAt, waitForTodayMoment } from '../support/globe';
+import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
 
 const CROWDED_POST_COUNT = 480;
-const ALL_VARIANTS: Parameters<typeof saveScreenshots>[2] = { variants: ['small', 'large-text'] };
 
 const test = baseTest.extend<{ phone: Phone }>({
   async phone({ backend, openPhone }, provide) {
@@ -26,10 +27,6 @@ const test = baseTest.extend<{ phone: Phone }>({
 
 // There is one globe, so the crowded state must not overlap the others.
 test.describe.configure({ mode: 'default' });
-
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
 
 async function openLoadedGlobe(phone: Phone): Promise<void> {
   await openTab(phone, 'Globe');
@@ -63,7 +60,7 @@ test('pin and report sheets', async ({ phone }) => {
   await openLoadedGlobe(phone);
   await pressButton(phone, /Someone’s video.*38\.7° N/);
   await saveScreenshots(phone, 'globe-pin-video');
-  await phone.page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 80 } });
+  await dismissSheet(phone);
   await pressButton(phone, /Someone’s photo.*60\.2° N/);
   await saveScreenshots(phone, 'globe-pin-photo', ALL_VARIANTS);
   await pressButton(phone, 'Report');
@@ -81,7 +78,7 @@ test('pin and report sheets', async ({ phone }) => {
 });
 
 test('globe while loading', async ({ phone }) => {
-  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await openTab(phone, 'Globe');
   await saveMapAndList(phone, 'loading');
 });
@@ -125,6 +122,9 @@ test('crowded globe', async ({ backend, phone }) => {
     await pressButton(phone, /^(9|\d\d) moments near 4[0-4]\.\d° N, 1\d\.\d° E/);
     await saveScreenshots(phone, 'globe-list-area');
   } finally {
-    await Promise.all(posts.map(({ id }) => backend.firestore.doc(`globePosts/${id}`).delete()));
+    // One commit, because the emulator resends the result of every listener after each.
+    const batch = backend.firestore.batch();
+    posts.forEach(({ id }) => batch.delete(backend.firestore.doc(`globePosts/${id}`)));
+    await batch.commit();
   }
 });

@@ -11,8 +11,8 @@ import {
   test,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
+import { ALL_VARIANTS } from './steps';
 
-const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
 const LONG_NOTE =
   'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';
 

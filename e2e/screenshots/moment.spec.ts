@@ -1,14 +1,15 @@
 import { DAY_MS, getMomentId, getMomentLink } from '@fernday/domain';
 
 import {
+  captureOffline,
   createAccount,
   createFriendship,
   createMoment,
   getToday,
   saveScreenshots,
-  tapShutter,
   test,
 } from '../support';
+import { ALL_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const DETAILS = {
   note: 'No wind for two hours and nobody minded.',
@@ -34,7 +35,7 @@ test('own moments', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account });
   const { page } = phone;
   await phone.openUrl(getMomentLink(sealedMoment.id));
-  await saveScreenshots(phone, 'moment-sealed', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'moment-sealed', ALL_VARIANTS);
 
   await page.getByRole('button', { name: 'Visible to' }).click();
   await saveScreenshots(phone, 'moment-visibility-sheet');
@@ -58,10 +59,8 @@ test('own moments', async ({ backend, openPhone }) => {
 
 test('a moment that is only on this phone', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
-  const phone = await openPhone({ account });
-  await phone.setAirplaneMode(true);
-  await tapShutter(phone);
-  await phone.page.getByText('Waiting for network').waitFor();
+  const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
+  await captureOffline(phone);
   await phone.updateSettings({ clockOffsetMs: 4 * DAY_MS });
   await phone.openUrl(getMomentLink(getMomentId(account.id, getToday(account))));
   await saveScreenshots(phone, 'moment-local-only');
@@ -86,7 +85,7 @@ test('a friend’s moment', async ({ backend, openPhone }) => {
   await phone.page.getByText('no longer available').waitFor();
   await saveScreenshots(phone, 'moment-unavailable');
 
-  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await phone.openUrl(getMomentLink(getMomentId(friend.id, '2020-01-02')));
   await saveScreenshots(phone, 'moment-loading');
 

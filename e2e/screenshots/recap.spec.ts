@@ -4,13 +4,14 @@ import {
   createAccount,
   createMoment,
   expect,
+  openTab,
   readAccount,
   saveScreenshots,
   test,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
+import { ALL_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
-const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
 const POSTER_TIMEOUT_MS = 90_000;
 
 async function openRecap(page: Page): Promise<void> {
@@ -64,7 +65,10 @@ test('offline, then loading', async ({ backend, openPhone }) => {
   await waitForPoster(phone.page);
   await saveScreenshots(phone, 'recap-offline');
 
-  await phone.updateSettings({ isAirplaneModeEnabled: false, networkLatencyMs: 600_000 });
+  await phone.updateSettings({
+    isAirplaneModeEnabled: false,
+    networkLatencyMs: STALLED_LATENCY_MS,
+  });
   await expect(phone.page.getByRole('progressbar', { name: 'Loading pictures' })).toBeVisible();
   await saveScreenshots(phone, 'recap-loading', ALL_VARIANTS);
 });
@@ -79,5 +83,9 @@ for (const accent of ['rose', 'purple'] as const) {
 
     await phone.page.getByRole('button', { name: 'Back' }).click();
     await saveScreenshots(phone, `calendar-month-${accent}`);
+    await openTab(phone, 'Friends');
+    await saveScreenshots(phone, `friends-${accent}`);
+    await openTab(phone, 'Globe');
+    await saveScreenshots(phone, `globe-${accent}`);
   });
 }

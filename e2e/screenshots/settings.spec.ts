@@ -1,12 +1,8 @@
 import { ACCENTS } from '../../src/theme/palettes';
-import { createAccount, createMoment, expect, type Phone, saveScreenshots, test } from '../support';
+import { createAccount, createMoment, expect, saveScreenshots, test } from '../support';
+import { ALL_VARIANTS, pressButton } from './steps';
 
-const ALL_VARIANTS: Parameters<typeof saveScreenshots>[2] = { variants: ['small', 'large-text'] };
 const LONG_NAME = 'Wilhelmina Featherstonehaugh W';
-
-function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('settings', async ({ backend, openPhone }) => {
   const account = await createAccount(backend, {
@@ -73,7 +69,7 @@ test('edit profile', async ({ backend, openPhone }) => {
 
   await phone.page.getByRole('textbox', { name: 'Name' }).fill(`${LONG_NAME}illiams`);
   await pressButton(phone, 'Save');
-  await saveScreenshots(phone, 'edit-profile-error');
+  await saveScreenshots(phone, 'edit-profile-error', { variants: ['keyboard'] });
   await pressButton(phone, 'Back');
   await saveScreenshots(phone, 'edit-profile-discard');
 });
@@ -127,7 +123,7 @@ test('delete account', async ({ backend, openPhone }) => {
   const field = phone.page.getByRole('textbox', { name: 'Type DELETE to confirm' });
   await field.fill('delete');
   await field.blur();
-  await saveScreenshots(phone, 'delete-account-error');
+  await saveScreenshots(phone, 'delete-account-error', { variants: ['keyboard'] });
 
   await field.fill('DELETE');
   await phone.setAirplaneMode(true);

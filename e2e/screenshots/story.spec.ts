@@ -7,14 +7,13 @@ import {
   test,
 } from '../support';
 import {
-  ALL_VARIANTS,
   createFriend,
   createPerson,
   LONG_NAMES,
-  pressButton,
   shareMoment,
   WITHOUT_BANNERS,
-} from './friendScenes';
+} from './friendFactories';
+import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
 
 test('story', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
@@ -71,7 +70,7 @@ test('story without moments', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'story-blocked');
   await pressButton(phone, 'Back');
 
-  await phone.updateSettings({ networkLatencyMs: 600_000 });
+  await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await pressButton(phone, 'Theo’s story');
   await saveScreenshots(phone, 'story-loading');
 });

@@ -4,8 +4,10 @@ import {
   createAccount,
   createFriendship,
   createMoment,
+  dismissSheet,
   expect,
   getToday,
+  holdShutter,
   type Phone,
   readAccount,
   saveScreenshots,
@@ -13,6 +15,8 @@ import {
   test,
   waitUntilSaved,
 } from '../support';
+import { saveImmediateScreenshots } from '../support/screenshots';
+import { ALL_VARIANTS } from './steps';
 
 const NOTE = 'First walk by the river with Miso. She found every single puddle.';
 const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
@@ -20,21 +24,20 @@ const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
 async function saveSheet(phone: Phone, name: string) {
   await phone.page.getByRole('dialog').waitFor();
   await saveScreenshots(phone, name);
-  await phone.page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 70 } });
+  await dismissSheet(phone);
 }
 
 test('camera', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
   await phone.page.getByText('A year ago').waitFor();
-  await saveScreenshots(phone, 'today-camera', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'today-camera', ALL_VARIANTS);
 });
 
 test('recording', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
-  await phone.page.getByRole('button', { name: 'Shutter' }).hover();
-  await phone.page.mouse.down();
+  await holdShutter(phone);
   await phone.page.getByText('0:02').waitFor();
-  await saveScreenshots(phone, 'today-recording');
+  await saveImmediateScreenshots(phone, 'today-recording');
 
   await phone.page.mouse.up();
   await waitUntilSaved(phone);
@@ -46,7 +49,7 @@ test('camera permission', async ({ backend, openPhone }) => {
     account: await createAccount(backend),
     permissions: { camera: 'undetermined' },
   });
-  await saveScreenshots(phone, 'today-camera-undetermined', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'today-camera-undetermined', ALL_VARIANTS);
 
   await phone.setPermission('camera', 'denied');
   await saveScreenshots(phone, 'today-camera-denied');
@@ -66,7 +69,7 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account });
   const { page } = phone;
   await waitUntilSaved(phone);
-  await saveScreenshots(phone, 'today-draft', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'today-draft', ALL_VARIANTS);
 
   await page.getByRole('button', { name: 'Mood' }).click();
   await saveSheet(phone, 'today-mood-sheet');
@@ -93,10 +96,12 @@ test('note', async ({ backend, openPhone }) => {
   await page.getByRole('button', { name: 'Add a note' }).click();
   await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(longNote);
-  await saveScreenshots(phone, 'note-sheet-too-long');
+  await saveScreenshots(phone, 'note-sheet-too-long', { variants: ['keyboard'] });
 
   await page.getByRole('textbox').fill(longNote.slice(0, 280));
-  await saveScreenshots(phone, 'note-sheet-full', { variants: ['small', 'large-text'] });
+  await saveScreenshots(phone, 'note-sheet-full', {
+    variants: ['small', 'large-text', 'keyboard'],
+  });
   await page.getByRole('button', { name: 'Done' }).click();
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-long-note');
@@ -133,6 +138,21 @@ test('sync states', async ({ backend, consoleProblems, openPhone }) => {
   await phone.setAirplaneMode(false);
   await phone.page.getByText('Not saved').waitFor();
   await saveScreenshots(phone, 'today-refused');
+});
+
+test('a capture that cannot be stored', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await createAccount(backend) });
+  await phone.page.evaluate(() => {
+    const { mediaProcessor } = window.phone.services;
+    const { resizePhoto } = mediaProcessor;
+    mediaProcessor.resizePhoto = (path, options) => {
+      window.phone.device.settings.setState({ isStorageFull: true });
+      return resizePhoto(path, options);
+    };
+  });
+  await tapShutter(phone);
+  await phone.page.getByRole('dialog').waitFor();
+  await saveScreenshots(phone, 'today-failed-capture-sheet');
 });
 
 test('sealed after travel', async ({ backend, openPhone }) => {

@@ -1,11 +1,10 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { Page } from '@playwright/test';
-
 import { PHONE_SIZES } from '../../dev/preview/phone/phoneSizes';
 import { PROJECT_ROOT } from './baseConfig';
 import { setFontScale } from './fontScale';
+import { setKeyboardVisible } from './keyboard';
 import type { Phone } from './phone';
 
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
@@ -15,8 +14,8 @@ const IDLE_DURATION_MS = 250;
 const MAX_ATTEMPT_COUNT = 6;
 
 interface ScreenshotOptions {
-  /** Also saves `<name>-small` at 320×568, and `<name>-large-text` with text at 200%. */
-  variants?: ('small' | 'large-text')[];
+  /** Also saves `<name>-<variant>`: text at 200%, 320×568, or 320×568 with the keyboard open. */
+  variants?: ('large-text' | 'small' | 'keyboard')[];
 }
 
 /** Saves `build/screenshots/<name>-light.png` and `-dark.png`. `name` is `<screen>-<state>`. */
@@ -36,26 +35,41 @@ export async function saveScreenshots(
   if (variants.includes('small')) {
     await page.setViewportSize(PHONE_SIZES.small);
     await saveColorSchemes(phone, `${name}-small`);
-    await page.setViewportSize(PHONE_SIZES.regular);
   }
+  if (variants.includes('keyboard')) {
+    await page.setViewportSize(PHONE_SIZES.small);
+    await setKeyboardVisible(page, true);
+    await page.getByRole('textbox').last().click();
+    await saveColorSchemes(phone, `${name}-keyboard`);
+    await setKeyboardVisible(page, false);
+  }
+  await page.setViewportSize(PHONE_SIZES.regular);
 }
 
-async function saveColorSchemes(phone: Phone, name: string): Promise<void> {
+/** Saves both colour schemes at once, for a state that ends before it stops changing. */
+export function saveImmediateScreenshots(phone: Phone, name: string): Promise<void> {
+  return saveColorSchemes(phone, name, takeScreenshot);
+}
+
+async function saveColorSchemes(
+  phone: Phone,
+  name: string,
+  capturePng = takeSettledScreenshot,
+): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['dark', 'light'] as const) {
     await phone.page.emulateMedia({ colorScheme });
-    const png = await takeSettledScreenshot(phone);
+    const png = await capturePng(phone);
     await writeFile(path.join(OUTPUT_DIRECTORY, `${name}-${colorScheme}.png`), png);
   }
 }
 
 /** Waits until no request is in flight and two consecutive screenshots are equal. */
-async function takeSettledScreenshot({ page, waitForNetworkIdle }: Phone): Promise<Buffer> {
+async function takeSettledScreenshot(phone: Phone): Promise<Buffer> {
   let png: Buffer = Buffer.alloc(0);
   for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
     const previousPng = png;
-    await waitForNetworkIdle(IDLE_DURATION_MS);
-    png = await takeScreenshot(page);
+    png = await takeScreenshot(phone);
     if (png.equals(previousPng)) {
       break;
     }
@@ -63,7 +77,8 @@ async function takeSettledScreenshot({ page, waitForNetworkIdle }: Phone): Promi
   return png;
 }
 
-async function takeScreenshot(page: Page): Promise<Buffer> {
+async function takeScreenshot({ page, waitForNetworkIdle }: Phone): Promise<Buffer> {
+  await waitForNetworkIdle(IDLE_DURATION_MS);
   await page.evaluate(() => document.querySelectorAll('video').forEach(video => video.pause()));
   return page.screenshot({ animations: 'disabled' });
 }

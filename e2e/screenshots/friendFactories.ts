@@ -2,15 +2,7 @@ import { AVATAR_CHARACTERS, type AvatarCharacter, MINUTE_MS, MOODS } from '@fern
 
 import type { MomentOptions, SeededMoment } from '../../dev/seed/moments';
 import type { SeedBackend } from '../../dev/seed/seedBackend';
-import {
-  type Account,
-  createAccount,
-  createFriendship,
-  createMoment,
-  type Phone,
-} from '../support';
-
-export const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
+import { type Account, createAccount, createFriendship, createMoment } from '../support';
 
 /** A push banner would cover the top of a screenshot. */
 export const WITHOUT_BANNERS = { notifications: 'denied' } as const;
@@ -67,8 +59,4 @@ export function shareMoment(
     capturedAt: Date.now() - (index + 1) * 21 * MINUTE_MS,
     ...options,
   });
-}
-
-export function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
 }

@@ -1,0 +1,17 @@
+import { createAccount, createMoment, openTab, saveScreenshots, test } from '../support';
+import { ALL_VARIANTS } from './steps';
+
+test('a screen that fails to render', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/The locale is unavailable/);
+  const account = await createAccount(backend);
+  await createMoment(backend, account);
+  const phone = await openPhone({ account });
+  await phone.page.evaluate(() => {
+    window.phone.services.locale.getFirstWeekday = () => {
+      throw new Error('The locale is unavailable');
+    };
+  });
+  await openTab(phone, 'Calendar');
+  await phone.page.getByRole('button', { name: 'Back to Today' }).waitFor();
+  await saveScreenshots(phone, 'crash', ALL_VARIANTS);
+});

@@ -1,0 +1,10 @@
+import type { Phone } from '../support';
+
+export const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
+
+/** Longer than any test, so that a screen stays in its loading state. */
+export const STALLED_LATENCY_MS = 600_000;
+
+export function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name }).first().click();
+}
