@@ -121,7 +121,7 @@ export const inviteStrings = {
   ownTitle: 'This is your own invite',
   ownBody: 'Send it to someone you’d like to share your days with.',
   friendsTitle: (name: string): string => `You and ${name} are friends`,
-  friendsBody: 'The moments they share appear in Friends.',
+  friendsBody: 'Their moments appear in Friends.',
   openStory: 'See their story',
   unavailableTitle: 'This invite doesn’t work',
 } as const;

@@ -41,7 +41,7 @@ export function PersonRow({ userId, caption, actions }: PersonRowProps): ReactNo
           {!actions && <Icon icon={ChevronRight} size={18} tone="muted" />}
         </Touchable>
       )}
-      {actions && <View className="flex-row gap-1.5 py-1">{actions}</View>}
+      {actions && <View className="flex-row gap-1.5 py-2.5">{actions}</View>}
     </View>
   );
 }

@@ -66,7 +66,7 @@ export function StackScreen({
           </>
         )}
       </View>
-      <BottomFade actionHeight={action ? actionHeight : undefined} />
+      <BottomFade actionHeight={action && isScrollable ? actionHeight : undefined} />
       <BottomBar className={clsx(dismissKind === 'close' && 'justify-center')}>
         {dismissButton ?? <BackButton kind={dismissKind} />}
         {action && (
