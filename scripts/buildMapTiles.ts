@@ -75,7 +75,7 @@ async function writeRowTiles(svg: string, zoomDirectory: string, row: number): P
       await mkdir(columnDirectory, { recursive: true });
       await sharp(data, { raw: info })
         .extract({ left: column * TILE_SIZE_PX, top: 0, width: TILE_SIZE_PX, height: TILE_SIZE_PX })
-        .png({ colors: 16, dither: 0, effort: 1 })
+        .png({ colors: 16, dither: 0, effort: 4 })
         .toFile(path.join(columnDirectory, `${row}.png`));
     }),
   );
