@@ -143,12 +143,12 @@ test('sync states', async ({ backend, consoleProblems, openPhone }) => {
 test('a capture that cannot be stored', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
   await phone.page.evaluate(() => {
-    const { mediaProcessor } = window.phone.services;
-    const { resizePhoto } = mediaProcessor;
-    mediaProcessor.resizePhoto = (path, options) => {
-      window.phone.device.settings.setState({ isStorageFull: true });
-      return resizePhoto(path, options);
-    };
+    const { settings } = window.phone.device;
+    // The camera advances `sceneIndex` when it has written its photo.
+    const unsubscribe = settings.subscribe(() => {
+      unsubscribe();
+      settings.setState({ isStorageFull: true });
+    });
   });
   await tapShutter(phone);
   await phone.page.getByRole('dialog').waitFor();

@@ -39,6 +39,8 @@ export async function saveScreenshots(
   if (variants.includes('keyboard')) {
     await page.setViewportSize(PHONE_SIZES.small);
     await setKeyboardVisible(page, true);
+    // A sheet must finish moving first, or the click would scroll its container.
+    await takeSettledScreenshot(phone);
     await page.getByRole('textbox').last().click();
     await saveColorSchemes(phone, `${name}-keyboard`);
     await setKeyboardVisible(page, false);
