@@ -109,6 +109,17 @@ describe('activity', () => {
     expect(queryButton('Ben kept a moment, Just now')).toBeOnTheScreen();
   });
 
+  it('marks each item as read once, although the feed changes meanwhile', async () => {
+    const { friendServer, repositories } = await renderApp(createFriendsTabServices());
+    const markAsRead = jest.spyOn(repositories.activity, 'markAsRead').mockResolvedValue();
+    const [first, second] = [buildActivity({ id: 'first' }), buildActivity({ id: 'second' })];
+
+    await runAndSettle(() => friendServer.setState({ activity: [first] }));
+    await runAndSettle(() => friendServer.setState({ activity: [second, first] }));
+
+    expect(markAsRead.mock.calls).toEqual([[['first']], [['second']]]);
+  });
+
   it('opens the moment of an item', async () => {
     await renderUnreadItem();
     await pressControl('tab', /Friends/);

@@ -25,14 +25,15 @@ export function useUnreadMarks(): Set<string> {
   const [newlyReadIds, setNewlyReadIds] = useState<string[]>([]);
 
   useEffect(() => {
-    const unreadIds = listUnreadIds(items);
+    // `items` changes after each write, while the writes of the other items are still in flight.
+    const unreadIds = listUnreadIds(items).filter(id => !newlyReadIds.includes(id));
     if (isOnline && isScreenVisible && unreadIds.length > 0) {
       setNewlyReadIds(ids => [...ids, ...unreadIds]);
       activity
         .markAsRead(unreadIds)
         .catch(error => logger.warn('Failed to mark activity as read', error));
     }
-  }, [activity, isOnline, isScreenVisible, items, logger]);
+  }, [activity, isOnline, isScreenVisible, items, logger, newlyReadIds]);
   useEffect(() => navigation.addListener('blur', () => setNewlyReadIds([])), [navigation]);
 
   return new Set([...newlyReadIds, ...listUnreadIds(items)]);
