@@ -35,17 +35,25 @@ export async function saveScreenshots(
   if (variants.includes('small')) {
     await page.setViewportSize(PHONE_SIZES.small);
     await saveColorSchemes(phone, `${name}-small`);
+    await page.setViewportSize(PHONE_SIZES.regular);
   }
   if (variants.includes('keyboard')) {
-    await page.setViewportSize(PHONE_SIZES.small);
-    await setKeyboardVisible(page, true);
-    // A sheet must finish moving first, or the click would scroll its container.
-    await takeSettledScreenshot(phone);
-    await page.getByRole('textbox').last().click();
-    await saveColorSchemes(phone, `${name}-keyboard`);
-    await setKeyboardVisible(page, false);
+    await saveWithKeyboard(phone, `${name}-keyboard`);
   }
+}
+
+/** Waits after each resize, because focusing a field in a moving sheet scrolls its container. */
+async function saveWithKeyboard(phone: Phone, name: string): Promise<void> {
+  const { page } = phone;
+  await page.setViewportSize(PHONE_SIZES.small);
+  await setKeyboardVisible(page, true);
+  await takeSettledScreenshot(phone);
+  await page.getByRole('textbox').last().click();
+  await saveColorSchemes(phone, name);
+
+  await setKeyboardVisible(page, false);
   await page.setViewportSize(PHONE_SIZES.regular);
+  await takeSettledScreenshot(phone);
 }
 
 /** Saves both colour schemes at once, for a state that ends before it stops changing. */
