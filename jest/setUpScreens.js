@@ -6,6 +6,9 @@ const { injectData } = require('react-native-css-interop/dist/runtime/native/sty
 require('react-native-css-interop/dist/runtime/components');
 injectData(require('../.cache/native-styles.json'));
 
+// React records a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // A warning from React or a library fails the test that caused it.
 const CONSOLE_METHOD_NAMES = ['warn', 'error'];
 
