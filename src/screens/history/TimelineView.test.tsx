@@ -69,6 +69,15 @@ describe('search without a network', () => {
     expect(listRowLabels()).toEqual([expect.stringContaining('river walk')]);
   });
 
+  it('ignores a late layout event from a row that the search has removed', async () => {
+    const { onLayout } = screen.UNSAFE_root.findAll(
+      ({ props }) => props.index > 1 && props.onLayout,
+    )[0]!.props;
+    await enterText('Search your notes', 'river');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 90 } } })).not.toThrow();
+  });
+
   it('offers to clear a search that finds nothing', async () => {
     await enterText('Search your notes', 'zeppelin');
 
