@@ -2,7 +2,7 @@ import { getInviteLink, inviteCodeSchema } from '@fernday/domain';
 
 import { createAccount, openTab, saveScreenshots, test } from '../support';
 import { createPerson } from './friendFactories';
-import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
+import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 test('add a friend', async ({ backend, openPhone }) => {
   const noor = await createPerson(backend, 'Noor Haddad');
@@ -17,7 +17,7 @@ test('add a friend', async ({ backend, openPhone }) => {
 
   await phone.setAirplaneMode(false);
   await page.getByText('Expires on').waitFor();
-  await saveScreenshots(phone, 'add-friend-empty', ALL_VARIANTS);
+  await saveScreenshots(phone, 'add-friend-empty', SIZE_VARIANTS);
 
   await handleField.fill('nobody_here');
   await pressButton(phone, 'Find');
@@ -27,7 +27,7 @@ test('add a friend', async ({ backend, openPhone }) => {
   await handleField.fill(noor.handle);
   await pressButton(phone, 'Find');
   await page.getByText('Noor Haddad').waitFor();
-  await saveScreenshots(phone, 'add-friend-result', ALL_VARIANTS);
+  await saveScreenshots(phone, 'add-friend-result', SIZE_VARIANTS);
 
   await pressButton(phone, 'Add friend');
   await page.getByText('Request sent to').waitFor();
@@ -66,7 +66,7 @@ test('invite', async ({ backend, openPhone }) => {
 
   await phone.setAirplaneMode(false);
   await page.getByText('invited you').waitFor();
-  await saveScreenshots(phone, 'invite-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'invite-full', SIZE_VARIANTS);
 
   await pressButton(phone, 'Accept invite');
   await page.getByText('are now friends').waitFor();

@@ -7,7 +7,7 @@ import {
   saveScreenshots,
   test,
 } from '../support';
-import { STALLED_LATENCY_MS } from './steps';
+import { FORM_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 async function submitEmail({ page }: Phone, email: string) {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
@@ -16,7 +16,7 @@ async function submitEmail({ page }: Phone, email: string) {
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
-  await saveScreenshots(phone, 'sign-in-empty', { variants: ['small', 'large-text', 'keyboard'] });
+  await saveScreenshots(phone, 'sign-in-empty', FORM_VARIANTS);
 
   await submitEmail(phone, 'mina');
   await saveScreenshots(phone, 'sign-in-invalid');
@@ -48,9 +48,7 @@ test('sign-in code', async ({ openPhone }) => {
   const codeField = phone.page.getByLabel('Sign-in code');
   await submitEmail(phone, getTestEmail(createUniqueHandle('Mina')));
   await codeField.fill('482');
-  await saveScreenshots(phone, 'sign-in-code-typing', {
-    variants: ['small', 'large-text', 'keyboard'],
-  });
+  await saveScreenshots(phone, 'sign-in-code-typing', FORM_VARIANTS);
 
   await codeField.fill('000000');
   await expect(codeField).toBeEmpty();
@@ -103,9 +101,7 @@ test('profile setup', async ({ backend, openPhone }) => {
   await page.getByRole('textbox', { name: 'Name' }).fill('Mina Park');
   await page.getByRole('textbox', { name: 'Handle' }).fill('mina');
   await page.getByText('Available').waitFor();
-  await saveScreenshots(phone, 'profile-setup-full', {
-    variants: ['small', 'large-text', 'keyboard'],
-  });
+  await saveScreenshots(phone, 'profile-setup-full', FORM_VARIANTS);
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Wilhelmina Featherstonehaugh-Park');
   await page.getByRole('textbox', { name: 'Handle' }).fill('sam');

@@ -1,5 +1,5 @@
 import { createAccount, createMoment, openTab, saveScreenshots, test } from '../support';
-import { ALL_VARIANTS } from './steps';
+import { SIZE_VARIANTS } from './steps';
 
 test('a screen that fails to render', async ({ backend, consoleProblems, openPhone }) => {
   consoleProblems.allowMessage(/The locale is unavailable/);
@@ -13,5 +13,5 @@ test('a screen that fails to render', async ({ backend, consoleProblems, openPho
   });
   await openTab(phone, 'Calendar');
   await phone.page.getByRole('button', { name: 'Back to Today' }).waitFor();
-  await saveScreenshots(phone, 'crash', ALL_VARIANTS);
+  await saveScreenshots(phone, 'crash', SIZE_VARIANTS);
 });

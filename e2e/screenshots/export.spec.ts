@@ -8,7 +8,7 @@ import {
   saveScreenshots,
   test,
 } from '../support';
-import { ALL_VARIANTS } from './steps';
+import { SIZE_VARIANTS } from './steps';
 
 async function openExport({ page }: Phone): Promise<void> {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
@@ -29,11 +29,11 @@ test('request and download', async ({ backend, openPhone }) => {
 
   await phone.page.getByRole('button', { name: 'Create export' }).click();
   await waitForHeading(phone, 'Your export is ready');
-  await saveScreenshots(phone, 'export-ready', ALL_VARIANTS);
+  await saveScreenshots(phone, 'export-ready', SIZE_VARIANTS);
 
   await phone.page.getByRole('button', { name: 'Download' }).click();
   await waitForHeading(phone, 'Choose where to keep it');
-  await saveScreenshots(phone, 'export-downloaded', ALL_VARIANTS);
+  await saveScreenshots(phone, 'export-downloaded', SIZE_VARIANTS);
 });
 
 test('job states', async ({ backend, openPhone }) => {

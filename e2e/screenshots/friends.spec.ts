@@ -16,7 +16,7 @@ import {
   shareMoment,
   WITHOUT_BANNERS,
 } from './friendFactories';
-import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
+import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const SHORT_NAMES =
   'Aiko Bea Cleo Dev Elif Finn Gus Hana Ivo Jun Kemi Leo Maya Nia Omar Pia Quinn Rui Sol Tomás Uma Vik Wren'.split(
@@ -40,16 +40,16 @@ test('friends', async ({ backend, openPhone }) => {
 
   await openTab(phone, 'Friends');
   await phone.page.getByText('tagged you').waitFor();
-  await saveScreenshots(phone, 'friends-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-full', SIZE_VARIANTS);
 
   await pressButton(phone, 'Accept Noor');
-  await saveScreenshots(phone, 'friends-accept', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-accept', SIZE_VARIANTS);
   await pressButton(phone, 'Not now');
 
   await pressButton(phone, 'Priya Nair’s photo');
   await saveScreenshots(phone, 'tags-photo');
   await pressButton(phone, '3 people tagged');
-  await saveScreenshots(phone, 'tags-sheet', ALL_VARIANTS);
+  await saveScreenshots(phone, 'tags-sheet', SIZE_VARIANTS);
 
   await phone.setAirplaneMode(true);
   await phone.setAccent('rose');
@@ -67,20 +67,20 @@ test('friends at the limit, with long names', async ({ backend, openPhone }) => 
   await shareMoment(backend, account, 5, { taggedUserIds: friends.map(friend => friend.id) });
   const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
 
-  await saveScreenshots(phone, 'tags-long', ALL_VARIANTS);
+  await saveScreenshots(phone, 'tags-long', SIZE_VARIANTS);
   await pressButton(phone, /^Tag$/);
-  await saveScreenshots(phone, 'tag-picker-long', ALL_VARIANTS);
+  await saveScreenshots(phone, 'tag-picker-long', SIZE_VARIANTS);
   await pressButton(phone, 'Done');
   await pressButton(phone, `${MAX_FRIEND_COUNT} people tagged`);
   await saveScreenshots(phone, 'tags-sheet-long');
 
   await phone.restart();
   await openTab(phone, 'Friends');
-  await saveScreenshots(phone, 'friends-long', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-long', SIZE_VARIANTS);
   await phone.page
     .getByText('Activity', { exact: true })
     .evaluate(heading => heading.scrollIntoView());
-  await saveScreenshots(phone, 'friends-activity', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-activity', SIZE_VARIANTS);
 
   await pressButton(phone, 'Add a friend');
   await saveScreenshots(phone, 'add-friend-limit');
@@ -97,7 +97,7 @@ test('friends without content', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Done');
 
   await openTab(phone, 'Friends');
-  await saveScreenshots(phone, 'friends-empty', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-empty', SIZE_VARIANTS);
   await pressButton(phone, 'Invite a friend');
   await page.getByText('Expires on').waitFor();
   await saveScreenshots(phone, 'friends-invite');
@@ -106,11 +106,11 @@ test('friends without content', async ({ backend, openPhone }) => {
   await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
   await createFriendship(backend, account, await createPerson(backend, 'Theo', 'fox'), 'pending');
   await page.getByText('Theo', { exact: true }).waitFor();
-  await saveScreenshots(phone, 'friends-requests', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-requests', SIZE_VARIANTS);
 
   await createFriend(backend, account, 'Jonas', 'fox');
   await page.getByText('A quiet day').waitFor();
-  await saveScreenshots(phone, 'friends-quiet', ALL_VARIANTS);
+  await saveScreenshots(phone, 'friends-quiet', SIZE_VARIANTS);
 });
 
 test('friends before the first answer from the server', async ({ backend, openPhone }) => {

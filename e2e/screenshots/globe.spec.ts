@@ -11,7 +11,7 @@ import {
   test as baseTest,
 } from '../support';
 import { createAccountAt, waitForTodayMoment } from '../support/globe';
-import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
+import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const CROWDED_POST_COUNT = 480;
 
@@ -41,7 +41,7 @@ async function zoomInOnRome(phone: Phone): Promise<void> {
 async function saveMapAndList(
   phone: Phone,
   state: string,
-  options?: typeof ALL_VARIANTS,
+  options?: typeof SIZE_VARIANTS,
 ): Promise<void> {
   await saveScreenshots(phone, `globe-${state}`, options);
   await pressButton(phone, 'Show as a list');
@@ -51,7 +51,7 @@ async function saveMapAndList(
 
 test('globe with posts, then offline', async ({ phone }) => {
   await openLoadedGlobe(phone);
-  await saveMapAndList(phone, 'full', ALL_VARIANTS);
+  await saveMapAndList(phone, 'full', SIZE_VARIANTS);
   await phone.setAirplaneMode(true);
   await saveMapAndList(phone, 'offline');
 });
@@ -62,9 +62,9 @@ test('pin and report sheets', async ({ phone }) => {
   await saveScreenshots(phone, 'globe-pin-video');
   await dismissSheet(phone);
   await pressButton(phone, /Someone’s photo.*60\.2° N/);
-  await saveScreenshots(phone, 'globe-pin-photo', ALL_VARIANTS);
+  await saveScreenshots(phone, 'globe-pin-photo', SIZE_VARIANTS);
   await pressButton(phone, 'Report');
-  await saveScreenshots(phone, 'globe-report-open', ALL_VARIANTS);
+  await saveScreenshots(phone, 'globe-report-open', SIZE_VARIANTS);
   await phone.page.getByRole('radio', { name: 'Spam or advertising' }).click();
   await phone.setAirplaneMode(true);
   await pressButton(phone, 'Report and hide');
@@ -87,7 +87,7 @@ test('globe without posts', async ({ phone }) => {
   await openLoadedGlobe(phone);
   await phone.setTime(new Date(Date.now() + 2 * DAY_MS));
   await phone.page.getByText('No moments yet today').waitFor();
-  await saveMapAndList(phone, 'empty', ALL_VARIANTS);
+  await saveMapAndList(phone, 'empty', SIZE_VARIANTS);
 });
 
 test('globe that cannot load', async ({ phone }) => {
@@ -99,7 +99,7 @@ test('globe that cannot load', async ({ phone }) => {
 
 test('consent and retake sheets', async ({ phone }) => {
   await phone.page.getByRole('radio', { name: 'Globe' }).click();
-  await saveScreenshots(phone, 'globe-consent-open', ALL_VARIANTS);
+  await saveScreenshots(phone, 'globe-consent-open', SIZE_VARIANTS);
   await pressButton(phone, 'Share on the globe');
   await pressButton(phone, 'Retake');
   await tapShutter(phone);

@@ -11,7 +11,7 @@ import {
   test,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
-import { ALL_VARIANTS } from './steps';
+import { SIZE_VARIANTS } from './steps';
 
 const LONG_NOTE =
   'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';
@@ -29,22 +29,22 @@ test('month', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-month-current');
 
   await page.getByRole('button', { name: 'Previous month' }).click();
-  await saveScreenshots(phone, 'calendar-month-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-month-full', SIZE_VARIANTS);
 
   await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
-  await saveScreenshots(phone, 'calendar-month-picker', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-month-picker', SIZE_VARIANTS);
 });
 
 test('timeline and search', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
   const { page } = phone;
   await openCalendar(page, 'Timeline');
-  await saveScreenshots(phone, 'calendar-timeline-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-timeline-full', SIZE_VARIANTS);
 
   await page.getByRole('button', { name: 'Search and filter' }).click();
   await page.getByRole('textbox', { name: 'Search your notes' }).fill('morning');
   await page.getByRole('checkbox', { name: 'Calm' }).click();
-  await saveScreenshots(phone, 'calendar-search-results', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-search-results', SIZE_VARIANTS);
 
   await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
   await saveScreenshots(phone, 'calendar-search-empty');
@@ -60,7 +60,7 @@ test('timeline with a long note', async ({ backend, openPhone }) => {
   });
   const phone = await openPhone({ account });
   await openCalendar(phone.page, 'Timeline');
-  await saveScreenshots(phone, 'calendar-timeline-long-text', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-timeline-long-text', SIZE_VARIANTS);
 
   await phone.page.getByRole('button', { name: 'Search and filter' }).click();
   await phone.page.getByRole('textbox', { name: 'Search your notes' }).fill('lighthouse');
@@ -74,14 +74,14 @@ test('year', async ({ backend, openPhone }) => {
 
   await phone.page.getByRole('button', { name: 'Previous year' }).click();
   await expect(phone.page.getByTestId('year-day-filled').last().locator('img')).toBeAttached();
-  await saveScreenshots(phone, 'calendar-year-previous', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-year-previous', SIZE_VARIANTS);
 });
 
 test('empty calendar', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
   await phone.page.getByRole('tab', { name: 'Calendar' }).click();
   await expect(phone.page.getByText('Your first moment starts today')).toBeVisible();
-  await saveScreenshots(phone, 'calendar-empty', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-empty', SIZE_VARIANTS);
 });
 
 test('restore that fails, loses the network and resumes', async ({
@@ -129,7 +129,7 @@ test('offline with captures that have not uploaded', async ({ backend, openPhone
   }
 
   await openCalendar(page);
-  await saveScreenshots(phone, 'calendar-month-offline', ALL_VARIANTS);
+  await saveScreenshots(phone, 'calendar-month-offline', SIZE_VARIANTS);
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await saveScreenshots(phone, 'calendar-timeline-offline');
 });
@@ -142,5 +142,5 @@ test('On this day at the end of February', async ({ backend, openPhone }) => {
   }
   const phone = await openPhone(getDateOptions(account, '2025-02-28'));
   await phone.page.getByText('On this day').evaluate(heading => heading.scrollIntoView());
-  await saveScreenshots(phone, 'on-this-day-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'on-this-day-full', SIZE_VARIANTS);
 });

@@ -9,7 +9,7 @@ import {
   saveScreenshots,
   test,
 } from '../support';
-import { ALL_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const DETAILS = {
   note: 'No wind for two hours and nobody minded.',
@@ -35,7 +35,7 @@ test('own moments', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account });
   const { page } = phone;
   await phone.openUrl(getMomentLink(sealedMoment.id));
-  await saveScreenshots(phone, 'moment-sealed', ALL_VARIANTS);
+  await saveScreenshots(phone, 'moment-sealed', SIZE_VARIANTS);
 
   await page.getByRole('button', { name: 'Visible to' }).click();
   await saveScreenshots(phone, 'moment-visibility-sheet');

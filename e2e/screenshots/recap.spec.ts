@@ -10,7 +10,7 @@ import {
   test,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
-import { ALL_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const POSTER_TIMEOUT_MS = 90_000;
 
@@ -33,7 +33,7 @@ for (const unit of ['week', 'month', 'year']) {
     await phone.page.getByRole('radio', { name: unit }).click();
     await phone.page.getByRole('button', { name: `Previous ${unit}` }).click();
     await waitForPoster(phone.page);
-    await saveScreenshots(phone, `recap-${unit}-typical`, ALL_VARIANTS);
+    await saveScreenshots(phone, `recap-${unit}-typical`, SIZE_VARIANTS);
   });
 }
 
@@ -50,7 +50,7 @@ test('one moment, then none', async ({ backend, openPhone }) => {
   }
 
   await page.getByRole('switch').click();
-  await saveScreenshots(phone, 'recap-all-private', ALL_VARIANTS);
+  await saveScreenshots(phone, 'recap-all-private', SIZE_VARIANTS);
 
   await page.getByRole('button', { name: 'Previous week' }).click();
   await saveScreenshots(phone, 'recap-empty');
@@ -70,7 +70,7 @@ test('offline, then loading', async ({ backend, openPhone }) => {
     networkLatencyMs: STALLED_LATENCY_MS,
   });
   await expect(phone.page.getByRole('progressbar', { name: 'Loading pictures' })).toBeVisible();
-  await saveScreenshots(phone, 'recap-loading', ALL_VARIANTS);
+  await saveScreenshots(phone, 'recap-loading', SIZE_VARIANTS);
 });
 
 for (const accent of ['rose', 'purple'] as const) {

@@ -1,6 +1,6 @@
 import { ACCENTS } from '../../src/theme/palettes';
 import { createAccount, createMoment, expect, saveScreenshots, test } from '../support';
-import { ALL_VARIANTS, pressButton } from './steps';
+import { pressButton, SIZE_VARIANTS } from './steps';
 
 const LONG_NAME = 'Wilhelmina Featherstonehaugh W';
 
@@ -12,7 +12,7 @@ test('settings', async ({ backend, openPhone }) => {
   });
   const phone = await openPhone({ account });
   await pressButton(phone, 'Settings');
-  await saveScreenshots(phone, 'settings-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'settings-full', SIZE_VARIANTS);
 
   await phone.page.getByText(/^Version/).evaluate(element => element.scrollIntoView());
   await saveScreenshots(phone, 'settings-about');
@@ -26,11 +26,11 @@ test('sheets', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Settings');
 
   await pressButton(phone, /^Remind me at/);
-  await saveScreenshots(phone, 'settings-reminder-time', ALL_VARIANTS);
+  await saveScreenshots(phone, 'settings-reminder-time', SIZE_VARIANTS);
   await pressButton(phone, 'Save');
 
   await pressButton(phone, /^New moments/);
-  await saveScreenshots(phone, 'settings-default-visibility', ALL_VARIANTS);
+  await saveScreenshots(phone, 'settings-default-visibility', SIZE_VARIANTS);
 });
 
 test('accents', async ({ backend, openPhone }) => {
@@ -42,7 +42,7 @@ test('accents', async ({ backend, openPhone }) => {
     await phone.page.getByRole('radio', { name: accent }).click();
     await saveScreenshots(phone, `settings-appearance-${accent}`);
   }
-  await saveScreenshots(phone, 'settings-appearance', ALL_VARIANTS);
+  await saveScreenshots(phone, 'settings-appearance', SIZE_VARIANTS);
 });
 
 test('notifications denied, offline', async ({ backend, openPhone }) => {
@@ -53,7 +53,7 @@ test('notifications denied, offline', async ({ backend, openPhone }) => {
   await phone.setAirplaneMode(true);
   await phone.page.getByRole('radio', { name: 'Friends' }).click();
   await pressButton(phone, 'Settings');
-  await saveScreenshots(phone, 'settings-denied-offline', ALL_VARIANTS);
+  await saveScreenshots(phone, 'settings-denied-offline', SIZE_VARIANTS);
 
   await pressButton(phone, 'Sign out');
   await saveScreenshots(phone, 'settings-sign-out-pending');
@@ -65,7 +65,7 @@ test('edit profile', async ({ backend, openPhone }) => {
   });
   await pressButton(phone, 'Settings');
   await pressButton(phone, /^Edit profile/);
-  await saveScreenshots(phone, 'edit-profile-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'edit-profile-full', SIZE_VARIANTS);
 
   await phone.page.getByRole('textbox', { name: 'Name' }).fill(`${LONG_NAME}illiams`);
   await pressButton(phone, 'Save');
@@ -89,7 +89,7 @@ test('hidden days', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend, { hiddenDates }) });
   await pressButton(phone, 'Settings');
   await pressButton(phone, /^Hidden days/);
-  await saveScreenshots(phone, 'hidden-days-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'hidden-days-full', SIZE_VARIANTS);
 });
 
 test('blocked people', async ({ backend, openPhone }) => {
@@ -109,7 +109,7 @@ test('blocked people', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Settings');
   await pressButton(phone, /^Blocked people/);
   await expect(phone.page.getByText('Theo Marsh')).toBeVisible();
-  await saveScreenshots(phone, 'blocked-people-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'blocked-people-full', SIZE_VARIANTS);
   await pressButton(phone, 'Unblock Theo Marsh');
   await saveScreenshots(phone, 'blocked-people-confirm');
 });
@@ -118,7 +118,7 @@ test('delete account', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
   await pressButton(phone, 'Settings');
   await pressButton(phone, 'Delete account');
-  await saveScreenshots(phone, 'delete-account-empty', ALL_VARIANTS);
+  await saveScreenshots(phone, 'delete-account-empty', SIZE_VARIANTS);
 
   const field = phone.page.getByRole('textbox', { name: 'Type DELETE to confirm' });
   await field.fill('delete');

@@ -1,6 +1,7 @@
 import type { Phone } from '../support';
 
-export const ALL_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
+export const SIZE_VARIANTS = { variants: ['small' as const, 'large-text' as const] };
+export const FORM_VARIANTS = { variants: [...SIZE_VARIANTS.variants, 'keyboard' as const] };
 
 /** Longer than any test, so that a screen stays in its loading state. */
 export const STALLED_LATENCY_MS = 600_000;

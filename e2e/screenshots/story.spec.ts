@@ -13,7 +13,7 @@ import {
   shareMoment,
   WITHOUT_BANNERS,
 } from './friendFactories';
-import { ALL_VARIANTS, pressButton, STALLED_LATENCY_MS } from './steps';
+import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 test('story', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
@@ -34,7 +34,7 @@ test('story', async ({ backend, openPhone }) => {
   await phone.restart('fernday://friends');
   await pressButton(phone, 'Jonas’s story');
   await phone.page.getByRole('button', { name: 'Jonas’s photo' }).nth(3).waitFor();
-  await saveScreenshots(phone, 'story-full', ALL_VARIANTS);
+  await saveScreenshots(phone, 'story-full', SIZE_VARIANTS);
 
   await pressButton(phone, 'More');
   await saveScreenshots(phone, 'story-menu');
@@ -44,7 +44,7 @@ test('story', async ({ backend, openPhone }) => {
 
   await pressButton(phone, 'More');
   await pressButton(phone, 'Report');
-  await saveScreenshots(phone, 'story-report', ALL_VARIANTS);
+  await saveScreenshots(phone, 'story-report', SIZE_VARIANTS);
 });
 
 test('story without moments', async ({ backend, openPhone }) => {
@@ -57,11 +57,11 @@ test('story without moments', async ({ backend, openPhone }) => {
 
   await pressButton(phone, `${LONG_NAMES[0]}’s story`);
   await phone.page.getByText('Nothing shared yet').waitFor();
-  await saveScreenshots(phone, 'story-empty', ALL_VARIANTS);
+  await saveScreenshots(phone, 'story-empty', SIZE_VARIANTS);
   await pressButton(phone, 'Back');
 
   await pressButton(phone, 'Noor Haddad, Wants to be friends');
-  await saveScreenshots(phone, 'story-request', ALL_VARIANTS);
+  await saveScreenshots(phone, 'story-request', SIZE_VARIANTS);
   await pressButton(phone, 'More');
   await pressButton(phone, 'Block');
   await saveScreenshots(phone, 'story-block');

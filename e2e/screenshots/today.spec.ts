@@ -16,7 +16,7 @@ import {
   waitUntilSaved,
 } from '../support';
 import { saveImmediateScreenshots } from '../support/screenshots';
-import { ALL_VARIANTS } from './steps';
+import { FORM_VARIANTS, SIZE_VARIANTS } from './steps';
 
 const NOTE = 'First walk by the river with Miso. She found every single puddle.';
 const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
@@ -30,7 +30,7 @@ async function saveSheet(phone: Phone, name: string) {
 test('camera', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
   await phone.page.getByText('A year ago').waitFor();
-  await saveScreenshots(phone, 'today-camera', ALL_VARIANTS);
+  await saveScreenshots(phone, 'today-camera', SIZE_VARIANTS);
 });
 
 test('recording', async ({ backend, openPhone }) => {
@@ -49,7 +49,7 @@ test('camera permission', async ({ backend, openPhone }) => {
     account: await createAccount(backend),
     permissions: { camera: 'undetermined' },
   });
-  await saveScreenshots(phone, 'today-camera-undetermined', ALL_VARIANTS);
+  await saveScreenshots(phone, 'today-camera-undetermined', SIZE_VARIANTS);
 
   await phone.setPermission('camera', 'denied');
   await saveScreenshots(phone, 'today-camera-denied');
@@ -69,7 +69,7 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account });
   const { page } = phone;
   await waitUntilSaved(phone);
-  await saveScreenshots(phone, 'today-draft', ALL_VARIANTS);
+  await saveScreenshots(phone, 'today-draft', SIZE_VARIANTS);
 
   await page.getByRole('button', { name: 'Mood' }).click();
   await saveSheet(phone, 'today-mood-sheet');
@@ -99,9 +99,7 @@ test('note', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'note-sheet-too-long', { variants: ['keyboard'] });
 
   await page.getByRole('textbox').fill(longNote.slice(0, 280));
-  await saveScreenshots(phone, 'note-sheet-full', {
-    variants: ['small', 'large-text', 'keyboard'],
-  });
+  await saveScreenshots(phone, 'note-sheet-full', FORM_VARIANTS);
   await page.getByRole('button', { name: 'Done' }).click();
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-long-note');

@@ -1,5 +1,6 @@
 import { addLocalDays, getMediaContentType, type MediaType } from '@fernday/domain';
 
+import { writeDocuments } from '../../../dev/seed/writeDocuments';
 import {
   createTaggedPhoto,
   createVideo,
@@ -7,7 +8,7 @@ import {
   readPhotoLayout,
   readVideoRotation,
 } from '../globe/testing/mediaFixtures';
-import { buildMoment, toDocumentData } from '../testing/documentBuilders';
+import { buildMoment } from '../testing/documentBuilders';
 import { createMedia, createMoment, createUser } from '../testing/factories';
 import { setUpTestBackend } from '../testing/testBackend';
 import { downloadArchive, readExportJob } from './testing/exportActions';
@@ -141,12 +142,11 @@ describe('moments.json', () => {
     const localDates = Array.from({ length: 800 }, (_, index) =>
       addLocalDays('2024-03-01', Math.floor((index * 3 * 365) / 800)),
     );
-    const batch = backend.firestore.batch();
-    for (const localDate of localDates) {
-      const moment = buildMoment(backend.clock.now(), { ownerId: 'ada', localDate });
-      batch.set(backend.firestore.doc(`moments/ada_${localDate}`), toDocumentData(moment));
-    }
-    await batch.commit();
+    const documents = localDates.map(localDate => ({
+      ...buildMoment(backend.clock.now(), { ownerId: 'ada', localDate }),
+      id: `ada_${localDate}`,
+    }));
+    await writeDocuments(backend.firestore, 'moments', documents);
 
     const { moments } = await downloadArchive(backend, 'ada');
 

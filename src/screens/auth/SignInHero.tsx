@@ -1,5 +1,6 @@
 import { signInStrings } from '@fernday/strings';
 import { clsx } from 'clsx';
+import { clamp } from 'es-toolkit/math';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -17,7 +18,7 @@ const FORM_HEIGHT = 480;
 /** Three sample days as overlapping cards. */
 export function SignInHero(): ReactNode {
   const freeHeight = useSafeAreaFrame().height - FORM_HEIGHT;
-  const height = Math.min(Math.max(freeHeight, MIN_CARD_HEIGHT), MAX_CARD_HEIGHT);
+  const height = clamp(freeHeight, MIN_CARD_HEIGHT, MAX_CARD_HEIGHT);
   const [firstDay, secondDay, thirdDay] = signInStrings.sampleDays;
   return (
     <View aria-hidden className="grow items-center justify-center pb-8 pt-4">
