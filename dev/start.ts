@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { MINUTE_MS } from '@fernday/domain';
 
+import { getBasePortOffset } from './emulators/ports';
 import { startEmulators } from './emulators/startEmulators';
 import { callDevAction } from './functions/callDevAction';
 import { getPreviewUrl } from './preview/previewConfig';
@@ -16,7 +17,7 @@ const JOB_INTERVAL_MS = MINUTE_MS;
 
 const { values: flags } = parseArgs({
   options: {
-    'port-offset': { type: 'string', default: '0' },
+    'port-offset': { type: 'string', default: String(getBasePortOffset()) },
     production: { type: 'boolean' },
     'skip-jobs': { type: 'boolean' },
     'skip-seed': { type: 'boolean' },

@@ -2,9 +2,10 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { applyEmulatorEnvironment, SHORT_RUN_ENVIRONMENT } from './emulatorEnvironment';
+import { getBasePortOffset } from './ports';
 import { startEmulators } from './startEmulators';
 
-const PORT_OFFSET = 100;
+const PORT_OFFSET = getBasePortOffset() + 100;
 
 /** Runs the Jest project "backend" against new emulators. Arguments are passed on to Jest. */
 async function runBackendTests(jestArguments: string[]): Promise<number> {

@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@fernday/domain';
 import type { PlaywrightTestConfig } from '@playwright/test';
 
 import { SHORT_RUN_ENVIRONMENT } from '../../dev/emulators/emulatorEnvironment';
+import { getBasePortOffset } from '../../dev/emulators/ports';
 import { getMiddayTimeZone } from '../../dev/seed/accounts';
 import { getChromiumLaunchOptions } from './chromium';
 
@@ -12,7 +13,7 @@ export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 /** With `USE_DEV_SERVER=1`, tests use a running `npm run dev` instead of starting their own. */
 const usesDevServer = process.env.USE_DEV_SERVER === '1';
 
-export const PORT_OFFSET = usesDevServer ? 0 : 200;
+export const PORT_OFFSET = getBasePortOffset() + (usesDevServer ? 0 : 200);
 
 export const BASE_CONFIG: PlaywrightTestConfig = {
   // The first call of each emulated function starts a process, which takes seconds.
