@@ -18,7 +18,7 @@ async function createBackup(backend: TestBackend) {
   };
 }
 
-async function restoreBackup(backend: TestBackend, backup: Backup): Promise<void> {
+export async function restoreBackup(backend: TestBackend, backup: Backup): Promise<void> {
   const { auth, firestore, mediaStore } = backend;
   const batch = firestore.batch();
   Object.entries(backup.documents).forEach(([path, data]) => batch.set(firestore.doc(path), data));

@@ -17,13 +17,16 @@ export async function runExport(backend: TestBackend, userId: string): Promise<E
   return readExportJob(backend, userId);
 }
 
-/** Runs an export, downloads it through its signed URL, and unpacks it. */
-export async function downloadArchive(backend: TestBackend, userId: string) {
-  await runExport(backend, userId);
-  const { url } = await backend.call('getExportUrl', userId, {});
-  const bytes = new Uint8Array(await (await fetch(url)).arrayBuffer());
+export function unpackArchive(bytes: Uint8Array) {
   const files = mapValues(unzipSync(bytes), content => Buffer.from(content));
   const moments: ExportedMoment[] = JSON.parse(String(files['moments.json']));
   const account = JSON.parse(String(files['account.json']));
   return { files, moments, account, byteCount: bytes.length };
+}
+
+/** Runs an export, downloads it through its signed URL, and unpacks it. */
+export async function downloadArchive(backend: TestBackend, userId: string) {
+  await runExport(backend, userId);
+  const { url } = await backend.call('getExportUrl', userId, {});
+  return unpackArchive(new Uint8Array(await (await fetch(url)).arrayBuffer()));
 }
