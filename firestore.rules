@@ -1,8 +1,8 @@
 rules_version = '2';
 
-// A client writes only documents that it owns, and only the listed fields. Everything else, such as
-// a role or a plan, can come only from the server. A collection that is not listed is closed.
-// An expression that fails, for example on a missing field, denies the request.
+// A client can write only documents that it owns, and only the listed fields. Any other field, such
+// as a role or a plan, is written by the server. A collection without a match block denies all
+// access. An expression that raises an error, for example on a missing field, denies the request.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {
@@ -17,17 +17,18 @@ service cloud.firestore {
       return /databases/$(database)/documents/users/$(request.auth.uid);
     }
 
-    // An ID token stays valid for up to an hour after its account is deleted.
+    // Requires users/{userId}, because an ID token stays valid for up to an hour after account
+    // deletion.
     function canWriteAs(userId) {
       return isCaller(userId)
         && exists(getCallerPath());
     }
 
-    function changesOnly(fieldNames) {
+    function changesOnlyFields(fieldNames) {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fieldNames);
     }
 
-    // size() counts UTF-16 units. A limit in graphemes allows 15 units for each.
+    // maxLength is in UTF-16 units, which size() counts. Callers allow 15 units for each grapheme.
     function isText(value, maxLength) {
       return value is string
         && value.size() <= maxLength;
@@ -74,7 +75,7 @@ service cloud.firestore {
 
       allow get: if isCaller(userId);
       allow update: if isCaller(userId)
-        && changesOnly([
+        && changesOnlyFields([
           'displayName', 'avatarKind', 'avatarValue', 'timeZone', 'reminderTime',
           'defaultVisibility', 'hiddenDates', 'recentDeletions'
         ])
@@ -94,7 +95,8 @@ service cloud.firestore {
         ];
       }
 
-      // The time decides as well as the state, so that a late seal job opens no gap.
+      // Checks sealAt as well as state, so that a delayed seal job does not leave a moment
+      // editable.
       function isSealed(moment) {
         return moment.state == 'sealed' || request.time >= moment.sealAt;
       }
@@ -125,7 +127,7 @@ service cloud.firestore {
           && isText(place.label, 64);
       }
 
-      function canBeOnGlobe(moment) {
+      function canPublishToGlobe(moment) {
         return moment.place != null
           && !isSealed(moment);
       }
@@ -140,13 +142,13 @@ service cloud.firestore {
 
       function hasValidVisibility(moment) {
         return moment.visibility == 'globe'
-          ? canBeOnGlobe(moment)
+          ? canPublishToGlobe(moment)
           : moment.visibility in ['private', 'friends'];
       }
 
-      // Phones and servers carry different time zone data, so sealAt is bounded, not recomputed: it
-      // is the end of localDate somewhere from UTC+14 to UTC-12, on a day that has begun and that
-      // ended at most 48 hours ago.
+      // Clients and servers can have different time zone data, so sealAt is range-checked instead
+      // of recomputed. It must be the end of localDate at an offset from UTC+14 to UTC-12, and from
+      // 48 hours before request.time to 26 hours after it.
       function hasValidDate(moment) {
         let dateParts = moment.localDate.split('-');
         let utcDayStart = timestamp.date(int(dateParts[0]), int(dateParts[1]), int(dateParts[2]));
@@ -169,7 +171,7 @@ service cloud.firestore {
       }
 
       function isValidEdit(moment) {
-        return changesOnly(getContentFieldNames().concat(['visibilityChosenAt']))
+        return changesOnlyFields(getContentFieldNames().concat(['visibilityChosenAt']))
           && hasValidContent(moment);
       }
 
@@ -182,7 +184,7 @@ service cloud.firestore {
       // Authorized by id, so that the owner's transaction can read a moment that does not exist yet.
       allow get: if isCaller(momentId.split('_')[0]);
       allow list: if isCaller(resource.data.ownerId);
-      // Reads the viewer's friend list, so that a query over 25 owners needs one lookup.
+      // Reads friendIds of the caller, not of the owner, so a query over 25 owners needs one get().
       allow read: if resource.data.visibility in ['friends', 'globe']
         && resource.data.ownerId in get(getCallerPath()).data.friendIds;
 
@@ -191,7 +193,7 @@ service cloud.firestore {
       allow update: if isValidWrite(request.resource.data)
         && request.resource.data.get('visibilityChosenAt', request.time) is timestamp
         && (isSealed(resource.data)
-          ? changesOnly(['visibility', 'visibilityChosenAt', 'updatedAt'])
+          ? changesOnlyFields(['visibility', 'visibilityChosenAt', 'updatedAt'])
           : isValidEdit(request.resource.data));
       allow delete: if canWriteAs(resource.data.ownerId)
         && !isSealed(resource.data);
@@ -208,7 +210,7 @@ service cloud.firestore {
     match /activity/{activityId} {
       allow read: if isCaller(resource.data.userId);
       allow update: if canWriteAs(resource.data.userId)
-        && changesOnly(['readAt'])
+        && changesOnlyFields(['readAt'])
         && request.resource.data.readAt == request.time;
     }
 

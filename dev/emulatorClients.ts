@@ -15,7 +15,7 @@ export function createEmulatorClients(
     { projectId: PROJECT_ID, apiKey: 'demo' },
     authPersistence,
     {
-      // On a busy machine the detection cancels the first response. The emulator does not resend its
+      // Under CPU load, auto-detection cancels the first response. The emulator does not resend its
       // messages, so the first queries would never resolve.
       experimentalAutoDetectLongPolling: false,
     },

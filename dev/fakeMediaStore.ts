@@ -55,7 +55,8 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
       const allKeys = await objects.listKeys();
       const matches = allKeys
         .filter(key => key.startsWith(prefix))
-        .flatMap(key => objects.findObject(key) ?? []);
+        .map(objects.findObject)
+        .filter(object => object !== null);
       for (let index = 0; index < matches.length; index += pageSize) {
         yield matches.slice(index, index + pageSize);
       }

@@ -1,9 +1,9 @@
 const resolveWithWorklets = require('react-native-worklets/jest/resolver');
 
 /**
- * Resolved to their source, as Metro does. The CommonJS build of bottom-sheet captures the whole
- * react-native module in worklet closures. gesture-handler imports from the source of Reanimated,
- * which would otherwise load twice.
+ * These packages resolve to their `src` directory, as in Metro. The CommonJS build of bottom-sheet
+ * captures the whole react-native module in worklet closures. gesture-handler imports from the
+ * source of Reanimated, which would otherwise load twice.
  */
 const SOURCE_PACKAGES = ['@gorhom/bottom-sheet', 'react-native-reanimated'];
 

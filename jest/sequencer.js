@@ -2,8 +2,8 @@ const { default: DefaultSequencer } = require('@jest/test-sequencer');
 const { partition } = require('es-toolkit/array');
 
 /**
- * Runs one screen test beside the Node tests, and the other screen tests last. With an empty
- * cache, each worker that starts a screen test would transform all of React Native itself.
+ * Orders one screen test first, then the Node tests, then the other screen tests. The first one
+ * fills the transform cache; otherwise each worker would transform all of React Native.
  */
 module.exports = class Sequencer extends DefaultSequencer {
   sort(tests) {

@@ -49,7 +49,10 @@ function projectRow(
   return { land: createPath(atlas.land) ?? '', borders: createPath(atlas.borders) ?? '' };
 }
 
-/** The land covers the inner half of its outline, so no coast is drawn along the antimeridian. */
+/**
+ * The `land` fill is drawn over the inner half of its stroke, which hides the stroke along the
+ * antimeridian.
+ */
 function createRowSvg(
   { land, borders }: MapLayers<string>,
   zoom: number,

@@ -46,7 +46,7 @@ function checkCodegen(platform: Platform, linkedModules: NativeModule[]): void {
     const needsCodegen = codegenConfig?.name && !codegenConfig.includesGeneratedCode;
     assert(
       !needsCodegen || outputPaths.some(outputPath => outputPath.includes(codegenConfig.name)),
-      `Codegen wrote nothing for ${name} on ${platform}`,
+      `Codegen produced no output for ${name} on ${platform}`,
     );
   }
 }

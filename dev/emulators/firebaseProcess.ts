@@ -18,8 +18,9 @@ const READY_FILE_NAME = 'ready';
 const POLL_INTERVAL_MS = 200;
 
 /**
- * `emulators:exec` runs this command once the emulators are ready, and stops them when it exits. It
- * exits when its standard input closes, so no emulator outlives this process, however that ends.
+ * `emulators:exec` runs this command once the emulators are ready, and stops them when it exits.
+ * The command exits when its standard input closes, so the emulators stop even if this process is
+ * killed.
  */
 const KEEP_ALIVE_COMMAND = `node -e "fs.writeFileSync('${READY_FILE_NAME}', ''); process.stdin.resume()"`;
 
@@ -48,19 +49,19 @@ export async function startFirebaseProcess(
         ...process.env,
         ...LOOPBACK_ENVIRONMENT,
         EMULATOR_PORT_OFFSET: String(portOffset),
-        // The default of 10 seconds is too short on a busy machine.
+        // The default of 10 seconds is too short under CPU load.
         FUNCTIONS_DISCOVERY_TIMEOUT: '120',
         XDG_CONFIG_HOME: runDirectory,
       },
       stdio: ['pipe', logDescriptor, logDescriptor],
-      // Keeps Ctrl-C from reaching the CLI, which leaves Java running when it is interrupted twice.
+      // Keeps the terminal's SIGINT from the CLI, which leaves Java running after a second SIGINT.
       detached: true,
     },
   );
   const exited = once(child, 'exit').then(() => undefined);
   const isRunning = (): boolean => child.exitCode === null && child.signalCode === null;
 
-  function stop(): Promise<void> {
+  function stopProcess(): Promise<void> {
     child.stdin?.destroy();
     return exited;
   }
@@ -70,8 +71,8 @@ export async function startFirebaseProcess(
   }
   const log = readFileSync(emulatorLogPath, 'utf8');
   if (!isRunning() || log.includes('Failed to load function definition')) {
-    await stop();
+    await stopProcess();
     throw new Error(`The Firebase emulators failed to start:\n${log}`);
   }
-  return { exited, stop };
+  return { exited, stop: stopProcess };
 }

@@ -46,7 +46,7 @@ export async function startEmulators({
   await createRunDirectory(runDirectory, ports);
 
   const services: Stoppable[] = [];
-  async function stop(): Promise<void> {
+  async function stopServices(): Promise<void> {
     await Promise.all(services.splice(0).map(service => service.stop()));
   }
 
@@ -70,9 +70,9 @@ export async function startEmulators({
     }
     const firebaseProcess = await startFirebaseProcess(portOffset, emulatorNames);
     services.push(firebaseProcess);
-    return { ports, logPath: emulatorLogPath, exited: firebaseProcess.exited, stop };
+    return { ports, logPath: emulatorLogPath, exited: firebaseProcess.exited, stop: stopServices };
   } catch (error) {
-    await stop();
+    await stopServices();
     throw error;
   }
 }

@@ -10,7 +10,10 @@ import type { StoredObject } from '../../functions/src/media/mediaStore';
 
 const PARTIAL_FILE_SUFFIX = '.partial';
 
-/** Most photos fit in one chunk. The default sizes make the store the bottleneck of an export. */
+/**
+ * Most photos fit in one chunk. With the default `highWaterMark`, this store is the bottleneck of
+ * an export.
+ */
 export const STREAM_OPTIONS = { highWaterMark: 256 * 1_024 };
 
 export interface ObjectDirectory {
@@ -22,7 +25,7 @@ export interface ObjectDirectory {
   replaceObject(key: string, content: Readable): Promise<void>;
 }
 
-/** Keeps each object in one file of `directory`. An object appears only when it is complete. */
+/** Stores each object as one file in `directory`. Writes are atomic. */
 export function openObjectDirectory(directory: string, clock: Clock): ObjectDirectory {
   const getPath = (key: string): string => join(directory, encodeURIComponent(key));
 

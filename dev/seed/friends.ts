@@ -10,7 +10,10 @@ import type { SeedBackend } from './seedBackend';
 const RECENT_MOMENT_COUNT = 5;
 const UNREAD_ITEM_COUNT = 4;
 
-/** Friends of Sam who also know each other, and so can share a tag with Sam. */
+/**
+ * Pairs of Sam's friends who are also friends of each other, so that one can tag both the other and
+ * Sam.
+ */
 const MUTUAL_FRIEND_IDS = [
   ['jonas', 'priya'],
   ['maya', 'priya'],
@@ -34,17 +37,17 @@ export async function seedFriends(backend: SeedBackend): Promise<void> {
   }
   const nowMs = backend.clock.now().getTime();
   await reconcileFriendship(
-    freezeClock(backend, nowMs - 2 * DAY_MS),
+    createFixedClockBackend(backend, nowMs - 2 * DAY_MS),
     getFriendshipId(SAM.id, 'tomas'),
   );
   await reconcileFriendship(
-    freezeClock(backend, nowMs - MINUTE_MS),
+    createFixedClockBackend(backend, nowMs - MINUTE_MS),
     getFriendshipId(SAM.id, REQUESTER.id),
   );
   await Promise.all([SAM, ...FRIENDS].map(({ id }) => markEarlierActivityAsRead(backend, id)));
 }
 
-function freezeClock(backend: SeedBackend, timeMs: number): SeedBackend {
+function createFixedClockBackend(backend: SeedBackend, timeMs: number): SeedBackend {
   return { ...backend, clock: { now: () => new Date(timeMs) } };
 }
 
@@ -65,7 +68,10 @@ async function listSharedMoments(
 async function seedMomentActivity(backend: SeedBackend, ownerId: string): Promise<void> {
   for (const [index, snapshot] of (await listSharedMoments(backend, ownerId)).entries()) {
     await snapshot.ref.update({ taggedUserIds: TAGS_BY_OWNER_ID[ownerId]?.[index] ?? [] });
-    await reconcileMoment(freezeClock(backend, snapshot.get('capturedAt').toMillis()), snapshot.id);
+    await reconcileMoment(
+      createFixedClockBackend(backend, snapshot.get('capturedAt').toMillis()),
+      snapshot.id,
+    );
   }
 }
 

@@ -22,7 +22,7 @@ import { writeDocuments } from './writeDocuments';
 const VIDEO_INTERVAL = 10;
 const MAX_CITY_OFFSET_DEGREES = 5;
 
-/** Publishes today's moment of a few dozen strangers, through the same code as the trigger. */
+/** Publishes `postCount` posts for each of `CITIES`, through the same code as the trigger. */
 export async function seedGlobe(backend: SeedBackend): Promise<void> {
   const postCities = CITIES.flatMap(city => Array.from({ length: city.postCount }, () => city));
   await Promise.all(

@@ -21,26 +21,29 @@ export function createHistory(
   return createMoments(backend, owner, optionsList);
 }
 
-/** Returns varied details that suit the picture. The same name and day give the same result. */
+/**
+ * Returns a scene with a matching mood, note and place. The result is a deterministic function of
+ * `owner.displayName` and `daysAgo`.
+ */
 export function generateMomentOptions(owner: Account, daysAgo: number): MomentOptions {
-  const drawInteger = (field: string): number =>
+  const sampleInteger = (field: string): number =>
     hashToInteger(`${owner.displayName} ${daysAgo} ${field}`);
-  const drawBoolean = (field: string, percentage: number): boolean =>
-    drawInteger(`has ${field}`) % 100 < percentage;
+  const sampleBoolean = (field: string, percentage: number): boolean =>
+    sampleInteger(`has ${field}`) % 100 < percentage;
 
   // Consecutive days are 2 to 8 scenes apart, so they never show the same one.
-  const photoIndex = hashToInteger(owner.displayName) + daysAgo * 5 + (drawInteger('photo') % 4);
+  const photoIndex = hashToInteger(owner.displayName) + daysAgo * 5 + (sampleInteger('photo') % 4);
   const scene = getCyclicItem(SCENES, photoIndex);
   const videoIndex = VIDEO_SCENE_NAMES.indexOf(scene.name);
-  const isVideo = videoIndex >= 0 && drawBoolean('video', 40);
+  const isVideo = videoIndex >= 0 && sampleBoolean('video', 40);
 
   return {
     daysAgo,
     mediaType: isVideo ? 'video' : 'photo',
     mediaIndex: isVideo ? videoIndex : photoIndex,
-    mood: drawBoolean('mood', 85) ? getCyclicItem(scene.moods, drawInteger('mood')) : null,
-    note: drawBoolean('note', 70) ? getCyclicItem(scene.notes, drawInteger('note')) : null,
-    place: drawBoolean('place', 75) ? createPlace(scene.coordinates) : null,
-    visibility: drawBoolean('audience', 55) ? 'friends' : 'private',
+    mood: sampleBoolean('mood', 85) ? getCyclicItem(scene.moods, sampleInteger('mood')) : null,
+    note: sampleBoolean('note', 70) ? getCyclicItem(scene.notes, sampleInteger('note')) : null,
+    place: sampleBoolean('place', 75) ? createPlace(scene.coordinates) : null,
+    visibility: sampleBoolean('audience', 55) ? 'friends' : 'private',
   };
 }

@@ -9,7 +9,7 @@ import { SCENES } from './scenes';
 
 const SCENE_SIZE = { width: 900, height: 1_200 };
 
-/** Crops and tints that make one scene look like different days. */
+/** The crops and tints that derive several distinct photos from one scene. */
 const SCENE_VARIANTS = [
   { zoomFactor: 1, anchor: 0.5, isMirrored: false, hue: 0, brightness: 1 },
   { zoomFactor: 1.3, anchor: 0.7, isMirrored: true, hue: 14, brightness: 1 },

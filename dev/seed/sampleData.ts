@@ -47,7 +47,10 @@ function createSampleAccount(
   });
 }
 
-/** Leaves today and some past days empty, but never a date that On this day shows. */
+/**
+ * Creates the past moments of `owner`. It skips `MISSED_DAY_PERCENTAGE` of the days, but no date
+ * that On this day displays.
+ */
 async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> {
   const today = getLocalDate(backend.clock.now(), owner.timeZone);
   const anniversaryDates = Object.values(getOnThisDayDates(today)).flat();

@@ -2,7 +2,7 @@ import type { Coordinates, Mood } from '@fernday/domain';
 
 const HOME_COORDINATES: Coordinates = { lat: 52.52, lon: 13.4 };
 
-/** An illustration in assets/art, with the details that suit it. */
+/** An illustration in assets/art, with its sample coordinates, moods and notes. */
 interface Scene {
   name: string;
   coordinates: Coordinates;

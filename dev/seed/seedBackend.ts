@@ -18,8 +18,9 @@ export function createSeedBackend(portOffset: number): SeedBackend {
 }
 
 /**
- * Runs `writeData` with all Firestore triggers disabled, since thousands of events would occupy the
- * Functions emulator for minutes. Other clients' events are dropped too, so run nothing beside it.
+ * Runs `writeData` with all Firestore triggers disabled, because the Functions emulator takes
+ * minutes to process thousands of events. The events of all clients are dropped, so no test may run
+ * concurrently.
  */
 export async function runWithoutTriggers<Result>(
   { portOffset }: SeedBackend,

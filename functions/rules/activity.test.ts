@@ -13,7 +13,7 @@ it('lets the owner mark an item as read', () => assertSucceeds(ada.update(path, 
 
 it('denies the actor', () => assertFails(ben.update(path, { readAt })));
 
-it("denies the phone's time as readAt", () =>
+it('denies a client timestamp as readAt', () =>
   assertFails(ada.update(path, { readAt: new Date(0) })));
 
 it('denies a change to another field', () =>

@@ -72,13 +72,13 @@ describe('sealAt', () => {
   it('denies a time after midnight at UTC-12', () =>
     assertFails(createMoment(buildDraft(utcDayEnd + 12 * HOUR_MS + 1, localDate))));
 
-  it('denies another spelling of the same date', () =>
+  it('denies a localDate with a leading zero', () =>
     assertFails(createMoment(buildDraft(utcDayEnd, `0${localDate}`))));
 
   it('accepts the start of a 25-hour day', () =>
     assertSucceeds(createMoment(buildDraft(Date.now() + 25 * HOUR_MS))));
 
-  it('denies a day that has not begun', () =>
+  it('denies a time more than 26 hours ahead', () =>
     assertFails(createMoment(buildDraft(Date.now() + 26 * HOUR_MS + MINUTE_MS))));
 });
 
@@ -98,6 +98,6 @@ describe('globe', () => {
   it('denies a moment without a place', () =>
     assertFails(createMoment(draft, { ...globeFields, place: null })));
 
-  it('denies a moment whose day has ended', () =>
+  it('denies a moment after its sealAt', () =>
     assertFails(createMoment(buildDraft(Date.now() - MINUTE_MS), globeFields)));
 });

@@ -51,18 +51,18 @@ describe('update', () => {
     ['a note of 4,201 UTF-16 units', { note: 'a'.repeat(4_201) }],
     ['a note that is a list', { note: ['a'] }],
     ['weather with an extra field', { weather: { ...WEATHER, city: 'Berlin' } }],
-    ['weather with a text temperature', { weather: { ...WEATHER, tempC: '3' } }],
-    ['weather with a long symbol', { weather: { ...WEATHER, symbol: 'a'.repeat(33) } }],
-    ['weather with a text time', { weather: { ...WEATHER, fetchedAt: 'now' } }],
+    ['a string as weather.tempC', { weather: { ...WEATHER, tempC: '3' } }],
+    ['a weather.symbol of 33 characters', { weather: { ...WEATHER, symbol: 'a'.repeat(33) } }],
+    ['a string as weather.fetchedAt', { weather: { ...WEATHER, fetchedAt: 'now' } }],
     ['a place with an extra field', { place: { ...PLACE, altitude: 34 } }],
     ['a latitude above 90', { place: { ...PLACE, lat: 90.01 } }],
     ['a latitude of NaN', { place: { ...PLACE, lat: NaN } }],
     ['a longitude below -180', { place: { ...PLACE, lon: -180.01 } }],
-    ['a long place label', { place: { ...PLACE, label: 'a'.repeat(65) } }],
+    ['a place.label of 65 characters', { place: { ...PLACE, label: 'a'.repeat(65) } }],
     ['an unknown visibility', { visibility: 'public' }],
     ['globe visibility without a place', { visibility: 'globe' }],
-    ['a text visibilityChosenAt', { visibilityChosenAt: 'now' }],
-    ["the phone's time as updatedAt", { updatedAt: new Date(0) }],
+    ['a string as visibilityChosenAt', { visibilityChosenAt: 'now' }],
+    ['a client timestamp as updatedAt', { updatedAt: new Date(0) }],
   ])('denies %s', (_title, fields) => assertFails(updateDraft(fields)));
 
   it.each(
@@ -86,7 +86,7 @@ describe('update', () => {
 
   it('denies a friend', () => assertFails(ben.update(path, withUpdateTime({ note: 'Edited' }))));
 
-  it('denies a friend who also claims ownership', () => {
+  it('denies a friend who also changes ownerId', () => {
     const friendKeyPrefix = keyPrefix.replace('ada', 'ben');
     const keys = { mediaKey: `${friendKeyPrefix}b.jpg`, thumbKey: `${friendKeyPrefix}b.thumb.jpg` };
 

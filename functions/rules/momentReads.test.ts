@@ -12,7 +12,7 @@ const ownerFilter = where('ownerId', '==', 'ada');
 describe('a missing moment', () => {
   it('is readable by its owner', () => assertSucceeds(ada.get(path)));
 
-  it('looks like a private one to a friend', () => assertFails(ben.get(path)));
+  it('is denied to a friend, like a private moment', () => assertFails(ben.get(path)));
 });
 
 describe('a private moment', () => {

@@ -7,7 +7,7 @@ import { setUpRulesTest } from './testing/rulesTest';
 const { server, ada, ben } = setUpRulesTest();
 
 describe.each([
-  { title: 'past sealAt that the job has not reached', state: 'draft', sealOffsetMs: -MINUTE_MS },
+  { title: 'whose state is draft after sealAt', state: 'draft', sealOffsetMs: -MINUTE_MS },
   { title: 'whose state is sealed', state: 'sealed', sealOffsetMs: HOUR_MS },
 ])('a moment $title', ({ state, sealOffsetMs }) => {
   const { path, keyPrefix, data } = buildDraft(Date.now() + sealOffsetMs);
@@ -22,13 +22,13 @@ describe.each([
     assertSucceeds(updateMoment({ visibility, visibilityChosenAt: new Date() })),
   );
 
-  it('can be taken off the globe', async () => {
+  it('can change from globe to private', async () => {
     await server.update(path, { visibility: 'globe' });
 
     await assertSucceeds(updateMoment({ visibility: 'private' }));
   });
 
-  it('cannot be put on the globe', () => assertFails(updateMoment({ visibility: 'globe' })));
+  it('cannot be set to globe', () => assertFails(updateMoment({ visibility: 'globe' })));
 
   it('denies a visibility change by a friend', () =>
     assertFails(ben.update(path, withUpdateTime({ visibility: 'friends' }))));

@@ -17,7 +17,7 @@ const DOCUMENT = {
 const OWNER_COLLECTIONS = ['activity', 'exportJobs', 'pushMessages', 'reports'];
 const TWO_PARTY_COLLECTIONS = ['friendships', 'tags'];
 const SHARED_COLLECTIONS = ['globePosts', 'globeStats', 'profiles'];
-const CLOSED_COLLECTIONS = [
+const SERVER_ONLY_COLLECTIONS = [
   'deletionJobs',
   'globePostOwners',
   'handles',
@@ -61,7 +61,7 @@ describe.each([
   it('is denied for another user', () => assertFails(ben.list(name, filter)));
 });
 
-it.each(CLOSED_COLLECTIONS)('denies reading %s, even to the user concerned', async name => {
+it.each(SERVER_ONLY_COLLECTIONS)('denies reading %s, even to the user in userId', async name => {
   await server.set(`${name}/ada`, DOCUMENT);
 
   await assertFails(ada.get(`${name}/ada`));
@@ -71,7 +71,7 @@ describe.each([
   ...OWNER_COLLECTIONS,
   ...TWO_PARTY_COLLECTIONS,
   ...SHARED_COLLECTIONS,
-  ...CLOSED_COLLECTIONS,
+  ...SERVER_ONLY_COLLECTIONS,
 ])('writing %s', name => {
   const path = `${name}/ada`;
 

@@ -10,7 +10,7 @@ const { server, ada, ben, eve, signedOut } = setUpRulesTest();
 describe('users', () => {
   it('lets the owner read', () => assertSucceeds(ada.get('users/ada')));
 
-  it('lets a user without a profile see that there is none', async () => {
+  it('lets the owner read a document that does not exist', async () => {
     await server.delete('users/ada');
 
     await assertSucceeds(ada.get('users/ada'));

@@ -54,7 +54,7 @@ const PROFILE_NAMES = SIGNED_IN_NAMES.filter(
 /** Matches the reasons that describe bad input, as opposed to the state of the data. */
 const INPUT_REASON = expect.stringMatching(/invalid|incorrect|too-long/);
 
-async function readState(): Promise<unknown[]> {
+async function readBackendState(): Promise<unknown[]> {
   const { mailer, pushSender } = backend;
   const sentMessages = [...mailer.sentEmails, ...pushSender.sentPushes];
   return [await readAllDocuments(backend), await listMediaKeys(backend), sentMessages];
@@ -66,15 +66,18 @@ async function expectRefusalsWithoutChange(
   reason: string,
   requests: unknown[] = [VALID_REQUESTS[name]],
 ): Promise<void> {
-  const initialState = await readState();
+  const initialState = await readBackendState();
   for (const request of requests) {
     const call = backend.call(name, userId, request as CallableRequest<CallableName>);
     await expect(call).rejects.toMatchObject({ details: { reason } });
   }
-  expect(await readState()).toEqual(initialState);
+  expect(await readBackendState()).toEqual(initialState);
 }
 
-/** Returns the valid request once for each of its fields, and an unknown one, with that replaced. */
+/**
+ * Returns one copy of the valid request of `name` for each of its fields and for the unknown field
+ * `role`. In each copy, that field has the result of `getValue`.
+ */
 function replaceEachField(
   name: CallableName,
   getValue: (validValue: unknown) => unknown,

@@ -15,7 +15,9 @@ export interface Logger {
   error(message: string, error?: unknown): void;
 }
 
-/** Everything outside the process that the functions use. An entry point supplies it. */
+/**
+ * The external services that the functions use. Each entry point passes its own implementations.
+ */
 export interface Dependencies {
   auth: Auth;
   clock: Clock;

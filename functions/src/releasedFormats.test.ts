@@ -14,7 +14,7 @@ import { omit } from 'es-toolkit/object';
 import type { ZodType } from 'zod';
 
 import { createSignInSteps } from './auth/testing/signInSteps';
-import { findTraces } from './deletion/testing/activeAccount';
+import { findMatchingPaths } from './deletion/testing/activeAccount';
 import { downloadArchive, unpackArchive } from './exports/testing/exportActions';
 import { listReports } from './globe/moderation/listReports';
 import { postOwnerSchema } from './globe/postOwners';
@@ -136,7 +136,7 @@ describe('with version 1 data', () => {
 
     await backend.runJob('runDeletionJobs');
 
-    expect(await findTraces(backend, ['quinn'])).toEqual([]);
+    expect(await findMatchingPaths(backend, ['quinn'])).toEqual([]);
   });
 
   it('removes all data of the owner when the account is deleted', async () => {
@@ -147,7 +147,7 @@ describe('with version 1 data', () => {
     await backend.runJob('runDeletionJobs');
     await backend.runTriggers();
 
-    expect(await findTraces(backend, [ownerId, postId])).toEqual([]);
+    expect(await findMatchingPaths(backend, [ownerId, postId])).toEqual([]);
   });
 
   describe('the export', () => {

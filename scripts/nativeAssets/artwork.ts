@@ -31,7 +31,7 @@ function embedSvg(svg: string, { x, y, width, height, cornerRadius }: Frame): st
     <g clip-path="url(#${clipId})">${nestedSvg}</g>`;
 }
 
-/** Centres a square `svg` on a transparent square, of whose width it takes `scale`. */
+/** Centres the square `svg` on a transparent square. `scale` is the ratio of their widths. */
 export function scaleIcon(svg: string, scale: number): string {
   const size = ICON_SIZE * scale;
   const offset = (ICON_SIZE - size) / 2;

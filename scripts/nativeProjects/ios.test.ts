@@ -23,7 +23,7 @@ describe('the app', () => {
   const info = readPlist('Fernday/Info.plist');
 
   it.each(['Camera', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
-    'explains its use of %s',
+    'has a usage description for %s',
     resourceName => {
       expect(info[`NS${resourceName}UsageDescription`]).toMatch(/^Fernday .+\.$/);
     },
@@ -64,7 +64,7 @@ describe('the app', () => {
     expect(readText('Fernday/SceneDelegate.swift')).toContain('.RCTUserInterfaceStyleDidChange');
   });
 
-  it('declares that it does not track', () => {
+  it('sets NSPrivacyTracking to false', () => {
     expect(readPlist('Fernday/PrivacyInfo.xcprivacy').NSPrivacyTracking).toBe(false);
   });
 });

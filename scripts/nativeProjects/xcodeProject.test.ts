@@ -16,7 +16,7 @@ const projectText = readFileSync(`${PROJECT_DIRECTORY}/project.pbxproj`, 'utf8')
 const { objects, rootObject } = parse(projectText) as Record<string, any>;
 const project = objects[rootObject];
 
-/** Returns `[id, path]` for the group or file `id` and everything below it, products aside. */
+/** Returns `[id, path]` for the group or file `id` and its descendants, except build products. */
 function listPaths(id: string, parentDirectory: string): [string, string][] {
   const { path: relativePath = '', children = [], sourceTree } = objects[id];
   if (sourceTree === 'BUILT_PRODUCTS_DIR') {
@@ -77,7 +77,7 @@ describe.each([
     );
   });
 
-  it('has its own identity in Debug and Release', () => {
+  it('has its own bundle identifier, Info.plist and entitlements in Debug and Release', () => {
     const expectedSettings = {
       CODE_SIGN_ENTITLEMENTS: `${targetName}/${targetName}.entitlements`,
       INFOPLIST_FILE: `${targetName}/Info.plist`,

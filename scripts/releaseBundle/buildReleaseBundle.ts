@@ -17,7 +17,7 @@ const BYTES_PER_MB = 1_000_000;
 
 interface BundleSize {
   javaScriptMegabytes: number;
-  /** What the app ships: bytecode, assets and map tiles. */
+  /** The combined size of the bytecode, the assets and the map tiles. */
   totalMegabytes: number;
 }
 

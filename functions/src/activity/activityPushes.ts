@@ -6,7 +6,10 @@ import type { Dependencies } from '../dependencies';
 import { sendPushToUser } from '../push/sendPushToUser';
 import type { ActivityEvent } from './reconcileActivity';
 
-/** Never rejects. A push names the actor and holds no content, since it shows on a lock screen. */
+/**
+ * Sends one push for each of `events`, and never rejects. The payload contains the name of `actor`
+ * but no moment content, because it is displayed on the lock screen.
+ */
 export async function sendActivityPushes(
   dependencies: Dependencies,
   actor: Profile | null,

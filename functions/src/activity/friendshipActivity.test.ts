@@ -50,7 +50,7 @@ describe('a request from ada to ben', () => {
   it.each([
     ['declineFriendRequest', 'ben', 'ada'],
     ['cancelFriendRequest', 'ada', 'ben'],
-  ] as const)('disappears without a further push after %s', async (name, callerId, userId) => {
+  ] as const)('is deleted without another push after %s', async (name, callerId, userId) => {
     await backend.call(name, callerId, { userId });
     await backend.runTriggers();
 
@@ -118,13 +118,13 @@ describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
     );
   });
 
-  it('notifies nobody', async () => {
+  it('sends no push', async () => {
     await endFriendship();
 
     expect(backend.pushSender.sentPushes).toEqual([]);
   });
 
-  it('leaves a renewed friendship alone when the old events arrive again', async () => {
+  it('does not change a new friendship when the earlier events are redelivered', async () => {
     const changes = await endFriendship();
     await backend.call('unblockUser', 'ada', { userId: 'ben' });
     await createFriendship(backend, 'ada', 'ben');

@@ -18,7 +18,10 @@ function getFriendshipEvent(refId: string, friendship: Friendship | null): Activ
     : { kind: 'accepted', userId: requesterId, actorId: addresseeId, refId, thumbnail: null };
 }
 
-/** Derives the `request` or `accepted` item of a friendship from its current state. */
+/**
+ * Writes the `request` or `accepted` activity item that matches the current status of
+ * `friendshipId`.
+ */
 export async function reconcileFriendship(
   dependencies: Dependencies,
   friendshipId: string,
@@ -39,7 +42,10 @@ export async function reconcileFriendship(
   await sendActivityPushes(dependencies, actor, newEvents);
 }
 
-/** Removes `viewerId` from the moments of `ownerId`, unless they have become friends again. */
+/**
+ * Removes the tags and activity items that `viewerId` has for moments of `ownerId`. Does nothing
+ * when the two users are friends again.
+ */
 async function removeFormerViewer(
   { firestore }: Dependencies,
   ownerId: string,
@@ -65,9 +71,17 @@ export async function syncFriendshipActivity(
   { before, after }: DocumentChange,
 ): Promise<void> {
   await reconcileFriendship(dependencies, after.id);
-  const previous = parseSnapshot(friendshipSchema, before);
-  if (previous?.status === 'accepted') {
-    await removeFormerViewer(dependencies, previous.requesterId, previous.addresseeId);
-    await removeFormerViewer(dependencies, previous.addresseeId, previous.requesterId);
+  const previousFriendship = parseSnapshot(friendshipSchema, before);
+  if (previousFriendship?.status === 'accepted') {
+    await removeFormerViewer(
+      dependencies,
+      previousFriendship.requesterId,
+      previousFriendship.addresseeId,
+    );
+    await removeFormerViewer(
+      dependencies,
+      previousFriendship.addresseeId,
+      previousFriendship.requesterId,
+    );
   }
 }

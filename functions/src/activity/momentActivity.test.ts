@@ -28,7 +28,7 @@ async function updateMoment(fields: Partial<Moment>) {
   return backend.runTriggers();
 }
 
-async function readKinds(userId: string) {
+async function readActivityKinds(userId: string) {
   return (await readActivity(backend, userId)).map(item => item.kind);
 }
 
@@ -58,7 +58,7 @@ describe('posted', () => {
     await updateMoment({ note: 'Edited' });
     await updateMoment(RETAKE_KEYS);
 
-    expect(await readKinds('ben')).toEqual(['posted']);
+    expect(await readActivityKinds('ben')).toEqual(['posted']);
     expect(backend.pushSender.sentPushes).toHaveLength(1);
   });
 
@@ -77,27 +77,27 @@ describe('posted', () => {
   it('has no item while the moment is private', async () => {
     await postMoment({ visibility: 'private' });
 
-    expect(await readKinds('ben')).toEqual([]);
+    expect(await readActivityKinds('ben')).toEqual([]);
   });
 
-  it('appears when a private moment is shared', async () => {
+  it('is created when a private moment is shared', async () => {
     await postMoment({ visibility: 'private' });
 
     await updateMoment({ visibility: 'friends' });
 
-    expect(await readKinds('ben')).toEqual(['posted']);
+    expect(await readActivityKinds('ben')).toEqual(['posted']);
   });
 
-  it('appears for a moment that arrives a day late', async () => {
+  it('is created for a moment that is uploaded a day late', async () => {
     await postMoment({ localDate: '2027-03-04' });
 
-    expect(await readKinds('ben')).toEqual(['posted']);
+    expect(await readActivityKinds('ben')).toEqual(['posted']);
   });
 
-  it('does not appear when an old moment is shared', async () => {
+  it('is not created when a moment is shared after the late upload window', async () => {
     await postMoment({ localDate: '2026-03-05' });
 
-    expect(await readKinds('ben')).toEqual([]);
+    expect(await readActivityKinds('ben')).toEqual([]);
   });
 });
 
@@ -110,19 +110,19 @@ describe('with ben tagged', () => {
     ]);
   });
 
-  it('tells only ben about it', async () => {
-    expect(await readKinds('ben')).toEqual(['posted', 'tagged']);
-    expect(await readKinds('cleo')).toEqual(['posted']);
+  it('creates a tagged item only for ben', async () => {
+    expect(await readActivityKinds('ben')).toEqual(['posted', 'tagged']);
+    expect(await readActivityKinds('cleo')).toEqual(['posted']);
   });
 
   it('removes the tag’s document and item with the tag', async () => {
     await updateMoment({ taggedUserIds: [] });
 
     expect(await readCollection(backend, 'tags')).toEqual([]);
-    expect(await readKinds('ben')).toEqual(['posted']);
+    expect(await readActivityKinds('ben')).toEqual(['posted']);
   });
 
-  it('clears the tags and all items when the moment turns private', async () => {
+  it('clears the tags and all items when the moment becomes private', async () => {
     await updateMoment({ visibility: 'private' });
 
     expect(await readMoment(backend.firestore, MOMENT_ID)).toMatchObject({ taggedUserIds: [] });
@@ -130,7 +130,7 @@ describe('with ben tagged', () => {
     expect(await readCollection(backend, 'activity')).toEqual([]);
   });
 
-  it('leaves nothing when the moment is deleted', async () => {
+  it('deletes the tag documents and items when the moment is deleted', async () => {
     await backend.firestore.doc(`moments/${MOMENT_ID}`).delete();
     await backend.runTriggers();
 
@@ -160,13 +160,13 @@ describe('push', () => {
     await postMoment();
 
     expect(backend.logger.warn).toHaveBeenCalledTimes(1);
-    expect(await readKinds('ben')).toEqual(['posted']);
+    expect(await readActivityKinds('ben')).toEqual(['posted']);
   });
 });
 
 describe('delivery', () => {
   it.each(['friends', 'private'] as const)(
-    'changes nothing when events that end in visibility %s arrive again in reverse order',
+    'changes nothing when events that end in visibility %s are redelivered in reverse order',
     async visibility => {
       const changes = [
         ...(await postMoment()),
@@ -183,16 +183,16 @@ describe('delivery', () => {
     },
   );
 
-  it('does not announce a moment to a later friend when its event arrives again', async () => {
+  it('creates no item for a new friend when the event is redelivered', async () => {
     const changes = await postMoment();
     await backend.firestore.doc('users/ada').update({ friendIds: ['ben', 'cleo', 'dora'] });
 
     await backend.deliverChanges(changes);
 
-    expect(await readKinds('dora')).toEqual([]);
+    expect(await readActivityKinds('dora')).toEqual([]);
   });
 
-  it('sends one push when an event is delivered twice at once', async () => {
+  it('sends one push when an event is delivered twice concurrently', async () => {
     await createMoment(backend, { ownerId: 'ada', visibility: 'friends' });
     injectConcurrentCall(backend, () => reconcileMoment(backend, MOMENT_ID));
 

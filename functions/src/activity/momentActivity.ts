@@ -20,8 +20,11 @@ function isSharedSnapshot(snapshot: DocumentSnapshot): boolean {
   return snapshot.exists && snapshot.get('visibility') !== 'private';
 }
 
-/** Returns what activity and tags derive from, so that other edits and sealing cost no reads. */
-function getRelevantFields(snapshot: DocumentSnapshot): object {
+/**
+ * Returns the fields of `snapshot` from which activity items and tag documents are derived. The
+ * trigger skips a write that changes none of them, such as a note edit or sealing.
+ */
+function getActivitySourceFields(snapshot: DocumentSnapshot): object {
   return {
     sharedThumbKey: isSharedSnapshot(snapshot) ? snapshot.get('thumbKey') : null,
     taggedUserIds: snapshot.get('taggedUserIds') ?? [],
@@ -38,14 +41,17 @@ function listMomentEvents(momentId: string, moment: Moment, friendIds: string[])
   ];
 }
 
-/** A late upload is announced, but an old moment whose visibility changes is not. */
-function isRecent(moment: Moment, now: Date): boolean {
+/**
+ * Only a moment inside this window creates activity items, so sharing an old one notifies nobody.
+ */
+function isWithinLateUploadWindow(moment: Moment, now: Date): boolean {
   return now.getTime() <= moment.sealAt + LATE_UPLOAD_WINDOW_MS;
 }
 
 /**
- * Derives a moment's activity items and tag documents from its current state. It is announced once,
- * when it is shared, so a later event does not present it as new to a friend added in between.
+ * Makes the activity items and tag documents of `momentId` match the stored moment. `posted` items
+ * are created only when `isNewlyShared` is true and none exists, so a redelivered event creates
+ * none for a friend who was added after the moment was shared.
  */
 export async function reconcileMoment(
   dependencies: Dependencies,
@@ -66,9 +72,11 @@ export async function reconcileMoment(
       refId: momentId,
       events: isShared ? listMomentEvents(momentId, moment, owner.friendIds) : [],
       canCreate(kind, existingKinds) {
-        const isFirstAnnouncement = isNewlyShared && !existingKinds.includes('posted');
+        const isFirstShare = isNewlyShared && !existingKinds.includes('posted');
         return (
-          isShared && isRecent(moment, clock.now()) && (kind === 'tagged' || isFirstAnnouncement)
+          isShared &&
+          isWithinLateUploadWindow(moment, clock.now()) &&
+          (kind === 'tagged' || isFirstShare)
         );
       },
     });
@@ -88,7 +96,7 @@ export async function syncMomentActivity(
   dependencies: Dependencies,
   { before, after }: DocumentChange,
 ): Promise<void> {
-  if (!isDeepStrictEqual(getRelevantFields(before), getRelevantFields(after))) {
+  if (!isDeepStrictEqual(getActivitySourceFields(before), getActivitySourceFields(after))) {
     await reconcileMoment(dependencies, after.id, { isNewlyShared: !isSharedSnapshot(before) });
   }
 }

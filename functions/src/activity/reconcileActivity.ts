@@ -10,11 +10,13 @@ export type ActivityEvent = Pick<Activity, 'userId' | 'actorId' | 'kind' | 'refI
 interface ExpectedActivity {
   refId: string;
   events: ActivityEvent[];
-  /** Events of a kind for which this is false keep an existing item, but get no new one. */
+  /**
+   * Returns whether a missing item of `kind` is created. Existing items are kept in either case.
+   */
   canCreate?(kind: Activity['kind'], existingKinds: Activity['kind'][]): boolean;
 }
 
-/** An event has one id however often it is reported, which makes the triggers idempotent. */
+/** The id is deterministic, so a redelivered trigger event creates no duplicate item. */
 function getActivityId({ userId, kind, refId }: ActivityEvent): string {
   return `${userId}_${kind}_${refId}`;
 }

@@ -5,17 +5,20 @@ import type { Auth } from 'firebase-admin/auth';
 import { isAccountDeleted } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 
-/** Records `email` in the claim `signInEmail`, which a client cannot change, unlike the address. */
+/**
+ * Creates the auth user with `email` in the custom claim `signInEmail`. A client can change the
+ * `email` property of its auth user, but not a custom claim.
+ */
 export async function createAuthUser(auth: Auth, userId: string, email: string): Promise<void> {
   await auth.createUser({ uid: userId, email, emailVerified: true });
   await auth.setCustomUserClaims(userId, { signInEmail: email });
 }
 
 /**
- * Returns the user id of `email`, whose owner has just entered a correct code.
- *
- * Authentication's own API lets a client put any address on its user. Returning that user would put
- * the owner's journal in somebody else's account, so it loses the address, as a deleted one does.
+ * Returns the user id for the verified address `email`, and creates the auth user if necessary. A
+ * client can set any `email` on its own auth user through the Authentication API, so an existing
+ * user is returned only when its `signInEmail` claim matches and its account is not deleted.
+ * Otherwise `email` is removed from that user and assigned to a new one.
  */
 export async function findOrCreateUserId(
   { auth, firestore }: Dependencies,

@@ -10,8 +10,9 @@ export const EMAIL_HOURLY_LIMIT: RateLimit = {
 };
 
 /**
- * Bounds guessing at ten codes a day. Anyone can request the codes of an address, so they refill
- * one at a time: a fixed window would lock the owner out until it ends.
+ * Limits brute-force attempts to 10 codes a day for each e-mail address. Anyone can request codes
+ * for an address, so this is a token bucket: an exhausted fixed window would block the owner's
+ * sign-in until the window ends.
  */
 export const EMAIL_BUCKET: TokenBucket = {
   name: 'codes-per-email',
@@ -19,7 +20,7 @@ export const EMAIL_BUCKET: TokenBucket = {
   refillIntervalMs: DAY_MS / 10,
 };
 
-/** Higher than the e-mail limits, because a mobile network puts many people behind one address. */
+/** The IP limits exceed the e-mail limits, because users behind carrier NAT share an IP address. */
 export const IP_HOURLY_LIMIT: RateLimit = {
   name: 'codes-per-ip-hourly',
   maxCount: 30,

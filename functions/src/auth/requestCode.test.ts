@@ -26,7 +26,7 @@ it('stores no code, e-mail address or IP address', async () => {
   expect(storedText).not.toMatch(new RegExp(`\\b${code}\\b|example|198\\.51`));
 });
 
-it('replies alike whether or not an account exists', async () => {
+it('returns the same response whether or not an account exists', async () => {
   await createUser(backend, 'ada');
 
   const knownReply = await backend.call('requestCode', null, { email: 'ada@example.test' });
@@ -54,7 +54,7 @@ describe('resend', () => {
     await expectRefusal(requestCode(), 'resend-too-soon');
   });
 
-  it('gives a working code after 30 seconds', async () => {
+  it('sends a valid code after 30 seconds', async () => {
     await expect(verifyCode(await resendCode())).resolves.toBeDefined();
   });
 
@@ -81,7 +81,7 @@ describe('resend', () => {
     expect(backend.mailer.sentEmails).toHaveLength(3);
   });
 
-  it('does not count against the address when it is refused', async () => {
+  it('does not consume the e-mail rate limit when it is refused', async () => {
     for (let index = 0; index < 5; index++) {
       await expectRefusal(requestCode(), 'resend-too-soon');
     }
@@ -132,7 +132,7 @@ describe.each([IP_HOURLY_LIMIT, IP_DAILY_LIMIT])('$name', limit => {
     await requestCode('ada@example.test', { ipAddress });
   });
 
-  it('refuses the next code, whatever the client puts in X-Forwarded-For', () =>
+  it('refuses the next code, regardless of client entries in X-Forwarded-For', () =>
     expectRefusal(requestCode(EMAIL, { ipAddress: `192.0.2.1, ${ipAddress}` }), 'rate-limited'));
 
   it('does not affect another IP address', () => expect(requestCode()).resolves.toBeDefined());

@@ -29,7 +29,10 @@ function hasAttemptsLeft(storedCode: StoredCode | null): boolean {
 
 function assertCanReplace(storedCode: StoredCode | null, now: Date): void {
   if (storedCode && now.getTime() < storedCode.sentAt + SIGN_IN_CODE_RESEND_DELAY_MS) {
-    throw new AppError('resend-too-soon', `A resend must wait ${SIGN_IN_CODE_RESEND_DELAY_MS} ms`);
+    throw new AppError(
+      'resend-too-soon',
+      `sentAt is less than ${SIGN_IN_CODE_RESEND_DELAY_MS} ms ago`,
+    );
   }
   if (storedCode?.isResend && hasAttemptsLeft(storedCode)) {
     throw new AppError('resend-limit-reached', 'The resent code is still valid');
@@ -59,7 +62,10 @@ function storeCode(
   });
 }
 
-/** E-mails a sign-in code. It never looks up an account, so the reply cannot reveal one. */
+/**
+ * Sends a sign-in code to `email`. It reads no account, so the response does not reveal whether one
+ * exists.
+ */
 export async function requestCode(
   dependencies: Dependencies,
   { email }: CallableRequest<'requestCode'>,
@@ -70,7 +76,8 @@ export async function requestCode(
 
   await consumeRateLimit(dependencies, IP_HOURLY_LIMIT, { address: ipAddress });
   await consumeRateLimit(dependencies, IP_DAILY_LIMIT, { address: ipAddress });
-  // Also checked here, so that a refused resend does not count against the address.
+  // `storeCode` repeats this check. Checking first keeps a refused resend from consuming the rate
+  // limits of `email`.
   assertCanReplace(parseUnexpiredCode(await codeRef.get(), clock.now()), clock.now());
   await consumeRateLimit(dependencies, EMAIL_HOURLY_LIMIT, { address: email });
   await consumeToken(dependencies, EMAIL_BUCKET, email);

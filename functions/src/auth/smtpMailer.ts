@@ -2,7 +2,7 @@ import { SECOND_MS } from '@fernday/domain';
 
 import type { Mailer } from './mailer';
 
-/** Short enough for the app, which waits 30 s for a callable, to receive the failure. */
+/** Lower than the app's callable timeout of 30 s, so that the app receives an SMTP failure. */
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface SmtpConfig {

@@ -52,7 +52,7 @@ describe.each([false, true])('an address that another user set, verified: %s', e
   });
 });
 
-it('accepts the address and code as people type them', async () => {
+it('normalizes whitespace and case in the address and code', async () => {
   const typedCode = ` ${code.slice(0, 3)} ${code.slice(3)} `;
 
   await expect(verifyCode(typedCode, ' Sam@Example.test ')).resolves.toBeDefined();

@@ -18,8 +18,9 @@ import { computeCodeHash, getCodeRef, parseUnexpiredCode } from './signInCodes';
 const IP_LIMIT: RateLimit = { name: 'attempts-per-ip', maxCount: 150, windowMs: HOUR_MS };
 
 /**
- * Deletes a correct code or counts an incorrect one. It returns the refusal instead of throwing it,
- * because throwing would roll the count back.
+ * Deletes the stored code and resolves with null when `code` matches it. Otherwise increments
+ * `failedAttemptCount` and resolves with the error reason, because throwing would roll the
+ * transaction back.
  */
 function consumeCode(
   dependencies: Dependencies,

@@ -1,7 +1,7 @@
 import { deleteDocuments } from '../core/paging';
 import type { Dependencies } from '../dependencies';
 
-/** Collections whose documents have no use after their `expiresAt`. */
+/** The collections whose documents are deleted after `expiresAt`. */
 const EXPIRING_COLLECTION_NAMES = [
   'activity',
   'invites',

@@ -19,7 +19,8 @@ export interface Caller extends SignedInCaller {
 }
 
 export function getAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCaller {
-  // Google's front end appends the address that it saw. Earlier entries come from the client.
+  // Google's load balancer appends the peer's IP address to X-Forwarded-For. The client controls
+  // the earlier entries.
   const forwardedAddress = String(rawRequest.headers['x-forwarded-for'] ?? '')
     .split(',')
     .at(-1);

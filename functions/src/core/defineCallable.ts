@@ -58,7 +58,7 @@ function createCallableFactory<CallerType>(
 /** Defines a callable for signed-in users who have a profile. */
 export const defineCallable = createCallableFactory(requireProfile);
 
-/** Defines a callable for signed-in users that also works during profile setup. */
+/** Defines a callable for signed-in users, with or without a profile. */
 export const defineSetupCallable = createCallableFactory(requireSignIn);
 
 /** Defines a callable that needs no sign-in. */

@@ -18,7 +18,10 @@ export async function readMoment(firestore: Firestore, momentId: string): Promis
   return parseSnapshot(momentSchema, await firestore.doc(`moments/${momentId}`).get());
 }
 
-/** The deletion job outlives the account's last ID token, which stays valid for up to an hour. */
+/**
+ * An ID token stays valid for up to an hour after account deletion. `deletionJobs/{userId}` exists
+ * until the last token has expired.
+ */
 export async function isAccountDeleted(firestore: Firestore, userId: string): Promise<boolean> {
   const deletionJob = await firestore.doc(`deletionJobs/${userId}`).get();
   return deletionJob.exists;

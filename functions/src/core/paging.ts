@@ -11,7 +11,9 @@ import type { Logger } from '../dependencies';
 
 const PAGE_SIZE = 500;
 
-/** About 500 documents a second, the most that Firestore advises without a gradual ramp-up. */
+/**
+ * Yields about 500 writes a second, the highest rate that Firestore recommends without a ramp-up.
+ */
 const DOCUMENT_CONCURRENCY = 50;
 
 /** Yields the results of `query` in non-empty pages. Documents may change during the iteration. */
@@ -29,7 +31,10 @@ export async function* readPages(
   }
 }
 
-/** Processes every result of `query`. A document that fails is logged and does not stop the rest. */
+/**
+ * Calls `processDocument` for every result of `query`. A rejection is logged to `logger`, and the
+ * remaining documents are still processed.
+ */
 export async function processDocuments(
   logger: Logger,
   query: Query,

@@ -18,7 +18,7 @@ it('refuses a use above maxCount', () =>
 
 it('counts each subject separately', () => expect(consumeUses('ben', 1)).resolves.toBeUndefined());
 
-it('starts again in the next window', async () => {
+it('resets the count in the next window', async () => {
   backend.clock.advanceTime(LIMIT.windowMs);
 
   await expect(consumeUses('ada', 1)).resolves.toBeUndefined();

@@ -14,9 +14,9 @@ export interface RateLimit {
 type RateLimitSubject = { userId: string } | { address: string };
 
 /**
- * Counts `useCount` uses of `limit` by `subject` in the current fixed window, and rejects with
- * `rate-limited` above `maxCount`. Incrementing before reading needs no transaction: concurrent
- * calls can be refused early, but never admitted above the limit.
+ * Adds `useCount` to the counter of `subject` for the current fixed window, and rejects with
+ * `rate-limited` when it exceeds `maxCount`. The counter is incremented before it is read, without
+ * a transaction: concurrent calls can be rejected below `maxCount`, but never accepted above it.
  */
 export async function consumeRateLimit(
   { clock, firestore, secret }: Pick<Dependencies, 'clock' | 'firestore' | 'secret'>,

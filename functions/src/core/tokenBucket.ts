@@ -11,8 +11,8 @@ export interface TokenBucket {
 }
 
 /**
- * Takes a token from the bucket of `address`, and rejects with `rate-limited` when it is empty.
- * A bucket is stored as `expiresAt`, the time at which it is full again.
+ * Removes one token from the bucket of `address`, and rejects with `rate-limited` when it is empty.
+ * The only stored state is `expiresAt`, the time at which the bucket is back at `capacity`.
  */
 export function consumeToken(
   { clock, firestore, secret }: Pick<Dependencies, 'clock' | 'firestore' | 'secret'>,

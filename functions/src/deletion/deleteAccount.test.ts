@@ -18,7 +18,7 @@ it.each(['', 'delete', 'DELETE ME'])('changes nothing for the confirmation "%s"'
   expect(await readAllDocuments(backend)).toEqual(documents);
 });
 
-it('accepts the space that a keyboard adds after the confirmation', async () => {
+it('accepts a confirmation with a trailing space', async () => {
   await deleteAccount('DELETE ');
 
   expect(await readDocument(backend, 'users/ada')).toBeUndefined();
@@ -36,13 +36,13 @@ it('refuses calls with a token that has not expired yet', async () => {
   await expectRefusal(backend.call('requestExport', 'ada', {}), 'account-deleted');
 });
 
-it('hides the profile at once', async () => {
+it('deletes the profile before the job runs', async () => {
   await deleteAccount();
 
   expect(await readDocument(backend, 'profiles/ada')).toBeUndefined();
 });
 
-it('removes only this account from the lists of its friends', async () => {
+it('removes only this account from the friendIds of its friends', async () => {
   await createUser(backend, 'ben', { friendIds: ['ada', 'cleo'] });
 
   await deleteAccount();
@@ -50,7 +50,7 @@ it('removes only this account from the lists of its friends', async () => {
   expect(await readDocument(backend, 'users/ben')).toMatchObject({ friendIds: ['cleo'] });
 });
 
-it('withdraws a globe post at once, even while the media store is down', async () => {
+it('withdraws a globe post before the job runs, even while the media store is down', async () => {
   const postPath = `globePosts/${await createGlobePost(backend, 'ada')}`;
   expect(await readDocument(backend, postPath)).toBeDefined();
   jest.spyOn(backend.mediaStore, 'remove').mockRejectedValue(new Error('Unavailable'));
@@ -60,7 +60,7 @@ it('withdraws a globe post at once, even while the media store is down', async (
   expect(await readDocument(backend, postPath)).toBeUndefined();
 });
 
-it('leaves the auth user to the job while Authentication is down', async () => {
+it('deletes the auth user in the job when the first attempt fails', async () => {
   jest.spyOn(backend.auth, 'deleteUser').mockRejectedValueOnce(new Error('Unavailable'));
   await deleteAccount();
 

@@ -6,10 +6,10 @@ import { deleteGlobeData } from '../globe/deleteGlobeData';
 import { deleteAuthUser } from './deleteAuthUser';
 
 /**
- * Ends all access in one commit: without `users/{userId}` no phone of the account can write, and
- * without the id in their `friendIds` no friend can read.
+ * Revokes all access in one transaction. The rules deny writes by `userId` once `users/{userId}` is
+ * deleted, and deny reads by a friend once `userId` is removed from their `friendIds`.
  */
-function closeAccount({ clock, firestore }: Dependencies, userId: string): Promise<void> {
+function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string): Promise<void> {
   const now = clock.now();
   return firestore.runTransaction(async transaction => {
     const friends = await transaction.get(
@@ -24,13 +24,13 @@ function closeAccount({ clock, firestore }: Dependencies, userId: string): Promi
   });
 }
 
-/** Makes the account unusable and invisible. `runDeletionJobs` then removes its data. */
+/** Revokes access to the caller's account and queues a deletion job, which removes its data. */
 export async function deleteAccount(
   dependencies: Dependencies,
   _request: unknown,
   { userId }: Caller,
 ): Promise<void> {
-  await closeAccount(dependencies, userId);
+  await revokeAccountAccess(dependencies, userId);
 
   // The deletion is now irreversible and the job repeats these steps, so the call must not fail.
   const logFailure = (error: unknown): void =>

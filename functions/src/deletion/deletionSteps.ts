@@ -6,7 +6,7 @@ import { deleteGlobeData } from '../globe/deleteGlobeData';
 import { removeObjectsByPrefix } from '../media/removeObjects';
 import { deleteAuthUser } from './deleteAuthUser';
 
-/** Collections whose documents name their owner in `userId`. */
+/** The collections whose documents store their owner's id in `userId`. */
 const OWNED_COLLECTION_NAMES = [
   'deviceTokens',
   'exportJobs',
@@ -16,7 +16,7 @@ const OWNED_COLLECTION_NAMES = [
   'rateLimits',
 ];
 
-/** Each is followed by the owner's id. */
+/** The media keys of a user start with `{prefix}{userId}/`. */
 const OWNED_KEY_PREFIXES = ['avatars/', EXPORT_KEY_PREFIX, 'moments/'];
 
 type DeletionStep = (dependencies: Dependencies, userId: string) => Promise<void>;
@@ -38,8 +38,8 @@ async function removeOwnedMedia({ mediaStore }: Dependencies, userId: string): P
 }
 
 /**
- * Each step is idempotent and finds its data from the user id alone, so an interrupted sweep needs
- * no cursor: it starts again and finds what is left.
+ * Each step is idempotent and queries its data by `userId` alone, so an interrupted job needs no
+ * cursor: its next run repeats every step.
  */
 export const DELETION_STEPS: readonly DeletionStep[] = [
   deleteAuthUser,

@@ -12,7 +12,7 @@ import { DELETION_STEPS } from './deletionSteps';
 import {
   createActiveAccount,
   createOtherAccounts,
-  findTraces,
+  findMatchingPaths,
   USER_ID,
 } from './testing/activeAccount';
 
@@ -23,14 +23,18 @@ const JOB_PATH = `deletionJobs/${USER_ID}`;
 const deleteAccount = (userId = USER_ID) =>
   backend.call('deleteAccount', userId, { confirmation: 'DELETE' });
 
-async function runSweep(delayMs = 0): Promise<void> {
-  backend.clock.advanceTime(delayMs);
+async function runJobs(): Promise<void> {
   await backend.runJob('runDeletionJobs');
   await backend.runTriggers();
 }
 
+function runJobsAfter(delayMs: number): Promise<void> {
+  backend.clock.advanceTime(delayMs);
+  return runJobs();
+}
+
 describe('an account that used every feature', () => {
-  let terms: string[];
+  let searchTerms: string[];
   let changes: DocumentChange[];
   let otherDocuments: Record<string, DocumentData>;
   let otherMediaKeys: string[];
@@ -39,13 +43,15 @@ describe('an account that used every feature', () => {
     await createOtherAccounts(backend);
     otherDocuments = await readAllDocuments(backend);
     otherMediaKeys = await listMediaKeys(backend);
-    terms = [USER_ID, await createActiveAccount(backend)];
+    searchTerms = [USER_ID, await createActiveAccount(backend)];
     changes = backend.getChangeLog();
   });
   beforeEach(() => storePushMessages(backend));
 
-  it('is named in every location that can hold user data', async () => {
-    const locations = (await findTraces(backend, terms)).map(path => path.split('/')[0]);
+  it('has data in every collection and media prefix that stores user data', async () => {
+    const locations = (await findMatchingPaths(backend, searchTerms)).map(
+      path => path.split('/')[0],
+    );
 
     expect([...new Set(locations)].sort()).toEqual([
       'activity',
@@ -72,22 +78,22 @@ describe('an account that used every feature', () => {
     ]);
   });
 
-  it('leaves no trace in any collection, the media store or Authentication', async () => {
+  it('has no data left in any collection, the media store or Authentication', async () => {
     await deleteAccount();
-    await runSweep();
-    await runSweep(2 * HOUR_MS);
+    await runJobs();
+    await runJobsAfter(2 * HOUR_MS);
 
-    expect(await findTraces(backend, terms)).toEqual([]);
+    expect(await findMatchingPaths(backend, searchTerms)).toEqual([]);
   });
 
-  it('leaves the documents and media of other accounts as they were', async () => {
+  it('does not change the documents and media of other accounts', async () => {
     // Adding a tag changes `updatedAt`, and reporting a post changes `reportedKey`.
     const expectedDocuments = mapValues(otherDocuments, data =>
       omit(data, ['updatedAt', 'reportedKey']),
     );
 
     await deleteAccount();
-    await runSweep();
+    await runJobs();
 
     expect(await readAllDocuments(backend)).toMatchObject(expectedDocuments);
     expect(await listMediaKeys(backend)).toEqual(otherMediaKeys);
@@ -102,19 +108,19 @@ describe('an account that used every feature', () => {
       }
       await backend.runTriggers();
 
-      await runSweep();
+      await runJobs();
 
-      expect(await findTraces(backend, terms)).toEqual([JOB_PATH]);
+      expect(await findMatchingPaths(backend, searchTerms)).toEqual([JOB_PATH]);
     },
   );
 
   it('is not restored by triggers that are delivered late', async () => {
     await deleteAccount();
-    await runSweep();
+    await runJobs();
 
     await backend.deliverChanges(changes);
 
-    expect(await findTraces(backend, terms)).toEqual([JOB_PATH]);
+    expect(await findMatchingPaths(backend, searchTerms)).toEqual([JOB_PATH]);
   });
 });
 
@@ -125,10 +131,10 @@ describe('an account with one moment', () => {
     await deleteAccount();
   });
 
-  it('frees the handle in the first sweep', async () => {
+  it('releases the handle in the first run', async () => {
     await createUser(backend, 'ben');
 
-    await runSweep();
+    await runJobs();
 
     expect(await backend.call('checkHandle', 'ben', { handle: USER_ID })).toEqual({
       isAvailable: true,
@@ -136,15 +142,15 @@ describe('an account with one moment', () => {
   });
 
   it('keeps the handle for the account that has claimed it since', async () => {
-    await runSweep();
+    await runJobs();
     await createUser(backend, 'ben', { handle: USER_ID });
 
-    await runSweep(2 * HOUR_MS);
+    await runJobsAfter(2 * HOUR_MS);
 
     expect(await readDocument(backend, `handles/${USER_ID}`)).toEqual({ userId: 'ben' });
   });
 
-  it('keeps the media of an account whose id starts with the same letters', async () => {
+  it('keeps the media of an account whose id has the deleted id as a prefix', async () => {
     const { mediaKey, thumbKey } = await createMoment(backend, { ownerId: `${USER_ID}2` });
 
     await backend.runJob('runDeletionJobs');
@@ -153,28 +159,28 @@ describe('an account with one moment', () => {
   });
 
   it('keeps the job until the last token has expired', async () => {
-    await runSweep();
-    await runSweep(2 * HOUR_MS - 1);
+    await runJobs();
+    await runJobsAfter(2 * HOUR_MS - 1);
 
-    expect(await findTraces(backend, [USER_ID])).toEqual([JOB_PATH]);
+    expect(await findMatchingPaths(backend, [USER_ID])).toEqual([JOB_PATH]);
   });
 
-  it('removes in the second sweep an upload that finished after the first', async () => {
-    await runSweep();
+  it('removes in the second run an upload that finished after the first', async () => {
+    await runJobs();
     await createMedia(backend, `moments/${USER_ID}/2027-03-05/late.jpg`);
 
-    await runSweep(2 * HOUR_MS);
+    await runJobsAfter(2 * HOUR_MS);
 
-    expect(await findTraces(backend, [USER_ID])).toEqual([]);
+    expect(await findMatchingPaths(backend, [USER_ID])).toEqual([]);
   });
 
-  it('keeps the job, however old, until a sweep succeeds', async () => {
+  it('keeps the job past the token expiry until a run succeeds', async () => {
     jest.spyOn(backend.mediaStore, 'remove').mockRejectedValueOnce(new Error('Unavailable'));
-    await runSweep(3 * HOUR_MS);
+    await runJobsAfter(3 * HOUR_MS);
     expect(await readDocument(backend, JOB_PATH)).toBeDefined();
 
-    await runSweep();
+    await runJobs();
 
-    expect(await findTraces(backend, [USER_ID])).toEqual([]);
+    expect(await findMatchingPaths(backend, [USER_ID])).toEqual([]);
   });
 });

@@ -25,8 +25,9 @@ async function runDeletionJob(
 }
 
 /**
- * Sweeps each deleted account twice. The second sweep runs after its last token has expired, and
- * removes what a request, trigger or upload that was already in flight wrote after the first.
+ * Runs the deletion jobs whose `nextRunAt` is at or before `now`. Each job runs twice. The second
+ * run, after `MAX_TOKEN_LIFETIME_MS`, deletes the data that in-flight requests, triggers and
+ * uploads wrote after the first.
  */
 export function runDeletionJobs(dependencies: Dependencies, now: Date): Promise<void> {
   const dueJobs = dependencies.firestore.collection('deletionJobs').where('nextRunAt', '<=', now);

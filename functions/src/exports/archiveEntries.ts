@@ -14,10 +14,10 @@ import type { ExportContext } from './exportContext';
 import type { ZipEntry } from './putZip';
 import { EXPORT_AVATAR_PATH, readExportedAccount } from './readExportedAccount';
 
-/** Hides the store's latency, and bounds memory at a few files of at most 8 MB each. */
+/** Concurrent downloads overlap the media store's latency. Each buffers up to `MAX_MEDIA_BYTES`. */
 const DOWNLOAD_CONCURRENCY = 4;
 
-/** Filled in while the entries are generated. */
+/** `generateArchiveEntries` appends to these lists as it yields entries. */
 export interface ArchiveManifest {
   moments: ExportedMoment[];
   missingFiles: string[];
@@ -81,7 +81,7 @@ function createJsonEntry(path: string, value: unknown, modifiedAt: Date): ZipEnt
   return { path, content: JSON.stringify(value, null, 2), modifiedAt };
 }
 
-/** Yields the JSON files last, because they name the media files that were missing. */
+/** Yields the media files, then the JSON files, which include `manifest.missingFiles`. */
 export async function* generateArchiveEntries(
   context: ExportContext,
   manifest: ArchiveManifest,

@@ -37,7 +37,7 @@ describe('requestExport', () => {
     expect(await readExportJob(backend, 'ada')).toEqual({ ...firstJob, status: 'queued' });
   });
 
-  it('replaces a job that died', async () => {
+  it('replaces a job that timed out', async () => {
     await requestExport();
     await backend.takeChanges();
     backend.clock.advanceTime(EXPORT_TIMEOUT_MS);
@@ -143,7 +143,7 @@ describe('getExportUrl', () => {
     await expectRefusal(getExportUrl(), 'export-unavailable');
   });
 
-  it('gives nobody else the archive', async () => {
+  it('refuses another user', async () => {
     await createUser(backend, 'ben');
     await runExport(backend, 'ada');
 

@@ -9,7 +9,10 @@ import { removeExpiredExports } from './removeExpiredExports';
 import { requestExport } from './requestExport';
 import { runExportJob } from './runExportJob';
 
-/** An export uses a whole CPU. 540 s is the longest timeout that a Firestore trigger can have. */
+/**
+ * `concurrency` is 1 because an export is CPU-bound. 540 s is the maximum timeout of a Firestore
+ * trigger.
+ */
 const EXPORT_RUNTIME: RuntimeOptions = { concurrency: 1, memory: '1GiB', timeoutSeconds: 540 };
 
 export function createExportFunctions(getDependencies: GetDependencies): FunctionDefinitions {

@@ -3,7 +3,7 @@ import type { User } from '@fernday/domain';
 import type { Dependencies } from '../dependencies';
 import type { PersonReader } from './personReader';
 
-/** What the parts of one export run share. */
+/** The dependencies and inputs of one export run. */
 export interface ExportContext extends Dependencies {
   userId: string;
   user: User;

@@ -6,7 +6,7 @@ import { parseSnapshot } from '../core/documents';
 
 export type PersonReader = (userId: string) => Promise<ExportedPerson>;
 
-/** Returns a reader that reads each profile once, however many moments name the person. */
+/** Returns a memoized reader, so that each profile is read once in an export. */
 export function createPersonReader(firestore: Firestore): PersonReader {
   return memoize(async (userId: string) => {
     const snapshot = await firestore.doc(`profiles/${userId}`).get();

@@ -23,7 +23,7 @@ async function readReceivedTags({
   );
 }
 
-/** Returns the profile, settings and relationships that account.json holds. */
+/** Returns the profile, settings and relationship fields of account.json. */
 export async function readExportedAccount(context: ExportContext): Promise<object> {
   const { auth, now, readPerson, user, userId } = context;
   const [authUser, friends, blockedPeople, receivedTags] = await Promise.all([

@@ -4,10 +4,16 @@ import type { Dependencies } from '../dependencies';
 import { removeObjects } from '../media/removeObjects';
 import { EXPORT_KEY_PREFIX } from './exportKeys';
 
-/** A store can date an object from the start of its upload, but a link is valid from the end. */
+/**
+ * `modifiedAt` can be the start time of an upload, whereas `EXPORT_TTL_MS` counts from its end, up
+ * to `EXPORT_TIMEOUT_MS` later.
+ */
 const MAX_ARCHIVE_AGE_MS = EXPORT_TTL_MS + EXPORT_TIMEOUT_MS;
 
-/** Selects archives by age, so that it also removes those of replaced and interrupted jobs. */
+/**
+ * Removes archives by `modifiedAt`, not by job, which includes those of replaced and interrupted
+ * jobs.
+ */
 export async function removeExpiredExports({ mediaStore }: Dependencies, now: Date): Promise<void> {
   for await (const archives of mediaStore.listPages(EXPORT_KEY_PREFIX)) {
     const expiredKeys = archives

@@ -21,7 +21,8 @@ export async function requestExport(
   const isQueued = (snapshot: DocumentSnapshot): boolean =>
     getExportState(parseSnapshot(exportJobSchema, snapshot), now).status === 'queued';
 
-  // Checked before the transaction too, so that a repeated request does not count against the limit.
+  // The transaction repeats this check. Checking first keeps a duplicate request from consuming
+  // `EXPORT_RATE_LIMIT`.
   if (isQueued(await jobRef.get())) {
     return;
   }

@@ -6,7 +6,10 @@ import { parseSnapshot } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 import { writeArchive } from './writeArchive';
 
-/** Returns false when another run has finished `job`, or when it has been replaced or deleted. */
+/**
+ * Writes `result` to the document of `job`. Returns false, without writing, when that job is no
+ * longer queued or has been replaced or deleted.
+ */
 function finishJob(firestore: Firestore, job: ExportJob, result: DocumentData): Promise<boolean> {
   return firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(firestore.doc(`exportJobs/${job.userId}`));
@@ -20,7 +23,8 @@ function finishJob(firestore: Firestore, job: ExportJob, result: DocumentData): 
 
 async function buildExport(dependencies: Dependencies, job: ExportJob): Promise<void> {
   const { clock, firestore, mediaStore } = dependencies;
-  // The platform repeats a run that was killed. Without this limit it would do so for a day.
+  // Cloud Functions retries a terminated run for up to 24 hours. This check ends the retries after
+  // `EXPORT_TIMEOUT_MS`.
   if (getExportState(job, clock.now()).status === 'failed') {
     throw new Error(`Export job ${job.id} timed out`);
   }

@@ -47,7 +47,7 @@ describe('media', () => {
     expect(files[account.profile.avatarValue]).toEqual(Buffer.from(avatarValue));
   });
 
-  it('names a missing file and exports the rest', async () => {
+  it('lists a missing file in missingFiles and exports the others', async () => {
     const { mediaKey } = await createMoment(backend, { ownerId: 'ada', localDate: '2027-03-04' });
     await createMoment(backend, { ownerId: 'ada' });
     await backend.mediaStore.remove(mediaKey);
@@ -92,7 +92,7 @@ describe('moments.json', () => {
     expect((await downloadArchive(backend, 'ada')).moments).toEqual([]);
   });
 
-  it('holds all the metadata and the tags of a moment', async () => {
+  it('contains all the metadata and the tags of a moment', async () => {
     const note = '"Quoted"\n</script> 👨‍👩‍👧‍👦';
     const place = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
     await createMoment(backend, {
@@ -153,7 +153,7 @@ describe('moments.json', () => {
     expect(moments.map(moment => moment.localDate)).toEqual(localDates);
   });
 
-  it('names a corrupt document and exports the rest', async () => {
+  it('lists a corrupt document in unreadableMomentIds and exports the others', async () => {
     await backend.firestore.doc('moments/ada_2027-03-04').set({ ownerId: 'ada' });
     await createMoment(backend, { ownerId: 'ada' });
 
@@ -165,7 +165,7 @@ describe('moments.json', () => {
 });
 
 describe('account.json', () => {
-  it('holds the format version, profile, settings and friends', async () => {
+  it('contains the format version, profile, settings and friends', async () => {
     expect((await downloadArchive(backend, 'ada')).account).toMatchObject({
       formatVersion: 1,
       exportedAt: '2027-03-05T12:00:00.000Z',
@@ -175,7 +175,7 @@ describe('account.json', () => {
     });
   });
 
-  it('reveals nothing of a friend but their public profile', async () => {
+  it('contains only the public profile fields of a friend', async () => {
     expect((await downloadArchive(backend, 'ada')).account.friends).toEqual([BEN]);
   });
 

@@ -12,9 +12,9 @@ const backend = setUpTestBackend();
 interface Viewer {
   name: string;
   userId: string | null;
-  /** Brings about the relationship with the owner, through the real callables. */
-  setUp?(): Promise<unknown>;
-  visibilities: Visibility[];
+  /** Creates the relationship with the owner, through the real callables. */
+  createRelationship?(): Promise<unknown>;
+  readableVisibilities: Visibility[];
 }
 
 async function endFriendship(name: 'removeFriend' | 'blockUser', callerId: string, userId: string) {
@@ -23,51 +23,51 @@ async function endFriendship(name: 'removeFriend' | 'blockUser', callerId: strin
 }
 
 const VIEWERS: Viewer[] = [
-  { name: 'the owner', userId: 'owner', visibilities: ['private', 'friends', 'globe'] },
+  { name: 'the owner', userId: 'owner', readableVisibilities: ['private', 'friends', 'globe'] },
   {
     name: 'a friend',
     userId: 'viewer',
-    setUp: () => createFriendship(backend, 'viewer', 'owner'),
-    visibilities: ['friends', 'globe'],
+    createRelationship: () => createFriendship(backend, 'viewer', 'owner'),
+    readableVisibilities: ['friends', 'globe'],
   },
   {
     name: 'a pending requester',
     userId: 'viewer',
-    setUp: () => backend.call('sendFriendRequest', 'viewer', { userId: 'owner' }),
-    visibilities: [],
+    createRelationship: () => backend.call('sendFriendRequest', 'viewer', { userId: 'owner' }),
+    readableVisibilities: [],
   },
   {
     name: 'a pending addressee',
     userId: 'viewer',
-    setUp: () => backend.call('sendFriendRequest', 'owner', { userId: 'viewer' }),
-    visibilities: [],
+    createRelationship: () => backend.call('sendFriendRequest', 'owner', { userId: 'viewer' }),
+    readableVisibilities: [],
   },
   {
     name: 'a removed friend',
     userId: 'viewer',
-    setUp: () => endFriendship('removeFriend', 'owner', 'viewer'),
-    visibilities: [],
+    createRelationship: () => endFriendship('removeFriend', 'owner', 'viewer'),
+    readableVisibilities: [],
   },
   {
     name: 'a friend who removed the owner',
     userId: 'viewer',
-    setUp: () => endFriendship('removeFriend', 'viewer', 'owner'),
-    visibilities: [],
+    createRelationship: () => endFriendship('removeFriend', 'viewer', 'owner'),
+    readableVisibilities: [],
   },
   {
     name: 'a blocked friend',
     userId: 'viewer',
-    setUp: () => endFriendship('blockUser', 'owner', 'viewer'),
-    visibilities: [],
+    createRelationship: () => endFriendship('blockUser', 'owner', 'viewer'),
+    readableVisibilities: [],
   },
   {
     name: 'a friend who blocked the owner',
     userId: 'viewer',
-    setUp: () => endFriendship('blockUser', 'viewer', 'owner'),
-    visibilities: [],
+    createRelationship: () => endFriendship('blockUser', 'viewer', 'owner'),
+    readableVisibilities: [],
   },
-  { name: 'a stranger', userId: 'viewer', visibilities: [] },
-  { name: 'a signed-out client', userId: null, visibilities: [] },
+  { name: 'a stranger', userId: 'viewer', readableVisibilities: [] },
+  { name: 'a signed-out client', userId: null, readableVisibilities: [] },
 ];
 
 /** Only a refusal counts as no access. Any other error fails the test. */
@@ -103,10 +103,10 @@ async function checkAccess(userId: string | null, moment: Moment & { id: string 
 beforeAll(() => backend.loadRules(readRules()));
 
 // No trigger runs in this file, so access must not depend on one.
-describe.each(VIEWERS)('$name', ({ userId, setUp, visibilities }) => {
+describe.each(VIEWERS)('$name', ({ userId, createRelationship, readableVisibilities }) => {
   const cases = VISIBILITIES.map(visibility => ({
     visibility,
-    isVisible: visibilities.includes(visibility),
+    isVisible: readableVisibilities.includes(visibility),
   }));
 
   it.each(cases)(
@@ -114,7 +114,7 @@ describe.each(VIEWERS)('$name', ({ userId, setUp, visibilities }) => {
     async ({ visibility, isVisible }) => {
       await createUsers(backend, 'owner', 'viewer');
       const moment = await createMoment(backend, { ownerId: 'owner', visibility });
-      await setUp?.();
+      await createRelationship?.();
 
       expect(await checkAccess(userId, moment)).toEqual({
         document: isVisible,

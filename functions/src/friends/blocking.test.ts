@@ -18,20 +18,20 @@ it('removes the blocked user’s pending request', async () => {
   expect(await readCollection(backend, 'friendships')).toEqual([]);
 });
 
-it('answers the blocked user exactly as for a user who does not exist', async () => {
+it('returns the same error to the blocked user as for an unknown userId', async () => {
   await blockBen();
   const expectedError = await sendRequest('ben', 'nobody').catch(error => error.toJSON());
 
   expect(await sendRequest('ben', 'ada').catch(error => error.toJSON())).toEqual(expectedError);
 });
 
-it('tells the blocker why their own request is refused', async () => {
+it('refuses the blocker’s own request with user-blocked', async () => {
   await blockBen();
 
   await expectRefusal(sendRequest('ada', 'ben'), 'user-blocked');
 });
 
-it('does not let the blocked user lift the block', async () => {
+it('does not let the blocked user remove the block', async () => {
   await blockBen();
 
   await backend.call('unblockUser', 'ben', { userId: 'ada' });

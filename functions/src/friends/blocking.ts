@@ -6,7 +6,10 @@ import type { Dependencies } from '../dependencies';
 import { excludeFromInvites } from './invites';
 import { endFriendship, updateRelationship } from './relationship';
 
-/** Also ends a friendship or a pending request in either direction. */
+/**
+ * Adds `userId` to the caller's `blockedUserIds`, and deletes any friendship or pending request
+ * between the two users.
+ */
 export async function blockUser(
   dependencies: Dependencies,
   { userId }: CallableRequest<'blockUser'>,

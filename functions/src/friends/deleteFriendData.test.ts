@@ -37,7 +37,7 @@ setUpSharedFixture(backend, async () => {
   await deleteFriendData(backend, 'quinn');
 });
 
-it('leaves the user only in the documents that the rest of the deletion removes', async () => {
+it('keeps the user id only in documents that other deletion steps remove', async () => {
   const remainingPaths = Object.entries(await readAllDocuments(backend))
     .filter(entry => JSON.stringify(entry).includes('quinn'))
     .map(([path]) => path)

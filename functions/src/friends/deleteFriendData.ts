@@ -29,7 +29,7 @@ async function endAllFriendships(firestore: Firestore, userId: string): Promise<
 
 /** Removes every friendship, tag, invite, activity item, block and report that names `userId`. */
 export async function deleteFriendData({ firestore }: Dependencies, userId: string): Promise<void> {
-  // Friendships go first, so that no trigger creates new activity for the user afterwards.
+  // Friendships are deleted first, so that no trigger creates activity for `userId` afterwards.
   await endAllFriendships(firestore, userId);
   await removeUserFromLists(firestore.collection('users'), 'blockedUserIds', userId);
   await removeUserFromLists(firestore.collection('invites'), 'excludedUserIds', userId);

@@ -14,7 +14,7 @@ it('returns the public profile and nothing else', async () => {
   });
 });
 
-it('accepts a handle as people type it', async () => {
+it('normalizes whitespace, case and a leading @ in the handle', async () => {
   const person = await backend.call('findUser', 'ada', { handle: ' @Ben ' });
 
   expect(person.userId).toBe('ben');

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS } from '@fernday/domain';
 
 import type { RateLimit } from '../core/rateLimits';
 
-/** Covers handles and invite codes, so that neither can be enumerated. */
+/** Applies to lookups by handle and by invite code, so that neither can be enumerated. */
 export const LOOKUP_LIMIT: RateLimit = { name: 'friend-lookup', maxCount: 60, windowMs: HOUR_MS };
 
 export const REQUEST_LIMIT: RateLimit = { name: 'friend-request', maxCount: 40, windowMs: DAY_MS };

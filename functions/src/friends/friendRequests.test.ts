@@ -46,14 +46,14 @@ describe('sendFriendRequest', () => {
     expect(await readFriendships()).toEqual(expectedFriendships);
   });
 
-  it('turns crossed requests into a friendship', async () => {
+  it('accepts a pending request from the addressee', async () => {
     await sendRequest('ada', 'ben');
 
     expect(await sendRequest('ben', 'ada')).toEqual({ status: 'accepted' });
     expect(await readFriendIds(backend, 'ada')).toEqual(['ben']);
   });
 
-  it('turns simultaneous crossed requests into one friendship', async () => {
+  it('creates one friendship from concurrent requests in both directions', async () => {
     injectConcurrentCall(backend, () => sendRequest('ben', 'ada'));
 
     await sendRequest('ada', 'ben');
@@ -61,7 +61,7 @@ describe('sendFriendRequest', () => {
     expect(await readFriendships()).toMatchObject([{ status: 'accepted' }]);
   });
 
-  it('can ask again after a decline', async () => {
+  it('creates a new request after a decline', async () => {
     await sendRequest('ada', 'ben');
     await declineRequest('ben', 'ada');
 
@@ -129,7 +129,7 @@ describe('with a request from ada to ben', () => {
     await expectRefusal(acceptRequest('ben', 'ada'), 'friend-request-not-found');
   });
 
-  it('tells ada when her cancel arrives after the accept', async () => {
+  it('refuses ada’s cancellation after ben accepts', async () => {
     await acceptRequest('ben', 'ada');
 
     await expectRefusal(cancelRequest('ada', 'ben'), 'already-friends');
@@ -146,7 +146,7 @@ describe('the friend limit', () => {
     await expectRefusal(sendRequest('ada', 'ben'), reason);
   });
 
-  it('admits one of two concurrent accepts by an addressee with room for one', async () => {
+  it('admits one of two concurrent accepts by an addressee one below the limit', async () => {
     await sendRequest('ben', 'ada');
     await sendRequest('cleo', 'ada');
     await setFriendCount(backend, 'ada', MAX_FRIEND_COUNT - 1);
@@ -156,7 +156,7 @@ describe('the friend limit', () => {
     expect(await readFriendIds(backend, 'ada')).toHaveLength(MAX_FRIEND_COUNT);
   });
 
-  it('admits one of two concurrent accepts of a requester with room for one', async () => {
+  it('admits one of two concurrent accepts of a requester one below the limit', async () => {
     await sendRequest('ada', 'ben');
     await sendRequest('ada', 'cleo');
     await setFriendCount(backend, 'ada', MAX_FRIEND_COUNT - 1);

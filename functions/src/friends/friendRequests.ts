@@ -12,7 +12,10 @@ import {
   writeFriendship,
 } from './relationship';
 
-/** A repeated request merges with the pending one, and crossed requests become a friendship. */
+/**
+ * Creates a pending request to `addresseeId`, unless one exists. When `addresseeId` already has a
+ * pending request to the caller, accepts that request instead.
+ */
 export async function sendFriendRequest(
   dependencies: Dependencies,
   { userId: addresseeId }: CallableRequest<'sendFriendRequest'>,
@@ -66,7 +69,8 @@ export function cancelFriendRequest(
   caller: Caller,
 ): Promise<void> {
   return updateRelationship(dependencies, caller.userId, userId, relationship => {
-    // Reporting success would hide from the caller that the other user now has access.
+    // The cancellation must fail, so that the caller learns that `userId` can now read their
+    // moments.
     if (relationship.friendship?.status === 'accepted') {
       throw new AppError('already-friends', `User ${userId} has already accepted the request`);
     }

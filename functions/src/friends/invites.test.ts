@@ -32,7 +32,7 @@ it('gives each user a different code', async () => {
   expect(otherInvite.code).not.toBe(invite.code);
 });
 
-it('offers a new invite when the current one is about to expire', async () => {
+it('creates a new invite when the current one is about to expire', async () => {
   backend.clock.setTime(invite.expiresAt - DAY_MS);
 
   const nextInvite = await backend.call('getOrCreateInvite', 'ada', {});
@@ -40,7 +40,7 @@ it('offers a new invite when the current one is about to expire', async () => {
   expect(nextInvite.expiresAt).toBe(backend.clock.now().getTime() + 7 * DAY_MS);
 });
 
-it('names the inviter without starting a friendship', async () => {
+it('returns the inviter without starting a friendship', async () => {
   const inviter = await backend.call('findInviter', 'ben', { code: invite.code });
 
   expect(inviter.userId).toBe('ada');
@@ -86,13 +86,13 @@ it('keeps an invite when another user revokes theirs', async () => {
 
 it('refuses the inviter', () => expectRefusal(acceptInvite('ada'), 'user-is-self'));
 
-it('looks expired to a user whom the inviter blocked', async () => {
+it('refuses a blocked user with invite-not-found', async () => {
   await backend.call('blockUser', 'ada', { userId: 'ben' });
 
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
 });
 
-it('does not let a blocked user back in after the block is lifted', async () => {
+it('refuses a previously blocked user after the unblock', async () => {
   await acceptInvite('ben');
   await backend.call('blockUser', 'ada', { userId: 'ben' });
 
@@ -107,12 +107,11 @@ describe('after the inviter removes a friend', () => {
     await backend.call('removeFriend', 'ada', { userId: 'ben' });
   });
 
-  it('does not let that person back in', () =>
-    expectRefusal(acceptInvite('ben'), 'invite-not-found'));
+  it('refuses the removed user', () => expectRefusal(acceptInvite('ben'), 'invite-not-found'));
 
-  it('still works for others', () => expect(acceptInvite('cleo')).resolves.toBeUndefined());
+  it('accepts other users', () => expect(acceptInvite('cleo')).resolves.toBeUndefined());
 
-  it('lets that person accept an invite that is shared afterwards', async () => {
+  it('lets the removed user accept an invite that is shared afterwards', async () => {
     const { code } = await backend.call('getOrCreateInvite', 'ada', {});
 
     await acceptInvite('ben', code);

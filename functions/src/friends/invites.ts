@@ -33,8 +33,11 @@ const inviteDocumentSchema = z.object({
 });
 type InviteDocument = z.infer<typeof inviteDocumentSchema>;
 
-/** An invite that expires soon or excludes somebody stays valid, but may fail its next recipient. */
-function canShareAgain({ excludedUserIds, expiresAt }: InviteDocument, nowMs: number): boolean {
+/**
+ * Returns whether a stored invite can be sent to a new recipient: `excludedUserIds` is empty, and
+ * `expiresAt` is at least `MIN_REMAINING_TTL_MS` after `nowMs`.
+ */
+function canReuseInvite({ excludedUserIds, expiresAt }: InviteDocument, nowMs: number): boolean {
   return excludedUserIds.length === 0 && expiresAt - nowMs >= MIN_REMAINING_TTL_MS;
 }
 
@@ -57,7 +60,7 @@ export async function getOrCreateInvite(
   const { docs } = await queryInvites(firestore, userId).get();
   const currentInvite = docs
     .map(snapshot => ({ code: snapshot.id, ...inviteDocumentSchema.parse(snapshot.data()) }))
-    .find(storedInvite => canShareAgain(storedInvite, nowMs));
+    .find(storedInvite => canReuseInvite(storedInvite, nowMs));
   if (currentInvite) {
     return { code: currentInvite.code, expiresAt: currentInvite.expiresAt };
   }
@@ -77,7 +80,7 @@ export function revokeInvites(
   return deleteDocuments(queryInvites(firestore, userId));
 }
 
-/** Stops `userId` from returning with a code that the inviter shared earlier. */
+/** Makes every existing invite of `inviterId` invalid for `userId`. */
 export async function excludeFromInvites(
   firestore: Firestore,
   inviterId: string,
@@ -102,7 +105,7 @@ export async function findInviter(
     !invite.excludedUserIds.includes(caller.userId);
   const inviter = isValid && (await readVisiblePerson(dependencies, invite.inviterId, caller));
   if (!inviter) {
-    throw new AppError('invite-not-found', 'code does not belong to a valid invite');
+    throw new AppError('invite-not-found', 'code matches no invite that is valid for the caller');
   }
   return inviter;
 }

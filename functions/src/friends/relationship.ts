@@ -25,7 +25,10 @@ export interface Relationship {
   friendshipRef: DocumentReference;
 }
 
-/** Reading both users in one transaction makes the friend limit hold under concurrent accepts. */
+/**
+ * Runs `applyChange` in a transaction that has read both users and their friendship, so that
+ * concurrent calls cannot exceed `MAX_FRIEND_COUNT`.
+ */
 export async function updateRelationship<Result>(
   { firestore }: Dependencies,
   callerId: string,
@@ -105,7 +108,10 @@ export function startFriendship(relationship: Relationship, now: Date): void {
   transaction.update(other.ref, { friendIds: FieldValue.arrayUnion(caller.ref.id) });
 }
 
-/** Ends access in both directions. The friendship trigger then removes tags and activity. */
+/**
+ * Deletes the friendship and removes each user from the other's `friendIds`. The trigger
+ * `syncFriendshipActivity` then removes their tags and activity items.
+ */
 export function endFriendship({ transaction, caller, other, friendshipRef }: Relationship): void {
   transaction.delete(friendshipRef);
   transaction.update(caller.ref, { friendIds: FieldValue.arrayRemove(other.ref.id) });

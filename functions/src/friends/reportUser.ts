@@ -6,7 +6,10 @@ import type { Dependencies } from '../dependencies';
 import { REPORT_LIMIT } from './friendRateLimits';
 import { updateRelationship } from './relationship';
 
-/** Keeps the latest report of each reporter about a user, for an operator to review. */
+/**
+ * Stores a report for the operator. It replaces an earlier report by `reporterId` about
+ * `reportedUserId`.
+ */
 export async function reportUser(
   dependencies: Dependencies,
   { userId: reportedUserId, reason }: CallableRequest<'reportUser'>,

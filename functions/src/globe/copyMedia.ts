@@ -16,7 +16,7 @@ interface MediaFiles {
   thumbnail: Buffer;
 }
 
-/** Renders the thumbnail from the photo, so that a pin cannot show something else. */
+/** Renders the thumbnail from `media`, because an uploaded thumbnail could be a different image. */
 async function sanitizePhoto({ media }: MediaFiles): Promise<MediaFiles> {
   await assertPhotoLimits(media);
   return { media: await stripPhotoMetadata(media), thumbnail: await renderThumbnail(media) };
@@ -30,7 +30,7 @@ async function sanitizeVideo({ media, thumbnail }: MediaFiles): Promise<MediaFil
 
 /**
  * Stores a moment's media without metadata under random keys. Resolves with null when a file is
- * missing, does not parse or is over the limits. Rejects when the media store fails.
+ * missing, does not parse or exceeds the limits. Rejects when the media store fails.
  */
 export async function copyMedia(
   { logger, mediaStore }: Pick<Dependencies, 'logger' | 'mediaStore'>,

@@ -11,7 +11,7 @@ export function createGlobeFunctions(getDependencies: GetDependencies): Function
   return {
     expireGlobePosts: defineJob(getDependencies, '*/5 * * * *', expirePosts),
     reportGlobePost: defineCallable(getDependencies, 'reportGlobePost', reportPost),
-    // Each event can hold a video and its copy in memory.
+    // Each invocation can buffer a video and its copy in memory.
     syncGlobePost: defineTrigger(getDependencies, 'moments', syncGlobePost, {
       memory: '1GiB',
       concurrency: 16,

@@ -15,7 +15,7 @@ export async function deleteGlobeData(
   const { docs } = await postOwners.get();
   const postIds = docs.map(snapshot => postOwnerSchema.parse(snapshot.data()).postId);
 
-  // The posts go first, so that they leave the map even while the media store is down.
+  // The post documents are deleted first, so that a media store failure cannot keep them published.
   await Promise.all(postIds.map(postId => firestore.doc(`globePosts/${postId}`).delete()));
   for (const postId of postIds) {
     await removeObjectsByPrefix(mediaStore, getPostKeyPrefix(postId));

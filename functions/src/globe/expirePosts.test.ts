@@ -10,7 +10,7 @@ function runJobAt(time: number): Promise<void> {
   return backend.runJob('expireGlobePosts');
 }
 
-it('removes the post, its media copy and its owner record at the end of the day', async () => {
+it('removes the post, its media copy and its owner record at sealAt', async () => {
   const { moment } = await backend.publishMoment();
 
   await runJobAt(moment.sealAt);
@@ -30,7 +30,7 @@ it('leaves the moment with its media and friends visibility', async () => {
   expect(await backend.mediaStore.exists(moment.mediaKey)).toBe(true);
 });
 
-it('keeps a post until the last millisecond of its day', async () => {
+it('keeps a post 1 ms before sealAt', async () => {
   const { moment, post } = await backend.publishMoment();
 
   await runJobAt(moment.sealAt - 1);
@@ -38,7 +38,7 @@ it('keeps a post until the last millisecond of its day', async () => {
   expect(await backend.listPosts()).toEqual([post]);
 });
 
-it('counts the posts of time zones whose day continues', async () => {
+it('counts only unexpired posts in postCount', async () => {
   const { moment } = await backend.publishMoment();
   await backend.publishMoment({ ownerId: 'tara', timeZone: 'America/New_York' });
 
@@ -55,7 +55,7 @@ it('sets friends visibility on a moment that was never published', async () => {
   expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
 });
 
-it('does not widen a moment that became private before its trigger ran', async () => {
+it('keeps private visibility that was set before the trigger ran', async () => {
   const { moment } = await backend.publishMoment();
   await backend.updateMoment(moment, { visibility: 'private' });
 

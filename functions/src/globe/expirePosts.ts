@@ -6,10 +6,13 @@ import type { Dependencies } from '../dependencies';
 import { removeObjectsByPrefix } from '../media/removeObjects';
 import { getPostKeyPrefix, postOwnerSchema, queryPostReports } from './postOwners';
 
-/** How long after a reported post expires the operator can still find its owner. */
+/** How long the reports and the `globePostOwners` document of a post are kept after it expires. */
 const REPORT_RETENTION_MS = 30 * DAY_MS;
 
-/** A transaction, so that a moment that its owner has just made private is not widened. */
+/**
+ * Changes `visibility` from `globe` to `friends`. The transaction keeps a concurrent change to
+ * `private` from being overwritten.
+ */
 function setFriendsVisibility({ ref }: QueryDocumentSnapshot): Promise<void> {
   return ref.firestore.runTransaction(async transaction => {
     if ((await transaction.get(ref)).get('visibility') === 'globe') {
@@ -27,7 +30,7 @@ async function expirePostOwner(
   snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
   const { postId, isArchived, expiresAt } = postOwnerSchema.parse(snapshot.data());
-  // By prefix, which includes a copy that an interrupted trigger never recorded.
+  // Removing by prefix includes a copy that an interrupted trigger did not record in `mediaCopy`.
   await removeObjectsByPrefix(mediaStore, getPostKeyPrefix(postId));
 
   const reports = queryPostReports(firestore, postId);
@@ -45,7 +48,9 @@ async function expirePostOwner(
   }
 }
 
-/** Takes every moment whose day has ended off the globe. */
+/**
+ * Deletes the posts whose `expiresAt` is at or before `now`, and sets their moments to `friends`.
+ */
 export async function expirePosts(dependencies: Dependencies, now: Date): Promise<void> {
   const { firestore, logger } = dependencies;
   const posts = firestore.collection('globePosts');
@@ -61,7 +66,7 @@ export async function expirePosts(dependencies: Dependencies, now: Date): Promis
     setFriendsVisibility,
   );
 
-  // Counted once here, because a count costs every phone one read for each 1,000 posts.
+  // The count is stored, because a count query would cost each client one read per 1,000 posts.
   const { count } = (await posts.count().get()).data();
   await firestore.doc('globeStats/current').set({ postCount: count });
 }

@@ -6,7 +6,7 @@ import {
   VIDEO_MAX_SHORT_EDGE_PX,
 } from '@fernday/domain';
 
-/** A phone's recorder stops a few frames after it is told to. */
+/** A native recorder can exceed `MAX_VIDEO_DURATION_MS` by a few frames. */
 const DURATION_TOLERANCE_MS = SECOND_MS;
 
 function assertAtMost(name: string, value: number, maxValue: number): void {

@@ -12,8 +12,9 @@ const mediaCopySchema = z.object({
 export type MediaCopy = z.infer<typeof mediaCopySchema>;
 
 /**
- * Parses `globePostOwners/{momentId}`, the server's only link from a post to its owner. It outlives
- * a withdrawal, so a moment that is shared again keeps its `postId`, its reports and its removal.
+ * Parses `globePostOwners/{momentId}`, the only document that links a post to its owner. It is kept
+ * after a withdrawal, so a moment that is shared again has the same `postId`, reports and
+ * `isRemoved`.
  */
 export const postOwnerSchema = z.object({
   postId: z.string(),
@@ -23,11 +24,11 @@ export const postOwnerSchema = z.object({
   mediaCopy: mediaCopySchema.nullable(),
   /** Keys of withdrawn copies that are still to be removed from the media store. */
   obsoleteKeys: z.array(z.string()),
-  /** The moment's last `mediaKey` that did not parse or was over the limits. */
+  /** The moment's last `mediaKey` that did not parse or exceeded the limits. */
   invalidKey: z.string().nullable(),
   /** The moment's `mediaKey` at the latest report, for the operator to review. */
   reportedKey: z.string().nullable(),
-  /** Set by reports or by the operator. It lasts for the rest of the owner's day. */
+  /** True after removal by reports or by the operator. The moment cannot be published again. */
   isRemoved: z.boolean(),
   /** True after the post has expired, while the record is kept for its reports. */
   isArchived: z.boolean(),

@@ -35,7 +35,10 @@ export function isSharedToGlobe(moment: PostSource, now: Date): moment is Shared
   return moment.place !== null && getEffectiveVisibility(moment, now) === 'globe';
 }
 
-/** Decides what the globe shows for a shared moment. `newCopy` is used only if it is still needed. */
+/**
+ * Returns the status of `moment` and the media copy to publish. `newCopy` is used only when its
+ * `sourceKey` is `moment.mediaKey` and `postOwner` has no copy of that key.
+ */
 export function getPublication({
   moment,
   postOwner,
@@ -60,7 +63,7 @@ export function getPublication({
   return { status: isInvalid ? 'invalid-media' : 'needs-copy', mediaCopy: null };
 }
 
-/** Names every public field, so that a field added to moments cannot reach the globe by accident. */
+/** Lists each public field explicitly, so that a new moment field is not published by default. */
 export function buildPost(
   { place, mediaType, mood, weather, sealAt }: SharedMoment,
   { mediaKey, thumbKey, thumbHash }: MediaCopy,

@@ -14,7 +14,7 @@ function runDuringCopy(action: () => Promise<unknown>): void {
 }
 
 describe('event delivery', () => {
-  it('ends in the same state when every event arrives again in reverse order', async () => {
+  it('ends in the same state when every event is redelivered in reverse order', async () => {
     const moment = await backend.createGlobeMoment();
     const changes = await backend.runTriggers();
     for (const visibility of ['friends', 'globe'] as const) {
@@ -39,7 +39,7 @@ describe('event delivery', () => {
     expect(await backend.listPosts()).toEqual([]);
   });
 
-  it('publishes nothing when the share arrives after the day has ended', async () => {
+  it('publishes nothing when the share arrives after sealAt', async () => {
     const moment = await backend.createGlobeMoment();
     backend.clock.setTime(moment.sealAt);
 

@@ -20,7 +20,7 @@ describe('publishing', () => {
     expect(post.expiresAt).toBe(Date.parse('2027-03-06T05:00Z'));
   });
 
-  it('tells the owner that the post is published', async () => {
+  it('sets globeStatus to published', async () => {
     const { moment } = await backend.publishMoment();
 
     expect(await backend.readMoment(moment)).toMatchObject({ globeStatus: 'published' });
@@ -107,14 +107,17 @@ describe('invalid media', () => {
     ['video', 'lasts 12 s', () => createVideo({ durationSeconds: 12 })],
     ['video', 'is 1080p', () => createVideo({ edgePx: 1_080 })],
     ['video', 'is over 8 MB', async () => Buffer.concat([TAGGED_VIDEO], MAX_MEDIA_BYTES + 1)],
-  ] as const)('refuses a %s that %s and tells the owner', async (mediaType, _, createContent) => {
-    const moment = await backend.createGlobeMoment({ mediaType, content: await createContent() });
-    await backend.runTriggers();
+  ] as const)(
+    'refuses a %s that %s with globeStatus invalid-media',
+    async (mediaType, _, createContent) => {
+      const moment = await backend.createGlobeMoment({ mediaType, content: await createContent() });
+      await backend.runTriggers();
 
-    expect(await backend.readMoment(moment)).toMatchObject({ globeStatus: 'invalid-media' });
-    expect(await backend.listPosts()).toEqual([]);
-    expect(await backend.listGlobeKeys()).toEqual([]);
-  });
+      expect(await backend.readMoment(moment)).toMatchObject({ globeStatus: 'invalid-media' });
+      expect(await backend.listPosts()).toEqual([]);
+      expect(await backend.listGlobeKeys()).toEqual([]);
+    },
+  );
 
   it('refuses a moment whose file was never uploaded', async () => {
     const moment = await backend.createGlobeMoment();

@@ -14,7 +14,8 @@ import { writePost } from './writePost';
 function affectsPost(change: DocumentChange): boolean {
   const { before, after } = change;
   const involvesGlobe = [before, after].some(snapshot => snapshot.get('visibility') === 'globe');
-  // Moderation withdraws the post itself and leaves its media to this trigger, which is retried.
+  // Moderation deletes only the post document. This trigger removes the media, because a trigger is
+  // retried after a failure.
   const isModerated = ['removed', 'banned'].includes(after.get('globeStatus'));
   return (
     involvesGlobe && (isModerated || hasFieldChanged(change, Object.keys(postSourceSchema.shape)))
@@ -27,7 +28,7 @@ async function publishMedia(
   request: CopyRequest,
 ): Promise<void> {
   const newCopy = await copyMedia(dependencies, request);
-  // This rereads the moment. If it changed during the copy, that change has its own event.
+  // `writePost` reads the moment again. A write during `copyMedia` raises its own trigger event.
   await writePost(dependencies, momentId, newCopy ? { newCopy } : { invalidKey: request.mediaKey });
   if (newCopy) {
     await removeUnreferencedObjects(dependencies, [newCopy.mediaKey, newCopy.thumbKey]);
@@ -53,7 +54,7 @@ async function removeObsoleteMedia(
 
 /** Makes a moment's globe post and media copy match the moment's current state. */
 export async function reconcilePost(dependencies: Dependencies, momentId: string): Promise<void> {
-  // The first write needs no media, so a withdrawal never waits on the media store.
+  // `writePost` does not use the media store, so a media store failure cannot delay a withdrawal.
   const copyRequest = await writePost(dependencies, momentId);
   if (copyRequest) {
     await publishMedia(dependencies, momentId, copyRequest);

@@ -35,7 +35,7 @@ it('keeps the post id when the moment is shared again, so it stays hidden for a 
   expect(await backend.listPosts()).toMatchObject([{ id: post.id }]);
 });
 
-it('counts three simultaneous reports', async () => {
+it('counts three concurrent reports', async () => {
   const { post } = await backend.publishMoment();
   injectConcurrentCall(backend, () => backend.reportPost(post, ['tara', 'uma']));
 
@@ -80,7 +80,7 @@ describe('after three different reporters', () => {
     return moment;
   }
 
-  it('withdraws the post at once and tells the owner', async () => {
+  it('withdraws the post with globeStatus removed before any trigger runs', async () => {
     const moment = await createRemovedMoment();
 
     expect(await backend.listPosts()).toEqual([]);

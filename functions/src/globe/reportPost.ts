@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
 import { writePost } from './writePost';
 
-/** This many different reporters withdraw a post for everyone. */
+/** The number of distinct reporters at which a post is withdrawn for all users. */
 const REMOVAL_REPORT_COUNT = 3;
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'post-report', maxCount: 50, windowMs: DAY_MS };
@@ -31,7 +31,7 @@ export async function reportPost(
     const reporterIds = new Set(reports.docs.map(report => report.get('reporterId')));
     if (!reporterIds.has(userId)) {
       reporterIds.add(userId);
-      // The reporter can read this document, so it must not name the post's owner.
+      // The reporter can read this document, so it must not contain `ownerId`.
       transaction.create(firestore.doc(`reports/${userId}_${postId}`), {
         kind: 'globe-post',
         reporterId: userId,

@@ -26,7 +26,7 @@ describe('stripVideoMetadata', () => {
     expect((await stripVideoMetadata(TAGGED_VIDEO)).includes(text)).toBe(false);
   });
 
-  it('keeps the picture, the sound and the duration', async () => {
+  it('keeps the video track, the audio track and the duration', async () => {
     const video = openVideo(await stripVideoMetadata(TAGGED_VIDEO));
 
     expect((await video.getTracks()).map(track => track.type)).toEqual(['video', 'audio']);

@@ -1,12 +1,18 @@
 import { PHOTO_JPEG_QUALITY } from '@fernday/domain';
 
-/** Re-encodes `photo` upright. sharp writes no EXIF, XMP, IPTC or colour profile unless asked. */
+/**
+ * Applies the EXIF orientation of `photo` and re-encodes it. By default, sharp writes no EXIF, XMP,
+ * IPTC or ICC data.
+ */
 export async function stripPhotoMetadata(photo: Buffer): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   return sharp(photo).autoOrient().jpeg({ quality: PHOTO_JPEG_QUALITY }).toBuffer();
 }
 
-/** Copies the picture, rotation and sound of `video` into a new MP4, without re-encoding. */
+/**
+ * Copies the primary video and audio tracks of `video`, with their rotation, into a new MP4 without
+ * re-encoding.
+ */
 export async function stripVideoMetadata(video: Buffer): Promise<Buffer> {
   const { BufferSource, BufferTarget, Conversion, Input, MP4, Mp4OutputFormat, Output, QTFF } =
     await import('mediabunny');
@@ -20,7 +26,7 @@ export async function stripVideoMetadata(video: Buffer): Promise<Buffer> {
     copy: { mode: 'forced' },
     showWarnings: false,
   });
-  // Empty `tags` do not cover a track's own name and language.
+  // `tags: {}` removes the container's metadata, but not the `name` and `languageCode` of a track.
   for (const { metadata } of output.tracks) {
     delete metadata.name;
     delete metadata.languageCode;

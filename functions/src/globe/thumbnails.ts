@@ -3,7 +3,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 
 const THUMB_HASH_MAX_EDGE_PX = 100;
 
-/** Returns an upright JPEG without metadata. */
+/** Returns a JPEG thumbnail of `image`, with its EXIF orientation applied and no metadata. */
 export async function renderThumbnail(image: Buffer): Promise<Buffer> {
   const { default: sharp } = await import('sharp');
   return sharp(image)

@@ -66,8 +66,9 @@ function writeGlobeStatus(
 }
 
 /**
- * Publishes, updates or withdraws the post of `momentId` in one transaction, from the moment's
- * current state. Returns a request when the post stays withdrawn until its media is copied.
+ * Publishes, updates or withdraws the post of `momentId` in one transaction, from the stored
+ * moment. Resolves with a `CopyRequest` when the media must be copied before publishing, and
+ * otherwise with null.
  */
 export function writePost(
   { clock, firestore }: Pick<Dependencies, 'clock' | 'firestore'>,
@@ -95,7 +96,7 @@ export function writePost(
     const postOwner = {
       ...(storedOwner ?? createPostOwner(ownerId, moment.sealAt)),
       ...(invalidKey && { invalidKey }),
-      // A moment that is deleted and captured again further west outlasts its first post.
+      // `sealAt` changes when the moment is deleted and captured again in another time zone.
       expiresAt: moment.sealAt,
       isArchived: false,
     };

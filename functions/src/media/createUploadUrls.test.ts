@@ -69,13 +69,13 @@ describe('date', () => {
     await expect(createUploadUrl('ada', PHOTO_KEY)).resolves.toBeDefined();
   });
 
-  it('is refused after that', async () => {
+  it('is refused more than 48 hours after it ends at UTC-12', async () => {
     backend.clock.setTime('2027-03-08T12:01Z');
 
     await expectRefusal(createUploadUrl('ada', PHOTO_KEY), 'moment-too-late');
   });
 
-  it('is refused before it begins anywhere', () =>
+  it('is refused while it is in the future in every time zone', () =>
     expectRefusal(createUploadUrl('ada', 'moments/ada/2027-03-07/capture.jpg'), 'clock-incorrect'));
 
   it('is refused when it does not exist', () =>

@@ -19,7 +19,7 @@ import { type PendingUpload, scheduleSweeps } from './sweepMedia';
 const UPLOAD_URL_TTL_MS = 15 * MINUTE_MS;
 const UPLOAD_LIMIT: RateLimit = { name: 'uploads', maxCount: 300, windowMs: HOUR_MS };
 
-/** Applies to thumbnails and avatars, which other people's phones download unasked. */
+/** The size limit of thumbnails and avatars, which other users' clients download automatically. */
 const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;
 
 /** The bounds of firestore.rules for creating a moment, relative to the start of its date in UTC. */
@@ -28,17 +28,23 @@ const LATEST_COMMIT_OFFSET_MS = 36 * HOUR_MS + LATE_UPLOAD_WINDOW_MS;
 
 type UploadFile = CallableRequest<'createUploadUrls'>['files'][number];
 
-/** Returns the last time at which a moment for `localDate` can be committed, in any time zone. */
-function requireOpenDate(localDate: LocalDate, now: Date): number {
+/**
+ * Returns the last time at which a moment for `localDate` can be committed in any time zone. Throws
+ * when `now` is outside the upload window of `localDate`.
+ */
+function getCommitDeadline(localDate: LocalDate, now: Date): number {
   const dayStartMs = parseLocalDate(localDate).getTime();
   if (Number.isNaN(dayStartMs)) {
-    throw new AppError('invalid-request', `${localDate} is not a date`);
+    throw new AppError('invalid-request', `localDate ${localDate} is not a valid date`);
   }
   if (now.getTime() < dayStartMs + EARLIEST_COMMIT_OFFSET_MS) {
-    throw new AppError('clock-incorrect', `${localDate} has not begun in any time zone`);
+    throw new AppError(
+      'clock-incorrect',
+      `localDate ${localDate} is in the future in every time zone`,
+    );
   }
   if (now.getTime() > dayStartMs + LATEST_COMMIT_OFFSET_MS) {
-    throw new AppError('moment-too-late', `The upload window for ${localDate} has closed`);
+    throw new AppError('moment-too-late', `The upload window of localDate ${localDate} has ended`);
   }
   return dayStartMs + LATEST_COMMIT_OFFSET_MS;
 }
@@ -59,7 +65,7 @@ function authorizeUpload(
   if (!user) {
     throw new AppError('profile-required', `users/${userId} does not exist`);
   }
-  return { key, commitDeadline: requireOpenDate(parsedKey.localDate, now) };
+  return { key, commitDeadline: getCommitDeadline(parsedKey.localDate, now) };
 }
 
 export async function createUploadUrls(

@@ -9,7 +9,7 @@ async function getUrls(userId: string, keys: string[]): Promise<(string | null)[
   return (await backend.call('getMediaUrls', userId, { keys, ttlMs: MEDIA_URL_TTL_MS })).urls;
 }
 
-async function canRead(userId: string, key: string): Promise<boolean> {
+async function canReadMedia(userId: string, key: string): Promise<boolean> {
   const [url] = await getUrls(userId, [key]);
   return url !== null;
 }
@@ -33,10 +33,10 @@ describe('moment', () => {
   ] as const)('access of the %s with %s visibility is %s', async (userId, visibility, expected) => {
     const { mediaKey } = await createMoment(backend, { ownerId: 'owner', visibility });
 
-    expect(await canRead(userId, mediaKey)).toBe(expected);
+    expect(await canReadMedia(userId, mediaKey)).toBe(expected);
   });
 
-  it('answers each key of a batch in order', async () => {
+  it('returns the URLs in the order of keys', async () => {
     const { mediaKey, thumbKey } = await createMoment(backend, { ownerId: 'owner' });
 
     const urls = await getUrls('owner', [thumbKey, 'moments/owner/2020-01-01/a.jpg', mediaKey]);
@@ -49,7 +49,7 @@ describe('moment', () => {
     const { mediaKey } = await createMoment(backend, { ownerId: 'owner' });
     await createMoment(backend, { ownerId: 'owner', visibility: 'friends' });
 
-    expect(await canRead('friend', mediaKey)).toBe(false);
+    expect(await canReadMedia('friend', mediaKey)).toBe(false);
   });
 
   it('signs a URL that expires after 5 minutes', async () => {
@@ -68,11 +68,11 @@ describe('avatar', () => {
   it('is readable by any user while it is in use', async () => {
     await backend.firestore.doc('users/owner').update({ avatarKind: 'photo', avatarValue: key });
 
-    expect(await canRead('stranger', key)).toBe(true);
+    expect(await canReadMedia('stranger', key)).toBe(true);
   });
 
   it('is refused when it is not in use', async () => {
-    expect(await canRead('stranger', key)).toBe(false);
+    expect(await canReadMedia('stranger', key)).toBe(false);
   });
 });
 
@@ -86,19 +86,19 @@ describe('globe post', () => {
   });
 
   it('is readable by any user', async () => {
-    expect(await canRead('stranger', mediaKey)).toBe(true);
+    expect(await canReadMedia('stranger', mediaKey)).toBe(true);
   });
 
   it('is refused from expiresAt on, even when the expiry job is late', async () => {
     backend.clock.advanceTime(MINUTE_MS);
 
-    expect(await canRead('stranger', mediaKey)).toBe(false);
+    expect(await canReadMedia('stranger', mediaKey)).toBe(false);
   });
 
   it('is refused once it is withdrawn', async () => {
     await backend.firestore.doc('globePosts/post').delete();
 
-    expect(await canRead('stranger', mediaKey)).toBe(false);
+    expect(await canReadMedia('stranger', mediaKey)).toBe(false);
   });
 
   it('has a URL that expires with the post', async () => {

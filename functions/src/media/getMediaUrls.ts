@@ -10,7 +10,7 @@ import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
 import { readReferrers } from './mediaReferences';
 
-/** Signed URLs count their lifetime in whole seconds. */
+/** The expiry of a signed URL has a resolution of one second. */
 const MIN_URL_TTL_MS = SECOND_MS;
 
 /** Mirrors the read rule for moments in firestore.rules. */

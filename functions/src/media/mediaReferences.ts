@@ -34,7 +34,8 @@ export async function readReferrers(
   firestore: Firestore,
   keys: string[],
 ): Promise<Map<string, DocumentSnapshot>> {
-  const paths = new Set(keys.flatMap(key => parseMediaKey(key) ?? []).map(getReferrerPath));
+  const parsedKeys = keys.map(parseMediaKey).filter(parsedKey => parsedKey !== null);
+  const paths = new Set(parsedKeys.map(getReferrerPath));
   const refs = [...paths].map(path => firestore.doc(path));
   const snapshots = refs.length > 0 ? await firestore.getAll(...refs) : [];
   return new Map(

@@ -25,13 +25,13 @@ describe('an uncommitted moment upload', () => {
     expect(await sweepMediaAfter(3 * DAY_MS)).toEqual([key]);
   });
 
-  it('is removed after that, unlike the committed media of its date', async () => {
+  it('is removed after the commit deadline, unlike the committed media of its date', async () => {
     const { mediaKey, thumbKey } = await createMoment(backend, { ownerId: 'ada' });
 
     expect(await sweepMediaAfter(5 * DAY_MS)).toEqual([mediaKey, thumbKey]);
   });
 
-  it('leaves no sweep record behind', async () => {
+  it('has its mediaSweeps document deleted by the sweep', async () => {
     await sweepMediaAfter(5 * DAY_MS);
 
     expect(await readCollection(backend, 'mediaSweeps')).toEqual([]);
@@ -58,7 +58,7 @@ describe('a globe copy without a post', () => {
 
   beforeEach(() => createMedia(backend, key));
 
-  it('is kept while it may be about to be published', async () => {
+  it('is kept after an hour', async () => {
     expect(await sweepMediaAfter(HOUR_MS)).toEqual([key]);
   });
 

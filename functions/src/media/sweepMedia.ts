@@ -7,9 +7,9 @@ import { processDocuments } from '../core/paging';
 import type { Dependencies } from '../dependencies';
 import { removeUnreferencedObjects } from './mediaReferences';
 
-/** A newer object may be waiting for the write that will refer to it. */
+/** An unreferenced object below this age is kept, because its document may not be committed yet. */
 const MIN_ORPHAN_AGE_MS = DAY_MS;
-/** Leaves time for an upload that starts at its deadline to finish and reach the minimum age. */
+/** The delay from `commitDeadline` to the sweep. It allows an hour for an upload to complete. */
 const SWEEP_DELAY_MS = MIN_ORPHAN_AGE_MS + HOUR_MS;
 
 export interface PendingUpload {
@@ -44,12 +44,12 @@ async function removeOrphans(dependencies: Dependencies, prefix: string, now: Da
   }
 }
 
-/** Removes uploads that were abandoned or superseded, and globe copies that lost their post. */
+/** Removes the uploads and globe copies that no document refers to. */
 export async function sweepMedia(dependencies: Dependencies, now: Date): Promise<void> {
   const dueSweeps = dependencies.firestore.collection('mediaSweeps').where('dueAt', '<=', now);
   await processDocuments(dependencies.logger, dueSweeps, async sweep => {
     await removeOrphans(dependencies, sweep.get('prefix'), now);
-    // The precondition keeps a sweep that a new upload has just postponed.
+    // `lastUpdateTime` makes the delete fail when a new upload has changed `dueAt` since the read.
     await sweep.ref.delete({ lastUpdateTime: sweep.updateTime });
   });
   await removeOrphans(dependencies, 'globe/', now);

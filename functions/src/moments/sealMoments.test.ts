@@ -7,7 +7,7 @@ import { setUpTestBackend } from '../testing/testBackend';
 
 const backend = setUpTestBackend();
 
-async function readState(momentId: string): Promise<string | undefined> {
+async function readMomentState(momentId: string): Promise<string | undefined> {
   return (await readMoment(backend.firestore, momentId))?.state;
 }
 
@@ -22,15 +22,15 @@ describe('sealMoments', () => {
 
     await sealMomentsAt(sealAt);
 
-    expect(await readState(id)).toBe('sealed');
+    expect(await readMomentState(id)).toBe('sealed');
   });
 
-  it('leaves a draft before its sealAt', async () => {
+  it('does not seal a draft before its sealAt', async () => {
     const { id, sealAt } = await createMoment(backend, { ownerId: 'ada' });
 
     await sealMomentsAt(sealAt - 1);
 
-    expect(await readState(id)).toBe('draft');
+    expect(await readMomentState(id)).toBe('draft');
   });
 
   it('advances updatedAt, so that phones download the change', async () => {
@@ -62,14 +62,14 @@ describe('sealMoments', () => {
     });
 
     it('seals the other drafts', async () => {
-      expect(await readState('ada_2027-03-05')).toBe('draft');
-      expect(await readState('ben_2027-03-05')).toBe('sealed');
+      expect(await readMomentState('ada_2027-03-05')).toBe('draft');
+      expect(await readMomentState('ben_2027-03-05')).toBe('sealed');
     });
 
     it('seals that draft on the next run', async () => {
       await backend.runJob('sealMoments');
 
-      expect(await readState('ada_2027-03-05')).toBe('sealed');
+      expect(await readMomentState('ada_2027-03-05')).toBe('sealed');
     });
   });
 });
@@ -79,12 +79,12 @@ describe('sealLateMoment', () => {
 
   beforeEach(() => createUser(backend, 'ada'));
 
-  it('seals a moment that arrives after its day', async () => {
+  it('seals a moment that is created after its sealAt', async () => {
     const { id } = await createMoment(backend, lateDraft);
 
     await backend.runTriggers();
 
-    expect(await readState(id)).toBe('sealed');
+    expect(await readMomentState(id)).toBe('sealed');
   });
 
   it('seals a video that was started at 23:59:58 on 31 December under that date', async () => {
@@ -94,15 +94,15 @@ describe('sealLateMoment', () => {
 
     await backend.runTriggers();
 
-    expect(await readState('ada_2026-12-31')).toBe('sealed');
+    expect(await readMomentState('ada_2026-12-31')).toBe('sealed');
   });
 
-  it("leaves today's moment a draft", async () => {
+  it('does not seal a moment that is created before its sealAt', async () => {
     const { id } = await createMoment(backend, { ownerId: 'ada' });
 
     await backend.runTriggers();
 
-    expect(await readState(id)).toBe('draft');
+    expect(await readMomentState(id)).toBe('draft');
   });
 
   it('does not recreate a moment that was deleted before the event arrived', async () => {
@@ -112,6 +112,6 @@ describe('sealLateMoment', () => {
 
     await backend.deliverChanges(changes);
 
-    expect(await readState(id)).toBeUndefined();
+    expect(await readMomentState(id)).toBeUndefined();
   });
 });

@@ -42,7 +42,7 @@ async function sealBatch(
     refs.forEach(ref => batch.update(ref, SEALED_FIELDS));
     await batch.commit();
   } catch {
-    // One bad document fails its whole batch, so each is tried alone.
+    // One failed write rejects the whole batch, so each of `refs` is retried separately.
     await Promise.all(
       refs.map(ref =>
         ref.update(SEALED_FIELDS).catch(error => logger.error(`Failed to seal ${ref.path}`, error)),
@@ -69,7 +69,10 @@ function isDueDraft(snapshot: DocumentSnapshot, now: Date): boolean {
   return snapshot.get('state') === 'draft' && snapshot.get('sealAt').toDate() <= now;
 }
 
-/** Seals a moment that a phone uploaded after its day ended, without waiting for the next job. */
+/**
+ * Seals a moment that was created after its `sealAt`, without waiting for the next `sealMoments`
+ * run.
+ */
 export async function sealLateMoment(
   { clock, firestore }: Dependencies,
   { before, after }: DocumentChange,

@@ -31,8 +31,8 @@ it.each([
   ['MEDIA_STORE_ENDPOINT', 'http://storage.example.test', 'must be an https:// URL without a path'],
   ['MEDIA_STORE_ENDPOINT', 'https://example.test/media', 'must be an https:// URL without a path'],
   ['SMTP_URL', 'mail.example.test', 'must be an smtp:// or smtps:// URL'],
-])('reports %s = "%s" without revealing the value', (name, value, problem) => {
+])('reports %s = "%s" without revealing the value', (name, value, expectedMessage) => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: value })).toThrow(
-    new Error(`Invalid configuration: ${name} ${problem}. See docs/deployment.md.`),
+    new Error(`Invalid configuration: ${name} ${expectedMessage}. See docs/deployment.md.`),
   );
 });

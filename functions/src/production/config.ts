@@ -33,8 +33,10 @@ export type Config = z.infer<typeof configSchema>;
 export function parseConfig(environment: Record<string, string | undefined>): Config {
   const result = configSchema.safeParse(environment);
   if (!result.success) {
-    const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
-    throw new Error(`Invalid configuration: ${problems.join('; ')}. See docs/deployment.md.`);
+    const issueMessages = result.error.issues.map(
+      ({ path, message }) => `${path.join('.')} ${message}`,
+    );
+    throw new Error(`Invalid configuration: ${issueMessages.join('; ')}. See docs/deployment.md.`);
   }
   return result.data;
 }

@@ -1,7 +1,7 @@
 import type { Dependencies } from '../dependencies';
 import type { PushPayload } from './pushSender';
 
-/** Bounds the cost of one notification, because a client can register any number of tokens. */
+/** Limits the sends for one notification, because a client can register any number of tokens. */
 const MAX_DEVICE_COUNT = 10;
 
 /** Sends `payload` to the most recently registered devices of `userId`. Logs failures; never rejects. */

@@ -8,7 +8,10 @@ import {
 
 type ReminderSettings = Pick<User, 'reminderTime' | 'timeZone'>;
 
-/** Returns the first reminder after `now`, or null when reminders are off or the zone is unknown. */
+/**
+ * Returns the first reminder time after `now`, or null when `reminderTime` is null or `timeZone` is
+ * invalid.
+ */
 export function getNextReminderTime(
   { reminderTime, timeZone }: ReminderSettings,
   now: Date,

@@ -63,7 +63,7 @@ it('sends nothing when reminders were turned off and the trigger is late', async
   expect(await sendRemindersAt(DUE_TIME_MS)).toEqual([]);
 });
 
-it('continues past a malformed user', async () => {
+it('processes the other users when one document is malformed', async () => {
   await backend.firestore.doc('users/broken').set({ nextReminderAt: new Date(0) });
 
   expect(await sendRemindersAt(DUE_TIME_MS)).toHaveLength(1);

@@ -14,7 +14,7 @@ async function sendReminder(
 ): Promise<void> {
   const user = userSchema.parse(snapshot.data());
   const dueTime: Date = snapshot.get('nextReminderAt').toDate();
-  // The precondition lets only one of two overlapping runs continue.
+  // `lastUpdateTime` makes the update fail in the second of two concurrent runs.
   await snapshot.ref.update(
     { nextReminderAt: getNextReminderTime(user, now) },
     { lastUpdateTime: snapshot.updateTime },
@@ -36,7 +36,10 @@ async function sendReminder(
   }
 }
 
-/** Reminds the users who are due and have no moment today. It reads no other user. */
+/**
+ * Sends a reminder to each user whose `nextReminderAt` is at or before `now` and who has no moment
+ * for their current date.
+ */
 export function sendReminders(dependencies: Dependencies, now: Date): Promise<void> {
   const dueUsers = dependencies.firestore.collection('users').where('nextReminderAt', '<=', now);
   return processDocuments(dependencies.logger, dueUsers, snapshot =>

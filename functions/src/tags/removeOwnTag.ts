@@ -5,7 +5,10 @@ import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 
-/** Also succeeds without a tag to remove, so the reply does not reveal whether a moment exists. */
+/**
+ * Removes the caller's tag from `momentId`. It also succeeds when the tag or the moment does not
+ * exist, so the response reveals neither.
+ */
 export function removeOwnTag(
   { firestore }: Dependencies,
   { momentId }: CallableRequest<'removeOwnTag'>,

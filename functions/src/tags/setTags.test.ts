@@ -42,7 +42,7 @@ it('refuses tags on a private moment', async () => {
   await expectRefusal(setTags(moment, ['ben']), 'tags-on-private-moment');
 });
 
-it('cannot reach another user’s moment', async () => {
+it('cannot change another user’s moment', async () => {
   const moment = await createSharedMoment();
 
   await expectRefusal(setTags(moment, ['ada'], 'ben'), 'not-found');

@@ -18,13 +18,16 @@ import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 
-/** The phone sends tags after the moment, so midnight can fall between the two calls. */
+/** The client calls `setTags` after creating the moment, so `sealAt` can pass between the two. */
 const LATE_ARRIVAL_MARGIN_MS = 5 * MINUTE_MS;
 
 const taggableMomentSchema = momentSchema.extend({ hasBeenTagged: z.boolean().default(false) });
 type TaggableMoment = z.infer<typeof taggableMomentSchema>;
 
-/** A moment that was sealed on arrival still accepts, once, the tags that were queued with it. */
+/**
+ * Returns whether a sealed `moment` still accepts one `setTags` call: it was created near or after
+ * `sealAt`, so its tags can still be in the client's queue.
+ */
 function isAwaitingFirstTags(moment: TaggableMoment, now: Date): boolean {
   return (
     !moment.hasBeenTagged &&
@@ -62,7 +65,8 @@ export function setTags(
     if (isDeepStrictEqual(taggedUserIds, moment.taggedUserIds)) {
       return { taggedUserIds };
     }
-    // Clearing is always allowed: a change to private and back has the same effect.
+    // An empty `taggedUserIds` is always allowed, because setting `visibility` to `private` also
+    // clears the tags.
     if (taggedUserIds.length > 0) {
       assertCanTag(moment, clock.now());
     }

@@ -12,7 +12,10 @@ export async function readTagDocuments(
   return (await transaction.get(tagQuery)).docs;
 }
 
-/** Makes a moment's tag documents, `snapshots`, match its `taggedUserIds`. */
+/**
+ * Creates and deletes tag documents so that `snapshots`, the existing ones of `momentId`, match
+ * `taggedUserIds`.
+ */
 export function reconcileTagDocuments(
   { clock, firestore }: Dependencies,
   transaction: Transaction,

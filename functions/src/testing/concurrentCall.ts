@@ -3,9 +3,9 @@ import { Query } from 'firebase-admin/firestore';
 import type { Dependencies } from '../dependencies';
 
 /**
- * Makes the next transaction lose a race: `runCall` completes just before it starts. The test fails
- * if that transaction reads without a lock. A real race has no fixed winner, and the emulator takes
- * from 3 to 40 s to resolve its deadlock.
+ * Simulates a concurrent call: `runCall` completes immediately before the next transaction starts.
+ * The test fails if that transaction makes a non-transactional read. Real concurrent transactions
+ * commit in no fixed order, and the emulator takes 3 to 40 s to resolve their deadlock.
  */
 export function injectConcurrentCall(
   { firestore }: Dependencies,

@@ -38,7 +38,7 @@ export async function createUser(
   ]);
 }
 
-/** Stores an object whose content is its own key. */
+/** Stores an object at `key` whose content is the string `key`. */
 export function createMedia({ mediaStore }: Dependencies, key: string): Promise<void> {
   return mediaStore.put(key, Buffer.from(key), getMediaContentType(key));
 }

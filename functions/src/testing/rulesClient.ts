@@ -21,7 +21,7 @@ import { getEmulatorUrl } from './emulatorProject';
 
 /** Uses the lite SDK, whose requests are independent: it has no cache, stream or retry. */
 export function createRulesClient(projectId: string, mockUserToken?: 'owner' | { sub: string }) {
-  // The SDK logs every denied request, which tests cause on purpose.
+  // The SDK logs every denied request, including those that a test expects.
   setLogLevel('silent');
   const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));
   const { hostname, port } = getEmulatorUrl('FIRESTORE_EMULATOR_HOST');

@@ -33,8 +33,8 @@ export async function restoreBackup(backend: TestBackend, backup: Backup): Promi
 }
 
 /**
- * Replaces a slow `beforeEach`: `createData` runs once, and each test starts with a copy of its
- * documents, media and auth users, and with no pending trigger events.
+ * Runs `createData` once, and restores its documents, media and auth users before each test, with
+ * no pending trigger events. This is faster than running it in `beforeEach`.
  */
 export function setUpSharedFixture(backend: TestBackend, createData: () => Promise<void>): void {
   let backup: Backup;

@@ -34,14 +34,14 @@ function createCallableServer(backend: TestBackend): Server {
 /** Connects the app's Firebase SDK to `backend`, through the real rules and callables. */
 export function setUpTestClients(backend: TestBackend) {
   const server = createCallableServer(backend);
-  // The SDK logs every denied write, which tests cause on purpose.
+  // The SDK logs every denied write, including those that a test expects.
   setLogLevel('silent');
 
   beforeAll(async () => {
     await backend.loadRules(readRules());
     await once(server.listen(0, '127.0.0.1'), 'listening');
   });
-  // Rules compare with the real time.
+  // The rules use `request.time`, which is the system time.
   beforeEach(() => backend.clock.setTime(new Date()));
   afterAll(async () => {
     server.close().closeAllConnections();

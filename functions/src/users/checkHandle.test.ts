@@ -22,5 +22,5 @@ it("reports the caller's own handle as available", async () => {
   expect(await isHandleAvailable('ada', 'ada')).toBe(true);
 });
 
-it('names what is wrong with an invalid handle', () =>
+it('refuses an invalid handle with handle-invalid', () =>
   expectRefusal(isHandleAvailable('sam', 'sam/lee'), 'handle-invalid'));

@@ -4,7 +4,7 @@ import type { SignedInCaller } from '../core/callers';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 
-/** Enough to check a handle on every keystroke, and too little to enumerate handles. */
+/** `maxCount` allows a check on every keystroke, but not the enumeration of handles. */
 export const HANDLE_LOOKUP_LIMIT: RateLimit = {
   name: 'handle-checks',
   maxCount: 200,

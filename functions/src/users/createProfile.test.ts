@@ -53,7 +53,7 @@ describe('handle', () => {
     await expectRefusal(createProfile('ada'), 'handle-taken');
   });
 
-  it('goes to one of two concurrent callers', async () => {
+  it('is assigned to one of two concurrent callers', async () => {
     injectConcurrentCall(backend, () => createProfile('sam'));
 
     await expectRefusal(createProfile('ada'), 'handle-taken');

@@ -43,7 +43,7 @@ describe('profile', () => {
     expect(await readDocument(backend, 'profiles/ada')).toMatchObject({ displayName: 'Latest' });
   });
 
-  it('does not outlive the user, even when an update arrives late', async () => {
+  it('is deleted when an update event is delivered after the user’s deletion', async () => {
     const changes = await updateUser({ displayName: 'Ada L' });
     await backend.firestore.doc('users/ada').delete();
 
@@ -60,7 +60,7 @@ describe('nextReminderAt', () => {
     [{ timeZone: 'America/New_York' }, '2027-03-06T01:00:00.000Z'],
     [{ reminderTime: null }, undefined],
     [{ timeZone: 'Mars/Olympus' }, undefined],
-  ])('follows %j', async (fields, expectedTime) => {
+  ])('is recomputed after the update %j', async (fields, expectedTime) => {
     await updateUser(fields);
 
     expect(await readNextReminderTime()).toBe(expectedTime);

@@ -8,7 +8,7 @@ import { getNextReminderTime, isReminderTime } from '../reminders/reminderSchedu
 
 const SOURCE_FIELD_NAMES = [...Object.keys(profileSchema.shape), 'reminderTime', 'timeZone'];
 
-/** Writes the public profile and `nextReminderAt` of the current user, and returns that user. */
+/** Writes `profiles/{userId}` and `nextReminderAt` from the stored user, and returns that user. */
 function writeDerivedData(
   { clock, firestore }: Dependencies,
   userId: string,
@@ -24,7 +24,8 @@ function writeDerivedData(
     }
     transaction.set(profileRef, profileSchema.parse(user));
 
-    // A time that still matches is kept, so that a reminder that is due but unsent is not skipped.
+    // A `nextReminderAt` that matches the settings is kept, so that a due but unsent reminder is
+    // not skipped.
     const scheduledTime: Date | undefined = snapshot.get('nextReminderAt')?.toDate();
     if (!scheduledTime || !isReminderTime(user, scheduledTime)) {
       transaction.update(userRef, { nextReminderAt: getNextReminderTime(user, clock.now()) });
@@ -33,7 +34,7 @@ function writeDerivedData(
   });
 }
 
-/** Keeps what is derived from `users/{userId}` up to date, and removes a superseded avatar photo. */
+/** Updates the data that is derived from `users/{userId}`, and removes a replaced avatar photo. */
 export async function syncUser(dependencies: Dependencies, change: DocumentChange): Promise<void> {
   if (!hasFieldChanged(change, SOURCE_FIELD_NAMES)) {
     return;

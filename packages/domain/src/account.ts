@@ -5,7 +5,9 @@ import { DAY_MS, MINUTE_MS } from './durations';
 
 export const EXPORT_TTL_MS = DAY_MS;
 
-/** Covers two runs of the export function. A job that is still queued after this long has died. */
+/**
+ * The time after which a queued job counts as failed. It allows two runs of the export function.
+ */
 export const EXPORT_TIMEOUT_MS = 20 * MINUTE_MS;
 
 export const DELETE_CONFIRMATION = 'DELETE';
@@ -36,7 +38,10 @@ export type ExportJob = z.infer<typeof exportJobSchema>;
 
 type ExportState = ReadyExportJob | { status: 'none' | 'queued' | 'failed' | 'expired' };
 
-/** Returns the state in force at `now`. A timeout and an expiry need no write to take effect. */
+/**
+ * Returns the state of `job` at `now`. A timeout and an expiry are computed from `createdAt` and
+ * `expiresAt`, without a write.
+ */
 export function getExportState(job: ExportJob | null, now: Date): ExportState {
   if (job === null) {
     return { status: 'none' };

@@ -21,7 +21,7 @@ describe('getLocalDate', () => {
     ['2027-01-17T10:30:00Z', 'Pacific/Pago_Pago', '2027-01-16'],
     ['2027-01-17T10:30:00Z', 'Pacific/Kiritimati', '2027-01-18'],
     ['2027-01-17T18:15:00Z', 'Asia/Kathmandu', '2027-01-18'],
-  ])('places %s in %s on %s', (instant, timeZone, expectedDate) => {
+  ])('converts %s in %s to %s', (instant, timeZone, expectedDate) => {
     expect(getLocalDate(new Date(instant), timeZone)).toBe(expectedDate);
   });
 
@@ -96,7 +96,7 @@ describe('getOnThisDayDates', () => {
     });
   });
 
-  it('gives the last day of a short month the dates that it lacks', () => {
+  it('returns 28 to 31 January for 28 February', () => {
     expect(getOnThisDayDates('2027-02-28').monthAgoDates).toEqual(listDates('2027-01-28', 4));
   });
 

@@ -106,8 +106,8 @@ export interface OnThisDayDates {
 }
 
 /**
- * Returns the dates whose one-month and one-year anniversaries fall on `localDate`. The last day of
- * a short month takes the anniversaries that it lacks, so every date is returned exactly once.
+ * Returns the dates whose one-month and one-year anniversaries fall on `localDate`. An anniversary
+ * on a day that its month lacks is clamped to that month's last day, so every date has exactly one.
  */
 export function getOnThisDayDates(localDate: LocalDate): OnThisDayDates {
   return {

@@ -23,7 +23,7 @@ const ERROR_REASONS = [
   ...USER_ERROR_REASONS,
 ] as const;
 
-/** Why an operation failed. A schema's issue message is also a reason when users can cause it. */
+/** The cause of a failure. A schema uses a reason as its issue message for errors in user input. */
 export type ErrorReason = (typeof ERROR_REASONS)[number];
 
 /** An expected failure. `reason` selects the user's text; `message` is for logs. */

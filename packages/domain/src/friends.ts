@@ -8,7 +8,7 @@ import { handleSchema, type Profile } from './user';
 
 export const MAX_FRIEND_COUNT = 25;
 export const ACTIVITY_PAGE_SIZE = 20;
-/** The newest moment and six rows of three. */
+/** One page of a friend's story: the newest moment, then six grid rows of three. */
 export const STORY_PAGE_SIZE = 19;
 
 /** Crockford's Base32, which leaves out the letters that are misread as digits. */
@@ -32,7 +32,9 @@ export const friendshipSchema = z.object({
 });
 export type Friendship = z.infer<typeof friendshipSchema>;
 
-/** Parses `activity/{id}` together with its id: what `actorId` did, in the feed of `userId`. */
+/**
+ * Parses `activity/{id}` with its `id`. It records an action of `actorId` in the feed of `userId`.
+ */
 export const activitySchema = z.object({
   id: z.string(),
   userId: z.string(),
@@ -56,12 +58,14 @@ export interface Person {
   profile: Profile;
 }
 
-/** Two users have one id in either order, so duplicate and crossed requests meet in one document. */
+/**
+ * Returns the same id for either argument order, so two users have at most one friendship document.
+ */
 export function getFriendshipId(userId: string, otherUserId: string): string {
   return [userId, otherUserId].sort().join('_');
 }
 
-/** Accepts a typed code, an invite link, or a whole message that contains the link. */
+/** `input` is an invite code, an invite link, or a message that contains the link. */
 function normalizeInviteCode(input: string): string {
   const text = normalizeIdentifier(input);
   const code = /invite\/([a-z0-9-]+)/.exec(text)?.[1] ?? text;
@@ -117,7 +121,7 @@ export interface FriendResponses {
   revokeInvites: void;
   findInviter: Person;
   acceptInvite: void;
-  /** The tags now in force, without users who are no longer friends or who removed their tag. */
+  /** The stored tags. They exclude users who are not friends or who are in `untaggedUserIds`. */
   setTags: { taggedUserIds: string[] };
   removeOwnTag: void;
 }

@@ -21,7 +21,7 @@ export const GLOBE_REPORT_REASONS = [
 ] as const;
 export type GlobeReportReason = (typeof GLOBE_REPORT_REASONS)[number];
 
-/** Parses `globePosts/{postId}`. Every user can read it, so no field may lead to its owner. */
+/** Parses `globePosts/{postId}`. Every user can read it, so no field may identify its owner. */
 export const globePostSchema = z.object({
   lat: z.number(),
   lon: z.number(),
@@ -29,12 +29,17 @@ export const globePostSchema = z.object({
   mediaKey: z.string(),
   thumbKey: z.string(),
   thumbHash: z.base64(),
-  /** A mood that a newer version adds must not break the globe on older phones. */
+  /**
+   * An unknown value parses as null, so that a mood from a newer release does not hide the post.
+   */
   mood: z.enum(MOODS).nullable().catch(null),
   weather: weatherSchema.omit({ fetchedAt: true }).nullable(),
   expiresAt: timestampSchema,
   geohashPrefixes: z.array(z.string()),
-  /** A random sort key. Ordered by `expiresAt`, a limited query would show one band of time zones. */
+  /**
+   * A random sort key. A limited query ordered by `expiresAt` would return posts from only a few
+   * adjacent time zones.
+   */
   samplingKey: z.number(),
 });
 export type GlobePost = z.infer<typeof globePostSchema> & { id: string };

@@ -28,7 +28,7 @@ export function parseMomentId(momentId: string): { ownerId: string; localDate: s
 
 export const REMINDER_ID_PREFIX = 'reminder-';
 
-/** The phone and the server use the same id, so a day shows one reminder. Ids sort in date order. */
+/** Local and server reminders share this id, so one replaces the other. Ids sort by `localDate`. */
 export function getReminderId(localDate: string): string {
   return `${REMINDER_ID_PREFIX}${localDate}`;
 }

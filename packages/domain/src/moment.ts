@@ -19,7 +19,7 @@ export type Visibility = (typeof VISIBILITIES)[number];
 export const mediaTypeSchema = z.enum(['photo', 'video']);
 export type MediaType = z.infer<typeof mediaTypeSchema>;
 
-/** The server's report to the owner on a moment shared to the globe. */
+/** The publication status that the server writes to a moment with `globe` visibility. */
 const globeStatusSchema = z.enum(['published', 'invalid-media', 'removed', 'banned']);
 export type GlobeStatus = z.infer<typeof globeStatusSchema>;
 
@@ -45,7 +45,10 @@ export const momentSchema = z.object({
   weather: weatherSchema.nullable(),
   place: placeSchema.nullable(),
   visibility: z.enum(VISIBILITIES),
-  /** When the owner last chose `visibility`. Stops another phone's older choice from widening it. */
+  /**
+   * When the owner last chose `visibility`. A client does not apply a wider visibility that was
+   * chosen before this time.
+   */
   visibilityChosenAt: timestampSchema.optional(),
   state: z.enum(['draft', 'sealed']),
   taggedUserIds: z.array(z.string()),
@@ -72,7 +75,7 @@ export function isSealed(moment: Pick<Moment, 'state' | 'sealAt'>, now: Date): b
   return moment.state === 'sealed' || now.getTime() >= moment.sealAt;
 }
 
-/** Returns the visibility in force at `now`: globe becomes friends when the moment seals. */
+/** Returns the visibility of `moment` at `now`: `globe` becomes `friends` once it is sealed. */
 export function getEffectiveVisibility(
   moment: Pick<Moment, 'state' | 'sealAt' | 'visibility'>,
   now: Date,

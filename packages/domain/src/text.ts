@@ -2,7 +2,7 @@ import { countGraphemes } from 'unicode-segmenter/grapheme';
 
 export { countGraphemes };
 
-/** Firestore rules cannot count graphemes, so they cap text at this many UTF-16 units for each. */
+/** firestore.rules cannot count graphemes, so it allows this many UTF-16 units for each one. */
 const MAX_UTF16_UNITS_PER_GRAPHEME = 15;
 
 export function isWithinTextLimit(text: string, maxGraphemeCount: number): boolean {

@@ -21,7 +21,7 @@ export const AVATAR_CHARACTERS = [
 ] as const;
 export type AvatarCharacter = (typeof AVATAR_CHARACTERS)[number];
 
-/** Globe is chosen for one moment at a time and is never a default. */
+/** Excludes `globe`, which the user must choose separately for each moment. */
 export const DEFAULT_VISIBILITIES = ['private', 'friends'] as const;
 
 export const displayNameSchema = z

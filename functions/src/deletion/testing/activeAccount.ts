@@ -7,7 +7,10 @@ import { createDeviceToken, createMedia, createMoment, createUser } from '../../
 import { listMediaKeys, readAllDocuments, readDocument } from '../../testing/inspection';
 import type { TestBackend } from '../../testing/testBackend';
 
-/** Also the account's handle, name, e-mail address and note, so one search finds any of them. */
+/**
+ * The account's handle, display name, e-mail address and note also contain this id, so one
+ * substring search finds all of them.
+ */
 export const USER_ID = 'zelda';
 
 const LOCAL_DATE = '2027-03-05';
@@ -28,7 +31,10 @@ export async function createGlobePost(backend: TestBackend, ownerId: string): Pr
   return (await readDocument(backend, `globePostOwners/${moment.id}`))?.postId;
 }
 
-/** Creates friends ben and cleo, a globe post of ben's that tags cleo, and dev, eli and fay. */
+/**
+ * Creates the users ben, cleo, dev, eli and fay. ben and cleo are friends, and ben has a globe
+ * moment that tags cleo.
+ */
 export async function createOtherAccounts(backend: TestBackend): Promise<void> {
   storePushMessages(backend);
   await createUsers(backend, 'ben', 'cleo', 'dev', 'eli', 'fay');
@@ -86,8 +92,11 @@ export async function createActiveAccount(backend: TestBackend): Promise<string>
   return postId;
 }
 
-/** Returns the path of every document, media object and auth user that contains one of `terms`. */
-export async function findTraces(backend: TestBackend, terms: string[]): Promise<string[]> {
+/** Returns the path of every document, media object and auth user that contains one of `searchTerms`. */
+export async function findMatchingPaths(
+  backend: TestBackend,
+  searchTerms: string[],
+): Promise<string[]> {
   const { users } = await backend.auth.listUsers();
   const records = [
     ...Object.entries(await readAllDocuments(backend)),
@@ -95,6 +104,6 @@ export async function findTraces(backend: TestBackend, terms: string[]): Promise
     ...users.map(user => [`auth/${user.uid}`, user.email]),
   ];
   return records
-    .filter(record => terms.some(term => JSON.stringify(record).includes(term)))
+    .filter(record => searchTerms.some(term => JSON.stringify(record).includes(term)))
     .map(([path]) => String(path));
 }

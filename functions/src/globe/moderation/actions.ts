@@ -4,14 +4,14 @@ import { writePost } from '../writePost';
 
 export type ModerationDependencies = Pick<Dependencies, 'clock' | 'firestore' | 'mediaStore'>;
 
-/** Withdraws a post for the rest of its owner's day. */
+/** Withdraws the post `postId`. Its owner cannot publish again for the same local date. */
 export async function removePost(
   dependencies: ModerationDependencies,
   postId: string,
 ): Promise<void> {
   const [postOwner] = (await queryPostOwners(dependencies.firestore, 'postId', postId).get()).docs;
   if (!postOwner) {
-    throw new Error(`No post has the id "${postId}"`);
+    throw new Error(`postId "${postId}" does not exist`);
   }
   await postOwner.ref.update({ isRemoved: true });
   await writePost(dependencies, postOwner.id);
@@ -24,7 +24,7 @@ async function setGlobeBan(
 ): Promise<void> {
   const userRef = firestore.collection('users').doc(userId);
   if (!(await userRef.get()).exists) {
-    throw new Error(`No user has the id "${userId}"`);
+    throw new Error(`userId "${userId}" does not exist`);
   }
   await userRef.update({ isGlobeBanned });
 }
@@ -36,7 +36,7 @@ export async function banUser(dependencies: ModerationDependencies, userId: stri
   await Promise.all(postOwners.docs.map(postOwner => writePost(dependencies, postOwner.id)));
 }
 
-/** Applies from the user's next share; it publishes nothing by itself. */
+/** Clears `isGlobeBanned` of `userId`. It does not republish the posts that the ban withdrew. */
 export function unbanUser(dependencies: ModerationDependencies, userId: string): Promise<void> {
   return setGlobeBan(dependencies, userId, false);
 }

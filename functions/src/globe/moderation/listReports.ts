@@ -54,7 +54,7 @@ async function summarizePost(
   };
 }
 
-/** Summarizes each reported post or person once, the most reported first. */
+/** Returns one summary for each key of `reportsBySubjectId`, by descending report count. */
 function summarizeSubjects<Summary>(
   reportsBySubjectId: Record<string, Report[]>,
   summarizeSubject: (subjectId: string) => Promise<Summary>,

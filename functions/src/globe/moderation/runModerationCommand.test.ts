@@ -82,7 +82,7 @@ it('withdraws the live post of a banned account', async () => {
   expect(await backend.listPosts()).toEqual([]);
 });
 
-it('refuses a banned account’s next share and tells the owner', async () => {
+it('refuses a banned account’s next share with globeStatus banned', async () => {
   await runCommand('ban', OWNER_ID);
 
   const moment = await backend.createGlobeMoment();
@@ -107,8 +107,8 @@ it.each([
   [['ban'], 'Expected one of'],
   [['ban', 'sven', 'tara'], 'Expected one of'],
   [['erase', 'sven'], 'Expected one of'],
-  [['ban', 'nobody'], 'No user has the id "nobody"'],
-  [['remove', 'nothing'], 'No post has the id "nothing"'],
+  [['ban', 'nobody'], 'userId "nobody" does not exist'],
+  [['remove', 'nothing'], 'postId "nothing" does not exist'],
 ])('exits with 1 for the arguments %j', async (args, expectedText) => {
   expect(await runCommand(...args)).toEqual({
     exitCode: 1,

@@ -64,7 +64,8 @@ export async function uploadStream(
   content: Readable,
   contentType: string,
 ): Promise<{ byteCount: number }> {
-  // An error before reading starts would otherwise be uncaught. Reading rethrows it.
+  // Without a listener, an error that `content` emits before it is read is an uncaught exception.
+  // `readParts` throws the same error.
   content.on('error', () => {});
 
   const initiation = await client.send({

@@ -3,7 +3,7 @@ import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import type { ZodType } from 'zod';
 
-/** Applies to responses with status 429 or 5xx. */
+/** The number of retries after a response with status 429 or 5xx. */
 const RETRY_COUNT = 3;
 
 export interface S3Config {

@@ -40,7 +40,7 @@ async function* listPages(
   }
 }
 
-/** A media store on any server that speaks the S3 protocol with path-style URLs. */
+/** A media store on any server that implements the S3 protocol with path-style URLs. */
 export function createS3MediaStore(config: S3Config): MediaStore {
   const client = createS3Client(config);
 

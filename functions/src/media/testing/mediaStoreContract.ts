@@ -17,7 +17,7 @@ async function sendUpload({ url, headers }: SignedUpload, body = CONTENT): Promi
 }
 
 /** Runs `sign` with the system time set an hour back, which yields an expired signature. */
-async function signInThePast<Result>(sign: () => Promise<Result>): Promise<Result> {
+async function createExpiredSignature<Result>(sign: () => Promise<Result>): Promise<Result> {
   jest.useFakeTimers({ now: Date.now() - HOUR_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
   try {
     return await sign();
@@ -163,7 +163,7 @@ export function testMediaStoreContract(store: MediaStore): void {
     });
 
     it('expires', async () => {
-      const upload = await signInThePast(() => store.createUploadUrl(key, CONSTRAINTS));
+      const upload = await createExpiredSignature(() => store.createUploadUrl(key, CONSTRAINTS));
 
       expect(await sendUpload(upload)).toBe(403);
     });
@@ -207,7 +207,7 @@ export function testMediaStoreContract(store: MediaStore): void {
     });
 
     it('expires', async () => {
-      const url = await signInThePast(() => store.getUrl(key, MINUTE_MS));
+      const url = await createExpiredSignature(() => store.getUrl(key, MINUTE_MS));
 
       expect((await fetch(url)).status).toBe(403);
     });
