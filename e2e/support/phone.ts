@@ -4,6 +4,7 @@ import type { DeviceSettings } from '../../dev/preview/phone/deviceSettings';
 import { LAUNCH_URL_PARAMETER } from '../../dev/preview/phone/phoneController';
 import type { Traffic } from '../../dev/preview/phone/trafficMeter';
 import type { Account } from '../../dev/seed/accounts';
+import { USER_ID_FORMAT } from '@/lib/session/activeUserId';
 import { serializeRecord } from '../../src/lib/storage/storedRecord';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
 import type { Accent } from '../../src/theme/palettes';
@@ -103,7 +104,7 @@ export function createPhone(page: Page): Phone {
 
     async setAccent(accent) {
       await page.evaluate(entries => window.phone.services.storage.setMany(entries), {
-        preferences: serializeRecord({ accent }),
+        preferences: serializeRecord(USER_ID_FORMAT, { accent }),
       });
       await waitForNetworkIdle();
       await this.restart();

@@ -31,6 +31,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   getExportUrl: {},
   getMediaUrls: { keys: [MEDIA_KEY], ttlMs: 1_000 },
   getOrCreateInvite: {},
+  getServerTime: {},
   removeFriend: FRIEND,
   removeMedia: { keys: [MEDIA_KEY] },
   removeOwnTag: { momentId: 'ben_2027-03-05' },

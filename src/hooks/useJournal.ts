@@ -1,16 +1,17 @@
 import { getMonthKey, type LocalDate, type MonthKey } from '@fernday/domain';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { Journal, JournalEntry, JournalSummary } from '@/lib/journal/journalTypes';
+import { selectEntry } from '@/lib/journal/journalStore';
+import type { JournalEntry, JournalState, JournalSummary } from '@/lib/journal/journalTypes';
 
 import { useServices } from './useServices';
 import { useSession } from './useSession';
 
 /** Re-renders when the selected value changes. `selectValue` must return a stable reference. */
-export function useJournalValue<Value>(selectValue: (journal: Journal) => Value): Value {
-  const { journal } = useSession();
-  return useSyncExternalStore(journal.subscribe, () => selectValue(journal));
+export function useJournalValue<Value>(selectValue: (state: JournalState) => Value): Value {
+  return useStore(useSession().journal.store, selectValue);
 }
 
 function useMonthLoading(monthKeys: readonly MonthKey[]): void {
@@ -24,13 +25,13 @@ function useMonthLoading(monthKeys: readonly MonthKey[]): void {
 }
 
 export function useJournalSummary(): JournalSummary {
-  return useJournalValue(journal => journal.getSummary());
+  return useJournalValue(state => state.summary);
 }
 
 /** Returns null for a date without a moment, or undefined while its month is read from storage. */
 export function useJournalEntry(localDate: LocalDate): JournalEntry | null | undefined {
   useMonthLoading([getMonthKey(localDate)]);
-  return useJournalValue(journal => journal.getEntry(localDate));
+  return useJournalValue(state => selectEntry(state, localDate));
 }
 
 /** Returns the entries of each month, oldest first; undefined while it is read from storage. */
@@ -38,7 +39,5 @@ export function useJournalMonths(
   monthKeys: readonly MonthKey[],
 ): (readonly JournalEntry[] | undefined)[] {
   useMonthLoading(monthKeys);
-  return useJournalValue(
-    useShallow(journal => monthKeys.map(monthKey => journal.getMonth(monthKey))),
-  );
+  return useJournalValue(useShallow(state => monthKeys.map(monthKey => state.months[monthKey])));
 }

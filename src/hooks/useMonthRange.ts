@@ -1,4 +1,4 @@
-import { getMonthRange, type MonthRange } from '@/lib/history/calendarDates';
+import { getMonthRange, type MonthRange } from '@/lib/calendar/calendarDates';
 
 import { useToday } from './useClock';
 import { useJournalSummary } from './useJournal';

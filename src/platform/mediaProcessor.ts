@@ -12,6 +12,8 @@ export interface VideoMetadata {
 
 /** A method that returns a path has written a new temporary file, which the caller owns. */
 export interface MediaProcessor {
+  /** False on iOS, which fails a video encoding while the app is in the background. */
+  canCompressVideoInBackground: boolean;
   /** Encodes an upright JPEG without metadata. Never enlarges. `quality` is from 0 to 100. */
   resizePhoto(path: string, options: { maxLongEdgePx: number; quality: number }): Promise<string>;
   /** Decodes an upright image, scaled to fit `maxLongEdgePx`. */

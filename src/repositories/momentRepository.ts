@@ -14,7 +14,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { commitTransaction, fetchPage, fetchSnapshot } from './firestoreRequests';
+import { commitTransaction, fetchPage, fetchSnapshot, parseDocument } from './firestoreRequests';
 import { toExactTimestamp } from './momentDocuments';
 import {
   type CreateWritePlan,
@@ -37,6 +37,10 @@ export interface MomentRepository {
     momentId: string,
     createPlan: CreateWritePlan<Plan>,
   ): Promise<WriteResult<Plan>>;
+  /** Resolves with null when `momentId` does not exist. */
+  fetchMoment(momentId: string): Promise<Moment | null>;
+  /** Resolves with the time on the server, which decides whether a moment is sealed. */
+  fetchServerTime(): Promise<Date>;
   /** Resolves with the tags that the server accepted. */
   setTags(momentId: string, taggedUserIds: string[]): Promise<string[]>;
   /** Returns the greatest `updatedAt`, or 0 when `ownerId` has no moments. */
@@ -65,6 +69,17 @@ export function createMomentRepository({
       commitTransaction(firestore, transaction =>
         executeWritePlan(firestore, transaction, momentId, createPlan),
       ),
+
+    // A plain read would be answered by a listener of the same document, which can lag behind a write.
+    fetchMoment: momentId =>
+      commitTransaction(firestore, async transaction =>
+        parseDocument(await transaction.get(doc(firestore, 'moments', momentId)), momentSchema),
+      ),
+
+    async fetchServerTime() {
+      const { timeMs } = await callFunction(functions, 'getServerTime', {});
+      return new Date(timeMs);
+    },
 
     async setTags(momentId, taggedUserIds) {
       const { localDate } = parseMomentId(momentId);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 import { ACCENTS } from '@/theme/palettes';
 
@@ -14,15 +14,17 @@ const preferencesSchema = z.object({
 /** Choices that belong to this phone rather than to an account. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
+const PREFERENCES_FORMAT: RecordFormat<Preferences> = { schema: preferencesSchema, migrations: [] };
+
 export type PreferencesStore = StoreApi<Preferences>;
 
 export async function loadPreferencesStore(
   services: Pick<Services, 'storage' | 'logger'>,
 ): Promise<PreferencesStore> {
-  const storedPreferences = await readReplaceableRecord(services, STORAGE_KEY, preferencesSchema);
+  const storedPreferences = await readReplaceableRecord(services, STORAGE_KEY, PREFERENCES_FORMAT);
   const store = createStore(() => storedPreferences ?? preferencesSchema.parse({}));
   store.subscribe(preferences => {
-    writeRecord(services, STORAGE_KEY, preferences).catch(error =>
+    writeRecord(services, STORAGE_KEY, PREFERENCES_FORMAT, preferences).catch(error =>
       services.logger.warn('Failed to store the preferences', error),
     );
   });

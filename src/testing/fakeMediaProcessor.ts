@@ -19,6 +19,7 @@ export function createFakeMediaProcessor(fileSystem: FakeFileSystem): MediaProce
   }
 
   return {
+    canCompressVideoInBackground: false,
     getVideoMetadata,
     resizePhoto: (path, { maxLongEdgePx }) => convertFile(path, `${maxLongEdgePx}px`, 'jpg'),
     extractVideoFrame: path => convertFile(path, 'frame', 'jpg'),

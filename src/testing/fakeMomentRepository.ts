@@ -85,6 +85,13 @@ export function createFakeMomentRepository(
       return { previousMoment, plan };
     },
 
+    fetchMoment: async momentId => readMoment(momentId),
+
+    async fetchServerTime() {
+      assertOnline(network);
+      return server.clock.now();
+    },
+
     async setTags(momentId, userIds) {
       const moment = readMoment(momentId);
       assertCanSetTags(moment, userIds, server.clock.now());

@@ -38,6 +38,8 @@ export function createMediaProcessor(fileSystem: BlobFileSystem): MediaProcessor
   }
 
   return {
+    canCompressVideoInBackground: true,
+
     async resizePhoto(path, { maxLongEdgePx, quality }) {
       const context = await drawPhoto(path, maxLongEdgePx);
       return fileSystem.writeTemporaryFile(await encodeJpeg(context, quality), 'jpg');

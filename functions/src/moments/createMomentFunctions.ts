@@ -1,3 +1,4 @@
+import { defineCallable } from '../core/defineCallable';
 import { defineJob } from '../core/defineJob';
 import { defineTrigger } from '../core/defineTrigger';
 import type { FunctionDefinitions } from '../core/functionDefinitions';
@@ -6,6 +7,9 @@ import { sealLateMoment, sealMoments } from './sealMoments';
 
 export function createMomentFunctions(getDependencies: GetDependencies): FunctionDefinitions {
   return {
+    getServerTime: defineCallable(getDependencies, 'getServerTime', async ({ clock }) => ({
+      timeMs: clock.now().getTime(),
+    })),
     sealMoments: defineJob(getDependencies, '*/5 * * * *', sealMoments),
     sealLateMoment: defineTrigger(getDependencies, 'moments', sealLateMoment),
   };

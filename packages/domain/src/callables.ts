@@ -4,6 +4,7 @@ import { accountRequestSchemas, type AccountResponses } from './account';
 import { friendRequestSchemas, type FriendResponses } from './friends';
 import { globeRequestSchemas, type GlobeResponses } from './globe';
 import { mediaRequestSchemas, type MediaResponses } from './media';
+import { momentRequestSchemas, type MomentResponses } from './moment';
 import { signInRequestSchemas, type SignInResponses } from './signIn';
 import { userRequestSchemas, type UserResponses } from './user';
 
@@ -13,6 +14,7 @@ export const callableRequestSchemas = {
   ...friendRequestSchemas,
   ...globeRequestSchemas,
   ...mediaRequestSchemas,
+  ...momentRequestSchemas,
   ...signInRequestSchemas,
   ...userRequestSchemas,
 };
@@ -23,6 +25,7 @@ type Responses = AccountResponses &
   FriendResponses &
   GlobeResponses &
   MediaResponses &
+  MomentResponses &
   SignInResponses &
   UserResponses;
 

@@ -8,6 +8,7 @@ import { USER_ERROR_REASONS } from './user';
 
 const ERROR_REASONS = [
   'unreachable',
+  'server-error',
   'unauthenticated',
   'permission-denied',
   'invalid-request',

@@ -62,10 +62,16 @@ export const momentSchema = z.object({
 });
 export type Moment = z.infer<typeof momentSchema>;
 
+export const momentRequestSchemas = { getServerTime: z.strictObject({}) };
+
+export interface MomentResponses {
+  /** `timeMs` is in epoch milliseconds. */
+  getServerTime: { timeMs: number };
+}
+
 export const MOMENT_ERROR_REASONS = [
   'moment-sealed',
   'moment-too-late',
-  'moment-superseded',
   'clock-incorrect',
   'note-too-long',
 ] as const;

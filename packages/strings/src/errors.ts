@@ -14,6 +14,7 @@ import { accountErrorMessages } from './settings';
 
 export const errorMessages: Record<ErrorReason, string> = {
   unreachable: 'We can’t reach Fernday. Check your connection and try again.',
+  'server-error': 'Fernday’s server is having trouble. Please try again in a moment.',
   unauthenticated: 'You’ve been signed out. Sign in to carry on.',
   'permission-denied': 'That isn’t available to your account.',
   'invalid-request': 'Fernday couldn’t read that request. Updating the app may help.',
@@ -40,7 +41,6 @@ export const errorMessages: Record<ErrorReason, string> = {
 
   'moment-sealed': 'The day sealed before this change arrived.',
   'moment-too-late': 'This moment was offline for more than 48 hours after its day ended.',
-  'moment-superseded': 'You kept a moment on two phones that day, and the other one was saved.',
   'clock-incorrect': 'This phone’s date looks wrong. Check it in system settings.',
   'note-too-long': `A note can have up to ${MAX_NOTE_LENGTH} characters.`,
 

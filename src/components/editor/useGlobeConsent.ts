@@ -4,8 +4,9 @@ import { z } from 'zod';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 
+const CONSENT_FORMAT: RecordFormat<boolean> = { schema: z.boolean(), migrations: [] };
 const QUERY_KEY = ['globe-consent'];
 
 interface GlobeConsent {
@@ -20,14 +21,14 @@ export function useGlobeConsent(): GlobeConsent {
   const storageKey = getAccountStorageKey(userId, 'cache', 'globe-consent');
   const { data } = useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => readRecord(services, storageKey, z.boolean()),
+    queryFn: () => readRecord(services, storageKey, CONSENT_FORMAT),
   });
   return {
     hasConsented: data === true,
 
     recordConsent() {
       queryClient.setQueryData(QUERY_KEY, true);
-      writeRecord(services, storageKey, true).catch(error =>
+      writeRecord(services, storageKey, CONSENT_FORMAT, true).catch(error =>
         services.logger.warn('Failed to store the globe consent', error),
       );
     },

@@ -17,7 +17,7 @@ import {
   getYear,
   isMonthInRange,
   listYearMonthKeys,
-} from '@/lib/history/calendarDates';
+} from '@/lib/calendar/calendarDates';
 
 import { YearStepper } from './YearStepper';
 

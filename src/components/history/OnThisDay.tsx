@@ -9,7 +9,7 @@ import { useToday } from '@/hooks/useClock';
 import { useJournalMonths } from '@/hooks/useJournal';
 import { useOpenMoment } from '@/hooks/useOpenMoment';
 import { useUser } from '@/hooks/useSession';
-import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/history/memories';
+import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/calendar/memories';
 
 /** The moments from a month and a year ago. Renders nothing when there are none. */
 export function OnThisDay(): ReactNode {

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { getYear } from '@/lib/history/calendarDates';
+import { getYear } from '@/lib/calendar/calendarDates';
 
 import { PeriodStepper } from './PeriodStepper';
 import { PeriodTitle } from './PeriodTitle';

@@ -4,20 +4,18 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { DiscardSheet } from './DiscardSheet';
 import { SYNC_STATUS_ICONS } from './momentIcons';
 
-/** Explains a refused or local-only entry. Renders nothing for any other status. */
+/** Explains a failed or local-only entry. Renders nothing for any other status. */
 export function SyncNotice({
   entry: { localDate, syncStatus },
 }: {
   entry: JournalEntry;
 }): ReactNode {
   const { journal } = useSession();
-  const { showErrorToast } = useToast();
   const [isDiscarding, setIsDiscarding] = useState(false);
   const icon = SYNC_STATUS_ICONS[syncStatus.kind];
 
@@ -32,7 +30,7 @@ export function SyncNotice({
     );
   }
   return (
-    syncStatus.kind === 'refused' && (
+    syncStatus.kind === 'failed' && (
       <Notice
         icon={icon}
         iconColor="red"
@@ -43,7 +41,7 @@ export function SyncNotice({
           label={commonStrings.retry}
           variant="tinted"
           size="small"
-          onPress={() => journal.retrySync(localDate).catch(showErrorToast)}
+          onPress={() => journal.retrySync(localDate)}
         />
         <Button
           label={syncStrings.discard}

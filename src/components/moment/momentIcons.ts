@@ -22,6 +22,7 @@ export const SYNC_STATUS_ICONS: Record<SyncStatus['kind'], LucideIcon> = {
   uploading: CloudUpload,
   saving: CloudUpload,
   waiting: CloudOff,
-  refused: CircleAlert,
+  failed: CircleAlert,
+  'partly-saved': CircleAlert,
   'local-only': Smartphone,
 };

@@ -15,10 +15,10 @@ import type { ExportServices, ExportSession } from './exportTypes';
 
 /** Lists the entries that the server may not have had when `job` was created. */
 async function listCandidates(journal: Journal, job: ReadyExportJob): Promise<JournalEntry[]> {
-  const { monthKeys } = journal.getSummary();
+  const { monthKeys } = journal.store.getState().summary;
   await journal.loadMonths(monthKeys);
   return monthKeys
-    .flatMap(monthKey => journal.getMonth(monthKey) ?? [])
+    .flatMap(monthKey => journal.store.getState().months[monthKey] ?? [])
     .filter(entry => entry.syncStatus.kind !== 'saved' || entry.createdAt >= job.createdAt);
 }
 

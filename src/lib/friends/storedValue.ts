@@ -29,7 +29,8 @@ export async function openStoredValue<Value>(
   schema: ZodType<Value>,
 ): Promise<StoredValue<Value>> {
   const key = getAccountStorageKey(userId, 'cache', name);
-  const storedValue = await readReplaceableRecord(services, key, schema);
+  const format = { schema, migrations: [] };
+  const storedValue = await readReplaceableRecord(services, key, format);
   const store = createStore<ServerValue<Value>>(() => ({ value: storedValue, error: null }));
   let isClosed = false;
 
@@ -43,7 +44,7 @@ export async function openStoredValue<Value>(
         return;
       }
       store.setState({ value, error: null });
-      writeRecord(services, key, value).catch(error =>
+      writeRecord(services, key, format, value).catch(error =>
         services.logger.warn(`Failed to store the record with key "${key}"`, error),
       );
     },

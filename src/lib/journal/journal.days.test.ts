@@ -17,7 +17,6 @@ import {
   startOfflinePhoneWithCapture,
   startPhone,
   startPhoneWithDraft,
-  type TestPhone,
 } from './testing/testPhone';
 
 function startPhoneAt(isoTime: string, timeZone: string) {
@@ -103,8 +102,8 @@ describe('a sealed moment', () => {
     await phone.updateDetails({ note: 'Low tide' });
 
     expect(phone.getServerMoment()?.note).toBe('Low');
-    expect(phone.journal.getRejectedContents()).toMatchObject([
-      { reason: 'moment-sealed', note: 'Low tide' },
+    expect(phone.getState().unsavedContents).toMatchObject([
+      { reason: 'sealed', details: { note: 'Low tide' } },
     ]);
     expect(phone.getEntry('2027-03-06')).toBeNull();
   });
@@ -115,61 +114,7 @@ describe('a sealed moment', () => {
 
     await phone.updateDetails({ note });
 
-    expect(phone.journal.getRejectedContents()).toMatchObject([{ note }]);
-  });
-});
-
-describe('an offline edit that arrives after midnight', () => {
-  async function editUntilMidnight(edit: (phone: TestPhone) => Promise<void>) {
-    const phone = await startPhoneWithDraft('friends');
-    await phone.setOnline(false);
-    await edit(phone);
-    await phone.setTime(SEAL_TIME);
-    await phone.setOnline(true);
-    return phone;
-  }
-
-  it('keeps a retake for the user to save', async () => {
-    const phone = await editUntilMidnight(({ saveCapture }) => saveCapture('dunes'));
-
-    expect(await phone.readRejectedMedia()).toEqual(['dunes|2048px']);
-    expect([...phone.server.media.values()]).toEqual(['beach|2048px', 'beach|360px']);
-  });
-
-  it('removes the files of a kept retake when the user discards it', async () => {
-    const phone = await restartPhone(
-      await editUntilMidnight(({ saveCapture }) => saveCapture('dunes')),
-    );
-
-    await phone.journal.discardRejectedContent(phone.journal.getRejectedContents()[0]!.id);
-
-    expect(phone.journal.getRejectedContents()).toEqual([]);
-    expect(phone.listOutboxPaths()).toEqual([]);
-  });
-
-  it('keeps a note for the user to copy', async () => {
-    const phone = await editUntilMidnight(({ updateDetails }) =>
-      updateDetails({ note: 'Low tide' }),
-    );
-
-    expect(phone.getEntry()).toMatchObject({ note: null, syncStatus: { kind: 'saved' } });
-    expect(phone.journal.getRejectedContents()).toMatchObject([{ note: 'Low tide' }]);
-  });
-
-  it.each([{ mood: 'calm' as const }, { taggedUserIds: ['ben'] }])(
-    'is refused for %j',
-    async details => {
-      const phone = await editUntilMidnight(({ updateDetails }) => updateDetails(details));
-
-      expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'moment-sealed' });
-    },
-  );
-
-  it('turns a deletion into private', async () => {
-    const phone = await editUntilMidnight(({ deleteMoment }) => deleteMoment());
-
-    expect(phone.getServerMoment()?.visibility).toBe('private');
-    expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('beach|2048px');
+    expect(phone.getState().unsavedContents).toMatchObject([{ details: { note } }]);
   });
 });
 

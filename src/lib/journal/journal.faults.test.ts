@@ -6,7 +6,7 @@ import { TEST_DATE } from '@/testing/momentFactory';
 import { neverSettle } from '@/testing/neverSettle';
 
 import {
-  loseNextResponse,
+  dropNextResponse,
   restartPhone,
   SEAL_TIME,
   startPhone,
@@ -26,7 +26,7 @@ describe('a transient failure', () => {
   it('leaves the moment waiting', async () => {
     const phone = await startPhoneWithFailedUpload(unreachableError);
 
-    expect(phone.getStatus()).toEqual({ kind: 'waiting' });
+    expect(phone.getStatus()).toEqual({ kind: 'waiting', reason: 'unreachable' });
     expect(phone.getServerMoment()).toBeNull();
   });
 
@@ -57,7 +57,7 @@ describe('a transient failure', () => {
 
   it('does not repeat a commit whose response was lost', async () => {
     const phone = await startPhone();
-    loseNextResponse(phone);
+    dropNextResponse(phone);
     await phone.saveCapture('beach');
     await phone.setTime(SEAL_TIME);
 
@@ -65,12 +65,12 @@ describe('a transient failure', () => {
 
     expect(phone.getStatus()).toEqual({ kind: 'saved' });
     expect(phone.server.usage.documentWriteCount).toBe(1);
-    expect(phone.journal.getRejectedContents()).toEqual([]);
+    expect(phone.getState().unsavedContents).toEqual([]);
   });
 
   it('recognizes a commit whose response was lost even after the upload deadline', async () => {
     const phone = await startPhone();
-    loseNextResponse(phone);
+    dropNextResponse(phone);
     await phone.saveCapture('beach');
     await phone.advanceTime(7 * DAY_MS);
 
@@ -91,7 +91,7 @@ describe('an upload that fails halfway, followed by an offline restart', () => {
   it('stays pending', async () => {
     const phone = await restartAfterPartialUpload();
 
-    expect(phone.getStatus()).toEqual({ kind: 'waiting' });
+    expect(phone.getStatus()).toEqual({ kind: 'waiting', reason: 'offline' });
   });
 
   it('ends on reconnect in one moment with the same bytes and no orphan file', async () => {
@@ -107,7 +107,7 @@ describe('an upload that fails halfway, followed by an offline restart', () => {
 });
 
 describe('a refusal', () => {
-  const refusal = new AppError('clock-incorrect', 'The date has not begun');
+  const refusal = new AppError('media-too-large', 'The thumbnail is too large');
 
   it('keeps the capture and its reason while later days upload', async () => {
     const phone = await startPhoneWithFailedUpload(refusal);
@@ -115,8 +115,19 @@ describe('a refusal', () => {
 
     await phone.saveCapture('dunes');
 
-    expect(phone.getStatus(TEST_DATE)).toEqual({ kind: 'refused', reason: 'clock-incorrect' });
+    expect(phone.getStatus(TEST_DATE)).toEqual({ kind: 'failed', reason: 'media-too-large' });
     expect(phone.getStatus('2027-03-06')).toEqual({ kind: 'saved' });
+  });
+
+  it('by the rules is not blamed on a correct clock', async () => {
+    const phone = await startPhoneWithDraft();
+    jest
+      .spyOn(phone.repositories.moments, 'writeMoment')
+      .mockRejectedValue(new AppError('permission-denied', 'The rules deny the update'));
+
+    await phone.updateDetails({ mood: 'calm' });
+
+    expect(phone.getStatus()).toEqual({ kind: 'failed', reason: 'permission-denied' });
   });
 
   it('is retried when the user asks', async () => {
@@ -165,7 +176,7 @@ describe('damaged local data', () => {
 
     const phone = await startPhone(services);
 
-    expect(await phone.readRejectedMedia()).toEqual(['beach|2048px']);
+    expect(await phone.readUnsavedMedia()).toEqual(['beach|2048px']);
     expect(phone.getStatus('2027-03-06')).toEqual({ kind: 'saved' });
   });
 
@@ -176,7 +187,7 @@ describe('damaged local data', () => {
 
     const phone = await restartPhone(await startPhone(services));
 
-    expect(await phone.readRejectedMedia()).toEqual(['beach|2048px']);
+    expect(await phone.readUnsavedMedia()).toEqual(['beach|2048px']);
   });
 
   it('reports a missing file and uploads the other day', async () => {
@@ -186,7 +197,7 @@ describe('damaged local data', () => {
 
     const phone = await startPhone(services);
 
-    expect(phone.getStatus(TEST_DATE)).toEqual({ kind: 'refused', reason: 'media-missing' });
+    expect(phone.getStatus(TEST_DATE)).toEqual({ kind: 'failed', reason: 'media-missing' });
     expect(phone.getStatus('2027-03-06')).toEqual({ kind: 'saved' });
   });
 
@@ -196,7 +207,7 @@ describe('damaged local data', () => {
 
     await phone.saveCapture('waves', 'private', { mediaType: 'video' });
 
-    expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'media-invalid' });
+    expect(phone.getStatus()).toEqual({ kind: 'failed', reason: 'media-invalid' });
     expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('waves');
   });
 });
@@ -213,7 +224,7 @@ describe('signing out with an upload pending', () => {
     const phone = await startPhone(await signOutWithPendingUpload(), 'ben');
     await phone.advanceTime(10 * MINUTE_MS);
 
-    expect(phone.journal.getSummary().entryCount).toBe(0);
+    expect(phone.getState().summary.entryCount).toBe(0);
     expect(phone.notifications.scheduled.size).toBe(0);
     expect(phone.server.moments.size).toBe(0);
   });

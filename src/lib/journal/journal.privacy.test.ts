@@ -1,13 +1,17 @@
-import { AppError, createPlace, MINUTE_MS } from '@fernday/domain';
+import { AppError, createPlace } from '@fernday/domain';
 
-import { createFakeClock } from '@/testing/fakeClock';
-import { createFakeJournalServices } from '@/testing/fakeJournalServices';
-import { createFakeServer } from '@/testing/fakeServer';
 import { flushPromises } from '@/testing/flushPromises';
-import { TEST_TIME } from '@/testing/momentFactory';
 import { neverSettle } from '@/testing/neverSettle';
 
-import { loseNextResponse, SEAL_TIME, startPhone, startPhoneWithDraft } from './testing/testPhone';
+import {
+  dropNextResponse,
+  restartPhone,
+  SEAL_TIME,
+  startPhone,
+  startPhoneWithDraft,
+} from './testing/testPhone';
+
+const VISIBLE_TO_FRIENDS = { kind: 'narrowing', serverVisibility: 'friends' };
 
 describe('a narrower visibility', () => {
   it('is sent while the upload of a retake is stalled', async () => {
@@ -39,13 +43,13 @@ describe('a narrower visibility', () => {
 
     await phone.updateDetails({ visibility: 'private' });
 
-    expect(phone.getStatus()?.kind).toBe('refused');
+    expect(phone.getStatus()?.kind).toBe('partly-saved');
     expect(phone.getServerMoment()?.visibility).toBe('private');
   });
 
   it('reaches a moment whose commit was never confirmed', async () => {
     const phone = await startPhone();
-    loseNextResponse(phone);
+    dropNextResponse(phone);
     await phone.saveCapture('beach', 'friends');
     await phone.updateDetails({ visibility: 'private' });
 
@@ -164,6 +168,66 @@ describe('a wider visibility', () => {
   });
 });
 
+describe('the audience status', () => {
+  it('is confirmed once the server has the visibility', async () => {
+    const phone = await startPhoneWithDraft('friends');
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.getEntry()?.audienceStatus).toEqual({ kind: 'confirmed' });
+  });
+
+  it('names the audience that still sees a moment made private offline', async () => {
+    const phone = await startPhoneWithDraft('friends');
+    await phone.setOnline(false);
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.getEntry()?.audienceStatus).toEqual(VISIBLE_TO_FRIENDS);
+  });
+
+  it('names the audience that still sees a moment deleted offline', async () => {
+    const phone = await startPhoneWithDraft('friends');
+    await phone.setOnline(false);
+
+    await phone.deleteMoment();
+
+    expect(phone.getState().pendingDays).toMatchObject([
+      { kind: 'deletion', audienceStatus: VISIBLE_TO_FRIENDS },
+    ]);
+  });
+
+  it('names the audience of a commit that was never confirmed, after a restart too', async () => {
+    let phone = await startPhone();
+    dropNextResponse(phone);
+    await phone.saveCapture('beach', 'friends');
+    phone = await restartPhone(phone);
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.getEntry()?.audienceStatus).toEqual(VISIBLE_TO_FRIENDS);
+  });
+
+  it('is confirmed for a capture that was made private before it was ever sent', async () => {
+    const phone = await startPhone();
+    await phone.setOnline(false);
+    await phone.saveCapture('beach', 'friends');
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.getEntry()?.audienceStatus).toEqual({ kind: 'confirmed' });
+  });
+
+  it('is widening while friends cannot see the moment yet', async () => {
+    const phone = await startPhoneWithDraft('private');
+    await phone.setOnline(false);
+
+    await phone.updateDetails({ visibility: 'friends' });
+
+    expect(phone.getEntry()?.audienceStatus).toEqual({ kind: 'widening' });
+  });
+});
+
 describe('a deletion', () => {
   it('is sent while the upload of a retake is stalled', async () => {
     const phone = await startPhoneWithDraft('friends');
@@ -177,7 +241,7 @@ describe('a deletion', () => {
 
   it('reaches a moment whose commit was never confirmed', async () => {
     const phone = await startPhone();
-    loseNextResponse(phone);
+    dropNextResponse(phone);
     await phone.saveCapture('beach', 'friends');
     await phone.deleteMoment();
 
@@ -185,52 +249,5 @@ describe('a deletion', () => {
 
     expect(phone.getServerMoment()).toBeNull();
     expect(phone.server.media.size).toBe(0);
-  });
-});
-
-describe('a phone whose clock is behind at midnight', () => {
-  async function startSlowPhone() {
-    const serverClock = createFakeClock(TEST_TIME, 'UTC');
-    const phone = await startPhone(
-      createFakeJournalServices({ server: createFakeServer(serverClock) }),
-    );
-    await phone.saveCapture('beach', 'friends');
-    serverClock.setTime(SEAL_TIME);
-    await phone.setTime(SEAL_TIME - MINUTE_MS);
-    return phone;
-  }
-
-  it('makes a moment private when the server refuses its deletion', async () => {
-    const phone = await startSlowPhone();
-
-    await phone.deleteMoment();
-
-    expect(phone.getServerMoment()?.visibility).toBe('private');
-  });
-
-  it('names the clock when the server refuses a retake', async () => {
-    const phone = await startSlowPhone();
-
-    await phone.saveCapture('dunes', 'friends');
-
-    expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'clock-incorrect' });
-  });
-
-  it('names the clock when the server refuses an edit', async () => {
-    const phone = await startSlowPhone();
-
-    await phone.updateDetails({ mood: 'calm' });
-
-    expect(phone.getStatus()).toEqual({ kind: 'refused', reason: 'clock-incorrect' });
-  });
-
-  it('offers the refused retake once the seal arrives', async () => {
-    const phone = await startSlowPhone();
-    await phone.saveCapture('dunes', 'friends');
-
-    phone.server.sealDueMoments();
-    await flushPromises();
-
-    expect(await phone.readRejectedMedia()).toEqual(['dunes|2048px']);
   });
 });

@@ -1,100 +1,11 @@
 import { MINUTE_MS, type Visibility } from '@fernday/domain';
 
-import { flushPromises } from '@/testing/flushPromises';
-
 import {
-  loseNextResponse,
-  SEAL_TIME,
+  dropNextResponse,
   startPhone,
   startPhoneWithDraft,
   startSecondPhone,
 } from './testing/testPhone';
-
-describe('two phones that each make the first capture of a day', () => {
-  async function startPhones() {
-    const onlinePhone = await startPhone();
-    const offlinePhone = await startSecondPhone(onlinePhone);
-    await offlinePhone.setOnline(false);
-    return { onlinePhone, offlinePhone };
-  }
-
-  async function captureOnlineThenOffline() {
-    const { onlinePhone, offlinePhone } = await startPhones();
-    await onlinePhone.saveCapture('earlier', 'private');
-    await onlinePhone.updateDetails({ note: 'A secret' });
-    await onlinePhone.advanceTime(MINUTE_MS);
-    await offlinePhone.saveCapture('later', 'friends');
-    return { onlinePhone, offlinePhone };
-  }
-
-  it('offer the earlier capture when it arrives second', async () => {
-    const { onlinePhone, offlinePhone } = await startPhones();
-    await offlinePhone.saveCapture('earlier');
-    await onlinePhone.advanceTime(MINUTE_MS);
-    await onlinePhone.saveCapture('later');
-
-    await offlinePhone.setOnline(true);
-
-    expect(offlinePhone.getServerMedia()).toBe('later|2048px');
-    expect(await offlinePhone.readRejectedMedia()).toEqual(['earlier|2048px']);
-  });
-
-  it('keep the files of a capture that is rejected while an edit of it is being stored', async () => {
-    const { onlinePhone, offlinePhone } = await startPhones();
-    await offlinePhone.saveCapture('earlier');
-    await onlinePhone.advanceTime(MINUTE_MS);
-    await onlinePhone.saveCapture('later');
-    const { setItem } = offlinePhone.storage;
-    jest.spyOn(offlinePhone.storage, 'setItem').mockImplementationOnce((key, rejectionRecord) => {
-      void offlinePhone.updateDetails({ mood: 'calm' });
-      return flushPromises().then(() => setItem(key, rejectionRecord));
-    });
-
-    await offlinePhone.setOnline(true);
-    await flushPromises();
-
-    expect(await offlinePhone.readRejectedMedia()).toEqual(['earlier|2048px']);
-  });
-
-  it('offer the earlier capture and its note when the later one overwrites them', async () => {
-    const { offlinePhone } = await captureOnlineThenOffline();
-
-    await offlinePhone.setOnline(true);
-
-    expect([...offlinePhone.server.media.values()]).toEqual(['later|2048px', 'later|360px']);
-    expect(await offlinePhone.readRejectedMedia()).toEqual(['earlier|2048px']);
-    expect(offlinePhone.journal.getRejectedContents()).toMatchObject([
-      { reason: 'moment-superseded', note: 'A secret' },
-    ]);
-  });
-
-  it('commit the later capture with only the visibility and details that its phone showed', async () => {
-    const { onlinePhone, offlinePhone } = await captureOnlineThenOffline();
-
-    await offlinePhone.setOnline(true);
-
-    expect(onlinePhone.getEntry()).toMatchObject({ visibility: 'friends', note: null });
-  });
-
-  it('commit the later capture when the media of the earlier one is missing', async () => {
-    const { offlinePhone } = await captureOnlineThenOffline();
-    offlinePhone.server.media.clear();
-
-    await offlinePhone.setOnline(true);
-
-    expect(offlinePhone.getServerMedia()).toBe('later|2048px');
-  });
-
-  it('keep the copy on the server after sealing', async () => {
-    const { offlinePhone } = await captureOnlineThenOffline();
-    await offlinePhone.setTime(SEAL_TIME);
-
-    await offlinePhone.setOnline(true);
-
-    expect(offlinePhone.getServerMedia()).toBe('earlier|2048px');
-    expect(await offlinePhone.readRejectedMedia()).toEqual(['later|2048px']);
-  });
-});
 
 describe('two phones that edit one moment', () => {
   async function startPhones(visibility: Visibility) {
@@ -159,6 +70,21 @@ describe('two phones that edit one moment', () => {
     expect(offlinePhone.getServerMoment()?.visibility).toBe('private');
   });
 
+  it('keep the removal of a note when the retake beside it is superseded', async () => {
+    const onlinePhone = await startPhoneWithDraft('friends');
+    await onlinePhone.updateDetails({ note: 'A secret' });
+    const offlinePhone = await startSecondPhone(onlinePhone);
+    await offlinePhone.setOnline(false);
+    await offlinePhone.saveCapture('dunes', 'friends');
+    await offlinePhone.updateDetails({ note: null });
+    await onlinePhone.advanceTime(MINUTE_MS);
+    await onlinePhone.saveCapture('cliffs', 'friends');
+
+    await offlinePhone.setOnline(true);
+
+    expect(onlinePhone.getServerMoment()?.note).toBeNull();
+  });
+
   it('keep a note whose moment the other phone has deleted', async () => {
     const { onlinePhone, offlinePhone } = await startPhones('private');
     await offlinePhone.updateDetails({ note: 'Low tide', mood: 'calm' });
@@ -167,14 +93,16 @@ describe('two phones that edit one moment', () => {
     await offlinePhone.setOnline(true);
 
     expect(offlinePhone.getEntry()).toBeNull();
-    expect(offlinePhone.journal.getRejectedContents()).toMatchObject([{ note: 'Low tide' }]);
+    expect(offlinePhone.getState().unsavedContents).toMatchObject([
+      { details: { note: 'Low tide' } },
+    ]);
   });
 });
 
 describe('a phone whose commit was never confirmed', () => {
   async function startPhones() {
     const offlinePhone = await startPhone();
-    loseNextResponse(offlinePhone);
+    dropNextResponse(offlinePhone);
     await offlinePhone.saveCapture('beach', 'friends');
     await offlinePhone.advanceTime(MINUTE_MS);
     return { offlinePhone, onlinePhone: await startSecondPhone(offlinePhone) };

@@ -1,41 +1,44 @@
-import {
-  AppError,
-  getMomentMediaKeys,
-  getMonthKey,
-  isSealed,
-  type LocalDate,
-  type Moment,
-} from '@fernday/domain';
-import { v4 as createUuid } from 'uuid';
+import { AppError, getMonthKey, isSealed, type LocalDate, type Moment } from '@fernday/domain';
 
-import { applyPendingChange } from '@/lib/sync/applyPendingChange';
-import { linkLocalMedia, removeLocalMedia } from '@/lib/sync/localMedia';
-import { isMediaDiscarded } from '@/lib/sync/pendingChange';
-import { removeRejections } from '@/lib/sync/rejections';
-import type { SyncEngine } from '@/lib/sync/startSyncEngine';
-import type { SyncContext } from '@/lib/sync/syncContext';
 import { createWriteLock } from '@/lib/tasks/writeLock';
 
 import type { Journal } from './journalTypes';
-import { recordCapture, recordDeletion, recordDetails, recordDiscard } from './recordEdits';
+import { applyPendingChange } from './outbox/applyPendingChange';
+import { settleFutureCapture } from './outbox/futureCapture';
+import { linkLocalMedia, removeLocalMedia } from './outbox/localMedia';
+import { listLocalMedia, resetUploadStage } from './outbox/pendingChange';
+import type { LocalMedia, PendingChange } from './outbox/pendingChangeFormat';
+import {
+  recordAlternative,
+  recordCapture,
+  recordDeletion,
+  recordDetails,
+  recordDiscard,
+} from './outbox/recordEdits';
+import {
+  dismissNotices,
+  removeAlternativeCopy,
+  removeUnsavedContent,
+} from './outbox/unsavedContent';
+import { raiseMaxServerVisibility } from './outbox/visibility';
+import type { SyncEngine } from './sync/startSyncEngine';
+import type { SyncContext } from './sync/syncContext';
 
-export type JournalEditor = Pick<
+type JournalEditor = Pick<
   Journal,
   | 'saveCapture'
   | 'updateDetails'
   | 'deleteMoment'
+  | 'chooseAlternative'
   | 'discardChanges'
-  | 'discardRejectedContent'
+  | 'discardUnsavedContent'
+  | 'dismissNotices'
   | 'close'
 >;
 
-/** Stores the user's actions in the queue, in the order of the calls. */
-export function createJournalEditor(
-  context: SyncContext,
-  engine: SyncEngine,
-  ownerId: string,
-): JournalEditor {
-  const { files, history, queue, services } = context;
+/** Stores the user's actions in the outbox, in the order of the calls. */
+export function createJournalEditor(context: SyncContext, engine: SyncEngine): JournalEditor {
+  const { files, outbox, replica, services } = context;
   const lock = createWriteLock();
 
   /**
@@ -48,14 +51,25 @@ export function createJournalEditor(
   ): Promise<void> {
     const now = services.clock.now();
     return lock.runExclusive(async () => {
-      await history.loadMonths([getMonthKey(localDate)]);
-      const moment = applyPendingChange(history.getMoment(localDate), queue.getChange(localDate));
+      await replica.loadMonths([getMonthKey(localDate)]);
+      const moment = applyPendingChange(replica.getMoment(localDate), outbox.getChange(localDate));
       await edit(moment, now);
       engine.retryWrite(localDate);
-      if (moment && isMediaDiscarded(queue.getChange(localDate), moment.mediaKey)) {
+      if (moment && isMediaDiscarded(outbox.getChange(localDate), moment.mediaKey)) {
         await removeLocalMedia(context, moment);
       }
     });
+  }
+
+  /** Also stores the visibility in the replica, because a sign-out clears the replica. */
+  function storeEdit(
+    localDate: LocalDate,
+    update: (change: PendingChange) => PendingChange,
+  ): Promise<void> {
+    const storedVisibility = replica.getMoment(localDate)?.visibility ?? 'private';
+    return outbox.updateChange(localDate, change =>
+      update(raiseMaxServerVisibility(change, storedVisibility)),
+    );
   }
 
   return {
@@ -64,13 +78,13 @@ export function createJournalEditor(
     saveCapture: (capture, visibility) =>
       runEdit(capture.localDate, async (moment, now) => {
         const { localDate, mediaType } = capture;
-        const keys = getMomentMediaKeys({ ownerId, localDate, mediaType, captureId: createUuid() });
-        const media = { ...keys, mediaType, thumbHash: '', isCompressed: false };
+        const keys = files.createKeys(localDate, mediaType);
+        const media: LocalMedia = { ...keys, mediaType, thumbHash: '', stage: 'captured' };
         const { originalPath } = files.getPaths(media);
         await files.moveFile(capture.path, originalPath);
         await linkLocalMedia(context, media);
         try {
-          await queue.updateChange(localDate, change =>
+          await storeEdit(localDate, change =>
             recordCapture(change, moment, now, { ...capture, media, visibility }),
           );
         } catch (error) {
@@ -84,42 +98,75 @@ export function createJournalEditor(
       runEdit(localDate, async (moment, now) => {
         // A location fix or an autosave can arrive after its moment has been deleted.
         if (moment) {
-          await queue.updateChange(localDate, change =>
-            recordDetails(change, moment, now, details),
-          );
+          await storeEdit(localDate, change => recordDetails(change, moment, now, details));
         }
       }),
 
     deleteMoment: localDate =>
       runEdit(localDate, async (moment, now) => {
-        if (moment && isSealed(moment, now)) {
-          throw new AppError('moment-sealed', `The moment of ${localDate} is sealed`);
-        }
         if (moment) {
-          await queue.updateChange(localDate, change => recordDeletion(change, moment, now));
+          assertUnsealed(moment, now);
+          await storeEdit(localDate, change => recordDeletion(change, moment, now));
         }
+      }),
+
+    chooseAlternative: (localDate, id) =>
+      runEdit(localDate, async (moment, now) => {
+        const { unsavedContents } = outbox.getChange(localDate);
+        const { media, alternative } = unsavedContents.find(content => content.id === id) ?? {};
+        if (!moment || !media || !alternative) {
+          throw new AppError(
+            'not-found',
+            `localDate ${localDate} has no alternative with id "${id}"`,
+          );
+        }
+        assertUnsealed(moment, now);
+        // The copy gets new keys, because a removal of the old ones can be in flight.
+        const copy = {
+          ...resetUploadStage(media),
+          ...files.createKeys(localDate, media.mediaType),
+        };
+        await files.copyMedia(media, copy);
+        await linkLocalMedia(context, copy);
+        await storeEdit(localDate, change =>
+          recordAlternative(removeUnsavedContent(change, id), moment, alternative, copy),
+        );
+        await removeLocalMedia(context, media);
       }),
 
     discardChanges: localDate =>
-      runEdit(localDate, (_, now) =>
-        queue.updateChange(localDate, change =>
-          recordDiscard(change, history.getMoment(localDate), now),
-        ),
-      ),
-
-    discardRejectedContent: id =>
-      lock.runExclusive(async () => {
-        for (const { localDate, rejections } of queue.listChanges()) {
-          const rejection = rejections.find(candidate => candidate.id === id);
-          if (rejection) {
-            await queue.updateChange(localDate, change =>
-              removeRejections(change, candidate => candidate.id === id),
-            );
-          }
-          if (rejection?.media) {
-            await removeLocalMedia(context, rejection.media);
-          }
+      runEdit(localDate, async (moment, now) => {
+        if (moment) {
+          await storeEdit(localDate, change =>
+            removeAlternativeCopy(recordDiscard(change, moment, now), replica.getMoment(localDate)),
+          );
         }
       }),
+
+    discardUnsavedContent: (localDate, id) =>
+      runEdit(localDate, async (_moment, now) => {
+        const getShownChange = (change: PendingChange): PendingChange =>
+          settleFutureCapture(change, replica.getMoment(localDate), now);
+        const { unsavedContents } = getShownChange(outbox.getChange(localDate));
+        const media = unsavedContents.find(content => content.id === id)?.media;
+        await storeEdit(localDate, change => removeUnsavedContent(getShownChange(change), id));
+        if (media) {
+          await removeLocalMedia(context, media);
+        }
+      }),
+
+    dismissNotices: localDate => outbox.updateChange(localDate, dismissNotices),
   };
+}
+
+function assertUnsealed(moment: Moment, now: Date): void {
+  if (isSealed(moment, now)) {
+    throw new AppError('moment-sealed', `The moment of localDate ${moment.localDate} is sealed`);
+  }
+}
+
+/** Returns true when `change` neither keeps `mediaKey` on the server nor needs its files. */
+function isMediaDiscarded(change: PendingChange, mediaKey: string): boolean {
+  const isLocal = listLocalMedia(change).some(media => media.mediaKey === mediaKey);
+  return change.unusedKeys.includes(mediaKey) && !isLocal;
 }

@@ -1,105 +1,103 @@
-import type {
-  ErrorReason,
-  LocalDate,
-  MediaType,
-  Moment,
-  MonthKey,
-  Visibility,
-} from '@fernday/domain';
+import type { LocalDate, Moment, MonthKey, Visibility } from '@fernday/domain';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
-export type SyncStatus =
-  | { kind: 'saved' }
-  /** New media is being compressed or uploaded. */
-  | { kind: 'uploading' }
-  /** An edit without new media is being sent. */
-  | { kind: 'saving' }
-  /** The phone is offline or the last attempt failed; the queue retries by itself. */
-  | { kind: 'waiting' }
-  /** The server refused the change, which stays queued until the user retries or discards it. */
-  | { kind: 'refused'; reason: ErrorReason }
-  /** The upload deadline passed. The moment exists only on this phone. */
-  | { kind: 'local-only' };
+import type { RetainedContent, UnsavedContent } from './outbox/pendingChangeFormat';
+import type { Capture, MomentDetails } from './outbox/recordEdits';
+import type { AudienceStatus, SyncStatus } from './sync/syncStatus';
+
+export type { AudienceStatus, Capture, MomentDetails, SyncStatus };
 
 /**
- * One of the user's own moments: the server's copy with queued changes applied. `thumbHash` is an
- * empty string until a new capture has been processed.
+ * One of the user's own moments: the server's copy with the pending change applied. `thumbHash` is
+ * an empty string until the thumbnail of a new capture exists.
  */
 export interface JournalEntry extends Moment {
   syncStatus: SyncStatus;
+  audienceStatus: AudienceStatus;
 }
 
-export type MomentDetails = Pick<
-  Moment,
-  'mood' | 'note' | 'place' | 'weather' | 'visibility' | 'taggedUserIds'
->;
-
-export interface Capture {
-  /** The camera's temporary file, which the journal takes over. */
-  path: string;
-  mediaType: MediaType;
-  durationMs: number | null;
-  /** The time of the shutter press, in epoch milliseconds. */
-  capturedAt: number;
-  /** The date and time zone at the shutter press. */
+/** A date with an action of the user that the server has not confirmed. */
+export interface PendingDay {
   localDate: LocalDate;
-  timeZone: string;
+  /** `edit` is a retake, details or tags for a saved moment. `visibility` has nothing else. */
+  kind: 'new-moment' | 'edit' | 'deletion' | 'visibility';
+  /** The time after which the server refuses the change, or null when it has none. */
+  deadline: number | null;
+  syncStatus: SyncStatus;
+  audienceStatus: AudienceStatus;
 }
 
-/** A capture or note that can no longer become part of its moment, kept until the user decides. */
-export interface RejectedContent {
-  id: string;
+export interface DayUnsavedContent extends UnsavedContent {
   localDate: LocalDate;
-  reason: ErrorReason;
-  media: Pick<Moment, 'mediaType' | 'mediaKey' | 'thumbKey' | 'thumbHash'> | null;
-  note: string | null;
+  /** True while `chooseAlternative` can make `media` the capture of the day. */
+  canBeChosen: boolean;
+}
+
+export interface DayRetainedContent extends RetainedContent {
+  localDate: LocalDate;
 }
 
 export interface JournalSummary {
   /** Months that contain at least one entry, oldest first. */
   monthKeys: MonthKey[];
   entryCount: number;
-  /** True until the first download of the account's history on this phone is complete. */
+  /** True until the first download of the account's moments to this phone is complete. */
   isRestoring: boolean;
   /** Why that download last failed. Null while an attempt runs and while the phone is offline. */
   restoreError: unknown;
 }
 
+/** Each value keeps its identity until it changes. Every list is ordered by date, oldest first. */
+export interface JournalState {
+  /** The entries of each month that has been loaded. */
+  months: Readonly<Partial<Record<MonthKey, readonly JournalEntry[]>>>;
+  summary: JournalSummary;
+  pendingDays: readonly PendingDay[];
+  unsavedContents: readonly DayUnsavedContent[];
+  /** Lists a moment only while it is private, so until the user shares it again. */
+  retainedContents: readonly DayRetainedContent[];
+  /** True when the outbox has work that needs no action of the user, at most a network. */
+  hasPendingSteps: boolean;
+}
+
 /**
- * The signed-in user's own moments. Reads never wait for the network, and a write resolves once it
- * is stored on the phone. Each getter returns the same object until its value changes, as
- * `useSyncExternalStore` requires.
+ * The signed-in user's own moments. A read never waits for the network, and a write resolves once
+ * it is stored on the phone.
  */
 export interface Journal {
-  subscribe(listener: () => void): Unsubscribe;
-  getSummary(): JournalSummary;
-  /** Returns the month's entries, oldest first, or undefined until the month is loaded. */
-  getMonth(monthKey: MonthKey): readonly JournalEntry[] | undefined;
-  /** Returns null for a date without a moment, or undefined until its month is loaded. */
+  /** Change it only through the methods below. */
+  store: StoreApi<JournalState>;
+  /** Returns null when `localDate` has no moment, or undefined until its month is loaded. */
   getEntry(localDate: LocalDate): JournalEntry | null | undefined;
-  /** Returns the dates with a change that the server does not have, oldest first. */
-  getUnsyncedDates(): readonly LocalDate[];
-  getRejectedContents(): readonly RejectedContent[];
-  /** Reads stored months into memory. Months already loaded cost nothing. */
+  /** Reads `monthKeys` from storage into `store`. A month that is loaded already costs nothing. */
   loadMonths(monthKeys: readonly MonthKey[]): Promise<void>;
-  /** Repeats a failed download of history without waiting for its backoff. */
-  retryRestore(): void;
 
   /** Creates the day's moment, or replaces its media and keeps its details. */
   saveCapture(capture: Capture, visibility: Visibility): Promise<void>;
   /**
    * Changing to private clears the tags, and removing the place changes globe to friends. On a
-   * sealed moment only `visibility` applies, and a changed `note` of any length is kept as
-   * rejected content.
+   * sealed moment only `visibility` applies, and a `note` of any length becomes unsaved content.
    */
   updateDetails(localDate: LocalDate, details: Partial<MomentDetails>): Promise<void>;
   deleteMoment(localDate: LocalDate): Promise<void>;
-  retrySync(localDate: LocalDate): Promise<void>;
-  /** Drops the date's refused or local-only changes and returns to the server's copy. */
+  /** Replaces the day's capture with that of the unsaved content `id`, which `canBeChosen`. */
+  chooseAlternative(localDate: LocalDate, id: string): Promise<void>;
+  /** Drops the failed or local-only change of `localDate` and returns to the server's copy. */
   discardChanges(localDate: LocalDate): Promise<void>;
-  discardRejectedContent(id: string): Promise<void>;
+  discardUnsavedContent(localDate: LocalDate, id: string): Promise<void>;
+  /** Sets `isNoticeDismissed` on the unsaved and retained content of `localDate`. */
+  dismissNotices(localDate: LocalDate): Promise<void>;
 
+  /** Restores and follows the server's moments until the result is called. Sending needs no listener. */
+  startListening(): Unsubscribe;
+  /** Resolves when the outbox has sent all that it can send now, or after `timeoutMs`. */
+  drainOutbox(timeoutMs: number): Promise<void>;
+  /** Repeats a failed restore without waiting for its backoff. */
+  retryRestore(): void;
+  /** Repeats the failed steps of `localDate`. */
+  retrySync(localDate: LocalDate): void;
   /** Stops syncing. Resolves when no further write to storage or disk can happen. */
   close(): Promise<void>;
 }

@@ -1,59 +1,77 @@
 import { getLocalDate, getMonthKey } from '@fernday/domain';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
-import { openHistoryStore } from '@/lib/storedHistory/historyStore';
-import { startHistorySync } from '@/lib/storedHistory/startHistorySync';
-import { linkLocalMedia, recoverLocalMedia, removeUnusedMedia } from '@/lib/sync/localMedia';
-import { createOutboxFiles } from '@/lib/sync/outboxFiles';
-import { listLocalMedia } from '@/lib/sync/pendingChange';
-import { startSyncEngine } from '@/lib/sync/startSyncEngine';
-import { startUploadWarnings } from '@/lib/sync/startUploadWarnings';
-import type { SyncContext, SyncServices } from '@/lib/sync/syncContext';
-import { openSyncQueue } from '@/lib/sync/syncQueue';
+import type { Services } from '@/platform/services';
 
+import { startDeadlineWarnings } from './deadlineWarnings';
 import { createJournalEditor } from './journalEditor';
+import { createJournalStore, selectEntry } from './journalStore';
 import type { Journal } from './journalTypes';
-import { createJournalView } from './journalView';
+import { linkLocalMedia, removeUnusedFiles } from './outbox/localMedia';
+import { openOutbox } from './outbox/outbox';
+import { createOutboxFiles } from './outbox/outboxFiles';
+import { listLocalMedia } from './outbox/pendingChange';
+import { type MomentChange, openReplica } from './replica/replica';
+import { createReplicaSync } from './replica/replicaSync';
+import { startSyncEngine } from './sync/startSyncEngine';
+import type { SyncContext, SyncServices } from './sync/syncContext';
 
-/** Loads the current month and the queue of `userId` from the phone, then syncs in the background. */
+/** Loads the outbox and the current month of `userId` from the phone, and starts sending the outbox. */
 export async function openJournal(
-  services: SyncServices,
+  services: SyncServices & Pick<Services, 'notifications' | 'storage'>,
   { userId, mediaCache }: { userId: string; mediaCache: MediaCache },
 ): Promise<Journal> {
-  const [history, queue] = await Promise.all([
-    openHistoryStore(services, userId),
-    openSyncQueue(services, userId),
+  const { clock, fileSystem, logger } = services;
+  const files = createOutboxFiles(fileSystem, userId);
+  const [outbox, replica] = await Promise.all([
+    openOutbox(services, userId, files),
+    openReplica(services, userId),
   ]);
-  const files = createOutboxFiles(services.fileSystem, userId);
-  const context: SyncContext = { services, files, history, mediaCache, queue };
+  const context: SyncContext = { services, files, mediaCache, outbox, replica };
 
-  await Promise.all(queue.listCorruptDates().map(date => recoverLocalMedia(context, date)));
-  const today = getLocalDate(services.clock.now(), services.clock.getTimeZone());
-  const changes = queue.listChanges();
+  const today = getLocalDate(clock.now(), clock.getTimeZone());
+  const changes = outbox.listChanges();
   await Promise.all([
-    history.loadMonths([today, ...changes.map(change => change.localDate)].map(getMonthKey)),
-    removeUnusedMedia(context),
+    replica.loadMonths([today, ...changes.map(change => change.localDate)].map(getMonthKey)),
+    removeUnusedFiles(context),
     ...changes.flatMap(listLocalMedia).map(media => linkLocalMedia(context, media)),
   ]);
 
+  function evictReplacedMedia({ before, after }: MomentChange): void {
+    if (before && before.mediaKey !== after?.mediaKey) {
+      Promise.all([before.mediaKey, before.thumbKey].map(mediaCache.removeByPrefix)).catch(error =>
+        logger.warn(`Evicting mediaKey "${before.mediaKey}" failed`, error),
+      );
+    }
+  }
+
+  replica.subscribe(momentChanges => momentChanges.forEach(evictReplacedMedia));
   const engine = startSyncEngine(context);
-  const historySync = startHistorySync(services, userId, history);
-  const stopUploadWarnings = startUploadWarnings(context);
-  const editor = createJournalEditor(context, engine, userId);
+  const replicaSync = createReplicaSync(services, userId, replica);
+  const store = createJournalStore(context, engine, replicaSync);
+  const warnings = startDeadlineWarnings(services, userId, store);
+  const editor = createJournalEditor(context, engine);
 
   return {
-    ...createJournalView(context, engine, historySync),
     ...editor,
-    loadMonths: history.loadMonths,
-    retryRestore: historySync.retryRestore,
-    retrySync: async localDate => engine.retryDate(localDate),
+    store,
+    getEntry: localDate => selectEntry(store.getState(), localDate),
+    loadMonths: replica.loadMonths,
+    startListening: replicaSync.startListening,
+    retryRestore: replicaSync.retryRestore,
+    retrySync: engine.retryDate,
+
+    async drainOutbox(timeoutMs) {
+      await engine.drainOutbox(timeoutMs);
+      await warnings.updateWarnings();
+    },
 
     async close() {
       engine.stop();
-      historySync.stop();
+      replicaSync.stop();
       await editor.close();
-      await Promise.all([stopUploadWarnings(), queue.close(), history.close()]);
-      await removeUnusedMedia(context);
+      await Promise.all([warnings.stop(), outbox.close(), replica.close()]);
+      await removeUnusedFiles(context);
       await files.close();
     },
   };

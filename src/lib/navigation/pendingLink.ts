@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
+const URL_FORMAT: RecordFormat<string | null> = { schema: z.string().nullable(), migrations: [] };
 const STORAGE_KEY = 'pending-link';
 
 /**
@@ -24,7 +25,7 @@ export function createPendingLink(
   const urlStore = createStore<string | null>(() => null);
 
   function setUrl(url: string | null): void {
-    writeRecord(services, STORAGE_KEY, url).catch(error =>
+    writeRecord(services, STORAGE_KEY, URL_FORMAT, url).catch(error =>
       logger.warn('Failed to store the pending link', error),
     );
     urlStore.setState(url);
@@ -33,7 +34,7 @@ export function createPendingLink(
   async function restoreUrl(): Promise<void> {
     const [initialUrl, storedUrl] = await Promise.all([
       links.getInitialUrl(),
-      readRecord(services, STORAGE_KEY, z.string().nullable()),
+      readRecord(services, STORAGE_KEY, URL_FORMAT),
     ]);
     const url = urlStore.getState() ?? initialUrl ?? storedUrl;
     if (url !== null) {

@@ -3,7 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { PushGateway } from '@/platform/pushGateway';
 import type { Services } from '@/platform/services';
@@ -11,6 +11,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 import type { AuthRepository } from '@/repositories/authRepository';
 import type { Device, PushMessage, PushRepository } from '@/repositories/pushRepository';
 
+const INSTALLATION_ID_FORMAT: RecordFormat<string> = { schema: z.uuid(), migrations: [] };
 const INSTALLATION_ID_KEY = 'installation-id';
 
 /** An older message arrived while the app was suspended or offline, and is in the feed already. */
@@ -26,8 +27,8 @@ async function getDevice(services: InboxServices): Promise<Device> {
     throw new AppError('unauthenticated', 'Push registration needs a signed-in user');
   }
   const installationId =
-    (await readRecord(services, INSTALLATION_ID_KEY, z.uuid())) ?? createUuid();
-  await writeRecord(services, INSTALLATION_ID_KEY, installationId);
+    (await readRecord(services, INSTALLATION_ID_KEY, INSTALLATION_ID_FORMAT)) ?? createUuid();
+  await writeRecord(services, INSTALLATION_ID_KEY, INSTALLATION_ID_FORMAT, installationId);
   return { userId, token: `${userId}_${installationId}` };
 }
 

@@ -3,13 +3,15 @@ import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 import type { PushRepository } from '@/repositories/pushRepository';
 
 /** The longest that a slow connection may delay sign-out. */
 const REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
+
+const TOKEN_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
 
 interface TokenServices extends Pick<
   Services,
@@ -39,7 +41,7 @@ export function startPushRegistration(
     try {
       const token = await pushGateway.register();
       if (!isStopped) {
-        await writeRecord(services, getTokenKey(userId), token);
+        await writeRecord(services, getTokenKey(userId), TOKEN_FORMAT, token);
         await repositories.push.saveDeviceToken({ userId, token }, appInfo.platform);
       }
     } catch (error) {
@@ -63,7 +65,7 @@ export function startPushRegistration(
 export async function removeDeviceToken(services: TokenServices, userId: string): Promise<void> {
   const { logger, network, repositories } = services;
   try {
-    const token = await readRecord(services, getTokenKey(userId), z.string());
+    const token = await readRecord(services, getTokenKey(userId), TOKEN_FORMAT);
     if (token !== null && network.isOnline()) {
       await pTimeout(repositories.push.removeDeviceToken(token), {
         milliseconds: REMOVAL_TIMEOUT_MS,

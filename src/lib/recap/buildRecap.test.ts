@@ -1,4 +1,4 @@
-import { buildEntries, buildEntry } from '@/lib/history/testing/buildEntry';
+import { buildEntries, buildEntry } from '@/lib/calendar/testing/buildEntry';
 
 import { buildRecap } from './buildRecap';
 import { getRecapPeriod } from './recapPeriod';

@@ -1,6 +1,6 @@
 import { AppError } from '@fernday/domain';
 
-import { buildEntries, buildEntry } from '@/lib/history/testing/buildEntry';
+import { buildEntries, buildEntry } from '@/lib/calendar/testing/buildEntry';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import {

@@ -6,7 +6,7 @@ import {
   getYear,
   listWeekDates,
   listYearMonthKeys,
-} from '@/lib/history/calendarDates';
+} from '@/lib/calendar/calendarDates';
 
 export const RECAP_UNITS = ['week', 'month', 'year'] as const;
 export type RecapUnit = (typeof RECAP_UNITS)[number];

@@ -3,10 +3,15 @@ import { z } from 'zod';
 
 import { readActiveUserId } from '@/lib/session/activeUserId';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
 import { isReminderId } from './reminders';
+
+const HANDLED_DATES_FORMAT: RecordFormat<LocalDate[]> = {
+  schema: z.array(z.string()),
+  migrations: [],
+};
 
 function getStorageKey(userId: string): string {
   return getAccountStorageKey(userId, 'cache', 'handled-reminder-dates');
@@ -17,7 +22,7 @@ export function writeHandledDates(
   userId: string,
   localDates: LocalDate[],
 ): Promise<void> {
-  return writeRecord(services, getStorageKey(userId), localDates);
+  return writeRecord(services, getStorageKey(userId), HANDLED_DATES_FORMAT, localDates);
 }
 
 /**
@@ -32,6 +37,6 @@ export async function isReminderHandled(
   if (userId === null || !isReminderId(notificationId)) {
     return false;
   }
-  const handledDates = await readRecord(services, getStorageKey(userId), z.array(z.string()));
+  const handledDates = await readRecord(services, getStorageKey(userId), HANDLED_DATES_FORMAT);
   return (handledDates ?? []).some(localDate => notificationId <= getReminderId(localDate));
 }

@@ -71,7 +71,7 @@ export function startReminders(
   }
 
   const unsubscribe = combineUnsubscribes([
-    session.journal.subscribe(requestReconciliation),
+    session.journal.store.subscribe(requestReconciliation),
     session.userStore.subscribe(requestReconciliation),
     // The permission and the time zone change without an event of their own.
     subscribeToTicks(services, MINUTE_MS, requestReconciliation),

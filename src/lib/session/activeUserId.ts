@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
+export const USER_ID_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
 const STORAGE_KEY = 'active-user-id';
 
 /**
@@ -12,14 +13,14 @@ const STORAGE_KEY = 'active-user-id';
 export function readActiveUserId(
   services: Pick<Services, 'storage' | 'logger'>,
 ): Promise<string | null> {
-  return readRecord(services, STORAGE_KEY, z.string().nullable());
+  return readRecord(services, STORAGE_KEY, USER_ID_FORMAT);
 }
 
 export function writeActiveUserId(
   services: Pick<Services, 'storage'>,
   userId: string,
 ): Promise<void> {
-  return writeRecord(services, STORAGE_KEY, userId);
+  return writeRecord(services, STORAGE_KEY, USER_ID_FORMAT, userId);
 }
 
 export function clearActiveUserId({ storage }: Pick<Services, 'storage'>): Promise<void> {

@@ -48,6 +48,7 @@ export async function openSession(
 
   const stopReminders = startReminders(services, session);
   const stopTasks = combineUnsubscribes([
+    journal.startListening(),
     startPushRegistration(services, session),
     startQueryRefresh(services, queryClient),
     startTimeZoneSync(services, session),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { removeDeviceToken } from '@/lib/push/deviceToken';
 import { clearAccountStorage, STORAGE_SCOPES } from '@/lib/storage/accountStorage';
-import { readRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import { EMPTY_SNAPSHOT } from '@/lib/widget/snapshotTiles';
 import type { Services } from '@/platform/services';
 import { getShareDirectory } from '@/platform/shareDirectory';
@@ -18,9 +18,14 @@ const signOutRequestSchema = z.object({
 });
 type SignOutRequest = z.infer<typeof signOutRequestSchema>;
 
+const SIGN_OUT_FORMAT: RecordFormat<SignOutRequest> = {
+  schema: signOutRequestSchema,
+  migrations: [],
+};
+
 /** Returns the sign-out that was in progress when the app was last closed, if any. */
 export function readPendingSignOut(services: Services): Promise<SignOutRequest | null> {
-  return readRecord(services, STORAGE_KEY, signOutRequestSchema);
+  return readRecord(services, STORAGE_KEY, SIGN_OUT_FORMAT);
 }
 
 /**
@@ -28,7 +33,7 @@ export function readPendingSignOut(services: Services): Promise<SignOutRequest |
  * closing the app then would leave the account signed in. Never rejects.
  */
 export function writePendingSignOut(services: Services, request: SignOutRequest): Promise<void> {
-  return writeRecord(services, STORAGE_KEY, request).catch(error =>
+  return writeRecord(services, STORAGE_KEY, SIGN_OUT_FORMAT, request).catch(error =>
     services.logger.warn('Failed to store the pending sign-out', error),
   );
 }

@@ -3,12 +3,23 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readRecord, readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
+import {
+  readRecord,
+  readReplaceableRecord,
+  type RecordFormat,
+  writeRecord,
+} from '@/lib/storage/storedRecord';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes } from '@/platform/subscription';
 
 import { applyUserChange, type UserChange, userChangeSchema } from './userChanges';
+
+const USER_FORMAT: RecordFormat<User> = { schema: userSchema, migrations: [] };
+const QUEUE_FORMAT: RecordFormat<UserChange[]> = {
+  schema: userChangeSchema.array(),
+  migrations: [],
+};
 
 type ReplicaServices = Pick<
   Services,
@@ -32,14 +43,14 @@ function getQueueKey(userId: string): string {
 }
 
 export function readStoredUser(services: ReplicaServices, userId: string): Promise<User | null> {
-  return readReplaceableRecord(services, getUserKey(userId), userSchema);
+  return readReplaceableRecord(services, getUserKey(userId), USER_FORMAT);
 }
 
 export async function readUserChanges(
   services: ReplicaServices,
   userId: string,
 ): Promise<UserChange[]> {
-  return (await readRecord(services, getQueueKey(userId), userChangeSchema.array())) ?? [];
+  return (await readRecord(services, getQueueKey(userId), QUEUE_FORMAT)) ?? [];
 }
 
 export function startUserReplica(
@@ -61,13 +72,13 @@ export function startUserReplica(
   }
 
   function storeQueue(): Promise<void> {
-    return writeRecord(services, getQueueKey(userId), [...queue]);
+    return writeRecord(services, getQueueKey(userId), QUEUE_FORMAT, [...queue]);
   }
 
   async function setServerUser(user: User): Promise<void> {
     serverUser = user;
     publishUser();
-    await writeRecord(services, getUserKey(userId), user);
+    await writeRecord(services, getUserKey(userId), USER_FORMAT, user);
   }
 
   /** Returns the server's user after `change`. A refused change is dropped, so it reverts. */

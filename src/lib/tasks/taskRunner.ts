@@ -13,10 +13,10 @@ export interface Task {
   run(signal: AbortSignal): Promise<void>;
 }
 
-type TaskState =
+export type TaskState =
   | { kind: 'running'; controller: AbortController; isRetryRequested: boolean }
   | { kind: 'waiting'; error: unknown; cancelTimer: Unsubscribe }
-  | { kind: 'refused'; reason: ErrorReason };
+  | { kind: 'failed'; reason: ErrorReason };
 
 interface TaskRunnerOptions {
   /** Returns the tasks that should be running now. A task that succeeds must change this list. */
@@ -28,9 +28,11 @@ interface TaskRunnerOptions {
 export interface TaskRunner {
   /** Starts the listed tasks and aborts the others. Call it whenever `listTasks` may differ. */
   reconcileTasks(): void;
-  /** Clears the backoff or refusal of `taskIds`, or of every task. */
+  /** Clears the backoff or failure of `taskIds`, or of every task. */
   retryTasks(taskIds?: string[]): void;
   getTaskState(taskId: string): TaskState | undefined;
+  /** Returns true when no task is running or backing off. */
+  isIdle(): boolean;
   /** Calls `listener` after each reconciliation. */
   subscribe(listener: () => void): Unsubscribe;
   stop(): void;
@@ -73,7 +75,7 @@ export function createTaskRunner(
     logger.warn(`The task "${taskId}" failed`, error);
     const reason = getErrorReason(error);
     if (!isRetryable(reason)) {
-      states.set(taskId, { kind: 'refused', reason });
+      states.set(taskId, { kind: 'failed', reason });
       return;
     }
     const failureCount = (failureCounts.get(taskId) ?? 0) + 1;
@@ -117,6 +119,7 @@ export function createTaskRunner(
   return {
     reconcileTasks,
     getTaskState: taskId => states.get(taskId),
+    isIdle: () => [...states.values()].every(state => state.kind === 'failed'),
     subscribe: emitter.subscribe,
 
     retryTasks(taskIds = [...states.keys()]) {

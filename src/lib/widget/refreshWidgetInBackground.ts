@@ -1,7 +1,7 @@
+import { createOutboxFiles } from '@/lib/journal/outbox/outboxFiles';
 import { createMediaCache, type MediaCache } from '@/lib/media/mediaCache';
 import { readActiveUserId } from '@/lib/session/activeUserId';
 import { clearAccountStorage } from '@/lib/storage/accountStorage';
-import { createOutboxFiles } from '@/lib/sync/outboxFiles';
 import type { Services } from '@/platform/services';
 
 import { buildWidgetSnapshot, type ImagePaths } from './buildWidgetSnapshot';

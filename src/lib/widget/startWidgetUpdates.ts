@@ -81,7 +81,7 @@ export function startWidgetUpdates(services: Services, session: Session): Unsubs
     }),
     subscribeToTicks(services, MINUTE_MS, refreshWidget),
     network.subscribe(refreshWidget),
-    session.journal.subscribe(refreshWidget),
+    session.journal.store.subscribe(refreshWidget),
     session.friends.todayMoments.store.subscribe(refreshWidget),
   ]);
   refreshWidget();

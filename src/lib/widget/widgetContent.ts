@@ -2,7 +2,7 @@ import { type Moment, momentSchema, profileSchema } from '@fernday/domain';
 import { z } from 'zod';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
+import { readReplaceableRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
 const MAX_FRIEND_TILE_COUNT = 3;
@@ -17,6 +17,8 @@ const widgetContentSchema = z.object({
 
 /** The input of a snapshot. It holds media keys instead of paths, so a stored copy stays valid. */
 export type WidgetContent = z.infer<typeof widgetContentSchema>;
+
+const CONTENT_FORMAT: RecordFormat<WidgetContent> = { schema: widgetContentSchema, migrations: [] };
 
 export const EMPTY_CONTENT: WidgetContent = { ownMoment: null, friendMoments: [] };
 
@@ -46,8 +48,7 @@ export async function readWidgetContent(
   userId: string,
 ): Promise<WidgetContent> {
   return (
-    (await readReplaceableRecord(services, getStorageKey(userId), widgetContentSchema)) ??
-    EMPTY_CONTENT
+    (await readReplaceableRecord(services, getStorageKey(userId), CONTENT_FORMAT)) ?? EMPTY_CONTENT
   );
 }
 
@@ -56,5 +57,5 @@ export function writeWidgetContent(
   userId: string,
   content: WidgetContent,
 ): Promise<void> {
-  return writeRecord(services, getStorageKey(userId), content);
+  return writeRecord(services, getStorageKey(userId), CONTENT_FORMAT, content);
 }

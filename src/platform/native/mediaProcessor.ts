@@ -1,5 +1,6 @@
 import { AppError, MINUTE_MS, SECOND_MS } from '@fernday/domain';
 import pTimeout from 'p-timeout';
+import { Platform } from 'react-native';
 import {
   createVideoThumbnail,
   getVideoMetaData,
@@ -21,6 +22,8 @@ const VIDEO_METADATA_TIMEOUT_MS = 10 * SECOND_MS;
 const VIDEO_COMPRESSION_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export const mediaProcessor: MediaProcessor = {
+  canCompressVideoInBackground: Platform.OS === 'android',
+
   ...createPhotoProcessor({
     compressImage: ImageCompressor.compress,
     loadImage: path => Images.loadFromFileAsync(path),

@@ -8,7 +8,7 @@ import { useToday } from '@/hooks/useClock';
 import { useIsOnline } from '@/hooks/useDeviceState';
 import { useJournalSummary } from '@/hooks/useJournal';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { clampMonthKey, getYear } from '@/lib/history/calendarDates';
+import { clampMonthKey, getYear } from '@/lib/calendar/calendarDates';
 
 import { EmptyCalendar } from './EmptyCalendar';
 import { MonthView } from './MonthView';

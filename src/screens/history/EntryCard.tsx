@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/useClock';
 import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { formatDayLabel } from '@/lib/history/dayLabel';
+import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface EntryCardProps {

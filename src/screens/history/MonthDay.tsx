@@ -15,8 +15,8 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { getDayOfMonth } from '@/lib/history/calendarDates';
-import { formatDayLabel } from '@/lib/history/dayLabel';
+import { getDayOfMonth } from '@/lib/calendar/calendarDates';
+import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useFirstWeekday } from '@/hooks/useLocale';
-import { buildMonthGrid, getMonthStart, listWeekDates } from '@/lib/history/calendarDates';
+import { buildMonthGrid, getMonthStart, listWeekDates } from '@/lib/calendar/calendarDates';
 
 interface MonthGridProps {
   monthKey: MonthKey;

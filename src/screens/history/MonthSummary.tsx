@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { getMonthStatistics } from '@/lib/history/monthStatistics';
+import { getMonthStatistics } from '@/lib/calendar/monthStatistics';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface MonthSummaryProps {

@@ -3,7 +3,7 @@ import { formatLocalDate } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
 import { PeriodTitle } from '@/components/history/PeriodTitle';
-import { getMonthStart, getYear } from '@/lib/history/calendarDates';
+import { getMonthStart, getYear } from '@/lib/calendar/calendarDates';
 
 export function MonthTitle({ monthKey }: { monthKey: MonthKey }): ReactNode {
   const monthName = formatLocalDate(getMonthStart(monthKey), 'month');

@@ -7,7 +7,7 @@ import { PeriodStepper } from '@/components/history/PeriodStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { getMonthIndex } from '@/lib/history/calendarDates';
+import { getMonthIndex } from '@/lib/calendar/calendarDates';
 
 import { MonthPage } from './MonthPage';
 import { MonthTitle } from './MonthTitle';

@@ -6,7 +6,7 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { markMatches } from '@/lib/history/search';
+import { markMatches } from '@/lib/calendar/search';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { EntryCard } from './EntryCard';

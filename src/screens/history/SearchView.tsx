@@ -22,8 +22,8 @@ import {
   searchEntries,
   type SearchFilter,
   type SearchIndex,
-} from '@/lib/history/search';
-import { buildTimelineRows, type TimelineRow } from '@/lib/history/timelineRows';
+} from '@/lib/calendar/search';
+import { buildTimelineRows, type TimelineRow } from '@/lib/calendar/timelineRows';
 
 import { MoodFilter } from './MoodFilter';
 import { SearchResult, SearchResultsSkeleton } from './SearchResult';

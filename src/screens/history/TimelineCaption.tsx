@@ -8,7 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useCaptureTime } from '@/hooks/useCaptureTime';
 import { useEffectiveVisibility } from '@/hooks/useClock';
-import { getDayOfMonth } from '@/lib/history/calendarDates';
+import { getDayOfMonth } from '@/lib/calendar/calendarDates';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {

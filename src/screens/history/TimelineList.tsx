@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { useBottomBar } from '@/hooks/useBottomBar';
-import { getRowKey, type TimelineRow } from '@/lib/history/timelineRows';
+import { getRowKey, type TimelineRow } from '@/lib/calendar/timelineRows';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { MonthTitle } from './MonthTitle';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useJournalSummary } from '@/hooks/useJournal';
-import { buildTimelineRows } from '@/lib/history/timelineRows';
+import { buildTimelineRows } from '@/lib/calendar/timelineRows';
 
 import { MonthTitle } from './MonthTitle';
 import { SearchView } from './SearchView';

@@ -8,8 +8,8 @@ import { View } from 'react-native';
 import { ThumbHashImage } from '@/components/moment/MediaImage';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { formatDayLabel } from '@/lib/history/dayLabel';
-import { getThumbHashColor } from '@/lib/history/thumbHashColor';
+import { formatDayLabel } from '@/lib/calendar/dayLabel';
+import { getThumbHashColor } from '@/lib/calendar/thumbHashColor';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 /** Slightly under one seventh, so that rounding never wraps the last column. */

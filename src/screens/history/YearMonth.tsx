@@ -17,7 +17,7 @@ import { useToday } from '@/hooks/useClock';
 import { useJournalMonths } from '@/hooks/useJournal';
 import { useFirstWeekday } from '@/hooks/useLocale';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/history/calendarDates';
+import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
 import { FADE_DURATION_MS } from '@/theme/motion';
 
 import { YearDay, YearSpacer } from './YearDay';

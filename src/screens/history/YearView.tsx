@@ -8,7 +8,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { useJournalMonths } from '@/hooks/useJournal';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { getYear, listYearMonthKeys } from '@/lib/history/calendarDates';
+import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
 import { YearMonth } from './YearMonth';
 

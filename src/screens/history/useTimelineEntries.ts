@@ -1,5 +1,5 @@
 import { useJournalMonths, useJournalSummary } from '@/hooks/useJournal';
-import { listLoadedEntries } from '@/lib/history/timelineRows';
+import { listLoadedEntries } from '@/lib/calendar/timelineRows';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface TimelineEntries {

@@ -4,7 +4,7 @@ import { chunk, groupBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getMonthStart, getYear, listYearMonthKeys } from '@/lib/history/calendarDates';
+import { getMonthStart, getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 import type { Recap } from '@/lib/recap/buildRecap';
 import type { PosterImageLoader } from '@/lib/recap/posterImageLoader';
 import { isCollage } from '@/lib/recap/posterLayout';

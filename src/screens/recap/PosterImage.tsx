@@ -3,7 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ThumbHashImage } from '@/components/moment/MediaImage';
-import { getThumbHashColor } from '@/lib/history/thumbHashColor';
+import { getThumbHashColor } from '@/lib/calendar/thumbHashColor';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import type { PosterImageLoader } from '@/lib/recap/posterImageLoader';
 

@@ -7,7 +7,7 @@ import { PeriodStepper } from '@/components/history/PeriodStepper';
 import { PeriodTitle } from '@/components/history/PeriodTitle';
 import { useToday } from '@/hooks/useClock';
 import { useMonthRange } from '@/hooks/useMonthRange';
-import { getMonthStart } from '@/lib/history/calendarDates';
+import { getMonthStart } from '@/lib/calendar/calendarDates';
 import { getPeriodName, type RecapPeriod } from '@/lib/recap/recapPeriod';
 
 interface RecapStepperProps {

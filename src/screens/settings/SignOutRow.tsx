@@ -14,7 +14,7 @@ const strings = settingsStrings.signOut;
 export function SignOutRow(): ReactNode {
   const { signOut } = useSessionManager();
   const { showErrorToast } = useToast();
-  const unsyncedCount = useJournalValue(journal => journal.getUnsyncedDates().length);
+  const unsyncedCount = useJournalValue(state => state.pendingDays.length);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const signOutMutation = useMutation({ mutationFn: signOut, onError: showErrorToast });
   return (

@@ -1,4 +1,4 @@
-import { errorMessages, formatLocalDate, syncStrings } from '@fernday/strings';
+import { formatLocalDate, syncStrings } from '@fernday/strings';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
@@ -16,27 +16,28 @@ import { useMediaSharing } from '@/hooks/useMediaSharing';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useToast } from '@/hooks/useToast';
-import type { RejectedContent } from '@/lib/journal/journalTypes';
+import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
 
 /** Offers to save each capture or note that could not become part of its moment. */
 export function RejectedContentNotices(): ReactNode {
-  const contents = useJournalValue(journal => journal.getRejectedContents());
+  const contents = useJournalValue(state => state.unsavedContents);
   return contents.map(content => <RejectedContentNotice key={content.id} content={content} />);
 }
 
-function RejectedContentNotice({ content }: { content: RejectedContent }): ReactNode {
+function RejectedContentNotice({ content }: { content: DayUnsavedContent }): ReactNode {
   const { shareSheet } = useServices();
   const { journal } = useSession();
   const { showErrorToast } = useToast();
   const { saveMedia } = useMediaSharing();
   const [openSheet, setOpenSheet] = useState<'review' | 'discard' | null>(null);
-  const { id, localDate, media, note, reason } = content;
+  const { id, localDate, media, reason } = content;
+  const { note = null } = content.details;
   return (
     <Notice
       icon={CircleAlert}
       iconColor="orange"
       title={syncStrings.rejectedNotice(formatLocalDate(localDate, 'dayMonth'))}
-      body={errorMessages[reason]}
+      body={syncStrings.unsavedReasons[reason]}
     >
       <Button
         label={syncStrings.review}
@@ -87,7 +88,7 @@ function RejectedContentNotice({ content }: { content: RejectedContent }): React
       </Sheet>
       <DiscardSheet
         isOpen={openSheet === 'discard'}
-        onDiscard={() => journal.discardRejectedContent(id)}
+        onDiscard={() => journal.discardUnsavedContent(localDate, id)}
         onClose={() => setOpenSheet(null)}
       />
     </Notice>

@@ -1,4 +1,5 @@
 import type { Moment } from '@fernday/domain';
+import { compact } from 'es-toolkit/array';
 
 import { getAccountDirectory } from '@/lib/storage/accountStorage';
 
@@ -23,13 +24,14 @@ export async function takeSnapshotAndSwitchAccount(
 ): Promise<AccountSnapshot> {
   const { userId, journal, mediaCache } = phone.getSession();
   const { fileSystem, server } = phone.services;
-  const { monthKeys } = journal.getSummary();
+  const { monthKeys } = journal.store.getState().summary;
   await scheduler.runUntilSettled(journal.loadMonths(monthKeys));
-  const entries = monthKeys.flatMap(monthKey => journal.getMonth(monthKey) ?? []);
+  const { months, unsavedContents } = journal.store.getState();
+  const entries = monthKeys.flatMap(monthKey => months[monthKey] ?? []);
   const serverMoments = [...server.moments.values()].filter(({ ownerId }) => ownerId === userId);
   const offeredMedia = [
     ...entries.filter(entry => entry.syncStatus.kind === 'local-only'),
-    ...journal.getRejectedContents().flatMap(content => content.media ?? []),
+    ...compact(unsavedContents.map(content => content.media)),
   ];
   const offeredPaths = await scheduler.runUntilSettled(
     Promise.all(offeredMedia.map(media => mediaCache.getPath(media.mediaKey))),

@@ -5,11 +5,11 @@ import type { MomentRepository } from '@/repositories/momentRepository';
 import type { Observer } from '@/repositories/snapshotObserver';
 import type { FakeJournalServices } from '@/testing/fakeJournalServices';
 
-import type { Scheduler } from './scheduler';
+import type { Scheduler, SimulatedProcess } from './scheduler';
 
 interface AppProcess {
   scheduler: Scheduler;
-  killSignal: AbortSignal;
+  process: SimulatedProcess;
   /** Decides, after the server has handled a request, whether its response is lost. */
   isResponseLost(): boolean;
 }
@@ -36,17 +36,19 @@ function interceptMethods<Service extends object>(
  */
 export function createScheduledServices(
   services: FakeJournalServices,
-  { scheduler, killSignal, isResponseLost }: AppProcess,
+  { scheduler, process, isResponseLost }: AppProcess,
 ): FakeJournalServices {
   const { appState, clock, network, repositories } = services;
   let lastDelivery = Promise.resolve();
   const subscriptions: Unsubscribe[] = [];
-  killSignal.addEventListener('abort', () => subscriptions.forEach(unsubscribe => unsubscribe()));
+  process.killSignal.addEventListener('abort', () =>
+    subscriptions.forEach(unsubscribe => unsubscribe()),
+  );
 
   const scheduleCall: Interceptor = async callMethod => {
-    await scheduler.waitForTurn(killSignal);
+    await scheduler.waitForTurn(process);
     const result = await callMethod();
-    await scheduler.waitForTurn(killSignal);
+    await scheduler.waitForTurn(process);
     return result;
   };
 
@@ -63,6 +65,23 @@ export function createScheduledServices(
     return unsubscribe;
   }
 
+  /** A timer that falls due while `process` is suspended runs after it has resumed. */
+  function setTimer(callback: () => void, delayMs: number): Unsubscribe {
+    let isCancelled = false;
+    const cancelTimer = clock.setTimer(async () => {
+      if (process.isSuspended) {
+        await scheduler.waitForTurn(process);
+      }
+      if (!isCancelled) {
+        callback();
+      }
+    }, delayMs);
+    return cancelOnKill(() => {
+      isCancelled = true;
+      cancelTimer();
+    });
+  }
+
   /** Firestore delivers the events of all listeners over one stream: late, but in order. */
   function scheduleEvents<Value>(
     subscribe: (observer: Observer<Value>) => Unsubscribe,
@@ -73,7 +92,7 @@ export function createScheduledServices(
       onError,
       onValue(value) {
         lastDelivery = lastDelivery
-          .then(() => scheduler.waitForTurn(killSignal))
+          .then(() => scheduler.waitForTurn(process))
           .then(() => (isSubscribed ? onValue(value) : undefined));
       },
     });
@@ -120,7 +139,7 @@ export function createScheduledServices(
   return {
     ...services,
     appState: { ...appState, subscribe: listener => cancelOnKill(appState.subscribe(listener)) },
-    clock: { ...clock, setTimer: (...args) => cancelOnKill(clock.setTimer(...args)) },
+    clock: { ...clock, setTimer },
     network: { ...network, subscribe: listener => cancelOnKill(network.subscribe(listener)) },
     fileSystem: interceptMethods(services.fileSystem, scheduleCall),
     fileTransfer: interceptMethods(services.fileTransfer, scheduleRequest),

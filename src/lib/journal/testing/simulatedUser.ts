@@ -40,6 +40,7 @@ export function createSimulatedUser(phone: SimulatedPhone, scheduler: Scheduler,
 
   async function viewEntry(localDate: LocalDate): Promise<JournalEntry | null | undefined> {
     const { journal } = phone.getSession();
+    phone.openApp();
     await scheduler.runUntilSettled(lastWrite);
     await scheduler.runUntilSettled(journal.loadMonths([getMonthKey(localDate)]));
     return journal.getEntry(localDate);
@@ -108,11 +109,36 @@ export function createSimulatedUser(phone: SimulatedPhone, scheduler: Scheduler,
     /** Discards the oldest change, if the phone reports that it cannot be synced. */
     async discardChanges(): Promise<void> {
       const { journal } = phone.getSession();
-      const entry = await viewEntry(journal.getUnsyncedDates()[0] ?? getToday());
-      if (entry && ['refused', 'local-only'].includes(entry.syncStatus.kind)) {
+      const entry = await viewEntry(
+        journal.store.getState().pendingDays[0]?.localDate ?? getToday(),
+      );
+      if (entry && ['failed', 'local-only'].includes(entry.syncStatus.kind)) {
         getRecord(entry).isDiscarded ||= entry.syncStatus.kind === 'local-only';
         lastWrite = journal.discardChanges(entry.localDate);
       }
+    },
+
+    async chooseAlternative(): Promise<void> {
+      const { journal } = phone.getSession();
+      const entry = await viewEntry(getToday());
+      const content = journal.store
+        .getState()
+        .unsavedContents.find(
+          ({ canBeChosen, localDate }) => canBeChosen && localDate === getToday(),
+        );
+      if (entry && content?.alternative) {
+        getRecord(entry).isDiscarded = true;
+        const { capturedAt, visibility } = content.alternative;
+        log.get(capturedAt)!.allowedVisibilities.push(visibility);
+        lastWrite = journal.chooseAlternative(content.localDate, content.id);
+      }
+    },
+
+    async runBackgroundTask(isColdStart: boolean): Promise<void> {
+      if (isColdStart) {
+        lastWrite = Promise.resolve();
+      }
+      await phone.startBackgroundTask(isColdStart);
     },
 
     async killApp(): Promise<void> {

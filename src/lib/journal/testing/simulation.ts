@@ -6,7 +6,7 @@ import { TEST_TIME } from '@/testing/momentFactory';
 
 import { type AccountSnapshot, takeSnapshotAndSwitchAccount } from './accountSnapshot';
 import { createScheduler } from './scheduler';
-import { startSimulatedPhone } from './simulatedPhone';
+import { type AudienceReport, startSimulatedPhone } from './simulatedPhone';
 import { type CaptureLog, createSimulatedUser } from './simulatedUser';
 import type { SimulationAction, SimulationEvent } from './simulationActions';
 
@@ -14,6 +14,8 @@ export interface SimulationResult {
   server: FakeServer;
   captures: CaptureLog;
   serverWrites: { time: Date; before?: Moment; after?: Moment }[];
+  /** Of both phones, after every event. */
+  audienceReports: AudienceReport[];
   snapshots: AccountSnapshot[];
   /** One for each phone and account, taken after the last write to the server. */
   finalSnapshots: AccountSnapshot[];
@@ -53,12 +55,18 @@ export async function runSimulation(
         return user.deleteToday();
       case 'discard':
         return user.discardChanges();
+      case 'choose-alternative':
+        return user.chooseAlternative();
+      case 'leave-app':
+        return phone.leaveApp();
+      case 'run-background-task':
+        return user.runBackgroundTask(action.isColdStart);
       case 'kill':
         return user.killApp();
       case 'toggle-network':
         return network.setOnline(!network.isOnline());
-      case 'lose-response':
-        return phone.loseResponse(action.requestCount);
+      case 'drop-response':
+        return phone.dropResponse(action.requestCount);
       case 'switch-account':
         return phone.switchAccount();
       case 'travel':
@@ -78,7 +86,8 @@ export async function runSimulation(
 
   async function finishSyncing(): Promise<void> {
     for (const phone of phones) {
-      phone.loseResponse(-1);
+      phone.stopDroppingResponses();
+      phone.openApp();
       phone.services.network.setOnline(true);
     }
     // Two phones that write the same document make each other back off.
@@ -88,10 +97,12 @@ export async function runSimulation(
     }
   }
 
+  const audienceReports: AudienceReport[] = [];
   for (const { phoneIndex, action, stepCount } of events) {
     advanceTime(SECOND_MS);
     await runAction(phoneIndex, action);
     await scheduler.runSteps(stepCount);
+    audienceReports.push(...phones.flatMap(phone => phone.listAudienceReports()));
   }
 
   // Two rounds sync both accounts on both phones, and two more inspect their final state.
@@ -102,7 +113,14 @@ export async function runSimulation(
       snapshots.push(await takeSnapshotAndSwitchAccount(phone, scheduler));
     }
   }
-  return { server, captures, serverWrites, snapshots, finalSnapshots: snapshots.slice(-4) };
+  return {
+    server,
+    captures,
+    serverWrites,
+    audienceReports,
+    snapshots,
+    finalSnapshots: snapshots.slice(-4),
+  };
 }
 
 function recordServerWrites(server: FakeServer): SimulationResult['serverWrites'] {

@@ -39,6 +39,7 @@ export async function startPhone(
   const { clock, fileSystem, network, server } = services;
   const mediaCache = createMediaCache(services, userId);
   const journal = await openJournal(services, { userId, mediaCache });
+  journal.startListening();
   await flushPromises();
 
   async function runAction(action: Promise<void> | void): Promise<void> {
@@ -71,6 +72,7 @@ export async function startPhone(
     setActive: (isActive: boolean) => runAction(services.appState.setActive(isActive)),
     setTime: (time: string | number) => runAction(clock.setTime(time)),
     advanceTime: (durationMs: number) => runAction(clock.advanceTime(durationMs)),
+    getState: journal.store.getState,
     getEntry: (localDate: LocalDate = TEST_DATE) => journal.getEntry(localDate),
     getStatus: (localDate: LocalDate = TEST_DATE) => journal.getEntry(localDate)?.syncStatus,
     getServerMoment: (localDate: LocalDate = TEST_DATE) => server.getMoment(userId, localDate),
@@ -78,8 +80,13 @@ export async function startPhone(
     getServerMedia: (localDate: LocalDate = TEST_DATE) =>
       server.media.get(server.getMoment(userId, localDate)?.mediaKey ?? ''),
     readMedia,
-    readRejectedMedia: () =>
-      Promise.all(journal.getRejectedContents().map(({ media }) => readMedia(media?.mediaKey))),
+    readUnsavedMedia: () =>
+      Promise.all(
+        journal.store
+          .getState()
+          .unsavedContents.filter(({ media }) => media !== null)
+          .map(({ media }) => readMedia(media?.mediaKey)),
+      ),
     listOutboxPaths: () =>
       [...fileSystem.files.keys()].filter(path => path.startsWith(fileSystem.documentDirectory)),
   };
@@ -92,7 +99,7 @@ export async function startPhoneWithDraft(visibility: Visibility = 'private'): P
   return phone;
 }
 
-/** Starts an offline phone whose photo "beach" is in the queue. */
+/** Starts an offline phone whose photo "beach" is in the outbox. */
 export async function startOfflinePhoneWithCapture(): Promise<TestPhone> {
   const phone = await startPhone();
   await phone.setOnline(false);
@@ -111,7 +118,7 @@ export function startSecondPhone({ clock, server }: TestPhone): Promise<TestPhon
 }
 
 /** The next write reaches the server, but the phone goes offline before the response arrives. */
-export function loseNextResponse({ network, repositories }: TestPhone): void {
+export function dropNextResponse({ network, repositories }: TestPhone): void {
   const { writeMoment } = repositories.moments;
   jest.spyOn(repositories.moments, 'writeMoment').mockImplementationOnce(async (...args) => {
     const write = writeMoment(...args);

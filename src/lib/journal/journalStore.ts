@@ -1,0 +1,156 @@
+import { getMonthKey, isSealed, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { compact, differenceBy, sortBy } from 'es-toolkit/array';
+import { sum } from 'es-toolkit/math';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type {
+  DayRetainedContent,
+  DayUnsavedContent,
+  JournalEntry,
+  JournalState,
+  JournalSummary,
+  PendingDay,
+} from './journalTypes';
+import { applyPendingChange } from './outbox/applyPendingChange';
+import { settleFutureCapture } from './outbox/futureCapture';
+import { hasUnsentEdits } from './outbox/pendingChange';
+import type { PendingChange } from './outbox/pendingChangeFormat';
+import { describePendingChange } from './pendingDay';
+import type { ReplicaSync } from './replica/replicaSync';
+import type { SyncEngine } from './sync/startSyncEngine';
+import type { SyncContext } from './sync/syncContext';
+import { getAudienceStatus } from './sync/syncStatus';
+
+type Months = JournalState['months'];
+type Statuses = Pick<JournalEntry, 'syncStatus' | 'audienceStatus'>;
+
+const SAVED_STATUSES: Statuses = {
+  syncStatus: { kind: 'saved' },
+  audienceStatus: { kind: 'confirmed' },
+};
+
+/** What screens show for a date that has a record in the outbox. */
+interface OutboxDay {
+  localDate: LocalDate;
+  /** Takes the place of the date's moment in the replica. */
+  entry: JournalEntry | null;
+  pendingDay: PendingDay | null;
+  unsavedContents: DayUnsavedContent[];
+  retainedContent: DayRetainedContent | null;
+}
+
+function createEntry(moment: Moment, statuses: Statuses): JournalEntry {
+  // The server removes the tags of a private moment shortly after the change itself.
+  const taggedUserIds = moment.visibility === 'private' ? [] : moment.taggedUserIds;
+  return { ...moment, ...statuses, taggedUserIds };
+}
+
+function mergeEntries(moments: readonly Moment[], days: OutboxDay[]): JournalEntry[] {
+  const savedEntries = differenceBy(moments, days, ({ localDate }) => localDate).map(moment =>
+    createEntry(moment, SAVED_STATUSES),
+  );
+  return sortBy([...savedEntries, ...compact(days.map(day => day.entry))], ['localDate']);
+}
+
+/** Returns null when `localDate` has no moment, or undefined until its month is loaded. */
+export function selectEntry(
+  { months }: JournalState,
+  localDate: LocalDate,
+): JournalEntry | null | undefined {
+  const entries = months[getMonthKey(localDate)];
+  return entries && (entries.find(entry => entry.localDate === localDate) ?? null);
+}
+
+/** Derives the state that screens read from the replica and the outbox, and notifies on a change. */
+export function createJournalStore(
+  { outbox, replica, services }: SyncContext,
+  engine: SyncEngine,
+  replicaSync: ReplicaSync,
+): StoreApi<JournalState> {
+  /** The replica's moments behind each month of the state that has no outbox record. */
+  const savedMonths = new Map<MonthKey, readonly Moment[]>();
+
+  function describeDay(storedChange: PendingChange): OutboxDay {
+    const now = services.clock.now();
+    const { localDate } = storedChange;
+    const storedMoment = replica.getMoment(localDate);
+    // A capture with a future date leaves the calendar at once, before the server has confirmed it.
+    const change = settleFutureCapture(storedChange, storedMoment, now);
+    const moment = applyPendingChange(storedMoment, change);
+    const isEditable = moment !== null && !isSealed(moment, now);
+    const statuses = {
+      syncStatus: engine.getStatus(change),
+      audienceStatus: getAudienceStatus(change, storedMoment, now),
+    };
+    return {
+      localDate,
+      entry: moment && createEntry(moment, statuses),
+      pendingDay: hasUnsentEdits(change)
+        ? { localDate, ...describePendingChange(change, storedMoment), ...statuses }
+        : null,
+      unsavedContents: change.unsavedContents.map(content => ({
+        ...content,
+        localDate,
+        canBeChosen: isEditable && content.alternative !== null,
+      })),
+      retainedContent:
+        change.retainedContent && moment?.visibility === 'private'
+          ? { ...change.retainedContent, localDate }
+          : null,
+    };
+  }
+
+  /** Rebuilds only the months that can differ from `previousMonths`, however many are loaded. */
+  function updateMonths(previousMonths: Months, days: OutboxDay[]): Months {
+    const months = { ...previousMonths };
+    for (const [monthKey, moments] of replica.getLoadedMonths()) {
+      const monthDays = days.filter(day => getMonthKey(day.localDate) === monthKey);
+      if (monthDays.length > 0) {
+        months[monthKey] = mergeEntries(moments, monthDays);
+        savedMonths.delete(monthKey);
+      } else if (savedMonths.get(monthKey) !== moments) {
+        months[monthKey] = mergeEntries(moments, []);
+        savedMonths.set(monthKey, moments);
+      }
+    }
+    return months;
+  }
+
+  function createSummary(days: OutboxDay[]): JournalSummary {
+    const { momentCountsByMonth, restoreCursor } = replica.getIndex();
+    const entryCounts = { ...momentCountsByMonth };
+    for (const { localDate, entry } of days) {
+      const monthKey = getMonthKey(localDate);
+      const difference = (entry ? 1 : 0) - (replica.getMoment(localDate) ? 1 : 0);
+      entryCounts[monthKey] = (entryCounts[monthKey] ?? 0) + difference;
+    }
+    return {
+      monthKeys: Object.keys(entryCounts)
+        .filter(monthKey => entryCounts[monthKey] !== 0)
+        .sort(),
+      entryCount: sum(Object.values(entryCounts)),
+      isRestoring: restoreCursor !== null,
+      restoreError: replicaSync.getRestoreError(),
+    };
+  }
+
+  function createState(previousMonths: Months): JournalState {
+    const days = outbox.listChanges().map(describeDay);
+    return {
+      months: updateMonths(previousMonths, days),
+      summary: createSummary(days),
+      pendingDays: compact(days.map(day => day.pendingDay)),
+      unsavedContents: days.flatMap(day => day.unsavedContents),
+      retainedContents: compact(days.map(day => day.retainedContent)),
+      hasPendingSteps: engine.hasPendingSteps(),
+    };
+  }
+
+  const store = createStore(() => createState({}));
+  const refreshState = (): void =>
+    store.setState(state => replaceEqualDeep(state, createState(state.months)), true);
+  engine.subscribe(refreshState);
+  replicaSync.subscribe(refreshState);
+  return store;
+}

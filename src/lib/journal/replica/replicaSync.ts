@@ -1,0 +1,150 @@
+import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
+
+import { isTerminalError } from '@/lib/tasks/keepSubscribed';
+import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
+import type { Services } from '@/platform/services';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { MomentRepository } from '@/repositories/momentRepository';
+import type { Observer } from '@/repositories/snapshotObserver';
+
+import type { Replica } from './replica';
+
+interface ReplicaSyncServices extends Pick<Services, 'appState' | 'clock' | 'logger' | 'network'> {
+  repositories: { moments: MomentRepository };
+}
+
+export interface ReplicaSync {
+  /** Restores and follows the server's moments until the result is called. */
+  startListening(): Unsubscribe;
+  /** Returns the failure that the restore is backing off from, or null. */
+  getRestoreError(): unknown;
+  retryRestore(): void;
+  subscribe(listener: () => void): Unsubscribe;
+  stop(): void;
+}
+
+const RESTORE_PAGE_SIZE = 200;
+const RESTORE_TASK_ID = 'replica/restore';
+
+/** Wraps a server listener, so that the task runner resubscribes with backoff when it fails. */
+function createListenerTask<Value>(
+  id: string,
+  subscribe: (observer: Observer<Value>) => Unsubscribe,
+  storeValue: (value: Value) => Promise<void>,
+): Task {
+  return {
+    id,
+    run(signal) {
+      let unsubscribe: Unsubscribe | undefined;
+      return new Promise<void>((resolve, reject) => {
+        signal.addEventListener('abort', () => resolve());
+        unsubscribe = subscribe({
+          onValue: value => void storeValue(value).catch(reject),
+          onError(error) {
+            if (isTerminalError(error)) {
+              reject(error);
+            }
+          },
+        });
+      }).finally(() => unsubscribe?.());
+    },
+  };
+}
+
+/** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
+export function createReplicaSync(
+  services: ReplicaSyncServices,
+  userId: string,
+  replica: Replica,
+): ReplicaSync {
+  const repository = services.repositories.moments;
+  let isListening = false;
+
+  /** Precedes the first page, so that an update made during the restore is past the cursor. */
+  async function initializeUpdateCursor(): Promise<void> {
+    const updateCursor = await repository.getLastUpdateTime(userId);
+    await replica.mergeMoments([], index => ({ ...index, updateCursor }));
+  }
+
+  async function restorePage(beforeDate: LocalDate): Promise<void> {
+    const page = await repository.listMoments(userId, beforeDate, RESTORE_PAGE_SIZE);
+    // Loading a corrupt month can rewind the cursor while the page is in flight.
+    await replica.mergeMoments(page.moments, index =>
+      index.restoreCursor === beforeDate ? { ...index, restoreCursor: page.nextBeforeDate } : index,
+    );
+  }
+
+  function storeUpdates(moments: Moment[]): Promise<void> {
+    return replica.mergeMoments(moments, index => ({
+      ...index,
+      updateCursor: Math.max(index.updateCursor ?? 0, ...moments.map(moment => moment.updatedAt)),
+    }));
+  }
+
+  function storeDraft(localDate: LocalDate, moment: Moment | null): Promise<void> {
+    return moment ? replica.mergeMoments([moment]) : replica.updateMoment(localDate, () => null);
+  }
+
+  function createUpdatesTask(updateCursor: number): Task {
+    return createListenerTask(
+      'replica/updates',
+      observer => repository.subscribeToUpdates(userId, updateCursor, observer),
+      storeUpdates,
+    );
+  }
+
+  function createDraftTask(localDate: LocalDate): Task {
+    return createListenerTask<Moment | null>(
+      `replica/drafts/${localDate}`,
+      observer => repository.subscribeToMoment(getMomentId(userId, localDate), observer),
+      moment => storeDraft(localDate, moment),
+    );
+  }
+
+  function listTasks(): Task[] {
+    const { draftDates, restoreCursor, updateCursor } = replica.getIndex();
+    if (!isListening || !services.network.isOnline()) {
+      return [];
+    }
+    if (updateCursor === null) {
+      return [{ id: RESTORE_TASK_ID, run: initializeUpdateCursor }];
+    }
+    return [
+      ...(restoreCursor ? [{ id: RESTORE_TASK_ID, run: () => restorePage(restoreCursor) }] : []),
+      createUpdatesTask(updateCursor),
+      ...draftDates.map(createDraftTask),
+    ];
+  }
+
+  const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
+  const unsubscribeAll = combineUnsubscribes([
+    replica.subscribe(runner.reconcileTasks),
+    services.network.subscribe(runner.reconcileTasks),
+    services.appState.subscribe(() => runner.retryTasks()),
+  ]);
+
+  function setListening(value: boolean): void {
+    isListening = value;
+    runner.reconcileTasks();
+  }
+
+  return {
+    retryRestore: () => runner.retryTasks([RESTORE_TASK_ID]),
+    subscribe: runner.subscribe,
+
+    startListening() {
+      setListening(true);
+      return () => setListening(false);
+    },
+
+    getRestoreError() {
+      const state = runner.getTaskState(RESTORE_TASK_ID);
+      return state?.kind === 'waiting' ? state.error : null;
+    },
+
+    stop() {
+      unsubscribeAll();
+      runner.stop();
+    },
+  };
+}

@@ -1,0 +1,165 @@
+import { DAY_MS, type ErrorReason, type LocalDate } from '@fernday/domain';
+import { compact, uniqBy } from 'es-toolkit/array';
+
+import { getUploadDeadline } from '@/lib/journal/outbox/pendingChange';
+import type { PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
+import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+
+import { getNextStep, listMediaSteps, type SyncStep } from './getNextStep';
+import { createStepRunner } from './stepRunner';
+import type { SyncContext } from './syncContext';
+import { getSyncStatus, type SyncStatus } from './syncStatus';
+
+const RETRYABLE_REASONS: ErrorReason[] = [
+  'clock-incorrect',
+  'rate-limited',
+  'server-error',
+  'unauthenticated',
+  'unknown',
+  'unreachable',
+];
+
+export interface SyncEngine {
+  getStatus(change: PendingChange): SyncStatus;
+  /** Returns true when a step is left that has not failed, even if it cannot run now. */
+  hasPendingSteps(): boolean;
+  /** Retries every step. Resolves when none is running or backing off, or after `timeoutMs`. */
+  drainOutbox(timeoutMs: number): Promise<void>;
+  /** Sends the next write of `localDate` at once, even when an earlier one has failed. */
+  retryWrite(localDate: LocalDate): void;
+  /** As `retryWrite`, and also repeats a failed compression or upload. */
+  retryDate(localDate: LocalDate): void;
+  /** Calls `listener` after every change of the outbox, the replica or a status. */
+  subscribe(listener: () => void): Unsubscribe;
+  stop(): void;
+}
+
+/** The steps of one media file share a task, and so do the writes of one date. */
+function getTaskId(step: SyncStep, { localDate }: PendingChange): string {
+  if ('media' in step) {
+    return step.media.mediaKey;
+  }
+  return step.kind === 'remove-unused-media' ? `cleanup/${localDate}` : getWriteTaskId(localDate);
+}
+
+function getWriteTaskId(localDate: LocalDate): string {
+  return `write/${localDate}`;
+}
+
+/** Runs the steps of every pending change whenever the phone's state allows it. */
+export function startSyncEngine(context: SyncContext): SyncEngine {
+  const { outbox, replica, services } = context;
+  const { appState, clock, mediaProcessor, network } = services;
+  const runStep = createStepRunner(context);
+  const runner = createTaskRunner(services, {
+    listTasks,
+    isRetryable: reason => RETRYABLE_REASONS.includes(reason),
+  });
+  let cancelDeadlineTimer: Unsubscribe | undefined;
+
+  const isRunning = (taskId: string): boolean => runner.getTaskState(taskId)?.kind === 'running';
+  const hasFailed = (taskId: string): boolean => runner.getTaskState(taskId)?.kind === 'failed';
+
+  function listSteps(change: PendingChange): SyncStep[] {
+    const storedMoment = replica.getMoment(change.localDate);
+    const now = clock.now();
+    const nextStep = getNextStep(change, storedMoment, now);
+    const steps = compact([nextStep, ...listMediaSteps(change, storedMoment, now)]);
+    return uniqBy(steps, step => getTaskId(step, change));
+  }
+
+  function listTaskIds(change: PendingChange): string[] {
+    return listSteps(change).map(step => getTaskId(step, change));
+  }
+
+  function canRunStep(step: SyncStep, change: PendingChange): boolean {
+    switch (step.kind) {
+      case 'create-thumbnail':
+        return true;
+      case 'compress-media':
+        return (
+          step.media.mediaType === 'photo' ||
+          appState.isActive() ||
+          mediaProcessor.canCompressVideoInBackground
+        );
+      case 'remove-unused-media':
+        // An aborted upload that is still running could store its key after the removal.
+        return network.isOnline() && !change.unusedKeys.some(isRunning);
+      default:
+        return network.isOnline();
+    }
+  }
+
+  function listTasks(): Task[] {
+    return outbox.listChanges().flatMap(change =>
+      listSteps(change)
+        .filter(step => canRunStep(step, change))
+        .map<Task>(step => ({
+          id: getTaskId(step, change),
+          run: signal => runStep(step, change, signal),
+        })),
+    );
+  }
+
+  /** Reconciles at the next seal or upload deadline, where the time alone changes a status. */
+  function resetDeadlineTimer(): void {
+    const deadlines = outbox
+      .listChanges()
+      .flatMap(({ capture, localDate }) => [
+        replica.getMoment(localDate)?.sealAt,
+        capture?.sealAt,
+        capture && getUploadDeadline(capture),
+      ]);
+    const delaysMs = compact(deadlines)
+      .map(deadline => deadline - clock.now().getTime())
+      .filter(delayMs => delayMs > 0);
+    cancelDeadlineTimer?.();
+    if (delaysMs.length > 0) {
+      // The cap keeps a deadline from an incorrect clock within the range of a timer.
+      cancelDeadlineTimer = clock.setTimer(runner.reconcileTasks, Math.min(...delaysMs, DAY_MS));
+    }
+  }
+
+  function drainOutbox(timeoutMs: number): Promise<void> {
+    let stopWaiting: Unsubscribe;
+    return new Promise<void>(resolve => {
+      stopWaiting = combineUnsubscribes([
+        clock.setTimer(resolve, timeoutMs),
+        runner.subscribe(() => runner.isIdle() && resolve()),
+      ]);
+      runner.retryTasks();
+    }).finally(() => stopWaiting());
+  }
+
+  const unsubscribeAll = combineUnsubscribes([
+    runner.subscribe(resetDeadlineTimer),
+    outbox.subscribe(runner.reconcileTasks),
+    network.subscribe(runner.reconcileTasks),
+    appState.subscribe(isActive => (isActive ? runner.retryTasks() : runner.reconcileTasks())),
+    replica.subscribe(changes =>
+      runner.retryTasks(changes.map(({ localDate }) => getWriteTaskId(localDate))),
+    ),
+  ]);
+  runner.reconcileTasks();
+
+  return {
+    drainOutbox,
+    hasPendingSteps: () => !outbox.listChanges().flatMap(listTaskIds).every(hasFailed),
+    retryWrite: localDate => runner.retryTasks([getWriteTaskId(localDate)]),
+    retryDate: localDate => runner.retryTasks(listTaskIds(outbox.getChange(localDate))),
+    subscribe: runner.subscribe,
+
+    getStatus: change =>
+      getSyncStatus(change, replica.getMoment(change.localDate), clock.now(), {
+        isOnline: network.isOnline(),
+        taskStates: compact(listTaskIds(change).map(runner.getTaskState)),
+      }),
+
+    stop() {
+      unsubscribeAll();
+      cancelDeadlineTimer?.();
+      runner.stop();
+    },
+  };
+}
