@@ -1,4 +1,4 @@
-import type { UserChange } from '@/lib/session/userChanges';
+import type { UserChange } from '@/lib/settings/userChanges';
 
 import { useSession } from './useSession';
 import { useToast } from './useToast';

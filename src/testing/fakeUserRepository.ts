@@ -1,7 +1,7 @@
 import { AppError, type User } from '@fernday/domain';
 import { createStore } from 'zustand/vanilla';
 
-import { applyUserChange } from '@/lib/session/userChanges';
+import { applyUserChange } from '@/lib/settings/userChanges';
 import type { NetworkMonitor } from '@/platform/network';
 import { combineUnsubscribes } from '@/platform/subscription';
 import type { UserRepository } from '@/repositories/userRepository';

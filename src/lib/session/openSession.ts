@@ -12,8 +12,8 @@ import { combineUnsubscribes } from '@/platform/subscription';
 import { clearDeletedAccounts } from './clearDeletedAccounts';
 import { createQueryClient, startQueryRefresh } from './queryClient';
 import type { Session } from './sessionTypes';
-import { startTimeZoneSync } from './timeZoneSync';
-import { readUserChanges, startUserReplica } from './userReplica';
+import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
+import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
 
 export interface SessionHandle {
   session: Session;

@@ -16,7 +16,7 @@ import {
   readPendingSignOut,
   writePendingSignOut,
 } from './signOut';
-import { readStoredUser } from './userReplica';
+import { readStoredUser } from '@/lib/settings/userReplica';
 
 const REOPEN_DELAY_MS = 10 * SECOND_MS;
 

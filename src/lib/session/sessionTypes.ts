@@ -6,7 +6,7 @@ import type { Friends } from '@/lib/friends/openFriends';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 
-import type { UserChange } from './userChanges';
+import type { UserChange } from '@/lib/settings/userChanges';
 
 /** Everything that belongs to the signed-in account. None of it outlives sign-out. */
 export interface Session {

@@ -27,7 +27,7 @@ type ReplicaServices = Pick<
 >;
 
 /** The phone's copy of `users/{userId}`, with a durable queue of changes not yet sent. */
-interface UserReplica {
+export interface UserReplica {
   userStore: StoreApi<User>;
   updateUser(change: UserChange): Promise<void>;
   setServerUser(user: User): Promise<void>;

@@ -1,12 +1,12 @@
 import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import type { Session } from './sessionTypes';
+import type { UserReplica } from './userReplica';
 
 /** Keeps the user's `timeZone`, which the server's reminders use, equal to the phone's. */
 export function startTimeZoneSync(
   { appState, clock, logger }: Pick<Services, 'appState' | 'clock' | 'logger'>,
-  { userStore, updateUser }: Pick<Session, 'userStore' | 'updateUser'>,
+  { userStore, updateUser }: Pick<UserReplica, 'userStore' | 'updateUser'>,
 ): Unsubscribe {
   function syncTimeZone(): void {
     const timeZone = clock.getTimeZone();

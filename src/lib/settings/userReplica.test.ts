@@ -3,7 +3,7 @@ import { AppError, MINUTE_MS } from '@fernday/domain';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_USER_ID } from '@/testing/momentFactory';
 
-import { startSession } from './testing/startSession';
+import { startSession } from '@/lib/session/testing/startSession';
 
 const HIDE_DATE = { kind: 'hidden-date', localDate: '2026-03-05', isHidden: true } as const;
 
