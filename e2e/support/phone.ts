@@ -4,9 +4,9 @@ import type { DeviceSettings } from '../../dev/preview/phone/deviceSettings';
 import { LAUNCH_URL_PARAMETER } from '../../dev/preview/phone/phoneController';
 import type { Traffic } from '../../dev/preview/phone/trafficMeter';
 import type { Account } from '../../dev/seed/accounts';
-import { USER_ID_FORMAT } from '@/lib/session/activeUserId';
 import { serializeRecord } from '../../src/lib/storage/storedRecord';
 import type { PermissionName, PermissionStatus } from '../../src/platform/permissions';
+import { PREFERENCES_FORMAT } from '../../src/stores/preferencesStore';
 import type { Accent } from '../../src/theme/palettes';
 import { createNetworkIdleWaiter } from './networkIdle';
 
@@ -104,7 +104,7 @@ export function createPhone(page: Page): Phone {
 
     async setAccent(accent) {
       await page.evaluate(entries => window.phone.services.storage.setMany(entries), {
-        preferences: serializeRecord(USER_ID_FORMAT, { accent }),
+        preferences: serializeRecord(PREFERENCES_FORMAT, { accent }),
       });
       await waitForNetworkIdle();
       await this.restart();

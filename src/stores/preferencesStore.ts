@@ -14,7 +14,7 @@ const preferencesSchema = z.object({
 /** Choices that belong to this phone rather than to an account. */
 export type Preferences = z.infer<typeof preferencesSchema>;
 
-const PREFERENCES_FORMAT: RecordFormat<Preferences> = { schema: preferencesSchema, migrations: [] };
+export const PREFERENCES_FORMAT: RecordFormat<Preferences> = { schema: preferencesSchema, migrations: [] };
 
 export type PreferencesStore = StoreApi<Preferences>;
 

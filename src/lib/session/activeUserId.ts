@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 
-export const USER_ID_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
+const USER_ID_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
 const STORAGE_KEY = 'active-user-id';
 
 /**
