@@ -10,6 +10,7 @@ export * from './legal';
 export * from './moment';
 export * from './reminders';
 export * from './settings';
+export * from './syncStatus';
 export * from './today';
 export * from './uploads';
 export * from './widget';

@@ -28,15 +28,6 @@ export function formatWeather({ tempC, symbol }: Pick<Weather, 'tempC' | 'symbol
 }
 
 export const syncStrings = {
-  status: {
-    saved: 'Saved',
-    uploading: 'Uploading',
-    saving: 'Saving',
-    waiting: 'Waiting for network',
-    failed: 'Not saved',
-    'partly-saved': 'A change wasn’t saved',
-    'local-only': 'Only on this phone',
-  },
   refusedTitle: 'This change wasn’t saved',
   localOnlyTitle: 'This moment isn’t backed up',
   localOnlyBody: 'It couldn’t upload within 48 hours. It stays here and goes into your exports.',

@@ -1,5 +1,5 @@
 import type { Moment } from '@fernday/domain';
-import { momentStrings, syncStrings } from '@fernday/strings';
+import { formatSyncStatus, momentStrings } from '@fernday/strings';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import type { ReactNode } from 'react';
@@ -27,7 +27,7 @@ export function StatusCapsules({ moment, syncStatus }: StatusCapsulesProps): Rea
       {syncStatus && (
         <MediaCapsule
           icon={SYNC_STATUS_ICONS[syncStatus.kind]}
-          label={syncStrings.status[syncStatus.kind]}
+          label={formatSyncStatus(syncStatus)}
         />
       )}
     </View>

@@ -1,10 +1,10 @@
 import type { LocalDate } from '@fernday/domain';
 import {
   formatFullDate,
+  formatSyncStatus,
   historyStrings,
   mediaTypeNames,
   moodNames,
-  syncStrings,
 } from '@fernday/strings';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
@@ -23,7 +23,7 @@ export function formatDayLabel(
   const details = [
     mediaTypeNames[mediaType],
     mood && moodNames[mood],
-    syncStatus.kind !== 'saved' && syncStrings.status[syncStatus.kind],
+    syncStatus.kind !== 'saved' && formatSyncStatus(syncStatus),
   ];
   return `${date}, ${details.filter(Boolean).join(', ').toLowerCase()}`;
 }

@@ -155,7 +155,10 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
         }
       }),
 
-    dismissNotices: localDate => outbox.updateChange(localDate, dismissNotices),
+    dismissNotices: localDate =>
+      outbox.updateChange(localDate, change =>
+        dismissNotices(change, engine.getStatus(change).kind === 'local-only'),
+      ),
   };
 }
 

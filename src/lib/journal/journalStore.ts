@@ -1,4 +1,11 @@
-import { getMonthKey, isSealed, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import {
+  getEffectiveVisibility,
+  getMonthKey,
+  isSealed,
+  type LocalDate,
+  type Moment,
+  type MonthKey,
+} from '@fernday/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { compact, differenceBy, sortBy } from 'es-toolkit/array';
 import { sum } from 'es-toolkit/math';
@@ -87,7 +94,13 @@ export function createJournalStore(
       localDate,
       entry: moment && createEntry(moment, statuses),
       pendingDay: hasUnsentEdits(change)
-        ? { localDate, ...describePendingChange(change, storedMoment), ...statuses }
+        ? {
+            localDate,
+            storedVisibility: storedMoment ? getEffectiveVisibility(storedMoment, now) : 'private',
+            isNoticeDismissed: change.capture?.isNoticeDismissed ?? false,
+            ...describePendingChange(change, storedMoment),
+            ...statuses,
+          }
         : null,
       unsavedContents: change.unsavedContents.map(content => ({
         ...content,

@@ -25,6 +25,10 @@ export interface PendingDay {
   kind: 'new-moment' | 'edit' | 'deletion' | 'visibility';
   /** The time after which the server refuses the change, or null when it has none. */
   deadline: number | null;
+  /** The audience of the server's version, without the change. Private when the server has none. */
+  storedVisibility: Visibility;
+  /** True once the user has dismissed the notice that the moment is local-only. */
+  isNoticeDismissed: boolean;
   syncStatus: SyncStatus;
   audienceStatus: AudienceStatus;
 }
@@ -87,7 +91,7 @@ export interface Journal {
   /** Drops the failed or local-only change of `localDate` and returns to the server's copy. */
   discardChanges(localDate: LocalDate): Promise<void>;
   discardUnsavedContent(localDate: LocalDate, id: string): Promise<void>;
-  /** Sets `isNoticeDismissed` on the unsaved and retained content of `localDate`. */
+  /** Sets `isNoticeDismissed` on the unsaved, retained and local-only content of `localDate`. */
   dismissNotices(localDate: LocalDate): Promise<void>;
 
   /** Restores and follows the server's moments until the result is called. Sending needs no listener. */

@@ -1,4 +1,4 @@
-import { syncStrings } from '@fernday/strings';
+import { formatSyncStatus } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -24,7 +24,7 @@ export function TimelinePicture({ entry }: { entry: JournalEntry }): ReactNode {
         {syncStatus.kind !== 'saved' && (
           <MediaCapsule
             icon={SYNC_STATUS_ICONS[syncStatus.kind]}
-            label={syncStrings.status[syncStatus.kind]}
+            label={formatSyncStatus(syncStatus)}
           />
         )}
         {durationMs !== null && <VideoDurationBadge durationMs={durationMs} />}

@@ -36,6 +36,8 @@ const pendingCaptureSchema = z.object({
   isCommitSent: z.boolean(),
   /** The captures that the commit may overwrite. Any other one on the server is a conflict. */
   replacedMediaKeys: z.array(z.string()),
+  /** Set when the user dismisses the notice that the upload deadline has passed. */
+  isNoticeDismissed: z.boolean().optional(),
 });
 export type PendingCapture = z.infer<typeof pendingCaptureSchema>;
 

@@ -52,10 +52,11 @@ export function settleOrphanedEdits(change: PendingChange): PendingChange {
 }
 
 /** Hides every current notice of `change`. The content that they describe remains. */
-export function dismissNotices(change: PendingChange): PendingChange {
+export function dismissNotices(change: PendingChange, isLocalOnly: boolean): PendingChange {
   const dismissal = { isNoticeDismissed: true };
   return {
     ...change,
+    capture: change.capture && isLocalOnly ? { ...change.capture, ...dismissal } : change.capture,
     unsavedContents: change.unsavedContents.map(content => ({ ...content, ...dismissal })),
     retainedContent: change.retainedContent && { ...change.retainedContent, ...dismissal },
   };
