@@ -10,9 +10,9 @@ import { useStore } from 'zustand';
 
 import { SessionProvider } from '@/components/app/SessionProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
-import { useServices } from '@/hooks/useServices';
-import { useSessionManager } from '@/hooks/useSession';
-import { useTheme } from '@/hooks/useTheme';
+import { useServices } from '@/hooks/app/useServices';
+import { useSessionManager } from '@/hooks/app/useSession';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { parseLink } from '@/lib/navigation/parseLink';
 import type { PendingLink } from '@/lib/navigation/pendingLink';
 import type { RootStackParamList } from '@/lib/navigation/routes';

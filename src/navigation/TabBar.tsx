@@ -10,8 +10,8 @@ import { Icon } from '@/components/ui/Icon';
 import { SlidingIndicator } from '@/components/ui/SlidingIndicator';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/useServices';
-import { useUnreadActivityCount } from '@/hooks/useUnreadActivityCount';
+import { useServices } from '@/hooks/app/useServices';
+import { useUnreadActivityCount } from '@/hooks/friends/useUnreadActivityCount';
 
 import { TABS } from './tabs';
 
@@ -62,7 +62,7 @@ function TabButton({ tab, isSelected, badgeCount }: TabButtonProps): ReactNode {
     <Touchable
       role="tab"
       aria-selected={isSelected}
-      aria-label={badgeCount > 0 ? tabStrings.withUnreadCount(tab.label, badgeCount) : tab.label}
+      aria-label={badgeCount > 0 ? tabStrings.formatUnreadLabel(tab.label, badgeCount) : tab.label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
       onPress={() => {

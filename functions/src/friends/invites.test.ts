@@ -55,7 +55,7 @@ it('makes everyone who accepts it a friend of the inviter', async () => {
 });
 
 it('accepts the whole shared message in place of the code', async () => {
-  await acceptInvite('ben', inviteStrings.message('Ada', invite.code));
+  await acceptInvite('ben', inviteStrings.formatInviteMessage('Ada', invite.code));
 
   expect(await readFriendIds(backend, 'ben')).toEqual(['ada']);
 });

@@ -15,7 +15,7 @@ export const signInStrings = {
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',
-    resendIn: (seconds: number): string => `New code in ${seconds} s`,
+    formatResendCountdown: (seconds: number): string => `New code in ${seconds} s`,
     resent: 'A new code is on its way',
   },
 } as const;

@@ -38,5 +38,5 @@ export const tabStrings = {
   addFriend: 'Add a friend',
   globeList: 'Show as a list',
   profile: 'Your profile',
-  withUnreadCount: (tabName: string, count: number): string => `${tabName}, ${count} new`,
+  formatUnreadLabel: (tabName: string, count: number): string => `${tabName}, ${count} new`,
 } as const;

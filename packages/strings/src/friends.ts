@@ -31,11 +31,11 @@ export function formatInviteCode(code: string): string {
 }
 
 export const friendStrings = {
-  count: (friendCount: number): string => `${friendCount} of ${MAX_FRIEND_COUNT}`,
-  handle: (handle: string): string => `@${handle}`,
-  openMoment: (name: string, time: string, { mediaType, mood }: Moment): string =>
+  formatFriendCount: (friendCount: number): string => `${friendCount} of ${MAX_FRIEND_COUNT}`,
+  formatHandle: (handle: string): string => `@${handle}`,
+  formatMomentLabel: (name: string, time: string, { mediaType, mood }: Moment): string =>
     `${name}’s ${mediaTypeNames[mediaType]}, ${time}${mood ? `, ${moodNames[mood]}` : ''}`,
-  openStory: (name: string, hasMomentToday: boolean): string =>
+  formatStoryLabel: (name: string, hasMomentToday: boolean): string =>
     `${name}’s story${hasMomentToday ? ', new today' : ''}`,
   quietTitle: 'A quiet day so far',
   quietBody: 'Moments your friends share today will appear here.',
@@ -49,22 +49,22 @@ export const friendStrings = {
 
 export const friendRequestStrings = {
   add: 'Add friend',
-  addPerson: (name: string): string => `Add friend: ${name}`,
+  formatAddLabel: (name: string): string => `Add friend: ${name}`,
   sent: 'Request sent',
-  sentTo: (name: string): string => `Request sent to ${name}`,
+  formatSentMessage: (name: string): string => `Request sent to ${name}`,
   sentList: 'Waiting for an answer',
   received: 'Wants to be friends',
   receivedList: 'Requests',
   accept: 'Accept',
-  acceptFrom: (name: string): string => `Accept ${name}’s request`,
-  acceptTitle: (name: string): string => `Be friends with ${name}?`,
+  formatAcceptLabel: (name: string): string => `Accept ${name}’s request`,
+  formatAcceptTitle: (name: string): string => `Be friends with ${name}?`,
   visibilityNotice: `As friends, you’ll ${FRIENDSHIP_EFFECT}`,
-  accepted: (name: string): string => `You and ${name} are now friends`,
+  formatAcceptedMessage: (name: string): string => `You and ${name} are now friends`,
   decline: 'Decline',
-  declineFrom: (name: string): string => `Decline ${name}’s request`,
+  formatDeclineLabel: (name: string): string => `Decline ${name}’s request`,
   declined: 'Request declined. They won’t be notified.',
   cancel: 'Cancel request',
-  cancelTo: (name: string): string => `Cancel request to ${name}`,
+  formatCancelLabel: (name: string): string => `Cancel request to ${name}`,
   cancelled: 'Request cancelled',
 } as const;
 
@@ -92,7 +92,7 @@ export const addFriendStrings = {
   handleLabel: 'Find by handle',
   handlePlaceholder: 'their_handle',
   find: 'Find',
-  ownHandle: (handle: string): string => `Friends can find you as @${handle}.`,
+  formatOwnHandleHint: (handle: string): string => `Friends can find you as @${handle}.`,
   limitTitle: 'Your circle is full',
   enterCode: 'Enter an invite code',
   codeLabel: 'Code or link',
@@ -102,12 +102,12 @@ export const addFriendStrings = {
 
 export const inviteStrings = {
   cardTitle: 'Your invite',
-  codeLabel: (code: string): string => `Invite code ${[...code].join(' ')}`,
-  expiry: (date: string): string => `Expires on ${date}`,
+  formatCodeLabel: (code: string): string => `Invite code ${[...code].join(' ')}`,
+  formatInviteExpiry: (date: string): string => `Expires on ${date}`,
   visibilityNotice:
     'Anyone who accepts it sees the moments you share with friends, earlier ones too.',
   share: 'Share invite link',
-  message: (name: string, code: string): string =>
+  formatInviteMessage: (name: string, code: string): string =>
     `${name} would like to share one moment a day with you on Fernday.\n\nOpen ${getInviteLink(code)} or enter the code ${formatInviteCode(code)} under “Add a friend”.`,
   revoke: 'Revoke your invite',
   revokeTitle: 'Revoke your invite?',
@@ -115,12 +115,13 @@ export const inviteStrings = {
   revokeConfirm: 'Revoke',
   revoked: 'Invite revoked',
   title: 'Invite',
-  invitedBy: (name: string): string => `${name} invited you`,
-  offer: (handle: string): string => `You and @${handle} will ${FRIENDSHIP_EFFECT}`,
+  formatInviteTitle: (name: string): string => `${name} invited you`,
+  formatInviteDescription: (handle: string): string =>
+    `You and @${handle} will ${FRIENDSHIP_EFFECT}`,
   accept: 'Accept invite',
   ownTitle: 'This is your own invite',
   ownBody: 'Send it to someone you’d like to share your days with.',
-  friendsTitle: (name: string): string => `You and ${name} are friends`,
+  formatFriendsTitle: (name: string): string => `You and ${name} are friends`,
   friendsBody: 'Their moments appear in Friends.',
   openStory: 'See their story',
   unavailableTitle: 'This invite doesn’t work',
@@ -128,7 +129,7 @@ export const inviteStrings = {
 
 export const activityStrings = {
   title: 'Activity',
-  openItem: (description: string, time: string, isUnread: boolean): string =>
+  formatItemLabel: (description: string, time: string, isUnread: boolean): string =>
     `${description}, ${time}${isUnread ? ', new' : ''}`,
   empty: 'Requests, tags and new moments will show up here.',
   unavailable: 'Activity didn’t load.',
@@ -155,7 +156,8 @@ export const storyStrings = {
   today: 'Today',
   overline: 'Story',
   emptyTitle: 'Nothing shared yet',
-  emptyBody: (name: string): string => `Moments ${name} shares with friends will appear here.`,
+  formatEmptyBody: (name: string): string =>
+    `Moments ${name} shares with friends will appear here.`,
   goneTitle: 'This account is gone',
   goneBody: 'It has been deleted, along with its moments.',
   moreFailed: 'Earlier moments didn’t load.',
@@ -164,20 +166,20 @@ export const storyStrings = {
 export const personMenuStrings = {
   open: 'More',
   remove: 'Remove friend',
-  removeTitle: (name: string): string => `Remove ${name}?`,
+  formatRemoveTitle: (name: string): string => `Remove ${name}?`,
   removeBody:
     'You’ll stop seeing each other’s moments, and tags between you are removed. They won’t be notified.',
   removeConfirm: 'Remove',
-  removed: (name: string): string => `${name} was removed`,
+  formatRemovedMessage: (name: string): string => `${name} was removed`,
   block: 'Block',
-  blockTitle: (name: string): string => `Block ${name}?`,
+  formatBlockTitle: (name: string): string => `Block ${name}?`,
   blockBody:
     'This ends any friendship and tags between you, and they can’t find or add you. They won’t be notified.',
-  blocked: (name: string): string => `${name} is blocked`,
+  formatBlockedMessage: (name: string): string => `${name} is blocked`,
   unblock: 'Unblock',
-  unblocked: (name: string): string => `${name} is no longer blocked`,
+  formatUnblockedMessage: (name: string): string => `${name} is no longer blocked`,
   report: 'Report',
-  reportTitle: (name: string): string => `Report ${name}`,
+  formatReportTitle: (name: string): string => `Report ${name}`,
   reportBody: 'What’s wrong? They won’t know who reported them.',
   reportReasons: {
     harassment: 'Bullying or harassment',
@@ -191,8 +193,9 @@ export const personMenuStrings = {
 
 export const tagStrings = {
   sheetTitle: 'In this moment',
-  badge: (tagCount: number): string => `${formatCount(tagCount, 'person', 'people')} tagged`,
-  more: (hiddenCount: number): string => `+${hiddenCount}`,
+  formatBadgeLabel: (tagCount: number): string =>
+    `${formatCount(tagCount, 'person', 'people')} tagged`,
+  formatOverflowCount: (hiddenCount: number): string => `+${hiddenCount}`,
   removeMe: 'Remove me',
   removed: 'Your tag was removed',
   pickerTitle: 'Who was there?',

@@ -42,8 +42,8 @@ function describePosition(post: GlobePost): string {
 
 export const globeStrings = {
   loading: 'Finding today’s moments',
-  postCount: (count: number): string => `${formatCount(count, 'moment')} today`,
-  offlinePostCount: (count: number): string => `Offline · ${formatCount(count, 'moment')}`,
+  formatPostCount: (count: number): string => `${formatCount(count, 'moment')} today`,
+  formatOfflinePostCount: (count: number): string => `Offline · ${formatCount(count, 'moment')}`,
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   showNearest: 'Show the nearest moment',
@@ -69,8 +69,9 @@ export const globeStrings = {
   },
   post: {
     title: 'Someone, today',
-    expiry: (remainingMs: number): string => `Leaves the globe in ${formatDuration(remainingMs)}`,
-    position: (index: number, count: number): string => `${index + 1} of ${count}`,
+    formatPostExpiry: (remainingMs: number): string =>
+      `Leaves the globe in ${formatDuration(remainingMs)}`,
+    formatPagePosition: (index: number, count: number): string => `${index + 1} of ${count}`,
     previous: 'Previous moment',
     next: 'Next moment',
     gone: 'That moment has left the globe.',

@@ -6,7 +6,7 @@ import { moodNames } from './moment';
 
 export const historyStrings = {
   title: 'Calendar',
-  overline: (momentCount: number): string =>
+  formatOverline: (momentCount: number): string =>
     momentCount === 0 ? 'One moment a day' : `${formatCount(momentCount, 'moment')} kept`,
   restoring: 'Restoring moments…',
   restorePaused: 'Restore paused',
@@ -21,29 +21,30 @@ export const historyStrings = {
   emptyTitle: 'Your first moment starts today',
   emptyBody: 'Keep one photo or video a day and watch this calendar fill in.',
   month: {
-    label: (monthKey: MonthKey, momentCount: number): string =>
+    formatMonthLabel: (monthKey: MonthKey, momentCount: number): string =>
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,
     pickerTitle: 'Go to a month',
     current: 'This month',
-    daysKept: (dayCount: number): string => `of ${formatCount(dayCount, 'day')} kept`,
-    moodCount: (mood: Mood, count: number): string =>
+    formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')} kept`,
+    formatMoodCount: (mood: Mood, count: number): string =>
       `${moodNames[mood]}, ${formatCount(count, 'day')}`,
   },
   timeline: {
-    start: (date: string): string => `It all began on ${date}`,
+    formatStartDate: (date: string): string => `It all began on ${date}`,
   },
   search: {
     open: 'Search and filter',
     close: 'Close search',
     field: 'Search your notes',
     moodFilter: 'Filter by mood',
-    resultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
+    formatResultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
     noResultsTitle: 'No moments match',
     noResultsBody: 'Try another word or mood.',
     clear: 'Clear search',
   },
   year: {
-    daysKept: (keptCount: number, dayCount: number): string => `${keptCount} of ${dayCount} days`,
+    formatDayCount: (keptCount: number, dayCount: number): string =>
+      `${keptCount} of ${dayCount} days`,
   },
   onThisDay: {
     title: 'On this day',
@@ -60,21 +61,22 @@ export const recapStrings = {
   includePrivate: 'Include “Only me” moments',
   share: 'Share poster',
   loading: 'Loading pictures',
-  progress: (loadedCount: number, totalCount: number): string => `${loadedCount}/${totalCount}`,
+  formatProgress: (loadedCount: number, totalCount: number): string =>
+    `${loadedCount}/${totalCount}`,
   restoringTitle: 'Still restoring your moments',
   restoringBody: 'More may appear on this poster as they arrive.',
-  failedTitle: (count: number): string => `${formatCount(count, 'picture')} didn’t load`,
+  formatFailedTitle: (count: number): string => `${formatCount(count, 'picture')} didn’t load`,
   failedBody: 'You can still share the poster as it looks here.',
   emptyTitles: { week: 'A quiet week', month: 'A quiet month', year: 'A quiet year' },
   emptyBody: 'One moment is all a poster needs.',
   allPrivateTitle: 'These are all “Only me”',
   allPrivateBody: 'Include them to make a poster.',
   poster: {
-    label: (period: string, momentCount: number): string =>
+    formatPosterLabel: (period: string, momentCount: number): string =>
       `Poster for ${period}, ${formatCount(momentCount, 'moment')}`,
     yearSubtitle: 'My year in moments',
-    moments: (count: number): string => (count === 1 ? 'moment' : 'moments'),
-    videos: (count: number): string => (count === 1 ? 'video' : 'videos'),
+    formatMomentUnit: (count: number): string => (count === 1 ? 'moment' : 'moments'),
+    formatVideoUnit: (count: number): string => (count === 1 ? 'video' : 'videos'),
     streak: 'days in a row',
   },
 } as const;

@@ -62,5 +62,5 @@ const privacy: LegalDocument = {
 export const legalStrings = {
   terms,
   privacy,
-  contact: (supportEmail: string): string => `Questions? Write to ${supportEmail}.`,
+  formatContactLine: (supportEmail: string): string => `Questions? Write to ${supportEmail}.`,
 };

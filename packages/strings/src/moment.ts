@@ -34,7 +34,7 @@ export const syncStrings = {
   discard: 'Discard',
   discardTitle: 'Discard this for good?',
   discardBody: 'It exists only on this phone, so it can’t be brought back.',
-  rejectedNotice: (date: string): string => `Something from ${date} wasn’t saved`,
+  formatRejectedNotice: (date: string): string => `Something from ${date} wasn’t saved`,
   unsavedReasons: {
     sealed: 'The day sealed before this change arrived.',
     superseded: 'You kept a moment on two phones that day, and the other one was saved.',
@@ -44,7 +44,7 @@ export const syncStrings = {
   },
   review: 'Review',
   rejectedTitle: 'Keep a copy?',
-  saveMedia: (mediaType: MediaType): string => `Save ${mediaTypeNames[mediaType]}`,
+  formatSaveMediaLabel: (mediaType: MediaType): string => `Save ${mediaTypeNames[mediaType]}`,
   copyNote: 'Copy or share note',
 } as const;
 
@@ -57,15 +57,15 @@ export const momentStrings = {
   note: {
     label: 'Note',
     placeholder: 'Add a note about today…',
-    edit: (note: string | null): string => (note ? `Edit note: ${note}` : 'Add a note'),
-    counter: (length: number): string => `${length}/${MAX_NOTE_LENGTH}`,
+    formatEditLabel: (note: string | null): string => (note ? `Edit note: ${note}` : 'Add a note'),
+    formatCharacterCount: (length: number): string => `${length}/${MAX_NOTE_LENGTH}`,
     sealed: 'The day sealed at midnight, so this note can’t change. Your words are kept to copy.',
   },
   mood: {
     add: 'Mood',
     title: 'How did today feel?',
     none: 'No mood',
-    change: (mood: Mood): string => `Mood: ${moodNames[mood]}`,
+    formatChipLabel: (mood: Mood): string => `Mood: ${moodNames[mood]}`,
   },
   tag: 'Tag',
   place: {
@@ -86,9 +86,10 @@ export const momentStrings = {
   },
   visibility: {
     title: 'Who can see this?',
-    change: (visibility: Visibility): string => `Visible to: ${visibilityNames[visibility]}`,
+    formatChipLabel: (visibility: Visibility): string =>
+      `Visible to: ${visibilityNames[visibility]}`,
     privateHint: 'Only you can see this moment.',
-    friendsHint(friendCount: number): string {
+    formatFriendsHint(friendCount: number): string {
       if (friendCount === 0) {
         return 'Friends you add will see this moment.';
       }
@@ -109,17 +110,18 @@ export const momentStrings = {
   },
   detail: {
     more: 'More',
-    share: (mediaType: MediaType): string => `Share ${mediaTypeNames[mediaType]}`,
+    formatShareLabel: (mediaType: MediaType): string => `Share ${mediaTypeNames[mediaType]}`,
     savedToPhone: 'Saved to your phone',
     hide: 'Hide from memories',
     unhide: 'Show in memories',
     hidden: 'Hidden from On this day and recaps',
     unhidden: 'Back in your memories',
-    showWhole: (mediaType: MediaType): string => `Show the whole ${mediaTypeNames[mediaType]}`,
-    viewerLabel: (mediaType: MediaType): string => `Whole ${mediaTypeNames[mediaType]}`,
+    formatOpenViewerLabel: (mediaType: MediaType): string =>
+      `Show the whole ${mediaTypeNames[mediaType]}`,
+    formatViewerLabel: (mediaType: MediaType): string => `Whole ${mediaTypeNames[mediaType]}`,
     previous: 'Earlier moment',
     next: 'Later moment',
-    openStory: (name: string): string => `Open ${name}’s story`,
+    formatOpenStoryLabel: (name: string): string => `Open ${name}’s story`,
     offlineBody: 'This moment will open when you reconnect.',
     goneTitle: 'This moment is no longer available',
     goneBody: 'It may have been deleted or made private.',

@@ -9,6 +9,6 @@ it.each([
 ])(
   'summarizes an export of %d moments and %d bytes as "%s"',
   (momentCount, byteCount, expected) => {
-    expect(exportStrings.summary(momentCount, byteCount)).toBe(expected);
+    expect(exportStrings.formatSummary(momentCount, byteCount)).toBe(expected);
   },
 );

@@ -21,7 +21,8 @@ export const accountErrorMessages = {
 export const settingsStrings = {
   title: 'Settings',
   groups: { everyDay: 'Every day', privacy: 'Privacy', data: 'Your data', about: 'About' },
-  editProfile: (name: string, handle: string): string => `Edit profile: ${name}, @${handle}`,
+  formatEditProfileLabel: (name: string, handle: string): string =>
+    `Edit profile: ${name}, @${handle}`,
   reminder: {
     toggle: 'Daily reminder',
     time: 'Remind me at',
@@ -47,7 +48,7 @@ export const settingsStrings = {
     action: 'Sign out',
     title: 'Sign out?',
     body: 'Your journal is safe. It will all be here when you sign back in.',
-    unsyncedBody: (count: number): string =>
+    formatUnsyncedBody: (count: number): string =>
       count === 1
         ? '1 moment hasn’t finished uploading. It stays on this phone until you sign back in here.'
         : `${count} moments haven’t finished uploading. They stay on this phone until you sign back in here.`,
@@ -57,15 +58,15 @@ export const settingsStrings = {
     terms: 'Terms',
     privacy: 'Privacy notice',
     support: 'Contact support',
-    supportSubject: (version: string): string => `Fernday ${version}`,
-    supportAddress: (email: string): string => `Write to us at ${email}`,
-    version: (version: string): string => `Version ${version}`,
+    formatSupportSubject: (version: string): string => `Fernday ${version}`,
+    formatSupportAddress: (email: string): string => `Write to us at ${email}`,
+    formatVersion: (version: string): string => `Version ${version}`,
   },
 } as const;
 
 export const editProfileStrings = {
   title: 'Your profile',
-  handleHint: (handle: string): string => `Friends find you as @${handle}.`,
+  formatHandleHint: (handle: string): string => `Friends find you as @${handle}.`,
   saved: 'Profile saved',
   discardTitle: 'Discard your changes?',
   discardBody: 'Your profile will stay as it was.',
@@ -77,7 +78,7 @@ export const hiddenDaysStrings = {
   title: 'Hidden days',
   hint: 'These days stay in your calendar, but never appear in On this day or a recap.',
   unhide: 'Unhide',
-  unhideDate: (date: string): string => `Unhide ${date}`,
+  formatUnhideLabel: (date: string): string => `Unhide ${date}`,
   emptyTitle: 'No hidden days',
   emptyBody: 'Rather not be reminded of a day? Open it and tap Hide from memories.',
   emptyAction: 'Open the calendar',
@@ -87,8 +88,8 @@ export const blockedPeopleStrings = {
   title: 'Blocked people',
   hint: 'They can’t add you or see what you share with friends, and they aren’t told.',
   unblock: 'Unblock',
-  unblockPerson: (name: string): string => `Unblock ${name}`,
-  confirmTitle: (name: string | undefined): string => `Unblock ${name ?? 'this person'}?`,
+  formatUnblockLabel: (name: string): string => `Unblock ${name}`,
+  formatConfirmTitle: (name: string | undefined): string => `Unblock ${name ?? 'this person'}?`,
   confirmBody: 'They can send you a friend request again. You won’t be friends unless you accept.',
   unblocked: 'Unblocked',
   emptyTitle: 'Nobody is blocked',
@@ -121,20 +122,20 @@ export const exportStrings = {
     },
   },
   readyTitle: 'Your export is ready',
-  summary: (momentCount: number, byteCount: number): string =>
+  formatSummary: (momentCount: number, byteCount: number): string =>
     `${formatCount(momentCount, 'moment')} · ${formatFileSize(byteCount)}`,
-  availableUntil: (time: string, isToday: boolean): string =>
+  formatExportExpiry: (time: string, isToday: boolean): string =>
     `Available until ${time} ${isToday ? 'today' : 'tomorrow'}`,
   download: 'Download',
   restart: 'Start a new export',
   downloadingTitle: 'Downloading your journal',
-  downloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
+  formatDownloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
   finishing: 'Finishing up…',
   downloadedTitle: 'Choose where to keep it',
   downloadedBody: 'Save it before you leave this screen. It includes your private moments.',
   share: 'Share',
   saved: 'Saved to your files',
-  missingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
+  formatMissingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
   missingBody: 'Everything else is included, and account.json lists what is missing.',
   contents: {
     title: 'What’s inside',
@@ -142,7 +143,7 @@ export const exportStrings = {
     details: { title: 'The details', body: 'Every note, mood, place and tag' },
     account: { title: 'Your account', body: 'Profile, settings and friends' },
   },
-  fileName: (localDate: string): string => `fernday-${localDate}.zip`,
+  formatFileName: (localDate: string): string => `fernday-${localDate}.zip`,
 } as const;
 
 export const deleteAccountStrings = {
@@ -159,7 +160,7 @@ export const deleteAccountStrings = {
     },
     eventual: {
       title: 'Within 24 hours',
-      body: (handle: string): string =>
+      formatBody: (handle: string): string =>
         `Your photos, videos, notes, tags and friendships are erased, and @${handle} is released.`,
     },
   },

@@ -1,7 +1,7 @@
 import { formatDuration } from './dates';
 
 export const todayStrings = {
-  timeLeft: (remainingMs: number): string => `${formatDuration(remainingMs)} left today`,
+  formatRemainingTime: (remainingMs: number): string => `${formatDuration(remainingMs)} left today`,
   openMoment: 'Open today’s moment',
   retake: 'Retake',
   cancelRetake: 'Keep the current moment',
@@ -15,7 +15,7 @@ export const todayStrings = {
     takePhoto: 'Take a photo',
     recordVideo: 'Record a video',
     stopRecording: 'Stop recording',
-    zoom: (zoomFactor: number): string => `${zoomFactor}×`,
+    formatZoomFactor: (zoomFactor: number): string => `${zoomFactor}×`,
     flip: 'Flip camera',
     enableFlash: 'Turn flash on',
     disableFlash: 'Turn flash off',

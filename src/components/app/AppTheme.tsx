@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { StatusBar, useColorScheme } from 'react-native';
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { PreferencesContext } from '@/hooks/usePreferences';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { PreferencesContext } from '@/hooks/settings/usePreferences';
 import { loadPreferencesStore, type PreferencesStore } from '@/stores/preferencesStore';
 
 /** Renders nothing until the stored accent is known, so the first frame has the right colours. */

@@ -27,7 +27,7 @@ export function MomentEditor({ moment, onEditNote }: MomentEditorProps): ReactNo
   return (
     <Card className="gap-2 px-3.5 pb-3 pt-2">
       <Touchable
-        aria-label={momentStrings.note.edit(moment.note)}
+        aria-label={momentStrings.note.formatEditLabel(moment.note)}
         onPress={onEditNote}
         className="-mb-1 min-h-11 justify-center px-0.5 py-1"
       >

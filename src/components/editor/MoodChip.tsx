@@ -11,7 +11,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 interface MoodChipProps {
   mood: Mood | null;
@@ -33,7 +33,7 @@ export function MoodChip({ mood, onChange }: MoodChipProps): ReactNode {
     <>
       <Chip
         label={mood ? moodNames[mood] : strings.add}
-        accessibilityLabel={mood ? strings.change(mood) : strings.add}
+        accessibilityLabel={mood ? strings.formatChipLabel(mood) : strings.add}
         icon={SmilePlus}
         leading={mood && <MoodArt mood={mood} size={24} />}
         onPress={() => setIsSheetOpen(true)}

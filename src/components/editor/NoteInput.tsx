@@ -4,7 +4,7 @@ import { TextInput } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALE } from '@/components/ui/Text';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Leaves room for the keyboard and the sheet's header on the smallest phones. */
 const HEIGHT_FRACTION = 0.22;

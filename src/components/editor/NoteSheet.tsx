@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 
 import { NoteInput } from './NoteInput';
 import { useNoteDraft } from './useNoteDraft';
@@ -61,7 +61,7 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
           tone={isTooLong ? 'destructive' : 'muted'}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
-          {strings.counter(countGraphemes(text))}
+          {strings.formatCharacterCount(countGraphemes(text))}
         </Text>
         <Button
           label={commonStrings.done}

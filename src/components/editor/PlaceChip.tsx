@@ -7,10 +7,10 @@ import { type ReactNode, useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { usePermission } from '@/hooks/usePermission';
-import { usePlaceAttachment } from '@/hooks/usePlaceAttachment';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { usePermission } from '@/hooks/device/usePermission';
+import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
+import { useToast } from '@/hooks/ui/useToast';
 
 import { RemovableChip } from './RemovableChip';
 

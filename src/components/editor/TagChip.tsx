@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { TagPickerSheet } from '@/components/friends/TagPickerSheet';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
 
 import { useUpdateDetails } from './useUpdateDetails';
 

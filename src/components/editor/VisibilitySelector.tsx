@@ -8,9 +8,9 @@ import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useEffectiveVisibility, useIsSealed } from '@/hooks/useClock';
-import { usePermission } from '@/hooks/usePermission';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useEffectiveVisibility, useIsSealed } from '@/hooks/device/useClock';
+import { usePermission } from '@/hooks/device/usePermission';
 
 import { useGlobeConsent } from './useGlobeConsent';
 import { useUpdateDetails } from './useUpdateDetails';
@@ -48,7 +48,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
 
   const hints: Record<Visibility, string> = {
     private: strings.privateHint,
-    friends: strings.friendsHint(friendIds.length),
+    friends: strings.formatFriendsHint(friendIds.length),
     globe: getGlobeHint(moment.globeStatus),
   };
   const segments = VISIBILITIES.filter(option => option !== 'globe' || !isSealed).map(option => ({

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 

@@ -2,8 +2,8 @@ import { isWithinTextLimit, MAX_NOTE_LENGTH, type Moment } from '@fernday/domain
 import { useEffect, useState } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
 
-import { useIsSealed } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useIsSealed } from '@/hooks/device/useClock';
 
 import { useUpdateDetails } from './useUpdateDetails';
 

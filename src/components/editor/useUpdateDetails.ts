@@ -1,7 +1,7 @@
 import type { LocalDate } from '@fernday/domain';
 
-import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useSession } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import type { MomentDetails } from '@/lib/journal/journalTypes';
 
 /** Returns a function that edits the moment of `localDate` and shows a toast when that fails. */

@@ -3,7 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { useFriendAction } from './useFriendAction';
 
@@ -18,13 +18,13 @@ export function AddFriendButton({
   const sendRequest = useFriendAction(async ({ friends }) => {
     const { status } = await friends.sendRequest(userId);
     return status === 'accepted'
-      ? friendRequestStrings.accepted(name)
-      : friendRequestStrings.sentTo(name);
+      ? friendRequestStrings.formatAcceptedMessage(name)
+      : friendRequestStrings.formatSentMessage(name);
   });
   return (
     <Button
       label={friendRequestStrings.add}
-      accessibilityLabel={friendRequestStrings.addPerson(name)}
+      accessibilityLabel={friendRequestStrings.formatAddLabel(name)}
       icon={size === 'large' ? UserPlus : undefined}
       size={size}
       variant={size === 'large' ? 'primary' : 'tinted'}

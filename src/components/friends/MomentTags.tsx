@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/profile/Avatar';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { Touchable } from '@/components/ui/Touchable';
-import { useProfile } from '@/hooks/useProfile';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { TagSheet } from './TagSheet';
 
@@ -40,7 +40,7 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
     <>
       {tagCount > 0 && (
         <Touchable
-          aria-label={tagStrings.badge(tagCount)}
+          aria-label={tagStrings.formatBadgeLabel(tagCount)}
           onLayout={event => setRowWidth(event.nativeEvent.layout.width)}
           onPress={() => setIsSheetOpen(true)}
           className="min-h-11 flex-row items-center gap-1.5"
@@ -50,7 +50,7 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
           ))}
           {tagCount > nameCount && !hasBadge && (
             <View>
-              <MediaCapsule label={tagStrings.more(tagCount - nameCount)} />
+              <MediaCapsule label={tagStrings.formatOverflowCount(tagCount - nameCount)} />
             </View>
           )}
           {hasBadge && (

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 
 import { Avatar } from '@/components/profile/Avatar';
 import { Text } from '@/components/ui/Text';
-import { useProfile } from '@/hooks/useProfile';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 export const ROW_AVATAR_SIZE = 44;
 
@@ -27,7 +27,7 @@ export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
           {isSelf ? commonStrings.you : getDisplayName(profile)}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={caption ? 2 : 1}>
-          {caption ?? (profile && friendStrings.handle(profile.handle))}
+          {caption ?? (profile && friendStrings.formatHandle(profile.handle))}
         </Text>
       </View>
     </View>

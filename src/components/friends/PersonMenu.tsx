@@ -10,9 +10,9 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { ReportSheet } from '@/components/ui/ReportSheet';
-import { useRelationship } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useRelationship } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { useFriendAction } from './useFriendAction';
 
@@ -27,12 +27,12 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
   const remove = useFriendAction(async ({ friends }) => {
     await friends.removeFriend(userId);
     closeSheet();
-    return strings.removed(name);
+    return strings.formatRemovedMessage(name);
   });
   const block = useFriendAction(async ({ friends }) => {
     await friends.blockUser(userId);
     closeSheet();
-    return strings.blocked(name);
+    return strings.formatBlockedMessage(name);
   });
 
   const actions: SheetAction[] = [
@@ -66,7 +66,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
       />
       <ConfirmSheet
         isOpen={openSheet === 'remove'}
-        title={strings.removeTitle(name)}
+        title={strings.formatRemoveTitle(name)}
         body={strings.removeBody}
         confirmLabel={strings.removeConfirm}
         isDestructive
@@ -76,7 +76,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
       />
       <ConfirmSheet
         isOpen={openSheet === 'block'}
-        title={strings.blockTitle(name)}
+        title={strings.formatBlockTitle(name)}
         body={strings.blockBody}
         confirmLabel={strings.block}
         isDestructive
@@ -86,7 +86,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
       />
       <ReportSheet
         isOpen={openSheet === 'report'}
-        title={strings.reportTitle(name)}
+        title={strings.formatReportTitle(name)}
         body={strings.reportBody}
         reasons={USER_REPORT_REASONS}
         reasonNames={strings.reportReasons}

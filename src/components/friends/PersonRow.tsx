@@ -6,8 +6,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useProfile } from '@/hooks/useProfile';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { PersonLabel } from './PersonLabel';
 

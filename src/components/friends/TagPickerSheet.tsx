@@ -12,9 +12,9 @@ import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { type Friend, useFriends } from '@/hooks/useFriends';
-import { useServices } from '@/hooks/useServices';
-import { useUser } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useUser } from '@/hooks/app/useSession';
+import { type Friend, useFriends } from '@/hooks/friends/useFriends';
 
 import { PersonLabel } from './PersonLabel';
 

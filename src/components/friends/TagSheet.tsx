@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
-import { type Relationship, useRelationship } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { type Relationship, useRelationship } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { AddFriendButton } from './AddFriendButton';
 import { PersonRow } from './PersonRow';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 import type { Repositories } from '@/repositories/createRepositories';
 
 export interface FriendAction {

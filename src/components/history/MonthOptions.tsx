@@ -8,10 +8,10 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useToday } from '@/hooks/useClock';
-import { useJournalMonths } from '@/hooks/useJournal';
-import { useMonthRange } from '@/hooks/useMonthRange';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useToday } from '@/hooks/device/useClock';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import {
   getMonthStart,
   getYear,
@@ -66,7 +66,7 @@ function MonthOption({ monthKey, isSelected, isDisabled, onPress }: MonthOptionP
   const coverEntry = entries.findLast(entry => !hiddenDates.includes(entry.localDate));
   return (
     <Touchable
-      aria-label={historyStrings.month.label(monthKey, entries.length)}
+      aria-label={historyStrings.month.formatMonthLabel(monthKey, entries.length)}
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}

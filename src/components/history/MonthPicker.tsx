@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
 import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 import { MonthOptions } from './MonthOptions';
 

@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { MediaImage } from '@/components/moment/MediaImage';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useToday } from '@/hooks/useClock';
-import { useJournalMonths } from '@/hooks/useJournal';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useToday } from '@/hooks/device/useClock';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/calendar/memories';
 
 /** The moments from a month and a year ago. Renders nothing when there are none. */

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 interface PeriodStepperProps {
   unit: 'week' | 'month' | 'year';

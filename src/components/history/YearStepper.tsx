@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { getYear } from '@/lib/calendar/calendarDates';
 
 import { PeriodStepper } from './PeriodStepper';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 /** A row of controls that floats above the bottom edge, within thumb reach. */
 export function BottomBar({

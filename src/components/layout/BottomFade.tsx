@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Gradient } from '@/components/ui/Gradient';
-import { useBottomBar } from '@/hooks/useBottomBar';
-import { useTheme } from '@/hooks/useTheme';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 /** Fades scrolling content out behind the floating controls, or above a main button. */
 export function BottomFade({ actionHeight }: { actionHeight?: number }): ReactNode {

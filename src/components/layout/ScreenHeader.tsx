@@ -6,7 +6,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/useDeviceState';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 
 /** On a narrower screen the badge's text would wrap the date beside it. */
 const MIN_WIDTH_FOR_BADGE_TEXT = 375;

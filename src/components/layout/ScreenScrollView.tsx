@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 /** Fills the free space of a screen, and scrolls its content clear of the bottom bar. */
 export function ScreenScrollView({ children }: { children: ReactNode }): ReactNode {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar } from '@/components/profile/Avatar';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
 
 import { BottomFade } from './BottomFade';
 import { ScreenHeader } from './ScreenHeader';

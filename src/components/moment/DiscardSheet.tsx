@@ -2,7 +2,7 @@ import { syncStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useToast } from '@/hooks/useToast';
+import { useToast } from '@/hooks/ui/useToast';
 
 interface DiscardSheetProps {
   isOpen: boolean;

@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { thumbHashToDataURL } from 'thumbhash';
 
 import { FadeInView } from '@/components/ui/FadeInView';
-import { useMediaUri } from '@/hooks/useMediaUri';
+import { useMediaUri } from '@/hooks/media/useMediaUri';
 
 type ResizeMode = 'cover' | 'contain';
 

@@ -8,9 +8,9 @@ import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useMediaUri } from '@/hooks/useMediaUri';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
+import { useMediaUri } from '@/hooks/media/useMediaUri';
 
 import { MediaImage } from './MediaImage';
 

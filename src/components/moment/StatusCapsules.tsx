@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
-import { useIsSealed } from '@/hooks/useClock';
+import { useIsSealed } from '@/hooks/device/useClock';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
 
 import { SYNC_STATUS_ICONS } from './momentIcons';

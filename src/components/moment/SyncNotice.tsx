@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { DiscardSheet } from './DiscardSheet';

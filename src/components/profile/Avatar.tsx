@@ -5,7 +5,7 @@ import { Image, StyleSheet, View } from 'react-native';
 
 import { CharacterArt } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
-import { useMediaUri } from '@/hooks/useMediaUri';
+import { useMediaUri } from '@/hooks/media/useMediaUri';
 
 interface AvatarProps {
   /** A placeholder is shown while there is no profile. */

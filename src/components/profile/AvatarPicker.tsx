@@ -9,8 +9,8 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { CharacterArt } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 import { type AvatarChoice, pickAvatarPhoto } from '@/lib/profile/avatarChoice';
 import { SHADOWS } from '@/theme/fixedColors';
 

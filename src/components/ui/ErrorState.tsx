@@ -1,7 +1,7 @@
 import { commonStrings, getErrorMessage } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
-import { useIsOnline } from '@/hooks/useDeviceState';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 
 import { Button } from './Button';
 import { UnreachableState } from './UnreachableState';

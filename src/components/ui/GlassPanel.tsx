@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
-import { useTheme } from '@/hooks/useTheme';
+import { useServices } from '@/hooks/app/useServices';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { GLASS_FALLBACK_STYLES, SHADOWS } from '@/theme/fixedColors';
 
 const SURFACE_STYLE = { position: 'absolute', inset: 0, borderRadius: 28 } as const;

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 import { type BadgeColor, SHADOWS } from '@/theme/fixedColors';
 
 import { Icon } from './Icon';

@@ -4,9 +4,9 @@ import { clsx } from 'clsx';
 import { type ReactNode, useContext, useEffect, useId } from 'react';
 import { Keyboard } from 'react-native';
 
-import { useBackButton } from '@/hooks/useBackButton';
-import { useTheme } from '@/hooks/useTheme';
-import { useToast } from '@/hooks/useToast';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { useToast } from '@/hooks/ui/useToast';
 
 import { useOverlayRegistration } from './OverlayHost';
 import { ThemeScope } from './ThemeScope';

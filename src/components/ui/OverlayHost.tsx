@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
-import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 

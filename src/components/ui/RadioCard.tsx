@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 import { Icon } from './Icon';
 import { Text } from './Text';

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { Icon } from './Icon';

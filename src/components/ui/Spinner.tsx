@@ -2,7 +2,7 @@ import { commonStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 import { getToneColor, type Tone } from './tones';
 

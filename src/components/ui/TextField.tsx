@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 import { FieldError } from './FieldError';
 import { MAX_FONT_SCALE, Text } from './Text';

@@ -2,8 +2,8 @@ import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
 
-import { usePreference } from '@/hooks/usePreferences';
-import { ThemeContext } from '@/hooks/useTheme';
+import { usePreference } from '@/hooks/settings/usePreferences';
+import { ThemeContext } from '@/hooks/ui/useTheme';
 import { getCssVariables } from '@/theme/cssVariables';
 import { type ColorScheme, PALETTES } from '@/theme/palettes';
 

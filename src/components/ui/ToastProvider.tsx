@@ -2,9 +2,9 @@ import { getErrorMessage } from '@fernday/strings';
 import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBottomBar } from '@/hooks/useBottomBar';
-import { type ToastAction, ToastContext, type ToastController } from '@/hooks/useToast';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
+import { type ToastAction, ToastContext, type ToastController } from '@/hooks/ui/useToast';
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { PASS_THROUGH_STYLE } from './passThroughStyle';

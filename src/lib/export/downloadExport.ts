@@ -45,7 +45,7 @@ export async function downloadExport(
   // Unique, because an abandoned download can still be cleaning up when the next one starts.
   const outputDirectory = `${exportsDirectory}/${createUuid()}`;
   const localDate = getLocalDate(new Date(job.createdAt), clock.getTimeZone());
-  const fileName = exportStrings.fileName(localDate);
+  const fileName = exportStrings.formatFileName(localDate);
   const path = `${outputDirectory}/${fileName}`;
 
   await fileSystem.removePath(exportsDirectory);

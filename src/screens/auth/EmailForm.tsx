@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 /** These refusals mean that a usable code is already in the user's inbox. */
 const CODE_ALREADY_SENT_REASONS: ErrorReason[] = ['resend-too-soon', 'resend-limit-reached'];

@@ -11,7 +11,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 const CHECK_DELAY_MS = 350;
 

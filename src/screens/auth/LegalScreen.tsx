@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactNode {
@@ -24,7 +24,7 @@ export function LegalScreen({ route }: RootScreenProps<'Legal'>): ReactNode {
         ))}
       </ListGroup>
       <Text selectable variant="caption" tone="muted" className="text-center">
-        {legalStrings.contact(appInfo.supportEmail)}
+        {legalStrings.formatContactLine(appInfo.supportEmail)}
       </Text>
     </StackScreen>
   );

@@ -7,8 +7,8 @@ import { Button } from '@/components/ui/Button';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useSessionManager } from '@/hooks/useSession';
+import { useSessionManager } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 
 /** Shown between the first sign-in on a phone and the arrival of the user's document. */
 export function ProfileLoadingScreen(): ReactNode {

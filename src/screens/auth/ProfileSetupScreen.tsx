@@ -14,9 +14,9 @@ import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useSessionManager } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSessionManager } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
 

@@ -3,7 +3,7 @@ import { signInStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { useElapsedSeconds } from '@/hooks/useClock';
+import { useElapsedSeconds } from '@/hooks/device/useClock';
 
 interface ResendButtonProps {
   /** When the current code was sent, in epoch milliseconds. */
@@ -17,7 +17,11 @@ export function ResendButton({ sentAt, isLoading, onPress }: ResendButtonProps):
   const isWaiting = remainingSeconds > 0;
   return (
     <Button
-      label={isWaiting ? signInStrings.code.resendIn(remainingSeconds) : signInStrings.code.resend}
+      label={
+        isWaiting
+          ? signInStrings.code.formatResendCountdown(remainingSeconds)
+          : signInStrings.code.resend
+      }
       variant={isWaiting ? 'neutral' : 'tinted'}
       size="small"
       isDisabled={isWaiting}

@@ -7,8 +7,8 @@ import { View } from 'react-native';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { CodeField } from './CodeField';

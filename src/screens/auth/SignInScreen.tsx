@@ -7,7 +7,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { PALETTES } from '@/theme/palettes';
 
 import { EmailForm } from './EmailForm';

@@ -15,8 +15,8 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { Avatar } from '@/components/profile/Avatar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useNow } from '@/hooks/useClock';
-import { useProfile } from '@/hooks/useProfile';
+import { useNow } from '@/hooks/device/useClock';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: boolean }): ReactNode {
   const navigation = useNavigation();
@@ -34,7 +34,11 @@ export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: bool
 
   return (
     <Touchable
-      aria-label={activityStrings.openItem(formatActivity(item.kind, name), timeLabel, isUnread)}
+      aria-label={activityStrings.formatItemLabel(
+        formatActivity(item.kind, name),
+        timeLabel,
+        isUnread,
+      )}
       onPress={openSubject}
       className="min-h-16 flex-row items-center gap-3 py-2"
     >

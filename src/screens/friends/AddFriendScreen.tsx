@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Notice } from '@/components/ui/Notice';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
 
 import { HandleSearch } from './HandleSearch';
 import { InviteOptions } from './InviteOptions';
@@ -17,7 +17,10 @@ import { SentRequests } from './SentRequests';
 export function AddFriendScreen(): ReactNode {
   const friendCount = useUser().friendIds.length;
   return (
-    <StackScreen title={addFriendStrings.title} overline={friendStrings.count(friendCount)}>
+    <StackScreen
+      title={addFriendStrings.title}
+      overline={friendStrings.formatFriendCount(friendCount)}
+    >
       {friendCount >= MAX_FRIEND_COUNT && (
         <Notice
           icon={Users}

@@ -7,7 +7,7 @@ import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/profile/Avatar';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { type Friend, useFriends, useTodayMoments } from '@/hooks/useFriends';
+import { type Friend, useFriends, useTodayMoments } from '@/hooks/friends/useFriends';
 
 /** All friends. Those with a moment today come first, in the order of their cards, with a ring. */
 export function FriendAvatars(): ReactNode {
@@ -48,7 +48,7 @@ function FriendAvatar({
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={friendStrings.openStory(getDisplayName(profile), hasMomentToday)}
+      aria-label={friendStrings.formatStoryLabel(getDisplayName(profile), hasMomentToday)}
       onPress={() => navigation.navigate('FriendStory', { userId })}
       className="w-[68px] items-center gap-1"
     >

@@ -9,8 +9,8 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { Avatar } from '@/components/profile/Avatar';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useRelationship } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
+import { useRelationship } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { RelationshipActions } from './RelationshipActions';
@@ -25,7 +25,7 @@ export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): Re
   return (
     <StackScreen
       title={getDisplayName(profile)}
-      overline={profile ? friendStrings.handle(profile.handle) : storyStrings.overline}
+      overline={profile ? friendStrings.formatHandle(profile.handle) : storyStrings.overline}
       headerTrailing={isFriend && <Avatar profile={profile} size={48} />}
       isScrollable={false}
       action={

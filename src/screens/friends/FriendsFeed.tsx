@@ -6,8 +6,8 @@ import { type ReactNode, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useBottomBar } from '@/hooks/useBottomBar';
-import { useTheme } from '@/hooks/useTheme';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 import { ActivityRow } from './ActivityRow';
 import { FeedStatusRow } from './FeedStatusRow';

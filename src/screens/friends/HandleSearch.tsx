@@ -18,9 +18,9 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useRelationship } from '@/hooks/useFriends';
-import { useServices } from '@/hooks/useServices';
-import { useSession, useUser } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useRelationship } from '@/hooks/friends/useFriends';
 import { cacheProfile } from '@/lib/friends/profiles';
 
 import { RelationshipActions } from './RelationshipActions';
@@ -85,7 +85,7 @@ export function HandleSearch(): ReactNode {
       {search.data && <SearchResult userId={search.data.userId} />}
       {!search.data && errorMessage === undefined && (
         <Text variant="caption" tone="muted" className="px-1">
-          {addFriendStrings.ownHandle(user.handle)}
+          {addFriendStrings.formatOwnHandleHint(user.handle)}
         </Text>
       )}
     </View>

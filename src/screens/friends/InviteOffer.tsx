@@ -12,8 +12,8 @@ import { useFriendAction } from '@/components/friends/useFriendAction';
 import { Avatar } from '@/components/profile/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { useRelationship } from '@/hooks/useFriends';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useRelationship } from '@/hooks/friends/useFriends';
 
 import { AvatarGroup } from './AvatarGroup';
 
@@ -25,7 +25,7 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
   const accept = useFriendAction(async ({ friends }) => {
     await friends.acceptInvite(code);
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' }));
-    return friendRequestStrings.accepted(profile.displayName);
+    return friendRequestStrings.formatAcceptedMessage(profile.displayName);
   });
   const inviterAvatar = <Avatar profile={profile} size={104} />;
   const bothAvatars = (
@@ -47,7 +47,7 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
     return (
       <EmptyState
         art={bothAvatars}
-        title={inviteStrings.friendsTitle(profile.displayName)}
+        title={inviteStrings.formatFriendsTitle(profile.displayName)}
         body={inviteStrings.friendsBody}
       >
         <Button
@@ -61,8 +61,8 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
   return (
     <EmptyState
       art={bothAvatars}
-      title={inviteStrings.invitedBy(profile.displayName)}
-      body={inviteStrings.offer(profile.handle)}
+      title={inviteStrings.formatInviteTitle(profile.displayName)}
+      body={inviteStrings.formatInviteDescription(profile.handle)}
     >
       <Button label={inviteStrings.accept} isLoading={accept.isPending} onPress={accept.run} />
       <Button label={commonStrings.notNow} variant="plain" onPress={navigation.goBack} />

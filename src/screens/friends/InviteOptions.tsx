@@ -7,7 +7,7 @@ import { useFriendAction } from '@/components/friends/useFriendAction';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
 
 import { InviteCodeSheet } from './InviteCodeSheet';
 import { INVITE_QUERY_KEY } from './InvitePanel';

@@ -14,9 +14,9 @@ import { Button } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useUser } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 
 export const INVITE_QUERY_KEY = ['invite'];
 
@@ -36,7 +36,9 @@ export function InvitePanel(): ReactNode {
 
   function shareInvite(): void {
     if (invite) {
-      shareSheet.shareText(inviteStrings.message(displayName, invite.code)).catch(showErrorToast);
+      shareSheet
+        .shareText(inviteStrings.formatInviteMessage(displayName, invite.code))
+        .catch(showErrorToast);
     }
   }
 
@@ -67,7 +69,7 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
     <View className="min-h-20 items-center justify-center gap-0.5 rounded-button bg-accent p-3">
       <Text
         selectable
-        aria-label={inviteStrings.codeLabel(invite.code)}
+        aria-label={inviteStrings.formatCodeLabel(invite.code)}
         variant="heading"
         tone="accent"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
@@ -76,7 +78,7 @@ function InviteCode({ invite }: { invite: Invite }): ReactNode {
         {formatInviteCode(invite.code)}
       </Text>
       <Text variant="caption" tone="accent" className="text-center">
-        {inviteStrings.expiry(formatLocalDate(expiryDate, 'dayMonth'))}
+        {inviteStrings.formatInviteExpiry(formatLocalDate(expiryDate, 'dayMonth'))}
       </Text>
     </View>
   );

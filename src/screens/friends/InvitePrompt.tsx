@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePendingRequests } from '@/hooks/useFriends';
+import { usePendingRequests } from '@/hooks/friends/useFriends';
 
 import { AvatarGroup } from './AvatarGroup';
 import { InvitePanel } from './InvitePanel';

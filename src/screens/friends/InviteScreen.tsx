@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { InviteOffer } from './InviteOffer';

@@ -9,8 +9,8 @@ import { VideoBadge, VideoDurationBadge } from '@/components/moment/VideoBadges'
 import { MoodArt } from '@/components/ui/Artwork';
 import { Gradient } from '@/components/ui/Gradient';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/friends/useProfile';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
 /** Darker than `Scrim`, because the caption has no capsule behind it. */
@@ -34,7 +34,7 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
   const photoKey = isLarge && moment.mediaType === 'photo' ? moment.mediaKey : undefined;
   return (
     <Touchable
-      aria-label={friendStrings.openMoment(ownerName, timeLabel, moment)}
+      aria-label={friendStrings.formatMomentLabel(ownerName, timeLabel, moment)}
       onPress={() => openMoment(moment)}
       className={clsx(
         'flex-1 overflow-hidden bg-muted',

@@ -6,7 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { PersonRow } from '@/components/friends/PersonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { useRequestActions } from './useRequestActions';
 
@@ -23,14 +23,14 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
           <>
             <IconButton
               icon={X}
-              label={friendRequestStrings.declineFrom(name)}
+              label={friendRequestStrings.formatDeclineLabel(name)}
               variant="neutral"
               isDisabled={decline.isPending}
               onPress={decline.run}
             />
             <IconButton
               icon={Check}
-              label={friendRequestStrings.acceptFrom(name)}
+              label={friendRequestStrings.formatAcceptLabel(name)}
               variant="primary"
               isDisabled={decline.isPending}
               onPress={() => setIsConfirming(true)}
@@ -40,7 +40,7 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
       />
       <ConfirmSheet
         isOpen={isConfirming}
-        title={friendRequestStrings.acceptTitle(name)}
+        title={friendRequestStrings.formatAcceptTitle(name)}
         body={friendRequestStrings.visibilityNotice}
         confirmLabel={friendRequestStrings.accept}
         cancelLabel={commonStrings.notNow}

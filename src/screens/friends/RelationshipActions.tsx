@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { AddFriendButton } from '@/components/friends/AddFriendButton';
 import { useFriendAction } from '@/components/friends/useFriendAction';
 import { Button } from '@/components/ui/Button';
-import { useRelationship } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
+import { useRelationship } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { useRequestActions } from './useRequestActions';
 
@@ -16,7 +16,7 @@ export function RelationshipActions({ userId }: { userId: string }): ReactNode {
   const { accept, cancel, decline } = useRequestActions(userId);
   const unblock = useFriendAction(async ({ friends }) => {
     await friends.unblockUser(userId);
-    return personMenuStrings.unblocked(name);
+    return personMenuStrings.formatUnblockedMessage(name);
   });
 
   switch (relationship) {

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { PersonRow } from '@/components/friends/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { usePendingRequests } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
+import { usePendingRequests } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { useRequestActions } from './useRequestActions';
 
@@ -28,7 +28,7 @@ function CancelButton({ userId }: { userId: string }): ReactNode {
   return (
     <Button
       label={commonStrings.cancel}
-      accessibilityLabel={friendRequestStrings.cancelTo(name)}
+      accessibilityLabel={friendRequestStrings.formatCancelLabel(name)}
       size="small"
       variant="neutral"
       isLoading={cancel.isPending}

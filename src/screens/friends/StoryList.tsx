@@ -11,10 +11,10 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { RetryRow } from '@/components/ui/RetryRow';
-import { useBottomBar } from '@/hooks/useBottomBar';
-import { useTodayMoments } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useTodayMoments } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { requireNetwork } from '@/lib/friends/requireNetwork';
 import { getStoryQueryKey } from '@/lib/friends/stories';
 
@@ -89,7 +89,7 @@ function EmptyStory({ userId }: { userId: string }): ReactNode {
     <EmptyState
       art={<BadgedCharacterArt character="marshmallow" icon={Images} />}
       title={storyStrings.emptyTitle}
-      body={storyStrings.emptyBody(name)}
+      body={storyStrings.formatEmptyBody(name)}
     />
   );
 }

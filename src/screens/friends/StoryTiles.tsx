@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useIsSealed, useToday } from '@/hooks/useClock';
+import { useIsSealed, useToday } from '@/hooks/device/useClock';
 
 import { MomentTile } from './MomentTile';
 

@@ -12,10 +12,10 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { UnreachableState } from '@/components/ui/UnreachableState';
-import { useNow } from '@/hooks/useClock';
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useTodayMoments } from '@/hooks/useFriends';
-import { useProfile } from '@/hooks/useProfile';
+import { useNow } from '@/hooks/device/useClock';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useTodayMoments } from '@/hooks/friends/useFriends';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 import { MomentTile } from './MomentTile';
 

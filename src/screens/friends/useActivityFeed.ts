@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { usePendingRequests } from '@/hooks/useFriends';
-import { useServices } from '@/hooks/useServices';
-import { useSession, useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { usePendingRequests } from '@/hooks/friends/useFriends';
+import { useToast } from '@/hooks/ui/useToast';
 import { requireNetwork } from '@/lib/friends/requireNetwork';
 
 import { useUnreadMarks } from './useUnreadMarks';

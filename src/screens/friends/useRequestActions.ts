@@ -1,7 +1,7 @@
 import { friendRequestStrings, getDisplayName } from '@fernday/strings';
 
 import { type FriendAction, useFriendAction } from '@/components/friends/useFriendAction';
-import { useProfile } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 /** The answers to a pending request between the user and `userId`. */
 export function useRequestActions(
@@ -11,7 +11,7 @@ export function useRequestActions(
   return {
     accept: useFriendAction(async ({ friends }) => {
       await friends.acceptRequest(userId);
-      return friendRequestStrings.accepted(name);
+      return friendRequestStrings.formatAcceptedMessage(name);
     }),
     decline: useFriendAction(async ({ friends }) => {
       await friends.declineRequest(userId);

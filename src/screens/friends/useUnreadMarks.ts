@@ -3,9 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsOnline, useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useIsOnline, useIsScreenVisible } from '@/hooks/device/useDeviceState';
 
 function listUnreadIds(items: Activity[] = []): string[] {
   return items.filter(item => item.readAt === null).map(item => item.id);

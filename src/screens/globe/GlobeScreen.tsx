@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Gradient } from '@/components/ui/Gradient';
-import { useToday } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
-import { useTheme } from '@/hooks/useTheme';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useToday } from '@/hooks/device/useClock';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { createPinIndex, findOffscreenPin, type Pin, selectPins } from '@/lib/globe/pins';
 import { listAreaGeohashes } from '@/lib/globe/postQueries';
 import { getInitialCamera } from '@/lib/globe/viewport';

@@ -7,7 +7,7 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Spinner } from '@/components/ui/Spinner';
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
 import { PostCard, PostCardsSkeleton } from './PostCard';

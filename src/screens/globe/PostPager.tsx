@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 interface PostPagerProps {
   posts: readonly GlobePost[];
@@ -18,7 +18,7 @@ interface PostPagerProps {
 
 /** The position and the two arrows that lie on a post's media. They wrap around. */
 export function PostPager({ posts, index, onSelect }: PostPagerProps): ReactNode {
-  const position = globeStrings.post.position(index, posts.length);
+  const position = globeStrings.post.formatPagePosition(index, posts.length);
   useAnnouncement(position);
 
   function selectNeighbor(offset: 1 | -1): void {

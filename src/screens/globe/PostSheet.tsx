@@ -9,7 +9,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useNow } from '@/hooks/useClock';
+import { useNow } from '@/hooks/device/useClock';
 
 import { PostMedia } from './PostMedia';
 
@@ -55,7 +55,7 @@ export function PostSheet({
             {globeStrings.post.title}
           </Text>
           <Text variant="caption" tone="muted">
-            {globeStrings.post.expiry(post.expiresAt - now.getTime())}
+            {globeStrings.post.formatPostExpiry(post.expiresAt - now.getTime())}
           </Text>
         </View>
         <Button

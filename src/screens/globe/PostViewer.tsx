@@ -3,7 +3,7 @@ import { globeStrings } from '@fernday/strings';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ReportSheet } from '@/components/ui/ReportSheet';
-import { useToast } from '@/hooks/useToast';
+import { useToast } from '@/hooks/ui/useToast';
 
 import { PostPager } from './PostPager';
 import { PostSheet } from './PostSheet';

@@ -7,7 +7,7 @@ import { GlassPanel } from '@/components/ui/GlassPanel';
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useIsOnline } from '@/hooks/useDeviceState';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 
 /** `totalCount` is null while the posts load. */
 export function StatusCapsule({ totalCount }: { totalCount: number | null }): ReactNode {
@@ -18,12 +18,12 @@ export function StatusCapsule({ totalCount }: { totalCount: number | null }): Re
   return isOnline ? (
     <Capsule
       leading={<Icon icon={Earth} size={18} tone="accent" />}
-      label={globeStrings.postCount(totalCount)}
+      label={globeStrings.formatPostCount(totalCount)}
     />
   ) : (
     <Capsule
       leading={<Icon icon={CloudOff} size={18} tone="muted" />}
-      label={globeStrings.offlinePostCount(totalCount)}
+      label={globeStrings.formatOfflinePostCount(totalCount)}
     />
   );
 }

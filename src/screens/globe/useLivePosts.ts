@@ -3,8 +3,8 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import type { PostQuery } from '@/repositories/globeRepository';
 
 type SampleName = 'world' | 'viewport';

@@ -1,9 +1,9 @@
 import type { GlobePost } from '@fernday/domain';
 import { useQuery } from '@tanstack/react-query';
 
-import { useNow } from '@/hooks/useClock';
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useNow } from '@/hooks/device/useClock';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import { getViewportQuery, isPartialSample, WORLD_QUERY } from '@/lib/globe/postQueries';
 import type { Viewport } from '@/lib/globe/viewport';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';

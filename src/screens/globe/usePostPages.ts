@@ -1,8 +1,8 @@
 import type { GlobePost } from '@fernday/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { useNow } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useNow } from '@/hooks/device/useClock';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
 
 import { useCachedPosts } from './useLivePosts';

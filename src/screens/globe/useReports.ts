@@ -1,9 +1,9 @@
 import type { GlobeReportReason } from '@fernday/domain';
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 
 const QUERY_KEY = ['globe', 'reportedPostIds'];
 

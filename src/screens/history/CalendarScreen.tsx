@@ -4,10 +4,10 @@ import { type ReactNode, useState } from 'react';
 
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useToday } from '@/hooks/useClock';
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useJournalSummary } from '@/hooks/useJournal';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useToday } from '@/hooks/device/useClock';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { clampMonthKey, getYear } from '@/lib/calendar/calendarDates';
 
 import { EmptyCalendar } from './EmptyCalendar';
@@ -25,7 +25,7 @@ export function CalendarScreen(): ReactNode {
   const isOnline = useIsOnline();
   const restoreStatus =
     isOnline && !restoreError ? historyStrings.restoring : historyStrings.restorePaused;
-  const overline = isRestoring ? restoreStatus : historyStrings.overline(entryCount);
+  const overline = isRestoring ? restoreStatus : historyStrings.formatOverline(entryCount);
   return (
     <TabScreen title={historyStrings.title} overline={overline}>
       {entryCount === 0 ? <EmptyCalendar /> : <CalendarViews />}

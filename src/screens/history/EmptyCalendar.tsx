@@ -12,10 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { UnreachableState } from '@/components/ui/UnreachableState';
-import { useToday } from '@/hooks/useClock';
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useJournalSummary } from '@/hooks/useJournal';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useToday } from '@/hooks/device/useClock';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 
 import { MonthSkeleton } from './MonthPage';
 

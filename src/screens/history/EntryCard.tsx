@@ -2,8 +2,8 @@ import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { useToday } from '@/hooks/useClock';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { useToday } from '@/hooks/device/useClock';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -14,7 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
 import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';

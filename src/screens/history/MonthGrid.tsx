@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useFirstWeekday } from '@/hooks/useLocale';
+import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { buildMonthGrid, getMonthStart, listWeekDates } from '@/lib/calendar/calendarDates';
 
 interface MonthGridProps {

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useToday } from '@/hooks/useClock';
-import { useJournalMonths } from '@/hooks/useJournal';
+import { useToday } from '@/hooks/device/useClock';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
 
 import { MonthDay } from './MonthDay';
 import { MonthGrid } from './MonthGrid';

@@ -17,7 +17,7 @@ interface MonthSummaryProps {
 
 export function MonthSummary({ monthKey, entries, today }: MonthSummaryProps): ReactNode {
   const { entryCount, elapsedDayCount, moodCounts } = getMonthStatistics(monthKey, entries, today);
-  const caption = historyStrings.month.daysKept(elapsedDayCount);
+  const caption = historyStrings.month.formatDayTotal(elapsedDayCount);
   return (
     <Card className="mx-3.5 flex-row flex-wrap items-center justify-between gap-3 p-4">
       <View accessible aria-label={`${entryCount} ${caption}`}>
@@ -33,7 +33,7 @@ export function MonthSummary({ monthKey, entries, today }: MonthSummaryProps): R
           <View
             key={mood}
             accessible
-            aria-label={historyStrings.month.moodCount(mood, count)}
+            aria-label={historyStrings.month.formatMoodCount(mood, count)}
             className="items-center gap-0.5"
           >
             <MoodArt mood={mood} size={32} />

@@ -6,7 +6,7 @@ import { MonthPicker } from '@/components/history/MonthPicker';
 import { PeriodStepper } from '@/components/history/PeriodStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { getMonthIndex } from '@/lib/calendar/calendarDates';
 
 import { MonthPage } from './MonthPage';

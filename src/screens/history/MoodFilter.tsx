@@ -8,7 +8,7 @@ import { ScrollView } from 'react-native';
 import { MoodArt } from '@/components/ui/Artwork';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 interface MoodFilterProps {
   selectedMoods: readonly Mood[];

@@ -13,8 +13,8 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useBackButton } from '@/hooks/useBackButton';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
+import { useBackButton } from '@/hooks/ui/useBackButton';
 import {
   buildSearchIndex,
   EMPTY_SEARCH_FILTER,
@@ -39,7 +39,9 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   const searchIndex = useSearchIndex();
   const results = searchEntries(searchIndex ?? [], deferredFilter);
   const resultSummary =
-    searchIndex && isFilterActive(deferredFilter) ? strings.resultCount(results.length) : undefined;
+    searchIndex && isFilterActive(deferredFilter)
+      ? strings.formatResultCount(results.length)
+      : undefined;
   useAnnouncement(resultSummary);
   useBackButton(useIsFocused(), onClose);
 

@@ -6,8 +6,8 @@ import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useCaptureTime } from '@/hooks/useCaptureTime';
-import { useEffectiveVisibility } from '@/hooks/useClock';
+import { useEffectiveVisibility } from '@/hooks/device/useClock';
+import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -2,7 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { getRowKey, type TimelineRow } from '@/lib/calendar/timelineRows';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

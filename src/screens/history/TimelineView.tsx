@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
-import { useJournalSummary } from '@/hooks/useJournal';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { buildTimelineRows } from '@/lib/calendar/timelineRows';
 
 import { MonthTitle } from './MonthTitle';
@@ -60,7 +60,7 @@ function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
         ListFooterComponent={
           oldestEntry ? (
             <Text variant="caption" tone="muted" className="px-5 py-3 text-center">
-              {historyStrings.timeline.start(
+              {historyStrings.timeline.formatStartDate(
                 formatLocalDate(oldestEntry.localDate, 'dayShortMonthYear'),
               )}
             </Text>

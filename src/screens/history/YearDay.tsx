@@ -7,7 +7,7 @@ import { View } from 'react-native';
 
 import { ThumbHashImage } from '@/components/moment/MediaImage';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import { getThumbHashColor } from '@/lib/calendar/thumbHashColor';
 import type { JournalEntry } from '@/lib/journal/journalTypes';

@@ -13,10 +13,10 @@ import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
-import { useToday } from '@/hooks/useClock';
-import { useJournalMonths } from '@/hooks/useJournal';
-import { useFirstWeekday } from '@/hooks/useLocale';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useToday } from '@/hooks/device/useClock';
+import { useFirstWeekday } from '@/hooks/device/useLocale';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
 import { FADE_DURATION_MS } from '@/theme/motion';
 
@@ -42,7 +42,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
   return (
     <View className="w-[33.33%]">
       <Touchable
-        aria-label={historyStrings.month.label(monthKey, entries?.length ?? 0)}
+        aria-label={historyStrings.month.formatMonthLabel(monthKey, entries?.length ?? 0)}
         disabled={!isMonthInRange(monthKey, monthRange)}
         onPress={() => onOpen(monthKey)}
         className="absolute inset-0 px-2"

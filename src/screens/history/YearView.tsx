@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { YearStepper } from '@/components/history/YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
-import { useJournalMonths } from '@/hooks/useJournal';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
 import { YearMonth } from './YearMonth';
@@ -49,5 +49,8 @@ function useEntryCountCaption(year: number): string | undefined {
   const months = useJournalMonths(monthKeys);
   return months.includes(undefined)
     ? undefined
-    : historyStrings.year.daysKept(months.flat().length, monthKeys.flatMap(listMonthDates).length);
+    : historyStrings.year.formatDayCount(
+        months.flat().length,
+        monthKeys.flatMap(listMonthDates).length,
+      );
 }

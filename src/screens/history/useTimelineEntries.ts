@@ -1,4 +1,4 @@
-import { useJournalMonths, useJournalSummary } from '@/hooks/useJournal';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
 import { listLoadedEntries } from '@/lib/calendar/timelineRows';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

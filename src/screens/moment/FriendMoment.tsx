@@ -10,10 +10,10 @@ import { BottomFade } from '@/components/layout/BottomFade';
 import { Avatar } from '@/components/profile/Avatar';
 import { Touchable } from '@/components/ui/Touchable';
 import { UnreachableState } from '@/components/ui/UnreachableState';
-import { useCaptureTime } from '@/hooks/useCaptureTime';
-import { useToday } from '@/hooks/useClock';
-import { useProfile } from '@/hooks/useProfile';
-import { useSharedMoment } from '@/hooks/useSharedMoment';
+import { useToday } from '@/hooks/device/useClock';
+import { useProfile } from '@/hooks/friends/useProfile';
+import { useSharedMoment } from '@/hooks/friends/useSharedMoment';
+import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 
 import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
@@ -53,7 +53,7 @@ function FriendMomentPage({ moment }: { moment: Moment }): ReactNode {
         mood={moment.mood}
         leading={
           <Touchable
-            aria-label={momentStrings.detail.openStory(name)}
+            aria-label={momentStrings.detail.formatOpenStoryLabel(name)}
             onPress={() => navigation.navigate('FriendStory', { userId: moment.ownerId })}
           >
             <Avatar profile={profile} size={44} />

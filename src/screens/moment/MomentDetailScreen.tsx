@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { FriendMoment } from './FriendMoment';

@@ -26,7 +26,7 @@ export function MomentHeading({ title, subtitle, mood, leading }: MomentHeadingP
         </Text>
       </View>
       {mood && (
-        <View accessible role="img" aria-label={momentStrings.mood.change(mood)}>
+        <View accessible role="img" aria-label={momentStrings.mood.formatChipLabel(mood)}>
           <MoodArt mood={mood} size={44} />
         </View>
       )}

@@ -11,12 +11,12 @@ import { type ReactNode, useState } from 'react';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
-import { useIsSealed, useToday } from '@/hooks/useClock';
-import { useMediaSharing } from '@/hooks/useMediaSharing';
-import { useSession, useUser } from '@/hooks/useSession';
-import { useSetDateHidden } from '@/hooks/useSetDateHidden';
-import { useToast } from '@/hooks/useToast';
-import { useUpdateUser } from '@/hooks/useUpdateUser';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useIsSealed, useToday } from '@/hooks/device/useClock';
+import { useMediaSharing } from '@/hooks/media/useMediaSharing';
+import { useSetDateHidden } from '@/hooks/settings/useSetDateHidden';
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser';
+import { useToast } from '@/hooks/ui/useToast';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 const strings = momentStrings.detail;
@@ -51,9 +51,13 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
     onPress: () => setOpenSheet('delete'),
   };
   const actions: SheetAction[] = [
-    { label: strings.share(entry.mediaType), icon: Share, onPress: () => shareMedia(entry) },
     {
-      label: syncStrings.saveMedia(entry.mediaType),
+      label: strings.formatShareLabel(entry.mediaType),
+      icon: Share,
+      onPress: () => shareMedia(entry),
+    },
+    {
+      label: syncStrings.formatSaveMediaLabel(entry.mediaType),
       icon: Download,
       onPress: () => saveMedia(entry),
     },

@@ -10,7 +10,7 @@ import { MuteButton } from '@/components/moment/MuteButton';
 import { StatusCapsules } from '@/components/moment/StatusCapsules';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Scrim } from '@/components/ui/Scrim';
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
 
 import { MediaViewer } from './MediaViewer';
@@ -50,7 +50,7 @@ export function MomentPage({
       <View className="overflow-hidden rounded-b-media bg-muted" style={{ height }}>
         <Pressable
           role="button"
-          aria-label={momentStrings.detail.showWhole(mediaType)}
+          aria-label={momentStrings.detail.formatOpenViewerLabel(mediaType)}
           onPress={() => setIsViewerOpen(true)}
           className="absolute inset-0"
         />
@@ -79,7 +79,7 @@ export function MomentPage({
       </View>
       {isViewerOpen && (
         <MediaViewer
-          label={momentStrings.detail.viewerLabel(mediaType)}
+          label={momentStrings.detail.formatViewerLabel(mediaType)}
           control={muteButton}
           onClose={() => setIsViewerOpen(false)}
         >

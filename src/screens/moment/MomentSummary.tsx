@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useEffectiveVisibility } from '@/hooks/useClock';
+import { useEffectiveVisibility } from '@/hooks/device/useClock';
 
 /** The read-only details of a moment. Its owner can still change who sees it. */
 export function MomentSummary({
@@ -47,7 +47,7 @@ function VisibilityChip({
       <Chip
         icon={VISIBILITY_ICONS[visibility]}
         label={visibilityNames[visibility]}
-        accessibilityLabel={momentStrings.visibility.change(visibility)}
+        accessibilityLabel={momentStrings.visibility.formatChipLabel(visibility)}
         hasMenu={isEditable}
         onPress={isEditable ? () => setIsSheetOpen(true) : undefined}
       />

@@ -5,9 +5,9 @@ import { View } from 'react-native';
 
 import { MomentEditor } from '@/components/editor/MomentEditor';
 import { SyncNotice } from '@/components/moment/SyncNotice';
-import { useCaptureTime } from '@/hooks/useCaptureTime';
-import { useIsSealed, useToday } from '@/hooks/useClock';
-import { useJournalEntry, useJournalSummary } from '@/hooks/useJournal';
+import { useIsSealed, useToday } from '@/hooks/device/useClock';
+import { useJournalEntry, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { MomentHeading } from './MomentHeading';

@@ -12,7 +12,7 @@ import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
 import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
-import { useJournalEntry } from '@/hooks/useJournal';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
 
 import { MomentMenu } from './MomentMenu';
 import { OwnMomentPage } from './OwnMomentPage';

@@ -1,6 +1,6 @@
 import { getMonthKey, type LocalDate } from '@fernday/domain';
 
-import { useJournalMonths, useJournalSummary } from '@/hooks/useJournal';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
 
 interface AdjacentDates {
   earlierDate: LocalDate | null;

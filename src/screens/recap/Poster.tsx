@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Gradient } from '@/components/ui/Gradient';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { POSTER_SIZE } from '@/lib/recap/posterLayout';
 import { getPeriodName } from '@/lib/recap/recapPeriod';
 import { POSTER_COLORS } from '@/theme/posterColors';
@@ -28,7 +28,7 @@ export function Poster({
       collapsable={false}
       accessible
       role="img"
-      aria-label={recapStrings.poster.label(periodName, recap.entries.length)}
+      aria-label={recapStrings.poster.formatPosterLabel(periodName, recap.entries.length)}
       style={[POSTER_SIZE, { backgroundColor: colors.bottomColor }]}
     >
       <Gradient {...colors} className="inset-0" />

@@ -8,7 +8,7 @@ import { PosterText } from './PosterText';
 
 export function PosterFooter({ recap }: { recap: Recap }): ReactNode {
   const { entries, longestStreak, videoCount } = recap;
-  const { moments, streak, videos } = recapStrings.poster;
+  const { formatMomentUnit: moments, streak, formatVideoUnit: videos } = recapStrings.poster;
   const [prefix, suffix] = commonStrings.wordmark;
   return (
     <View className="flex-row items-end gap-5">

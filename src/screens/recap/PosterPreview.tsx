@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import type { Recap } from '@/lib/recap/buildRecap';
 import type { PosterImageLoader } from '@/lib/recap/posterImageLoader';
 import { POSTER_SIZE } from '@/lib/recap/posterLayout';

@@ -7,8 +7,8 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useJournalSummary } from '@/hooks/useJournal';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { countFailedImages, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
 
 interface RecapNoticeProps {
@@ -37,7 +37,7 @@ export function RecapNotice({ imageLoader, onRetry }: RecapNoticeProps): ReactNo
         <Notice
           icon={ImageOff}
           iconColor="orange"
-          title={recapStrings.failedTitle(failedCount)}
+          title={recapStrings.formatFailedTitle(failedCount)}
           body={recapStrings.failedBody}
         >
           {isOnline && (

@@ -6,9 +6,9 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useToday } from '@/hooks/useClock';
-import { useJournalSummary } from '@/hooks/useJournal';
-import { useFirstWeekday } from '@/hooks/useLocale';
+import { useToday } from '@/hooks/device/useClock';
+import { useFirstWeekday } from '@/hooks/device/useLocale';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 import {
   getInitialRecapDate,
   getRecapPeriod,

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 import { MonthPicker } from '@/components/history/MonthPicker';
 import { PeriodStepper } from '@/components/history/PeriodStepper';
 import { PeriodTitle } from '@/components/history/PeriodTitle';
-import { useToday } from '@/hooks/useClock';
-import { useMonthRange } from '@/hooks/useMonthRange';
+import { useToday } from '@/hooks/device/useClock';
+import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { getMonthStart } from '@/lib/calendar/calendarDates';
 import { getPeriodName, type RecapPeriod } from '@/lib/recap/recapPeriod';
 

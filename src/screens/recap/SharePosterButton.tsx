@@ -8,8 +8,8 @@ import { useStore } from 'zustand';
 import { Button } from '@/components/ui/Button';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 import { countSettledImages, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
 import type { RecapPeriod } from '@/lib/recap/recapPeriod';
 import { sharePoster } from '@/lib/recap/sharePoster';
@@ -68,7 +68,7 @@ function ImageProgress({
           {recapStrings.loading}
         </Text>
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-          {recapStrings.progress(settledCount, imageCount)}
+          {recapStrings.formatProgress(settledCount, imageCount)}
         </Text>
       </View>
       <ProgressBar label={recapStrings.loading} fraction={settledCount / imageCount} />

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import { useIsOnline } from '@/hooks/useDeviceState';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 import type { Recap } from '@/lib/recap/buildRecap';
 import { createPosterImageLoader, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
 

@@ -1,7 +1,7 @@
 import { getMonthKey } from '@fernday/domain';
 
-import { useJournalMonths } from '@/hooks/useJournal';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { buildRecap, type Recap } from '@/lib/recap/buildRecap';
 import type { RecapPeriod } from '@/lib/recap/recapPeriod';
 

@@ -10,8 +10,8 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 
 const strings = settingsStrings.about;
 
@@ -22,10 +22,10 @@ export function AboutGroup(): ReactNode {
 
   /** Shows the address instead on a phone without a mail app. */
   function contactSupport(): void {
-    const subject = encodeURIComponent(strings.supportSubject(appInfo.version));
+    const subject = encodeURIComponent(strings.formatSupportSubject(appInfo.version));
     links
       .openExternalUrl(`mailto:${appInfo.supportEmail}?subject=${subject}`)
-      .catch(() => showToast(strings.supportAddress(appInfo.supportEmail)));
+      .catch(() => showToast(strings.formatSupportAddress(appInfo.supportEmail)));
   }
 
   return (
@@ -47,7 +47,7 @@ export function AboutGroup(): ReactNode {
       <View className="items-center gap-1.5 pt-3">
         <Wordmark />
         <Text variant="caption" tone="muted">
-          {strings.version(appInfo.version)}
+          {strings.formatVersion(appInfo.version)}
         </Text>
       </View>
     </>

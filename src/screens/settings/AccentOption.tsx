@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useTheme } from '@/hooks/useTheme';
+import { useTheme } from '@/hooks/ui/useTheme';
 import { getCssVariables } from '@/theme/cssVariables';
 import { type Accent, PALETTES } from '@/theme/palettes';
 

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { usePreference } from '@/hooks/usePreferences';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { usePreference } from '@/hooks/settings/usePreferences';
 import { type Accent, ACCENTS } from '@/theme/palettes';
 
 import { AccentOption } from './AccentOption';

@@ -7,7 +7,7 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
 
 import { BlockedPersonRow } from './BlockedPersonRow';
 

@@ -6,9 +6,9 @@ import { View } from 'react-native';
 import { PersonLabel } from '@/components/friends/PersonLabel';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useProfile } from '@/hooks/useProfile';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useProfile } from '@/hooks/friends/useProfile';
+import { useToast } from '@/hooks/ui/useToast';
 
 export function BlockedPersonRow({ userId }: { userId: string }): ReactNode {
   const { repositories } = useServices();
@@ -28,14 +28,14 @@ export function BlockedPersonRow({ userId }: { userId: string }): ReactNode {
       </View>
       <Button
         label={strings.unblock}
-        accessibilityLabel={strings.unblockPerson(getDisplayName(profile))}
+        accessibilityLabel={strings.formatUnblockLabel(getDisplayName(profile))}
         variant="tinted"
         size="small"
         onPress={() => setIsSheetOpen(true)}
       />
       <ConfirmSheet
         isOpen={isSheetOpen}
-        title={strings.confirmTitle(profile?.displayName)}
+        title={strings.formatConfirmTitle(profile?.displayName)}
         body={strings.confirmBody}
         confirmLabel={strings.unblock}
         isLoading={unblockMutation.isPending}

@@ -8,8 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioCard } from '@/components/ui/RadioCard';
 import { Sheet } from '@/components/ui/Sheet';
-import { useUser } from '@/hooks/useSession';
-import { useUpdateUser } from '@/hooks/useUpdateUser';
+import { useUser } from '@/hooks/app/useSession';
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser';
 
 const strings = settingsStrings.defaultVisibility;
 

@@ -13,9 +13,9 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/useServices';
-import { useSessionManager, useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSessionManager, useUser } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { InfoRow } from './InfoRow';
@@ -100,7 +100,12 @@ function Consequences(): ReactNode {
   return (
     <ListGroup title={title}>
       <InfoRow icon={EyeOff} iconColor="orange" title={immediate.title} body={immediate.body} />
-      <InfoRow icon={Trash} iconColor="red" title={eventual.title} body={eventual.body(handle)} />
+      <InfoRow
+        icon={Trash}
+        iconColor="red"
+        title={eventual.title}
+        body={eventual.formatBody(handle)}
+      />
     </ListGroup>
   );
 }

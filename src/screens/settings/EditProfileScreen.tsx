@@ -12,9 +12,9 @@ import { AvatarPicker } from '@/components/profile/AvatarPicker';
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/useServices';
-import { useSession, useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
 
@@ -65,7 +65,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
     >
       <View className="gap-5 px-1">
         <Text tone="muted" className="-mt-2">
-          {editProfileStrings.handleHint(user.handle)}
+          {editProfileStrings.formatHandleHint(user.handle)}
         </Text>
         <AvatarPicker value={newAvatar ?? user} onChange={setNewAvatar} />
         <FormProvider {...form}>

@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 
 import { RecentMomentsArt } from './RecentMomentsArt';
 

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useToast } from '@/hooks/ui/useToast';
 import type { SharedFile } from '@/platform/shareSheet';
 
 export function ExportFileButtons({ file }: { file: SharedFile }): ReactNode {

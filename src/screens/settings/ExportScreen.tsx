@@ -10,9 +10,9 @@ import type { ReactNode } from 'react';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { useNow } from '@/hooks/useClock';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useNow } from '@/hooks/device/useClock';
+import { useToast } from '@/hooks/ui/useToast';
 
 import { ExportCard, ExportCardSkeleton } from './ExportCard';
 import { ExportLayout } from './ExportLayout';

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
-import { useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 
 interface HiddenDayRowProps {
   localDate: LocalDate;
@@ -37,7 +37,7 @@ export function HiddenDayRow({ localDate, onUnhide }: HiddenDayRowProps): ReactN
       </Touchable>
       <Button
         label={hiddenDaysStrings.unhide}
-        accessibilityLabel={hiddenDaysStrings.unhideDate(fullDate)}
+        accessibilityLabel={hiddenDaysStrings.formatUnhideLabel(fullDate)}
         variant="tinted"
         size="small"
         onPress={onUnhide}

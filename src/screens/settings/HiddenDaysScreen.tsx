@@ -8,8 +8,8 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/useSession';
-import { useSetDateHidden } from '@/hooks/useSetDateHidden';
+import { useUser } from '@/hooks/app/useSession';
+import { useSetDateHidden } from '@/hooks/settings/useSetDateHidden';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { HiddenDayRow } from './HiddenDayRow';

@@ -8,13 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
 
 export function ProfileCard({ onPress }: { onPress(): void }): ReactNode {
   const user = useUser();
   return (
     <Touchable
-      aria-label={settingsStrings.editProfile(user.displayName, user.handle)}
+      aria-label={settingsStrings.formatEditProfileLabel(user.displayName, user.handle)}
       onPress={onPress}
     >
       <Card className="flex-row items-center gap-3 px-3.5 py-3">

@@ -10,9 +10,9 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { useToday } from '@/hooks/useClock';
-import { useIs24HourClock } from '@/hooks/useLocale';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useToday } from '@/hooks/device/useClock';
+import { useIs24HourClock } from '@/hooks/device/useLocale';
 
 import { ExportCard } from './ExportCard';
 import { ExportFileButtons } from './ExportFileButtons';
@@ -66,7 +66,7 @@ export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps):
         <Notice
           icon={CircleAlert}
           iconColor="orange"
-          title={exportStrings.missingTitle(job.missingFileCount)}
+          title={exportStrings.formatMissingTitle(job.missingFileCount)}
           body={exportStrings.missingBody}
         />
       )}
@@ -79,7 +79,7 @@ function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
   const is24Hour = useIs24HourClock();
   const today = useToday();
   const expiry = new Date(job.expiresAt);
-  const availability = exportStrings.availableUntil(
+  const availability = exportStrings.formatExportExpiry(
     formatLocalTime(getLocalTime(expiry, clock.getTimeZone()), is24Hour),
     getLocalDate(expiry, clock.getTimeZone()) === today,
   );
@@ -87,13 +87,13 @@ function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
     <ExportCard
       icon={PackageCheck}
       title={exportStrings.readyTitle}
-      body={`${exportStrings.summary(job.momentCount, job.byteCount)}\n${availability}`}
+      body={`${exportStrings.formatSummary(job.momentCount, job.byteCount)}\n${availability}`}
     />
   );
 }
 
 function DownloadingCard({ fraction }: { fraction: number }): ReactNode {
-  const { downloadingTitle, downloadProgress, finishing } = exportStrings;
+  const { downloadingTitle, formatDownloadProgress: downloadProgress, finishing } = exportStrings;
   return (
     <ExportCard
       icon={Download}

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { FannedCard } from '@/components/ui/FannedCard';
-import { useJournalMonths, useJournalSummary } from '@/hooks/useJournal';
-import { useUser } from '@/hooks/useSession';
+import { useUser } from '@/hooks/app/useSession';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
 import { SCENE_IMAGES } from '@/theme/artwork';
 
 const THUMBNAIL_COUNT = 3;

@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useIs24HourClock } from '@/hooks/useLocale';
-import { useServices } from '@/hooks/useServices';
-import { useTheme } from '@/hooks/useTheme';
+import { useServices } from '@/hooks/app/useServices';
+import { useIs24HourClock } from '@/hooks/device/useLocale';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 const strings = settingsStrings.reminder;
 

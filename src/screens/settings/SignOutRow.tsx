@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useJournalValue } from '@/hooks/useJournal';
-import { useSessionManager } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useSessionManager } from '@/hooks/app/useSession';
+import { useJournalValue } from '@/hooks/journal/useJournal';
+import { useToast } from '@/hooks/ui/useToast';
 
 const strings = settingsStrings.signOut;
 
@@ -23,7 +23,7 @@ export function SignOutRow(): ReactNode {
       <ConfirmSheet
         isOpen={isSheetOpen}
         title={strings.title}
-        body={unsyncedCount > 0 ? strings.unsyncedBody(unsyncedCount) : strings.body}
+        body={unsyncedCount > 0 ? strings.formatUnsyncedBody(unsyncedCount) : strings.body}
         confirmLabel={strings.action}
         cancelLabel={strings.cancel}
         isDestructive={unsyncedCount > 0}

@@ -1,9 +1,9 @@
 import type { ReadyExportJob } from '@fernday/domain';
 import { useEffect, useRef, useState } from 'react';
 
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import { downloadExport } from '@/lib/export/downloadExport';
 import type { SharedFile } from '@/platform/shareSheet';
 

@@ -1,8 +1,8 @@
 import type { ExportJob } from '@fernday/domain';
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
 
 interface ExportJobSubscription {
   /** Undefined until the server answers, and null before the first export. */

@@ -1,11 +1,11 @@
 import { DEFAULT_REMINDER_TIME } from '@fernday/domain';
 import { useState } from 'react';
 
-import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/hooks/useServices';
-import { useUser } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
-import { useUpdateUser } from '@/hooks/useUpdateUser';
+import { useServices } from '@/hooks/app/useServices';
+import { useUser } from '@/hooks/app/useSession';
+import { usePermission } from '@/hooks/device/usePermission';
+import { useUpdateUser } from '@/hooks/settings/useUpdateUser';
+import { useToast } from '@/hooks/ui/useToast';
 
 interface ReminderSetting {
   /** The `HH:MM` at which a reminder is delivered. Null when it is off or not permitted. */

@@ -14,7 +14,7 @@ import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Scrim } from '@/components/ui/Scrim';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useElapsedSeconds, useNow, useTimeZone, useToday } from '@/hooks/useClock';
+import { useElapsedSeconds, useNow, useTimeZone, useToday } from '@/hooks/device/useClock';
 import type { Shutter } from '@/lib/capture/shutter';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
@@ -104,7 +104,7 @@ export function CameraControls({
 function TimeLeftCapsule(): ReactNode {
   const sealTime = getSealTime(useToday(), useTimeZone());
   const remainingMs = sealTime.getTime() - useNow().getTime();
-  return <MediaCapsule icon={Hourglass} label={todayStrings.timeLeft(remainingMs)} />;
+  return <MediaCapsule icon={Hourglass} label={todayStrings.formatRemainingTime(remainingMs)} />;
 }
 
 function RecordingTimer({ startedAt }: { startedAt: number }): ReactNode {

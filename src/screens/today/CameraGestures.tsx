@@ -76,7 +76,9 @@ export function CameraGestures({
             style={[FOCUS_MARK_STYLE, { left: focusPoint.x, top: focusPoint.y }]}
           />
         )}
-        {displayedZoom !== 1 && <MediaCapsule label={todayStrings.camera.zoom(displayedZoom)} />}
+        {displayedZoom !== 1 && (
+          <MediaCapsule label={todayStrings.camera.formatZoomFactor(displayedZoom)} />
+        )}
       </View>
     </>
   );

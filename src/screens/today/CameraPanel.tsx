@@ -4,10 +4,10 @@ import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'rea
 import { View } from 'react-native';
 
 import { GlobeRetakeSheet } from '@/components/globe/GlobeRetakeSheet';
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/hooks/useServices';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
+import { usePermission } from '@/hooks/device/usePermission';
+import { useToast } from '@/hooks/ui/useToast';
 import type { Shutter } from '@/lib/capture/shutter';
 import type { CameraController, CameraFacing } from '@/platform/camera';
 

@@ -7,8 +7,8 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { usePermission } from '@/hooks/usePermission';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { usePermission } from '@/hooks/device/usePermission';
 
 const strings = todayStrings.permission;
 

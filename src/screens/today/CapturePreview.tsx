@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
 import type { Capture } from '@/lib/journal/journalTypes';
 
 /** Shows a capture that is not in the journal yet. */

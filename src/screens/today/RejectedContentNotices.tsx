@@ -11,11 +11,11 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useJournalValue } from '@/hooks/useJournal';
-import { useMediaSharing } from '@/hooks/useMediaSharing';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
-import { useToast } from '@/hooks/useToast';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useJournalValue } from '@/hooks/journal/useJournal';
+import { useMediaSharing } from '@/hooks/media/useMediaSharing';
+import { useToast } from '@/hooks/ui/useToast';
 import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
 
 /** Offers to save each capture or note that could not become part of its moment. */
@@ -36,7 +36,7 @@ function RejectedContentNotice({ content }: { content: DayUnsavedContent }): Rea
     <Notice
       icon={CircleAlert}
       iconColor="orange"
-      title={syncStrings.rejectedNotice(formatLocalDate(localDate, 'dayMonth'))}
+      title={syncStrings.formatRejectedNotice(formatLocalDate(localDate, 'dayMonth'))}
       body={syncStrings.unsavedReasons[reason]}
     >
       <Button
@@ -66,7 +66,7 @@ function RejectedContentNotice({ content }: { content: DayUnsavedContent }): Rea
         <View className="gap-2.5">
           {media && (
             <Button
-              label={syncStrings.saveMedia(media.mediaType)}
+              label={syncStrings.formatSaveMediaLabel(media.mediaType)}
               icon={Download}
               onPress={() => saveMedia({ ...media, localDate })}
             />

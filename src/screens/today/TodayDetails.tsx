@@ -5,7 +5,7 @@ import { MomentEditor } from '@/components/editor/MomentEditor';
 import { VisibilitySelector } from '@/components/editor/VisibilitySelector';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
-import { useIsSealed } from '@/hooks/useClock';
+import { useIsSealed } from '@/hooks/device/useClock';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface TodayDetailsProps {

@@ -10,8 +10,8 @@ import { StatusCapsules } from '@/components/moment/StatusCapsules';
 import { Button } from '@/components/ui/Button';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { SpringInView } from '@/components/ui/SpringInView';
-import { useIsSealed } from '@/hooks/useClock';
-import { useOpenMoment } from '@/hooks/useOpenMoment';
+import { useIsSealed } from '@/hooks/device/useClock';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 interface TodayMediaProps {

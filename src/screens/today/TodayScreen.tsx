@@ -9,12 +9,12 @@ import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { OnThisDay } from '@/components/history/OnThisDay';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SyncNotice } from '@/components/moment/SyncNotice';
-import { useBackButton } from '@/hooks/useBackButton';
-import { useBottomBar } from '@/hooks/useBottomBar';
-import { useToday } from '@/hooks/useClock';
-import { useIsScreenVisible } from '@/hooks/useDeviceState';
-import { useJournalEntry } from '@/hooks/useJournal';
-import { useServices } from '@/hooks/useServices';
+import { useServices } from '@/hooks/app/useServices';
+import { useToday } from '@/hooks/device/useClock';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { useBackButton } from '@/hooks/ui/useBackButton';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { createShutter } from '@/lib/capture/shutter';
 
 import { CameraPanel } from './CameraPanel';

@@ -1,10 +1,10 @@
 import type { LocalDate, Visibility } from '@fernday/domain';
 import { useEffect, useState } from 'react';
 
-import { usePermission } from '@/hooks/usePermission';
-import { usePlaceAttachment } from '@/hooks/usePlaceAttachment';
-import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { usePermission } from '@/hooks/device/usePermission';
+import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
 import type { Capture } from '@/lib/journal/journalTypes';
 
 /** A retake of a globe moment, waiting for the user to say whether strangers may see it too. */

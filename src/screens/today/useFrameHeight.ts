@@ -1,6 +1,6 @@
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomBar } from '@/hooks/useBottomBar';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 const FRAME_ASPECT_RATIO = 3 / 4;
 const FRAME_MARGIN = 12;

@@ -1,7 +1,8 @@
 import type { LocalDate } from '@fernday/domain';
 import { commonStrings, momentStrings } from '@fernday/strings';
 
-import { useToast } from './useToast';
+import { useToast } from '@/hooks/ui/useToast';
+
 import { useUpdateUser } from './useUpdateUser';
 
 /** Returns a function that hides a date from memories or unhides it, and offers to undo that. */

@@ -1,6 +1,6 @@
+import { useToday } from '@/hooks/device/useClock';
 import { getMonthRange, type MonthRange } from '@/lib/calendar/calendarDates';
 
-import { useToday } from './useClock';
 import { useJournalSummary } from './useJournal';
 
 /** Returns the months that the user can browse: from their first moment to now. */

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 export function useIsOnline(): boolean {
   const { network } = useServices();

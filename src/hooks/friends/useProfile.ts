@@ -1,10 +1,9 @@
 import type { Profile } from '@fernday/domain';
 import { useQuery } from '@tanstack/react-query';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
 import { getProfileQuery } from '@/lib/friends/profiles';
-
-import { useServices } from './useServices';
-import { useSession, useUser } from './useSession';
 
 /** Returns null for a deleted account, or undefined until the profile has been loaded once. */
 export function useProfile(userId: string): Profile | null | undefined {

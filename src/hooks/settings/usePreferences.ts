@@ -1,9 +1,8 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 import type { Preferences, PreferencesStore } from '@/stores/preferencesStore';
-
-import { useRequiredContext } from './useRequiredContext';
 
 export const PreferencesContext = createContext<PreferencesStore | null>(null);
 

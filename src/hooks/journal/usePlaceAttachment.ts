@@ -1,11 +1,10 @@
 import type { LocalDate } from '@fernday/domain';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { usePermission } from '@/hooks/device/usePermission';
 import { attachPlace } from '@/lib/capture/attachPlace';
-
-import { usePermission } from './usePermission';
-import { useServices } from './useServices';
-import { useSession } from './useSession';
 
 const MUTATION_KEY = ['attach-place'];
 

@@ -3,11 +3,10 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
 import { selectEntry } from '@/lib/journal/journalStore';
 import type { JournalEntry, JournalState, JournalSummary } from '@/lib/journal/journalTypes';
-
-import { useServices } from './useServices';
-import { useSession } from './useSession';
 
 /** Re-renders when the selected value changes. `selectValue` must return a stable reference. */
 export function useJournalValue<Value>(selectValue: (state: JournalState) => Value): Value {

@@ -1,13 +1,13 @@
 import { type Moment, parseMomentId } from '@fernday/domain';
 import { useEffect, useState } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { findStoryMoment, getStoryQueryKey } from '@/lib/friends/stories';
 import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 
-import { useIsOnline } from './useDeviceState';
 import { useTodayMoments } from './useFriends';
-import { useServices } from './useServices';
-import { useSession, useUser } from './useSession';
 
 export type SharedMomentState =
   | { status: 'ready'; moment: Moment }

@@ -10,10 +10,9 @@ import {
 } from '@fernday/domain';
 import { useCallback, useSyncExternalStore } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 import type { Clock } from '@/platform/clock';
-
-import { useServices } from './useServices';
 
 /** Re-renders only when the selected value changes. Every local midnight is on a whole minute. */
 function useClockValue<Value extends string | number | boolean>(

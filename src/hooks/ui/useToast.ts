@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 
 export interface ToastAction {
   label: string;

@@ -1,11 +1,10 @@
 import { getMediaContentType, MEDIA_FILE_EXTENSIONS, type Moment } from '@fernday/domain';
 import { momentStrings } from '@fernday/strings';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
+import { useToast } from '@/hooks/ui/useToast';
 import type { SharedFile } from '@/platform/shareSheet';
-
-import { useServices } from './useServices';
-import { useSession } from './useSession';
-import { useToast } from './useToast';
 
 type OwnMedia = Pick<Moment, 'localDate' | 'mediaKey' | 'mediaType'>;
 

@@ -1,8 +1,7 @@
 import { createContext } from 'react';
 
+import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 import type { Accent, ColorScheme, Palette } from '@/theme/palettes';
-
-import { useRequiredContext } from './useRequiredContext';
 
 interface Theme {
   accent: Accent;

@@ -1,8 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 
+import { useServices } from '@/hooks/app/useServices';
 import type { PermissionName, PermissionStatus } from '@/platform/permissions';
-
-import { useServices } from './useServices';
 
 interface Permission {
   /** Undefined until the first check completes. */

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { useSession } from './useSession';
+import { useSession } from '@/hooks/app/useSession';
 
 /** Counts within the loaded pages, so the badge needs no query of its own. */
 export function useUnreadActivityCount(): number {

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
-import { useIsOnline } from './useDeviceState';
-import { useSession } from './useSession';
+import { useSession } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
 
 interface MediaUri {
   /** A local file URI, or undefined while loading and after a failure. */

@@ -1,6 +1,6 @@
 import { useSyncExternalStore } from 'react';
 
-import { useServices } from './useServices';
+import { useServices } from '@/hooks/app/useServices';
 
 // System settings change while the app is in the background, so each is read again on resume.
 

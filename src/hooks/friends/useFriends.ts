@@ -3,11 +3,10 @@ import { getDisplayName } from '@fernday/strings';
 import { useQueries } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
 import { getProfileQuery } from '@/lib/friends/profiles';
 import type { ServerValue } from '@/lib/friends/storedValue';
-
-import { useServices } from './useServices';
-import { useSession, useUser } from './useSession';
 
 export interface Friend {
   userId: string;

@@ -1,8 +1,8 @@
 import { getLocalTime, isValidTimeZone, type Moment } from '@fernday/domain';
 import { formatLocalTime } from '@fernday/strings';
 
-import { useTimeZone } from './useClock';
-import { useIs24HourClock } from './useLocale';
+import { useTimeZone } from '@/hooks/device/useClock';
+import { useIs24HourClock } from '@/hooks/device/useLocale';
 
 /** Returns the time of day at which the moment was captured, on its owner's clock. */
 export function useCaptureTime({ capturedAt, timeZone }: Moment): string {
