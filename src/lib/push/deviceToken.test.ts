@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@fernday/domain';
+
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_USER_ID } from '@/testing/momentFactory';
@@ -42,6 +44,16 @@ describe('startPushRegistration', () => {
     await flushPromises();
 
     services.appState.setActive(true);
+
+    expect(await readServerTokens()).toEqual([TOKEN]);
+  });
+
+  it('tries again after a backoff', async () => {
+    jest.spyOn(services.pushGateway, 'register').mockRejectedValueOnce(new Error('Push is down'));
+    startRegistration();
+    await flushPromises();
+
+    services.clock.advanceTime(SECOND_MS);
 
     expect(await readServerTokens()).toEqual([TOKEN]);
   });

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
+import { createTaskRunner } from '@/lib/tasks/taskRunner';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 import type { PushRepository } from '@/repositories/pushRepository';
@@ -15,7 +16,7 @@ const TOKEN_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] 
 
 interface TokenServices extends Pick<
   Services,
-  'appInfo' | 'appState' | 'logger' | 'network' | 'pushGateway' | 'storage'
+  'appInfo' | 'appState' | 'clock' | 'logger' | 'network' | 'pushGateway' | 'storage'
 > {
   repositories: { push: PushRepository };
 }
@@ -24,40 +25,34 @@ function getTokenKey(userId: string): string {
   return getAccountStorageKey(userId, 'cache', 'device-token');
 }
 
-/** Registers this phone for push. A failure is logged and retried on reconnect or foreground. */
+/** Registers this phone for push. A failure is retried with backoff until the result is called. */
 export function startPushRegistration(
   services: TokenServices,
   { userId }: { userId: string },
 ): Unsubscribe {
-  const { appInfo, appState, logger, network, pushGateway, repositories } = services;
-  let needsRegistration = true;
-  let isStopped = false;
+  const { appInfo, appState, network, pushGateway, repositories } = services;
+  let isRegistered = false;
 
-  async function registerDevice(): Promise<void> {
-    if (!needsRegistration || !network.isOnline()) {
-      return;
-    }
-    needsRegistration = false;
-    try {
-      const token = await pushGateway.register();
-      if (!isStopped) {
-        await writeRecord(services, getTokenKey(userId), TOKEN_FORMAT, token);
-        await repositories.push.saveDeviceToken({ userId, token }, appInfo.platform);
-      }
-    } catch (error) {
-      needsRegistration = true;
-      logger.warn('Failed to register the device token', error);
+  async function registerDevice(signal: AbortSignal): Promise<void> {
+    const token = await pushGateway.register();
+    if (!signal.aborted) {
+      await writeRecord(services, getTokenKey(userId), TOKEN_FORMAT, token);
+      await repositories.push.saveDeviceToken({ userId, token }, appInfo.platform);
+      isRegistered = true;
     }
   }
 
-  void registerDevice();
+  const runner = createTaskRunner(services, {
+    listTasks: () =>
+      !isRegistered && network.isOnline() ? [{ id: 'register-device', run: registerDevice }] : [],
+    isRetryable: () => true,
+  });
+  runner.reconcileTasks();
   return combineUnsubscribes([
-    appState.subscribe(registerDevice),
-    network.subscribe(registerDevice),
-    () => {
-      isStopped = true;
-      pushGateway.unregister();
-    },
+    appState.subscribe(() => runner.retryTasks()),
+    network.subscribe(runner.reconcileTasks),
+    runner.stop,
+    () => pushGateway.unregister(),
   ]);
 }
 

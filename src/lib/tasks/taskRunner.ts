@@ -1,7 +1,7 @@
 import { type ErrorReason, getErrorReason } from '@fernday/domain';
 
 import type { Services } from '@/platform/services';
-import type { Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
 import { createEmitter } from './emitter';
 import { getRetryDelayMs } from './retryDelay';
@@ -31,8 +31,8 @@ export interface TaskRunner {
   /** Clears the backoff or failure of `taskIds`, or of every task. */
   retryTasks(taskIds?: string[]): void;
   getTaskState(taskId: string): TaskState | undefined;
-  /** Returns true when no task is running or backing off. */
-  isIdle(): boolean;
+  /** Retries every task. Resolves when none is running or backing off, or after `timeoutMs`. */
+  drainTasks(timeoutMs: number): Promise<void>;
   /** Calls `listener` after each reconciliation. */
   subscribe(listener: () => void): Unsubscribe;
   stop(): void;
@@ -116,16 +116,29 @@ export function createTaskRunner(
     }
   }
 
+  function retryTasks(taskIds = [...states.keys()]): void {
+    taskIds.forEach(retryTask);
+    reconcileTasks();
+  }
+
+  function drainTasks(timeoutMs: number): Promise<void> {
+    const isIdle = (): boolean => [...states.values()].every(state => state.kind === 'failed');
+    let stopWaiting: Unsubscribe;
+    return new Promise<void>(resolve => {
+      stopWaiting = combineUnsubscribes([
+        clock.setTimer(resolve, timeoutMs),
+        emitter.subscribe(() => isIdle() && resolve()),
+      ]);
+      retryTasks();
+    }).finally(() => stopWaiting());
+  }
+
   return {
     reconcileTasks,
+    retryTasks,
+    drainTasks,
     getTaskState: taskId => states.get(taskId),
-    isIdle: () => [...states.values()].every(state => state.kind === 'failed'),
     subscribe: emitter.subscribe,
-
-    retryTasks(taskIds = [...states.keys()]) {
-      taskIds.forEach(retryTask);
-      reconcileTasks();
-    },
 
     stop() {
       isStopped = true;

@@ -121,17 +121,6 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     }
   }
 
-  function drainOutbox(timeoutMs: number): Promise<void> {
-    let stopWaiting: Unsubscribe;
-    return new Promise<void>(resolve => {
-      stopWaiting = combineUnsubscribes([
-        clock.setTimer(resolve, timeoutMs),
-        runner.subscribe(() => runner.isIdle() && resolve()),
-      ]);
-      runner.retryTasks();
-    }).finally(() => stopWaiting());
-  }
-
   const unsubscribeAll = combineUnsubscribes([
     runner.subscribe(resetDeadlineTimer),
     outbox.subscribe(runner.reconcileTasks),
@@ -144,7 +133,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
   runner.reconcileTasks();
 
   return {
-    drainOutbox,
+    drainOutbox: runner.drainTasks,
     hasPendingSteps: () => !outbox.listChanges().flatMap(listTaskIds).every(hasFailed),
     retryWrite: localDate => runner.retryTasks([getWriteTaskId(localDate)]),
     retryDate: localDate => runner.retryTasks(listTaskIds(outbox.getChange(localDate))),
