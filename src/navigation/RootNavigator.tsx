@@ -42,7 +42,7 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
-  const pendingUrl = useStore(pendingLink.urlStore);
+  const pendingUrl = useStore(pendingLink.store, state => state.url);
 
   useEffect(() => {
     if (isReady && sessionState.status === 'active' && pendingUrl !== null) {

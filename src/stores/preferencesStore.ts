@@ -1,32 +1,34 @@
 import { z } from 'zod';
+import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readReplaceableRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
+import { createPersistStorage } from '@/lib/storage/persistStorage';
+import type { RecordFormat } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
-import { ACCENTS } from '@/theme/palettes';
-
-const STORAGE_KEY = 'preferences';
-
-const preferencesSchema = z.object({
-  accent: z.enum(ACCENTS).default('green'),
-});
+import { type Accent, ACCENTS } from '@/theme/palettes';
 
 /** Choices that belong to this phone rather than to an account. */
-export type Preferences = z.infer<typeof preferencesSchema>;
-
-export const PREFERENCES_FORMAT: RecordFormat<Preferences> = { schema: preferencesSchema, migrations: [] };
+export interface Preferences {
+  accent: Accent;
+}
 
 export type PreferencesStore = StoreApi<Preferences>;
+
+export const PREFERENCES_FORMAT: RecordFormat<Preferences> = {
+  schema: z.object({ accent: z.enum(ACCENTS) }),
+  migrations: [],
+};
 
 export async function loadPreferencesStore(
   services: Pick<Services, 'storage' | 'logger'>,
 ): Promise<PreferencesStore> {
-  const storedPreferences = await readReplaceableRecord(services, STORAGE_KEY, PREFERENCES_FORMAT);
-  const store = createStore(() => storedPreferences ?? preferencesSchema.parse({}));
-  store.subscribe(preferences => {
-    writeRecord(services, STORAGE_KEY, PREFERENCES_FORMAT, preferences).catch(error =>
-      services.logger.warn('Failed to store the preferences', error),
-    );
-  });
+  const store = createStore(
+    persist<Preferences>(() => ({ accent: 'green' }), {
+      name: 'preferences',
+      storage: createPersistStorage(services, PREFERENCES_FORMAT),
+      skipHydration: true,
+    }),
+  );
+  await store.persist.rehydrate();
   return store;
 }

@@ -1,19 +1,27 @@
 import { z } from 'zod';
+import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
+import { createPersistStorage } from '@/lib/storage/persistStorage';
+import type { RecordFormat } from '@/lib/storage/storedRecord';
 import type { Services } from '@/platform/services';
 import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
 
-const URL_FORMAT: RecordFormat<string | null> = { schema: z.string().nullable(), migrations: [] };
-const STORAGE_KEY = 'pending-link';
+interface LinkState {
+  url: string | null;
+}
+
+const LINK_FORMAT: RecordFormat<LinkState> = {
+  schema: z.object({ url: z.string().nullable() }),
+  migrations: [url => ({ url })],
+};
 
 /**
  * The latest URL that opened the app, held until a signed-in navigator can show it. It is stored,
  * so an invite survives the app being closed while the user fetches their sign-in code.
  */
 export interface PendingLink {
-  urlStore: StoreApi<string | null>;
+  store: StoreApi<LinkState>;
   start(): Unsubscribe;
   clear(): void;
 }
@@ -22,36 +30,30 @@ export function createPendingLink(
   services: Pick<Services, 'links' | 'logger' | 'notifications' | 'pushGateway' | 'storage'>,
 ): PendingLink {
   const { links, logger, notifications, pushGateway } = services;
-  const urlStore = createStore<string | null>(() => null);
-
-  function setUrl(url: string | null): void {
-    writeRecord(services, STORAGE_KEY, URL_FORMAT, url).catch(error =>
-      logger.warn('Failed to store the pending link', error),
-    );
-    urlStore.setState(url);
-  }
-
-  async function restoreUrl(): Promise<void> {
-    const [initialUrl, storedUrl] = await Promise.all([
-      links.getInitialUrl(),
-      readRecord(services, STORAGE_KEY, URL_FORMAT),
-    ]);
-    const url = urlStore.getState() ?? initialUrl ?? storedUrl;
-    if (url !== null) {
-      setUrl(url);
-    }
-  }
+  const store = createStore(
+    persist<LinkState>(() => ({ url: null }), {
+      name: 'pending-link',
+      storage: createPersistStorage(services, LINK_FORMAT),
+      skipHydration: true,
+    }),
+  );
 
   return {
-    urlStore,
+    store,
 
     start() {
-      restoreUrl().catch(error => logger.warn('Failed to restore the pending link', error));
+      // A new URL waits for the hydration, which would replace it with the older, stored one.
+      const hydration = store.persist.rehydrate();
+      const setUrl = (url: string): void => void hydration.then(() => store.setState({ url }));
+      links
+        .getInitialUrl()
+        .then(url => url !== null && setUrl(url))
+        .catch(error => logger.warn('Failed to read the initial URL', error));
       return combineUnsubscribes(
         [links, notifications, pushGateway].map(source => source.onOpen(setUrl)),
       );
     },
 
-    clear: () => setUrl(null),
+    clear: () => store.setState({ url: null }),
   };
 }
