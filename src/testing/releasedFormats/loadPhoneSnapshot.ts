@@ -8,6 +8,7 @@ import type { FakeJournalServices } from '@/testing/fakeJournalServices';
 /** What a released commit stored on a phone, with the server's state at `time`. Never edit one. */
 interface PhoneSnapshot {
   time: string;
+  /** A string is stored as it is, and any other value as JSON. */
   records: Record<string, unknown>;
   files: Record<string, string>;
   serverMoments: Moment[];
@@ -16,7 +17,12 @@ interface PhoneSnapshot {
 
 /** Writes the snapshot at `snapshotPath`, relative to this directory, into `services`. */
 export function loadPhoneSnapshot(
-  { clock, fileSystem, server, storage }: FakeJournalServices,
+  {
+    clock,
+    fileSystem,
+    server,
+    storage,
+  }: Pick<FakeJournalServices, 'clock' | 'fileSystem' | 'server' | 'storage'>,
   snapshotPath: string,
 ): void {
   const snapshot: PhoneSnapshot = JSON.parse(
@@ -24,7 +30,7 @@ export function loadPhoneSnapshot(
   );
   clock.setTime(snapshot.time);
   for (const [key, record] of Object.entries(snapshot.records)) {
-    storage.items.set(key, JSON.stringify(record));
+    storage.items.set(key, typeof record === 'string' ? record : JSON.stringify(record));
   }
   Object.entries(snapshot.files).forEach(entry => fileSystem.files.set(...entry));
   Object.entries(snapshot.serverMedia).forEach(entry => server.media.set(...entry));
