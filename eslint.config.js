@@ -5,12 +5,17 @@ const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 /** Directories of src/, highest first. A layer may import only itself and the layers below it. */
 const LAYERS = [
-  ['navigation', 'widget'],
+  ['app'],
+  ['navigation', 'map', 'widget'],
   ['screens'],
   ['components', 'hooks'],
   ['lib', 'stores', 'theme'],
-  ['repositories', 'platform'],
+  ['repositories'],
+  ['platform'],
 ];
+
+const DEVICE_DIRECTORIES = ['app', 'map', 'platform/native', 'widget'];
+const FIREBASE_DIRECTORIES = ['platform/native', 'repositories'];
 
 const DEV_IMPORTS = {
   group: ['**/dev/**', '**/testing/**'],
@@ -29,7 +34,7 @@ const DEVICE_IMPORTS = {
     '!react-native-svg',
     '!react-native-worklets',
   ],
-  message: 'Only src/platform/native/ and src/widget/ may import a device library. Use Services.',
+  message: 'Only a native adapter may import a device library. Use Services.',
 };
 const FIREBASE_IMPORTS = {
   group: ['firebase/*'],
@@ -52,20 +57,17 @@ function restrictImports(files, patterns) {
 
 function createLayerConfig(directory, layerIndex) {
   const upwardImports = {
-    group: [
-      '@/App',
-      ...LAYERS.slice(0, layerIndex).flatMap(layer => layer.map(name => `@/${name}/*`)),
-    ],
+    group: LAYERS.slice(0, layerIndex).flatMap(layer => layer.map(name => `@/${name}/*`)),
     message: `src/${directory}/ must not import a higher layer.`,
   };
   return restrictImports(
     [`src/${directory}/**`],
     [
-      upwardImports,
+      ...(layerIndex === 0 ? [] : [upwardImports]),
       BARREL_IMPORTS,
       PARENT_IMPORTS,
-      ...(directory === 'widget' ? [] : [DEVICE_IMPORTS]),
-      ...(directory === 'repositories' ? [] : [FIREBASE_IMPORTS]),
+      ...(DEVICE_DIRECTORIES.includes(directory) ? [] : [DEVICE_IMPORTS]),
+      ...(FIREBASE_DIRECTORIES.includes(directory) ? [] : [FIREBASE_IMPORTS]),
     ],
   );
 }
@@ -123,7 +125,7 @@ module.exports = [
   },
   { files: ['index.js', 'src/**', 'packages/**'], ignores: TEST_FILES, rules: hermesRules },
   restrictImports(['index.js', 'functions/src/**'], []),
-  restrictImports(['src/*.tsx', 'packages/**'], [BARREL_IMPORTS, DEVICE_IMPORTS, FIREBASE_IMPORTS]),
+  restrictImports(['packages/**'], [BARREL_IMPORTS, DEVICE_IMPORTS, FIREBASE_IMPORTS]),
   ...LAYERS.flatMap((layer, index) => layer.map(directory => createLayerConfig(directory, index))),
-  restrictImports(['src/platform/native/**'], [BARREL_IMPORTS, PARENT_IMPORTS]),
+  createLayerConfig('platform/native', LAYERS.length - 1),
 ];

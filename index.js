@@ -1,10 +1,10 @@
 import 'react-native-get-random-values';
 import './global.css';
 
-import { parseAppConfig } from '@/platform/native/appConfig';
+import { parseAppConfig } from '@/app/appConfig';
+import { createNativeServices } from '@/app/createNativeServices';
+import { registerApp } from '@/app/registerApp';
 import { createAuthPersistence } from '@/platform/native/authPersistence';
-import { createNativeServices } from '@/platform/native/createNativeServices';
-import { registerApp } from '@/platform/native/registerApp';
 import { createFirebaseClients } from '@/repositories/firebaseClients';
 
 import appConfig from './fernday.config.json';

@@ -2,9 +2,9 @@
 import 'react-native-get-random-values';
 import '../global.css';
 
+import { createNativeServices } from '@/app/createNativeServices';
+import { registerApp } from '@/app/registerApp';
 import { createAuthPersistence } from '@/platform/native/authPersistence';
-import { createNativeServices } from '@/platform/native/createNativeServices';
-import { registerApp } from '@/platform/native/registerApp';
 
 import { version } from '../package.json';
 import { createEmulatorClients } from './emulatorClients';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import { App } from '@/App';
+import { App } from '@/app/App';
 
 import { PreviewPage } from './preview/controls/PreviewPage';
 import { createPhone } from './preview/phone/createPhone';
@@ -25,6 +25,8 @@ async function startPhone(config: PreviewConfig): Promise<void> {
   window.phone = phone;
   window.parent.dispatchEvent(new Event(PHONE_READY_EVENT));
   enableDragScrolling();
+  // In a browser, React Navigation would replace the page's title with the route name.
+  Object.defineProperty(document, 'title', { value: document.title, writable: true });
   renderPage(
     <PhoneScreen phone={phone}>
       <App services={phone.services} />

@@ -7,7 +7,7 @@ import { geoMercator, geoPath, type GeoPermissibleObjects } from 'd3-geo';
 import sharp from 'sharp';
 import { feature, mesh } from 'topojson-client';
 
-import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@/platform/map/tiles';
+import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@/map/tiles';
 import { MAP_COLORS } from '@/theme/mapColors';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../assets/map-tiles');

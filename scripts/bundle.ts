@@ -1,4 +1,4 @@
-import { parseAppConfig } from '@/platform/native/appConfig';
+import { parseAppConfig } from '@/app/appConfig';
 
 import appConfig from '../fernday.config.json';
 import { PLATFORMS } from './reactNativeCli';

@@ -11,6 +11,9 @@ it.each([
   expect(findDevelopmentSources([`${PROJECT_ROOT}/${source}`], PROJECT_ROOT)).toEqual([source]);
 });
 
-it.each(['index.js', 'src/App.tsx', 'node_modules/library/dev/index.js'])('allows %s', source => {
-  expect(findDevelopmentSources([`${PROJECT_ROOT}/${source}`], PROJECT_ROOT)).toEqual([]);
-});
+it.each(['index.js', 'src/app/App.tsx', 'node_modules/library/dev/index.js'])(
+  'allows %s',
+  source => {
+    expect(findDevelopmentSources([`${PROJECT_ROOT}/${source}`], PROJECT_ROOT)).toEqual([]);
+  },
+);

@@ -57,12 +57,7 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
   }
 
   return (
-    <NavigationContainer
-      ref={navigationRef}
-      theme={theme}
-      documentTitle={{ enabled: false }}
-      onReady={handleReady}
-    >
+    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
       <OverlayHost>
         <RootStack sessionState={sessionState} />
       </OverlayHost>

@@ -12,4 +12,6 @@ export interface ShareSheet {
   shareFile(file: SharedFile): Promise<ShareResult>;
   /** Stores a copy outside the app, where the platform keeps the user's files. */
   saveFile(file: SharedFile): Promise<ShareResult>;
+  /** Removes the temporary copy that `shareFile` and `saveFile` keep for their receiver. */
+  removeTemporaryFiles(): Promise<void>;
 }

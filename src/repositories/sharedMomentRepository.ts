@@ -7,7 +7,7 @@ import {
 } from '@fernday/domain';
 import { collection, doc, orderBy, type Query, query, startAfter, where } from 'firebase/firestore';
 
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
@@ -64,19 +64,18 @@ export function createSharedMomentRepository({
     subscribeToTodayMoments(friendIds, now, { onValue, onError }) {
       const queries = createTodayQueries(friendIds, now);
       const results = new Map<Query, Moment[]>();
-      return combineUnsubscribes(
-        queries.map(todayQuery =>
-          observeQuery(todayQuery, momentSchema, {
-            onError,
-            onValue(result) {
-              results.set(todayQuery, result);
-              if (results.size === queries.length) {
-                onValue([...results.values()].flat());
-              }
-            },
-          }),
-        ),
+      const unsubscribes = queries.map(todayQuery =>
+        observeQuery(todayQuery, momentSchema, {
+          onError,
+          onValue(result) {
+            results.set(todayQuery, result);
+            if (results.size === queries.length) {
+              onValue([...results.values()].flat());
+            }
+          },
+        }),
       );
+      return () => unsubscribes.forEach(unsubscribe => unsubscribe());
     },
 
     subscribeToMoment: (momentId, { onValue, onError }) =>

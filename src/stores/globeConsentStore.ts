@@ -5,7 +5,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { createPersistStorage } from '@/lib/storage/persistStorage';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 /** Whether the user has confirmed, on this phone, what sharing to the globe reveals. */
 export interface GlobeConsent {

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createPersistStorage } from '@/lib/storage/persistStorage';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import { type Accent, ACCENTS } from '@/theme/palettes';
 
 /** Choices that belong to this phone rather than to an account. */

@@ -1,7 +1,7 @@
 import type { User } from '@fernday/domain';
 import type { View } from 'react-native';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { SharedFile, ShareResult } from '@/platform/shareSheet';
 import type { WidgetSnapshot } from '@/platform/widget';
 
@@ -75,6 +75,7 @@ export function createTestServices({
       shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),
       shareFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
       saveFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
+      removeTemporaryFiles: jest.fn(async () => {}),
     },
     splashScreen: { hide: jest.fn(async () => {}) },
     viewCapture: {

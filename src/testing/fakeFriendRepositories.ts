@@ -8,8 +8,9 @@ import {
   type User,
 } from '@fernday/domain';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { NetworkMonitor } from '@/platform/network';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 import type { ActivityRepository } from '@/repositories/activityRepository';
 import type { FriendRepository } from '@/repositories/friendRepository';
 import type { PushRepository } from '@/repositories/pushRepository';

@@ -1,8 +1,8 @@
 import type { GlobePost, GlobeReportReason } from '@fernday/domain';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createEmitter } from '@/lib/tasks/emitter';
 import type { NetworkMonitor } from '@/platform/network';
-import { combineUnsubscribes } from '@/platform/subscription';
 import type { GlobeRepository, PostQuery } from '@/repositories/globeRepository';
 
 import { assertOnline } from './fakeNetwork';

@@ -2,8 +2,8 @@ import { AppError, type User } from '@fernday/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { applyUserChange } from '@/lib/settings/userChanges';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { NetworkMonitor } from '@/platform/network';
-import { combineUnsubscribes } from '@/platform/subscription';
 import type { UserRepository } from '@/repositories/userRepository';
 
 import { assertOnline } from './fakeNetwork';

@@ -1,9 +1,9 @@
 import { useImperativeHandle } from 'react';
 import { TextInput, View } from 'react-native';
 
+import { createTileMap } from '@/map/createTileMap';
 import type { CameraController, CameraViewProps } from '@/platform/camera';
 import type { GlassViewProps } from '@/platform/glassView';
-import { createTileMap } from '@/platform/map/createTileMap';
 import type { TimePickerProps } from '@/platform/timePicker';
 import type { VideoPlayerProps } from '@/platform/videoPlayer';
 

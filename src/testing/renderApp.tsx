@@ -3,7 +3,7 @@ import type { Role } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { App } from '@/App';
+import { App } from '@/app/App';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { createFakeViews } from './fakeViews';

@@ -2,10 +2,9 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence, signInWithCustomToken } from 'firebase/auth';
 
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
+import type { Services } from '@/lib/services';
 import { createEmitter } from '@/lib/tasks/emitter';
-import { consoleLogger } from '@/platform/consoleLogger';
-import { createTileMap } from '@/platform/map/createTileMap';
-import type { Services } from '@/platform/services';
+import { createTileMap } from '@/map/createTileMap';
 import { createRepositories } from '@/repositories/createRepositories';
 
 import { version } from '../../../package.json';
@@ -59,7 +58,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     haptics: { playEffect() {} },
     imagePicker: createImagePicker(fileSystem),
     links: createLinks(device, linkTaps),
-    logger: consoleLogger,
+    logger: console,
     mediaProcessor: createMediaProcessor(fileSystem),
     notifications: createNotifications(device, clock, notificationTaps),
     repositories,

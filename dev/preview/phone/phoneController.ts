@@ -1,7 +1,7 @@
+import type { Services } from '@/lib/services';
 import type { Clock } from '@/platform/clock';
 import type { LocalNotification } from '@/platform/notifications';
 import type { PermissionName, PermissionStatus } from '@/platform/permissions';
-import type { Services } from '@/platform/services';
 
 import type { SimulatedCamera } from '../camera/simulatedCamera';
 import type { BlobFileSystem } from '../services/fileSystem';

@@ -210,3 +210,8 @@
     color: var(--text);
   }
 }
+
+/* Gesture Handler sets `touch-action: none`, which would stop a vertical scroll over a pager. */
+[data-testid='pager'] {
+  touch-action: pan-y !important;
+}

@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { Device } from '../phone/device';

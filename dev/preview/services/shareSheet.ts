@@ -16,6 +16,7 @@ export function createShareSheet({ systemUi }: Device, fileSystem: BlobFileSyste
   return {
     shareFile: downloadFile,
     saveFile: downloadFile,
+    async removeTemporaryFiles() {},
     async shareText(sharedText) {
       systemUi.setState({ sharedText });
       return 'completed';

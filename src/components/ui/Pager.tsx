@@ -79,8 +79,8 @@ export function Pager({
   });
 
   return (
-    <GestureDetector gesture={panGesture} touchAction="pan-y">
-      <View collapsable={false} className="shrink grow overflow-hidden">
+    <GestureDetector gesture={panGesture}>
+      <View testID="pager" collapsable={false} className="shrink grow overflow-hidden">
         {[...new Set(mountedIndexes)].map(pageIndex => (
           <Page
             key={pageIndex}

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 import { useRequiredContext } from './useRequiredContext';
 

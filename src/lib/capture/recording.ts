@@ -1,8 +1,8 @@
 import { MAX_VIDEO_DURATION_MS, SECOND_MS } from '@fernday/domain';
 import { clamp } from 'es-toolkit/math';
 
+import type { Services } from '@/lib/services';
 import type { CameraController } from '@/platform/camera';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /** Android reports a shorter clip as an error. */

@@ -2,8 +2,8 @@ import { getLocalDate } from '@fernday/domain';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Capture } from '@/lib/journal/journalTypes';
+import type { Services } from '@/lib/services';
 import type { CameraController } from '@/platform/camera';
-import type { Services } from '@/platform/services';
 
 import { type Recording, startRecording } from './recording';
 

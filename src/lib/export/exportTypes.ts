@@ -1,5 +1,6 @@
-import type { Session } from '@/lib/session/sessionTypes';
-import type { Services } from '@/platform/services';
+import type { Journal } from '@/lib/journal/journalTypes';
+import type { MediaCache } from '@/lib/media/mediaCache';
+import type { Services } from '@/lib/services';
 
 export interface ExportServices extends Pick<
   Services,
@@ -11,4 +12,8 @@ export interface ExportServices extends Pick<
   };
 }
 
-export type ExportSession = Pick<Session, 'journal' | 'mediaCache' | 'userId'>;
+export interface ExportSession {
+  userId: string;
+  journal: Journal;
+  mediaCache: MediaCache;
+}

@@ -1,5 +1,5 @@
+import type { Services } from '@/lib/services';
 import type { Session } from '@/lib/session/sessionTypes';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { getStoryQueryKey } from './stories';

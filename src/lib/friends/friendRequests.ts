@@ -1,8 +1,8 @@
 import { type Friendship, friendshipSchema } from '@fernday/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
-import { combineUnsubscribes } from '@/platform/subscription';
 
 import type { FriendServices } from './friendServices';
 import { openStoredValue, type ServerValue } from './storedValue';

@@ -1,4 +1,4 @@
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { ActivityRepository } from '@/repositories/activityRepository';
 import type { FriendRepository } from '@/repositories/friendRepository';
 import type { SharedMomentRepository } from '@/repositories/sharedMomentRepository';

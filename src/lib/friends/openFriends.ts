@@ -1,5 +1,5 @@
 import type { Session } from '@/lib/session/sessionTypes';
-import { combineUnsubscribes } from '@/platform/subscription';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 
 import { type ActivityFeed, openActivityFeed } from './activityFeed';
 import { startFormerFriendCleanup } from './formerFriendCleanup';

@@ -1,5 +1,6 @@
 import type { Session } from '@/lib/session/sessionTypes';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FriendRequests } from './friendRequests';
 import type { FriendServices } from './friendServices';

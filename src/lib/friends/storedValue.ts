@@ -2,9 +2,9 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { ZodType } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
 
 export interface ServerValue<Value> {
   /** Null until the server has answered once on this phone. */

@@ -8,9 +8,10 @@ import {
 } from '@fernday/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FriendServices } from './friendServices';
 import { openStoredValue, type ServerValue } from './storedValue';

@@ -2,8 +2,8 @@ import type { Coordinates, GlobePost } from '@fernday/domain';
 import Supercluster from 'supercluster';
 
 import { MAX_MAP_ZOOM } from '@/platform/globeMap';
-import { TILE_SIZE } from '@/platform/map/mercator';
 
+import { TILE_SIZE } from './mercator';
 import { getRelativeDistance, type Viewport } from './viewport';
 
 const MAX_PIN_COUNT = 60;

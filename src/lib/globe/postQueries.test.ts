@@ -2,9 +2,9 @@ import { getGeohashPrefixes } from '@fernday/domain';
 import fc from 'fast-check';
 
 import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
-import { getWorldSize, projectCoordinates, unprojectPoint } from '@/platform/map/mercator';
 import { buildGlobePost } from '@/testing/globePostFactory';
 
+import { getWorldSize, projectCoordinates, unprojectPoint } from './mercator';
 import { getViewportQuery, listAreaGeohashes } from './postQueries';
 import { buildViewport } from './testing/buildViewport';
 

@@ -2,12 +2,8 @@ import { type Coordinates, DAY_MS, getLocalDate, getSealTime } from '@fernday/do
 
 import type { Clock } from '@/platform/clock';
 import type { MapCamera, MapSize } from '@/platform/globeMap';
-import {
-  getWorldSize,
-  getWrappedOffset,
-  projectCoordinates,
-  unprojectPoint,
-} from '@/platform/map/mercator';
+
+import { getWorldSize, getWrappedOffset, projectCoordinates, unprojectPoint } from './mercator';
 
 /** A continent fills the width of a phone. */
 const INITIAL_ZOOM = 3;

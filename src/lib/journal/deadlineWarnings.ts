@@ -5,8 +5,8 @@ import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { replaceSchedule, type ScheduledNotification } from '@/lib/notifications/replaceSchedule';
+import type { Services } from '@/lib/services';
 import { createWriteLock } from '@/lib/tasks/writeLock';
-import type { Services } from '@/platform/services';
 
 import type { JournalState, PendingDay } from './journalTypes';
 

@@ -1,7 +1,7 @@
 import { getLocalDate, getMonthKey } from '@fernday/domain';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 import { startDeadlineWarnings } from './deadlineWarnings';
 import { createJournalEditor } from './journalEditor';

@@ -7,8 +7,8 @@ import {
   VIDEO_MAX_SHORT_EDGE_PX,
 } from '@fernday/domain';
 
+import type { Services } from '@/lib/services';
 import type { VideoMetadata } from '@/platform/mediaProcessor';
-import type { Services } from '@/platform/services';
 
 type CompressionServices = Pick<Services, 'appState' | 'fileSystem' | 'logger' | 'mediaProcessor'>;
 

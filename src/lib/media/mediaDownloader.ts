@@ -1,7 +1,7 @@
 import { AppError, MEDIA_URL_TTL_MS } from '@fernday/domain';
 import pLimit from 'p-limit';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { MediaStore } from '@/repositories/mediaStore';
 
 export interface DownloadServices extends Pick<

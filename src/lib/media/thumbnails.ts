@@ -6,7 +6,7 @@ import {
 import { fromByteArray } from 'base64-js';
 import { rgbaToThumbHash } from 'thumbhash';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 /** A ThumbHash keeps 7 coefficients an axis, so more pixels would only cost encoding time. */
 const THUMBHASH_SOURCE_LONG_EDGE_PX = 32;

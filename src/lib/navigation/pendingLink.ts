@@ -4,8 +4,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { createPersistStorage } from '@/lib/storage/persistStorage';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import type { Unsubscribe } from '@/platform/subscription';
 
 interface LinkState {
   url: string | null;

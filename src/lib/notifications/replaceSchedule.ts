@@ -1,5 +1,5 @@
+import type { Services } from '@/lib/services';
 import type { LocalNotification } from '@/platform/notifications';
-import type { Services } from '@/platform/services';
 
 export interface ScheduledNotification {
   notification: LocalNotification;

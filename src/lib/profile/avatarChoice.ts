@@ -6,7 +6,7 @@ import {
 } from '@fernday/domain';
 import { v4 as createUuid } from 'uuid';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 /** A photo from the library that has not been uploaded yet. */
 interface PickedPhoto {

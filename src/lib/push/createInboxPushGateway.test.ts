@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@fernday/domain';
 
 import { writeHandledDates } from '@/lib/reminders/isReminderHandled';
-import { writeActiveUserId } from '@/lib/session/activeUserId';
+import { writeActiveUserId } from '@/lib/storage/activeUserId';
 import type { PushGateway } from '@/platform/pushGateway';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';

@@ -3,10 +3,10 @@ import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 
 import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
+import type { Services } from '@/lib/services';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
 import type { PushGateway } from '@/platform/pushGateway';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { AuthRepository } from '@/repositories/authRepository';
 import type { Device, PushMessage, PushRepository } from '@/repositories/pushRepository';

@@ -2,11 +2,13 @@ import { SECOND_MS } from '@fernday/domain';
 import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import { createTaskRunner } from '@/lib/tasks/taskRunner';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import type { Unsubscribe } from '@/platform/subscription';
 import type { PushRepository } from '@/repositories/pushRepository';
 
 /** The longest that a slow connection may delay sign-out. */

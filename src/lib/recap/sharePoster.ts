@@ -1,6 +1,6 @@
 import type { View } from 'react-native';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 import { POSTER_FILE_SIZE } from './posterLayout';
 import type { RecapPeriod } from './recapPeriod';

@@ -1,10 +1,10 @@
 import { getReminderId, type LocalDate } from '@fernday/domain';
 import { z } from 'zod';
 
-import { readActiveUserId } from '@/lib/session/activeUserId';
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
+import { readActiveUserId } from '@/lib/storage/activeUserId';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
 
 import { isReminderId } from './reminders';
 

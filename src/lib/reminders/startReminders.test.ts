@@ -2,7 +2,7 @@ import { MINUTE_MS, TODAY_LINK } from '@fernday/domain';
 import { createStore } from 'zustand/vanilla';
 
 import { startPhone } from '@/lib/journal/testing/testPhone';
-import { writeActiveUserId } from '@/lib/session/activeUserId';
+import { writeActiveUserId } from '@/lib/storage/activeUserId';
 import type { LocalNotification } from '@/platform/notifications';
 import { createFakeClock } from '@/testing/fakeClock';
 import { createFakeJournalServices } from '@/testing/fakeJournalServices';

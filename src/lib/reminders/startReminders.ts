@@ -3,10 +3,10 @@ import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 
 import { replaceSchedule } from '@/lib/notifications/replaceSchedule';
+import type { Services } from '@/lib/services';
 import type { Session } from '@/lib/session/sessionTypes';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes } from '@/platform/subscription';
 
 import { writeHandledDates } from './isReminderHandled';
 import { listReminderDates, listReminders, type ReminderInputs } from './reminders';

@@ -1,9 +1,9 @@
+import type { Services } from '@/lib/services';
 import {
   clearAccountStorage,
   listStoredUserIds,
   STORAGE_SCOPES,
 } from '@/lib/storage/accountStorage';
-import type { Services } from '@/platform/services';
 
 /**
  * Removes the pending uploads of signed-out accounts that have since been deleted. It needs the

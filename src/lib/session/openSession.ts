@@ -5,15 +5,15 @@ import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { startPushRegistration } from '@/lib/push/deviceToken';
 import { startReminders } from '@/lib/reminders/startReminders';
+import type { Services } from '@/lib/services';
+import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
+import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes } from '@/platform/subscription';
 
 import { clearDeletedAccounts } from './clearDeletedAccounts';
 import { createQueryClient, startQueryRefresh } from './queryClient';
 import type { Session } from './sessionTypes';
-import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
-import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
 
 export interface SessionHandle {
   session: Session;

@@ -1,8 +1,9 @@
 import { MINUTE_MS } from '@fernday/domain';
 import { QueryClient } from '@tanstack/react-query';
 
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import type { Unsubscribe } from '@/platform/subscription';
 
 /** Requests run while offline and fail at once, so a screen shows its offline state, not a spinner. */
 export function createQueryClient(): QueryClient {

@@ -2,12 +2,13 @@ import { SECOND_MS, type User } from '@fernday/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Services } from '@/lib/services';
+import { readStoredUser } from '@/lib/settings/userReplica';
 import type { StorageScope } from '@/lib/storage/accountStorage';
+import { readActiveUserId, writeActiveUserId } from '@/lib/storage/activeUserId';
 import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { readActiveUserId, writeActiveUserId } from './activeUserId';
 import { openSession, type SessionHandle } from './openSession';
 import type { SessionState } from './sessionTypes';
 import {
@@ -16,7 +17,6 @@ import {
   readPendingSignOut,
   writePendingSignOut,
 } from './signOut';
-import { readStoredUser } from '@/lib/settings/userReplica';
 
 const REOPEN_DELAY_MS = 10 * SECOND_MS;
 

@@ -1,13 +1,11 @@
 import { z } from 'zod';
 
 import { removeDeviceToken } from '@/lib/push/deviceToken';
+import type { Services } from '@/lib/services';
 import { clearAccountStorage, STORAGE_SCOPES } from '@/lib/storage/accountStorage';
+import { clearActiveUserId } from '@/lib/storage/activeUserId';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 import { EMPTY_SNAPSHOT } from '@/lib/widget/snapshotTiles';
-import type { Services } from '@/platform/services';
-import { getShareDirectory } from '@/platform/shareDirectory';
-
-import { clearActiveUserId } from './activeUserId';
 
 const STORAGE_KEY = 'pending-sign-out';
 
@@ -43,7 +41,7 @@ export async function clearAccountData(
   services: Services,
   { userId, scopes }: SignOutRequest,
 ): Promise<void> {
-  const { fileSystem, logger, notifications, widget } = services;
+  const { logger, notifications, shareSheet, widget } = services;
   const logFailure = (error: unknown): void =>
     logger.error(`Failed to clear data of user ${userId}`, error);
 
@@ -52,7 +50,7 @@ export async function clearAccountData(
   const steps = [
     widget.publishSnapshot(EMPTY_SNAPSHOT),
     notifications.cancelAllNotifications(),
-    fileSystem.removePath(getShareDirectory(fileSystem)),
+    shareSheet.removeTemporaryFiles(),
     ...scopes.map(scope => clearAccountStorage(services, userId, scope)),
   ];
   await Promise.all(steps.map(step => step.catch(logFailure)));

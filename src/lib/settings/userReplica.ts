@@ -2,6 +2,7 @@ import { getErrorReason, type User, userSchema } from '@fernday/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import {
   readRecord,
@@ -9,9 +10,8 @@ import {
   type RecordFormat,
   writeRecord,
 } from '@/lib/storage/storedRecord';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes } from '@/platform/subscription';
 
 import { applyUserChange, type UserChange, userChangeSchema } from './userChanges';
 

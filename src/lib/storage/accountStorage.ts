@@ -1,5 +1,5 @@
+import type { Services } from '@/lib/services';
 import type { FileSystem } from '@/platform/fileSystem';
-import type { Services } from '@/platform/services';
 
 /**
  * `cache` holds copies of server data and is cleared on sign-out. `outbox` holds what the server

@@ -1,6 +1,6 @@
 import type { PersistStorage } from 'zustand/middleware';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 import { readReplaceableRecord, type RecordFormat, writeRecord } from './storedRecord';
 

@@ -1,7 +1,7 @@
 import { AppError } from '@fernday/domain';
 import { z } from 'zod';
 
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 /** How one kind of record is stored. Its current version is `migrations.length + 1`. */
 export interface RecordFormat<Value> {

@@ -1,7 +1,8 @@
 import { type ErrorReason, getErrorReason } from '@fernday/domain';
 
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from './combineUnsubscribes';
+import type { Unsubscribe } from '@/platform/subscription';
 
 import { createEmitter } from './emitter';
 import { getRetryDelayMs } from './retryDelay';

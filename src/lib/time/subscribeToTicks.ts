@@ -1,4 +1,4 @@
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /**

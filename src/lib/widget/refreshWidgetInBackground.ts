@@ -1,8 +1,8 @@
 import { createOutboxFiles } from '@/lib/journal/outbox/outboxFiles';
 import { createMediaCache, type MediaCache } from '@/lib/media/mediaCache';
-import { readActiveUserId } from '@/lib/session/activeUserId';
+import type { Services } from '@/lib/services';
 import { clearAccountStorage } from '@/lib/storage/accountStorage';
-import type { Services } from '@/platform/services';
+import { readActiveUserId } from '@/lib/storage/activeUserId';
 
 import { buildWidgetSnapshot, type ImagePaths } from './buildWidgetSnapshot';
 import { fetchFriendMoments } from './fetchFriendMoments';

@@ -2,10 +2,11 @@ import { getLocalDate, MINUTE_MS, type Profile } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
 import { getProfileQuery } from '@/lib/friends/profiles';
+import type { Services } from '@/lib/services';
 import type { Session } from '@/lib/session/sessionTypes';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 import type { WidgetSnapshot } from '@/platform/widget';
 
 import { buildWidgetSnapshot, type ImagePaths } from './buildWidgetSnapshot';

@@ -1,9 +1,9 @@
 import { type Moment, momentSchema, profileSchema } from '@fernday/domain';
 import { z } from 'zod';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readReplaceableRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
 
 const MAX_FRIEND_TILE_COUNT = 3;
 

@@ -11,10 +11,10 @@ import {
 } from 'react-native-vision-camera';
 
 import type { CameraViewProps } from '@/platform/camera';
-import { consoleLogger } from '@/platform/consoleLogger';
 
 import { createCameraController } from './cameraController';
 import { createCameraSession } from './cameraSession';
+import { consoleLogger } from './consoleLogger';
 import { classifyWriteError } from './fileSystem';
 
 /** Without a frame rate, indoor exposures lengthen and the preview blurs. */

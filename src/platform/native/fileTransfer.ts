@@ -1,11 +1,11 @@
 import BlobUtil from 'react-native-blob-util';
 
 import type { FileTransfer } from '@/platform/fileTransfer';
-import { systemClock } from '@/platform/systemClock';
 
 import { assertDownloadComplete } from './assertDownloadComplete';
 import { assertFileExists, classifyWriteError, fileSystem } from './fileSystem';
 import { runTransfer } from './runTransfer';
+import { systemClock } from './systemClock';
 
 export const fileTransfer: FileTransfer = {
   async uploadFile(request) {

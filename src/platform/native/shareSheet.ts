@@ -2,7 +2,6 @@ import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Share, { type ShareOptions } from 'react-native-share';
 
-import { getShareDirectory } from '@/platform/shareDirectory';
 import type { SharedFile, ShareResult, ShareSheet } from '@/platform/shareSheet';
 
 import { toFileUri } from './filePaths';
@@ -10,6 +9,9 @@ import { fileSystem } from './fileSystem';
 
 /** From this Android version on, an app can add files to Downloads without a permission. */
 const SCOPED_STORAGE_API_LEVEL = 29;
+
+/** Holds a copy of the last shared file, which its receiver may read after the sheet has closed. */
+const SHARE_DIRECTORY = `${fileSystem.cacheDirectory}/share`;
 
 async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
   try {
@@ -26,9 +28,8 @@ async function openShareSheet(options: ShareOptions): Promise<ShareResult> {
 
 /** Copies the file into the cache directory, the only one that Android can share from. */
 async function prepareFile({ path, fileName, contentType }: SharedFile): Promise<ShareOptions> {
-  const shareDirectory = getShareDirectory(fileSystem);
-  const sharedPath = `${shareDirectory}/${fileName}`;
-  await fileSystem.removePath(shareDirectory);
+  const sharedPath = `${SHARE_DIRECTORY}/${fileName}`;
+  await fileSystem.removePath(SHARE_DIRECTORY);
   await fileSystem.copyFile(path, sharedPath);
   return { url: toFileUri(sharedPath), type: contentType };
 }
@@ -48,4 +49,6 @@ export const shareSheet: ShareSheet = {
     Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL
       ? saveToDownloads(file)
       : openShareSheet({ ...(await prepareFile(file)), saveToFiles: true }),
+
+  removeTemporaryFiles: () => fileSystem.removePath(SHARE_DIRECTORY),
 };

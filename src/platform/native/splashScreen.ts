@@ -1,7 +1,8 @@
 import BootSplash from 'react-native-bootsplash';
 
-import { appStateMonitor } from '@/platform/appStateMonitor';
 import type { SplashScreen } from '@/platform/splashScreen';
+
+import { appStateMonitor } from './appStateMonitor';
 
 export const splashScreen: SplashScreen = {
   // A fade never completes in the background.

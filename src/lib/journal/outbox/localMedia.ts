@@ -1,7 +1,7 @@
 import type { MediaKeys } from '@fernday/domain';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 
 import type { Outbox } from './outbox';
 import type { OutboxFiles } from './outboxFiles';

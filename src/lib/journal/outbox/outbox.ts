@@ -2,11 +2,11 @@ import type { LocalDate } from '@fernday/domain';
 import { sortBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { parseRecord, writeRecord } from '@/lib/storage/storedRecord';
 import { createEmitter } from '@/lib/tasks/emitter';
 import { createWriteLock } from '@/lib/tasks/writeLock';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { OutboxFiles } from './outboxFiles';

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { storedMomentSchema } from '@/lib/storage/storedMoment';
 import {
@@ -12,7 +13,6 @@ import {
 } from '@/lib/storage/storedRecord';
 import { createEmitter } from '@/lib/tasks/emitter';
 import { createWriteLock } from '@/lib/tasks/writeLock';
-import type { Services } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import {

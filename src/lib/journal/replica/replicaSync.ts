@@ -1,9 +1,10 @@
 import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
+import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { isTerminalError } from '@/lib/tasks/keepSubscribed';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
-import type { Services } from '@/platform/services';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 import type { MomentRepository } from '@/repositories/momentRepository';
 import type { Observer } from '@/repositories/snapshotObserver';
 

@@ -3,8 +3,9 @@ import { compact, uniqBy } from 'es-toolkit/array';
 
 import { getUploadDeadline } from '@/lib/journal/outbox/pendingChange';
 import type { PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
-import { combineUnsubscribes, type Unsubscribe } from '@/platform/subscription';
+import type { Unsubscribe } from '@/platform/subscription';
 
 import { getNextStep, listMediaSteps, type SyncStep } from './getNextStep';
 import { createStepRunner } from './stepRunner';

@@ -2,7 +2,7 @@ import type { Outbox } from '@/lib/journal/outbox/outbox';
 import type { OutboxFiles } from '@/lib/journal/outbox/outboxFiles';
 import type { Replica } from '@/lib/journal/replica/replica';
 import type { MediaCache } from '@/lib/media/mediaCache';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
 import type { Repositories } from '@/repositories/createRepositories';
 
 export interface SyncServices extends Pick<

@@ -1,6 +1,6 @@
 import { createCapture } from '@/lib/journal/testing/testPhone';
+import type { Services } from '@/lib/services';
 import { createSessionManager } from '@/lib/session/sessionManager';
-import type { Services } from '@/platform/services';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
 

@@ -1,7 +1,7 @@
 import type { Moment, Profile } from '@fernday/domain';
 
+import type { Services } from '@/lib/services';
 import { startSession } from '@/lib/session/testing/startSession';
-import type { Services } from '@/platform/services';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildProfiles } from '@/testing/fakeFriendServer';
 import { flushPromises } from '@/testing/flushPromises';

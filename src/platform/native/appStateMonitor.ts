@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import type { AppStateMonitor } from './appState';
+import type { AppStateMonitor } from '@/platform/appState';
 
 export const appStateMonitor: AppStateMonitor = {
   isActive: () => AppState.currentState === 'active',

@@ -7,9 +7,13 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import {
+  getWorldSize,
+  projectCoordinates,
+  unprojectPoint,
+  type WorldCamera,
+} from '@/lib/globe/mercator';
 import type { GlobeMapProps, MapSize } from '@/platform/globeMap';
-
-import { getWorldSize, projectCoordinates, unprojectPoint, type WorldCamera } from './mercator';
 
 /** The tile map's camera, which moves on the UI thread. Its functions are worklets. */
 export interface AnimatedCamera {

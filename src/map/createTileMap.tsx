@@ -2,9 +2,9 @@ import { type ComponentType, type ReactNode, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { getWrappedOffset, projectCoordinates } from '@/lib/globe/mercator';
 import { type GlobeMapProps, MOVE_DURATION_MS } from '@/platform/globeMap';
 
-import { getWrappedOffset, projectCoordinates } from './mercator';
 import { TileLayer } from './TileLayer';
 import { TileMapMarker } from './TileMapMarker';
 import { useAnimatedCamera } from './useAnimatedCamera';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-import type { Services } from '@/platform/services';
+import type { Services } from '@/lib/services';
+
+import { readRecord, type RecordFormat, writeRecord } from './storedRecord';
 
 const USER_ID_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
 const STORAGE_KEY = 'active-user-id';

@@ -7,9 +7,9 @@ import {
 } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
+import { getWorldSize, type WorldCamera } from '@/lib/globe/mercator';
 import { type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
 
-import { getWorldSize, type WorldCamera } from './mercator';
 import { type AnimatedCamera, getVerticalRange } from './useAnimatedCamera';
 
 const MAX_TAP_DISTANCE = 24;

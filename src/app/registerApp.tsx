@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { App } from '@/App';
 import { refreshWidgetInBackground } from '@/lib/widget/refreshWidgetInBackground';
 
+import { App } from './App';
 import type { NativeServices } from './createNativeServices';
 
 /** MainActivity.kt and ReactRuntime.swift mount the component of this name. */

@@ -1,4 +1,4 @@
-import type { Logger } from './logger';
+import type { Logger } from '@/platform/logger';
 
 export const consoleLogger: Logger = {
   warn: (...details) => console.warn(...details),

@@ -3,9 +3,9 @@ import { Image, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';
 import type { MapSize } from '@/platform/globeMap';
 
-import { getWorldSize, TILE_SIZE } from './mercator';
 import { getTileId, getTilePath, listVisibleTiles, type Tile } from './tiles';
 import type { AnimatedCamera } from './useAnimatedCamera';
 

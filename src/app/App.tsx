@@ -8,9 +8,9 @@ import { ToastProvider } from '@/components/ui/ToastProvider';
 import { ServicesContext } from '@/hooks/app/useServices';
 import { SessionManagerContext } from '@/hooks/app/useSession';
 import { createPendingLink } from '@/lib/navigation/pendingLink';
+import type { Services } from '@/lib/services';
 import { createSessionManager } from '@/lib/session/sessionManager';
 import { RootNavigator } from '@/navigation/RootNavigator';
-import type { Services } from '@/platform/services';
 
 /** The entry point supplies the safe-area contexts around this component. */
 export function App({ services }: { services: Services }): ReactNode {

@@ -1,8 +1,7 @@
 import { clamp } from 'es-toolkit/math';
 
+import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';
 import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
-
-import { getWorldSize, TILE_SIZE } from './mercator';
 
 /** MapKit can abort while it animates to a span near 180°. */
 const MAX_LONGITUDE_DELTA = 80;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { getWorldSize, getWrappedOffset, projectCoordinates } from '@/lib/globe/mercator';
 import { type MapMarker, type MapSize, MARKER_SIZE } from '@/platform/globeMap';
 
-import { getWorldSize, getWrappedOffset, projectCoordinates } from './mercator';
 import type { AnimatedCamera } from './useAnimatedCamera';
 
 const styles = StyleSheet.create({ marker: { position: 'absolute' } });

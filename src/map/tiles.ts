@@ -1,6 +1,5 @@
+import { getWorldSize, type WorldCamera } from '@/lib/globe/mercator';
 import { type MapSize, MIN_MAP_ZOOM } from '@/platform/globeMap';
-
-import { getWorldSize, type WorldCamera } from './mercator';
 
 export const TILE_SIZE_PX = 512;
 

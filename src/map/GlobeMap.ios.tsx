@@ -5,8 +5,9 @@ import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { type GlobeMapProps, MAX_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
-import { convertToCamera, convertToRegion } from '@/platform/map/regions';
-import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@/platform/map/tiles';
+
+import { convertToCamera, convertToRegion } from './regions';
+import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';
 
 /** MapKit with the bundled tiles in place of Apple's map. */
 export function GlobeMap({
