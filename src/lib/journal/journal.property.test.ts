@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { isNarrower } from './outbox/visibility';
 import { parseCapturedAt } from './testing/simulatedUser';
 import { runSimulation, type SimulationResult } from './testing/simulation';
-import { eventArbitrary } from './testing/simulationActions';
+import { eventsArbitrary } from './testing/simulationActions';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 100);
 const SEED = Number(process.env.SYNC_SEED ?? 1);
@@ -99,7 +99,7 @@ it(
     // Removes the jitter of retries, so that a seed always gives the same run.
     jest.spyOn(Math, 'random').mockReturnValue(0);
     const property = fc.asyncProperty(
-      fc.array(eventArbitrary, { maxLength: 40, size: 'max' }),
+      eventsArbitrary,
       fc.infiniteStream(fc.noBias(fc.nat(1_000)), { noHistory: true }),
       async (events, randomNumbers) => {
         const result = await runSimulation(events, randomNumbers);

@@ -22,15 +22,17 @@ function defineAction<const Kind extends string, Fields>(
   return { weight, arbitrary };
 }
 
+const captureAction = defineAction('capture', 6, {
+  mediaType: fc.constantFrom('photo', 'video'),
+  visibility: fc.constantFrom('private', 'friends'),
+});
+
 const actionArbitrary = fc.oneof(
-  defineAction('capture', 6, {
-    mediaType: fc.constantFrom('photo', 'video'),
-    visibility: fc.constantFrom('private', 'friends'),
-  }),
+  captureAction,
   defineAction('edit', 6, { dayOffset: fc.constantFrom(0, 0, -1), details: detailsArbitrary }),
   defineAction('delete', 2, {}),
   defineAction('discard', 1, {}),
-  defineAction('choose-alternative', 2, {}),
+  defineAction('choose-alternative', 4, {}),
   defineAction('leave-app', 3, {}),
   defineAction('run-background-task', 2, { isColdStart: fc.boolean() }),
   defineAction('toggle-network', 3, {}),
@@ -46,7 +48,7 @@ const actionArbitrary = fc.oneof(
 );
 
 /** An action on one of two phones. Only `stepCount` I/O steps run before the next one begins. */
-export const eventArbitrary = fc.record({
+const eventArbitrary = fc.record({
   phoneIndex: fc.constantFrom(0, 1),
   action: actionArbitrary,
   stepCount: fc.nat(120),
@@ -55,3 +57,20 @@ export const eventArbitrary = fc.record({
 type ValueOf<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 export type SimulationAction = ValueOf<typeof actionArbitrary>;
 export type SimulationEvent = ValueOf<typeof eventArbitrary>;
+
+/** Both phones capture while one is offline. Random events alone rarely complete such a conflict. */
+const conflictArbitrary = fc
+  .tuple(fc.constantFrom(0, 1), captureAction.arbitrary, captureAction.arbitrary)
+  .map(([offlinePhoneIndex, firstCapture, secondCapture]): SimulationEvent[] => [
+    { phoneIndex: offlinePhoneIndex, action: { kind: 'toggle-network' }, stepCount: 0 },
+    { phoneIndex: 0, action: firstCapture, stepCount: 300 },
+    { phoneIndex: 1, action: secondCapture, stepCount: 300 },
+    { phoneIndex: offlinePhoneIndex, action: { kind: 'toggle-network' }, stepCount: 60 },
+  ]);
+
+export const eventsArbitrary = fc
+  .tuple(
+    fc.option(conflictArbitrary, { freq: 2, nil: [] }),
+    fc.array(eventArbitrary, { maxLength: 40, size: 'max' }),
+  )
+  .map(([initialEvents, events]) => [...initialEvents, ...events]);
