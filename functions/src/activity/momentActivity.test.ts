@@ -122,20 +122,23 @@ describe('with ben tagged', () => {
     expect(await readActivityKinds('ben')).toEqual(['posted']);
   });
 
-  it('clears the tags and all items when the moment becomes private', async () => {
+  it('clears taggedUserIds when the moment becomes private', async () => {
     await updateMoment({ visibility: 'private' });
 
     expect(await readMoment(backend.firestore, MOMENT_ID)).toMatchObject({ taggedUserIds: [] });
-    expect(await readCollection(backend, 'tags')).toEqual([]);
-    expect(await readCollection(backend, 'activity')).toEqual([]);
   });
 
-  it('deletes the tag documents and items when the moment is deleted', async () => {
+  it.each(['tags', 'activity'])('deletes the %s when the moment becomes private', async name => {
+    await updateMoment({ visibility: 'private' });
+
+    expect(await readCollection(backend, name)).toEqual([]);
+  });
+
+  it.each(['tags', 'activity'])('deletes the %s when the moment is deleted', async name => {
     await backend.firestore.doc(`moments/${MOMENT_ID}`).delete();
     await backend.runTriggers();
 
-    expect(await readCollection(backend, 'tags')).toEqual([]);
-    expect(await readCollection(backend, 'activity')).toEqual([]);
+    expect(await readCollection(backend, name)).toEqual([]);
   });
 });
 

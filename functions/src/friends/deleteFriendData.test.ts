@@ -51,8 +51,11 @@ it('keeps the user id only in documents that other deletion steps remove', async
   ]);
 });
 
-it('keeps the friendships and tags of other users', async () => {
+it('keeps the friendships of other users', async () => {
   expect(await readFriendIds(backend, 'ben')).toEqual(['cleo']);
+});
+
+it('keeps the tags of other users', async () => {
   expect(await readDocument(backend, 'moments/ben_2027-03-05')).toMatchObject({
     taggedUserIds: ['cleo'],
   });

@@ -27,12 +27,16 @@ const readFriendships = () => readCollection(backend, 'friendships');
 beforeEach(() => createUsers(backend, 'ada', 'ben', 'cleo'));
 
 describe('sendFriendRequest', () => {
-  it('creates a pending request that grants no access', async () => {
+  it('creates a pending request', async () => {
     expect(await sendRequest('ada', 'ben')).toEqual({ status: 'pending' });
-
     expect(await readFriendships()).toMatchObject([
       { requesterId: 'ada', addresseeId: 'ben', status: 'pending' },
     ]);
+  });
+
+  it('does not change friendIds while the request is pending', async () => {
+    await sendRequest('ada', 'ben');
+
     expect(await readFriendIds(backend, 'ada')).toEqual([]);
   });
 

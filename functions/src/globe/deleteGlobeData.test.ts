@@ -4,25 +4,39 @@ import { OWNER_ID, setUpGlobeBackend } from './testing/globeBackend';
 
 const backend = setUpGlobeBackend();
 
-it('deletes the user’s post with its media, owner record and reports', async () => {
+beforeEach(async () => {
   const { post } = await backend.publishMoment();
   await backend.reportPost(post, ['sven']);
-
-  await deleteGlobeData(backend, OWNER_ID);
-
-  expect(await backend.listPosts()).toEqual([]);
-  expect(await backend.listGlobeKeys()).toEqual([]);
-  expect(await readCollection(backend, 'globePostOwners')).toEqual([]);
-  expect(await readCollection(backend, 'reports')).toEqual([]);
 });
 
-it('withdraws the post while the media store is down, and removes the media on the retry', async () => {
-  await backend.publishMoment();
-  jest.spyOn(backend.mediaStore, 'remove').mockRejectedValueOnce(new Error('Down'));
+it.each(['globePosts', 'globePostOwners', 'reports'])(
+  'deletes the post’s document in %s',
+  async collectionName => {
+    await deleteGlobeData(backend, OWNER_ID);
 
-  await expect(deleteGlobeData(backend, OWNER_ID)).rejects.toThrow('Down');
-  expect(await backend.listPosts()).toEqual([]);
+    expect(await readCollection(backend, collectionName)).toEqual([]);
+  },
+);
 
+it('removes the media copy', async () => {
   await deleteGlobeData(backend, OWNER_ID);
+
   expect(await backend.listGlobeKeys()).toEqual([]);
+});
+
+describe('when the media store fails', () => {
+  beforeEach(async () => {
+    jest.spyOn(backend.mediaStore, 'remove').mockRejectedValueOnce(new Error('Unavailable'));
+    await expect(deleteGlobeData(backend, OWNER_ID)).rejects.toThrow('Unavailable');
+  });
+
+  it('still deletes the post', async () => {
+    expect(await backend.listPosts()).toEqual([]);
+  });
+
+  it('removes the media copy on the retry', async () => {
+    await deleteGlobeData(backend, OWNER_ID);
+
+    expect(await backend.listGlobeKeys()).toEqual([]);
+  });
 });

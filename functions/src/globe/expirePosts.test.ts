@@ -1,7 +1,12 @@
 import { DAY_MS } from '@fernday/domain';
 
-import { readAllDocuments, readCollection, readDocument } from '../testing/inspection';
-import { setUpGlobeBackend } from './testing/globeBackend';
+import {
+  listMediaKeys,
+  readAllDocuments,
+  readCollection,
+  readDocument,
+} from '../testing/inspection';
+import { setUpGlobeBackend, type StoredMoment } from './testing/globeBackend';
 
 const backend = setUpGlobeBackend();
 
@@ -10,24 +15,26 @@ function runJobAt(time: number): Promise<void> {
   return backend.runJob('expireGlobePosts');
 }
 
-it('removes the post, its media copy and its owner record at sealAt', async () => {
-  const { moment } = await backend.publishMoment();
+describe('at the sealAt of a published moment', () => {
+  let moment: StoredMoment;
 
-  await runJobAt(moment.sealAt);
-  await backend.runTriggers();
+  beforeEach(async () => {
+    ({ moment } = await backend.publishMoment());
+    await runJobAt(moment.sealAt);
+    await backend.runTriggers();
+  });
 
-  expect(await backend.listPosts()).toEqual([]);
-  expect(await backend.listGlobeKeys()).toEqual([]);
-  expect(await readCollection(backend, 'globePostOwners')).toEqual([]);
-});
+  it.each(['globePosts', 'globePostOwners'])('deletes its document in %s', async collectionName => {
+    expect(await readCollection(backend, collectionName)).toEqual([]);
+  });
 
-it('leaves the moment with its media and friends visibility', async () => {
-  const { moment } = await backend.publishMoment();
+  it('removes the media copy and no other media', async () => {
+    expect(await listMediaKeys(backend)).toEqual([moment.mediaKey, moment.thumbKey]);
+  });
 
-  await runJobAt(moment.sealAt);
-
-  expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
-  expect(await backend.mediaStore.exists(moment.mediaKey)).toBe(true);
+  it('sets friends visibility', async () => {
+    expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
+  });
 });
 
 it('keeps a post 1 ms before sealAt', async () => {
@@ -103,10 +110,15 @@ describe('with the media store down', () => {
     return moment;
   }
 
-  it('still removes the post and sets friends visibility', async () => {
-    const moment = await expireDuringOutage();
+  it('still deletes the post', async () => {
+    await expireDuringOutage();
 
     expect(await backend.listPosts()).toEqual([]);
+  });
+
+  it('still sets friends visibility', async () => {
+    const moment = await expireDuringOutage();
+
     expect(await backend.readMoment(moment)).toMatchObject({ visibility: 'friends' });
   });
 

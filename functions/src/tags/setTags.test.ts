@@ -20,14 +20,20 @@ beforeEach(async () => {
   await createUser(backend, 'ben', { friendIds: ['ada'] });
 });
 
-it('replaces the tags and changes updatedAt, which the owner’s other phones follow', async () => {
+it('replaces the tags', async () => {
   const moment = await createSharedMoment({ taggedUserIds: ['cleo'] });
 
   await setTags(moment, ['ben']);
 
-  const savedMoment = await readMoment(backend.firestore, moment.id);
-  expect(savedMoment?.taggedUserIds).toEqual(['ben']);
-  expect(savedMoment?.updatedAt).not.toBe(moment.updatedAt);
+  expect(await readMoment(backend.firestore, moment.id)).toMatchObject({ taggedUserIds: ['ben'] });
+});
+
+it('changes updatedAt, so that the owner’s other phones download the tags', async () => {
+  const moment = await createSharedMoment({ updatedAt: 0 });
+
+  await setTags(moment, ['ben']);
+
+  expect((await readMoment(backend.firestore, moment.id))?.updatedAt).toBeGreaterThan(0);
 });
 
 it('tags only friends, and each once', async () => {

@@ -36,13 +36,16 @@ export async function restoreBackup(backend: TestBackend, backup: Backup): Promi
  * Runs `createData` once, and restores its documents, media and auth users before each test, with
  * no pending trigger events. This is faster than running it in `beforeEach`.
  */
-export function setUpSharedFixture(backend: TestBackend, createData: () => Promise<void>): void {
+export function setUpSharedFixture(backend: TestBackend, createData: () => Promise<void>) {
   let backup: Backup;
+  const restoreFixture = () => restoreBackup(backend, backup);
 
   beforeAll(async () => {
     await createData();
     backup = await createBackup(backend);
     await backend.resetState();
   });
-  beforeEach(() => restoreBackup(backend, backup));
+  beforeEach(restoreFixture);
+
+  return { restoreFixture };
 }

@@ -66,12 +66,20 @@ describe('reports', () => {
 it('removes a post and its media', async () => {
   const { post } = await backend.publishMoment();
 
-  const result = await runCommand('remove', post.id);
+  await runCommand('remove', post.id);
   await backend.runTriggers();
 
-  expect(result).toEqual({ exitCode: 0, text: `Removed post ${post.id}` });
   expect(await backend.listPosts()).toEqual([]);
   expect(await backend.listGlobeKeys()).toEqual([]);
+});
+
+it('exits with 0 and prints the result of a successful command', async () => {
+  const { post } = await backend.publishMoment();
+
+  expect(await runCommand('remove', post.id)).toEqual({
+    exitCode: 0,
+    text: `Removed post ${post.id}`,
+  });
 });
 
 it('withdraws the live post of a banned account', async () => {

@@ -20,7 +20,7 @@ import { createTaggedPhoto, EXACT_POSITION, TAGGED_VIDEO } from './mediaFixtures
 export const OWNER_ID = 'olivia';
 export const STRANGER_IDS = ['sven', 'tara', 'uma'];
 
-type StoredMoment = Moment & { id: string };
+export type StoredMoment = Moment & { id: string };
 type MomentOptions = Partial<Moment> & { content?: Buffer };
 
 /** A test backend with an owner, three strangers and the actions of the owner's phone. */
