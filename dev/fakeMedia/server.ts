@@ -4,7 +4,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { pipeline } from 'node:stream/promises';
 
-import { getMediaContentType } from '@fernday/domain';
+import { EXPORT_CONTENT_TYPE, getMediaContentType } from '@fernday/domain';
 
 import type { Clock } from '../../functions/src/dependencies';
 import { EMULATOR_HOST } from '../emulators/ports';
@@ -67,7 +67,7 @@ async function sendObject({ objects, key, request, response }: ObjectRequest): P
   response.writeHead(range ? 206 : 200, {
     'Accept-Ranges': 'bytes',
     'Content-Length': end - start + 1,
-    'Content-Type': key.endsWith('.zip') ? 'application/zip' : getMediaContentType(key),
+    'Content-Type': key.endsWith('.zip') ? EXPORT_CONTENT_TYPE : getMediaContentType(key),
     ...(range && { 'Content-Range': `bytes ${start}-${end}/${object.byteCount}` }),
   });
   await pipeline(createReadStream(objects.getPath(key), { start, end }), response);

@@ -1,9 +1,10 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
-import { profileSchema, type User } from '@fernday/domain';
+import type { User } from '@fernday/domain';
 
 import { createAuthUser } from '../../functions/src/auth/authUsers';
-import { buildUser, toDocumentData } from '../../functions/src/testing/documentBuilders';
+import { buildUser } from '../../functions/src/testing/documentBuilders';
+import { createUserDocuments } from '../../functions/src/testing/factories';
 import type { SeedBackend } from './seedBackend';
 
 const MAX_HANDLE_PREFIX_LENGTH = 12;
@@ -28,9 +29,10 @@ export function getMiddayTimeZone(now: Date): string {
 
 /** Creates a user who has finished profile setup. By default its id and handle are unique. */
 export async function createAccount(
-  { auth, clock, firestore }: SeedBackend,
+  backend: SeedBackend,
   { id = randomUUID(), displayName = 'Sam', ...fields }: AccountFields = {},
 ): Promise<Account> {
+  const { auth, clock } = backend;
   const user = buildUser(id, clock.now(), {
     displayName,
     handle: createUniqueHandle(displayName),
@@ -40,12 +42,7 @@ export async function createAccount(
   const email = getTestEmail(user.handle);
 
   await createAuthUser(auth, id, email);
-  await firestore
-    .batch()
-    .create(firestore.doc(`users/${id}`), toDocumentData({ ...user, nextReminderAt: null }))
-    .create(firestore.doc(`profiles/${id}`), profileSchema.parse(user))
-    .create(firestore.doc(`handles/${user.handle}`), { userId: id })
-    .commit();
+  await createUserDocuments(backend, { [id]: user });
   return { ...user, id, email };
 }
 

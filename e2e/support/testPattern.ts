@@ -7,47 +7,27 @@ import {
   Output,
   type Rotation,
 } from 'mediabunny';
-import sharp, { type Sharp } from 'sharp';
+import sharp from 'sharp';
 
-/** The quadrants of the pattern in reading order. A crop about the centre leaves them unchanged. */
-const UPRIGHT_COLORS = ['#f00', '#0f0', '#00f', '#ff0'];
-
-const PATTERN_SVG = `<svg viewBox="0 0 2 2" width="360" height="480" preserveAspectRatio="none">
-  <rect x="0" y="0" width="1" height="1" fill="${UPRIGHT_COLORS[0]}" />
-  <rect x="1" y="0" width="1" height="1" fill="${UPRIGHT_COLORS[1]}" />
-  <rect x="0" y="1" width="1" height="1" fill="${UPRIGHT_COLORS[2]}" />
-  <rect x="1" y="1" width="1" height="1" fill="${UPRIGHT_COLORS[3]}" />
-</svg>`;
-
-/** The mirroring, and then the clockwise rotation, that each EXIF orientation reverses. */
-const SENSOR_TRANSFORMS = {
-  1: { isMirrored: false, degrees: 0 },
-  2: { isMirrored: true, degrees: 0 },
-  3: { isMirrored: false, degrees: 180 },
-  4: { isMirrored: true, degrees: 180 },
-  5: { isMirrored: true, degrees: 270 },
-  6: { isMirrored: false, degrees: 270 },
-  7: { isMirrored: true, degrees: 90 },
-  8: { isMirrored: false, degrees: 90 },
-};
+import {
+  type ExifOrientation,
+  readQuadrantColors,
+  renderOrientedPattern,
+  renderUprightPattern,
+  UPRIGHT_COLORS,
+} from '../../functions/src/testing/orientationPattern';
 
 const AVC_BASELINE_CODEC = 'avc1.42001f';
 const VIDEO_DURATION_SECONDS = 5;
 
-function renderPattern(): Sharp {
-  return sharp(Buffer.from(PATTERN_SVG));
-}
-
 /** Creates a JPEG that shows the pattern upright only when its EXIF `orientation` is applied. */
-export function createPatternPhoto(orientation: keyof typeof SENSOR_TRANSFORMS): Promise<Buffer> {
-  const { isMirrored, degrees } = SENSOR_TRANSFORMS[orientation];
-  const storedImage = renderPattern().flop(isMirrored).rotate(degrees);
-  return storedImage.withMetadata({ orientation }).jpeg().toBuffer();
+export function createPatternPhoto(orientation: ExifOrientation): Promise<Buffer> {
+  return renderOrientedPattern({ orientation }).jpeg().toBuffer();
 }
 
 /** Creates an MP4 that shows the pattern upright only when its track's `rotation` is applied. */
 export async function createPatternVideo(page: Page, rotation: Rotation): Promise<Buffer> {
-  const storedFrame = await renderPattern().rotate(-rotation).png().toBuffer();
+  const storedFrame = await renderUprightPattern().rotate(-rotation).png().toBuffer();
   const { bytes, metadata } = await encodeKeyFrame(page, storedFrame);
   const source = new EncodedVideoPacketSource('avc');
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });
@@ -88,24 +68,6 @@ function encodeKeyFrame(page: Page, png: Buffer): Promise<KeyFrame> {
     },
     { codec: AVC_BASELINE_CODEC, pngBytes: new Uint8Array(png) },
   );
-}
-
-/** Returns the colour at the centre of each quadrant, with each channel rounded to 0 or f. */
-async function readQuadrantColors(image: Buffer): Promise<string[]> {
-  const { data, info } = await sharp(image).raw().toBuffer({ resolveWithObject: true });
-
-  function readColor(xFraction: number, yFraction: number): string {
-    const x = Math.floor(xFraction * info.width);
-    const y = Math.floor(yFraction * info.height);
-    const offset = (y * info.width + x) * info.channels;
-    const rgb = [...data.subarray(offset, offset + 3)];
-    return `#${rgb.map(value => (value < 128 ? '0' : 'f')).join('')}`;
-  }
-
-  return [0.25, 0.75].flatMap(yFraction => [
-    readColor(0.25, yFraction),
-    readColor(0.75, yFraction),
-  ]);
 }
 
 /** Hides the rest of the page, so that a thumbnail under a loading `element` is not captured. */

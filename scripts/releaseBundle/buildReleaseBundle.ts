@@ -2,6 +2,8 @@ import { execFileSync } from 'node:child_process';
 import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import path from 'node:path';
 
+import { BYTES_PER_MB } from '@fernday/domain';
+
 import { buildMapTiles } from '../buildMapTiles';
 import { type Platform, REACT_NATIVE_CLI_PATH } from '../reactNativeCli';
 import { findDevelopmentSources } from './developmentSources';
@@ -12,8 +14,6 @@ const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
   win32: 'win64-bin',
 };
 const HERMES_COMPILER_PATH = `node_modules/hermes-compiler/hermesc/${HERMES_DIRECTORY_NAMES[process.platform]}/hermesc`;
-
-const BYTES_PER_MB = 1_000_000;
 
 interface BundleSize {
   javaScriptMegabytes: number;

@@ -2,9 +2,10 @@ import { addLocalDays, createPlace, getLocalDate, getMomentId, type Moment } fro
 
 import { buildMoment } from '@/testing/momentFactory';
 
+import { getMiddayTimeZone } from '../../dev/seed/accounts';
 import type { MomentUpdate, MomentWrite } from './momentDocuments';
 import { createRecordingObserver } from './testing/createRecordingObserver';
-import { getMiddayTimeZone, setUpEmulatorServer, setUpFakeServer } from './testing/momentServers';
+import { setUpEmulatorServer, setUpFakeServer } from './testing/momentServers';
 
 // The rules compare with the real time, so the tests use a zone in which midnight is far away.
 const timeZone = getMiddayTimeZone(new Date());

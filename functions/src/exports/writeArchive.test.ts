@@ -1,15 +1,15 @@
 import { addLocalDays, getMediaContentType, type MediaType } from '@fernday/domain';
+import sharp from 'sharp';
 
 import { writeDocuments } from '../../../dev/seed/writeDocuments';
-import {
-  createTaggedPhoto,
-  createVideo,
-  PHOTO_ORIENTATIONS,
-  readPhotoLayout,
-  readVideoRotation,
-} from '../globe/testing/mediaFixtures';
+import { createTaggedPhoto, createVideo, readVideoRotation } from '../globe/testing/mediaFixtures';
 import { buildMoment } from '../testing/documentBuilders';
 import { createMedia, createMoment, createUser } from '../testing/factories';
+import {
+  EXIF_ORIENTATIONS,
+  readQuadrantColors,
+  UPRIGHT_COLORS,
+} from '../testing/orientationPattern';
 import { setUpTestBackend } from '../testing/testBackend';
 import { downloadArchive, readExportJob } from './testing/exportActions';
 
@@ -69,12 +69,13 @@ describe('orientation', () => {
     return files[moments[0]!.file]!;
   }
 
-  it.each(PHOTO_ORIENTATIONS)(
-    'keeps a photo with EXIF orientation $orientation upright',
-    async ({ orientation, expectedLayout }) => {
+  it.each(EXIF_ORIENTATIONS)(
+    'keeps a photo with EXIF orientation %i upright',
+    async orientation => {
       const photo = await exportContent('photo', await createTaggedPhoto({ orientation }));
 
-      expect(await readPhotoLayout(photo)).toBe(expectedLayout);
+      const displayedPhoto = await sharp(photo).autoOrient().toBuffer();
+      expect(await readQuadrantColors(displayedPhoto)).toEqual(UPRIGHT_COLORS);
     },
   );
 

@@ -1,15 +1,14 @@
 import { getMediaContentType, getMomentMediaKeys, type MediaType } from '@fernday/domain';
 
 import { readObject } from '../media/readObject';
+import {
+  EXIF_ORIENTATIONS,
+  readQuadrantColors,
+  UPRIGHT_COLORS,
+} from '../testing/orientationPattern';
 import { setUpTestBackend } from '../testing/testBackend';
 import { copyMedia } from './copyMedia';
-import {
-  createTaggedPhoto,
-  createVideo,
-  PHOTO_ORIENTATIONS,
-  readPhotoLayout,
-  readVideoRotation,
-} from './testing/mediaFixtures';
+import { createTaggedPhoto, createVideo, readVideoRotation } from './testing/mediaFixtures';
 
 const backend = setUpTestBackend();
 const { mediaStore } = backend;
@@ -32,16 +31,16 @@ async function copyContent(mediaType: MediaType, content: Buffer) {
   };
 }
 
-it.each(PHOTO_ORIENTATIONS)(
-  'keeps a photo with EXIF orientation $orientation and its thumbnail upright',
-  async ({ orientation, expectedLayout }) => {
+it.each(EXIF_ORIENTATIONS)(
+  'keeps a photo with EXIF orientation %i and its thumbnail upright',
+  async orientation => {
     const { media, thumbnail } = await copyContent(
       'photo',
       await createTaggedPhoto({ orientation }),
     );
 
-    expect(await readPhotoLayout(media)).toBe(expectedLayout);
-    expect(await readPhotoLayout(thumbnail)).toBe(expectedLayout);
+    expect(await readQuadrantColors(media)).toEqual(UPRIGHT_COLORS);
+    expect(await readQuadrantColors(thumbnail)).toEqual(UPRIGHT_COLORS);
   },
 );
 

@@ -3,22 +3,15 @@ import { HOUR_MS } from '@fernday/domain';
 import { readCollection } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
 import { createFirestorePushSender } from './firestorePushSender';
-import type { PushPayload } from './pushSender';
+import { PUSH_PAYLOAD } from './testing/pushPayload';
 
 const backend = setUpTestBackend();
-const payload: PushPayload = {
-  id: 'id',
-  channel: 'friends',
-  title: 'Title',
-  body: 'Body',
-  url: 'url',
-};
 
-beforeEach(() => createFirestorePushSender(backend).send('ada_phone', payload));
+beforeEach(() => createFirestorePushSender(backend).send('ada_phone', PUSH_PAYLOAD));
 
 it("writes a message that belongs to the token's user", async () => {
   expect(await readCollection(backend, 'pushMessages')).toMatchObject([
-    { userId: 'ada', token: 'ada_phone', payload },
+    { userId: 'ada', token: 'ada_phone', payload: PUSH_PAYLOAD },
   ]);
 });
 

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './byteUnits';
 export * from './callables';
 export * from './dates';
 export * from './durations';

@@ -1,8 +1,6 @@
-import { DELETE_CONFIRMATION } from '@fernday/domain';
+import { BYTES_PER_MB, DELETE_CONFIRMATION } from '@fernday/domain';
 
 import { formatCount } from './common';
-
-const BYTES_PER_MB = 1_000_000;
 
 /** Formats a file size as "0.4 MB", "84 MB" or "2.9 GB". */
 function formatFileSize(byteCount: number): string {

@@ -3,13 +3,17 @@ import sharp from 'sharp';
 
 import { createFakeFileSystem } from '@/testing/fakeFileSystem';
 
+import { createTaggedPhoto } from '../../../functions/src/globe/testing/mediaFixtures';
+import {
+  EXIF_ORIENTATIONS,
+  type ExifOrientation,
+  readQuadrantColors,
+  UPRIGHT_COLORS,
+} from '../../../functions/src/testing/orientationPattern';
 import { createPhotoProcessor } from './createPhotoProcessor';
 import { toFilePath } from './filePaths';
 
 const OPTIONS = { maxLongEdgePx: 16, quality: 90 };
-const GREY_LEVEL_STEP = 60;
-/** The grey levels of an image's quadrants, in reading order. */
-const UPRIGHT_QUADRANTS = [1, 2, 3, 4];
 
 const fileSystem = createFakeFileSystem();
 
@@ -37,48 +41,26 @@ const { resizePhoto } = createPhotoProcessor({
   removePath: fileSystem.removePath,
 });
 
-async function createPhoto(orientation: number, storedQuadrants: number[]): Promise<string> {
-  const pixels = Uint8Array.from(storedQuadrants, level => level * GREY_LEVEL_STEP);
-  const jpeg = await sharp(pixels, { raw: { width: 2, height: 2, channels: 1 } })
-    .resize(32, 32, { kernel: 'nearest' })
-    .withMetadata({ orientation })
-    .withExifMerge({ IFD0: { Model: 'Front camera' }, IFD3: { GPSLatitude: '43/1 28/1 3/1' } })
-    .jpeg()
-    .toBuffer();
-  return writeJpeg(jpeg);
-}
-
-async function readQuadrants(path: string): Promise<number[]> {
-  const image = sharp(readJpeg(path)).resize(2, 2, { kernel: 'nearest' });
-  const pixels = await image.greyscale().raw().toBuffer();
-  return [...pixels].map(value => Math.round(value / GREY_LEVEL_STEP));
+async function createPhoto(orientation?: ExifOrientation): Promise<string> {
+  return writeJpeg(await createTaggedPhoto({ orientation }));
 }
 
 beforeEach(() => fileSystem.files.clear());
 
-it.each([
-  [1, [1, 2, 3, 4]],
-  [2, [2, 1, 4, 3]],
-  [3, [4, 3, 2, 1]],
-  [4, [3, 4, 1, 2]],
-  [5, [1, 3, 2, 4]],
-  [6, [2, 4, 1, 3]],
-  [7, [4, 2, 3, 1]],
-  [8, [3, 1, 4, 2]],
-])('stores upright pixels for EXIF orientation %i', async (orientation, storedQuadrants) => {
-  const outputPath = await resizePhoto(await createPhoto(orientation, storedQuadrants), OPTIONS);
+it.each(EXIF_ORIENTATIONS)('stores upright pixels for EXIF orientation %i', async orientation => {
+  const outputPath = await resizePhoto(await createPhoto(orientation), OPTIONS);
 
-  expect(await readQuadrants(outputPath)).toEqual(UPRIGHT_QUADRANTS);
+  expect(await readQuadrantColors(readJpeg(outputPath))).toEqual(UPRIGHT_COLORS);
 });
 
 it('removes the location and the camera model', async () => {
-  const outputPath = await resizePhoto(await createPhoto(1, UPRIGHT_QUADRANTS), OPTIONS);
+  const outputPath = await resizePhoto(await createPhoto(), OPTIONS);
 
   expect((await sharp(readJpeg(outputPath)).metadata()).exif).toBeUndefined();
 });
 
 it('leaves no intermediate file', async () => {
-  const path = await createPhoto(1, UPRIGHT_QUADRANTS);
+  const path = await createPhoto();
 
   const outputPath = await resizePhoto(path, OPTIONS);
 

@@ -41,10 +41,3 @@ export function setUpFakeServer(): MomentServer {
     seedMoment: async fields => server.seedMoment(fields),
   };
 }
-
-/** Returns a time zone in which `instant` is between 12:00 and 13:00. */
-export function getMiddayTimeZone(instant: Date): string {
-  // The sign in these names is the opposite of the UTC offset.
-  const hourCount = instant.getUTCHours() - 12;
-  return `Etc/GMT${hourCount < 0 ? '' : '+'}${hourCount}`;
-}

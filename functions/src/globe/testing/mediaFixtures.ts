@@ -12,7 +12,8 @@ import {
   Output,
   type Rotation,
 } from 'mediabunny';
-import sharp from 'sharp';
+
+import { type PatternOptions, renderOrientedPattern } from '../../testing/orientationPattern';
 
 export const CAMERA_MODEL = 'Coolpix P6000';
 export const EXACT_POSITION = { lat: 43.4674, lon: 11.8851 };
@@ -20,12 +21,9 @@ export const EXACT_POSITION = { lat: 43.4674, lon: 11.8851 };
 /** One second of H.264 and AAC from ffmpeg's test sources, tagged with the two values above. */
 export const TAGGED_VIDEO = readFileSync(join(__dirname, 'taggedVideo.mp4'));
 
-/** A white JPEG, black in the corner that is stored first, with a GPS position and camera model. */
-export function createTaggedPhoto({ width = 60, height = 40, orientation = 1 } = {}) {
-  const corner = { create: { width: 20, height: 20, channels: 3, background: 'black' } } as const;
-  return sharp({ create: { width, height, channels: 3, background: 'white' } })
-    .composite([{ input: corner, left: 0, top: 0 }])
-    .withMetadata({ orientation })
+/** Returns a JPEG of the orientation pattern, with `EXACT_POSITION` and `CAMERA_MODEL` as metadata. */
+export function createTaggedPhoto(options: PatternOptions = {}): Promise<Buffer> {
+  return renderOrientedPattern({ width: 60, height: 40, ...options })
     .withExifMerge({
       IFD0: { Model: CAMERA_MODEL },
       IFD3: { GPSLatitude: '43/1 28/1 264/100', GPSLongitude: '11/1 53/1 636/100' },
@@ -33,32 +31,6 @@ export function createTaggedPhoto({ width = 60, height = 40, orientation = 1 } =
     .withXmp(`<x:xmpmeta xmlns:x="adobe:ns:meta/">${EXACT_POSITION.lat}</x:xmpmeta>`)
     .jpeg()
     .toBuffer();
-}
-
-/** How `createTaggedPhoto` looks, for each EXIF orientation, when it is displayed upright. */
-export const PHOTO_ORIENTATIONS = [
-  { orientation: 1, expectedLayout: 'landscape, black top left' },
-  { orientation: 2, expectedLayout: 'landscape, black top right' },
-  { orientation: 3, expectedLayout: 'landscape, black bottom right' },
-  { orientation: 4, expectedLayout: 'landscape, black bottom left' },
-  { orientation: 5, expectedLayout: 'portrait, black top left' },
-  { orientation: 6, expectedLayout: 'portrait, black top right' },
-  { orientation: 7, expectedLayout: 'portrait, black bottom right' },
-  { orientation: 8, expectedLayout: 'portrait, black bottom left' },
-];
-
-/** Returns the shape and the darkest corner of `photo`, as an image viewer displays it. */
-export async function readPhotoLayout(photo: Uint8Array): Promise<string> {
-  const { width, height } = (await sharp(photo).metadata()).autoOrient;
-  const pixels = await sharp(photo)
-    .autoOrient()
-    .resize(2, 2, { fit: 'fill' })
-    .greyscale()
-    .raw()
-    .toBuffer();
-  const cornerNames = ['top left', 'top right', 'bottom left', 'bottom right'];
-  const cornerName = cornerNames[pixels.indexOf(Math.min(...pixels))];
-  return `${height > width ? 'portrait' : 'landscape'}, black ${cornerName}`;
 }
 
 export async function readVideoRotation(video: Uint8Array): Promise<Rotation | undefined> {
