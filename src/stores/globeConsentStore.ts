@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { createPersistStorage } from '@/lib/storage/persistStorage';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
-import type { Services } from '@/lib/services';
 
 /** Whether the user has confirmed, on this phone, what sharing to the globe reveals. */
 export interface GlobeConsent {

@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Services } from '@/lib/services';
 import { createPersistStorage } from '@/lib/storage/persistStorage';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
-import type { Services } from '@/lib/services';
 import { type Accent, ACCENTS } from '@/theme/palettes';
 
 /** Choices that belong to this phone rather than to an account. */

@@ -5,9 +5,8 @@ import { z } from 'zod';
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-import { createTaskRunner } from '@/lib/tasks/taskRunner';
-import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import { createTaskRunner } from '@/lib/tasks/taskRunner';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { PushRepository } from '@/repositories/pushRepository';
 

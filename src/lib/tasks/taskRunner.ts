@@ -1,9 +1,9 @@
 import { type ErrorReason, getErrorReason } from '@fernday/domain';
 
 import type { Services } from '@/lib/services';
-import { combineUnsubscribes } from './combineUnsubscribes';
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { combineUnsubscribes } from './combineUnsubscribes';
 import { createEmitter } from './emitter';
 import { getRetryDelayMs } from './retryDelay';
 
