@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { createFirebaseClients, type FirebaseClients } from '@/repositories/firebaseClients';
@@ -24,6 +25,7 @@ export function createEmulatorClients(
     disableWarnings: true,
   });
   connectFirestoreEmulator(clients.firestore, EMULATOR_HOST, ports.firestore);
+  lite.connectFirestoreEmulator(clients.firestoreLite, EMULATOR_HOST, ports.firestore);
   connectFunctionsEmulator(clients.functions, EMULATOR_HOST, ports.functions);
   return clients;
 }

@@ -3,9 +3,9 @@ import type { BrowserContext } from '@playwright/test';
 /** What the browser, the Firestore SDK and the app log for a refused request or a lost connection. */
 const NETWORK_MESSAGE_PATTERNS = [
   /^Failed to load resource: the server responded with a status of 4\d\d/,
-  /@firebase\/firestore.*(Could not reach Cloud Firestore|transport errored|RestConnection RPC)/s,
+  /@firebase\/firestore.*(Could not reach Cloud Firestore|transport errored)/s,
   /cleardot\.gif.*Content Security Policy/,
-  /AppError: (unavailable:|functions\/internal: internal|The transfer failed)/,
+  /AppError: (unknown: Request failed|functions\/internal: internal|The transfer failed)/,
 ];
 
 export interface ConsoleProblems {

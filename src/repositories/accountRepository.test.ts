@@ -111,7 +111,7 @@ describe("a capture in a second phone's queue", () => {
   function syncCapture(): Promise<void> {
     const today = getLocalDate(phone.clock.now(), phone.clock.getTimeZone());
     return new Promise(resolve => {
-      phone.journal.subscribe(() => {
+      phone.journal.store.subscribe(() => {
         const kind = phone.getStatus(today)?.kind;
         if (kind === 'saved' || kind === 'refused') {
           resolve();

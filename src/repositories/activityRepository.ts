@@ -1,20 +1,10 @@
 import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema, getErrorReason } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  documentId,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  serverTimestamp,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
-import type { FirebaseClients } from './firebaseClients';
+import type { FirebaseClients, QuerySdk } from './firebaseClients';
 import { commitTransaction, fetchPage } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
@@ -41,23 +31,25 @@ export interface ActivityRepository {
   markAsRead(activityIds: string[]): Promise<void>;
 }
 
-export function createActivityRepository({ firestore }: FirebaseClients): ActivityRepository {
-  const activity = collection(firestore, 'activity');
+function createOrderedQuery(sdk: QuerySdk, database: lite.Firestore, userId: string): lite.Query {
+  return sdk.query(
+    sdk.collection(database, 'activity'),
+    sdk.where('userId', '==', userId),
+    sdk.orderBy('createdAt', 'desc'),
+    sdk.orderBy(sdk.documentId(), 'desc'),
+  );
+}
 
-  function createOrderedQuery(userId: string, lastItem: Activity | null): Query {
-    return query(
-      activity,
-      where('userId', '==', userId),
-      orderBy('createdAt', 'desc'),
-      orderBy(documentId(), 'desc'),
-      ...(lastItem ? [startAfter(new Date(lastItem.createdAt), lastItem.id)] : []),
-    );
-  }
-
+export function createActivityRepository({
+  firestore,
+  firestoreLite,
+}: FirebaseClients): ActivityRepository {
   async function markItemAsRead(activityId: string): Promise<void> {
     try {
-      await commitTransaction(firestore, async transaction => {
-        transaction.update(doc(activity, activityId), { readAt: serverTimestamp() });
+      await commitTransaction(firestoreLite, async transaction => {
+        transaction.update(lite.doc(firestoreLite, 'activity', activityId), {
+          readAt: lite.serverTimestamp(),
+        });
       });
     } catch (error) {
       // The rules deny the update of an item that the server has deleted in the meantime.
@@ -70,7 +62,7 @@ export function createActivityRepository({ firestore }: FirebaseClients): Activi
   return {
     subscribeToActivity: (userId, maxCount, { onValue, onError }) =>
       observeQuery(
-        query(createOrderedQuery(userId, null), limit(maxCount)),
+        full.query(createOrderedQuery(full, firestore, userId), full.limit(maxCount)),
         readableActivitySchema,
         {
           onError,
@@ -83,7 +75,14 @@ export function createActivityRepository({ firestore }: FirebaseClients): Activi
       ),
 
     listActivity: (userId, lastItem) =>
-      fetchPage(createOrderedQuery(userId, lastItem), activitySchema, ACTIVITY_PAGE_SIZE),
+      fetchPage(
+        lite.query(
+          createOrderedQuery(lite, firestoreLite, userId),
+          ...(lastItem ? [lite.startAfter(new Date(lastItem.createdAt), lastItem.id)] : []),
+        ),
+        activitySchema,
+        ACTIVITY_PAGE_SIZE,
+      ),
 
     async markAsRead(activityIds) {
       await Promise.all(activityIds.map(markItemAsRead));

@@ -4,7 +4,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { throwAppError } from './firebaseErrors';
+import { runRequest } from './runRequest';
 
 export interface AuthRepository {
   requestCode(email: string): Promise<void>;
@@ -22,7 +22,7 @@ export function createAuthRepository({ auth, functions }: FirebaseClients): Auth
 
     async signInWithCode(email, code) {
       const { customToken } = await callFunction(functions, 'verifyCode', { email, code });
-      await signInWithCustomToken(auth, customToken).catch(throwAppError);
+      await runRequest(() => signInWithCustomToken(auth, customToken));
     },
 
     signOut: () => auth.signOut(),

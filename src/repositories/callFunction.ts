@@ -1,14 +1,7 @@
-import {
-  type CallableName,
-  type CallableRequest,
-  type CallableResponse,
-  SECOND_MS,
-} from '@fernday/domain';
+import { type CallableName, type CallableRequest, type CallableResponse } from '@fernday/domain';
 import { type Functions, httpsCallable } from 'firebase/functions';
 
-import { throwAppError } from './firebaseErrors';
-
-const CALLABLE_TIMEOUT_MS = 30 * SECOND_MS;
+import { runRequest } from './runRequest';
 
 /** Invokes the callable function `name`. Rejects with an `AppError`. */
 export async function callFunction<Name extends CallableName>(
@@ -16,9 +9,7 @@ export async function callFunction<Name extends CallableName>(
   name: Name,
   request: CallableRequest<Name>,
 ): Promise<CallableResponse<Name>> {
-  const callable = httpsCallable<CallableRequest<Name>, CallableResponse<Name>>(functions, name, {
-    timeout: CALLABLE_TIMEOUT_MS,
-  });
-  const { data } = await callable(request).catch(throwAppError);
+  const callable = httpsCallable<CallableRequest<Name>, CallableResponse<Name>>(functions, name);
+  const { data } = await runRequest(() => callable(request));
   return data;
 }

@@ -15,12 +15,14 @@ it('reports a reason from a newer server as unknown', () => {
   expect(toAppError(error).reason).toBe('unknown');
 });
 
-it.each(['auth/network-request-failed', 'functions/internal', 'unavailable'])(
-  'reports the code "%s" as unreachable',
-  code => {
-    expect(toAppError(new FirebaseError(code, 'The connection failed')).reason).toBe('unreachable');
-  },
-);
+it.each([
+  ['auth/network-request-failed', 'unreachable'],
+  ['functions/internal', 'server-error'],
+  ['functions/unavailable', 'server-error'],
+  ['unavailable', 'server-error'],
+])('reports the code "%s" as %s', (code, expectedReason) => {
+  expect(toAppError(new FirebaseError(code, 'The request failed')).reason).toBe(expectedReason);
+});
 
 it('reports an error without a code as unknown', () => {
   expect(toAppError(new TypeError('value is undefined')).reason).toBe('unknown');

@@ -8,20 +8,28 @@ const firebaseErrorSchema = z.object({
 });
 
 const REASONS_BY_CODE: Record<string, ErrorReason> = {
+  'auth/internal-error': 'server-error',
   'auth/network-request-failed': 'unreachable',
   'auth/too-many-requests': 'rate-limited',
-  'deadline-exceeded': 'unreachable',
-  'functions/deadline-exceeded': 'unreachable',
-  // The SDK reports a failed connection and a server crash with this one code.
-  'functions/internal': 'unreachable',
+  'deadline-exceeded': 'server-error',
+  'functions/deadline-exceeded': 'server-error',
+  'functions/internal': 'server-error',
   'functions/unauthenticated': 'unauthenticated',
-  'functions/unavailable': 'unreachable',
+  'functions/unavailable': 'server-error',
+  // The code of an HTTP status that the SDK does not list, such as 502.
+  'functions/unknown': 'server-error',
+  internal: 'server-error',
   'not-found': 'not-found',
   'permission-denied': 'permission-denied',
   'resource-exhausted': 'rate-limited',
   unauthenticated: 'unauthenticated',
-  unavailable: 'unreachable',
+  unavailable: 'server-error',
+  // Firestore Lite has this one code for a failed connection and for the much rarer status 500.
+  unknown: 'unreachable',
 };
+
+/** Only this message, with HTTP status 0, distinguishes a callable's failed connection from a crash. */
+const CALLABLE_CONNECTION_ERROR_MESSAGE = 'internal [0]';
 
 /** Converts an error of Auth, Firestore or a callable, so that no caller depends on the SDK. */
 export function toAppError(error: unknown): AppError {
@@ -33,11 +41,8 @@ export function toAppError(error: unknown): AppError {
     return new AppError('unknown', String(error));
   }
   const { code, message, details } = firebaseError;
-  const reason = isErrorReason(details?.reason) ? details.reason : REASONS_BY_CODE[code];
+  const sdkReason =
+    message === CALLABLE_CONNECTION_ERROR_MESSAGE ? 'unreachable' : REASONS_BY_CODE[code];
+  const reason = isErrorReason(details?.reason) ? details.reason : sdkReason;
   return new AppError(reason ?? 'unknown', `${code}: ${message}`);
-}
-
-/** For use as `promise.catch(throwAppError)`. */
-export function throwAppError(error: unknown): never {
-  throw toAppError(error);
 }

@@ -2,8 +2,8 @@ import {
   type DocumentReference,
   type DocumentSnapshot,
   type Firestore,
-  getDocFromServer,
-  getDocsFromServer,
+  getDoc,
+  getDocs,
   limit,
   type Query,
   query,
@@ -11,12 +11,12 @@ import {
   runTransaction,
   startAfter,
   type Transaction,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 import type { ZodType } from 'zod';
 
-import { throwAppError } from './firebaseErrors';
+import { runRequest } from './runRequest';
 
-const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition'];
+const CONFLICT_CODES = ['aborted', 'failed-precondition'];
 
 /** Returns null for a missing document, and throws for one that does not match `schema`. */
 export function parseDocument<Value>(
@@ -41,13 +41,11 @@ export function fetchDocument<Value>(
   reference: DocumentReference,
   schema: ZodType<Value>,
 ): Promise<Value | null> {
-  return getDocFromServer(reference)
-    .then(snapshot => parseDocument(snapshot, schema))
-    .catch(throwAppError);
+  return runRequest(async () => parseDocument(await getDoc(reference), schema));
 }
 
 export function fetchSnapshot(documentQuery: Query): Promise<QuerySnapshot> {
-  return getDocsFromServer(documentQuery).catch(throwAppError);
+  return runRequest(() => getDocs(documentQuery));
 }
 
 export async function fetchDocuments<Value>(
@@ -76,17 +74,24 @@ export async function fetchPage<Value>(
   return values.slice(0, pageSize);
 }
 
-/**
- * Every write goes through here: offline, a transaction fails, whereas a plain write stays pending
- * and later overwrites newer data. Only a conflict with another write is retried, and only once,
- * because callers have their own backoff.
- */
+/** Retries only a conflict with another write, and only once, because callers have their own backoff. */
 export function commitTransaction<Result>(
-  firestore: Firestore,
+  firestoreLite: Firestore,
   execute: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  const runAttempt = (): Promise<Result> => runTransaction(firestore, execute, { maxAttempts: 1 });
-  return runAttempt()
-    .catch(error => (CONFLICT_CODES.includes(error.code) ? runAttempt() : Promise.reject(error)))
-    .catch(throwAppError);
+  return runRequest(({ signal }) => {
+    async function executeUnlessExpired(transaction: Transaction): Promise<Result> {
+      const result = await execute(transaction);
+      // The caller has already received the timeout error, and may have sent a newer write since.
+      if (signal.aborted) {
+        throw new Error('The transaction timed out before its commit');
+      }
+      return result;
+    }
+    const runAttempt = (): Promise<Result> =>
+      runTransaction(firestoreLite, executeUnlessExpired, { maxAttempts: 1 });
+    return runAttempt().catch(error =>
+      CONFLICT_CODES.includes(error.code) ? runAttempt() : Promise.reject(error),
+    );
+  });
 }

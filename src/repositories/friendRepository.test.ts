@@ -1,5 +1,4 @@
 import type { Friendship } from '@fernday/domain';
-import { disableNetwork } from 'firebase/firestore';
 
 import { readUser } from '../../functions/src/core/documents';
 import { createFriendship, createUsers } from '../../functions/src/friends/testing/friendFactories';
@@ -10,7 +9,7 @@ import { createFriendRepository } from './friendRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 
 const backend = setUpTestBackend();
-const { createClients } = setUpTestClients(backend);
+const { createClients, createOfflineClients } = setUpTestClients(backend);
 
 const connectAs = (userId: string) => createFriendRepository(createClients(userId));
 const readStatuses = async () =>
@@ -28,8 +27,7 @@ it('reads null for a deleted account', async () => {
 
 // Null makes the phone erase that account's pending uploads, so only a deletion may cause it.
 it('rejects instead of reading null while offline', async () => {
-  const clients = createClients('ada');
-  await disableNetwork(clients.firestore);
+  const clients = createOfflineClients('ada');
 
   await expect(createFriendRepository(clients).getProfile('ben')).rejects.toMatchObject({
     reason: 'unreachable',

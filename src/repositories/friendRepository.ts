@@ -8,7 +8,8 @@ import {
   profileSchema,
   type UserReportReason,
 } from '@fernday/domain';
-import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -41,19 +42,20 @@ export interface FriendRepository {
 
 export function createFriendRepository({
   firestore,
+  firestoreLite,
   functions,
 }: FirebaseClients): FriendRepository {
   return {
-    getProfile: userId => fetchDocument(doc(firestore, 'profiles', userId), profileSchema),
+    getProfile: userId => fetchDocument(lite.doc(firestoreLite, 'profiles', userId), profileSchema),
 
     subscribeToRequests: (userId, observer) =>
       observeQuery(
-        query(
-          collection(firestore, 'friendships'),
-          where('userIds', 'array-contains', userId),
-          where('status', '==', 'pending'),
-          orderBy('createdAt', 'desc'),
-          limit(MAX_PENDING_REQUEST_COUNT),
+        full.query(
+          full.collection(firestore, 'friendships'),
+          full.where('userIds', 'array-contains', userId),
+          full.where('status', '==', 'pending'),
+          full.orderBy('createdAt', 'desc'),
+          full.limit(MAX_PENDING_REQUEST_COUNT),
         ),
         friendshipSchema,
         observer,

@@ -12,7 +12,7 @@ import { createGlobeRepository, type GlobeRepository } from './globeRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 
 const backend = setUpGlobeBackend();
-const { createClients } = setUpTestClients(backend);
+const { createClients, createOfflineClients } = setUpTestClients(backend);
 const WORLD_QUERY = { geohashes: null, maxCount: 10 };
 
 let unsubscribe = (): void => {};
@@ -23,7 +23,7 @@ function createRepository(userId: string | null = 'sven'): GlobeRepository {
 }
 
 async function createOfflineRepository(): Promise<GlobeRepository> {
-  const clients = createClients('sven');
+  const clients = createOfflineClients('sven');
   await disableNetwork(clients.firestore);
   return createGlobeRepository(clients);
 }

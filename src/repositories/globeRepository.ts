@@ -1,20 +1,12 @@
 import { type GlobePost, globePostSchema, type GlobeReportReason } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  startAfter,
-  where,
-} from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
-import type { FirebaseClients } from './firebaseClients';
+import type { FirebaseClients, QuerySdk } from './firebaseClients';
 import { fetchDocument, fetchDocuments, fetchPage } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
@@ -40,37 +32,45 @@ export interface GlobeRepository {
   reportPost(postId: string, reason: GlobeReportReason): Promise<void>;
 }
 
-export function createGlobeRepository({ firestore, functions }: FirebaseClients): GlobeRepository {
-  function createOrderedQuery({ geohashes, afterSamplingKey }: PostQuery): Query {
-    return query(
-      collection(firestore, 'globePosts'),
-      ...(geohashes ? [where('geohashPrefixes', 'array-contains-any', geohashes)] : []),
-      orderBy('samplingKey'),
-      ...(afterSamplingKey === undefined ? [] : [startAfter(afterSamplingKey)]),
-    );
-  }
+function createOrderedQuery(
+  sdk: QuerySdk,
+  database: lite.Firestore,
+  { geohashes, afterSamplingKey }: PostQuery,
+): lite.Query {
+  return sdk.query(
+    sdk.collection(database, 'globePosts'),
+    ...(geohashes ? [sdk.where('geohashPrefixes', 'array-contains-any', geohashes)] : []),
+    sdk.orderBy('samplingKey'),
+    ...(afterSamplingKey === undefined ? [] : [sdk.startAfter(afterSamplingKey)]),
+  );
+}
 
+export function createGlobeRepository({
+  firestore,
+  firestoreLite,
+  functions,
+}: FirebaseClients): GlobeRepository {
   return {
     listPosts: postQuery =>
-      fetchPage(createOrderedQuery(postQuery), postSchema, postQuery.maxCount),
+      fetchPage(createOrderedQuery(lite, firestoreLite, postQuery), postSchema, postQuery.maxCount),
 
     subscribeToPosts: (postQuery, observer) =>
       observeQuery(
-        query(createOrderedQuery(postQuery), limit(postQuery.maxCount)),
+        full.query(createOrderedQuery(full, firestore, postQuery), full.limit(postQuery.maxCount)),
         postSchema,
         observer,
       ),
 
     async getPostCount() {
-      const stats = await fetchDocument(doc(firestore, 'globeStats/current'), statsSchema);
+      const stats = await fetchDocument(lite.doc(firestoreLite, 'globeStats/current'), statsSchema);
       return stats?.postCount ?? 0;
     },
 
     async listReportedPostIds(userId) {
-      const reportQuery = query(
-        collection(firestore, 'reports'),
-        where('reporterId', '==', userId),
-        where('kind', '==', 'globe-post'),
+      const reportQuery = lite.query(
+        lite.collection(firestoreLite, 'reports'),
+        lite.where('reporterId', '==', userId),
+        lite.where('kind', '==', 'globe-post'),
       );
       const reports = await fetchDocuments(reportQuery, reportSchema);
       return reports.map(report => report.globePostId);

@@ -54,12 +54,12 @@ describe('put', () => {
     });
   });
 
-  it('reports a server error as unreachable, so that the queue retries', async () => {
+  it('rejects with server-error for status 503', async () => {
     jest.spyOn(fileTransfer, 'uploadFile').mockResolvedValueOnce({ status: 503 });
 
     const upload = store.put(KEY, fileSystem.createTemporaryFile('beach'));
 
-    await expect(upload).rejects.toMatchObject({ reason: 'unreachable' });
+    await expect(upload).rejects.toMatchObject({ reason: 'server-error' });
   });
 
   it('passes on the reason of a refusal', async () => {

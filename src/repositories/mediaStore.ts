@@ -1,4 +1,9 @@
-import { AppError, MAX_MEDIA_KEYS_PER_REQUEST, type SignedUpload } from '@fernday/domain';
+import {
+  AppError,
+  getHttpErrorReason,
+  MAX_MEDIA_KEYS_PER_REQUEST,
+  type SignedUpload,
+} from '@fernday/domain';
 import DataLoader from 'dataloader';
 
 import type { FileSystem } from '@/platform/fileSystem';
@@ -72,7 +77,10 @@ export function createMediaStore(
       const upload = await signUpload(key, byteCount);
       const { status } = await fileTransfer.uploadFile({ ...upload, path, signal });
       if (!UPLOADED_STATUSES.includes(status)) {
-        throw new AppError('unreachable', `Uploading key "${key}" returned status ${status}`);
+        throw new AppError(
+          getHttpErrorReason(status),
+          `Uploading key "${key}" returned status ${status}`,
+        );
       }
     },
 

@@ -1,10 +1,6 @@
 import { type Moment, momentSchema } from '@fernday/domain';
-import {
-  type DocumentData,
-  type DocumentSnapshot,
-  serverTimestamp,
-  Timestamp,
-} from 'firebase/firestore';
+import { Timestamp } from 'firebase/firestore';
+import { type DocumentData, type DocumentSnapshot, serverTimestamp } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 type ServerField =

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { disableNetwork, Timestamp } from 'firebase/firestore';
+import { Timestamp } from 'firebase/firestore';
 
 import { createMoment, createUser } from '../../functions/src/testing/factories';
 import { setUpTestBackend } from '../../functions/src/testing/testBackend';
@@ -8,7 +8,7 @@ import { toExactTimestamp } from './momentDocuments';
 import { createMomentRepository } from './momentRepository';
 
 const backend = setUpTestBackend();
-const { createClients } = setUpTestClients(backend);
+const { createClients, createOfflineClients } = setUpTestClients(backend);
 
 it('converts the milliseconds of any Firestore timestamp back to that timestamp', () => {
   const property = fc.property(fc.nat(2_100_000_000), fc.nat(999_999), (seconds, microseconds) => {
@@ -39,9 +39,8 @@ it('skips a malformed document without ending the pages', async () => {
   });
 });
 
-it('fails a page offline instead of returning an empty one from the cache', async () => {
-  const clients = createClients('ada');
-  await disableNetwork(clients.firestore);
+it('rejects a page as unreachable while offline', async () => {
+  const clients = createOfflineClients('ada');
 
   const page = createMomentRepository(clients).listMoments('ada', '2026-01-01', 2);
 

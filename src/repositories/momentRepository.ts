@@ -1,20 +1,12 @@
 import { type LocalDate, type Moment, momentSchema, parseMomentId } from '@fernday/domain';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  type Query,
-  query,
-  type QueryConstraint,
-  where,
-} from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { commitTransaction, fetchPage, fetchSnapshot, parseDocument } from './firestoreRequests';
+import { commitTransaction, fetchDocument, fetchPage, fetchSnapshot } from './firestoreRequests';
 import { toExactTimestamp } from './momentDocuments';
 import {
   type CreateWritePlan,
@@ -58,23 +50,25 @@ export interface MomentRepository {
 
 export function createMomentRepository({
   firestore,
+  firestoreLite,
   functions,
 }: FirebaseClients): MomentRepository {
-  function createOwnerQuery(ownerId: string, ...constraints: QueryConstraint[]): Query {
-    return query(collection(firestore, 'moments'), where('ownerId', '==', ownerId), ...constraints);
+  function createOwnerQuery(ownerId: string, ...constraints: lite.QueryConstraint[]): lite.Query {
+    return lite.query(
+      lite.collection(firestoreLite, 'moments'),
+      lite.where('ownerId', '==', ownerId),
+      ...constraints,
+    );
   }
 
   return {
     writeMoment: (momentId, createPlan) =>
-      commitTransaction(firestore, transaction =>
-        executeWritePlan(firestore, transaction, momentId, createPlan),
+      commitTransaction(firestoreLite, transaction =>
+        executeWritePlan(firestoreLite, transaction, momentId, createPlan),
       ),
 
-    // A plain read would be answered by a listener of the same document, which can lag behind a write.
     fetchMoment: momentId =>
-      commitTransaction(firestore, async transaction =>
-        parseDocument(await transaction.get(doc(firestore, 'moments', momentId)), momentSchema),
-      ),
+      fetchDocument(lite.doc(firestoreLite, 'moments', momentId), momentSchema),
 
     async fetchServerTime() {
       const { timeMs } = await callFunction(functions, 'getServerTime', {});
@@ -89,7 +83,7 @@ export function createMomentRepository({
 
     async getLastUpdateTime(ownerId) {
       const snapshot = await fetchSnapshot(
-        createOwnerQuery(ownerId, orderBy('updatedAt', 'desc'), limit(1)),
+        createOwnerQuery(ownerId, lite.orderBy('updatedAt', 'desc'), lite.limit(1)),
       );
       return snapshot.docs[0]?.get('updatedAt').toMillis() ?? 0;
     },
@@ -97,8 +91,8 @@ export function createMomentRepository({
     async listMoments(ownerId, beforeDate, pageSize) {
       const orderedQuery = createOwnerQuery(
         ownerId,
-        where('localDate', '<', beforeDate),
-        orderBy('localDate', 'desc'),
+        lite.where('localDate', '<', beforeDate),
+        lite.orderBy('localDate', 'desc'),
       );
       const moments = await fetchPage(orderedQuery, momentSchema, pageSize);
       return { moments, nextBeforeDate: moments[pageSize - 1]?.localDate ?? null };
@@ -106,12 +100,16 @@ export function createMomentRepository({
 
     subscribeToUpdates: (ownerId, updatedAfter, observer) =>
       observeQuery(
-        createOwnerQuery(ownerId, where('updatedAt', '>', toExactTimestamp(updatedAfter))),
+        full.query(
+          full.collection(firestore, 'moments'),
+          full.where('ownerId', '==', ownerId),
+          full.where('updatedAt', '>', toExactTimestamp(updatedAfter)),
+        ),
         momentSchema,
         observer,
       ),
 
     subscribeToMoment: (momentId, observer) =>
-      observeDocument(doc(firestore, 'moments', momentId), momentSchema, observer),
+      observeDocument(full.doc(firestore, 'moments', momentId), momentSchema, observer),
   };
 }

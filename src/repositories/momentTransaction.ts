@@ -1,5 +1,5 @@
 import { type Moment, momentSchema, parseMomentId } from '@fernday/domain';
-import { doc, type Firestore, serverTimestamp, type Transaction } from 'firebase/firestore';
+import { doc, type Firestore, serverTimestamp, type Transaction } from 'firebase/firestore/lite';
 
 import { parseDocument } from './firestoreRequests';
 import {
@@ -29,14 +29,14 @@ export interface WriteResult<Plan extends WritePlan> {
 }
 
 export async function executeWritePlan<Plan extends WritePlan>(
-  firestore: Firestore,
+  firestoreLite: Firestore,
   transaction: Transaction,
   momentId: string,
   createPlan: CreateWritePlan<Plan>,
 ): Promise<WriteResult<Plan>> {
   const { ownerId, localDate } = parseMomentId(momentId);
-  const momentRef = doc(firestore, 'moments', momentId);
-  const userRef = doc(firestore, 'users', ownerId);
+  const momentRef = doc(firestoreLite, 'moments', momentId);
+  const userRef = doc(firestoreLite, 'users', ownerId);
   const readTombstones = (): Promise<Tombstone[]> => transaction.get(userRef).then(parseTombstones);
 
   const previousMoment = parseDocument(await transaction.get(momentRef), momentSchema);

@@ -1,5 +1,6 @@
 import { timestampSchema } from '@fernday/domain';
-import { collection, doc, query, serverTimestamp, where } from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import type { Unsubscribe } from '@/platform/subscription';
@@ -37,28 +38,31 @@ export interface PushRepository {
   ): Unsubscribe;
 }
 
-export function createPushRepository({ firestore }: FirebaseClients): PushRepository {
-  const deviceTokens = collection(firestore, 'deviceTokens');
+export function createPushRepository({
+  firestore,
+  firestoreLite,
+}: FirebaseClients): PushRepository {
+  const deviceTokens = lite.collection(firestoreLite, 'deviceTokens');
 
   return {
     saveDeviceToken: (device, platform) =>
-      commitTransaction(firestore, async transaction => {
-        const fields = { ...device, platform, updatedAt: serverTimestamp() };
-        transaction.set(doc(deviceTokens, device.token), fields);
+      commitTransaction(firestoreLite, async transaction => {
+        const fields = { ...device, platform, updatedAt: lite.serverTimestamp() };
+        transaction.set(lite.doc(deviceTokens, device.token), fields);
       }),
 
     removeDeviceToken: token =>
-      commitTransaction(firestore, async transaction => {
-        transaction.delete(doc(deviceTokens, token));
+      commitTransaction(firestoreLite, async transaction => {
+        transaction.delete(lite.doc(deviceTokens, token));
       }),
 
     subscribeToMessages: ({ userId, token }, startTime, observer) =>
       observeQuery(
-        query(
-          collection(firestore, 'pushMessages'),
-          where('userId', '==', userId),
-          where('token', '==', token),
-          where('createdAt', '>', startTime),
+        full.query(
+          full.collection(firestore, 'pushMessages'),
+          full.where('userId', '==', userId),
+          full.where('token', '==', token),
+          full.where('createdAt', '>', startTime),
         ),
         pushMessageSchema,
         observer,

@@ -1,8 +1,8 @@
 import { toTerminalError } from './snapshotObserver';
 
 it.each([
-  ['unavailable', 'unknown'],
-  ['deadline-exceeded', 'unknown'],
+  ['unknown', 'unknown'],
+  ['unavailable', 'server-error'],
   ['permission-denied', 'permission-denied'],
 ] as const)('reports a listener that ended with "%s" as %s', (code, expectedReason) => {
   expect(toTerminalError({ code, message: 'The target was removed' }).reason).toBe(expectedReason);

@@ -1,5 +1,6 @@
 import { type CallableRequest, type LocalDate, type User, userSchema } from '@fernday/domain';
-import { arrayRemove, arrayUnion, doc, type DocumentData } from 'firebase/firestore';
+import * as full from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -24,10 +25,14 @@ export interface UserRepository {
   subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
 }
 
-export function createUserRepository({ firestore, functions }: FirebaseClients): UserRepository {
-  function updateUser(userId: string, fields: DocumentData): Promise<void> {
-    return commitTransaction(firestore, async transaction => {
-      transaction.update(doc(firestore, 'users', userId), fields);
+export function createUserRepository({
+  firestore,
+  firestoreLite,
+  functions,
+}: FirebaseClients): UserRepository {
+  function updateUser(userId: string, fields: lite.DocumentData): Promise<void> {
+    return commitTransaction(firestoreLite, async transaction => {
+      transaction.update(lite.doc(firestoreLite, 'users', userId), fields);
     });
   }
 
@@ -43,12 +48,12 @@ export function createUserRepository({ firestore, functions }: FirebaseClients):
 
     setDateHidden: (userId, localDate, isHidden) =>
       updateUser(userId, {
-        hiddenDates: isHidden ? arrayUnion(localDate) : arrayRemove(localDate),
+        hiddenDates: isHidden ? lite.arrayUnion(localDate) : lite.arrayRemove(localDate),
       }),
 
-    fetchUser: userId => fetchDocument(doc(firestore, 'users', userId), userSchema),
+    fetchUser: userId => fetchDocument(lite.doc(firestoreLite, 'users', userId), userSchema),
 
     subscribeToUser: (userId, observer) =>
-      observeDocument(doc(firestore, 'users', userId), userSchema, observer),
+      observeDocument(full.doc(firestore, 'users', userId), userSchema, observer),
   };
 }

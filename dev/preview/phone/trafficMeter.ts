@@ -35,16 +35,10 @@ function createEmptyTraffic(): Traffic {
   };
 }
 
-/** Counts at `fetch` and `XMLHttpRequest`, so the SDK's own requests are included. */
+/** Counts at `fetch`, so the SDK's own requests are included. */
 export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
   const deliveredChangeKeys = new Set<string>();
   let traffic = createEmptyTraffic();
-
-  function recordDocumentWrites(body: string): void {
-    // A stream's messages are form-encoded; a transaction's are JSON.
-    const json = body.startsWith('{') ? body : [...new URLSearchParams(body).values()].join();
-    traffic.documentWriteCount += [...json.matchAll(WRITE_PATTERN)].length;
-  }
 
   function recordDocumentReads(text: string): void {
     for (const [, path = ''] of text.matchAll(DOCUMENT_PATTERN)) {
@@ -77,8 +71,14 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
       traffic.mediaDownloadByteCount += download.size;
     } else if (Number(port) === ports.firestore && request.method === 'GET') {
       await readListenStream(response, recordListenResponse);
-    } else if (Number(port) === ports.firestore) {
-      recordDocumentWrites(await request.text());
+    } else if (pathname.endsWith(':commit')) {
+      const body = await request.text();
+      traffic.documentWriteCount += [...body.matchAll(WRITE_PATTERN)].length;
+    } else if (pathname.endsWith(':batchGet')) {
+      recordDocumentReads(await response.text());
+    } else if (pathname.endsWith(':runQuery')) {
+      traffic.queryCount += 1;
+      recordDocumentReads(await response.text());
     }
   }
 
@@ -90,14 +90,6 @@ export function startTrafficMeter(ports: EmulatorPorts): TrafficMeter {
     // An aborted stream rejects here as well as in the app, which handles it.
     recordExchange(request, response.clone()).catch(() => {});
     return response;
-  };
-
-  window.XMLHttpRequest = class extends XMLHttpRequest {
-    override send(body?: XMLHttpRequestBodyInit | null): void {
-      recordDocumentWrites(String(body));
-      this.addEventListener('load', () => recordDocumentReads(this.responseText));
-      super.send(body);
-    }
   };
 
   return {

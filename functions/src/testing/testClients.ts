@@ -8,6 +8,7 @@ import type { CallableName, CallableRequest } from '@fernday/domain';
 import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
 import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -34,17 +35,21 @@ function createCallableServer(backend: TestBackend): Server {
 /** Connects the app's Firebase SDK to `backend`, through the real rules and callables. */
 export function setUpTestClients(backend: TestBackend) {
   const server = createCallableServer(backend);
+  const resettingServer = createServer(request => request.socket.destroy());
   // The SDK logs every denied write, including those that a test expects.
   setLogLevel('silent');
+  lite.setLogLevel('silent');
 
   beforeAll(async () => {
     await backend.loadRules(readRules());
     await once(server.listen(0, '127.0.0.1'), 'listening');
+    await once(resettingServer.listen(0, '127.0.0.1'), 'listening');
   });
   // The rules use `request.time`, which is the system time.
   beforeEach(() => backend.clock.setTime(new Date()));
   afterAll(async () => {
     server.close().closeAllConnections();
+    resettingServer.close().closeAllConnections();
     await Promise.all(getApps().map(deleteApp));
   });
 
@@ -58,11 +63,23 @@ export function setUpTestClients(backend: TestBackend) {
     const { hostname, port } = getEmulatorUrl('FIRESTORE_EMULATOR_HOST');
     const mockUserToken = userId === null ? undefined : { sub: userId };
     connectFirestoreEmulator(firestore, hostname, Number(port), { mockUserToken });
+    const firestoreLite = lite.getFirestore(app);
+    lite.connectFirestoreEmulator(firestoreLite, hostname, Number(port), { mockUserToken });
 
     const serverPort = (server.address() as AddressInfo).port;
     const functions = getFunctions(app, `http://127.0.0.1:${serverPort}/${userId ?? ''}`);
-    return { auth, firestore, functions };
+    return { auth, firestore, firestoreLite, functions };
   }
 
-  return { createClients };
+  /** Every read, transaction and callable loses its connection. Listeners are not affected. */
+  function createOfflineClients(userId: string): FirebaseClients {
+    const app = initializeApp({ projectId: backend.projectId }, randomUUID());
+    const { address, port } = resettingServer.address() as AddressInfo;
+    const firestoreLite = lite.getFirestore(app);
+    lite.connectFirestoreEmulator(firestoreLite, address, port);
+    const functions = getFunctions(app, `http://${address}:${port}`);
+    return { ...createClients(userId), firestoreLite, functions };
+  }
+
+  return { createClients, createOfflineClients };
 }

@@ -6,6 +6,8 @@ import { MOMENT_ERROR_REASONS } from './moment';
 import { SIGN_IN_ERROR_REASONS } from './signIn';
 import { USER_ERROR_REASONS } from './user';
 
+const MIN_SERVER_ERROR_STATUS = 500;
+
 const ERROR_REASONS = [
   'unreachable',
   'server-error',
@@ -44,4 +46,9 @@ export function isErrorReason(value: unknown): value is ErrorReason {
 
 export function getErrorReason(error: unknown): ErrorReason {
   return error instanceof AppError ? error.reason : 'unknown';
+}
+
+/** Returns the reason for an unexpected HTTP `status` from the media store. */
+export function getHttpErrorReason(status: number): ErrorReason {
+  return status >= MIN_SERVER_ERROR_STATUS ? 'server-error' : 'unreachable';
 }

@@ -13,6 +13,7 @@ export * from './media';
 export * from './mediaKeys';
 export * from './moment';
 export * from './place';
+export * from './requestTimeout';
 export * from './signIn';
 export * from './text';
 export * from './user';

@@ -1,4 +1,10 @@
-import { AppError, EXPORT_CONTENT_TYPE, getLocalDate, type ReadyExportJob } from '@fernday/domain';
+import {
+  AppError,
+  EXPORT_CONTENT_TYPE,
+  getHttpErrorReason,
+  getLocalDate,
+  type ReadyExportJob,
+} from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
 import { v4 as createUuid } from 'uuid';
 
@@ -23,7 +29,9 @@ async function downloadArchive(
   const url = await repositories.account.getExportUrl();
   const { status } = await fileTransfer.downloadFile({ ...request, url });
   if (status !== HTTP_OK) {
-    const reason = UNAVAILABLE_STATUSES.includes(status) ? 'export-unavailable' : 'unreachable';
+    const reason = UNAVAILABLE_STATUSES.includes(status)
+      ? 'export-unavailable'
+      : getHttpErrorReason(status);
     throw new AppError(reason, `The download of export ${job.id} ended with status ${status}`);
   }
   // People delete their account after an export, so a truncated archive must not pass as complete.

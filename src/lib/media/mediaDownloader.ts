@@ -1,4 +1,4 @@
-import { AppError, MEDIA_URL_TTL_MS } from '@fernday/domain';
+import { AppError, getHttpErrorReason, MEDIA_URL_TTL_MS } from '@fernday/domain';
 import pLimit from 'p-limit';
 
 import type { Services } from '@/lib/services';
@@ -57,7 +57,7 @@ export function createMediaDownloader({
         status = await transferFile(key, path, signal);
       }
       if (status !== HTTP_OK || signal.aborted) {
-        const reason = status === HTTP_NOT_FOUND ? 'not-found' : 'unreachable';
+        const reason = status === HTTP_NOT_FOUND ? 'not-found' : getHttpErrorReason(status);
         throw new AppError(reason, `The download of key "${key}" ended with status ${status}`);
       }
     },

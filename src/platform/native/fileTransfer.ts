@@ -12,7 +12,7 @@ export const fileTransfer: FileTransfer = {
     const { url, path, headers } = request;
     // blob-util sends an empty body for a missing file.
     await assertFileExists(path);
-    return runTransfer(systemClock, request, reportProgress => {
+    return runTransfer(request, reportProgress => {
       const upload = BlobUtil.config({})
         .fetch('PUT', url, headers, BlobUtil.wrap(path))
         .uploadProgress(reportProgress);
@@ -24,7 +24,7 @@ export const fileTransfer: FileTransfer = {
   async downloadFile(request) {
     const { url, path, headers } = request;
     try {
-      return await runTransfer(systemClock, request, reportProgress => {
+      return await runTransfer(request, reportProgress => {
         const download = BlobUtil.config({ path })
           .fetch('GET', url, headers)
           .progress(reportProgress);

@@ -1,14 +1,16 @@
-import type { TransferRequest } from '@/platform/fileTransfer';
-import { createFakeClock } from '@/testing/fakeClock';
-import { TEST_TIME, TEST_TIME_ZONE } from '@/testing/momentFactory';
+import { REQUEST_TIMEOUT_MS } from '@fernday/domain';
 
-import { type ProgressListener, runTransfer, STALL_TIMEOUT_MS } from './runTransfer';
+import type { TransferRequest } from '@/platform/fileTransfer';
+
+import { type ProgressListener, runTransfer } from './runTransfer';
+
+jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 function startTransfer(options: Partial<TransferRequest> = {}) {
-  const clock = createFakeClock(TEST_TIME, TEST_TIME_ZONE);
   const request = { url: 'https://media.example.test/a.jpg', path: '/cache/a.jpg', ...options };
   const task: { reportProgress?: ProgressListener; finish?: (status: number) => void } = {};
-  const result = runTransfer(clock, request, reportProgress => {
+  const result = runTransfer(request, reportProgress => {
     let cancel = () => {};
     const status = new Promise<number>((finish, reject) => {
       Object.assign(task, { reportProgress, finish });
@@ -16,7 +18,7 @@ function startTransfer(options: Partial<TransferRequest> = {}) {
     });
     return { status, cancel };
   });
-  return { clock, task, result };
+  return { task, result };
 }
 
 it('resolves with an error status instead of rejecting', async () => {
@@ -44,19 +46,19 @@ it('reports no progress when the total size is unknown', () => {
 });
 
 it('fails as unreachable when progress stops', async () => {
-  const { clock, result } = startTransfer();
+  const { result } = startTransfer();
 
-  clock.advanceTime(STALL_TIMEOUT_MS);
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS);
 
   await expect(result).rejects.toMatchObject({ reason: 'unreachable' });
 });
 
 it('lets a slow transfer continue while it makes progress', async () => {
-  const { clock, task, result } = startTransfer();
+  const { task, result } = startTransfer();
 
-  clock.advanceTime(STALL_TIMEOUT_MS - 1);
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
   task.reportProgress?.(1, 100);
-  clock.advanceTime(STALL_TIMEOUT_MS - 1);
+  jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
   task.finish?.(200);
 
   await expect(result).resolves.toEqual({ status: 200 });

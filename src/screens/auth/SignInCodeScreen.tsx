@@ -27,8 +27,8 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
     onError(error) {
       const reason = getErrorReason(error);
       setErrorReason(reason);
-      // A code that never reached the server is kept for the next try.
-      if (reason !== 'unreachable') {
+      // A code that the server has not checked is kept for the next try.
+      if (reason !== 'unreachable' && reason !== 'server-error') {
         setCode('');
       }
     },
