@@ -52,6 +52,14 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
+      function getSettingNames() {
+        return ['displayName', 'avatarKind', 'avatarValue', 'reminderTime', 'defaultVisibility'];
+      }
+
+      function isDateList(values) {
+        return values.join(',').matches('(\\d{4}-\\d{2}-\\d{2},?)*');
+      }
+
       function hasValidAvatar(user) {
         let characters =
           ['bear', 'ghost', 'black-cat', 'marshmallow', 'slime', 'fox', 'frog', 'penguin'];
@@ -68,18 +76,28 @@ service cloud.firestore {
           && isTimeZone(user.timeZone)
           && (user.reminderTime == null || user.reminderTime.matches('([01]\\d|2[0-3]):[0-5]\\d'))
           && user.defaultVisibility in ['private', 'friends']
-          && user.hiddenDates.join(',').matches('(\\d{4}-\\d{2}-\\d{2},?)*')
+          && isDateList(user.hiddenDates)
           && user.get('recentDeletions', []) is list
           && user.get('recentDeletions', []).size() <= 5;
       }
 
+      // Both maps hold epoch milliseconds, which phones compare so that the later choice wins.
+      // Documents of release 1 have neither.
+      function hasValidChoiceTimes(user) {
+        let settingTimes = user.get('settingsChosenAt', {});
+        let dateTimes = user.get('hiddenDatesChosenAt', {});
+        return settingTimes.keys().hasOnly(getSettingNames())
+          && dateTimes.size() <= 100
+          && isDateList(dateTimes.keys());
+      }
+
       allow get: if isCaller(userId);
       allow update: if isCaller(userId)
-        && changesOnlyFields([
-          'displayName', 'avatarKind', 'avatarValue', 'timeZone', 'reminderTime',
-          'defaultVisibility', 'hiddenDates', 'recentDeletions'
-        ])
-        && hasValidSettings(request.resource.data);
+        && changesOnlyFields(getSettingNames().concat([
+          'settingsChosenAt', 'hiddenDates', 'hiddenDatesChosenAt', 'timeZone', 'recentDeletions'
+        ]))
+        && hasValidSettings(request.resource.data)
+        && hasValidChoiceTimes(request.resource.data);
     }
 
     match /profiles/{userId} {

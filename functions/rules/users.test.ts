@@ -7,6 +7,11 @@ import { setUpRulesTest } from './testing/rulesTest';
 
 const { server, ada, ben, eve, signedOut } = setUpRulesTest();
 
+function buildDateTimes(dateCount: number) {
+  const dates = Array.from({ length: dateCount }, (_, index) => `${2000 + index}-01-01`);
+  return Object.fromEntries(dates.map(localDate => [localDate, 1]));
+}
+
 describe('users', () => {
   it('lets the owner read', () => assertSucceeds(ada.get('users/ada')));
 
@@ -45,6 +50,8 @@ describe('users', () => {
     { defaultVisibility: 'friends' },
     { hiddenDates: ['2027-03-04', '2027-03-05'] },
     { recentDeletions: Array(5).fill({}) },
+    { settingsChosenAt: { reminderTime: 1 } },
+    { hiddenDatesChosenAt: { '2027-03-05': 1 } },
   ])('lets the owner set %j', fields => assertSucceeds(ada.update('users/ada', fields)));
 
   it('accepts a name of 30 family emoji', () =>
@@ -52,6 +59,15 @@ describe('users', () => {
 
   it('denies a name of 451 UTF-16 units', () =>
     assertFails(ada.update('users/ada', { displayName: 'a'.repeat(451) })));
+
+  it('accepts choice times for 100 dates', () =>
+    assertSucceeds(ada.update('users/ada', { hiddenDatesChosenAt: buildDateTimes(100) })));
+
+  it('denies choice times for 101 dates', () =>
+    assertFails(ada.update('users/ada', { hiddenDatesChosenAt: buildDateTimes(101) })));
+
+  it('denies a choice time from a friend', () =>
+    assertFails(ben.update('users/ada', { settingsChosenAt: { reminderTime: 1 } })));
 
   it('denies the removal of a field', () =>
     assertFails(ada.update('users/ada', { reminderTime: deleteField() })));
@@ -71,6 +87,10 @@ describe('users', () => {
     { hiddenDates: '2027-03-05' },
     { recentDeletions: Array(6).fill({}) },
     { recentDeletions: 'all' },
+    { settingsChosenAt: { role: 1 } },
+    { settingsChosenAt: ['reminderTime'] },
+    { hiddenDatesChosenAt: { yesterday: 1 } },
+    { hiddenDatesChosenAt: ['2027-03-05'] },
   ])('denies the invalid value %j', fields => assertFails(ada.update('users/ada', fields)));
 
   it.each([

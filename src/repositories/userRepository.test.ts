@@ -1,6 +1,9 @@
 import type { User } from '@fernday/domain';
 import { disableNetwork } from 'firebase/firestore';
 
+import { type QueuedChange, SETTING_NAMES } from '@/lib/settings/settingsFormats';
+import { getChangedFields } from '@/lib/settings/userChanges';
+
 import { createUser } from '../../functions/src/testing/factories';
 import { setUpTestBackend } from '../../functions/src/testing/testBackend';
 import { setUpTestClients } from '../../functions/src/testing/testClients';
@@ -28,19 +31,46 @@ beforeEach(async () => {
 });
 afterEach(() => unsubscribe?.());
 
-it('stores a setting', async () => {
-  await repository.updateSettings('ada', { reminderTime: '08:15' });
+describe('updateUser', () => {
+  const sendChange = (change: QueuedChange) =>
+    repository.updateUser('ada', user => getChangedFields(user, change));
 
-  expect(await repository.fetchUser('ada')).toMatchObject({ reminderTime: '08:15' });
-});
+  it('stores every setting with its choice time', async () => {
+    const settings = {
+      displayName: 'Ada King',
+      avatarKind: 'character',
+      avatarValue: 'frog',
+      reminderTime: '08:15',
+      defaultVisibility: 'friends',
+    } as const;
+    const chosenAt = Date.now();
 
-it.each([
-  ['2026-02-02', true, ['2026-01-01', '2026-02-02']],
-  ['2026-01-01', false, []],
-])('stores the date %s with isHidden %s', async (localDate, isHidden, expectedDates) => {
-  await repository.setDateHidden('ada', localDate, isHidden);
+    await sendChange({ kind: 'settings', settings, chosenAt });
 
-  expect(await repository.fetchUser('ada')).toMatchObject({ hiddenDates: expectedDates });
+    expect(await repository.fetchUser('ada')).toMatchObject({
+      ...settings,
+      settingsChosenAt: Object.fromEntries(SETTING_NAMES.map(name => [name, chosenAt])),
+    });
+  });
+
+  it.each([
+    ['2026-02-02', true, ['2026-01-01', '2026-02-02']],
+    ['2026-01-01', false, []],
+  ])('stores the date %s with isHidden %s', async (localDate, isHidden, expectedDates) => {
+    await sendChange({ kind: 'hidden-date', localDate, isHidden, chosenAt: Date.now() });
+
+    expect(await repository.fetchUser('ada')).toMatchObject({ hiddenDates: expectedDates });
+  });
+
+  it('resolves with the stored user when there is no field to write', async () => {
+    expect(await repository.updateUser('ada', () => ({}))).toMatchObject({ handle: 'ada' });
+  });
+
+  it('rejects a value that the rules deny', async () => {
+    const update = repository.updateUser('ada', () => ({ reminderTime: '24:00' }));
+
+    await expect(update).rejects.toMatchObject({ reason: 'permission-denied' });
+  });
 });
 
 // Null makes the session erase the phone's pending uploads, so only a deletion may cause it.

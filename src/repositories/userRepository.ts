@@ -1,4 +1,4 @@
-import { type CallableRequest, type LocalDate, type User, userSchema } from '@fernday/domain';
+import { AppError, type CallableRequest, type User, userSchema } from '@fernday/domain';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
@@ -6,20 +6,14 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
-import { commitTransaction, fetchDocument } from './firestoreRequests';
+import { commitTransaction, fetchDocument, parseDocument } from './firestoreRequests';
 import { observeDocument, type Observer } from './snapshotObserver';
-
-/** The fields of `users/{userId}` that its owner replaces as a whole. */
-type UserSettings = Pick<
-  User,
-  'displayName' | 'avatarKind' | 'avatarValue' | 'timeZone' | 'reminderTime' | 'defaultVisibility'
->;
 
 export interface UserRepository {
   isHandleAvailable(handle: string): Promise<boolean>;
   createProfile(profile: CallableRequest<'createProfile'>): Promise<void>;
-  updateSettings(userId: string, settings: Partial<UserSettings>): Promise<void>;
-  setDateHidden(userId: string, localDate: LocalDate, isHidden: boolean): Promise<void>;
+  /** Writes the result of `getFields` for the current document, atomically. Resolves with the new user. */
+  updateUser(userId: string, getFields: (user: User) => Partial<User>): Promise<User>;
   /** Resolves with null before profile setup and after account deletion. */
   fetchUser(userId: string): Promise<User | null>;
   subscribeToUser(userId: string, observer: Observer<User | null>): Unsubscribe;
@@ -30,12 +24,6 @@ export function createUserRepository({
   firestoreLite,
   functions,
 }: FirebaseClients): UserRepository {
-  function updateUser(userId: string, fields: lite.DocumentData): Promise<void> {
-    return commitTransaction(firestoreLite, async transaction => {
-      transaction.update(lite.doc(firestoreLite, 'users', userId), fields);
-    });
-  }
-
   return {
     async isHandleAvailable(handle) {
       const { isAvailable } = await callFunction(functions, 'checkHandle', { handle });
@@ -44,11 +32,16 @@ export function createUserRepository({
 
     createProfile: profile => callFunction(functions, 'createProfile', profile),
 
-    updateSettings: updateUser,
-
-    setDateHidden: (userId, localDate, isHidden) =>
-      updateUser(userId, {
-        hiddenDates: isHidden ? lite.arrayUnion(localDate) : lite.arrayRemove(localDate),
+    updateUser: (userId, getFields) =>
+      commitTransaction(firestoreLite, async transaction => {
+        const userRef = lite.doc(firestoreLite, 'users', userId);
+        const user = parseDocument(await transaction.get(userRef), userSchema);
+        if (!user) {
+          throw new AppError('permission-denied', `users/${userId} does not exist`);
+        }
+        const fields = getFields(user);
+        transaction.update(userRef, fields);
+        return { ...user, ...fields };
       }),
 
     fetchUser: userId => fetchDocument(lite.doc(firestoreLite, 'users', userId), userSchema),

@@ -1,7 +1,6 @@
 import { AppError, type User } from '@fernday/domain';
 import { createStore } from 'zustand/vanilla';
 
-import { applyUserChange } from '@/lib/settings/userChanges';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { NetworkMonitor } from '@/platform/network';
 import type { UserRepository } from '@/repositories/userRepository';
@@ -62,17 +61,11 @@ export function createFakeUserRepository(network: NetworkMonitor): FakeUserRepos
       setUser(TEST_USER_ID, buildUser(profile));
     },
 
-    async updateSettings(userId, settings) {
+    async updateUser(userId, getFields) {
       assertOnline(network);
-      setUser(userId, { ...getUser(userId), ...settings });
-    },
-
-    async setDateHidden(userId, localDate, isHidden) {
-      assertOnline(network);
-      setUser(
-        userId,
-        applyUserChange(getUser(userId), { kind: 'hidden-date', localDate, isHidden }),
-      );
+      const user = { ...getUser(userId), ...getFields(getUser(userId)) };
+      setUser(userId, user);
+      return user;
     },
 
     async fetchUser(userId) {

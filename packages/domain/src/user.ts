@@ -55,12 +55,19 @@ export const profileSchema = z.object({
 export type Profile = z.infer<typeof profileSchema>;
 export type ProfileAvatar = Pick<Profile, 'avatarKind' | 'avatarValue'>;
 
+/** Epoch milliseconds by key. The rules cannot check every value, so a malformed map is ignored. */
+const choiceTimesSchema = z.record(z.string(), z.number()).catch({}).optional();
+
 /** Parses `users/{userId}`, which only its owner can read. */
 export const userSchema = profileSchema.extend({
   timeZone: z.string(),
   reminderTime: z.string().nullable(),
   defaultVisibility: z.enum(DEFAULT_VISIBILITIES),
   hiddenDates: z.array(z.string()),
+  /** When the user last chose each setting, by field name. Release 1 did not write it. */
+  settingsChosenAt: choiceTimesSchema,
+  /** When the user hid or unhid each of the most recently changed dates. */
+  hiddenDatesChosenAt: choiceTimesSchema,
   friendIds: z.array(z.string()),
   blockedUserIds: z.array(z.string()),
   isGlobeBanned: z.boolean(),

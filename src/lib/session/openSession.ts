@@ -10,6 +10,7 @@ import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
 import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
+import { createGlobeConsentStore } from '@/stores/globeConsentStore';
 
 import { clearDeletedAccounts } from './clearDeletedAccounts';
 import { createQueryClient, startQueryRefresh } from './queryClient';
@@ -40,6 +41,8 @@ export async function openSession(
     userId,
     userStore,
     updateUser,
+    settingsSync: userReplica,
+    globeConsentStore: createGlobeConsentStore(services, userId),
     friends,
     journal,
     mediaCache,
@@ -65,9 +68,8 @@ export async function openSession(
     async close() {
       stopTasks();
       friends.close();
-      userReplica.stop();
       queryClient.clear();
-      await Promise.all([stopReminders(), journal.close()]);
+      await Promise.all([stopReminders(), journal.close(), userReplica.close()]);
       await mediaCache.close();
     },
   };

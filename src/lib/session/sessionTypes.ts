@@ -5,8 +5,9 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Friends } from '@/lib/friends/openFriends';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
-
-import type { UserChange } from '@/lib/settings/userChanges';
+import type { UserChange } from '@/lib/settings/settingsFormats';
+import type { SettingsSync } from '@/lib/settings/userReplica';
+import type { GlobeConsent } from '@/stores/globeConsentStore';
 
 /** Everything that belongs to the signed-in account. None of it outlives sign-out. */
 export interface Session {
@@ -15,6 +16,8 @@ export interface Session {
   userStore: StoreApi<User>;
   /** Resolves once `change` is stored on the phone; it is sent when the network allows. */
   updateUser(change: UserChange): Promise<void>;
+  settingsSync: SettingsSync;
+  globeConsentStore: StoreApi<GlobeConsent>;
   friends: Friends;
   journal: Journal;
   mediaCache: MediaCache;

@@ -1,24 +1,31 @@
-import { getErrorReason, type User, userSchema } from '@fernday/domain';
+import { getErrorReason, type User } from '@fernday/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import {
-  readRecord,
-  readReplaceableRecord,
-  type RecordFormat,
-  writeRecord,
-} from '@/lib/storage/storedRecord';
+import { parseRecord, readReplaceableRecord, writeRecord } from '@/lib/storage/storedRecord';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
+import { createWriteLock } from '@/lib/tasks/writeLock';
 
-import { applyUserChange, type UserChange, userChangeSchema } from './userChanges';
+import {
+  type ChangeQueue,
+  QUEUE_FORMAT,
+  type QueuedChange,
+  UNKNOWN_CHOICE_TIME,
+  USER_FORMAT,
+  type UserChange,
+} from './settingsFormats';
+import { applyUserChange, getChangedFields, getChoiceTime } from './userChanges';
 
-const USER_FORMAT: RecordFormat<User> = { schema: userSchema, migrations: [] };
-const QUEUE_FORMAT: RecordFormat<UserChange[]> = {
-  schema: userChangeSchema.array(),
-  migrations: [],
+const EMPTY_QUEUE: ChangeQueue = { changes: [], refusedChanges: [], unreadableRecords: [] };
+
+/** Replaces the changes of an unreadable record, because one of them can have been this choice. */
+const PRIVATE_DEFAULT_CHANGE: QueuedChange = {
+  kind: 'settings',
+  settings: { defaultVisibility: 'private' },
+  chosenAt: UNKNOWN_CHOICE_TIME,
 };
 
 type ReplicaServices = Pick<
@@ -26,12 +33,29 @@ type ReplicaServices = Pick<
   'appState' | 'clock' | 'logger' | 'network' | 'repositories' | 'storage'
 >;
 
+interface SettingsStatus {
+  /** True while the server has not answered a change. */
+  hasPendingChanges: boolean;
+  refusedChanges: readonly UserChange[];
+  hasUnreadableRecord: boolean;
+}
+
+/** The progress of the user's changes of settings and hidden dates. */
+export interface SettingsSync {
+  statusStore: StoreApi<SettingsStatus>;
+  /** Resolves when every change that can be sent now has been answered, or after `timeoutMs`. */
+  drainChanges(timeoutMs: number): Promise<void>;
+  /** Clears `refusedChanges` and `hasUnreadableRecord`. */
+  dismissFailures(): Promise<void>;
+}
+
 /** The phone's copy of `users/{userId}`, with a durable queue of changes not yet sent. */
-export interface UserReplica {
+interface UserReplica extends SettingsSync {
   userStore: StoreApi<User>;
   updateUser(change: UserChange): Promise<void>;
   setServerUser(user: User): Promise<void>;
-  stop(): void;
+  /** Stops sending. Resolves when no further write to storage can happen. */
+  close(): Promise<void>;
 }
 
 function getUserKey(userId: string): string {
@@ -42,102 +66,145 @@ function getQueueKey(userId: string): string {
   return getAccountStorageKey(userId, 'outbox', 'user-changes');
 }
 
+function getStatus({ changes, refusedChanges, unreadableRecords }: ChangeQueue): SettingsStatus {
+  return {
+    hasPendingChanges: changes.length > 0,
+    refusedChanges,
+    hasUnreadableRecord: unreadableRecords.some(record => !record.isNoticeDismissed),
+  };
+}
+
 export function readStoredUser(services: ReplicaServices, userId: string): Promise<User | null> {
   return readReplaceableRecord(services, getUserKey(userId), USER_FORMAT);
 }
 
+/** Rejects when storage fails. A record that cannot be parsed is kept in `unreadableRecords`. */
 export async function readUserChanges(
-  services: ReplicaServices,
+  { logger, storage }: ReplicaServices,
   userId: string,
-): Promise<UserChange[]> {
-  return (await readRecord(services, getQueueKey(userId), QUEUE_FORMAT)) ?? [];
+): Promise<ChangeQueue> {
+  const rawRecord = await storage.getItem(getQueueKey(userId));
+  if (rawRecord === null) {
+    return EMPTY_QUEUE;
+  }
+  try {
+    return parseRecord(QUEUE_FORMAT, rawRecord);
+  } catch (error) {
+    logger.warn(`The queued changes of user ${userId} are unreadable`, error);
+    return {
+      changes: [PRIVATE_DEFAULT_CHANGE],
+      refusedChanges: [],
+      unreadableRecords: [{ rawRecord, isNoticeDismissed: false }],
+    };
+  }
 }
 
 export function startUserReplica(
   services: ReplicaServices,
   userId: string,
   initialUser: User,
-  storedChanges: UserChange[],
+  initialQueue: ChangeQueue,
 ): UserReplica {
-  const { appState, logger, network, repositories } = services;
-  const queue = new Set(storedChanges);
+  const { appState, clock, logger, network, repositories } = services;
   let serverUser = initialUser;
-  const userStore = createStore(() => storedChanges.reduce(applyUserChange, serverUser));
+  let queue = initialQueue;
+  const getLocalUser = (): User => queue.changes.reduce(applyUserChange, serverUser);
+  const userStore = createStore(getLocalUser);
+  const statusStore = createStore(() => getStatus(queue));
+  const writeLock = createWriteLock();
   const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
 
   /** Keeps the identity of unchanged fields, so that subscribers can compare by reference. */
-  function publishUser(): void {
-    const user = [...queue].reduce(applyUserChange, serverUser);
-    userStore.setState(replaceEqualDeep(userStore.getState(), user), true);
+  function publishState(): void {
+    userStore.setState(user => replaceEqualDeep(user, getLocalUser()), true);
+    statusStore.setState(status => replaceEqualDeep(status, getStatus(queue)), true);
   }
 
-  function storeQueue(): Promise<void> {
-    return writeRecord(services, getQueueKey(userId), QUEUE_FORMAT, [...queue]);
+  /** Stores the queue with the result of `getFields`, and publishes it only after that. */
+  function updateQueue(getFields: () => Partial<ChangeQueue>): Promise<void> {
+    return writeLock.runExclusive(async () => {
+      const nextQueue = { ...queue, ...getFields() };
+      await writeRecord(services, getQueueKey(userId), QUEUE_FORMAT, nextQueue);
+      queue = nextQueue;
+      publishState();
+    });
   }
 
-  async function setServerUser(user: User): Promise<void> {
+  function setServerUser(user: User): Promise<void> {
     serverUser = user;
-    publishUser();
-    await writeRecord(services, getUserKey(userId), USER_FORMAT, user);
+    publishState();
+    return writeLock.runExclusive(() =>
+      writeRecord(services, getUserKey(userId), USER_FORMAT, user),
+    );
   }
 
-  /** Returns the server's user after `change`. A refused change is dropped, so it reverts. */
-  async function commitChange(change: UserChange): Promise<User> {
+  async function commitChange(change: QueuedChange): Promise<void> {
+    const userBeforeRequest = serverUser;
+    const committedUser = await repositories.users.updateUser(userId, user =>
+      getChangedFields(user, change),
+    );
+    // A user that the listener reported during the request can be newer than `committedUser`.
+    await setServerUser(
+      serverUser === userBeforeRequest ? committedUser : applyUserChange(serverUser, change),
+    );
+  }
+
+  async function sendOldestChange(change: QueuedChange): Promise<void> {
     try {
-      await (change.kind === 'settings'
-        ? repositories.users.updateSettings(userId, change.settings)
-        : repositories.users.setDateHidden(userId, change.localDate, change.isHidden));
-      return applyUserChange(serverUser, change);
+      await commitChange(change);
+      await updateQueue(() => ({ changes: queue.changes.slice(1) }));
     } catch (error) {
       if (getErrorReason(error) !== 'permission-denied') {
         throw error;
       }
-      logger.error(`The server refused a user change of kind "${change.kind}"`, error);
-      return serverUser;
-    }
-  }
-
-  async function sendChange(change: UserChange, signal: AbortSignal): Promise<void> {
-    const user = await commitChange(change);
-    // After an abort, the cache can have been cleared. Sending the change again is harmless.
-    if (!signal.aborted) {
-      queue.delete(change);
-      await Promise.all([setServerUser(user), storeQueue()]);
+      logger.warn(`The server refused a user change of kind "${change.kind}"`, error);
+      await updateQueue(() => ({
+        changes: queue.changes.slice(1),
+        refusedChanges: [...queue.refusedChanges, change],
+      }));
     }
   }
 
   function listTasks(): Task[] {
-    const [oldestChange] = queue;
+    const [oldestChange] = queue.changes;
     return oldestChange && network.isOnline()
-      ? [{ id: 'user-change', run: signal => sendChange(oldestChange, signal) }]
+      ? [{ id: 'user-change', run: () => sendOldestChange(oldestChange) }]
       : [];
   }
 
+  const stopSending = combineUnsubscribes([
+    appState.subscribe(() => runner.retryTasks()),
+    network.subscribe(runner.reconcileTasks),
+    runner.stop,
+  ]);
   runner.reconcileTasks();
 
   return {
     userStore,
+    statusStore,
     setServerUser,
+    drainChanges: runner.drainTasks,
 
     async updateUser(change) {
-      // The queue compares by identity, and a caller can pass the same object twice.
-      const queuedChange = { ...change };
-      queue.add(queuedChange);
-      publishUser();
-      try {
-        await storeQueue();
-      } catch (error) {
-        queue.delete(queuedChange);
-        publishUser();
-        throw error;
-      }
+      await updateQueue(() => {
+        const chosenAt = getChoiceTime(getLocalUser(), change, clock.now());
+        return { changes: [...queue.changes, { ...change, chosenAt }] };
+      });
       runner.retryTasks();
     },
 
-    stop: combineUnsubscribes([
-      appState.subscribe(() => runner.retryTasks()),
-      network.subscribe(runner.reconcileTasks),
-      runner.stop,
-    ]),
+    dismissFailures: () =>
+      updateQueue(() => ({
+        refusedChanges: [],
+        unreadableRecords: queue.unreadableRecords.map(record => ({
+          ...record,
+          isNoticeDismissed: true,
+        })),
+      })),
+
+    close() {
+      stopSending();
+      return writeLock.close();
+    },
   };
 }

@@ -64,6 +64,17 @@ describe('the account of release 1', () => {
     });
   });
 
+  it('does not widen a choice that another phone has recorded', async () => {
+    const services = createUpdatedPhone();
+    services.updateUser(() => ({ settingsChosenAt: { defaultVisibility: 1 } }));
+    await openUpdatedSession(services);
+
+    services.network.setOnline(true);
+    await flushPromises();
+
+    expect(services.repositories.users.getUser(TEST_USER_ID).defaultVisibility).toBe('private');
+  });
+
   it('keeps its activity', async () => {
     const { friends } = await openUpdatedSession();
 
