@@ -1,3 +1,6 @@
+import { QUEUE_FORMAT } from '../../src/lib/settings/settingsFormats';
+import { getAccountStorageKey } from '../../src/lib/storage/accountStorage';
+import { serializeRecord } from '../../src/lib/storage/storedRecord';
 import { ACCENTS } from '../../src/theme/palettes';
 import { createAccount, createMoment, expect, saveScreenshots, test } from '../support';
 import { pressButton, SIZE_VARIANTS } from './steps';
@@ -57,6 +60,38 @@ test('notifications denied, offline', async ({ backend, openPhone }) => {
 
   await pressButton(phone, 'Sign out');
   await saveScreenshots(phone, 'settings-sign-out-pending');
+});
+
+test('sign-out with a moment that friends can still see', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account, { visibility: 'friends' });
+  const phone = await openPhone({ account });
+  await phone.page.getByRole('radio', { name: 'Only me' }).waitFor();
+  await phone.setAirplaneMode(true);
+  await phone.page.getByRole('radio', { name: 'Only me' }).click();
+  await pressButton(phone, 'Settings');
+  await phone.page.getByRole('switch', { name: 'Daily reminder' }).click();
+
+  await pressButton(phone, 'Sign out');
+  await saveScreenshots(phone, 'settings-sign-out-still-visible', SIZE_VARIANTS);
+});
+
+test('refused and unreadable settings', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/The server refused a user change/);
+  const account = await createAccount(backend);
+  const phone = await openPhone({ account });
+  await phone.page.getByRole('button', { name: 'Settings' }).waitFor();
+  await phone.page.evaluate(entries => window.phone.services.storage.setMany(entries), {
+    [getAccountStorageKey(account.id, 'outbox', 'user-changes')]: serializeRecord(QUEUE_FORMAT, {
+      changes: [{ kind: 'settings', settings: { reminderTime: '24:00' }, chosenAt: Date.now() }],
+      refusedChanges: [],
+      unreadableRecords: [{ rawRecord: '{', isNoticeDismissed: false }],
+    }),
+  });
+  await phone.restart();
+
+  await expect(phone.page.getByText('Daily reminder')).toBeVisible();
+  await saveScreenshots(phone, 'settings-not-saved', SIZE_VARIANTS);
 });
 
 test('edit profile', async ({ backend, openPhone }) => {

@@ -17,6 +17,7 @@ import { parseLink } from '@/lib/navigation/parseLink';
 import type { PendingLink } from '@/lib/navigation/pendingLink';
 import type { RootStackParamList } from '@/lib/navigation/routes';
 import type { SessionState } from '@/lib/session/sessionTypes';
+import { SettingsFailureSheet } from '@/screens/settings/SettingsFailureSheet';
 
 import { openLinkTarget } from './openLinkTarget';
 import { RootStack } from './RootStack';
@@ -60,6 +61,7 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
     <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
       <OverlayHost>
         <RootStack sessionState={sessionState} />
+        {sessionState.status === 'active' && <SettingsFailureSheet />}
       </OverlayHost>
     </NavigationContainer>
   );

@@ -1,6 +1,7 @@
-import { BYTES_PER_MB, DELETE_CONFIRMATION } from '@fernday/domain';
+import { BYTES_PER_MB, DELETE_CONFIRMATION, type LocalDate } from '@fernday/domain';
 
 import { formatCount } from './common';
+import { formatLocalDate } from './dates';
 
 /** Formats a file size as "0.4 MB", "84 MB" or "2.9 GB". */
 function formatFileSize(byteCount: number): string {
@@ -9,6 +10,14 @@ function formatFileSize(byteCount: number): string {
     return `${(megabytes / 1_000).toFixed(1)} GB`;
   }
   return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
+}
+
+/** Formats one date as "your 5 March moment", and several as "3 moments". */
+function formatMoments(localDates: readonly LocalDate[]): string {
+  const [firstDate] = localDates;
+  return firstDate && localDates.length === 1
+    ? `your ${formatLocalDate(firstDate, 'dayMonth')} moment`
+    : formatCount(localDates.length, 'moment');
 }
 
 export const accountErrorMessages = {
@@ -46,11 +55,67 @@ export const settingsStrings = {
     action: 'Sign out',
     title: 'Sign out?',
     body: 'Your journal is safe. It will all be here when you sign back in.',
-    formatUnsyncedBody: (count: number): string =>
-      count === 1
-        ? '1 moment hasn’t finished uploading. It stays on this phone until you sign back in here.'
-        : `${count} moments haven’t finished uploading. They stay on this phone until you sign back in here.`,
+    unsentBody: 'Some changes are only on this phone. Nothing is sent while you’re signed out.',
+    warnings: {
+      globe: {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Anyone on Fernday can still see ${formatMoments(localDates)}`,
+        body: 'It stays on the globe until midnight, and friends see it after that. Stay signed in and connect to change this.',
+      },
+      friends: {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Friends can still see ${formatMoments(localDates)}`,
+        body: 'Stay signed in and connect to change this.',
+      },
+      deletion: {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Not deleted yet: ${formatMoments(localDates)}`,
+        body: 'Sign in here and connect before that day’s midnight. After that it can only become private.',
+      },
+      'new-moment': {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Not uploaded yet: ${formatMoments(localDates)}`,
+        body: 'Sign in here and connect within 48 hours of that day’s midnight, or it stays on this phone only.',
+      },
+      'local-only': {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `On this phone only: ${formatMoments(localDates)}`,
+        body: 'It’s too late to upload. Sign in here to see it again.',
+      },
+      edit: {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Changes to ${formatMoments(localDates)} aren’t saved yet`,
+        body: 'Sign in here and connect before that day’s midnight, or it’s sealed without them.',
+      },
+      visibility: {
+        formatTitle: (localDates: LocalDate[]): string =>
+          `Sharing hasn’t changed yet for ${formatMoments(localDates)}`,
+        body: 'It changes when you sign in here and connect.',
+      },
+    },
+    unsentSettings: {
+      title: 'Your latest settings aren’t saved yet',
+      body: 'They’re saved when you sign in here, unless you change them on another phone first.',
+    },
     cancel: 'Stay signed in',
+  },
+  failure: {
+    title: 'Some changes weren’t saved',
+    settingLabels: {
+      displayName: 'Your name',
+      avatarKind: 'Your picture',
+      avatarValue: 'Your picture',
+      reminderTime: 'Daily reminder',
+      defaultVisibility: 'Who sees new moments',
+    },
+    formatHiddenDateLabel: (localDate: LocalDate, isHidden: boolean): string =>
+      `${isHidden ? 'Hiding' : 'Unhiding'} ${formatLocalDate(localDate, 'dayShortMonthYear')}`,
+    refusedBody: 'It’s back as it was. Please change it again.',
+    unreadable: {
+      title: 'Your latest settings couldn’t be read',
+      body: 'To be safe, new moments are set to Only me. Check your profile, reminder and hidden days in Settings.',
+    },
+    dismiss: 'Got it',
   },
   about: {
     terms: 'Terms',
@@ -66,6 +131,7 @@ export const editProfileStrings = {
   title: 'Your profile',
   formatHandleHint: (handle: string): string => `Friends find you as @${handle}.`,
   saved: 'Profile saved',
+  savedOffline: 'Saved on this phone. Friends see it once you connect.',
   discardTitle: 'Discard your changes?',
   discardBody: 'Your profile will stay as it was.',
   discard: 'Discard',

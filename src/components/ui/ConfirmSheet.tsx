@@ -16,6 +16,8 @@ interface ConfirmSheetProps {
   /** Does not close the sheet, so that it can stay open while `isLoading` is true. */
   onConfirm(): void;
   onClose(): void;
+  /** Details between the body and the buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -28,9 +30,11 @@ export function ConfirmSheet({
   isLoading,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactNode {
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title} body={body}>
+      {children}
       <View className="mt-1 gap-1">
         <Button
           label={confirmLabel}

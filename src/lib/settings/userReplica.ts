@@ -33,7 +33,7 @@ type ReplicaServices = Pick<
   'appState' | 'clock' | 'logger' | 'network' | 'repositories' | 'storage'
 >;
 
-interface SettingsStatus {
+export interface SettingsStatus {
   /** True while the server has not answered a change. */
   hasPendingChanges: boolean;
   refusedChanges: readonly UserChange[];

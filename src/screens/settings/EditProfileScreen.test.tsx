@@ -44,6 +44,36 @@ it('saves a character', async () => {
   expect(getServerUser(services)).toMatchObject({ avatarKind: 'character', avatarValue: 'ghost' });
 });
 
+it('does not write a name that the user did not edit', async () => {
+  const services = await renderEditProfile();
+  await runAndSettle(() => services.network.setOnline(false));
+  services.updateUser(() => ({ displayName: 'Ada Byron' }));
+
+  await pressControl('radio', 'Ghost');
+  await pressButton('Save');
+  await runAndSettle(() => services.network.setOnline(true));
+
+  expect(getServerUser(services)).toMatchObject({ displayName: 'Ada Byron', avatarValue: 'ghost' });
+});
+
+it('shows the name from another phone in an unedited field', async () => {
+  const services = await renderEditProfile();
+
+  await runAndSettle(() => services.updateUser(() => ({ displayName: 'Ada Byron' })));
+
+  expect(getTextInput('Name')).toHaveDisplayValue('Ada Byron');
+});
+
+it('saves an edited name although another phone changed it meanwhile', async () => {
+  const services = await renderEditProfile();
+  await enterText('Name', 'Ada King');
+
+  await runAndSettle(() => services.updateUser(() => ({ displayName: 'Ada Byron' })));
+  await pressButton('Save');
+
+  expect(getServerUser(services).displayName).toBe('Ada King');
+});
+
 it('uploads and saves a photo', async () => {
   const services = await renderEditProfile();
 

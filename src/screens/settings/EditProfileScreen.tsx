@@ -30,20 +30,29 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const [newAvatar, setNewAvatar] = useState<AvatarChoice | null>(null);
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { displayName: user.displayName },
+    // An unedited field follows a change from another phone.
+    values: { displayName: user.displayName },
+    resetOptions: { keepDirtyValues: true },
     mode: 'onTouched',
   });
-  const { isDirty } = useFormState({ control: form.control });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const isNameEdited = dirtyFields.displayName === true;
 
   const saveMutation = useMutation({
-    async mutationFn(fields: z.infer<typeof formSchema>) {
+    async mutationFn(editedFields: Partial<z.infer<typeof formSchema>>) {
       const avatarFields = newAvatar && (await uploadAvatar(services, userId, newAvatar));
-      await updateUser({ kind: 'settings', settings: { ...fields, ...avatarFields } });
+      const settings = { ...editedFields, ...avatarFields };
+      if (Object.keys(settings).length > 0) {
+        await updateUser({ kind: 'settings', settings });
+      }
     },
-    onSuccess: () => showToast(editProfileStrings.saved),
+    onSuccess: () =>
+      showToast(
+        services.network.isOnline() ? editProfileStrings.saved : editProfileStrings.savedOffline,
+      ),
     onError: showErrorToast,
   });
-  const submitForm = form.handleSubmit(fields => saveMutation.mutate(fields));
+  const submitForm = form.handleSubmit(fields => saveMutation.mutate(isNameEdited ? fields : {}));
 
   // An effect, because the screen can be left only after a render without unsaved changes.
   useEffect(() => {
@@ -73,7 +82,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         </FormProvider>
       </View>
       <UnsavedChangesSheet
-        hasChanges={(isDirty || newAvatar !== null) && !saveMutation.isSuccess}
+        hasChanges={(isNameEdited || newAvatar !== null) && !saveMutation.isSuccess}
       />
     </StackScreen>
   );

@@ -1,3 +1,4 @@
+import { AppError } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 
 import type { PermissionStatus } from '@/platform/permissions';
@@ -150,6 +151,33 @@ describe('about', () => {
   });
 });
 
+describe('a setting that the server refuses', () => {
+  async function renderWithRefusedSetting() {
+    const services = await renderSettings();
+    jest
+      .spyOn(services.repositories.users, 'updateUser')
+      .mockRejectedValue(new AppError('permission-denied', ''));
+    await pressButton(/^New moments/);
+    await pressControl('radio', /^Friends/);
+    return restartApp(services);
+  }
+
+  it('is named outside Settings', async () => {
+    await renderWithRefusedSetting();
+
+    expect(screen.getByText('Who sees new moments')).toBeOnTheScreen();
+  });
+
+  it('is not reported again after the user has dismissed it', async () => {
+    const services = await renderWithRefusedSetting();
+
+    await pressButton('Got it');
+    await restartApp(services);
+
+    expect(screen.queryByText('Who sees new moments')).toBeNull();
+  });
+});
+
 describe('sign out', () => {
   it('clears the caches and the device token', async () => {
     const services = await renderSettings();
@@ -162,12 +190,24 @@ describe('sign out', () => {
     expect(services.friendServer.getState().deviceTokens).toEqual([]);
   });
 
-  it('warns about a pending upload', async () => {
+  it('warns about an unsent change of a moment', async () => {
     await renderSettingsWithPendingChange();
 
     await pressButton('Sign out');
 
-    expect(screen.getByText(/^1 moment hasn’t finished uploading/)).toBeOnTheScreen();
+    expect(
+      screen.getByText('Sharing hasn’t changed yet for your 5 March moment'),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns about an unsent setting', async () => {
+    const { network } = await renderSettings();
+    await runAndSettle(() => network.setOnline(false));
+    await pressControl('switch', 'Daily reminder');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText('Your latest settings aren’t saved yet')).toBeOnTheScreen();
   });
 
   it('keeps a pending upload for the account', async () => {

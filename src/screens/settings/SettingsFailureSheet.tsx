@@ -1,0 +1,65 @@
+import { settingsStrings } from '@fernday/strings';
+import { uniq } from 'es-toolkit/array';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useSession } from '@/hooks/app/useSession';
+import { useSettingsStatus } from '@/hooks/settings/useSettingsStatus';
+import { useToast } from '@/hooks/ui/useToast';
+import { SETTING_NAMES, type UserChange } from '@/lib/settings/settingsFormats';
+import type { SettingsStatus } from '@/lib/settings/userReplica';
+
+import { InfoRow } from './InfoRow';
+
+const strings = settingsStrings.failure;
+
+function listChangeLabels(change: UserChange): string[] {
+  return change.kind === 'hidden-date'
+    ? [strings.formatHiddenDateLabel(change.localDate, change.isHidden)]
+    : SETTING_NAMES.filter(name => name in change.settings).map(
+        name => strings.settingLabels[name],
+      );
+}
+
+/** Reports unsaved settings above any screen, because a refusal can arrive long after the change. */
+export function SettingsFailureSheet(): ReactNode {
+  const { settingsSync } = useSession();
+  const { showErrorToast } = useToast();
+  const status = useSettingsStatus();
+  // Closes the sheet even when the dismissal cannot be stored, and keeps its rows while it slides out.
+  const [dismissedStatus, setDismissedStatus] = useState<SettingsStatus | null>(null);
+  const hasFailure = status.refusedChanges.length > 0 || status.hasUnreadableRecord;
+  const { refusedChanges, hasUnreadableRecord } = hasFailure ? status : (dismissedStatus ?? status);
+
+  function dismissSheet(): void {
+    setDismissedStatus(status);
+    settingsSync.dismissFailures().catch(showErrorToast);
+  }
+
+  return (
+    <Sheet
+      isOpen={hasFailure && status !== dismissedStatus}
+      title={strings.title}
+      onClose={dismissSheet}
+    >
+      <View className="-my-2">
+        {uniq(refusedChanges.flatMap(listChangeLabels)).map(label => (
+          <InfoRow
+            key={label}
+            icon={TriangleAlert}
+            iconColor="orange"
+            title={label}
+            body={strings.refusedBody}
+          />
+        ))}
+        {hasUnreadableRecord && (
+          <InfoRow icon={TriangleAlert} iconColor="orange" {...strings.unreadable} />
+        )}
+      </View>
+      <Button label={strings.dismiss} onPress={dismissSheet} />
+    </Sheet>
+  );
+}
