@@ -39,6 +39,7 @@ export const friendStrings = {
     `${name}’s story${hasMomentToday ? ', new today' : ''}`,
   quietTitle: 'A quiet day so far',
   quietBody: 'Moments your friends share today will appear here.',
+  nameUnavailable: 'Name didn’t load',
   todayUnavailableTitle: 'Today’s moments didn’t load',
   todayUnavailableBody: 'They’ll appear once you’re connected.',
   emptyTitle: 'Better with a few close friends',

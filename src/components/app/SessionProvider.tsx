@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { SessionContext } from '@/hooks/app/useSession';
-import { createQueryClient } from '@/lib/session/queryClient';
+import { createQueryClient } from '@/lib/queries/queryClient';
 import type { Session } from '@/lib/session/sessionTypes';
 
 interface SessionProviderProps {

@@ -3,9 +3,8 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { useSendRequest } from '@/hooks/friends/useFriendActions';
 import { useProfile } from '@/hooks/friends/useProfile';
-
-import { useFriendAction } from './useFriendAction';
 
 export function AddFriendButton({
   userId,
@@ -15,12 +14,7 @@ export function AddFriendButton({
   size: 'large' | 'small';
 }): ReactNode {
   const name = getDisplayName(useProfile(userId));
-  const sendRequest = useFriendAction(async ({ friends }) => {
-    const { status } = await friends.sendRequest(userId);
-    return status === 'accepted'
-      ? friendRequestStrings.formatAcceptedMessage(name)
-      : friendRequestStrings.formatSentMessage(name);
-  });
+  const sendRequest = useSendRequest(userId);
   return (
     <Button
       label={friendRequestStrings.add}
@@ -29,7 +23,7 @@ export function AddFriendButton({
       size={size}
       variant={size === 'large' ? 'primary' : 'tinted'}
       isLoading={sendRequest.isPending}
-      onPress={sendRequest.run}
+      onPress={sendRequest.runAction}
     />
   );
 }

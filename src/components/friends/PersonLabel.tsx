@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Avatar } from '@/components/profile/Avatar';
 import { Text } from '@/components/ui/Text';
 import { useSession } from '@/hooks/app/useSession';
-import { useProfile } from '@/hooks/friends/useProfile';
+import { useHasProfileFailed, useProfile } from '@/hooks/friends/useProfile';
 
 export const ROW_AVATAR_SIZE = 44;
 
@@ -18,6 +18,7 @@ interface PersonLabelProps {
 /** A person's avatar, name and handle, for use in a row. */
 export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
   const profile = useProfile(userId);
+  const hasProfileFailed = useHasProfileFailed(userId);
   const isSelf = useSession().userId === userId;
   return (
     <View className="shrink flex-row items-center gap-3">
@@ -27,7 +28,10 @@ export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
           {isSelf ? commonStrings.you : getDisplayName(profile)}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={caption ? 2 : 1}>
-          {caption ?? (profile && friendStrings.formatHandle(profile.handle))}
+          {caption ??
+            (profile
+              ? friendStrings.formatHandle(profile.handle)
+              : hasProfileFailed && friendStrings.nameUnavailable)}
         </Text>
       </View>
     </View>

@@ -10,30 +10,19 @@ import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { ReportSheet } from '@/components/ui/ReportSheet';
-import { useServices } from '@/hooks/app/useServices';
+import { useRelationshipAction, useReportUser } from '@/hooks/friends/useFriendActions';
 import { useRelationship } from '@/hooks/friends/useFriends';
 import { useProfile } from '@/hooks/friends/useProfile';
 
-import { useFriendAction } from './useFriendAction';
-
 /** The button and sheets that remove, block or report a person. */
 export function PersonMenu({ userId }: { userId: string }): ReactNode {
-  const { repositories } = useServices();
   const name = getDisplayName(useProfile(userId));
   const relationship = useRelationship(userId);
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'block' | 'report' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  const remove = useFriendAction(async ({ friends }) => {
-    await friends.removeFriend(userId);
-    closeSheet();
-    return strings.formatRemovedMessage(name);
-  });
-  const block = useFriendAction(async ({ friends }) => {
-    await friends.blockUser(userId);
-    closeSheet();
-    return strings.formatBlockedMessage(name);
-  });
+  const remove = useRelationshipAction('removeFriend', userId, closeSheet);
+  const block = useRelationshipAction('blockUser', userId, closeSheet);
+  const reportUser = useReportUser(userId);
 
   const actions: SheetAction[] = [
     relationship === 'friend' && {
@@ -71,7 +60,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         confirmLabel={strings.removeConfirm}
         isDestructive
         isLoading={remove.isPending}
-        onConfirm={remove.run}
+        onConfirm={remove.runAction}
         onClose={closeSheet}
       />
       <ConfirmSheet
@@ -81,7 +70,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         confirmLabel={strings.block}
         isDestructive
         isLoading={block.isPending}
-        onConfirm={block.run}
+        onConfirm={block.runAction}
         onClose={closeSheet}
       />
       <ReportSheet
@@ -92,7 +81,7 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         reasonNames={strings.reportReasons}
         confirmLabel={strings.reportConfirm}
         successMessage={strings.reported}
-        onSubmit={reason => repositories.friends.reportUser(userId, reason)}
+        onSubmit={reportUser}
         onClose={closeSheet}
       />
     </>

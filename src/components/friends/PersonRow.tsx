@@ -19,17 +19,23 @@ interface PersonRowProps {
   caption?: string;
   /** Buttons at the end of the row, in place of the chevron. */
   actions?: ReactNode;
+  hasStoryLink?: boolean;
 }
 
-/** Opens the person's story, unless it is the user's own row. */
-export function PersonRow({ userId, caption, actions }: PersonRowProps): ReactNode {
+/** Opens the person's story, unless it is the user's own row or `hasStoryLink` is false. */
+export function PersonRow({
+  userId,
+  caption,
+  actions,
+  hasStoryLink = true,
+}: PersonRowProps): ReactNode {
   const navigation = useNavigation();
   const name = getDisplayName(useProfile(userId));
   const isSelf = useSession().userId === userId;
   const label = <PersonLabel userId={userId} caption={caption} />;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2">
-      {isSelf ? (
+      {isSelf || !hasStoryLink ? (
         <View className={LABEL_CLASS}>{label}</View>
       ) : (
         <Touchable

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSession } from '@/hooks/app/useSession';
+import { useRemoveOwnTag } from '@/hooks/friends/useFriendActions';
 import { type Relationship, useRelationship } from '@/hooks/friends/useFriends';
 import { useProfile } from '@/hooks/friends/useProfile';
 
 import { AddFriendButton } from './AddFriendButton';
 import { PersonRow } from './PersonRow';
-import { useFriendAction } from './useFriendAction';
 
 const CAPTIONS: Partial<Record<Relationship, string>> = {
   'request-received': friendRequestStrings.received,
@@ -26,18 +26,14 @@ interface TagSheetProps {
 
 export function TagSheet({ isOpen, momentId, taggedUserIds, onClose }: TagSheetProps): ReactNode {
   const session = useSession();
-  const removeOwnTag = useFriendAction(async ({ sharedMoments }) => {
-    await sharedMoments.removeOwnTag(momentId);
-    onClose();
-    return tagStrings.removed;
-  });
+  const removeOwnTag = useRemoveOwnTag(momentId, onClose);
   const removeButton = (
     <Button
       label={tagStrings.removeMe}
       size="small"
       variant="destructiveTinted"
       isLoading={removeOwnTag.isPending}
-      onPress={removeOwnTag.run}
+      onPress={removeOwnTag.runAction}
     />
   );
 

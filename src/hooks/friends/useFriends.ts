@@ -1,12 +1,11 @@
-import type { Moment, Profile } from '@fernday/domain';
+import type { Profile } from '@fernday/domain';
 import { getDisplayName } from '@fernday/strings';
 import { useQueries } from '@tanstack/react-query';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { getProfileQuery } from '@/lib/friends/profiles';
-import type { ServerValue } from '@/lib/friends/storedValue';
 
 export interface Friend {
   userId: string;
@@ -38,13 +37,9 @@ export function useFriends(): Friend[] {
     );
 }
 
-export function useTodayMoments(): ServerValue<Moment[]> {
-  return useStore(useSession().friends.todayMoments.store);
-}
-
 export function usePendingRequests(): PendingRequests {
   const { friends, userId } = useSession();
-  const requests = useStore(friends.requests.store, state => state.value) ?? [];
+  const requests = useLiveQuery(friends.requests).data ?? [];
   return {
     requesterIds: requests.map(request => request.requesterId).filter(id => id !== userId),
     addresseeIds: requests.map(request => request.addresseeId).filter(id => id !== userId),

@@ -1,5 +1,5 @@
-import type { Profile } from '@fernday/domain';
-import { useQuery } from '@tanstack/react-query';
+import type { Person, Profile } from '@fernday/domain';
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
@@ -12,4 +12,28 @@ export function useProfile(userId: string): Profile | null | undefined {
   const isSelf = useSession().userId === userId;
   const { data } = useQuery({ ...getProfileQuery(services, userId), enabled: !isSelf });
   return isSelf ? user : data;
+}
+
+/** Returns true while the phone has no profile of `userId` and its request has failed. */
+export function useHasProfileFailed(userId: string): boolean {
+  return useQuery({ ...getProfileQuery(useServices(), userId), enabled: false }).isLoadingError;
+}
+
+/** Finds the person with `handle`, and caches their profile. Null sends no request. */
+export function usePersonSearch(handle: string | null): UseQueryResult<Person> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['person-search', handle],
+    queryFn:
+      handle === null
+        ? skipToken
+        : async ({ client }) => {
+            const person = await services.repositories.friends.findUser(handle);
+            client.setQueryData(getProfileQuery(services, person.userId).queryKey, person.profile);
+            return person;
+          },
+    // The server limits the number of searches, so a result on screen is not refetched.
+    staleTime: Infinity,
+    gcTime: 0,
+  });
 }

@@ -1,11 +1,8 @@
-import { useStore } from 'zustand';
-
 import { useSession } from '@/hooks/app/useSession';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
 /** Counts within the loaded pages, so the badge needs no query of its own. */
 export function useUnreadActivityCount(): number {
-  return useStore(
-    useSession().friends.activity.store,
-    ({ value }) => value?.items.filter(item => item.readAt === null).length ?? 0,
-  );
+  const { data } = useLiveQuery(useSession().friends.activity.query);
+  return data?.items.filter(item => item.readAt === null).length ?? 0;
 }

@@ -14,6 +14,7 @@ const FIRST_PAGE_IDS = ALL_IDS.slice(0, ACTIVITY_PAGE_SIZE);
 
 let services: TestServices;
 let feed: ActivityFeed;
+let closeFriends: () => void;
 
 async function setServerItems(ids: string[]): Promise<void> {
   services.friendServer.setState({ activity: ids.map(id => buildActivity({ id })) });
@@ -21,14 +22,14 @@ async function setServerItems(ids: string[]): Promise<void> {
 }
 
 function getLoadedState() {
-  const { value } = feed.store.getState();
+  const value = feed.query.getData();
   return { ids: value?.items.map(item => item.id), hasMore: value?.hasMore };
 }
 
 beforeEach(async () => {
   services = createTestServices();
   await setServerItems(ALL_IDS);
-  feed = (await openTestFriends(services)).activity;
+  ({ activity: feed, close: closeFriends } = await openTestFriends(services));
 });
 
 it('starts with the first page', () => {
@@ -113,7 +114,7 @@ it('marks an item of a later page as read', async () => {
 
   await feed.markAsRead(lastIds);
 
-  const readItems = feed.store.getState().value?.items.filter(item => item.readAt !== null);
+  const readItems = feed.query.getData()?.items.filter(item => item.readAt !== null);
   expect(readItems?.map(item => item.id)).toEqual(lastIds);
 });
 
@@ -127,7 +128,7 @@ it('drops an item of a later page as soon as it is deleted', async () => {
 
 it('starts no subscription for a page that arrives after sign-out', async () => {
   const loading = feed.loadNextPage();
-  feed.close();
+  closeFriends();
   const subscribeToActivity = jest.spyOn(services.repositories.activity, 'subscribeToActivity');
 
   await loading;
@@ -137,7 +138,7 @@ it('starts no subscription for a page that arrives after sign-out', async () => 
 
 it('stores no reply that arrives after sign-out', async () => {
   const loading = feed.loadNextPage();
-  feed.close();
+  closeFriends();
   const setItem = jest.spyOn(services.storage, 'setItem');
 
   await loading;

@@ -1,94 +1,91 @@
-import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema } from '@fernday/domain';
-import { z } from 'zod';
-import type { StoreApi } from 'zustand/vanilla';
+import { type Activity, ACTIVITY_PAGE_SIZE } from '@fernday/domain';
 
-import { keepSubscribed } from '@/lib/tasks/keepSubscribed';
+import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
+import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { LatestActivity } from '@/repositories/activityRepository';
 
-import type { FriendServices } from './friendServices';
-import { openStoredValue, type ServerValue } from './storedValue';
-
-const latestActivitySchema = z.object({ items: activitySchema.array(), hasMore: z.boolean() });
+import { ACTIVITY_KEY } from './friendQueryKeys';
+import type { FriendAccount, FriendServices } from './friendServices';
 
 /** The user's activity, newest first. Later pages load on request, and all loaded pages are live. */
 export interface ActivityFeed {
-  store: StoreApi<ServerValue<LatestActivity>>;
+  query: LiveQuery<LatestActivity>;
   /** Runs the query again and replaces all loaded pages with the first. */
   refreshItems(): Promise<void>;
   loadNextPage(): Promise<void>;
   markAsRead(activityIds: string[]): Promise<void>;
-  close(): void;
+  /** Listens to the loaded pages until the result is called. */
+  startListening(): Unsubscribe;
 }
 
-export async function openActivityFeed(
+export function createActivityFeed(
   services: FriendServices,
-  userId: string,
-): Promise<ActivityFeed> {
-  const { clock, repositories } = services;
-  const stored = await openStoredValue(services, userId, 'activity', latestActivitySchema);
-  let subscription = subscribeToItems(ACTIVITY_PAGE_SIZE);
-  let isClosed = false;
+  { queryClient, userId }: FriendAccount,
+): ActivityFeed {
+  const repository = services.repositories.activity;
+  const query = createLiveQuery<LatestActivity>(queryClient, ACTIVITY_KEY);
+  /** The listener's limit. It covers all loaded items, so that a deleted one leaves any page. */
+  let maxCount = ACTIVITY_PAGE_SIZE;
+  let isListening = false;
+  let stopListener: Unsubscribe | undefined;
 
-  function subscribeToItems(maxCount: number): { maxCount: number; unsubscribe: Unsubscribe } {
-    const unsubscribe = keepSubscribed<LatestActivity>(
-      clock,
-      observer => repositories.activity.subscribeToActivity(userId, maxCount, observer),
-      { onValue: stored.setValue, onError: stored.setError },
-    );
-    return { maxCount, unsubscribe };
+  function restartListener(): void {
+    stopListener?.();
+    if (isListening) {
+      stopListener = startListener<LatestActivity>(services, {
+        id: 'friends/activity',
+        subscribe: observer => repository.subscribeToActivity(userId, maxCount, observer),
+        onValue: query.setData,
+        onError: query.setError,
+      });
+    }
+  }
+
+  function setListening(value: boolean): void {
+    isListening = value;
+    restartListener();
   }
 
   function showPage(earlierItems: Activity[], page: Activity[]): void {
-    stored.setValue({
+    query.setData({
       items: [...earlierItems, ...page],
       hasMore: page.length === ACTIVITY_PAGE_SIZE,
     });
   }
 
-  /** `maxCount` covers all shown items, so that a deleted one leaves any page at once. */
-  function resubscribe(maxCount: number): void {
-    if (!isClosed) {
-      subscription.unsubscribe();
-      subscription = subscribeToItems(maxCount);
-    }
-  }
-
-  const getItems = (): Activity[] => stored.store.getState().value?.items ?? [];
+  const getItems = (): Activity[] => query.getData()?.items ?? [];
 
   return {
-    store: stored.store,
+    query,
+    markAsRead: activityIds => repository.markAsRead(activityIds),
 
     async refreshItems() {
-      // The SDK would answer from the listener of the same query, without asking the server.
-      subscription.unsubscribe();
-      let { maxCount } = subscription;
+      // A new listener replaces one that is backing off after a failure.
+      stopListener?.();
       try {
-        showPage([], await repositories.activity.listActivity(userId, null));
+        showPage([], await repository.listActivity(userId, null));
         maxCount = ACTIVITY_PAGE_SIZE;
       } finally {
-        resubscribe(maxCount);
+        restartListener();
       }
     },
 
     async loadNextPage() {
       const lastItem = getItems().at(-1) ?? null;
-      const page = await repositories.activity.listActivity(userId, lastItem);
+      const page = await repository.listActivity(userId, lastItem);
       // A refresh or another call can have changed the end of the list in the meantime.
       if (getItems().at(-1)?.id === lastItem?.id) {
-        // Skipped documents count towards `maxCount`; items restored from storage can exceed it.
-        const documentCount = Math.max(subscription.maxCount, getItems().length);
+        // Malformed documents count towards `maxCount`; items restored from storage can exceed it.
+        maxCount = Math.max(maxCount, getItems().length) + ACTIVITY_PAGE_SIZE;
         showPage(getItems(), page);
-        resubscribe(documentCount + ACTIVITY_PAGE_SIZE);
+        restartListener();
       }
     },
 
-    markAsRead: activityIds => repositories.activity.markAsRead(activityIds),
-
-    close() {
-      isClosed = true;
-      subscription.unsubscribe();
-      stored.close();
+    startListening() {
+      setListening(true);
+      return () => setListening(false);
     },
   };
 }

@@ -1,8 +1,6 @@
 import { createTestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
-import { buildMoment, TEST_DATE } from '@/testing/momentFactory';
 
-import { findStoryMoment, getStoryQueryKey } from './stories';
 import { openTestFriends } from './testing/openTestFriends';
 
 it('removes the files of a former friend and no others', async () => {
@@ -20,11 +18,13 @@ it('removes the files of a former friend and no others', async () => {
 });
 
 it('removes the loaded story of a former friend', async () => {
-  const { queryClient, userStore } = await openTestFriends(createTestServices());
-  queryClient.setQueryData(getStoryQueryKey('ben'), { pages: [[buildMoment({ ownerId: 'ben' })]] });
-  expect(findStoryMoment(queryClient, 'ben', TEST_DATE)).toBeDefined();
+  const services = createTestServices();
+  services.server.seedMoment({ ownerId: 'ben', visibility: 'friends', localDate: '2027-03-01' });
+  const { moments, userStore } = await openTestFriends(services);
+  await moments.loadStoryPage('ben', null);
+  expect(moments.query.getData()).toHaveLength(1);
 
-  userStore.setState({ friendIds: [] });
+  userStore.setState({ friendIds: ['cleo'] });
 
-  expect(findStoryMoment(queryClient, 'ben', TEST_DATE)).toBeUndefined();
+  expect(moments.query.getData()).toEqual([]);
 });

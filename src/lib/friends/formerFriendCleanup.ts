@@ -1,16 +1,26 @@
-import type { Services } from '@/lib/services';
-import type { Session } from '@/lib/session/sessionTypes';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { getStoryQueryKey } from './stories';
+import type { FriendMoments } from './friendMoments';
+import { getStoryQueryKey } from './friendQueryKeys';
+import type { FriendAccount, FriendServices } from './friendServices';
 
-/** Removes a person's cached story and media when the friendship ends, whoever ended it. */
+/** Removes a person's cached moments and media when the friendship ends, whoever ended it. */
 export function startFormerFriendCleanup(
-  { logger }: Pick<Services, 'logger'>,
-  { mediaCache, queryClient, userStore }: Pick<Session, 'mediaCache' | 'queryClient' | 'userStore'>,
+  { logger }: FriendServices,
+  { mediaCache, queryClient, userStore }: FriendAccount,
+  moments: FriendMoments,
 ): Unsubscribe {
+  // The stored friend list can be newer than the stored moments.
+  if (
+    moments.query
+      .getData()
+      ?.some(({ ownerId }) => !userStore.getState().friendIds.includes(ownerId))
+  ) {
+    moments.removeFormerFriendMoments();
+  }
   return userStore.subscribe(({ friendIds }, previousUser) => {
     for (const userId of previousUser.friendIds.filter(id => !friendIds.includes(id))) {
+      moments.removeFormerFriendMoments();
       queryClient.removeQueries({ queryKey: getStoryQueryKey(userId) });
       mediaCache
         .removeByPrefix(`moments/${userId}/`)

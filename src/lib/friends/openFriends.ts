@@ -1,41 +1,62 @@
-import type { Session } from '@/lib/session/sessionTypes';
+import type { Friendship } from '@fernday/domain';
+
+import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import { startListener } from '@/lib/tasks/listener';
+import type { Unsubscribe } from '@/platform/subscription';
 
-import { type ActivityFeed, openActivityFeed } from './activityFeed';
+import { type ActivityFeed, createActivityFeed } from './activityFeed';
 import { startFormerFriendCleanup } from './formerFriendCleanup';
-import { type FriendRequests, openFriendRequests } from './friendRequests';
-import type { FriendServices } from './friendServices';
-import { startProfilePrefetch } from './profilePrefetch';
-import { startProfileStorage } from './profiles';
-import { openTodayMoments, type TodayMoments } from './todayMoments';
+import { createFriendMoments, type FriendMoments } from './friendMoments';
+import { FRIEND_REQUESTS_KEY } from './friendQueryKeys';
+import type { FriendAccount, FriendServices } from './friendServices';
+import { startProfilePrefetch } from './profiles';
+import { openStoredQueries } from './storedQueries';
 
-/** The session's live, stored data about other people. */
+/** The account's stored data about other people. */
 export interface Friends {
   activity: ActivityFeed;
-  requests: FriendRequests;
-  todayMoments: TodayMoments;
+  moments: FriendMoments;
+  /** The pending requests from and to the user, newest first. */
+  requests: LiveQuery<Friendship[]>;
+  /** Keeps the data equal to the server's until the result is called. */
+  startListening(): Unsubscribe;
+  /** Ends all writes to storage, including those of requests that are still in flight. */
   close(): void;
 }
 
-/** Resolves once the stored data is read; it never waits for the network. */
+/** Reads the stored data. It sends no request and starts no listener. */
 export async function openFriends(
   services: FriendServices,
-  session: Pick<Session, 'mediaCache' | 'queryClient' | 'userId' | 'userStore'>,
+  account: FriendAccount,
 ): Promise<Friends> {
-  const { queryClient, userId, userStore } = session;
-  const [activity, requests, todayMoments, stopProfileStorage] = await Promise.all([
-    openActivityFeed(services, userId),
-    openFriendRequests(services, userId),
-    openTodayMoments(services, userId, userStore),
-    startProfileStorage(services, userId, queryClient),
-  ]);
-  const close = combineUnsubscribes([
-    activity.close,
-    requests.close,
-    todayMoments.close,
-    stopProfileStorage,
-    startProfilePrefetch(services, session, requests),
-    startFormerFriendCleanup(services, session),
-  ]);
-  return { activity, requests, todayMoments, close };
+  const { queryClient, userId } = account;
+  const closeStoredQueries = await openStoredQueries(services, userId, queryClient);
+  const activity = createActivityFeed(services, account);
+  const moments = createFriendMoments(services, account);
+  const requests = createLiveQuery<Friendship[]>(queryClient, FRIEND_REQUESTS_KEY);
+
+  return {
+    activity,
+    moments,
+    requests,
+    close: combineUnsubscribes([
+      closeStoredQueries,
+      startFormerFriendCleanup(services, account, moments),
+    ]),
+
+    startListening: () =>
+      combineUnsubscribes([
+        activity.startListening(),
+        moments.startListening(),
+        startListener<Friendship[]>(services, {
+          id: 'friends/requests',
+          subscribe: observer =>
+            services.repositories.friends.subscribeToRequests(userId, observer),
+          onValue: requests.setData,
+          onError: requests.setError,
+        }),
+        startProfilePrefetch(services, account, requests),
+      ]),
+  };
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
 import type { Services } from '@/lib/services';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
+import { startListener } from '@/lib/tasks/listener';
 import type { PushGateway } from '@/platform/pushGateway';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { AuthRepository } from '@/repositories/authRepository';
@@ -17,7 +17,10 @@ const INSTALLATION_ID_KEY = 'installation-id';
 /** An older message arrived while the app was suspended or offline, and is in the feed already. */
 const MAX_MESSAGE_AGE_MS = 5 * MINUTE_MS;
 
-interface InboxServices extends Pick<Services, 'clock' | 'logger' | 'notifications' | 'storage'> {
+interface InboxServices extends Pick<
+  Services,
+  'appState' | 'clock' | 'logger' | 'network' | 'notifications' | 'storage'
+> {
   repositories: { auth: Pick<AuthRepository, 'getUserId'>; push: PushRepository };
 }
 
@@ -43,25 +46,18 @@ function startDelivery(services: InboxServices, device: Device): Unsubscribe {
     }
   }
 
-  return keepSubscribed<PushMessage[]>(
-    clock,
-    observer => repositories.push.subscribeToMessages(device, clock.now(), observer),
-    {
-      onValue(messages) {
-        for (const message of messages.filter(({ id }) => !seenMessageIds.has(id))) {
-          seenMessageIds.add(message.id);
-          showMessage(message).catch(error =>
-            logger.warn(`Failed to show the push message ${message.id}`, error),
-          );
-        }
-      },
-      onError(error) {
-        if (isTerminalError(error)) {
-          logger.warn('The subscription to push messages failed', error);
-        }
-      },
+  return startListener<PushMessage[]>(services, {
+    id: 'pushMessages',
+    subscribe: observer => repositories.push.subscribeToMessages(device, clock.now(), observer),
+    onValue(messages) {
+      for (const message of messages.filter(({ id }) => !seenMessageIds.has(id))) {
+        seenMessageIds.add(message.id);
+        showMessage(message).catch(error =>
+          logger.warn(`Failed to show the push message ${message.id}`, error),
+        );
+      }
     },
-  );
+  });
 }
 
 /** Delivers without a push vendor: while the app runs, it shows `pushMessages` as notifications. */

@@ -4,6 +4,7 @@ import { openFriends } from '@/lib/friends/openFriends';
 import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { startPushRegistration } from '@/lib/push/deviceToken';
+import { createQueryClient, startQueryRefresh } from '@/lib/queries/queryClient';
 import { startReminders } from '@/lib/reminders/startReminders';
 import type { Services } from '@/lib/services';
 import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
@@ -13,7 +14,6 @@ import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
 import { createGlobeConsentStore } from '@/stores/globeConsentStore';
 
 import { clearDeletedAccounts } from './clearDeletedAccounts';
-import { createQueryClient, startQueryRefresh } from './queryClient';
 import type { Session } from './sessionTypes';
 
 export interface SessionHandle {
@@ -52,6 +52,7 @@ export async function openSession(
   const stopReminders = startReminders(services, session);
   const stopTasks = combineUnsubscribes([
     journal.startListening(),
+    friends.startListening(),
     startPushRegistration(services, session),
     startQueryRefresh(services, queryClient),
     startTimeZoneSync(services, session),

@@ -60,6 +60,7 @@ describe('start', () => {
     const phone = await startSession(services);
 
     subscribeToUser.mock.lastCall?.[1].onError(new AppError('rate-limited', ''));
+    await flushPromises();
     services.clock.advanceTime(MINUTE_MS);
     await flushPromises();
 
@@ -68,7 +69,7 @@ describe('start', () => {
 });
 
 describe('an unreadable record', () => {
-  it.each(['cache/activity', 'cache/history/index'])(
+  it.each(['cache/queries', 'cache/history/index'])(
     'in %s does not prevent a start',
     async keySuffix => {
       const { services } = await closeWithUnreadableRecord(keySuffix);

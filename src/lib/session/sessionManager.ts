@@ -6,7 +6,7 @@ import type { Services } from '@/lib/services';
 import { readStoredUser } from '@/lib/settings/userReplica';
 import type { StorageScope } from '@/lib/storage/accountStorage';
 import { readActiveUserId, writeActiveUserId } from '@/lib/storage/activeUserId';
-import { isTerminalError, keepSubscribed } from '@/lib/tasks/keepSubscribed';
+import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { openSession, type SessionHandle } from './openSession';
@@ -87,18 +87,11 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   function subscribeToUser(userId: string): Unsubscribe {
-    return keepSubscribed<User | null>(
-      clock,
-      observer => repositories.users.subscribeToUser(userId, observer),
-      {
-        onValue: user => enqueueTransition(() => applyServerUser(userId, user)),
-        onError(error) {
-          if (isTerminalError(error)) {
-            logger.warn(`The subscription to users/${userId} failed`, error);
-          }
-        },
-      },
-    );
+    return startListener<User | null>(services, {
+      id: `users/${userId}`,
+      subscribe: observer => repositories.users.subscribeToUser(userId, observer),
+      onValue: user => void enqueueTransition(() => applyServerUser(userId, user)),
+    });
   }
 
   async function openAccount(userId: string): Promise<void> {

@@ -10,8 +10,11 @@ import { getRetryDelayMs } from './retryDelay';
 export interface Task {
   /** Tasks with the same id never run concurrently. */
   id: string;
-  /** `signal` aborts when the task is no longer listed. */
-  run(signal: AbortSignal): Promise<void>;
+  /**
+   * `signal` aborts when the task is no longer listed. A long-running task calls `resetBackoff` when
+   * it makes progress, so that its next failure is retried after the shortest delay.
+   */
+  run(signal: AbortSignal, resetBackoff: () => void): Promise<void>;
 }
 
 export type TaskState =
@@ -60,7 +63,7 @@ export function createTaskRunner(
     const state: TaskState = { kind: 'running', controller, isRetryRequested: false };
     states.set(id, state);
     try {
-      await run(controller.signal);
+      await run(controller.signal, () => failureCounts.delete(id));
       resetTask(id);
     } catch (error) {
       if (controller.signal.aborted || state.isRetryRequested) {

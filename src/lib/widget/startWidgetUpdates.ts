@@ -1,6 +1,7 @@
 import { getLocalDate, MINUTE_MS, type Profile } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
+import { selectTodayMoments } from '@/lib/friends/friendMoments';
 import { getProfileQuery } from '@/lib/friends/profiles';
 import type { Services } from '@/lib/services';
 import type { Session } from '@/lib/session/sessionTypes';
@@ -21,7 +22,9 @@ import {
 function getContent(services: Services, { friends, journal, queryClient }: Session): WidgetContent {
   const { clock } = services;
   const entry = journal.getEntry(getLocalDate(clock.now(), clock.getTimeZone()));
-  const moments = selectNewestMoments(friends.todayMoments.store.getState().value ?? []);
+  const moments = selectNewestMoments(
+    selectTodayMoments(friends.moments.query.getData(), clock.now()),
+  );
   return {
     // Until a capture has a ThumbHash, its thumbKey is the original, too large for a widget.
     ownMoment: entry?.thumbHash ? entry : null,
@@ -83,7 +86,7 @@ export function startWidgetUpdates(services: Services, session: Session): Unsubs
     subscribeToTicks(services, MINUTE_MS, refreshWidget),
     network.subscribe(refreshWidget),
     session.journal.store.subscribe(refreshWidget),
-    session.friends.todayMoments.store.subscribe(refreshWidget),
+    session.friends.moments.query.subscribe(refreshWidget),
   ]);
   refreshWidget();
 

@@ -10,13 +10,13 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/app/useServices';
+import { useRequestCode } from '@/hooks/auth/useSignIn';
 
 /** These refusals mean that a usable code is already in the user's inbox. */
 const CODE_ALREADY_SENT_REASONS: ErrorReason[] = ['resend-too-soon', 'resend-limit-reached'];
 
 export function EmailForm(): ReactNode {
-  const { repositories } = useServices();
+  const requestCode = useRequestCode();
   const navigation = useNavigation();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(signInRequestSchemas.requestCode),
@@ -29,7 +29,7 @@ export function EmailForm(): ReactNode {
   } = useController({ control, name: 'email' });
 
   const submitEmail = handleSubmit(async ({ email }) => {
-    const reason = await repositories.auth.requestCode(email).then(() => null, getErrorReason);
+    const reason = await requestCode.mutateAsync(email).then(() => null, getErrorReason);
     if (reason === null || CODE_ALREADY_SENT_REASONS.includes(reason)) {
       navigation.navigate('SignInCode', { email });
     } else {

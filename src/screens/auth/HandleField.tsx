@@ -1,21 +1,15 @@
 import { handleSchema } from '@fernday/domain';
 import { errorMessages, getIssueMessage, profileStrings } from '@fernday/strings';
-import { skipToken, useQuery } from '@tanstack/react-query';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/app/useServices';
-
-const CHECK_DELAY_MS = 350;
-
-type Availability = 'unknown' | 'checking' | 'available' | 'taken';
+import { type Availability, useHandleAvailability } from '@/hooks/auth/useProfileSetup';
 
 /** Edits `handle` of the surrounding `FormProvider` and checks it as the user types. */
 export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
@@ -57,26 +51,6 @@ export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
       onSubmitEditing={() => onSubmit()}
     />
   );
-}
-
-/** A failed check gives `unknown`; creating the profile decides in any case. */
-function useHandleAvailability(handle: string | undefined): Availability {
-  const { repositories } = useServices();
-  const [debouncedHandle] = useDebounce(handle, CHECK_DELAY_MS);
-  const { data: isAvailable, isError } = useQuery({
-    queryKey: ['handle-availability', debouncedHandle],
-    queryFn: debouncedHandle
-      ? () => repositories.users.isHandleAvailable(debouncedHandle)
-      : skipToken,
-    gcTime: 0,
-  });
-  if (handle === undefined || isError) {
-    return 'unknown';
-  }
-  if (handle !== debouncedHandle || isAvailable === undefined) {
-    return 'checking';
-  }
-  return isAvailable ? 'available' : 'taken';
 }
 
 function AvailabilityMark({ availability }: { availability: Availability }): ReactNode {

@@ -1,7 +1,6 @@
 import { displayNameSchema, getErrorReason, handleSchema } from '@fernday/domain';
 import { profileStrings } from '@fernday/strings';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactNode, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -14,18 +13,17 @@ import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/app/useServices';
 import { useSessionManager } from '@/hooks/app/useSession';
+import { useCreateProfile } from '@/hooks/auth/useProfileSetup';
 import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
-import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
+import { type AvatarChoice } from '@/lib/profile/avatarChoice';
 
 import { HandleField } from './HandleField';
 
 const formSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
 
 export function ProfileSetupScreen({ route }: RootScreenProps<'ProfileSetup'>): ReactNode {
-  const services = useServices();
   const { signOut } = useSessionManager();
   const { showErrorToast } = useToast();
   const [avatar, setAvatar] = useState<AvatarChoice>({
@@ -39,21 +37,14 @@ export function ProfileSetupScreen({ route }: RootScreenProps<'ProfileSetup'>): 
   });
 
   // On success the session receives the new user document and replaces this screen.
-  const createProfile = useMutation({
-    async mutationFn(fields: z.infer<typeof formSchema>) {
-      const avatarFields = await uploadAvatar(services, route.params.userId, avatar);
-      const timeZone = services.clock.getTimeZone();
-      await services.repositories.users.createProfile({ ...fields, ...avatarFields, timeZone });
-    },
-    onError(error) {
-      if (getErrorReason(error) === 'handle-taken') {
-        form.setError('handle', { message: 'handle-taken' }, { shouldFocus: true });
-      } else {
-        showErrorToast(error);
-      }
-    },
+  const createProfile = useCreateProfile(route.params.userId, error => {
+    if (getErrorReason(error) === 'handle-taken') {
+      form.setError('handle', { message: 'handle-taken' }, { shouldFocus: true });
+    } else {
+      showErrorToast(error);
+    }
   });
-  const submitForm = form.handleSubmit(fields => createProfile.mutate(fields));
+  const submitForm = form.handleSubmit(fields => createProfile.mutate({ ...fields, avatar }));
 
   return (
     <StackScreen

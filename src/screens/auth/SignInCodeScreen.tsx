@@ -1,6 +1,5 @@
 import { type ErrorReason, getErrorReason, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
 import { errorMessages, signInStrings } from '@fernday/strings';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +7,7 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/app/useServices';
+import { useRequestCode, useSignIn } from '@/hooks/auth/useSignIn';
 import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
@@ -16,36 +16,34 @@ import { ResendButton } from './ResendButton';
 
 export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): ReactNode {
   const { email } = route.params;
-  const { clock, repositories } = useServices();
+  const { clock } = useServices();
   const { showToast, showErrorToast } = useToast();
   const [code, setCode] = useState('');
   const [errorReason, setErrorReason] = useState<ErrorReason | null>(null);
   const [sentAt, setSentAt] = useState(() => clock.now().getTime());
 
-  const signIn = useMutation({
-    mutationFn: (completeCode: string) => repositories.auth.signInWithCode(email, completeCode),
-    onError(error) {
-      const reason = getErrorReason(error);
-      setErrorReason(reason);
-      // A code that the server has not checked is kept for the next try.
-      if (reason !== 'unreachable' && reason !== 'server-error') {
-        setCode('');
-      }
-    },
-  });
-
-  const resend = useMutation({
-    mutationFn: () => repositories.auth.requestCode(email),
-    onSuccess() {
-      setSentAt(clock.now().getTime());
+  const requestCode = useRequestCode();
+  const signIn = useSignIn(email, error => {
+    const reason = getErrorReason(error);
+    setErrorReason(reason);
+    // A code that the server has not checked is kept for the next attempt.
+    if (reason !== 'unreachable' && reason !== 'server-error') {
       setCode('');
-      setErrorReason(null);
-      showToast(signInStrings.code.resent);
-    },
-    onError: error => showErrorToast(error),
+    }
   });
-
   const isSigningIn = signIn.isPending || signIn.isSuccess;
+
+  function resendCode(): void {
+    requestCode.mutate(email, {
+      onSuccess() {
+        setSentAt(clock.now().getTime());
+        setCode('');
+        setErrorReason(null);
+        showToast(signInStrings.code.resent);
+      },
+      onError: error => showErrorToast(error),
+    });
+  }
 
   function enterCode(nextCode: string): void {
     if (isSigningIn) {
@@ -82,7 +80,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
       <Text variant="caption" tone="muted" className="px-1">
         {signInStrings.code.hint}
       </Text>
-      <ResendButton sentAt={sentAt} isLoading={resend.isPending} onPress={resend.mutate} />
+      <ResendButton sentAt={sentAt} isLoading={requestCode.isPending} onPress={resendCode} />
     </StackScreen>
   );
 }

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-
-import type { FeedStatus } from './useActivityFeed';
+import type { FeedStatus } from '@/hooks/friends/useActivityFeed';
 
 export function FeedStatusRow({
   status,

@@ -7,12 +7,13 @@ import { ScrollView, View } from 'react-native';
 import { Avatar } from '@/components/profile/Avatar';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { type Friend, useFriends, useTodayMoments } from '@/hooks/friends/useFriends';
+import { useTodayMoments } from '@/hooks/friends/useFriendMoments';
+import { type Friend, useFriends } from '@/hooks/friends/useFriends';
 
 /** All friends. Those with a moment today come first, in the order of their cards, with a ring. */
 export function FriendAvatars(): ReactNode {
   const friends = useFriends();
-  const ownerIds = (useTodayMoments().value ?? []).map(moment => moment.ownerId);
+  const ownerIds = useTodayMoments().moments.map(moment => moment.ownerId);
   const getSortIndex = ({ userId }: Friend): number =>
     ownerIds.includes(userId) ? ownerIds.indexOf(userId) : ownerIds.length;
   const sortedFriends = [...friends].sort(

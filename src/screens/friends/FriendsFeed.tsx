@@ -6,6 +6,7 @@ import { type ReactNode, useRef } from 'react';
 import { RefreshControl, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
+import { type FeedRow, useActivityFeed } from '@/hooks/friends/useActivityFeed';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { useTheme } from '@/hooks/ui/useTheme';
 
@@ -14,12 +15,11 @@ import { FeedStatusRow } from './FeedStatusRow';
 import { FriendAvatars } from './FriendAvatars';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { TodayCarousel } from './TodayCarousel';
-import { type FeedRow, useActivityFeed } from './useActivityFeed';
 
 export function FriendsFeed(): ReactNode {
   const { colors } = useTheme();
   const { contentPadding } = useBottomBar();
-  const { rows, isRefreshing, refresh, loadNextPage, retry } = useActivityFeed();
+  const { rows, isRefreshing, refreshActivity, loadNextPage, retryLoad } = useActivityFeed();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
 
@@ -41,7 +41,7 @@ export function FriendsFeed(): ReactNode {
         >
           {row.type === 'request' && <ReceivedRequestRow key={row.key} userId={row.userId} />}
           {row.type === 'activity' && <ActivityRow item={row.item} isUnread={row.isUnread} />}
-          {row.type === 'status' && <FeedStatusRow status={row.status} onRetry={retry} />}
+          {row.type === 'status' && <FeedStatusRow status={row.status} onRetry={retryLoad} />}
         </View>
       )}
       ListHeaderComponent={FeedHeader}
@@ -51,7 +51,7 @@ export function FriendsFeed(): ReactNode {
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
-          onRefresh={refresh}
+          onRefresh={refreshActivity}
           colors={[colors.primary]}
           progressBackgroundColor={colors.card}
           tintColor={colors.mutedForeground}

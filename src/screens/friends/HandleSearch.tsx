@@ -6,9 +6,8 @@ import {
   relationshipStrings,
 } from '@fernday/strings';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import AtSign from 'lucide-react-native/icons/at-sign';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 
@@ -18,16 +17,13 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/app/useServices';
-import { useSession, useUser } from '@/hooks/app/useSession';
+import { useUser } from '@/hooks/app/useSession';
 import { useRelationship } from '@/hooks/friends/useFriends';
-import { cacheProfile } from '@/lib/friends/profiles';
+import { usePersonSearch } from '@/hooks/friends/useProfile';
 
 import { RelationshipActions } from './RelationshipActions';
 
 export function HandleSearch(): ReactNode {
-  const { repositories } = useServices();
-  const { queryClient } = useSession();
   const user = useUser();
   const { clearErrors, control, handleSubmit } = useForm({
     defaultValues: { handle: '' },
@@ -35,14 +31,11 @@ export function HandleSearch(): ReactNode {
     reValidateMode: 'onSubmit',
   });
   const { field, fieldState } = useController({ control, name: 'handle' });
-  const search = useMutation({
-    mutationFn: (handle: string) => repositories.friends.findUser(handle),
-    onSuccess(person) {
-      cacheProfile(queryClient, person);
-      Keyboard.dismiss();
-    },
-  });
-  const submitSearch = handleSubmit(({ handle }) => search.mutate(handle));
+  const [submittedHandle, setSubmittedHandle] = useState<string | null>(null);
+  const search = usePersonSearch(submittedHandle);
+  const submitSearch = handleSubmit(({ handle }) =>
+    handle === submittedHandle ? search.refetch() : setSubmittedHandle(handle),
+  );
   const errorMessage = search.error
     ? getErrorMessage(search.error)
     : getIssueMessage(fieldState.error);
@@ -50,7 +43,7 @@ export function HandleSearch(): ReactNode {
   function changeHandle(handle: string): void {
     field.onChange(handle);
     clearErrors();
-    search.reset();
+    setSubmittedHandle(null);
   }
 
   return (
@@ -76,14 +69,14 @@ export function HandleSearch(): ReactNode {
             label={addFriendStrings.find}
             size="small"
             variant="link"
-            isLoading={search.isPending}
+            isLoading={search.isFetching}
             onPress={submitSearch}
             className="-mr-4"
           />
         }
       />
-      {search.data && <SearchResult userId={search.data.userId} />}
-      {!search.data && errorMessage === undefined && (
+      {search.isSuccess && <SearchResult userId={search.data.userId} />}
+      {!search.isSuccess && errorMessage === undefined && (
         <Text variant="caption" tone="muted" className="px-1">
           {addFriendStrings.formatOwnHandleHint(user.handle)}
         </Text>
@@ -94,6 +87,7 @@ export function HandleSearch(): ReactNode {
 
 function SearchResult({ userId }: { userId: string }): ReactNode {
   const relationship = useRelationship(userId);
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Card className="gap-2.5 px-3.5 pb-3.5 pt-1">
       <PersonRow userId={userId} />

@@ -1,19 +1,14 @@
 import type { Person } from '@fernday/domain';
-import {
-  commonStrings,
-  friendRequestStrings,
-  friendStrings,
-  inviteStrings,
-} from '@fernday/strings';
+import { commonStrings, friendStrings, inviteStrings } from '@fernday/strings';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useFriendAction } from '@/components/friends/useFriendAction';
 import { Avatar } from '@/components/profile/Avatar';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useUser } from '@/hooks/app/useSession';
 import { useRelationship } from '@/hooks/friends/useFriends';
+import { useAcceptInvite } from '@/hooks/friends/useInvites';
 
 import { AvatarGroup } from './AvatarGroup';
 
@@ -22,11 +17,9 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
   const navigation = useNavigation();
   const user = useUser();
   const relationship = useRelationship(userId);
-  const accept = useFriendAction(async ({ friends }) => {
-    await friends.acceptInvite(code);
-    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' }));
-    return friendRequestStrings.formatAcceptedMessage(profile.displayName);
-  });
+  const accept = useAcceptInvite(code, profile.displayName, () =>
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' })),
+  );
   const inviterAvatar = <Avatar profile={profile} size={104} />;
   const bothAvatars = (
     <AvatarGroup center={inviterAvatar} right={<Avatar profile={user} size={88} />} />
@@ -64,7 +57,11 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
       title={inviteStrings.formatInviteTitle(profile.displayName)}
       body={inviteStrings.formatInviteDescription(profile.handle)}
     >
-      <Button label={inviteStrings.accept} isLoading={accept.isPending} onPress={accept.run} />
+      <Button
+        label={inviteStrings.accept}
+        isLoading={accept.isPending}
+        onPress={accept.runAction}
+      />
       <Button label={commonStrings.notNow} variant="plain" onPress={navigation.goBack} />
     </EmptyState>
   );

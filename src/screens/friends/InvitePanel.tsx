@@ -5,7 +5,6 @@ import {
   getErrorMessage,
   inviteStrings,
 } from '@fernday/strings';
-import { useQuery } from '@tanstack/react-query';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -16,23 +15,15 @@ import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/app/useServices';
 import { useUser } from '@/hooks/app/useSession';
+import { useOwnInvite } from '@/hooks/friends/useInvites';
 import { useToast } from '@/hooks/ui/useToast';
-
-export const INVITE_QUERY_KEY = ['invite'];
 
 /** The user's invite code, what accepting it grants, and the button that shares it. */
 export function InvitePanel(): ReactNode {
-  const { repositories, shareSheet } = useServices();
+  const { shareSheet } = useServices();
   const { displayName } = useUser();
   const { showErrorToast } = useToast();
-  const {
-    data: invite,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: INVITE_QUERY_KEY,
-    queryFn: () => repositories.friends.getOrCreateInvite(),
-  });
+  const { data: invite, error, refetch } = useOwnInvite();
 
   function shareInvite(): void {
     if (invite) {

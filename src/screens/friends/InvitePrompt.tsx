@@ -12,12 +12,12 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePendingRequests } from '@/hooks/friends/useFriends';
+import { useUnreadMarks } from '@/hooks/friends/useUnreadMarks';
 
 import { AvatarGroup } from './AvatarGroup';
 import { InvitePanel } from './InvitePanel';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { SentRequests } from './SentRequests';
-import { useUnreadMarks } from './useUnreadMarks';
 
 /** The Friends tab of a user without friends. */
 export function InvitePrompt(): ReactNode {

@@ -1,7 +1,6 @@
 import { getErrorReason, inviteCodeSchema } from '@fernday/domain';
 import { errorMessages, friendStrings, inviteStrings, tabStrings } from '@fernday/strings';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -12,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useServices } from '@/hooks/app/useServices';
+import { useInviter } from '@/hooks/friends/useInvites';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { InviteOffer } from './InviteOffer';
@@ -29,15 +28,7 @@ export function InviteScreen({ route }: RootScreenProps<'Invite'>): ReactNode {
 }
 
 function InviteLookup({ code }: { code: string }): ReactNode {
-  const { repositories } = useServices();
-  const {
-    data: inviter,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: ['inviter', code],
-    queryFn: () => repositories.friends.findInviter(code),
-  });
+  const { data: inviter, error, refetch } = useInviter(code);
 
   if (getErrorReason(error) === 'invite-not-found') {
     return <InvalidInvite />;

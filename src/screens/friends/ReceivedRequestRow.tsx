@@ -6,13 +6,13 @@ import { type ReactNode, useState } from 'react';
 import { PersonRow } from '@/components/friends/PersonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { useProfile } from '@/hooks/friends/useProfile';
-
-import { useRequestActions } from './useRequestActions';
 
 export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
   const name = getDisplayName(useProfile(userId));
-  const { accept, decline } = useRequestActions(userId);
+  const accept = useRelationshipAction('acceptRequest', userId);
+  const decline = useRelationshipAction('declineRequest', userId);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -26,7 +26,7 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
               label={friendRequestStrings.formatDeclineLabel(name)}
               variant="neutral"
               isDisabled={decline.isPending}
-              onPress={decline.run}
+              onPress={decline.runAction}
             />
             <IconButton
               icon={Check}
@@ -45,7 +45,7 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
         confirmLabel={friendRequestStrings.accept}
         cancelLabel={commonStrings.notNow}
         isLoading={accept.isPending}
-        onConfirm={accept.run}
+        onConfirm={accept.runAction}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -1,23 +1,18 @@
-import { friendRequestStrings, getDisplayName, personMenuStrings } from '@fernday/strings';
+import { friendRequestStrings, personMenuStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
 import { AddFriendButton } from '@/components/friends/AddFriendButton';
-import { useFriendAction } from '@/components/friends/useFriendAction';
 import { Button } from '@/components/ui/Button';
+import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { useRelationship } from '@/hooks/friends/useFriends';
-import { useProfile } from '@/hooks/friends/useProfile';
-
-import { useRequestActions } from './useRequestActions';
 
 /** The next steps with a person who is not a friend, as full-width buttons. */
 export function RelationshipActions({ userId }: { userId: string }): ReactNode {
   const relationship = useRelationship(userId);
-  const name = getDisplayName(useProfile(userId));
-  const { accept, cancel, decline } = useRequestActions(userId);
-  const unblock = useFriendAction(async ({ friends }) => {
-    await friends.unblockUser(userId);
-    return personMenuStrings.formatUnblockedMessage(name);
-  });
+  const accept = useRelationshipAction('acceptRequest', userId);
+  const decline = useRelationshipAction('declineRequest', userId);
+  const cancel = useRelationshipAction('cancelRequest', userId);
+  const unblock = useRelationshipAction('unblockUser', userId);
 
   switch (relationship) {
     case 'none':
@@ -28,13 +23,13 @@ export function RelationshipActions({ userId }: { userId: string }): ReactNode {
           <Button
             label={friendRequestStrings.accept}
             isLoading={accept.isPending}
-            onPress={accept.run}
+            onPress={accept.runAction}
           />
           <Button
             label={friendRequestStrings.decline}
             variant="neutral"
             isLoading={decline.isPending}
-            onPress={decline.run}
+            onPress={decline.runAction}
           />
         </>
       );
@@ -44,7 +39,7 @@ export function RelationshipActions({ userId }: { userId: string }): ReactNode {
           label={friendRequestStrings.cancel}
           variant="neutral"
           isLoading={cancel.isPending}
-          onPress={cancel.run}
+          onPress={cancel.runAction}
         />
       );
     case 'blocked':
@@ -53,7 +48,7 @@ export function RelationshipActions({ userId }: { userId: string }): ReactNode {
           label={personMenuStrings.unblock}
           variant="neutral"
           isLoading={unblock.isPending}
-          onPress={unblock.run}
+          onPress={unblock.runAction}
         />
       );
     default:

@@ -4,10 +4,9 @@ import type { ReactNode } from 'react';
 import { PersonRow } from '@/components/friends/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
+import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { usePendingRequests } from '@/hooks/friends/useFriends';
 import { useProfile } from '@/hooks/friends/useProfile';
-
-import { useRequestActions } from './useRequestActions';
 
 export function SentRequests(): ReactNode {
   const { addresseeIds } = usePendingRequests();
@@ -24,7 +23,7 @@ export function SentRequests(): ReactNode {
 
 function CancelButton({ userId }: { userId: string }): ReactNode {
   const name = getDisplayName(useProfile(userId));
-  const { cancel } = useRequestActions(userId);
+  const cancel = useRelationshipAction('cancelRequest', userId);
   return (
     <Button
       label={commonStrings.cancel}
@@ -32,7 +31,7 @@ function CancelButton({ userId }: { userId: string }): ReactNode {
       size="small"
       variant="neutral"
       isLoading={cancel.isPending}
-      onPress={cancel.run}
+      onPress={cancel.runAction}
     />
   );
 }

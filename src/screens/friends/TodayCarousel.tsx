@@ -14,7 +14,7 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { UnreachableState } from '@/components/ui/UnreachableState';
 import { useNow } from '@/hooks/device/useClock';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
-import { useTodayMoments } from '@/hooks/friends/useFriends';
+import { useTodayMoments } from '@/hooks/friends/useFriendMoments';
 import { useProfile } from '@/hooks/friends/useProfile';
 
 import { MomentTile } from './MomentTile';
@@ -26,13 +26,13 @@ const CONTENT_STYLE = { paddingLeft: 16, paddingRight: 16 - CARD_GAP };
 
 /** Every state is as tall as a card, so the list below does not jump when moments arrive. */
 export function TodayCarousel(): ReactNode {
-  const { value: moments, error } = useTodayMoments();
+  const { moments, isLoaded, error } = useTodayMoments();
   const isOnline = useIsOnline();
   const width = Math.round(useSafeAreaFrame().width * CARD_WIDTH_RATIO);
   const height = Math.round((width * 4) / 3);
   const cardStyle = { width, height, marginRight: CARD_GAP };
 
-  if (moments === null && error === null && isOnline) {
+  if (!isLoaded && error === null && isOnline) {
     return (
       <Skeleton className="flex-row overflow-hidden pl-4">
         <View className="rounded-[26px] bg-muted" style={cardStyle} />
@@ -40,7 +40,7 @@ export function TodayCarousel(): ReactNode {
       </Skeleton>
     );
   }
-  if (!moments?.[0]) {
+  if (!moments[0]) {
     return (
       <View style={{ minHeight: height }}>
         <NoMoments isServerReachable={isOnline && error === null} />

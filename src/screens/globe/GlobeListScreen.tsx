@@ -2,11 +2,11 @@ import { globeStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { usePostPages } from '@/hooks/globe/usePostPages';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { PostGrid } from './PostGrid';
 import { PostViewer } from './PostViewer';
-import { usePostPages } from './usePostPages';
 
 export function GlobeListScreen({ route }: RootScreenProps<'GlobeList'>): ReactNode {
   const geohashes = route.params?.geohashes ?? null;

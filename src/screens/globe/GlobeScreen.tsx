@@ -9,6 +9,7 @@ import { Gradient } from '@/components/ui/Gradient';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
+import { useMapPosts } from '@/hooks/globe/useMapPosts';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { createPinIndex, findOffscreenPin, type Pin, selectPins } from '@/lib/globe/pins';
 import { listAreaGeohashes } from '@/lib/globe/postQueries';
@@ -19,7 +20,6 @@ import { MAP_COLORS } from '@/theme/mapColors';
 import { MapOverlay } from './MapOverlay';
 import { PinThumbnail } from './PinThumbnail';
 import { PostViewer } from './PostViewer';
-import { useMapPosts } from './useMapPosts';
 
 /** More posts than this at one position open as a grid, not one after another. */
 const MAX_PAGED_POST_COUNT = 8;
@@ -41,7 +41,7 @@ export function GlobeScreen(): ReactNode {
 
   const waterColor = MAP_COLORS[colorScheme].water;
   const viewport = { ...camera, width, height };
-  const { posts, totalCount, isPartial, error, retry } = useMapPosts(viewport);
+  const { posts, totalCount, isPartial, error, retryLoad } = useMapPosts(viewport);
   const pinIndex = createPinIndex(posts);
   const pinPosts = pinPostIds.flatMap(postId => posts.find(({ id }) => id === postId) ?? []);
 
@@ -99,7 +99,7 @@ export function GlobeScreen(): ReactNode {
         camera={camera}
         offscreenPin={findOffscreenPin(pinIndex, viewport)}
         onMoveCamera={moveCamera}
-        onRetry={retry}
+        onRetry={retryLoad}
       />
       <PostViewer
         posts={pinPosts}

@@ -7,11 +7,11 @@ import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Spinner } from '@/components/ui/Spinner';
+import type { PostPages } from '@/hooks/globe/usePostPages';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
 import { PostCard, PostCardsSkeleton } from './PostCard';
-import type { PostPages } from './usePostPages';
 
 interface PostGridProps {
   pages: PostPages;
@@ -20,7 +20,7 @@ interface PostGridProps {
 
 export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
   const { contentPadding } = useBottomBar();
-  const { posts, error, isRefreshing, loadMore, refresh, retry } = pages;
+  const { posts, error, isRefreshing, loadNextPage, refreshPosts, retryLoad } = pages;
 
   if (!posts && !error) {
     return <PostCardsSkeleton />;
@@ -28,7 +28,7 @@ export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
   if (!posts?.length) {
     return (
       <ScreenScrollView>
-        {error ? <ErrorState error={error} onRetry={retry} /> : <GlobeEmptyState />}
+        {error ? <ErrorState error={error} onRetry={retryLoad} /> : <GlobeEmptyState />}
       </ScreenScrollView>
     );
   }
@@ -41,8 +41,8 @@ export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
         keyExtractor={post => post.id}
         renderItem={({ item }) => <PostCard post={item} onPress={() => onSelect(item.id)} />}
         refreshing={isRefreshing}
-        onRefresh={refresh}
-        onEndReached={loadMore}
+        onRefresh={refreshPosts}
+        onEndReached={loadNextPage}
         onEndReachedThreshold={1}
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingBottom: contentPadding }}
@@ -52,7 +52,7 @@ export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
   );
 }
 
-function GridFooter({ error, isLoadingMore, retry }: PostPages): ReactNode {
+function GridFooter({ error, isLoadingMore, retryLoad }: PostPages): ReactNode {
   if (isLoadingMore) {
     return (
       <View className="py-5">
@@ -63,7 +63,7 @@ function GridFooter({ error, isLoadingMore, retry }: PostPages): ReactNode {
   return (
     error && (
       <View className="px-2">
-        <RetryRow message={getErrorMessage(error)} onRetry={retry} />
+        <RetryRow message={getErrorMessage(error)} onRetry={retryLoad} />
       </View>
     )
   );

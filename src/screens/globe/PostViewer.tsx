@@ -3,11 +3,11 @@ import { globeStrings } from '@fernday/strings';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ReportSheet } from '@/components/ui/ReportSheet';
+import { useReportPost } from '@/hooks/globe/useReports';
 import { useToast } from '@/hooks/ui/useToast';
 
 import { PostPager } from './PostPager';
 import { PostSheet } from './PostSheet';
-import { useReportPost } from './useReports';
 
 interface PostViewerProps {
   /** The posts that the arrows step through. */

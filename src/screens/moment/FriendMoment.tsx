@@ -8,11 +8,13 @@ import { BackButton } from '@/components/layout/BackButton';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { BottomFade } from '@/components/layout/BottomFade';
 import { Avatar } from '@/components/profile/Avatar';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Touchable } from '@/components/ui/Touchable';
 import { UnreachableState } from '@/components/ui/UnreachableState';
 import { useToday } from '@/hooks/device/useClock';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useFriendMoment } from '@/hooks/friends/useFriendMoments';
 import { useProfile } from '@/hooks/friends/useProfile';
-import { useSharedMoment } from '@/hooks/friends/useSharedMoment';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 
 import { MomentHeading } from './MomentHeading';
@@ -21,13 +23,17 @@ import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
 import { MomentSummary } from './MomentSummary';
 
 export function FriendMoment({ momentId }: { momentId: string }): ReactNode {
-  const state = useSharedMoment(momentId);
+  const state = useFriendMoment(momentId);
+  const isOnline = useIsOnline();
   return (
     <>
       {state.status === 'ready' && <FriendMomentPage moment={state.moment} />}
       {state.status === 'loading' && <MomentSkeleton />}
-      {state.status === 'gone' && <MomentUnavailable />}
-      {state.status === 'offline' && (
+      {state.status === 'unavailable' && <MomentUnavailable />}
+      {state.status === 'failed' && isOnline && (
+        <ErrorState error={state.error} onRetry={state.restartListener} />
+      )}
+      {state.status === 'failed' && !isOnline && (
         <UnreachableState title={commonStrings.offline} body={momentStrings.detail.offlineBody} />
       )}
       <BottomFade />

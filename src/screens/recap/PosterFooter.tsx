@@ -8,12 +8,12 @@ import { PosterText } from './PosterText';
 
 export function PosterFooter({ recap }: { recap: Recap }): ReactNode {
   const { entries, longestStreak, videoCount } = recap;
-  const { formatMomentUnit: moments, streak, formatVideoUnit: videos } = recapStrings.poster;
+  const { formatMomentUnit, streak, formatVideoUnit } = recapStrings.poster;
   const [prefix, suffix] = commonStrings.wordmark;
   return (
     <View className="flex-row items-end gap-5">
-      <Statistic value={entries.length} label={moments(entries.length)} />
-      {videoCount > 0 && <Statistic value={videoCount} label={videos(videoCount)} />}
+      <Statistic value={entries.length} label={formatMomentUnit(entries.length)} />
+      {videoCount > 0 && <Statistic value={videoCount} label={formatVideoUnit(videoCount)} />}
       {longestStreak > 1 && <Statistic value={longestStreak} label={streak} />}
       <PosterText weight="extrabold" className="ml-auto">
         {prefix}

@@ -1,15 +1,18 @@
-import { blockedPeopleStrings } from '@fernday/strings';
+import { blockedPeopleStrings, getDisplayName } from '@fernday/strings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { PersonRow } from '@/components/friends/PersonRow';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/app/useSession';
-
-import { BlockedPersonRow } from './BlockedPersonRow';
+import { useUnblockUser } from '@/hooks/friends/useFriendActions';
+import { useProfile } from '@/hooks/friends/useProfile';
 
 export function BlockedPeopleScreen(): ReactNode {
   const { blockedUserIds } = useUser();
@@ -28,11 +31,42 @@ export function BlockedPeopleScreen(): ReactNode {
           </Text>
           <ListGroup>
             {blockedUserIds.map(userId => (
-              <BlockedPersonRow key={userId} userId={userId} />
+              <PersonRow
+                key={userId}
+                userId={userId}
+                hasStoryLink={false}
+                actions={<UnblockButton userId={userId} />}
+              />
             ))}
           </ListGroup>
         </>
       )}
     </StackScreen>
+  );
+}
+
+function UnblockButton({ userId }: { userId: string }): ReactNode {
+  const profile = useProfile(userId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const unblock = useUnblockUser(userId, () => setIsSheetOpen(false));
+  return (
+    <>
+      <Button
+        label={blockedPeopleStrings.unblock}
+        accessibilityLabel={blockedPeopleStrings.formatUnblockLabel(getDisplayName(profile))}
+        variant="tinted"
+        size="small"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        title={blockedPeopleStrings.formatConfirmTitle(profile?.displayName)}
+        body={blockedPeopleStrings.confirmBody}
+        confirmLabel={blockedPeopleStrings.unblock}
+        isLoading={unblock.isPending}
+        onConfirm={unblock.runAction}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
   );
 }

@@ -1,7 +1,6 @@
 import { accountRequestSchemas, DELETE_CONFIRMATION } from '@fernday/domain';
 import { deleteAccountStrings as strings, getIssueMessage } from '@fernday/strings';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Trash from 'lucide-react-native/icons/trash';
@@ -13,17 +12,13 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { useServices } from '@/hooks/app/useServices';
-import { useSessionManager, useUser } from '@/hooks/app/useSession';
-import { useToast } from '@/hooks/ui/useToast';
+import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
+import { useUser } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { InfoRow } from './InfoRow';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
-  const { repositories } = useServices();
-  const { eraseAccount } = useSessionManager();
-  const { showToast, showErrorToast } = useToast();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(accountRequestSchemas.deleteAccount),
     defaultValues: { confirmation: '' },
@@ -31,15 +26,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   });
   const { field, fieldState, formState } = useController({ control, name: 'confirmation' });
   const isIncomplete = DELETE_CONFIRMATION.startsWith(field.value.trim());
-
-  const deleteMutation = useMutation({
-    async mutationFn(confirmation: string) {
-      await repositories.account.deleteAccount(confirmation);
-      await eraseAccount();
-    },
-    onSuccess: () => showToast(strings.done),
-    onError: showErrorToast,
-  });
+  const deleteMutation = useDeleteAccount();
 
   return (
     <StackScreen

@@ -1,6 +1,5 @@
 import { getExportState } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
-import { useMutation } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Package from 'lucide-react-native/icons/package';
@@ -10,33 +9,30 @@ import type { ReactNode } from 'react';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
-import { useServices } from '@/hooks/app/useServices';
+import { useExportJob, useRequestExport } from '@/hooks/account/useExportJob';
 import { useNow } from '@/hooks/device/useClock';
-import { useToast } from '@/hooks/ui/useToast';
 
 import { ExportCard, ExportCardSkeleton } from './ExportCard';
 import { ExportLayout } from './ExportLayout';
 import { ReadyExport } from './ReadyExport';
-import { useExportJob } from './useExportJob';
 
 const STATUS_ICONS = { none: Package, queued: PackageOpen, failed: CircleAlert, expired: Clock };
 
 export function ExportScreen(): ReactNode {
-  const { repositories } = useServices();
-  const { showErrorToast } = useToast();
   const now = useNow();
-  const { job, error, retry } = useExportJob();
-  const requestMutation = useMutation({
-    mutationFn: () => repositories.account.requestExport(),
-    onError: showErrorToast,
-  });
+  const { job, error, restartListener } = useExportJob();
+  const requestMutation = useRequestExport();
 
-  if (job === undefined) {
-    return error ? (
+  // Without the listener, a queued job would show as being prepared after it has finished.
+  if (error && (job === undefined || job?.status === 'queued')) {
+    return (
       <StackScreen title={exportStrings.title}>
-        <ErrorState error={error} onRetry={retry} />
+        <ErrorState error={error} onRetry={restartListener} />
       </StackScreen>
-    ) : (
+    );
+  }
+  if (job === undefined) {
+    return (
       <ExportLayout>
         <ExportCardSkeleton />
       </ExportLayout>

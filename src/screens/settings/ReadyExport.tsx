@@ -10,6 +10,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
+import { useExportDownload } from '@/hooks/account/useExportDownload';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/device/useClock';
 import { useIs24HourClock } from '@/hooks/device/useLocale';
@@ -17,7 +18,6 @@ import { useIs24HourClock } from '@/hooks/device/useLocale';
 import { ExportCard } from './ExportCard';
 import { ExportFileButtons } from './ExportFileButtons';
 import { ExportLayout } from './ExportLayout';
-import { useExportDownload } from './useExportDownload';
 
 interface ReadyExportProps {
   job: ReadyExportJob;
@@ -26,16 +26,16 @@ interface ReadyExportProps {
 }
 
 export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps): ReactNode {
-  const { state, start, cancel } = useExportDownload(job);
+  const { state, startDownload, cancelDownload } = useExportDownload(job);
   return (
     <ExportLayout
       action={
         <>
           {state.status === 'idle' && (
-            <Button label={exportStrings.download} icon={Download} onPress={start} />
+            <Button label={exportStrings.download} icon={Download} onPress={startDownload} />
           )}
           {state.status === 'downloading' && (
-            <Button label={commonStrings.cancel} variant="neutral" onPress={cancel} />
+            <Button label={commonStrings.cancel} variant="neutral" onPress={cancelDownload} />
           )}
           {state.status === 'downloaded' && <ExportFileButtons file={state.file} />}
         </>
@@ -93,12 +93,12 @@ function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
 }
 
 function DownloadingCard({ fraction }: { fraction: number }): ReactNode {
-  const { downloadingTitle, formatDownloadProgress: downloadProgress, finishing } = exportStrings;
+  const { downloadingTitle, formatDownloadProgress, finishing } = exportStrings;
   return (
     <ExportCard
       icon={Download}
       title={downloadingTitle}
-      body={fraction < 1 ? downloadProgress(Math.floor(fraction * 100)) : finishing}
+      body={fraction < 1 ? formatDownloadProgress(Math.floor(fraction * 100)) : finishing}
     >
       <View className="mb-1 mt-3 self-stretch">
         <ProgressBar label={downloadingTitle} fraction={fraction} />

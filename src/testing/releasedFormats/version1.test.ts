@@ -78,19 +78,19 @@ describe('the account of release 1', () => {
   it('keeps its activity', async () => {
     const { friends } = await openUpdatedSession();
 
-    expect(friends.activity.store.getState().value?.items).toMatchObject([{ actorId: 'ben' }]);
+    expect(friends.activity.query.getData()?.items).toMatchObject([{ actorId: 'ben' }]);
   });
 
   it('keeps its friend requests', async () => {
     const { friends } = await openUpdatedSession();
 
-    expect(friends.requests.store.getState().value).toMatchObject([{ requesterId: 'cleo' }]);
+    expect(friends.requests.getData()).toMatchObject([{ requesterId: 'cleo' }]);
   });
 
   it('keeps its friends’ moments of today', async () => {
     const { friends } = await openUpdatedSession();
 
-    expect(friends.todayMoments.store.getState().value).toMatchObject([{ note: 'First swim' }]);
+    expect(friends.moments.query.getData()).toMatchObject([{ note: 'First swim' }]);
   });
 
   it('keeps the profiles of other users', async () => {

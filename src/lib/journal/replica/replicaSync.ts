@@ -2,11 +2,10 @@ import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
-import { isTerminalError } from '@/lib/tasks/keepSubscribed';
+import { createListenerTask } from '@/lib/tasks/listener';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { MomentRepository } from '@/repositories/momentRepository';
-import type { Observer } from '@/repositories/snapshotObserver';
 
 import type { Replica } from './replica';
 
@@ -26,31 +25,6 @@ export interface ReplicaSync {
 
 const RESTORE_PAGE_SIZE = 200;
 const RESTORE_TASK_ID = 'replica/restore';
-
-/** Wraps a server listener, so that the task runner resubscribes with backoff when it fails. */
-function createListenerTask<Value>(
-  id: string,
-  subscribe: (observer: Observer<Value>) => Unsubscribe,
-  storeValue: (value: Value) => Promise<void>,
-): Task {
-  return {
-    id,
-    run(signal) {
-      let unsubscribe: Unsubscribe | undefined;
-      return new Promise<void>((resolve, reject) => {
-        signal.addEventListener('abort', () => resolve());
-        unsubscribe = subscribe({
-          onValue: value => void storeValue(value).catch(reject),
-          onError(error) {
-            if (isTerminalError(error)) {
-              reject(error);
-            }
-          },
-        });
-      }).finally(() => unsubscribe?.());
-    },
-  };
-}
 
 /** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
 export function createReplicaSync(
@@ -87,19 +61,19 @@ export function createReplicaSync(
   }
 
   function createUpdatesTask(updateCursor: number): Task {
-    return createListenerTask(
-      'replica/updates',
-      observer => repository.subscribeToUpdates(userId, updateCursor, observer),
-      storeUpdates,
-    );
+    return createListenerTask<Moment[]>({
+      id: 'replica/updates',
+      subscribe: observer => repository.subscribeToUpdates(userId, updateCursor, observer),
+      onValue: storeUpdates,
+    });
   }
 
   function createDraftTask(localDate: LocalDate): Task {
-    return createListenerTask<Moment | null>(
-      `replica/drafts/${localDate}`,
-      observer => repository.subscribeToMoment(getMomentId(userId, localDate), observer),
-      moment => storeDraft(localDate, moment),
-    );
+    return createListenerTask<Moment | null>({
+      id: `replica/drafts/${localDate}`,
+      subscribe: observer => repository.subscribeToMoment(getMomentId(userId, localDate), observer),
+      onValue: moment => storeDraft(localDate, moment),
+    });
   }
 
   function listTasks(): Task[] {

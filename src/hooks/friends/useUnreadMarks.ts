@@ -1,11 +1,11 @@
 import type { Activity } from '@fernday/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useIsOnline, useIsScreenVisible } from '@/hooks/device/useDeviceState';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
 function listUnreadIds(items: Activity[] = []): string[] {
   return items.filter(item => item.readAt === null).map(item => item.id);
@@ -18,7 +18,7 @@ function listUnreadIds(items: Activity[] = []): string[] {
 export function useUnreadMarks(): Set<string> {
   const { logger } = useServices();
   const { activity } = useSession().friends;
-  const items = useStore(activity.store, ({ value }) => value?.items);
+  const items = useLiveQuery(activity.query).data?.items;
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isScreenVisible = useIsScreenVisible();

@@ -14,8 +14,8 @@ type DownloadState =
 
 interface ExportDownload {
   state: DownloadState;
-  start(): void;
-  cancel(): void;
+  startDownload(): void;
+  cancelDownload(): void;
 }
 
 /** Unmounting aborts the download and removes its file, which can be several gigabytes. */
@@ -57,5 +57,5 @@ export function useExportDownload(job: ReadyExportJob): ExportDownload {
     }
   }
 
-  return { state, start: startDownload, cancel: () => controllerRef.current?.abort() };
+  return { state, startDownload, cancelDownload: () => controllerRef.current?.abort() };
 }

@@ -1,9 +1,13 @@
-import { MINUTE_MS } from '@fernday/domain';
+import { type ErrorReason, getErrorReason, MINUTE_MS } from '@fernday/domain';
 import { QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 import type { Unsubscribe } from '@/platform/subscription';
+
+/** The failures that the same request can overcome later. */
+const TRANSIENT_REASONS: ErrorReason[] = ['unreachable', 'server-error', 'unknown'];
 
 /** Requests run while offline and fail at once, so a screen shows its offline state, not a spinner. */
 export function createQueryClient(): QueryClient {
@@ -20,7 +24,10 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-/** Refetches the stale and failed queries on screen after a reconnect or a return to the app. */
+/**
+ * Refetches the stale and failed queries on screen after a reconnect or a return to the app. A
+ * transient failure is also retried with backoff, since the first request after a reconnect can fail.
+ */
 export function startQueryRefresh(
   { appState, network }: Pick<Services, 'appState' | 'network'>,
   queryClient: QueryClient,
@@ -30,6 +37,17 @@ export function startQueryRefresh(
       void queryClient.refetchQueries({ type: 'active', stale: true });
     }
   }
+  const jitter = Math.random();
+  queryClient.setQueryDefaults([], {
+    // Unlike `retry`, this leaves the error visible between two attempts.
+    refetchInterval: ({ state }) =>
+      state.error !== null &&
+      TRANSIENT_REASONS.includes(getErrorReason(state.error)) &&
+      network.isOnline() &&
+      appState.isActive()
+        ? getRetryDelayMs(state.errorUpdateCount, jitter)
+        : false,
+  });
   return combineUnsubscribes([
     appState.subscribe(refetchQueries),
     network.subscribe(refetchQueries),

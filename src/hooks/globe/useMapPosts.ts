@@ -18,7 +18,7 @@ interface MapPosts {
   /** True when there are more posts than the map loads. */
   isPartial: boolean;
   error: Error | null;
-  retry(): void;
+  retryLoad(): void;
 }
 
 /** Loads a sample of the world and, if that leaves posts out, a denser sample of `viewport`. */
@@ -27,9 +27,9 @@ export function useMapPosts(viewport: Viewport): MapPosts {
   const now = useNow();
   const isScreenVisible = useIsScreenVisible();
   const reports = useReportedPostIds();
-  const world = useLivePosts('world', WORLD_QUERY);
+  const world = useLivePosts('world', WORLD_QUERY, isScreenVisible);
   const isPartial = isPartialSample(world.posts ?? []);
-  const nearby = useLivePosts('viewport', isPartial ? getViewportQuery(viewport) : null);
+  const nearby = useLivePosts('viewport', getViewportQuery(viewport), isScreenVisible && isPartial);
   const { data: serverCount = 0 } = useQuery({
     queryKey: ['globe', 'postCount'],
     queryFn: () => globe.getPostCount(),
@@ -37,18 +37,18 @@ export function useMapPosts(viewport: Viewport): MapPosts {
   });
   const error = world.error ?? nearby.error ?? reports.error;
 
-  function retry(): void {
-    world.retry();
-    nearby.retry();
+  function retryLoad(): void {
+    world.restartListener();
+    nearby.restartListener();
     void reports.refetch();
   }
 
   // Without the reports, a post that the user has hidden would appear for a moment.
   if (!world.posts || !reports.data) {
-    return { posts: [], totalCount: null, isPartial, error, retry };
+    return { posts: [], totalCount: null, isPartial, error, retryLoad };
   }
   const loadedPosts = isPartial ? [...(nearby.posts ?? []), ...world.posts] : world.posts;
   const posts = selectVisiblePosts(loadedPosts, reports.data, now);
   const totalCount = isPartial ? Math.max(serverCount, posts.length) : posts.length;
-  return { posts, totalCount, isPartial, error, retry };
+  return { posts, totalCount, isPartial, error, retryLoad };
 }

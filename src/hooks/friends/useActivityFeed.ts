@@ -1,15 +1,15 @@
 import type { Activity } from '@fernday/domain';
-import { useMutation } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useStore } from 'zustand';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
-import { usePendingRequests } from '@/hooks/friends/useFriends';
+import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useToast } from '@/hooks/ui/useToast';
-import { requireNetwork } from '@/lib/friends/requireNetwork';
+import { requireNetwork } from '@/lib/queries/requireNetwork';
 
+import { usePendingRequests } from './useFriends';
 import { useUnreadMarks } from './useUnreadMarks';
 
 export type FeedRow =
@@ -22,9 +22,9 @@ export type FeedStatus = 'loading' | 'failed' | 'empty';
 interface Feed {
   rows: FeedRow[];
   isRefreshing: boolean;
-  refresh(): void;
+  refreshActivity(): void;
   loadNextPage(): void;
-  retry(): void;
+  retryLoad(): void;
 }
 
 /** Pending requests come first, so that newer activity never pushes one out of sight. */
@@ -35,17 +35,27 @@ export function useActivityFeed(): Feed {
   const { requesterIds } = usePendingRequests();
   const { showErrorToast } = useToast();
   const isOnline = useIsOnline();
-  const { value, error } = useStore(activity.store);
+  const { data, error } = useLiveQuery(activity.query);
   const unreadIds = useUnreadMarks();
-  const nextPage = useMutation({
-    mutationFn: () => requireNetwork(network, activity.loadNextPage),
+  const [isNextPageRequested, setIsNextPageRequested] = useState(false);
+  // As a query, a failed page is retried like every other. Its items go to `activity.query`.
+  const nextPage = useQuery({
+    queryKey: ['activity-page', isNextPageRequested],
+    async queryFn() {
+      await requireNetwork(network, activity.loadNextPage);
+      setIsNextPageRequested(false);
+      return null;
+    },
+    enabled: isNextPageRequested,
+    staleTime: 0,
+    gcTime: 0,
   });
   // RefreshControl stops its spinner unless `refreshing` is true in the very next render.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   const contentRows = [
     ...requesterIds.map((userId): FeedRow => ({ type: 'request', key: userId, userId })),
-    ...(value?.items ?? [])
+    ...(data?.items ?? [])
       .filter(item => item.kind !== 'request' && friendIds.includes(item.actorId))
       .map((item): FeedRow => ({
         type: 'activity',
@@ -56,17 +66,17 @@ export function useActivityFeed(): Feed {
   ];
 
   function getStatus(): FeedStatus | null {
-    if (nextPage.isError || (value === null && (error !== null || !isOnline))) {
+    if (nextPage.isError || (data === undefined && (error !== null || !isOnline))) {
       return 'failed';
     }
-    if (nextPage.isPending || value === null) {
+    if (isNextPageRequested || data === undefined) {
       return 'loading';
     }
     return contentRows.length === 0 ? 'empty' : null;
   }
 
-  function refresh(): void {
-    nextPage.reset();
+  function refreshActivity(): void {
+    setIsNextPageRequested(false);
     setIsRefreshing(true);
     void requireNetwork(network, activity.refreshItems)
       .catch(showErrorToast)
@@ -77,12 +87,12 @@ export function useActivityFeed(): Feed {
   return {
     rows: status ? [...contentRows, { type: 'status', key: 'status', status }] : contentRows,
     isRefreshing,
-    refresh,
+    refreshActivity,
     loadNextPage() {
-      if (value?.hasMore && (status === null || status === 'empty')) {
-        nextPage.mutate();
+      if (data?.hasMore && (status === null || status === 'empty')) {
+        setIsNextPageRequested(true);
       }
     },
-    retry: () => (nextPage.isError ? nextPage.mutate() : refresh()),
+    retryLoad: () => (nextPage.isError ? nextPage.refetch() : refreshActivity()),
   };
 }

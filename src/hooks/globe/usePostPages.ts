@@ -3,7 +3,9 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
+import { useLoadNextPage } from '@/hooks/queries/useLoadNextPage';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
+import { requireNetwork } from '@/lib/queries/requireNetwork';
 
 import { useCachedPosts } from './useLivePosts';
 import { useReportedPostIds } from './useReports';
@@ -16,21 +18,27 @@ export interface PostPages {
   error: Error | null;
   isLoadingMore: boolean;
   isRefreshing: boolean;
-  loadMore(): void;
-  refresh(): void;
-  retry(): void;
+  loadNextPage(): void;
+  refreshPosts(): void;
+  retryLoad(): void;
 }
 
 /** Pages through every post in `geohashes`, or in the world when it is null. */
 export function usePostPages(geohashes: readonly string[] | null): PostPages {
-  const { globe } = useServices().repositories;
+  const { network, repositories } = useServices();
   const now = useNow();
   const reports = useReportedPostIds();
   const worldSample = useCachedPosts('world');
   const pages = useInfiniteQuery({
     queryKey: ['globe', 'pages', geohashes],
     queryFn: ({ pageParam }) =>
-      globe.listPosts({ geohashes, maxCount: PAGE_SIZE, afterSamplingKey: pageParam }),
+      requireNetwork(network, () =>
+        repositories.globe.listPosts({
+          geohashes,
+          maxCount: PAGE_SIZE,
+          afterSamplingKey: pageParam,
+        }),
+      ),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: page => page[PAGE_SIZE - 1]?.samplingKey,
     // Kept pages would show withdrawn posts, and would all be read again on the next visit.
@@ -40,13 +48,7 @@ export function usePostPages(geohashes: readonly string[] | null): PostPages {
   // The map's sample is the start of the same order, so the list opens at once and works offline.
   const loadedPosts = pages.data?.pages.flat() ?? (geohashes ? undefined : worldSample);
 
-  function loadMore(): void {
-    if (pages.hasNextPage && !pages.isFetching) {
-      void pages.fetchNextPage();
-    }
-  }
-
-  function refresh(): void {
+  function refreshPosts(): void {
     void pages.refetch();
     void reports.refetch();
   }
@@ -56,8 +58,8 @@ export function usePostPages(geohashes: readonly string[] | null): PostPages {
     error: pages.error ?? reports.error,
     isLoadingMore: pages.isFetchingNextPage,
     isRefreshing: pages.isRefetching,
-    loadMore,
-    refresh,
-    retry: pages.isFetchNextPageError ? loadMore : refresh,
+    loadNextPage: useLoadNextPage(pages),
+    refreshPosts,
+    retryLoad: pages.isFetchNextPageError ? () => pages.fetchNextPage() : refreshPosts,
   };
 }
