@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 
-import { App } from '@/app/App';
-
 import { PreviewPage } from './preview/controls/PreviewPage';
 import { createPhone } from './preview/phone/createPhone';
 import { enableDragScrolling } from './preview/phone/dragScrolling';
@@ -27,11 +25,7 @@ async function startPhone(config: PreviewConfig): Promise<void> {
   enableDragScrolling();
   // In a browser, React Navigation would replace the page's title with the route name.
   Object.defineProperty(document, 'title', { value: document.title, writable: true });
-  renderPage(
-    <PhoneScreen phone={phone}>
-      <App services={phone.services} />
-    </PhoneScreen>,
-  );
+  renderPage(<PhoneScreen phone={phone} />);
 }
 
 async function startPreview(): Promise<void> {

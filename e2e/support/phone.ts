@@ -29,6 +29,8 @@ export interface Phone {
   openUrl(url: string): Promise<void>;
   /** Moves the app to the background and shows the widget. */
   showHomeScreen(): Promise<void>;
+  /** Leaves the app and ends its process. A requested background task can start a new one. */
+  quitApp(): Promise<void>;
   openApp(): Promise<void>;
   /** Makes the camera return `jpeg` as its next photo. */
   enqueuePhoto(jpeg: Buffer): Promise<void>;
@@ -61,8 +63,8 @@ export function createPhone(page: Page): Phone {
     },
 
     async close() {
-      // Quitting removes the listeners. The emulator reruns those of a closed page at every write.
-      await page.evaluate(() => window.phone.quitApp());
+      // This removes the listeners. The emulator reruns those of a closed page at every write.
+      await page.evaluate(() => window.phone.shutDown());
       await waitForNetworkIdle(QUIT_IDLE_DURATION_MS);
       await page.context().close();
     },
@@ -85,6 +87,11 @@ export function createPhone(page: Page): Phone {
     openUrl: url => page.evaluate(link => window.phone.openUrl(link), url),
 
     showHomeScreen: () => page.evaluate(() => window.phone.showHomeScreen()),
+
+    async quitApp() {
+      await Promise.all([page.waitForEvent('load'), page.evaluate(() => window.phone.quitApp())]);
+      await page.getByRole('group', { name: 'Small widget' }).waitFor();
+    },
 
     openApp: () => page.evaluate(() => window.phone.openApp()),
 

@@ -47,12 +47,14 @@ describe('the app', () => {
     expect(XMLValidator.validate(storyboard)).toBe(true);
   });
 
-  it('is permitted to run the background task that it registers', () => {
-    const { identifier } = readSwiftConstants('Fernday/WidgetRefreshTask.swift');
+  it('is permitted to run the background tasks that it registers', () => {
+    const { refreshIdentifier, processingIdentifier } = readSwiftConstants(
+      'Fernday/BackgroundSync.swift',
+    );
 
     expect(info).toMatchObject({
-      BGTaskSchedulerPermittedIdentifiers: [identifier],
-      UIBackgroundModes: ['fetch'],
+      BGTaskSchedulerPermittedIdentifiers: [refreshIdentifier, processingIdentifier],
+      UIBackgroundModes: ['fetch', 'processing'],
     });
   });
 

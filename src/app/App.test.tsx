@@ -50,6 +50,19 @@ describe('start-up', () => {
   });
 });
 
+describe('unmounting', () => {
+  it('leaves a pending upload running', async () => {
+    const { network, server } = await renderApp();
+    await runAndSettle(() => network.setOnline(false));
+    await pressButton('Shutter');
+
+    await runAndSettle(screen.unmount);
+    await runAndSettle(() => network.setOnline(true));
+
+    expect(server.getMoment('ada', '2027-03-05')).not.toBeNull();
+  });
+});
+
 describe('a moment link', () => {
   it('opens the moment on a cold start', async () => {
     await renderWithFriendMoments({ initialUrl: BEN_LINK });

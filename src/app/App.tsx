@@ -9,14 +9,18 @@ import { ServicesContext } from '@/hooks/app/useServices';
 import { SessionManagerContext } from '@/hooks/app/useSession';
 import { createPendingLink } from '@/lib/navigation/pendingLink';
 import type { Services } from '@/lib/services';
-import { createSessionManager } from '@/lib/session/sessionManager';
+import type { SessionManager } from '@/lib/session/sessionManager';
 import { RootNavigator } from '@/navigation/RootNavigator';
 
+interface AppProps {
+  services: Services;
+  /** Belongs to the process, so unmounting `App` leaves the session open. */
+  sessionManager: SessionManager;
+}
+
 /** The entry point supplies the safe-area contexts around this component. */
-export function App({ services }: { services: Services }): ReactNode {
-  const [sessionManager] = useState(() => createSessionManager(services));
+export function App({ services, sessionManager }: AppProps): ReactNode {
   const [pendingLink] = useState(() => createPendingLink(services));
-  useEffect(() => sessionManager.start(), [sessionManager]);
   useEffect(() => pendingLink.start(), [pendingLink]);
 
   function handleRenderError(error: unknown): void {

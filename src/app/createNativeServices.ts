@@ -5,6 +5,7 @@ import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import type { AppInfo, Services } from '@/lib/services';
 import { GlobeMap } from '@/map/GlobeMap';
 import { appStateMonitor } from '@/platform/native/appStateMonitor';
+import { backgroundScheduler } from '@/platform/native/backgroundScheduler';
 import { CameraView } from '@/platform/native/CameraView';
 import { consoleLogger } from '@/platform/native/consoleLogger';
 import { createPermissions } from '@/platform/native/createPermissions';
@@ -30,23 +31,19 @@ import { zipArchive } from '@/platform/native/zipArchive';
 import { createRepositories } from '@/repositories/createRepositories';
 import type { FirebaseClients } from '@/repositories/firebaseClients';
 import { androidWidget } from '@/widget/androidWidget';
-import { createIosWidget } from '@/widget/iosWidget';
-import type { NativeWidget } from '@/widget/nativeWidget';
-
-export interface NativeServices extends Services {
-  widget: NativeWidget;
-}
+import { iosWidget } from '@/widget/iosWidget';
 
 /** Call once from an entry file: several adapters add listeners that last as long as the process. */
 export function createNativeServices(
   clients: FirebaseClients,
   appInfo: Omit<AppInfo, 'platform'>,
-): NativeServices {
+): Services {
   const isIos = Platform.OS === 'ios';
   const storage = createAsyncStorage('fernday');
-  const services: Omit<NativeServices, 'pushGateway'> = {
+  const services: Omit<Services, 'pushGateway'> = {
     appInfo: { ...appInfo, platform: isIos ? 'ios' : 'android' },
     appState: appStateMonitor,
+    backgroundScheduler,
     clock: systemClock,
     fileSystem,
     fileTransfer,
@@ -65,7 +62,7 @@ export function createNativeServices(
     splashScreen,
     storage,
     viewCapture,
-    widget: isIos ? createIosWidget() : androidWidget,
+    widget: isIos ? iosWidget : androidWidget,
     zipArchive,
     CameraView,
     GlassView,

@@ -2,24 +2,29 @@ import type { ReactElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { refreshWidgetInBackground } from '@/lib/widget/refreshWidgetInBackground';
+import type { Services } from '@/lib/services';
+import { registerWidgetTask } from '@/widget/androidWidget';
 
 import { App } from './App';
-import type { NativeServices } from './createNativeServices';
+import { startProcess } from './startProcess';
 
 /** MainActivity.kt and ReactRuntime.swift mount the component of this name. */
 const COMPONENT_NAME = 'Fernday';
 
-/** Registers the two things that the system can start: the app and the widget's background task. */
-export function registerApp(services: NativeServices): void {
+/** Registers everything that the system can start: the root component and the background tasks. */
+export function registerApp(services: Services): void {
+  const { sessionManager, backgroundTask } = startProcess(services);
+
   function Root(): ReactElement {
     return (
       <SafeAreaProvider>
-        <App services={services} />
+        <App services={services} sessionManager={sessionManager} />
       </SafeAreaProvider>
     );
   }
 
   AppRegistry.registerComponent(COMPONENT_NAME, () => Root);
-  services.widget.registerBackgroundTask(() => refreshWidgetInBackground(services));
+  if (services.appInfo.platform === 'android') {
+    registerWidgetTask(backgroundTask);
+  }
 }

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { AppStateMonitor } from '@/platform/appState';
+import type { BackgroundScheduler } from '@/platform/backgroundScheduler';
 import type { CameraViewProps } from '@/platform/camera';
 import type { Clock } from '@/platform/clock';
 import type { FileSystem } from '@/platform/fileSystem';
@@ -34,10 +35,11 @@ export interface AppInfo {
   supportEmail: string;
 }
 
-/** Everything that needs a phone or a server. Each entry point builds one and passes it to `App`. */
+/** Everything that needs a phone or a server. Each entry point builds one. */
 export interface Services {
   appInfo: AppInfo;
   appState: AppStateMonitor;
+  backgroundScheduler: BackgroundScheduler;
   clock: Clock;
   fileSystem: FileSystem;
   fileTransfer: FileTransfer;

@@ -37,7 +37,7 @@ export function createTestServices({
   initialUrl,
 }: TestServicesOptions = {}) {
   const journalServices = createFakeJournalServices();
-  const { clock, fileSystem, network, server } = journalServices;
+  const { clock, connection: network, fileSystem, server } = journalServices;
   const auth = createFakeAuthRepository(network, isSignedIn ? TEST_USER_ID : null);
   const users = createFakeUserRepository(network);
   const friendServer = createFakeFriendServer();

@@ -1,12 +1,14 @@
 import type { Logger } from '@/platform/logger';
 
+import { createSuspendableClock } from '../../dev/suspension';
 import { createFakeAppState } from './fakeAppState';
+import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeFileSystem } from './fakeFileSystem';
 import { createFakeMediaProcessor } from './fakeMediaProcessor';
 import { createFakeFileTransfer, createFakeMediaStore } from './fakeMediaStore';
 import { createFakeMomentRepository } from './fakeMomentRepository';
-import { createFakeNetwork } from './fakeNetwork';
+import { createConnection, createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createFakeStorage } from './fakeStorage';
@@ -22,22 +24,27 @@ export function createFakeJournalServices(
   const { server = createFakeServer(clock) } = options;
   const fileSystem = createFakeFileSystem();
   const network = createFakeNetwork();
+  const appState = createFakeAppState();
+  const backgroundScheduler = createFakeBackgroundScheduler(appState, network);
+  const connection = createConnection(network, backgroundScheduler);
   const logger: Logger = { warn: () => {}, error: () => {} };
 
   return {
     server,
-    appState: createFakeAppState(),
-    clock,
+    appState,
+    backgroundScheduler,
+    clock: createSuspendableClock(clock, backgroundScheduler),
+    connection,
     fileSystem,
-    fileTransfer: createFakeFileTransfer(server, { fileSystem, network }),
+    fileTransfer: createFakeFileTransfer(server, { fileSystem, network: connection }),
     logger,
     mediaProcessor: createFakeMediaProcessor(fileSystem),
     network,
     notifications: createFakeNotifications(),
     storage: createFakeStorage(),
     repositories: {
-      media: createFakeMediaStore(server, { fileSystem, network }),
-      moments: createFakeMomentRepository(server, network),
+      media: createFakeMediaStore(server, { fileSystem, network: connection }),
+      moments: createFakeMomentRepository(server, connection),
     },
   };
 }

@@ -1,7 +1,10 @@
 import { AppError } from '@fernday/domain';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createEmitter } from '@/lib/tasks/emitter';
 import type { NetworkMonitor } from '@/platform/network';
+
+import type { Suspension } from '../../dev/suspension';
 
 export interface FakeNetwork extends NetworkMonitor {
   setOnline(isOnline: boolean): void;
@@ -13,12 +16,26 @@ export function createFakeNetwork(): FakeNetwork {
 
   return {
     isOnline: () => isOnline,
+    refreshStatus: async () => {},
     subscribe: emitter.subscribe,
 
     setOnline(value) {
       isOnline = value;
       emitter.emit(value);
     },
+  };
+}
+
+/** Returns `network` as the fake repositories see it: a suspended app has no connection. */
+export function createConnection(network: NetworkMonitor, suspension: Suspension): NetworkMonitor {
+  return {
+    ...network,
+    isOnline: () => network.isOnline() && !suspension.isSuspended(),
+    subscribe: listener =>
+      combineUnsubscribes([
+        network.subscribe(listener),
+        suspension.onResume(() => listener(network.isOnline())),
+      ]),
   };
 }
 

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/app/App';
+import { type AppProcess, startProcess } from '@/app/startProcess';
 
 import { createTestServices, type TestServices } from './createTestServices';
 import { createFakeViews } from './fakeViews';
@@ -15,6 +16,9 @@ const PHONE_METRICS = {
 
 /** Longer than any debounce or sheet animation, and shorter than a toast. */
 const SETTLE_DURATION_MS = 500;
+
+/** The process of the latest `renderApp`, as `screen` is its view. */
+let appProcess: AppProcess;
 
 /**
  * Runs `action`, then every promise, short timer and render that follows from it. Jest's fake
@@ -30,9 +34,10 @@ export async function runAndSettle(action: () => unknown = () => {}): Promise<vo
 /** Renders the whole app over in-memory services. */
 export async function renderApp(testServices: TestServices = createTestServices()) {
   const services = { ...createFakeViews(testServices.camera), ...testServices };
+  appProcess = startProcess(services);
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App services={services} />
+      <App services={services} sessionManager={appProcess.sessionManager} />
     </SafeAreaProvider>,
   );
   await runAndSettle();
@@ -40,7 +45,10 @@ export async function renderApp(testServices: TestServices = createTestServices(
 }
 
 export async function restartApp(services: TestServices) {
-  await runAndSettle(screen.unmount);
+  await runAndSettle(() => {
+    screen.unmount();
+    appProcess.stop();
+  });
   return renderApp(services);
 }
 

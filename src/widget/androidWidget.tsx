@@ -1,13 +1,19 @@
+import { SECOND_MS } from '@fernday/domain';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
-import type { NativeWidget } from './nativeWidget';
+import type { BackgroundTask } from '@/platform/backgroundScheduler';
+import type { HomeScreenWidget } from '@/platform/widget';
+
 import { TodayWidget } from './TodayWidget';
 import { WIDGET_PALETTES } from './widgetStyles';
 
 /** The name of the provider class in AndroidManifest.xml. */
 const WIDGET_NAME = 'TodayWidget';
 
-export const androidWidget: NativeWidget = {
+/** The library ends its task after 30 s. */
+const TASK_TIMEOUT_MS = 25 * SECOND_MS;
+
+export const androidWidget: HomeScreenWidget = {
   publishSnapshot: snapshot =>
     requestWidgetUpdate({
       widgetName: WIDGET_NAME,
@@ -19,12 +25,13 @@ export const androidWidget: NativeWidget = {
         };
       },
     }),
-
-  // The task also runs when a widget is added or resized, and its snapshot redraws every widget.
-  registerBackgroundTask: refreshWidget =>
-    registerWidgetTaskHandler(async ({ widgetAction }) => {
-      if (widgetAction !== 'WIDGET_DELETED') {
-        await refreshWidget();
-      }
-    }),
 };
+
+/** Runs `task` at each periodic update, and when a widget is added or resized. */
+export function registerWidgetTask(task: BackgroundTask): void {
+  registerWidgetTaskHandler(async ({ widgetAction }) => {
+    if (widgetAction !== 'WIDGET_DELETED') {
+      await task(TASK_TIMEOUT_MS);
+    }
+  });
+}

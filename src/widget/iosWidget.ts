@@ -1,26 +1,8 @@
-import { NativeEventEmitter, NativeModules } from 'react-native';
+import { NativeModules } from 'react-native';
 
-import type { NativeWidget } from './nativeWidget';
+import type { HomeScreenWidget } from '@/platform/widget';
 
-/** Implemented in ios/Fernday/WidgetModule.swift. */
-interface WidgetModule {
-  publishSnapshot(json: string): Promise<void>;
-  finishRefresh(): void;
-  addListener(eventName: string): void;
-  removeListeners(listenerCount: number): void;
-}
-
-export function createIosWidget(): NativeWidget {
-  const widgetModule: WidgetModule = NativeModules.WidgetModule;
-
-  return {
-    publishSnapshot: snapshot => widgetModule.publishSnapshot(JSON.stringify(snapshot)),
-
-    registerBackgroundTask(refreshWidget) {
-      new NativeEventEmitter(widgetModule).addListener('widgetRefreshRequested', async () => {
-        await refreshWidget();
-        widgetModule.finishRefresh();
-      });
-    },
-  };
-}
+/** ios/Fernday/WidgetModule.swift stores the snapshot for the widget extension. */
+export const iosWidget: HomeScreenWidget = {
+  publishSnapshot: snapshot => NativeModules.WidgetModule.publishSnapshot(JSON.stringify(snapshot)),
+};

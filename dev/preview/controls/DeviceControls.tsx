@@ -21,8 +21,9 @@ interface DeviceControlsProps {
 }
 
 export function DeviceControls({ phone, onRestart }: DeviceControlsProps): ReactNode {
-  const { settings } = phone.device;
+  const { settings, systemUi } = phone.device;
   const state = useStore(settings);
+  const isTaskRunning = useStore(systemUi, ({ backgroundRunCount }) => backgroundRunCount > 0);
 
   return (
     <>
@@ -47,6 +48,12 @@ export function DeviceControls({ phone, onRestart }: DeviceControlsProps): React
       <div className="button-row">
         <button onClick={phone.showHomeScreen}>Show widget</button>
         <button onClick={onRestart}>Restart app</button>
+      </div>
+      <div className="button-row">
+        <button onClick={phone.quitApp}>Quit app</button>
+        <button disabled={isTaskRunning} onClick={phone.runBackgroundTask}>
+          {isTaskRunning ? 'Task running…' : 'Run background task'}
+        </button>
       </div>
       <form className="button-row" action={form => phone.openUrl(String(form.get('url')).trim())}>
         <input name="url" aria-label="Link" placeholder={`${LINK_PREFIX}…`} required />

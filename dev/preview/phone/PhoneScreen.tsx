@@ -3,6 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { App } from '@/app/App';
+
 import { HomeScreen } from '../widget/HomeScreen';
 import { NotificationBanner } from './NotificationBanner';
 import type { PhoneController } from './phoneController';
@@ -14,14 +16,9 @@ const MIN_FULL_SCREEN_HEIGHT_PX = 700;
 const FULL_SCREEN_INSETS = { top: 59, right: 0, bottom: 34, left: 0 };
 const COMPACT_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 
-interface PhoneScreenProps {
-  phone: PhoneController;
-  children: ReactNode;
-}
-
 /** Fills the window with the app and draws the operating system's interface over it. */
-export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
-  const { foreground, isAppRunning, isSplashVisible } = useStore(phone.device.systemUi);
+export function PhoneScreen({ phone }: { phone: PhoneController }): ReactNode {
+  const { foreground, isAppMounted, isSplashVisible } = useStore(phone.device.systemUi);
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = height < MIN_FULL_SCREEN_HEIGHT_PX ? COMPACT_INSETS : FULL_SCREEN_INSETS;
@@ -30,7 +27,9 @@ export function PhoneScreen({ phone, children }: PhoneScreenProps): ReactNode {
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
         <div className="phone-layer" data-testid="app" data-covered={foreground === 'home-screen'}>
-          {isAppRunning && children}
+          {isAppMounted && (
+            <App services={phone.services} sessionManager={phone.getProcess().sessionManager} />
+          )}
         </div>
         {isSplashVisible && (
           <div className="phone-layer splash-screen" data-testid="splash-screen">

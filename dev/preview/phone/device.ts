@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalNotification } from '@/platform/notifications';
 import type { PermissionName, PermissionStatus } from '@/platform/permissions';
 
+import type { Suspension } from '../../suspension';
 import {
   DEFAULT_DEVICE_SETTINGS,
   DEVICE_SETTINGS_KEY,
@@ -12,9 +13,10 @@ import {
 
 /** What the simulated operating system shows over the app. */
 interface SystemUiState {
+  backgroundRunCount: number;
   banner: LocalNotification | null;
   foreground: 'app' | 'home-screen' | 'system-settings';
-  isAppRunning: boolean;
+  isAppMounted: boolean;
   isSplashVisible: boolean;
   /** Pending permission prompts, in request order. */
   permissionPrompts: { name: PermissionName; resolve(status: PermissionStatus): void }[];
@@ -27,17 +29,29 @@ export interface Device {
   systemUi: StoreApi<SystemUiState>;
 }
 
-export function createDevice(): Device {
+export function createDevice(isAppOpen: boolean): Device {
   return {
     settings: createStore(persist(() => DEFAULT_DEVICE_SETTINGS, { name: DEVICE_SETTINGS_KEY })),
     systemUi: createStore<SystemUiState>(() => ({
+      backgroundRunCount: 0,
       banner: null,
-      foreground: 'app',
-      isAppRunning: true,
-      isSplashVisible: true,
+      foreground: isAppOpen ? 'app' : 'home-screen',
+      isAppMounted: isAppOpen,
+      isSplashVisible: isAppOpen,
       permissionPrompts: [],
       sharedText: null,
     })),
+  };
+}
+
+export function createSuspension({ systemUi }: Device): Suspension {
+  function isSuspended(): boolean {
+    const { backgroundRunCount, foreground } = systemUi.getState();
+    return foreground !== 'app' && backgroundRunCount === 0;
+  }
+  return {
+    isSuspended,
+    onResume: listener => systemUi.subscribe(() => !isSuspended() && listener()),
   };
 }
 

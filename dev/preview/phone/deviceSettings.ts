@@ -11,6 +11,8 @@ export interface DeviceSettings {
   coordinates: Coordinates;
   firstWeekday: number;
   isAirplaneModeEnabled: boolean;
+  /** True while the app's request for a background run has not completed. */
+  isBackgroundRunRequested: boolean;
   isStorageFull: boolean;
   /** Delays every request to Firebase and the media store. */
   networkLatencyMs: number;
@@ -26,6 +28,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   coordinates: { lat: 52.5163, lon: 13.4021 },
   firstWeekday: 1,
   isAirplaneModeEnabled: false,
+  isBackgroundRunRequested: false,
   isStorageFull: false,
   networkLatencyMs: 0,
   permissions: {

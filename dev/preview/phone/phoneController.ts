@@ -1,3 +1,4 @@
+import type { AppProcess } from '@/app/startProcess';
 import type { Services } from '@/lib/services';
 import type { Clock } from '@/platform/clock';
 import type { LocalNotification } from '@/platform/notifications';
@@ -12,6 +13,9 @@ import type { TrafficMeter } from './trafficMeter';
 /** The query parameter whose `fernday://` URL launches the app. */
 export const LAUNCH_URL_PARAMETER = 'url';
 
+/** The query parameter that starts the phone on its home screen, without the app's process. */
+export const APP_CLOSED_PARAMETER = 'closed';
+
 /** Dispatched on the parent window when `window.phone` is set. */
 export const PHONE_READY_EVENT = 'phoneready';
 
@@ -21,6 +25,7 @@ export const APP_START_MARK = 'app-start';
 /** Operates the simulated phone. The control panel and the end-to-end tests both use it. */
 export interface PhoneController {
   camera: SimulatedCamera;
+  /** The system's clock, whose timers also fire while the app is suspended. */
   clock: Clock;
   device: Device;
   fileSystem: BlobFileSystem;
@@ -30,8 +35,13 @@ export interface PhoneController {
   /** Signs in without an e-mailed code, which only the Auth emulator allows. */
   signIn(userId: string): Promise<void>;
   changePermission(name: PermissionName, status: PermissionStatus): void;
-  /** Unmounts the app until the page reloads. */
+  /** Returns the app's process, which the first call starts. */
+  getProcess(): AppProcess;
+  /** Leaves the app, then ends its process by reloading the page. */
   quitApp(): void;
+  /** Closes the session and its listeners. The phone is unusable until the page reloads. */
+  shutDown(): void;
+  runBackgroundTask(): Promise<void>;
   showHomeScreen(): void;
   openApp(): void;
   openUrl(url: string): void;

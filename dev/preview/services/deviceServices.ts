@@ -32,7 +32,11 @@ export function createDeviceServices(
         return coordinates;
       },
     },
-    network: { isOnline: connectivity.getValue, subscribe: connectivity.subscribe },
+    network: {
+      isOnline: connectivity.getValue,
+      refreshStatus: async () => {},
+      subscribe: connectivity.subscribe,
+    },
     permissions: createPermissions(device),
     splashScreen: { hide: async () => systemUi.setState({ isSplashVisible: false }) },
   };

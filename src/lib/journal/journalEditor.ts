@@ -33,6 +33,7 @@ type JournalEditor = Pick<
   | 'discardChanges'
   | 'discardUnsavedContent'
   | 'dismissNotices'
+  | 'waitForEdits'
   | 'close'
 >;
 
@@ -74,6 +75,7 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
 
   return {
     close: lock.close,
+    waitForEdits: () => lock.runExclusive(async () => {}),
 
     saveCapture: (capture, visibility) =>
       runEdit(capture.localDate, async (moment, now) => {

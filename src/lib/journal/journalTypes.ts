@@ -96,6 +96,8 @@ export interface Journal {
 
   /** Restores and follows the server's moments until the result is called. Sending needs no listener. */
   startListening(): Unsubscribe;
+  /** Resolves when every edit that has been requested is stored or has failed. */
+  waitForEdits(): Promise<void>;
   /** Resolves when the outbox has sent all that it can send now, or after `timeoutMs`. */
   drainOutbox(timeoutMs: number): Promise<void>;
   /** Repeats a failed restore without waiting for its backoff. */

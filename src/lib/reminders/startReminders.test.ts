@@ -28,7 +28,7 @@ async function startReminderPhone({
   const userStore = createStore(() => buildUser({ reminderTime }));
   const session = { journal: phone.journal, userId: TEST_USER_ID, userStore };
   await writeActiveUserId(phone, TEST_USER_ID);
-  const stopReminders = startReminders({ ...phone, permissions }, session);
+  const { stop: stopReminders } = startReminders({ ...phone, permissions }, session);
   await flushPromises();
 
   return {

@@ -1,10 +1,17 @@
-import { getMonthKey, getReminderId, MINUTE_MS, REMINDER_ID_PREFIX } from '@fernday/domain';
+import {
+  getMonthKey,
+  getReminderId,
+  MINUTE_MS,
+  REMINDER_ID_PREFIX,
+  type User,
+} from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
+import type { StoreApi } from 'zustand/vanilla';
 
+import type { Journal } from '@/lib/journal/journalTypes';
 import { replaceSchedule } from '@/lib/notifications/replaceSchedule';
 import type { Services } from '@/lib/services';
-import type { Session } from '@/lib/session/sessionTypes';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 
@@ -15,12 +22,24 @@ type ReminderServices = Pick<
   Services,
   'appState' | 'clock' | 'logger' | 'notifications' | 'permissions' | 'storage'
 >;
-type ReminderSession = Pick<Session, 'journal' | 'userId' | 'userStore'>;
+
+interface ReminderSources {
+  userId: string;
+  userStore: StoreApi<User>;
+  journal: Journal;
+}
+
+export interface Reminders {
+  /** Resolves when the scheduled reminders are up to date. Never rejects. */
+  updateSchedule(): Promise<void>;
+  /** Cancels no reminder. Resolves when no further one can be scheduled. */
+  stop(): Promise<void>;
+}
 
 /** Reads the journal on the phone, so a capture that has not been uploaded also counts. */
 async function readInputs(
   { clock, permissions }: ReminderServices,
-  { journal, userStore }: ReminderSession,
+  { journal, userStore }: ReminderSources,
 ): Promise<ReminderInputs> {
   const isPermitted = (await permissions.getStatus('notifications')) === 'granted';
   const timeZone = clock.getTimeZone();
@@ -34,27 +53,25 @@ async function readInputs(
   };
 }
 
-/**
- * Keeps a reminder scheduled for each coming date without a moment. The returned function stops
- * that and cancels none; it resolves when no further reminder can be scheduled.
- */
-export function startReminders(
-  services: ReminderServices,
-  session: ReminderSession,
-): () => Promise<void> {
+/** Keeps a reminder scheduled for each coming date without a moment. */
+export function startReminders(services: ReminderServices, sources: ReminderSources): Reminders {
   const { clock, logger, notifications } = services;
   const runExclusively = pLimit(1);
   let appliedInputs: ReminderInputs | null = null;
+  let isStopped = false;
 
   async function applyInputs(inputs: ReminderInputs): Promise<void> {
-    await writeHandledDates(services, session.userId, inputs.dates);
+    await writeHandledDates(services, sources.userId, inputs.dates);
     // A capture also dismisses a reminder that has already been delivered.
     await notifications.cancelNotifications(inputs.capturedDates.map(getReminderId));
     await replaceSchedule(services, REMINDER_ID_PREFIX, listReminders(inputs, clock.now()));
   }
 
   async function reconcileReminders(): Promise<void> {
-    const inputs = await readInputs(services, session);
+    if (isStopped) {
+      return;
+    }
+    const inputs = await readInputs(services, sources);
     if (!isEqual(inputs, appliedInputs)) {
       // Stays null after a failure, so the next run tries again.
       appliedInputs = null;
@@ -63,24 +80,27 @@ export function startReminders(
     }
   }
 
-  function requestReconciliation(): void {
-    runExclusively.clearQueue();
-    runExclusively(reconcileReminders).catch(error =>
+  function updateSchedule(): Promise<void> {
+    return runExclusively(reconcileReminders).catch(error =>
       logger.warn('Cannot schedule reminders', error),
     );
   }
 
   const unsubscribe = combineUnsubscribes([
-    session.journal.store.subscribe(requestReconciliation),
-    session.userStore.subscribe(requestReconciliation),
+    sources.journal.store.subscribe(updateSchedule),
+    sources.userStore.subscribe(updateSchedule),
     // The permission and the time zone change without an event of their own.
-    subscribeToTicks(services, MINUTE_MS, requestReconciliation),
+    subscribeToTicks(services, MINUTE_MS, updateSchedule),
   ]);
-  requestReconciliation();
+  void updateSchedule();
 
-  return () => {
-    unsubscribe();
-    runExclusively.clearQueue();
-    return runExclusively(() => {});
+  return {
+    updateSchedule,
+
+    stop() {
+      isStopped = true;
+      unsubscribe();
+      return runExclusively(() => {});
+    },
   };
 }

@@ -11,10 +11,13 @@ import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
 import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
+import type { Unsubscribe } from '@/platform/subscription';
 import { createGlobeConsentStore } from '@/stores/globeConsentStore';
 
+import { startBackgroundRequests } from './backgroundRequests';
 import { clearDeletedAccounts } from './clearDeletedAccounts';
 import type { Session } from './sessionTypes';
+import { startWhenActive } from './startWhenActive';
 
 export interface SessionHandle {
   session: Session;
@@ -22,7 +25,10 @@ export interface SessionHandle {
   close(): Promise<void>;
 }
 
-/** Opens the account's stored data, without the network, and starts its background tasks. */
+/**
+ * Opens the account's stored data without waiting for the network, and starts sending its queues.
+ * Its server listeners start when the app becomes active.
+ */
 export async function openSession(
   services: Services,
   userId: string,
@@ -47,20 +53,33 @@ export async function openSession(
     journal,
     mediaCache,
     queryClient,
+    reminders: startReminders(services, { userId, userStore, journal }),
+    widget: startWidgetUpdates(services, {
+      friendMoments: friends.moments,
+      journal,
+      mediaCache,
+      queryClient,
+    }),
   };
 
-  const stopReminders = startReminders(services, session);
-  const stopTasks = combineUnsubscribes([
-    journal.startListening(),
-    friends.startListening(),
-    startPushRegistration(services, session),
-    startQueryRefresh(services, queryClient),
-    startTimeZoneSync(services, session),
-    startWidgetUpdates(services, session),
-  ]);
-  if (services.network.isOnline()) {
-    void clearDeletedAccounts(services, userId);
+  function startForegroundTasks(): Unsubscribe {
+    if (services.network.isOnline()) {
+      void clearDeletedAccounts(services, userId);
+    }
+    return combineUnsubscribes([
+      journal.startListening(),
+      friends.startListening(),
+      startPushRegistration(services, session),
+      startQueryRefresh(services, queryClient),
+      startTimeZoneSync(services, session),
+    ]);
   }
+
+  const stopTasks = combineUnsubscribes([
+    startBackgroundRequests(services, session),
+    startWhenActive(services.appState, startForegroundTasks),
+    session.widget.stop,
+  ]);
 
   return {
     session,
@@ -70,7 +89,7 @@ export async function openSession(
       stopTasks();
       friends.close();
       queryClient.clear();
-      await Promise.all([stopReminders(), journal.close(), userReplica.close()]);
+      await Promise.all([session.reminders.stop(), journal.close(), userReplica.close()]);
       await mediaCache.close();
     },
   };

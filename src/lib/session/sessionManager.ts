@@ -10,13 +10,14 @@ import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { openSession, type SessionHandle } from './openSession';
-import type { SessionState } from './sessionTypes';
+import type { Session, SessionState } from './sessionTypes';
 import {
   clearAccountData,
   completeSignOut,
   readPendingSignOut,
   writePendingSignOut,
 } from './signOut';
+import { startWhenActive } from './startWhenActive';
 
 const REOPEN_DELAY_MS = 10 * SECOND_MS;
 
@@ -24,6 +25,10 @@ export interface SessionManager {
   stateStore: StoreApi<SessionState>;
   /** Restores the stored account and follows sign-in and sign-out until the result is called. */
   start(): Unsubscribe;
+  /** Resolves, after the restore or sign-out in progress, with the open session or null. */
+  waitForSession(): Promise<Session | null>;
+  /** Reads the user's document once and applies it, as its listener does in an active app. */
+  refreshUser(): Promise<void>;
   /** Clears the account's caches. Its pending uploads stay and resume when it signs in again. */
   signOut(): Promise<void>;
   /** Signs out and removes everything of the account from the phone, pending uploads included. */
@@ -39,7 +44,7 @@ interface Account {
 }
 
 export function createSessionManager(services: Services): SessionManager {
-  const { clock, logger, repositories } = services;
+  const { appState, clock, logger, repositories } = services;
   const stateStore = createStore<SessionState>(() => ({ status: 'restoring' }));
   const runExclusively = pLimit(1);
   let account: Account | null = null;
@@ -95,7 +100,8 @@ export function createSessionManager(services: Services): SessionManager {
   }
 
   async function openAccount(userId: string): Promise<void> {
-    account = { userId, handle: null, unsubscribeFromUser: subscribeToUser(userId) };
+    const unsubscribeFromUser = startWhenActive(appState, () => subscribeToUser(userId));
+    account = { userId, handle: null, unsubscribeFromUser };
     const storedUser = await readStoredUser(services, userId);
     if (storedUser) {
       await activateSession(account, storedUser);
@@ -174,6 +180,16 @@ export function createSessionManager(services: Services): SessionManager {
         unsubscribeFromAuth();
         enqueueTransition(closeAccount);
       };
+    },
+
+    waitForSession: () => runExclusively(() => account?.handle?.session ?? null),
+
+    async refreshUser() {
+      if (account) {
+        const { userId } = account;
+        const user = await repositories.users.fetchUser(userId);
+        await runExclusively(() => applyServerUser(userId, user));
+      }
     },
 
     signOut: () => runExclusively(() => signOut(['cache'])),

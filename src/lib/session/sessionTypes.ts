@@ -5,8 +5,10 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Friends } from '@/lib/friends/openFriends';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
+import type { Reminders } from '@/lib/reminders/startReminders';
 import type { UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsSync } from '@/lib/settings/userReplica';
+import type { WidgetUpdates } from '@/lib/widget/startWidgetUpdates';
 import type { GlobeConsent } from '@/stores/globeConsentStore';
 
 /** Everything that belongs to the signed-in account. None of it outlives sign-out. */
@@ -22,6 +24,8 @@ export interface Session {
   journal: Journal;
   mediaCache: MediaCache;
   queryClient: QueryClient;
+  reminders: Reminders;
+  widget: WidgetUpdates;
 }
 
 export type SessionState =

@@ -45,9 +45,8 @@ export async function clearAccountData(
   const logFailure = (error: unknown): void =>
     logger.error(`Failed to clear data of user ${userId}`, error);
 
-  // This goes first: it makes the widget's background task remove whatever it writes later.
-  await clearActiveUserId(services).catch(logFailure);
   const steps = [
+    clearActiveUserId(services),
     widget.publishSnapshot(EMPTY_SNAPSHOT),
     notifications.cancelAllNotifications(),
     shareSheet.removeTemporaryFiles(),

@@ -12,7 +12,16 @@ import type { Clock } from '@/platform/clock';
 import type { FriendWidgetTile, WidgetAvatar, WidgetSnapshot, WidgetTile } from '@/platform/widget';
 
 import { removeExpiredTiles } from './snapshotTiles';
-import type { FriendMoment, WidgetContent } from './widgetContent';
+
+interface FriendMoment {
+  moment: Moment;
+  profile: Profile | null;
+}
+
+export interface WidgetContent {
+  ownMoment: Moment | null;
+  friendMoments: FriendMoment[];
+}
 
 /** The local file of each media key; null or absent when it has not been downloaded. */
 export type ImagePaths = Map<string, string | null>;

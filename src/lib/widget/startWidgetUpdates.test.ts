@@ -160,7 +160,7 @@ it('publishes again a minute after a failure', async () => {
   const phone = await startWidgetPhone();
   phone.widget.publishSnapshot.mockRejectedValue(new Error('The disk is full'));
   await phone.saveCapture('beach');
-  phone.widget.publishSnapshot.mockReset();
+  phone.widget.publishSnapshot.mockReset().mockResolvedValue();
 
   phone.clock.advanceTime(MINUTE_MS);
 

@@ -1,97 +1,122 @@
 import { getLocalDate, MINUTE_MS, type Profile } from '@fernday/domain';
+import type { QueryClient } from '@tanstack/react-query';
+import { compact } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 
-import { selectTodayMoments } from '@/lib/friends/friendMoments';
+import { type FriendMoments, selectTodayMoments } from '@/lib/friends/friendMoments';
 import { getProfileQuery } from '@/lib/friends/profiles';
+import type { Journal } from '@/lib/journal/journalTypes';
+import type { MediaCache } from '@/lib/media/mediaCache';
 import type { Services } from '@/lib/services';
-import type { Session } from '@/lib/session/sessionTypes';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
-import type { Unsubscribe } from '@/platform/subscription';
 import type { WidgetSnapshot } from '@/platform/widget';
 
-import { buildWidgetSnapshot, type ImagePaths } from './buildWidgetSnapshot';
-import {
-  listAvatarKeys,
-  listThumbnailKeys,
-  selectNewestMoments,
-  type WidgetContent,
-  writeWidgetContent,
-} from './widgetContent';
+import { buildWidgetSnapshot, type ImagePaths, type WidgetContent } from './buildWidgetSnapshot';
 
-function getContent(services: Services, { friends, journal, queryClient }: Session): WidgetContent {
+const MAX_FRIEND_TILE_COUNT = 3;
+
+interface WidgetSources {
+  friendMoments: FriendMoments;
+  journal: Journal;
+  mediaCache: MediaCache;
+  queryClient: QueryClient;
+}
+
+export interface WidgetUpdates {
+  /** Resolves when every image has loaded or failed and the result is published. Never rejects. */
+  updateSnapshot(): Promise<void>;
+  /** As `updateSnapshot`, and publishes an unchanged snapshot too, for a new or resized widget. */
+  republishSnapshot(): Promise<void>;
+  stop(): void;
+}
+
+function getContent(services: Services, sources: WidgetSources): WidgetContent {
   const { clock } = services;
-  const entry = journal.getEntry(getLocalDate(clock.now(), clock.getTimeZone()));
-  const moments = selectNewestMoments(
-    selectTodayMoments(friends.moments.query.getData(), clock.now()),
-  );
+  const entry = sources.journal.getEntry(getLocalDate(clock.now(), clock.getTimeZone()));
+  const moments = selectTodayMoments(sources.friendMoments.query.getData(), clock.now());
   return {
     // Until a capture has a ThumbHash, its thumbKey is the original, too large for a widget.
     ownMoment: entry?.thumbHash ? entry : null,
-    friendMoments: moments.map(moment => {
+    friendMoments: moments.slice(0, MAX_FRIEND_TILE_COUNT).map(moment => {
       const { queryKey } = getProfileQuery(services, moment.ownerId);
-      return { moment, profile: queryClient.getQueryData<Profile>(queryKey) ?? null };
+      return { moment, profile: sources.queryClient.getQueryData<Profile>(queryKey) ?? null };
     }),
   };
 }
 
+function listThumbnailKeys({ ownMoment, friendMoments }: WidgetContent): string[] {
+  return compact([ownMoment?.thumbKey, ...friendMoments.map(({ moment }) => moment.thumbKey)]);
+}
+
+function listAvatarKeys({ friendMoments }: WidgetContent): string[] {
+  return compact(friendMoments.map(({ profile }) => profile))
+    .filter(profile => profile.avatarKind === 'photo')
+    .map(profile => profile.avatarValue);
+}
+
 /** Publishes a snapshot whenever it changes. No tile waits for the download of another. */
-export function startWidgetUpdates(services: Services, session: Session): Unsubscribe {
-  const { appState, clock, logger, network, widget } = services;
+export function startWidgetUpdates(services: Services, sources: WidgetSources): WidgetUpdates {
+  const { clock, logger, network, widget } = services;
   const imagePaths: ImagePaths = new Map();
   let publishedSnapshot: WidgetSnapshot | null = null;
+  let lastPublication = Promise.resolve();
   let isStopped = false;
 
-  function publishSnapshot(): void {
-    const content = getContent(services, session);
-    const snapshot = buildWidgetSnapshot(content, imagePaths, clock);
+  function publishIfChanged(): void {
+    const snapshot = buildWidgetSnapshot(getContent(services, sources), imagePaths, clock);
     if (isStopped || isEqual(snapshot, publishedSnapshot)) {
       return;
     }
     publishedSnapshot = snapshot;
-    Promise.all([
-      widget.publishSnapshot(snapshot),
-      writeWidgetContent(services, session.userId, content),
-    ]).catch(error => {
+    lastPublication = widget.publishSnapshot(snapshot).catch(error => {
       publishedSnapshot = null;
       logger.warn('Cannot publish the widget snapshot', error);
     });
   }
 
-  /** A failed download is tried again by the next refresh. */
+  /** A failed download is tried again by the next update. */
   async function loadImage(key: string): Promise<void> {
-    imagePaths.set(key, await session.mediaCache.getPath(key).catch(() => null));
-    publishSnapshot();
+    imagePaths.set(key, await sources.mediaCache.getPath(key).catch(() => null));
+    publishIfChanged();
   }
 
   async function loadProfiles({ friendMoments }: WidgetContent): Promise<void> {
     const queries = friendMoments.map(({ moment }) => getProfileQuery(services, moment.ownerId));
-    await Promise.all(queries.map(query => session.queryClient.prefetchQuery(query)));
-    publishSnapshot();
-    listAvatarKeys(getContent(services, session)).forEach(loadImage);
+    await Promise.all(queries.map(query => sources.queryClient.prefetchQuery(query)));
+    publishIfChanged();
+    await Promise.all(listAvatarKeys(getContent(services, sources)).map(loadImage));
   }
 
-  function refreshWidget(): void {
-    const content = getContent(services, session);
-    publishSnapshot();
-    listThumbnailKeys(content).forEach(loadImage);
-    void loadProfiles(content);
+  async function updateSnapshot(): Promise<void> {
+    if (isStopped) {
+      return;
+    }
+    const content = getContent(services, sources);
+    publishIfChanged();
+    await Promise.all([...listThumbnailKeys(content).map(loadImage), loadProfiles(content)]);
+    await lastPublication;
   }
 
   const unsubscribe = combineUnsubscribes([
-    // The background task may have published another snapshot while the app was inactive.
-    appState.subscribe(() => {
-      publishedSnapshot = null;
-    }),
-    subscribeToTicks(services, MINUTE_MS, refreshWidget),
-    network.subscribe(refreshWidget),
-    session.journal.store.subscribe(refreshWidget),
-    session.friends.moments.query.subscribe(refreshWidget),
+    subscribeToTicks(services, MINUTE_MS, updateSnapshot),
+    network.subscribe(updateSnapshot),
+    sources.journal.store.subscribe(updateSnapshot),
+    sources.friendMoments.query.subscribe(updateSnapshot),
   ]);
-  refreshWidget();
+  void updateSnapshot();
 
-  return () => {
-    isStopped = true;
-    unsubscribe();
+  return {
+    updateSnapshot,
+
+    republishSnapshot() {
+      publishedSnapshot = null;
+      return updateSnapshot();
+    },
+
+    stop() {
+      isStopped = true;
+      unsubscribe();
+    },
   };
 }

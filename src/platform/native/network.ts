@@ -12,6 +12,8 @@ export function createNetworkMonitor(): NetworkMonitor {
 
   return {
     isOnline: onlineStore.getState,
+    // NetInfo passes the result to the listener above.
+    refreshStatus: async () => void (await NetInfo.refresh()),
     subscribe: listener => onlineStore.subscribe(isOnline => listener(isOnline)),
   };
 }

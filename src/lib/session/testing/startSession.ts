@@ -1,13 +1,12 @@
+import { startProcess } from '@/app/startProcess';
 import { createCapture } from '@/lib/journal/testing/testPhone';
 import type { Services } from '@/lib/services';
-import { createSessionManager } from '@/lib/session/sessionManager';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
 
-/** Starts a session manager, which uses none of the views that `TestServices` lacks. */
+/** Starts a process without a window, which uses none of the views that `TestServices` lacks. */
 export async function startSession(services: TestServices = createTestServices()) {
-  const manager = createSessionManager(services as TestServices & Services);
-  const stop = manager.start();
+  const { sessionManager: manager, stop } = startProcess(services as TestServices & Services);
   await flushPromises();
 
   function getSession() {
@@ -30,6 +29,7 @@ export async function startSession(services: TestServices = createTestServices()
     },
 
     async stop() {
+      services.backgroundScheduler.unregisterTask();
       stop();
       await flushPromises();
     },

@@ -1,13 +1,10 @@
 import type { Moment, Profile } from '@fernday/domain';
 
-import type { Services } from '@/lib/services';
 import { startSession } from '@/lib/session/testing/startSession';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildProfiles } from '@/testing/fakeFriendServer';
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE } from '@/testing/momentFactory';
-
-import { refreshWidgetInBackground } from '../refreshWidgetInBackground';
 
 const FRIEND_IDS = ['ben', 'cleo', 'dev', 'eve'];
 
@@ -15,7 +12,7 @@ const FRIEND_IDS = ['ben', 'cleo', 'dev', 'eve'];
 export async function startWidgetPhone(profiles: Record<string, Profile> = {}) {
   const testServices = createTestServices({ user: { friendIds: FRIEND_IDS } });
   const { appState, clock, fileSystem, friendServer, network, server, widget } = testServices;
-  const services = testServices as unknown as Services;
+  let isProcessRunning = true;
   friendServer.setState({ profiles: { ...buildProfiles(FRIEND_IDS), ...profiles } });
   const { getSession, manager, saveCapture, stop } = await startSession(testServices);
   const { journal } = getSession();
@@ -41,7 +38,14 @@ export async function startWidgetPhone(profiles: Record<string, Profile> = {}) {
     setActive: (isActive: boolean) => runAction(appState.setActive(isActive)),
     setTime: (isoTime: string) => runAction(clock.setTime(isoTime)),
     signOut: () => runAction(manager.signOut()),
-    refreshInBackground: () => refreshWidgetInBackground(services),
+
+    async refreshInBackground() {
+      if (!isProcessRunning) {
+        await startSession(testServices);
+        isProcessRunning = true;
+      }
+      await testServices.backgroundScheduler.runTask();
+    },
 
     /** Holds every download until the returned function is called. */
     pauseDownloads() {
@@ -54,6 +58,7 @@ export async function startWidgetPhone(profiles: Record<string, Profile> = {}) {
 
     closeApp() {
       appState.setActive(false);
+      isProcessRunning = false;
       return stop();
     },
   };
