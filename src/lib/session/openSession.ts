@@ -1,6 +1,7 @@
 import type { User } from '@fernday/domain';
 
 import { openFriends } from '@/lib/friends/openFriends';
+import { createGlobeConsentStore } from '@/lib/globe/globeConsentStore';
 import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { startPushRegistration } from '@/lib/push/deviceToken';
@@ -12,7 +13,6 @@ import { readUserChanges, startUserReplica } from '@/lib/settings/userReplica';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startWidgetUpdates } from '@/lib/widget/startWidgetUpdates';
 import type { Unsubscribe } from '@/platform/subscription';
-import { createGlobeConsentStore } from '@/stores/globeConsentStore';
 
 import { startBackgroundRequests } from './backgroundRequests';
 import { clearDeletedAccounts } from './clearDeletedAccounts';

@@ -3,13 +3,13 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Friends } from '@/lib/friends/openFriends';
+import type { GlobeConsent } from '@/lib/globe/globeConsentStore';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { Reminders } from '@/lib/reminders/startReminders';
 import type { UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsSync } from '@/lib/settings/userReplica';
 import type { WidgetUpdates } from '@/lib/widget/startWidgetUpdates';
-import type { GlobeConsent } from '@/stores/globeConsentStore';
 
 /** Everything that belongs to the signed-in account. None of it outlives sign-out. */
 export interface Session {

@@ -1,13 +1,13 @@
 import { getReminderId } from '@fernday/domain';
 
 import { getProfileQuery } from '@/lib/friends/profiles';
+import { createGlobeConsentStore } from '@/lib/globe/globeConsentStore';
 import { createPendingLink } from '@/lib/navigation/pendingLink';
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import { removeDeviceToken } from '@/lib/push/deviceToken';
 import { isReminderHandled } from '@/lib/reminders/isReminderHandled';
 import { startSession } from '@/lib/session/testing/startSession';
 import { createPermissions } from '@/platform/native/createPermissions';
-import { createGlobeConsentStore } from '@/stores/globeConsentStore';
 import { loadPreferencesStore } from '@/stores/preferencesStore';
 import { createTestServices } from '@/testing/createTestServices';
 import { flushPromises } from '@/testing/flushPromises';
