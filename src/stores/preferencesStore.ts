@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services';
-import { createPersistStorage } from '@/lib/storage/persistStorage';
+import { createPersistedStore } from '@/lib/storage/persistedStore';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
 import { type Accent, ACCENTS } from '@/theme/palettes';
 
@@ -22,13 +21,9 @@ export const PREFERENCES_FORMAT: RecordFormat<Preferences> = {
 export async function loadPreferencesStore(
   services: Pick<Services, 'storage' | 'logger'>,
 ): Promise<PreferencesStore> {
-  const store = createStore(
-    persist<Preferences>(() => ({ accent: 'green' }), {
-      name: 'preferences',
-      storage: createPersistStorage(services, PREFERENCES_FORMAT),
-      skipHydration: true,
-    }),
-  );
+  const store = createPersistedStore(services, 'preferences', PREFERENCES_FORMAT, {
+    accent: 'green',
+  });
   await store.persist.rehydrate();
   return store;
 }

@@ -1,10 +1,9 @@
 import { z } from 'zod';
-import { persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { createPersistStorage } from '@/lib/storage/persistStorage';
+import { createPersistedStore } from '@/lib/storage/persistedStore';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
 
 /** Whether the user has confirmed, on this phone, what sharing to the globe reveals. */
@@ -21,10 +20,8 @@ export function createGlobeConsentStore(
   services: Pick<Services, 'storage' | 'logger'>,
   userId: string,
 ): StoreApi<GlobeConsent> {
-  return createStore(
-    persist<GlobeConsent>(() => ({ hasConsented: false }), {
-      name: getAccountStorageKey(userId, 'cache', 'globe-consent'),
-      storage: createPersistStorage(services, CONSENT_FORMAT),
-    }),
-  );
+  const key = getAccountStorageKey(userId, 'cache', 'globe-consent');
+  const store = createPersistedStore(services, key, CONSENT_FORMAT, { hasConsented: false });
+  void store.persist.rehydrate();
+  return store;
 }

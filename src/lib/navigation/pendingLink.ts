@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import { persist } from 'zustand/middleware';
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { Services } from '@/lib/services';
-import { createPersistStorage } from '@/lib/storage/persistStorage';
+import { createPersistedStore } from '@/lib/storage/persistedStore';
 import type { RecordFormat } from '@/lib/storage/storedRecord';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { Unsubscribe } from '@/platform/subscription';
@@ -31,13 +30,7 @@ export function createPendingLink(
   services: Pick<Services, 'links' | 'logger' | 'notifications' | 'pushGateway' | 'storage'>,
 ): PendingLink {
   const { links, logger, notifications, pushGateway } = services;
-  const store = createStore(
-    persist<LinkState>(() => ({ url: null }), {
-      name: 'pending-link',
-      storage: createPersistStorage(services, LINK_FORMAT),
-      skipHydration: true,
-    }),
-  );
+  const store = createPersistedStore(services, 'pending-link', LINK_FORMAT, { url: null });
 
   return {
     store,
