@@ -111,9 +111,9 @@ test('note', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'note-sheet-sealed');
 
   await page.getByRole('button', { name: 'Done' }).click();
-  await saveScreenshots(phone, 'today-rejected-content');
+  await saveScreenshots(phone, 'today-unsaved-note');
   await page.getByRole('button', { name: 'Review' }).click();
-  await saveSheet(phone, 'today-rejected-content-sheet');
+  await saveSheet(phone, 'today-unsaved-note-sheet');
 });
 
 test('sync states', async ({ backend, consoleProblems, openPhone }) => {
@@ -134,8 +134,8 @@ test('sync states', async ({ backend, consoleProblems, openPhone }) => {
   await saveSheet(phone, 'today-location-denied');
 
   await phone.setAirplaneMode(false);
-  await phone.page.getByText('Not saved').waitFor();
-  await saveScreenshots(phone, 'today-refused');
+  await phone.page.getByText('Check this phone’s date').waitFor();
+  await saveScreenshots(phone, 'today-clock-incorrect');
 });
 
 test('a capture that cannot be stored', async ({ backend, openPhone }) => {

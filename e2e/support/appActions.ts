@@ -18,7 +18,9 @@ export function pressBack({ page }: Phone): Promise<void> {
 
 /** Presses the backdrop near its top, because a tall sheet covers its centre. */
 export function dismissSheet({ page }: Phone): Promise<void> {
-  return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 20, y: 70 } });
+  return page
+    .getByRole('button', { name: 'Dismiss', exact: true })
+    .click({ position: { x: 20, y: 70 } });
 }
 
 export function getShutter({ page }: Phone): Locator {

@@ -9,6 +9,7 @@ import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '@/screens/auth/SignInCodeScreen';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { CaptureChoiceScreen } from '@/screens/captureChoice/CaptureChoiceScreen';
 import { AddFriendScreen } from '@/screens/friends/AddFriendScreen';
 import { FriendStoryScreen } from '@/screens/friends/FriendStoryScreen';
 import { InviteScreen } from '@/screens/friends/InviteScreen';
@@ -59,6 +60,7 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
             // From iOS 26 a swipe anywhere goes back by default, in place of showing the earlier day.
             options={{ fullScreenGestureEnabled: false }}
           />
+          <Stack.Screen name="CaptureChoice" component={CaptureChoiceScreen} />
           <Stack.Screen name="Recap" component={RecapScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />

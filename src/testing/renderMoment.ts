@@ -15,6 +15,8 @@ export async function renderWithMoment(
     ...services,
     moment,
     getServerMoment: () => services.server.getMoment(moment.ownerId, moment.localDate),
+    setOnline: (isOnline: boolean) => runAndSettle(() => services.network.setOnline(isOnline)),
+    advanceToSeal: () => runAndSettle(() => services.clock.setTime(moment.sealAt)),
   };
 }
 

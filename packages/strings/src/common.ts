@@ -3,6 +3,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString('en')} ${count === 1 ? singular : plural}`;
 }
 
+/** Formats `items` as "photo, note and mood". */
+export function formatList(items: readonly string[]): string {
+  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('');
+}
+
 export const commonStrings = {
   appName: 'Fernday',
   wordmark: ['Fern', 'day'],

@@ -1,3 +1,4 @@
+export * from './audience';
 export * from './auth';
 export * from './common';
 export * from './dates';
@@ -8,6 +9,7 @@ export * from './globe';
 export * from './history';
 export * from './legal';
 export * from './moment';
+export * from './notices';
 export * from './reminders';
 export * from './settings';
 export * from './syncStatus';

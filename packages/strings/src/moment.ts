@@ -28,22 +28,9 @@ export function formatWeather({ tempC, symbol }: Pick<Weather, 'tempC' | 'symbol
 }
 
 export const syncStrings = {
-  refusedTitle: 'This change wasn’t saved',
-  localOnlyTitle: 'This moment isn’t backed up',
-  localOnlyBody: 'It couldn’t upload within 48 hours. It stays here and goes into your exports.',
   discard: 'Discard',
   discardTitle: 'Discard this for good?',
   discardBody: 'It exists only on this phone, so it can’t be brought back.',
-  formatRejectedNotice: (date: string): string => `Something from ${date} wasn’t saved`,
-  unsavedReasons: {
-    sealed: 'The day sealed before this change arrived.',
-    superseded: 'You kept a moment on two phones that day, and the other one was saved.',
-    'moment-deleted': 'The moment was deleted on another phone.',
-    'future-date': 'This phone’s date was wrong when you took it.',
-    'unreadable-record': 'Fernday couldn’t read a change that was waiting on this phone.',
-  },
-  review: 'Review',
-  rejectedTitle: 'Keep a copy?',
   formatSaveMediaLabel: (mediaType: MediaType): string => `Save ${mediaTypeNames[mediaType]}`,
   copyNote: 'Copy or share note',
 } as const;

@@ -22,29 +22,104 @@ async function typeAcrossMidnight() {
   const services = await renderWithMoment();
   await runAndSettle(() => services.clock.setTime(services.moment.sealAt - 30_000));
   await typeNote('Almost midnight');
-  await runAndSettle(() => services.clock.advanceTime(40_000));
+  await runAndSettle(() => services.clock.advanceTime(3_000));
+  await services.advanceToSeal();
   return services;
 }
 
 describe('the note', () => {
-  it('saves without a button press', async () => {
-    const { getServerMoment } = await renderWithMoment();
-
+  it('saves 3 s after the first keystroke, without a button press', async () => {
+    const { clock, getServerMoment } = await renderWithMoment();
     await typeNote('Fog on the river ');
+
+    await runAndSettle(() => clock.advanceTime(3_000));
 
     expect(getServerMoment()?.note).toBe('Fog on the river');
   });
 
-  it('counts a family emoji as one of 280 characters', async () => {
+  it('is written twice during 6 s of typing', async () => {
+    const { clock, server } = await renderWithMoment();
+    await pressButton('Add a note');
+
+    for (const text of ['F', 'Fo', 'Fog', 'Fogg', 'Foggy', 'Foggy!']) {
+      await enterText('Note', text);
+      await runAndSettle(() => clock.advanceTime(1_000));
+    }
+
+    expect(server.usage.documentWriteCount).toBe(2);
+  });
+
+  it.each(['Done', 'Dismiss'])('saves at once on %s', async buttonName => {
     const { getServerMoment } = await renderWithMoment();
+    await typeNote('Fog');
+
+    await pressButton(buttonName);
+
+    expect(getServerMoment()?.note).toBe('Fog');
+  });
+
+  it('saves at once when the user leaves the app', async () => {
+    const { appState, getServerMoment } = await renderWithMoment();
+    await typeNote('Fog');
+
+    await runAndSettle(() => appState.setActive(false));
+
+    expect(getServerMoment()?.note).toBe('Fog');
+  });
+
+  it('saves ahead of its interval just before midnight', async () => {
+    const { clock, getServerMoment, moment } = await renderWithMoment();
+    await runAndSettle(() => clock.setTime(moment.sealAt - 2_000));
+    await typeNote('Fog');
+
+    await runAndSettle(() => clock.advanceTime(1));
+
+    expect(getServerMoment()?.note).toBe('Fog');
+  });
+
+  it('is not written when it is closed untouched', async () => {
+    const { getServerMoment, moment, server, setOnline } = await renderWithMoment({ note: 'Fog' });
+    await pressButton('Edit note: Fog');
+    await setOnline(false);
+    server.saveMoment({ ...moment, note: 'Sun' });
+
+    await pressButton('Done');
+    await setOnline(true);
+
+    expect(getServerMoment()?.note).toBe('Sun');
+  });
+
+  it('follows another phone while it is open and untouched', async () => {
+    const { moment, server } = await renderWithMoment({ note: 'Fog' });
+    await pressButton('Edit note: Fog');
+
+    await runAndSettle(() => server.saveMoment({ ...moment, note: 'Sun' }));
+
+    expect(getTextInput('Note')).toHaveDisplayValue('Sun');
+  });
+
+  it('does not repeat an autosave over a later note from another phone', async () => {
+    const { clock, getServerMoment, moment, server } = await renderWithMoment();
+    await typeNote('Fog');
+    await runAndSettle(() => clock.advanceTime(3_000));
+    await runAndSettle(() => server.saveMoment({ ...moment, note: 'Sun' }));
+
+    await pressButton('Done');
+
+    expect(getServerMoment()?.note).toBe('Sun');
+  });
+
+  it('counts a family emoji as one of 280 characters', async () => {
+    const { clock, getServerMoment } = await renderWithMoment();
 
     await typeNote(FULL_NOTE);
+    await runAndSettle(() => clock.advanceTime(3_000));
 
     expect(screen.getByText('280/280')).toBeOnTheScreen();
     expect(getServerMoment()?.note).toBe(FULL_NOTE);
   });
 
-  it('refuses one more character and keeps the text', async () => {
+  it('reports one more character and keeps the text', async () => {
     await renderWithMoment();
     await typeNote(`${FULL_NOTE}!`);
 

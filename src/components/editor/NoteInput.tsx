@@ -11,7 +11,8 @@ const HEIGHT_FRACTION = 0.22;
 
 interface NoteInputProps {
   ref: Ref<TextInput>;
-  initialText: string;
+  /** Shown until the user types. */
+  defaultText: string;
   isReadOnly: boolean;
   onChange(text: string): void;
 }
@@ -20,13 +21,13 @@ interface NoteInputProps {
  * Holds its own text, because props reach a sheet's content one commit late. A late `value` makes
  * the native input revert each keystroke, which moves the caret and ends IME composition.
  */
-export function NoteInput({ ref, initialText, isReadOnly, onChange }: NoteInputProps): ReactNode {
+export function NoteInput({ ref, defaultText, isReadOnly, onChange }: NoteInputProps): ReactNode {
   const { colors, colorScheme } = useTheme();
   const height = useSafeAreaFrame().height * HEIGHT_FRACTION;
-  const [text, setText] = useState(initialText);
+  const [typedText, setTypedText] = useState<string | null>(null);
 
   function changeText(nextText: string): void {
-    setText(nextText);
+    setTypedText(nextText);
     onChange(nextText);
   }
 
@@ -34,7 +35,7 @@ export function NoteInput({ ref, initialText, isReadOnly, onChange }: NoteInputP
     <TextInput
       ref={ref}
       aria-label={momentStrings.note.label}
-      value={text}
+      value={typedText ?? defaultText}
       placeholder={momentStrings.note.placeholder}
       multiline
       readOnly={isReadOnly}

@@ -70,7 +70,7 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
           onPress={closeSheet}
         />
       </View>
-      <NoteInput ref={inputRef} initialText={text} isReadOnly={isSealed} onChange={setText} />
+      <NoteInput ref={inputRef} defaultText={text} isReadOnly={isSealed} onChange={setText} />
       {isSealed ? (
         <SealedNoteNotice text={text} />
       ) : (

@@ -4,9 +4,11 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 
 import { TagPickerSheet } from '@/components/friends/TagPickerSheet';
+import { useSharingWarning } from '@/components/notices/useDayContents';
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useUser } from '@/hooks/app/useSession';
+import { joinSentences } from '@/lib/notices/noticeText';
 
 import { useUpdateDetails } from './useUpdateDetails';
 
@@ -14,6 +16,7 @@ import { useUpdateDetails } from './useUpdateDetails';
 export function TagChip({ moment }: { moment: Moment }): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
   const { friendIds } = useUser();
+  const sharingWarning = useSharingWarning(moment);
   const [openSheet, setOpenSheet] = useState<'share' | 'picker' | null>(null);
   const needsSharing = moment.visibility === 'private' && friendIds.length > 0;
 
@@ -32,7 +35,7 @@ export function TagChip({ moment }: { moment: Moment }): ReactNode {
       <ConfirmSheet
         isOpen={openSheet === 'share'}
         title={tagStrings.shareFirstTitle}
-        body={tagStrings.shareFirstBody}
+        body={joinSentences([tagStrings.shareFirstBody, sharingWarning])}
         confirmLabel={tagStrings.shareFirstConfirm}
         onConfirm={shareWithFriends}
         onClose={() => setOpenSheet(null)}

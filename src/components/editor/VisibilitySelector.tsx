@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { GlobeConsentSheet } from '@/components/globe/GlobeConsentSheet';
 import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
+import { useSharingWarning } from '@/components/notices/useDayContents';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -12,6 +13,8 @@ import { useUser } from '@/hooks/app/useSession';
 import { useEffectiveVisibility, useIsSealed } from '@/hooks/device/useClock';
 import { usePermission } from '@/hooks/device/usePermission';
 
+import { AudienceHint } from './AudienceHint';
+import { SharingWarning } from './SharingWarning';
 import { useGlobeConsent } from './useGlobeConsent';
 import { useUpdateDetails } from './useUpdateDetails';
 
@@ -19,11 +22,12 @@ const strings = momentStrings.visibility;
 
 export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
-  const { friendIds } = useUser();
   const isSealed = useIsSealed(moment);
   const visibility = useEffectiveVisibility(moment);
   const globeDisabledReason = useGlobeDisabledReason(moment);
   const { hasConsented, recordConsent } = useGlobeConsent();
+  const sharingWarning = useSharingWarning(moment);
+  const [warnedVisibility, setWarnedVisibility] = useState<Visibility | null>(null);
   const [unconfirmedVisibility, setUnconfirmedVisibility] = useState<Visibility | null>(null);
 
   function applyVisibility(nextVisibility: Visibility): void {
@@ -32,6 +36,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   }
 
   function requestVisibility(nextVisibility: Visibility): void {
+    setWarnedVisibility(null);
     const isFirstGlobeShare = nextVisibility === 'globe' && !hasConsented;
     const clearsTags = nextVisibility === 'private' && moment.taggedUserIds.length > 0;
     if (isFirstGlobeShare || clearsTags) {
@@ -46,11 +51,6 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
     applyVisibility('globe');
   }
 
-  const hints: Record<Visibility, string> = {
-    private: strings.privateHint,
-    friends: strings.formatFriendsHint(friendIds.length),
-    globe: getGlobeHint(moment.globeStatus),
-  };
   const segments = VISIBILITIES.filter(option => option !== 'globe' || !isSealed).map(option => ({
     value: option,
     label: visibilityNames[option],
@@ -64,18 +64,22 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
         label={strings.title}
         segments={segments}
         value={visibility}
-        onChange={requestVisibility}
+        onChange={sharingWarning === null ? requestVisibility : setWarnedVisibility}
       />
       <View>
-        <Text variant="caption" tone="muted" className="text-center">
-          {hints[visibility]}
-        </Text>
+        <AudienceHint moment={moment} />
         {globeDisabledReason !== null && visibility !== 'globe' && !isSealed && (
           <Text variant="caption" tone="muted" className="text-center">
             {globeDisabledReason}
           </Text>
         )}
       </View>
+      {sharingWarning !== null && warnedVisibility !== null && (
+        <SharingWarning
+          warning={sharingWarning}
+          onConfirm={() => requestVisibility(warnedVisibility)}
+        />
+      )}
       <GlobeConsentSheet
         isOpen={unconfirmedVisibility === 'globe'}
         onConfirm={confirmGlobeShare}

@@ -1,55 +1,87 @@
-import { isWithinTextLimit, MAX_NOTE_LENGTH, type Moment } from '@fernday/domain';
-import { useEffect, useState } from 'react';
-import { useDebouncedCallback } from 'use-debounce';
+import {
+  isSealed,
+  isWithinTextLimit,
+  MAX_NOTE_LENGTH,
+  type Moment,
+  SECOND_MS,
+} from '@fernday/domain';
+import { clamp } from 'es-toolkit/math';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
 import { useIsSealed } from '@/hooks/device/useClock';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { useToast } from '@/hooks/ui/useToast';
+import type { Unsubscribe } from '@/platform/subscription';
 
-import { useUpdateDetails } from './useUpdateDetails';
+/** Each save is a write to the server, and a read for every friend who is watching. */
+const AUTOSAVE_INTERVAL_MS = 3 * SECOND_MS;
 
-const AUTOSAVE_DELAY_MS = 400;
-const MAX_AUTOSAVE_DELAY_MS = 2_000;
+/** From this long before `sealAt`, typed text is saved without delay, so that it arrives in time. */
+const SEAL_MARGIN_MS = 3 * SECOND_MS;
 
 interface NoteDraft {
   text: string;
   isTooLong: boolean;
   isSealed: boolean;
   setText(text: string): void;
+  /** Saves the text that was typed since the last save. Without any, it writes nothing. */
   saveNow(): void;
 }
 
-/** Holds the text being typed and saves it shortly after, and when the app leaves the foreground. */
+/**
+ * Holds the text being typed, and saves it at intervals and when the app leaves the foreground.
+ * Until the user types, `text` follows the saved note, which another phone can change.
+ */
 export function useNoteDraft(moment: Moment): NoteDraft {
-  const { appState } = useServices();
-  const updateDetails = useUpdateDetails(moment.localDate);
-  const isSealed = useIsSealed(moment);
-  const [text, setText] = useState(moment.note ?? '');
+  const { appState, clock } = useServices();
+  const { journal } = useSession();
+  const { showErrorToast } = useToast();
+  const savedNote = useJournalEntry(moment.localDate)?.note;
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const unsavedTextRef = useRef<string | null>(null);
+  const cancelAutosaveRef = useRef<Unsubscribe | null>(null);
+  const text = typedText ?? savedNote ?? '';
 
-  function saveText(nextText: string): void {
-    // After sealing, the journal keeps text of any length as rejected content.
-    if (isSealed || isWithinTextLimit(nextText, MAX_NOTE_LENGTH)) {
-      updateDetails({ note: nextText.trim() || null });
+  function saveNow(): void {
+    cancelAutosaveRef.current?.();
+    cancelAutosaveRef.current = null;
+    const unsavedText = unsavedTextRef.current;
+    if (unsavedText === null) {
+      return;
+    }
+    // After sealing, the journal keeps text of any length as unsaved content.
+    if (isSealed(moment, clock.now()) || isWithinTextLimit(unsavedText, MAX_NOTE_LENGTH)) {
+      unsavedTextRef.current = null;
+      journal.updateDetails(moment.localDate, { note: unsavedText.trim() || null }).catch(error => {
+        // The next save repeats this one, unless the user has typed since.
+        unsavedTextRef.current = unsavedTextRef.current ?? unsavedText;
+        showErrorToast(error);
+      });
     }
   }
 
-  const scheduleSave = useDebouncedCallback(saveText, AUTOSAVE_DELAY_MS, {
-    maxWait: MAX_AUTOSAVE_DELAY_MS,
-  });
-  useEffect(() => appState.subscribe(() => scheduleSave.flush()), [appState, scheduleSave]);
+  function setText(nextText: string): void {
+    setTypedText(nextText);
+    unsavedTextRef.current = nextText;
+    if (!cancelAutosaveRef.current) {
+      const remainingMs = moment.sealAt - SEAL_MARGIN_MS - clock.now().getTime();
+      cancelAutosaveRef.current = clock.setTimer(
+        saveNow,
+        clamp(remainingMs, 0, AUTOSAVE_INTERVAL_MS),
+      );
+    }
+  }
+
+  const handleAppStateChange = useEffectEvent(saveNow);
+  useEffect(() => appState.subscribe(() => handleAppStateChange()), [appState]);
 
   return {
     text,
     isTooLong: !isWithinTextLimit(text, MAX_NOTE_LENGTH),
-    isSealed,
-
-    setText(nextText) {
-      setText(nextText);
-      scheduleSave(nextText);
-    },
-
-    saveNow() {
-      scheduleSave.cancel();
-      saveText(text);
-    },
+    isSealed: useIsSealed(moment),
+    setText,
+    saveNow,
   };
 }

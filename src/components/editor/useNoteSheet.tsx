@@ -6,6 +6,7 @@ import { NoteSheet } from './NoteSheet';
 interface NoteSheetHost {
   /** Render this at the top level of the screen, where it stays mounted across midnight. */
   noteSheet: ReactNode;
+  isNoteOpen: boolean;
   editNote(moment: Moment): void;
 }
 
@@ -21,6 +22,7 @@ export function useNoteSheet(): NoteSheetHost {
         onClose={() => setIsOpen(false)}
       />
     ),
+    isNoteOpen: isOpen,
 
     editNote(moment) {
       setEdit(previousEdit => ({ moment, key: (previousEdit?.key ?? 0) + 1 }));

@@ -5,7 +5,10 @@ import { useTimeZone } from '@/hooks/device/useClock';
 import { useIs24HourClock } from '@/hooks/device/useLocale';
 
 /** Returns the time of day at which the moment was captured, on its owner's clock. */
-export function useCaptureTime({ capturedAt, timeZone }: Moment): string {
+export function useCaptureTime({
+  capturedAt,
+  timeZone,
+}: Pick<Moment, 'capturedAt' | 'timeZone'>): string {
   const is24Hour = useIs24HourClock();
   const phoneTimeZone = useTimeZone();
   // The capturing phone can have a time zone that this phone's zone data lacks.

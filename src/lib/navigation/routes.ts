@@ -1,3 +1,4 @@
+import type { LocalDate } from '@fernday/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -16,6 +17,7 @@ export type RootStackParamList = {
   Legal: { documentName: 'terms' | 'privacy' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   MomentDetail: { momentId: string };
+  CaptureChoice: { localDate: LocalDate; contentId: string };
   Recap: undefined;
   AddFriend: undefined;
   Invite: { inviteCode: string };

@@ -1,4 +1,4 @@
-import { formatLocalDate, visibilityNames } from '@fernday/strings';
+import { formatLocalDate } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -10,6 +10,7 @@ import { useEffectiveVisibility } from '@/hooks/device/useClock';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { formatAudienceName, getWidestVisibility } from '@/lib/notices/audienceText';
 
 export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
   const visibility = useEffectiveVisibility(entry);
@@ -32,9 +33,13 @@ export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
       <View className="flex-1 gap-0.5">
         {entry.note !== null && <Text numberOfLines={3}>{entry.note}</Text>}
         <View className="flex-row items-center gap-1">
-          <Icon icon={VISIBILITY_ICONS[visibility]} size={12} tone="muted" />
+          <Icon
+            icon={VISIBILITY_ICONS[getWidestVisibility(entry, visibility)]}
+            size={12}
+            tone="muted"
+          />
           <Text variant="caption" tone="muted" className="shrink">
-            {`${visibilityNames[visibility]} · ${captureTime}`}
+            {`${formatAudienceName(entry, visibility)} · ${captureTime}`}
           </Text>
         </View>
       </View>

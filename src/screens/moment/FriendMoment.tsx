@@ -17,6 +17,7 @@ import { useFriendMoment } from '@/hooks/friends/useFriendMoments';
 import { useProfile } from '@/hooks/friends/useProfile';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 
+import { FriendAudienceChip } from './AudienceChips';
 import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
 import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
@@ -66,7 +67,7 @@ function FriendMomentPage({ moment }: { moment: Moment }): ReactNode {
           </Touchable>
         }
       />
-      <MomentSummary moment={moment} isOwner={false} />
+      <MomentSummary moment={moment} audienceChip={<FriendAudienceChip moment={moment} />} />
     </MomentPage>
   );
 }

@@ -18,6 +18,7 @@ import { useSetDateHidden } from '@/hooks/settings/useSetDateHidden';
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser';
 import { useToast } from '@/hooks/ui/useToast';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { waitForDeletion } from '@/lib/notices/pendingDeletion';
 
 const strings = momentStrings.detail;
 
@@ -35,12 +36,14 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
 
   function deleteMoment(): void {
     setOpenSheet(null);
-    journal.deleteMoment(entry.localDate).then(() => {
+    journal.deleteMoment(entry.localDate).then(async () => {
       if (isHidden) {
         updateUser({ kind: 'hidden-date', localDate: entry.localDate, isHidden: false });
       }
       navigation.goBack();
-      showToast(momentStrings.delete.done);
+      if (await waitForDeletion(journal, entry.localDate)) {
+        showToast(momentStrings.delete.done);
+      }
     }, showErrorToast);
   }
 

@@ -4,16 +4,22 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MomentEditor } from '@/components/editor/MomentEditor';
-import { SyncNotice } from '@/components/moment/SyncNotice';
+import { CaptureChoiceNotice } from '@/components/notices/CaptureChoiceNotice';
+import { PendingDayNotice } from '@/components/notices/PendingDayNotice';
+import { RetainedContentNotice } from '@/components/notices/RetainedContentNotice';
+import { useRetainedContent, useUnsavedContents } from '@/components/notices/useDayContents';
+import { useDelayedDay } from '@/components/notices/useDelayedDays';
 import { useIsSealed, useToday } from '@/hooks/device/useClock';
 import { useJournalEntry, useJournalSummary } from '@/hooks/journal/useJournal';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+import { OwnAudienceChip } from './AudienceChips';
 import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
 import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
 import { MomentSummary } from './MomentSummary';
+import { UnsavedContentCard } from './UnsavedContentCard';
 
 interface PageProps {
   isCurrent: boolean;
@@ -41,7 +47,12 @@ function EntryPage({
   const isSealed = useIsSealed(entry);
   const captureTime = useCaptureTime(entry);
   const isSettled = isSealed && entry.syncStatus.kind === 'saved';
-  const sealedPanelKind = entry.syncStatus.kind === 'local-only' ? 'summaryWithNotice' : 'summary';
+  const delayedDay = useDelayedDay(entry.localDate);
+  const retainedContent = useRetainedContent(entry.localDate);
+  const unsavedContents = useUnsavedContents(entry.localDate);
+  const hasRetainedNotice = retainedContent !== undefined && !retainedContent.isNoticeDismissed;
+  const hasNotice = delayedDay !== undefined || hasRetainedNotice || unsavedContents.length > 0;
+  const sealedPanelKind = hasNotice ? 'summaryWithNotice' : 'summary';
   return (
     <MomentPage
       moment={entry}
@@ -54,13 +65,21 @@ function EntryPage({
         subtitle={captureTime}
         mood={isSealed ? entry.mood : null}
       />
-      <SyncNotice entry={entry} />
+      {delayedDay && <PendingDayNotice day={delayedDay} />}
       {isSealed ? (
-        <MomentSummary moment={entry} isOwner />
+        <MomentSummary moment={entry} audienceChip={<OwnAudienceChip entry={entry} />} />
       ) : (
         <View className="-mx-2">
           <MomentEditor moment={entry} onEditNote={() => onEditNote(entry)} />
         </View>
+      )}
+      {hasRetainedNotice && <RetainedContentNotice content={retainedContent} />}
+      {unsavedContents.map(content =>
+        content.canBeChosen ? (
+          <CaptureChoiceNotice key={content.id} content={content} />
+        ) : (
+          <UnsavedContentCard key={content.id} content={content} entry={entry} />
+        ),
       )}
     </MomentPage>
   );

@@ -8,12 +8,9 @@ import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, renderApp, runAndSettle } from '@/testing/renderApp';
 import { renderWithMoment } from '@/testing/renderMoment';
 
-const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
+import { retakePhoto } from './testing/editActions';
 
-async function retakePhoto() {
-  await pressButton('Retake');
-  await pressButton('Shutter');
-}
+const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
 
 describe('a new moment', () => {
   it('shows before it is compressed', async () => {
@@ -116,7 +113,32 @@ describe('the sync status', () => {
     expect(screen.getByText('Waiting for network')).toBeOnTheScreen();
   });
 
-  it('shows the reason of a refusal', async () => {
+  it.each([
+    ['unreachable', 'Can’t reach the server'],
+    ['server-error', 'Server trouble, retrying'],
+    ['clock-incorrect', 'Check this phone’s date'],
+  ] as const)('names the cause %s', async (reason, expectedText) => {
+    const { repositories } = await renderApp();
+    jest.spyOn(repositories.media, 'put').mockRejectedValue(new AppError(reason, ''));
+
+    await pressButton('Shutter');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['media-too-large', 0],
+    ['permission-denied', 1],
+  ] as const)('for the failure %s has %d Try again buttons', async (reason, expectedCount) => {
+    const { repositories } = await renderApp();
+    jest.spyOn(repositories.media, 'put').mockRejectedValue(new AppError(reason, ''));
+
+    await pressButton('Shutter');
+
+    expect(screen.queryAllByRole('button', { name: 'Try again' })).toHaveLength(expectedCount);
+  });
+
+  it('shows the reason of a failure', async () => {
     const { repositories } = await renderApp();
     jest.spyOn(repositories.media, 'put').mockRejectedValue(new AppError('media-too-large', ''));
 

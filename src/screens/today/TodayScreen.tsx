@@ -8,7 +8,6 @@ import { useStore } from 'zustand';
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { OnThisDay } from '@/components/history/OnThisDay';
 import { TabScreen } from '@/components/layout/TabScreen';
-import { SyncNotice } from '@/components/moment/SyncNotice';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/device/useClock';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
@@ -18,9 +17,10 @@ import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { createShutter } from '@/lib/capture/shutter';
 
 import { CameraPanel } from './CameraPanel';
-import { RejectedContentNotices } from './RejectedContentNotices';
 import { TodayDetails } from './TodayDetails';
 import { TodayMedia } from './TodayMedia';
+import { TodayNotices } from './TodayNotices';
+import { useCaptureChoicePrompt } from './useCaptureChoicePrompt';
 import { useFrameHeight } from './useFrameHeight';
 
 export function TodayScreen(): ReactNode {
@@ -28,23 +28,29 @@ export function TodayScreen(): ReactNode {
   const { contentPadding } = useBottomBar();
   const today = useToday();
   const entry = useJournalEntry(today);
-  const { noteSheet, editNote } = useNoteSheet();
+  const { noteSheet, isNoteOpen, editNote } = useNoteSheet();
   const [shutter] = useState(() => createShutter(services));
   const isRecording = useStore(shutter.stateStore, state => state.phase === 'recording');
   // A date instead of a flag, so that the retake ends by itself at midnight.
   const [retakeDate, setRetakeDate] = useState<LocalDate | null>(null);
   const isRetaking = Boolean(entry) && retakeDate === today;
   const shownEntry = isRetaking ? null : entry;
-  const frameHeight = useFrameHeight(Boolean(shownEntry));
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const frameHeight = useFrameHeight(Boolean(shownEntry), noticesHeight);
   const isScreenVisible = useIsScreenVisible();
   useBackButton(isRetaking && isScreenVisible, () => setRetakeDate(null));
+  useCaptureChoicePrompt(isScreenVisible && !isRetaking && !isNoteOpen);
 
   return (
     <TabScreen title={tabStrings.today} overline={formatLocalDate(today, 'weekdayDayMonth')}>
       <ScrollView scrollEnabled={!isRecording} showsVerticalScrollIndicator={false}>
+        <View
+          className="px-3"
+          onLayout={event => setNoticesHeight(event.nativeEvent.layout.height)}
+        >
+          <TodayNotices />
+        </View>
         <View className="gap-2.5 px-3" style={{ paddingBottom: contentPadding }}>
-          <RejectedContentNotices />
-          {shownEntry && <SyncNotice entry={shownEntry} />}
           <View
             className="overflow-hidden rounded-media bg-muted"
             style={{ minHeight: frameHeight }}

@@ -1,0 +1,29 @@
+import type { Moment, Visibility } from '@fernday/domain';
+import { audienceStrings, getGlobeHint, momentStrings } from '@fernday/strings';
+import type { ReactNode } from 'react';
+
+import { useDelayedDay } from '@/components/notices/useDelayedDays';
+import { Text } from '@/components/ui/Text';
+import { useUser } from '@/hooks/app/useSession';
+import { useEffectiveVisibility } from '@/hooks/device/useClock';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { formatPendingAudience } from '@/lib/notices/audienceText';
+
+/** Says who can see `moment` on the server now, which can differ from the visibility chosen for it. */
+export function AudienceHint({ moment }: { moment: Moment }): ReactNode {
+  const { friendIds } = useUser();
+  const visibility = useEffectiveVisibility(moment);
+  const isConfirmed = useJournalEntry(moment.localDate)?.audienceStatus.kind === 'confirmed';
+  const delayedDay = useDelayedDay(moment.localDate);
+  const pendingHint = delayedDay && formatPendingAudience(delayedDay, visibility);
+  const confirmedHints: Record<Visibility, string> = {
+    private: momentStrings.visibility.privateHint,
+    friends: momentStrings.visibility.formatFriendsHint(friendIds.length),
+    globe: getGlobeHint(moment.globeStatus),
+  };
+  return (
+    <Text variant="caption" tone={pendingHint ? 'default' : 'muted'} className="text-center">
+      {pendingHint ?? (isConfirmed ? confirmedHints[visibility] : audienceStrings.saving)}
+    </Text>
+  );
+}

@@ -1,0 +1,83 @@
+import type { ErrorReason } from '@fernday/domain';
+import { commonStrings, noticeStrings, syncStrings } from '@fernday/strings';
+import { type ReactNode, useState } from 'react';
+
+import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
+import { Button } from '@/components/ui/Button';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
+import { useSession } from '@/hooks/app/useSession';
+import type { PendingDay } from '@/lib/journal/journalTypes';
+import type { NoticeText } from '@/lib/notices/noticeText';
+import { formatPendingDayNotice } from '@/lib/notices/pendingDayText';
+
+import { DiscardSheet } from './DiscardSheet';
+import { useTimeContext } from './useTimeContext';
+
+/** Sending the same change again would fail for the same reason. */
+const PERMANENT_REASONS: ErrorReason[] = [
+  'media-missing',
+  'media-too-large',
+  'moment-sealed',
+  'note-too-long',
+];
+
+interface PendingDayNoticeProps {
+  day: PendingDay;
+  /** Adds a link to the day's moment. */
+  onOpenDay?(): void;
+}
+
+/** Explains what the change of `day` waits for, or why it failed. */
+export function PendingDayNotice({ day, onOpenDay }: PendingDayNoticeProps): ReactNode {
+  const { syncStatus } = day;
+  const text = formatPendingDayNotice(day, useTimeContext());
+  if (text && syncStatus.kind === 'failed') {
+    return <FailureNotice day={day} reason={syncStatus.reason} text={text} />;
+  }
+  return (
+    text && (
+      <Notice icon={SYNC_STATUS_ICONS[syncStatus.kind]} iconColor="orange" {...text}>
+        {onOpenDay && <NoticeLink label={noticeStrings.openDay} onPress={onOpenDay} />}
+      </Notice>
+    )
+  );
+}
+
+interface FailureNoticeProps {
+  day: PendingDay;
+  reason: ErrorReason;
+  text: NoticeText;
+}
+
+function FailureNotice({ day, reason, text }: FailureNoticeProps): ReactNode {
+  const { audienceStatus, kind, localDate } = day;
+  const { journal } = useSession();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  // `discardChanges` keeps a deletion or a narrowing.
+  const canDiscard = kind === 'new-moment' || kind === 'edit' || audienceStatus.kind === 'widening';
+  return (
+    <Notice icon={SYNC_STATUS_ICONS.failed} iconColor="red" {...text}>
+      {!PERMANENT_REASONS.includes(reason) && (
+        <Button
+          label={commonStrings.retry}
+          variant="tinted"
+          size="small"
+          onPress={() => journal.retrySync(localDate)}
+        />
+      )}
+      {canDiscard && (
+        <Button
+          label={syncStrings.discard}
+          variant="destructiveTinted"
+          size="small"
+          onPress={() => setIsDiscarding(true)}
+        />
+      )}
+      <DiscardSheet
+        isOpen={isDiscarding}
+        onDiscard={() => journal.discardChanges(localDate)}
+        onClose={() => setIsDiscarding(false)}
+      />
+    </Notice>
+  );
+}

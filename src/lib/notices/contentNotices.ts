@@ -1,0 +1,32 @@
+import { selectEntry } from '@/lib/journal/journalStore';
+import type {
+  DayRetainedContent,
+  DayUnsavedContent,
+  JournalState,
+} from '@/lib/journal/journalTypes';
+
+/** Returns false for `content` that belongs to no moment. Only its notice on Today leads to it. */
+export function isShownInDetail(state: JournalState, content: DayUnsavedContent): boolean {
+  return content.reason !== 'future-date' && Boolean(selectEntry(state, content.localDate));
+}
+
+export function selectRetainedNotices(state: JournalState): DayRetainedContent[] {
+  return state.retainedContents.filter(content => !content.isNoticeDismissed);
+}
+
+/**
+ * Returns the unsaved contents that need a notice of their own. A content that can be chosen has
+ * another kind of notice, and the notice of a retained content also names the rest of its day.
+ */
+export function selectUnsavedNotices(state: JournalState): DayUnsavedContent[] {
+  const retainedDates = selectRetainedNotices(state).map(content => content.localDate);
+  return state.unsavedContents.filter(content => {
+    const isAnnounced =
+      content.canBeChosen || content.isNoticeDismissed || retainedDates.includes(content.localDate);
+    return !isAnnounced || !isShownInDetail(state, content);
+  });
+}
+
+export function selectCaptureChoice(state: JournalState): DayUnsavedContent | undefined {
+  return state.unsavedContents.find(content => content.canBeChosen);
+}

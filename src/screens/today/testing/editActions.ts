@@ -1,0 +1,24 @@
+import { enterText, pressButton, pressControl } from '@/testing/renderApp';
+
+export async function retakePhoto() {
+  await pressButton('Retake');
+  await pressButton('Shutter');
+}
+
+export async function selectMood(moodName: string) {
+  await pressButton('Mood');
+  await pressControl('radio', moodName);
+}
+
+export async function replaceNote(text: string) {
+  await pressButton(/^(Add a|Edit) note/);
+  await enterText('Note', text);
+  await pressButton('Done');
+}
+
+export async function deleteTodayMoment() {
+  await pressButton('Open today’s moment');
+  await pressButton('More');
+  await pressButton('Delete moment');
+  await pressButton('Delete');
+}
