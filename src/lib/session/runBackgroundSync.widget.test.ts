@@ -34,6 +34,14 @@ it.each([true, false])('keeps the own moment when isUploaded is %s', async isUpl
   expect(phone.readOwnImage()).toBe('beach|360px');
 });
 
+it('never empties the widget while a background launch finds its cached images', async () => {
+  const phone = await createClosedPhone();
+
+  await phone.refreshInBackground();
+
+  expect(phone.widget.publishSnapshot).not.toHaveBeenCalledWith(EMPTY_SNAPSHOT);
+});
+
 it('shows "Capture today" on Tuesday when the app has stayed closed since Monday', async () => {
   const phone = await startWidgetPhone();
   await phone.setTime('2027-03-08T18:00+01:00');

@@ -1,4 +1,4 @@
-import { getLocalDate, MINUTE_MS, type Profile } from '@fernday/domain';
+import { getLocalDate, MINUTE_MS, type Profile, SECOND_MS } from '@fernday/domain';
 import type { QueryClient } from '@tanstack/react-query';
 import { compact } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
@@ -15,6 +15,12 @@ import type { WidgetSnapshot } from '@/platform/widget';
 import { buildWidgetSnapshot, type ImagePaths, type WidgetContent } from './buildWidgetSnapshot';
 
 const MAX_FRIEND_TILE_COUNT = 3;
+
+/**
+ * A session's first snapshot waits this long at most for its images. Without the wait, every
+ * background launch would empty the widget until the cached files have been found.
+ */
+const STARTUP_TIMEOUT_MS = 2 * SECOND_MS;
 
 interface WidgetSources {
   friendMoments: FriendMoments;
@@ -55,17 +61,19 @@ function listAvatarKeys({ friendMoments }: WidgetContent): string[] {
     .map(profile => profile.avatarValue);
 }
 
-/** Publishes a snapshot whenever it changes. No tile waits for the download of another. */
+/** Publishes a snapshot whenever it changes. After startup, no tile waits for another's download. */
 export function startWidgetUpdates(services: Services, sources: WidgetSources): WidgetUpdates {
   const { clock, logger, network, widget } = services;
   const imagePaths: ImagePaths = new Map();
   let publishedSnapshot: WidgetSnapshot | null = null;
   let lastPublication = Promise.resolve();
+  let isStarting = true;
   let isStopped = false;
+  const cancelStartupTimeout = clock.setTimer(endStartup, STARTUP_TIMEOUT_MS);
 
   function publishIfChanged(): void {
     const snapshot = buildWidgetSnapshot(getContent(services, sources), imagePaths, clock);
-    if (isStopped || isEqual(snapshot, publishedSnapshot)) {
+    if (isStarting || isStopped || isEqual(snapshot, publishedSnapshot)) {
       return;
     }
     publishedSnapshot = snapshot;
@@ -73,6 +81,12 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
       publishedSnapshot = null;
       logger.warn('Cannot publish the widget snapshot', error);
     });
+  }
+
+  function endStartup(): void {
+    cancelStartupTimeout();
+    isStarting = false;
+    publishIfChanged();
   }
 
   /** A failed download is tried again by the next update. */
@@ -95,10 +109,12 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
     const content = getContent(services, sources);
     publishIfChanged();
     await Promise.all([...listThumbnailKeys(content).map(loadImage), loadProfiles(content)]);
+    endStartup();
     await lastPublication;
   }
 
   const unsubscribe = combineUnsubscribes([
+    cancelStartupTimeout,
     subscribeToTicks(services, MINUTE_MS, updateSnapshot),
     network.subscribe(updateSnapshot),
     sources.journal.store.subscribe(updateSnapshot),
