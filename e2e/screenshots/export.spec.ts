@@ -70,7 +70,7 @@ test('job states', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'export-expired');
 });
 
-test('waiting for the server', async ({ backend, openPhone }) => {
+test('export opened offline, loading and queued', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
   const { page } = phone;
   await phone.setAirplaneMode(true);
@@ -78,8 +78,10 @@ test('waiting for the server', async ({ backend, openPhone }) => {
   await waitForHeading(phone, 'You’re offline');
   await saveScreenshots(phone, 'export-offline');
 
-  // The real server leaves these two states too soon for a screenshot.
   await phone.setAirplaneMode(false);
+  await waitForHeading(phone, 'Your journal, to keep');
+
+  // The real server leaves these two states too soon for a screenshot.
   await page.getByRole('button', { name: 'Back' }).click();
   await page.evaluate(() => {
     window.phone.services.repositories.account.subscribeToExportJob = (userId, observer) => {

@@ -95,6 +95,9 @@ test('globe that cannot load', async ({ phone }) => {
   await openTab(phone, 'Globe');
   await phone.page.getByRole('button', { name: 'Try again' }).waitFor();
   await saveMapAndList(phone, 'error');
+
+  await phone.setAirplaneMode(false);
+  await phone.page.getByText(/\d+ moments? today/).waitFor();
 });
 
 test('consent and retake sheets', async ({ phone }) => {

@@ -66,7 +66,7 @@ export function createTestServices({
     repositories: {
       ...journalServices.repositories,
       ...createFakeFriendRepositories({ server, friendServer, network, updateUser }),
-      account: createFakeAccountRepository(clock),
+      account: createFakeAccountRepository(clock, network),
       auth,
       globe: createFakeGlobeRepository(server, network),
       users,

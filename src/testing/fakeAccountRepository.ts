@@ -1,7 +1,9 @@
 import type { ExportJob } from '@fernday/domain';
 import { createStore } from 'zustand/vanilla';
 
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { Clock } from '@/platform/clock';
+import type { NetworkMonitor } from '@/platform/network';
 import type { AccountRepository } from '@/repositories/accountRepository';
 
 /** The key in the fake server's `media` that the export URL serves. */
@@ -12,7 +14,10 @@ export interface FakeAccountRepository extends AccountRepository {
   setExportJob(job: ExportJob): void;
 }
 
-export function createFakeAccountRepository(clock: Clock): FakeAccountRepository {
+export function createFakeAccountRepository(
+  clock: Clock,
+  network: NetworkMonitor,
+): FakeAccountRepository {
   const jobStore = createStore<ExportJob | null>(() => null);
   const setExportJob = (job: ExportJob): void => jobStore.setState(job, true);
 
@@ -31,8 +36,9 @@ export function createFakeAccountRepository(clock: Clock): FakeAccountRepository
     getExportUrl: async () => `https://media.example.test/${EXPORT_FILE_KEY}`,
 
     subscribeToExportJob(_userId, observer) {
-      observer.onValue(jobStore.getState());
-      return jobStore.subscribe(job => observer.onValue(job));
+      const reportJob = () => network.isOnline() && observer.onValue(jobStore.getState());
+      reportJob();
+      return combineUnsubscribes([jobStore.subscribe(reportJob), network.subscribe(reportJob)]);
     },
 
     async deleteAccount() {},

@@ -19,7 +19,7 @@ beforeEach(async () => {
     ...phone.services,
     zipArchive: createFakeZipArchive(phone.fileSystem),
     repositories: {
-      account: createFakeAccountRepository(phone.clock),
+      account: createFakeAccountRepository(phone.clock, phone.network),
       friends: {
         getProfile: async handle => ({
           handle,
