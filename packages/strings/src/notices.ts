@@ -50,7 +50,7 @@ export const pendingDayStrings = {
     isDisconnected
       ? `Connect before ${deadline} to keep this change`
       : `This change has to be saved before ${deadline}`,
-  editBody: 'After that, the day is sealed.',
+  editBody: 'Once the day seals, it can’t be changed.',
   formatOverdueEditTitle: (momentName: string): string => `Too late to change ${momentName}`,
   overdueEditBody:
     'The day sealed while your change was waiting. What you added stays on this phone.',

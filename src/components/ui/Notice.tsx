@@ -1,4 +1,5 @@
 import { noticeStrings } from '@fernday/strings';
+import { clsx } from 'clsx';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -36,7 +37,9 @@ export function Notice({
     <Card className="flex-row gap-3 p-3.5">
       <IconBadge icon={icon} color={iconColor} />
       <View className="flex-1 gap-0.5">
-        <Text variant="label">{title}</Text>
+        <Text variant="label" className={clsx(onDismiss && 'pr-7')}>
+          {title}
+        </Text>
         <Text variant="caption" tone="muted">
           {body}
         </Text>
@@ -46,7 +49,7 @@ export function Notice({
         <Touchable
           aria-label={noticeStrings.dismiss}
           onPress={() => onDismiss()}
-          className="-m-3 h-11 w-11 items-center justify-center"
+          className="absolute right-0.5 top-0.5 h-11 w-11 items-center justify-center"
         >
           <Icon icon={X} size={18} tone="muted" />
         </Touchable>

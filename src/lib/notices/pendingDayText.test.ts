@@ -39,7 +39,7 @@ describe('formatPendingDayNotice', () => {
 
     expect(formatPendingDayNotice(day, CONTEXT)).toEqual({
       title: 'This change has to be saved before midnight',
-      body: 'After that, the day is sealed. Server trouble, retrying.',
+      body: 'Once the day seals, it can’t be changed. Server trouble, retrying.',
     });
   });
 

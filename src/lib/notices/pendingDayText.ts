@@ -70,7 +70,7 @@ function formatEditNotice(day: PendingDay, deadlineMs: number, context: TimeCont
         formatLocalDeadline(deadlineMs, context),
         isDisconnected(syncStatus),
       ),
-      body: joinSentences([strings.editBody, audience, formatCause(syncStatus)]),
+      body: joinSentences([audience, strings.editBody, formatCause(syncStatus)]),
     };
   }
   const staysShared = storedVisibility !== 'private' && audienceStatus.kind !== 'narrowing';

@@ -8,7 +8,7 @@ const MIN_FRAME_HEIGHT = 190;
 const HEADER_HEIGHT = 68;
 const EDITOR_HEIGHT = 212;
 /** The part of its height that the frame keeps below notices of any height. */
-const MIN_FRAME_FRACTION = 0.6;
+const MIN_FRAME_FRACTION = 0.55;
 
 /** Returns the height of the media frame: 3:4, or less where that would hide the controls. */
 export function useFrameHeight(hasEditor: boolean, noticesHeight: number): number {
