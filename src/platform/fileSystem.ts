@@ -15,7 +15,7 @@ export interface FileSystem {
   /** Storage that the operating system may clear. */
   readonly cacheDirectory: string;
   /** Returns a URI that `Image` and `VideoPlayer` can load. */
-  getUri(path: string): Promise<string>;
+  getUri(path: string): string;
   /** Returns null when there is no file at `path`. */
   getByteCount(path: string): Promise<number | null>;
   /** Lists the files directly in `directory`; a missing directory has none. */

@@ -29,7 +29,7 @@ export function createFakeFileSystem(): FakeFileSystem {
     files,
     documentDirectory: '/documents',
     cacheDirectory: '/cache',
-    getUri: async path => `file://${path}`,
+    getUri: path => `file://${path}`,
     getByteCount: async path => files.get(path)?.length ?? null,
     readText: async path => readFile(path),
     writeText: async (path, text) => writeFile(path, text),

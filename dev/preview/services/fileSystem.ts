@@ -5,6 +5,9 @@ import type { FileSystem } from '@/platform/fileSystem';
 
 import type { Device } from '../phone/device';
 
+/** Fails to load in an image or a video, as the URI of a missing file does on a phone. */
+const EMPTY_FILE_URL = 'data:,';
+
 interface StoredFile {
   path: string;
   blob: Blob;
@@ -33,7 +36,9 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
   const database = await openDB<FileDatabase>('file-system', 1, {
     upgrade: newDatabase => newDatabase.createObjectStore('files', { keyPath: 'path' }),
   });
-  const objectUrlsByPath = new Map<string, string>();
+  // `getUri` is synchronous, so every file has its URL in advance.
+  const objectUrlsByPath = new Map(
+(await database.getAll('files')).map(({ path, blob }) => [path, URL.createObjectURL(blob)]));
 
   async function readBlob(path: string): Promise<Blob> {
     const file = await database.get('files', path);
@@ -48,7 +53,7 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
       throw new AppError('storage-full', `No space is left to write "${path}"`);
     }
     await database.put('files', { path, blob, modifiedAt: Date.now() });
-    objectUrlsByPath.delete(path);
+    objectUrlsByPath.set(path, URL.createObjectURL(blob));
   }
 
   function listFilesRecursively(directory: string): Promise<StoredFile[]> {
@@ -73,12 +78,7 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
       return path;
     },
 
-    async getUri(path) {
-      const blob = await readBlob(path);
-      const objectUrl = objectUrlsByPath.get(path) ?? URL.createObjectURL(blob);
-      objectUrlsByPath.set(path, objectUrl);
-      return objectUrl;
-    },
+    getUri: path => objectUrlsByPath.get(path) ?? EMPTY_FILE_URL,
 
     getByteCount: async path => (await database.get('files', path))?.blob.size ?? null,
 

@@ -7,7 +7,7 @@ import type { BlobFileSystem } from './fileSystem';
 export function createShareSheet({ systemUi }: Device, fileSystem: BlobFileSystem): ShareSheet {
   async function downloadFile({ path, fileName }: SharedFile): Promise<ShareResult> {
     const anchor = document.createElement('a');
-    anchor.href = await fileSystem.getUri(path);
+    anchor.href = fileSystem.getUri(path);
     anchor.download = fileName;
     anchor.click();
     return 'completed';

@@ -2,12 +2,10 @@ import { FRIENDS_LINK, TODAY_LINK } from '@fernday/domain';
 import { widgetStrings } from '@fernday/strings';
 import Camera from 'lucide-react-native/icons/camera';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactNode, useEffect, useState } from 'react';
+import type { ReactNode } from 'react';
 import {
   Image,
-  type ImageStyle,
   Pressable,
-  type StyleProp,
   StyleSheet,
   Text,
   useColorScheme,
@@ -55,7 +53,7 @@ export function OwnTile({ snapshot: { ownTile }, fileSystem, onOpenUrl }: TilePr
       style={styles.photoTile}
       onPress={() => onOpenUrl(ownTile.url)}
     >
-      <FileImage fileSystem={fileSystem} path={ownTile.imagePath} style={StyleSheet.absoluteFill} />
+      <Image source={{ uri: fileSystem.getUri(ownTile.imagePath) }} style={StyleSheet.absoluteFill} />
       <Text style={styles.todayCapsule}>{widgetStrings.today}</Text>
     </Pressable>
   );
@@ -90,32 +88,15 @@ export function FriendTiles({
       style={[styles.photoTile, styles.rounded]}
       onPress={() => onOpenUrl(url)}
     >
-      <FileImage fileSystem={fileSystem} path={imagePath} style={StyleSheet.absoluteFill} />
+      <Image source={{ uri: fileSystem.getUri(imagePath) }} style={StyleSheet.absoluteFill} />
       {avatar?.kind === 'character' && (
         <Image source={AVATAR_IMAGES[avatar.character]} style={styles.avatar} />
       )}
       {avatar?.kind === 'photo' && (
-        <FileImage fileSystem={fileSystem} path={avatar.imagePath} style={styles.avatar} />
+        <Image source={{ uri: fileSystem.getUri(avatar.imagePath) }} style={styles.avatar} />
       )}
     </Pressable>
   ));
-}
-
-interface FileImageProps {
-  fileSystem: FileSystem;
-  path: string;
-  style: StyleProp<ImageStyle>;
-}
-
-function FileImage({ fileSystem, path, style }: FileImageProps): ReactNode {
-  const [uri, setUri] = useState<string>();
-
-  useEffect(() => {
-    // The file is missing between the removal of its moment and the next snapshot.
-    fileSystem.getUri(path).then(setUri, () => setUri(undefined));
-  }, [fileSystem, path]);
-
-  return <Image source={{ uri }} style={style} />;
 }
 
 const styles = StyleSheet.create({

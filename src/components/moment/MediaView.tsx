@@ -35,7 +35,7 @@ export function MediaView({
   const {
     uri,
     hasFailed: hasDownloadFailed,
-    retry,
+    retryDownload,
   } = useMediaUri(isThumbnailOnly ? null : media.mediaKey);
   const [unplayableKey, setUnplayableKey] = useState<string | null>(null);
   const shownType = isThumbnailOnly ? 'thumbnail' : media.mediaType;
@@ -43,7 +43,7 @@ export function MediaView({
 
   function retryLoading(): void {
     setUnplayableKey(null);
-    retry();
+    retryDownload();
   }
 
   return (

@@ -42,7 +42,7 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode 
     <View className="items-center gap-4">
       <View className="rounded-full" style={SHADOWS.floating}>
         {value.avatarKind === 'picked-photo' ? (
-          <AvatarPhoto uri={value.uri} size={PREVIEW_SIZE} />
+          <AvatarPhoto uri={services.fileSystem.getUri(value.path)} size={PREVIEW_SIZE} />
         ) : (
           <Avatar profile={value} size={PREVIEW_SIZE} />
         )}

@@ -1,44 +1,38 @@
-import { useEffect, useState } from 'react';
+import { getErrorReason } from '@fernday/domain';
+import { skipToken, useQuery } from '@tanstack/react-query';
 
+import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 
 interface MediaUri {
   /** A local file URI, or undefined while loading and after a failure. */
   uri: string | undefined;
   hasFailed: boolean;
-  retry(): void;
+  retryDownload(): void;
 }
 
-/** Loads `mediaKey` through the disk cache, and again after a reconnect. Null loads nothing. */
+/** Loads `mediaKey` through the disk cache, and retries a failure with backoff. Null loads nothing. */
 export function useMediaUri(mediaKey: string | null): MediaUri {
+  const { fileSystem, network } = useServices();
   const { mediaCache } = useSession();
-  const isOnline = useIsOnline();
-  const [attemptCount, setAttemptCount] = useState(1);
-  const [result, setResult] = useState<{ mediaKey: string; uri: string | undefined } | null>(null);
-
-  useEffect(() => {
-    if (mediaKey === null) {
-      return;
-    }
-    let isCurrent = true;
-    void mediaCache
-      .getUri(mediaKey)
-      .catch(() => undefined)
-      .then(uri => isCurrent && setResult({ mediaKey, uri }));
-    return () => {
-      isCurrent = false;
-    };
-  }, [mediaCache, mediaKey, isOnline, attemptCount]);
-
-  function retry(): void {
-    setResult(null);
-    setAttemptCount(count => count + 1);
-  }
-
-  if (result?.mediaKey === mediaKey) {
-    return { uri: result.uri, hasFailed: result.uri === undefined, retry };
-  }
-  const cachedUri = mediaKey === null ? undefined : mediaCache.getCachedUri(mediaKey);
-  return { uri: cachedUri, hasFailed: false, retry };
+  const { data: path, isError, refetch } = useQuery({
+    queryKey: ['media', mediaKey],
+    queryFn: mediaKey === null ? skipToken : () => mediaCache.getPath(mediaKey),
+    initialData: () => (mediaKey === null ? undefined : mediaCache.getCachedPath(mediaKey)),
+    // The file can be evicted, so every mount checks the disk again.
+    staleTime: 0,
+    gcTime: 0,
+    // Unlike the delay of the `retry` option, this one ends early on a reconnect or `refetch`.
+    refetchInterval: ({ state }) =>
+      state.error !== null &&
+      getErrorReason(state.error) !== 'not-found' &&
+      network.isOnline() &&
+      getRetryDelayMs(state.errorUpdateCount, 0),
+  });
+  return {
+    uri: path === undefined || isError ? undefined : fileSystem.getUri(path),
+    hasFailed: isError,
+    retryDownload: () => void refetch(),
+  };
 }

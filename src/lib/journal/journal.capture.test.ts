@@ -53,15 +53,15 @@ describe('a capture', () => {
     expect(phone.getServerMoment()?.durationMs).toBe(10_000);
   });
 
-  it('keeps the file behind a displayed URI after the upload', async () => {
+  it('keeps a displayed file after the upload', async () => {
     const phone = await startPhone();
     await phone.journal.saveCapture(phone.createCapture('beach'), 'private');
-    const displayedUri = phone.mediaCache.getCachedUri(phone.getEntry()!.mediaKey);
+    const displayedPath = phone.mediaCache.getCachedPath(phone.getEntry()!.mediaKey);
 
     await flushPromises();
 
     expect(phone.getStatus()).toEqual({ kind: 'saved' });
-    expect(phone.listOutboxPaths().map(path => `file://${path}`)).toContain(displayedUri);
+    expect(phone.listOutboxPaths()).toContain(displayedPath);
   });
 
   it('notifies when it is stored, has a thumbnail, is committed and is saved', async () => {

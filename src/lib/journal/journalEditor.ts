@@ -84,7 +84,7 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
         const media: LocalMedia = { ...keys, mediaType, thumbHash: '', stage: 'captured' };
         const { originalPath } = files.getPaths(media);
         await files.moveFile(capture.path, originalPath);
-        await linkLocalMedia(context, media);
+        linkLocalMedia(context, media);
         try {
           await storeEdit(localDate, change =>
             recordCapture(change, moment, now, { ...capture, media, visibility }),
@@ -129,7 +129,7 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
           ...files.createKeys(localDate, media.mediaType),
         };
         await files.copyMedia(media, copy);
-        await linkLocalMedia(context, copy);
+        linkLocalMedia(context, copy);
         await storeEdit(localDate, change =>
           recordAlternative(removeUnsavedContent(change, id), moment, alternative, copy),
         );

@@ -34,8 +34,8 @@ export async function openJournal(
   await Promise.all([
     replica.loadMonths([today, ...changes.map(change => change.localDate)].map(getMonthKey)),
     removeUnusedFiles(context),
-    ...changes.flatMap(listLocalMedia).map(media => linkLocalMedia(context, media)),
   ]);
+  changes.flatMap(listLocalMedia).forEach(media => linkLocalMedia(context, media));
 
   function evictReplacedMedia({ before, after }: MomentChange): void {
     if (before && before.mediaKey !== after?.mediaKey) {

@@ -7,12 +7,12 @@ const EVICTION_TARGET_RATIO = 0.8;
 /** A flat directory with one file for each media key, and a cap on their total size. */
 export interface CacheDirectory {
   getFilePath(key: string): string;
-  /** Returns the URI that `loadUri` last returned for `key`, unless its file has been removed. */
-  getLoadedUri(key: string): string | undefined;
-  /** Returns null when `key` has no file. */
-  loadUri(key: string): Promise<string | null>;
-  /** Makes `sourcePath` the file of `key`, evicting others if necessary, and returns its URI. */
-  insertFile(key: string, sourcePath: string): Promise<string>;
+  /** Returns true when the file of `key` has been found or inserted since the app started. */
+  isFileKnown(key: string): boolean;
+  /** Checks the disk, and marks an existing file as recently used. */
+  hasFile(key: string): Promise<boolean>;
+  /** Makes `sourcePath` the file of `key`, evicting others if necessary. */
+  insertFile(key: string, sourcePath: string): Promise<void>;
   removeByPrefix(keyPrefix: string): Promise<void>;
   close(): Promise<void>;
 }
@@ -31,31 +31,28 @@ export function createCacheDirectory(
   directory: string,
   maxByteCount: number,
 ): CacheDirectory {
-  /** The files used since the app started, by name, least recently used first. */
-  const uris = new Map<string, string>();
+  /** The files used since the app started, least recently used first. */
+  const usedFileNames = new Set<string>();
   const lock = createWriteLock();
   /** Unknown until the first new file, so that startup never lists the directory. */
   let totalByteCount: number | null = null;
 
   const getFilePath = (key: string): string => `${directory}/${getFileName(key)}`;
 
-  async function markAsUsed(key: string): Promise<string> {
-    const fileName = getFileName(key);
-    const uri = uris.get(fileName) ?? (await fileSystem.getUri(getFilePath(key)));
-    uris.delete(fileName);
-    uris.set(fileName, uri);
-    return uri;
+  function markAsUsed(key: string): void {
+    usedFileNames.delete(getFileName(key));
+    usedFileNames.add(getFileName(key));
   }
 
   function removeFile({ name }: FileInfo): Promise<void> {
-    uris.delete(name);
+    usedFileNames.delete(name);
     return fileSystem.removePath(`${directory}/${name}`);
   }
 
   /** Evicts files unused since startup, oldest first, then the least recently used. */
   async function evictFiles(newFileName: string): Promise<void> {
     const files = await fileSystem.listFiles(directory);
-    const useIndexes = new Map([...uris.keys()].map((name, index) => [name, index]));
+    const useIndexes = new Map([...usedFileNames].map((name, index) => [name, index]));
     const getUseIndex = (file: FileInfo): number => useIndexes.get(file.name) ?? -1;
     files.sort((a, b) => getUseIndex(a) - getUseIndex(b) || a.modifiedAt - b.modifiedAt);
     totalByteCount = sumByteCounts(files);
@@ -71,15 +68,16 @@ export function createCacheDirectory(
   return {
     getFilePath,
     close: lock.close,
-    getLoadedUri: key => uris.get(getFileName(key)),
+    isFileKnown: key => usedFileNames.has(getFileName(key)),
 
-    async loadUri(key) {
+    async hasFile(key) {
       // The operating system can clear the directory while the app runs.
       if (await fileSystem.getByteCount(getFilePath(key))) {
-        return markAsUsed(key);
+        markAsUsed(key);
+        return true;
       }
-      uris.delete(getFileName(key));
-      return null;
+      usedFileNames.delete(getFileName(key));
+      return false;
     },
 
     insertFile: (key, sourcePath) =>
@@ -92,7 +90,7 @@ export function createCacheDirectory(
         if (totalByteCount > maxByteCount) {
           await evictFiles(getFileName(key));
         }
-        return markAsUsed(key);
+        markAsUsed(key);
       }),
 
     removeByPrefix: keyPrefix =>

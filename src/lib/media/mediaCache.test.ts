@@ -36,7 +36,7 @@ function setUpCache(maxByteCount?: number) {
 describe('a cached key', () => {
   it('resolves offline after a restart', async () => {
     const { cache, fileSystem, network, services } = setUpCache();
-    await cache.getUri(KEY);
+    await cache.getPath(KEY);
     network.setOnline(false);
 
     const path = await createMediaCache(services, 'ada').getPath(KEY);
@@ -46,26 +46,26 @@ describe('a cached key', () => {
 
   it('resolves synchronously once it has been loaded', async () => {
     const { cache } = setUpCache();
-    expect(cache.getCachedUri(KEY)).toBeUndefined();
+    expect(cache.getCachedPath(KEY)).toBeUndefined();
 
-    const uri = await cache.getUri(KEY);
+    const path = await cache.getPath(KEY);
 
-    expect(cache.getCachedUri(KEY)).toBe(uri);
+    expect(cache.getCachedPath(KEY)).toBe(path);
   });
 
   it('is not available to another account', async () => {
     const { cache, network, services } = setUpCache();
-    await cache.getUri(KEY);
+    await cache.getPath(KEY);
     network.setOnline(false);
 
-    await expect(createMediaCache(services, 'cleo').getUri(KEY)).rejects.toMatchObject({
+    await expect(createMediaCache(services, 'cleo').getPath(KEY)).rejects.toMatchObject({
       reason: 'unreachable',
     });
   });
 
   it('is downloaded again after the operating system clears the directory', async () => {
     const { cache, fileSystem } = setUpCache();
-    await cache.getUri(KEY);
+    await cache.getPath(KEY);
     await fileSystem.removePath(fileSystem.cacheDirectory);
 
     expect(await fileSystem.readText(await cache.getPath(KEY))).toBe(CONTENT);
@@ -76,7 +76,7 @@ describe('a download', () => {
   it('is shared by concurrent readers', async () => {
     const { cache, server } = setUpCache();
 
-    await Promise.all([cache.getUri(KEY), cache.getPath(KEY)]);
+    await Promise.all([cache.getPath(KEY), cache.getPath(KEY)]);
 
     expect(server.usage.downloadCount).toBe(1);
   });
@@ -86,7 +86,7 @@ describe('a download', () => {
     const getUrl = jest.spyOn(repositories.media, 'getUrl');
     network.setOnline(false);
 
-    await expect(cache.getUri(KEY)).rejects.toMatchObject({ reason: 'unreachable' });
+    await expect(cache.getPath(KEY)).rejects.toMatchObject({ reason: 'unreachable' });
     expect(getUrl).not.toHaveBeenCalled();
   });
 
@@ -95,7 +95,7 @@ describe('a download', () => {
     const getUrl = jest.spyOn(repositories.media, 'getUrl');
     const runningDownloads = pauseDownloads();
 
-    KEYS.forEach(key => void cache.getUri(key));
+    KEYS.forEach(key => void cache.getPath(key));
     await flushPromises();
 
     expect(getUrl).toHaveBeenCalledTimes(31);
@@ -107,7 +107,7 @@ describe('a download', () => {
     const { mediaKey } = server.seedMoment();
     const runningDownloads = pauseDownloads();
 
-    [...KEYS, mediaKey].forEach(key => void cache.getUri(key));
+    [...KEYS, mediaKey].forEach(key => void cache.getPath(key));
     await flushPromises();
 
     expect(runningDownloads).toHaveLength(7);
@@ -127,15 +127,22 @@ describe('a download', () => {
       throw new AppError('unreachable', 'The connection was reset');
     });
 
-    await expect(cache.getUri(KEY)).rejects.toMatchObject({ reason: 'unreachable' });
+    await expect(cache.getPath(KEY)).rejects.toMatchObject({ reason: 'unreachable' });
     expect(fileSystem.files.size).toBe(0);
+  });
+
+  it('rejects with server-error for status 500', async () => {
+    const { cache, fileTransfer } = setUpCache();
+    jest.spyOn(fileTransfer, 'downloadFile').mockResolvedValueOnce({ status: 500 });
+
+    await expect(cache.getPath(KEY)).rejects.toMatchObject({ reason: 'server-error' });
   });
 
   it('does not cache an error page', async () => {
     const { cache, fileSystem, repositories } = setUpCache();
     jest.spyOn(repositories.media, 'getUrl').mockResolvedValue('https://media.example.test/gone');
 
-    await expect(cache.getUri(KEY)).rejects.toMatchObject({ reason: 'not-found' });
+    await expect(cache.getPath(KEY)).rejects.toMatchObject({ reason: 'not-found' });
     expect(fileSystem.files.size).toBe(0);
   });
 
@@ -144,7 +151,7 @@ describe('a download', () => {
     async method => {
       const { cache, fileSystem, pauseDownloads } = setUpCache();
       const runningDownloads = pauseDownloads();
-      const load = cache.getUri(KEY);
+      const load = cache.getPath(KEY);
       await flushPromises();
 
       await cache[method]('moments/ben/');
@@ -161,30 +168,30 @@ describe('removal', () => {
     const { cache, fileSystem, server } = setUpCache();
     const { mediaKey } = server.seedMoment({ ownerId: 'benjamin' });
     const keptPath = await cache.getPath(mediaKey);
-    await cache.getUri(KEY);
+    await cache.getPath(KEY);
 
     await cache.removeByPrefix('moments/ben/');
 
     expect([...fileSystem.files.keys()]).toEqual([keptPath]);
-    expect(cache.getCachedUri(KEY)).toBeUndefined();
+    expect(cache.getCachedPath(KEY)).toBeUndefined();
   });
 
   it('over the size cap takes the least recently used files', async () => {
     const { cache, fileSystem } = setUpCache(3 * CONTENT.length);
 
     for (const index of [0, 1, 2, 0, 3]) {
-      await cache.getUri(getKey(index));
+      await cache.getPath(getKey(index));
     }
 
-    expect(KEYS.filter(cache.getCachedUri)).toEqual([getKey(0), getKey(3)]);
+    expect(KEYS.filter(cache.getCachedPath)).toEqual([getKey(0), getKey(3)]);
     expect(fileSystem.files.size).toBe(2);
   });
 
   it('over the size cap counts the files of earlier runs', async () => {
     const { cache, fileSystem, services } = setUpCache();
-    await Promise.all(KEYS.slice(1).map(cache.getUri));
+    await Promise.all(KEYS.slice(1).map(cache.getPath));
 
-    await createMediaCache(services, 'ada', 5 * CONTENT.length).getUri(KEY);
+    await createMediaCache(services, 'ada', 5 * CONTENT.length).getPath(KEY);
 
     expect(fileSystem.files.size).toBe(4);
   });

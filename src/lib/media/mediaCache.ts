@@ -9,25 +9,19 @@ const MAX_CACHE_BYTES = 400_000_000;
 
 /** Resolves media keys to files on the phone. Caches by key, because signed URLs change. */
 export interface MediaCache {
-  /** Returns the URI of a key that has been resolved before, for a first render without a flash. */
-  getCachedUri(key: string): string | undefined;
+  /** Returns the path of a key that has been resolved before, for a first render without a flash. */
+  getCachedPath(key: string): string | undefined;
   /** Downloads `key` if necessary. Rejects with `unreachable` at once when that needs a network. */
-  getUri(key: string): Promise<string>;
   getPath(key: string): Promise<string>;
   /** Caches a copy of the uploaded file at `path`, so that `key` is never downloaded back. */
   addFile(key: string, path: string): Promise<void>;
   /** Resolves `key` to a file outside the cache. Readers wait while `path` is pending. */
-  linkFile(key: string, path: string | Promise<string>): Promise<void>;
+  linkFile(key: string, path: string | Promise<string>): void;
   unlinkFile(key: string): void;
   /** Removes cached files and aborts their downloads. Leaves linked files alone. */
   removeByPrefix(keyPrefix: string): Promise<void>;
   /** Aborts all downloads. Resolves when no further file can be added. */
   close(): Promise<void>;
-}
-
-interface MediaFile {
-  path: string;
-  uri: string;
 }
 
 export function createMediaCache(
@@ -39,9 +33,8 @@ export function createMediaCache(
   const directoryPath = `${getAccountDirectory(fileSystem, userId, 'cache')}/media`;
   const directory = createCacheDirectory(fileSystem, directoryPath, maxByteCount);
   const downloader = createMediaDownloader(services);
-  const links = new Map<string, Promise<MediaFile>>();
-  const linkedUris = new Map<string, string>();
-  const loads = new Map<string, { file: Promise<MediaFile>; controller: AbortController }>();
+  const links = new Map<string, string | Promise<string>>();
+  const loads = new Map<string, { path: Promise<string>; controller: AbortController }>();
   let isClosed = false;
 
   /**
@@ -51,36 +44,32 @@ export function createMediaCache(
   async function storeFile(
     key: string,
     writeFile: (path: string) => Promise<void>,
-  ): Promise<string> {
+  ): Promise<void> {
     const partialPath = `${directory.getFilePath(key)}.${createUuid()}.partial`;
     try {
       await writeFile(partialPath);
-      return await directory.insertFile(key, partialPath);
+      await directory.insertFile(key, partialPath);
     } catch (error) {
       await fileSystem.removePath(partialPath);
       throw error;
     }
   }
 
-  async function loadFile(key: string, signal: AbortSignal): Promise<MediaFile> {
-    const uri =
-      (await directory.loadUri(key)) ??
-      (await storeFile(key, path => downloader.downloadMedia(key, path, signal)));
-    return { path: directory.getFilePath(key), uri };
+  async function loadFile(key: string, signal: AbortSignal): Promise<string> {
+    if (!(await directory.hasFile(key))) {
+ await storeFile(key, path => downloader.downloadMedia(key, path, signal));
+}
+    return directory.getFilePath(key);
   }
 
-  function startLoad(key: string): Promise<MediaFile> {
+  function startLoad(key: string): Promise<string> {
     const controller = new AbortController();
     if (isClosed) {
       controller.abort();
     }
-    const file = loadFile(key, controller.signal).finally(() => loads.delete(key));
-    loads.set(key, { file, controller });
-    return file;
-  }
-
-  function getFile(key: string): Promise<MediaFile> {
-    return links.get(key) ?? loads.get(key)?.file ?? startLoad(key);
+    const path = loadFile(key, controller.signal).finally(() => loads.delete(key));
+    loads.set(key, { path, controller });
+    return path;
   }
 
   function abortLoads(keyPrefix: string): void {
@@ -91,32 +80,18 @@ export function createMediaCache(
     }
   }
 
-  async function resolveLink(pendingPath: string | Promise<string>): Promise<MediaFile> {
-    const path = await pendingPath;
-    return { path, uri: await fileSystem.getUri(path) };
-  }
-
   return {
-    getCachedUri: key => linkedUris.get(key) ?? directory.getLoadedUri(key),
-    getUri: async key => (await getFile(key)).uri,
-    getPath: async key => (await getFile(key)).path,
+    getPath: async key => links.get(key) ?? loads.get(key)?.path ?? startLoad(key),
+    addFile: (key, path) => storeFile(key, partialPath => fileSystem.copyFile(path, partialPath)),
+    linkFile: (key, path) => links.set(key, path),
+    unlinkFile: key => links.delete(key),
 
-    async addFile(key, path) {
-      await storeFile(key, partialPath => fileSystem.copyFile(path, partialPath));
-    },
-
-    async linkFile(key, path) {
-      const link = resolveLink(path);
-      links.set(key, link);
-      const { uri } = await link;
-      if (links.get(key) === link) {
-        linkedUris.set(key, uri);
+    getCachedPath(key) {
+      const linkedPath = links.get(key);
+      if (typeof linkedPath === 'string') {
+        return linkedPath;
       }
-    },
-
-    unlinkFile(key) {
-      links.delete(key);
-      linkedUris.delete(key);
+      return directory.isFileKnown(key) ? directory.getFilePath(key) : undefined;
     },
 
     removeByPrefix(keyPrefix) {

@@ -12,7 +12,6 @@ import type { Services } from '@/lib/services';
 interface PickedPhoto {
   avatarKind: 'picked-photo';
   path: string;
-  uri: string;
 }
 
 export type AvatarChoice = ProfileAvatar | PickedPhoto;
@@ -32,7 +31,7 @@ export async function pickAvatarPhoto({
     quality: PHOTO_JPEG_QUALITY,
   });
   await fileSystem.removePath(originalPath);
-  return { avatarKind: 'picked-photo', path, uri: await fileSystem.getUri(path) };
+  return { avatarKind: 'picked-photo', path };
 }
 
 /** Returns the profile fields for `choice`, uploading it first when it is a new photo. */

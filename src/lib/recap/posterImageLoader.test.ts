@@ -17,12 +17,12 @@ const OFFLINE_ERROR = new AppError('unreachable', 'The network is offline');
 
 /** The fake cache resolves each key to a URI that equals the key. */
 function setUpLoader(entries: JournalEntry[]) {
-  const getUri = jest.fn(async (key: string) => key);
-  const loader = createPosterImageLoader({ getUri }, entries);
+  const loadUri = jest.fn(async (key: string) => key);
+  const loader = createPosterImageLoader(loadUri, entries);
   const controller = new AbortController();
   return {
     controller,
-    getUri,
+    loadUri,
     loader,
     fetchImages: () => loader.fetchImages(controller.signal),
     getImage: ({ localDate }: JournalEntry) => loader.store.getState()[localDate],
@@ -39,8 +39,8 @@ describe('createPosterImageLoader', () => {
   });
 
   it('uses the thumbnail when the full photo is unavailable', async () => {
-    const { fetchImages, getImage, getUri } = setUpLoader([PHOTO]);
-    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    const { fetchImages, getImage, loadUri } = setUpLoader([PHOTO]);
+    loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
 
     await fetchImages();
 
@@ -56,21 +56,21 @@ describe('createPosterImageLoader', () => {
   });
 
   it('fetches only the 366 thumbnails for a full year', async () => {
-    const { fetchImages, getUri } = setUpLoader(YEAR_ENTRIES);
+    const { fetchImages, loadUri } = setUpLoader(YEAR_ENTRIES);
 
     await fetchImages();
 
-    expect(getUri.mock.calls.flat()).toEqual(YEAR_ENTRIES.map(entry => entry.thumbKey));
+    expect(loadUri.mock.calls.flat()).toEqual(YEAR_ENTRIES.map(entry => entry.thumbKey));
   });
 
   it('requests no further batch after an abort', async () => {
-    const { controller, fetchImages, getUri } = setUpLoader(YEAR_ENTRIES);
+    const { controller, fetchImages, loadUri } = setUpLoader(YEAR_ENTRIES);
 
     const pendingFetch = fetchImages();
     controller.abort();
     await pendingFetch;
 
-    expect(getUri).toHaveBeenCalledTimes(50);
+    expect(loadUri).toHaveBeenCalledTimes(50);
   });
 
   it('counts an image as settled only after it is drawn', async () => {
@@ -83,8 +83,8 @@ describe('createPosterImageLoader', () => {
   });
 
   it('fails only the image whose file is unavailable', async () => {
-    const { fetchImages, getUri, loader } = setUpLoader(YEAR_ENTRIES);
-    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    const { fetchImages, loadUri, loader } = setUpLoader(YEAR_ENTRIES);
+    loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
 
     await fetchImages();
 
@@ -92,13 +92,13 @@ describe('createPosterImageLoader', () => {
   });
 
   it('fetches only the failed images on a retry', async () => {
-    const { fetchImages, getUri } = setUpLoader([VIDEO, PHOTO]);
-    getUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    const { fetchImages, loadUri } = setUpLoader([VIDEO, PHOTO]);
+    loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
     await fetchImages();
-    getUri.mockClear();
+    loadUri.mockClear();
 
     await fetchImages();
 
-    expect(getUri.mock.calls).toEqual([[VIDEO.thumbKey]]);
+    expect(loadUri.mock.calls).toEqual([[VIDEO.thumbKey]]);
   });
 });

@@ -70,7 +70,7 @@ export const fileSystem: FileSystem = {
   documentDirectory: fs.dirs.DocumentDir,
   cacheDirectory: fs.dirs.CacheDir,
 
-  getUri: async path => toFileUri(path),
+  getUri: toFileUri,
 
   getByteCount: async path => ((await fs.exists(path)) ? (await fs.stat(path)).size : null),
 

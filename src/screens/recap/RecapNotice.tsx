@@ -13,11 +13,12 @@ import { countFailedImages, type PosterImageLoader } from '@/lib/recap/posterIma
 
 interface RecapNoticeProps {
   imageLoader: PosterImageLoader;
+  isRetrying: boolean;
   onRetry(): void;
 }
 
 /** Says why the poster may be incomplete. Renders nothing when it is complete. */
-export function RecapNotice({ imageLoader, onRetry }: RecapNoticeProps): ReactNode {
+export function RecapNotice({ imageLoader, isRetrying, onRetry }: RecapNoticeProps): ReactNode {
   const isOnline = useIsOnline();
   const { isRestoring } = useJournalSummary();
   const failedCount = useStore(imageLoader.store, countFailedImages);
@@ -41,7 +42,7 @@ export function RecapNotice({ imageLoader, onRetry }: RecapNoticeProps): ReactNo
           body={recapStrings.failedBody}
         >
           {isOnline && (
-            <Button label={commonStrings.retry} variant="tinted" size="small" onPress={onRetry} />
+            <Button label={commonStrings.retry} variant="tinted" size="small" isLoading={isRetrying} onPress={onRetry} />
           )}
         </Notice>
       )}

@@ -35,7 +35,7 @@ export function RecapScreen(): ReactNode {
   const [includesPrivate, setIncludesPrivate] = useState(true);
   const period = getRecapPeriod(unit, selectedDate, firstWeekday);
   const recap = useRecap(period, includesPrivate);
-  const { imageLoader, retry } = usePosterImageLoader(recap);
+  const { imageLoader, isFetching, retryDownloads } = usePosterImageLoader(recap);
 
   return (
     <StackScreen
@@ -51,7 +51,7 @@ export function RecapScreen(): ReactNode {
           onChange={setUnit}
         />
         <RecapStepper period={period} selectedDate={selectedDate} onSelect={setSelectedDate} />
-        <RecapNotice imageLoader={imageLoader} onRetry={retry} />
+        <RecapNotice imageLoader={imageLoader} isRetrying={isFetching} onRetry={retryDownloads} />
         <PosterPreview recap={recap} posterRef={posterRef} imageLoader={imageLoader} />
       </View>
       <ListGroup>

@@ -1,28 +1,33 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
+import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 import type { Recap } from '@/lib/recap/buildRecap';
 import { createPosterImageLoader, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
 
-/** Fetches the images of `recap`, and the failed ones again on `retry` and after a reconnect. */
-export function usePosterImageLoader(recap: Recap | undefined): {
+interface PosterImageLoading {
   imageLoader: PosterImageLoader;
-  retry(): void;
-} {
+  isFetching: boolean;
+  retryDownloads(): void;
+}
+
+/** Fetches the images of `recap`, and retries the failed ones with backoff and after a reconnect. */
+export function usePosterImageLoader(recap: Recap | undefined): PosterImageLoading {
+  const { fileSystem, network } = useServices();
   const { mediaCache } = useSession();
-  const isOnline = useIsOnline();
-  const [attemptCount, setAttemptCount] = useState(1);
   const imageLoader = useMemo(
-    () => createPosterImageLoader(mediaCache, recap?.entries ?? []),
-    [mediaCache, recap],
+    () => createPosterImageLoader(key => mediaCache.getPath(key).then(fileSystem.getUri), recap?.entries ?? []),
+    [fileSystem, mediaCache, recap],
   );
-
-  useEffect(() => {
-    const controller = new AbortController();
-    void imageLoader.fetchImages(controller.signal);
-    return () => controller.abort();
-  }, [imageLoader, isOnline, attemptCount]);
-
-  return { imageLoader, retry: () => setAttemptCount(count => count + 1) };
+  const { isFetching, refetch } = useQuery({
+    queryKey: ['poster-images', imageLoader.id],
+    queryFn: ({ signal }) => imageLoader.fetchImages(signal),
+    staleTime: 0,
+    gcTime: 0,
+    refetchInterval: ({ state: { data: failedCount = 0, dataUpdateCount } }) =>
+      failedCount > 0 && network.isOnline() && getRetryDelayMs(dataUpdateCount, 0),
+  });
+  return { imageLoader, isFetching, retryDownloads: () => void refetch() };
 }

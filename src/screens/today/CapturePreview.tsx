@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,9 @@ import type { Capture } from '@/lib/journal/journalTypes';
 /** Shows a capture that is not in the journal yet. */
 export function CapturePreview({ capture }: { capture: Capture }): ReactNode {
   const { fileSystem, logger, VideoPlayer } = useServices();
-  const { data: uri } = useQuery({
-    queryKey: ['file-uri', capture.path],
-    queryFn: () => fileSystem.getUri(capture.path),
-    gcTime: 0,
-  });
+  const uri = fileSystem.getUri(capture.path);
   return (
-    uri !== undefined && (
+    (
       <View className="absolute inset-0">
         {capture.mediaType === 'photo' ? (
           <Image source={{ uri }} style={StyleSheet.absoluteFill} />

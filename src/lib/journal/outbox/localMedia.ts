@@ -16,21 +16,14 @@ interface LocalMediaContext {
 }
 
 /** Resolves the keys of `media` to the files that exist at its stage, so that screens can show it. */
-export async function linkLocalMedia(
-  { files, mediaCache, services }: LocalMediaContext,
-  media: LocalMedia,
-): Promise<void> {
+export function linkLocalMedia({ files, mediaCache }: LocalMediaContext, media: LocalMedia): void {
   const { originalPath, mediaPath, thumbPath } = files.getPaths(media);
   const hasThumbnail = media.stage !== 'captured';
   const isCompressed = hasThumbnail && media.stage !== 'thumbnailCreated';
-  try {
-    await mediaCache.linkFile(media.mediaKey, isCompressed ? mediaPath : originalPath);
+    mediaCache.linkFile(media.mediaKey, isCompressed ? mediaPath : originalPath);
     if (hasThumbnail || media.mediaType === 'photo') {
-      await mediaCache.linkFile(media.thumbKey, hasThumbnail ? thumbPath : originalPath);
+      mediaCache.linkFile(media.thumbKey, hasThumbnail ? thumbPath : originalPath);
     }
-  } catch (error) {
-    services.logger.warn(`A file of mediaKey "${media.mediaKey}" is unreadable`, error);
-  }
 }
 
 /** Removes the files of `keys`. A failure is only logged, since `removeUnusedFiles` tries again. */

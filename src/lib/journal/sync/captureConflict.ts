@@ -104,7 +104,7 @@ export async function downloadAlternative(
     throw error;
   }
   const media: LocalMedia = { ...keys, mediaType, thumbHash, stage: 'compressed' };
-  await linkLocalMedia(context, media);
+  linkLocalMedia(context, media);
   return media;
 }
 

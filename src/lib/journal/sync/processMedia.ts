@@ -16,12 +16,12 @@ export async function createLocalThumbnail(
   const { files, mediaCache, outbox, services } = context;
   const { thumbPath } = files.getPaths(media);
   const pendingPath = convertOriginal(context, media, createThumbnail, thumbPath);
-  // Meanwhile the `thumbKey` of a photo resolves to its original, and readers of a video's wait.
-  await mediaCache.linkFile(
-    media.thumbKey,
-    media.mediaType === 'video' ? pendingPath : await pendingPath,
-  );
-  const thumbHash = await computeThumbHash(services, await pendingPath).catch(throwMediaError);
+  if (media.mediaType === 'video') {
+    // Readers of `thumbKey` must wait, because only a photo's original can replace its thumbnail.
+    mediaCache.linkFile(media.thumbKey, pendingPath);
+  }
+  mediaCache.linkFile(media.thumbKey, await pendingPath);
+  const thumbHash = await computeThumbHash(services, thumbPath).catch(throwMediaError);
   await outbox.updateChange(localDate, change =>
     updateLocalMedia(change, media.mediaKey, { thumbHash, stage: 'thumbnailCreated' }),
   );
@@ -36,7 +36,7 @@ export async function compressLocalMedia(
   const { files, mediaCache, outbox } = context;
   const { mediaPath } = files.getPaths(media);
   await convertOriginal(context, media, compressMedia, mediaPath);
-  await mediaCache.linkFile(media.mediaKey, mediaPath);
+  mediaCache.linkFile(media.mediaKey, mediaPath);
   await outbox.updateChange(localDate, change =>
     updateLocalMedia(change, media.mediaKey, { stage: 'compressed' }),
   );
