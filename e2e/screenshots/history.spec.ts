@@ -1,4 +1,4 @@
-import { DAY_MS } from '@fernday/domain';
+import { DAY_MS, getMomentId, getMomentLink } from '@fernday/domain';
 import type { Page } from '@playwright/test';
 
 import {
@@ -91,7 +91,6 @@ test('restore that fails, loses the network and resumes', async ({
   consoleProblems.allowMessage(/restore/i);
   const phone = await openPhone();
   const { page } = phone;
-  // The profile and the history share one Firestore connection, so no route can fail only one.
   await page.evaluate(() => {
     window.phone.services.repositories.moments.listMoments = () =>
       Promise.reject(new Error('The restore failed'));
@@ -110,6 +109,46 @@ test('restore that fails, loses the network and resumes', async ({
   await phone.setAirplaneMode(false);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await saveScreenshots(phone, 'calendar-loading');
+});
+
+test('paused restore', async ({ backend, consoleProblems, openPhone }) => {
+  consoleProblems.allowMessage(/restore/i);
+  const account = await createAccount(backend);
+  const localDates = ['2024-09-27', '2024-09-26', '2024-09-22', '2024-09-18', '2024-09-03'];
+  for (const [mediaIndex, localDate] of localDates.entries()) {
+    await createMoment(backend, account, { localDate, mediaIndex });
+  }
+  const phone = await openPhone({ ...getDateOptions(account, '2024-09-28'), account: undefined });
+  const { page } = phone;
+  await page.evaluate(() => {
+    const { moments } = window.phone.services.repositories;
+    const { listMoments } = moments;
+    moments.listMoments = (ownerId, beforeDate) =>
+      beforeDate > '2024-09-18'
+        ? listMoments(ownerId, beforeDate, 4)
+        : Promise.reject(new Error('The restore failed'));
+  });
+  await phone.signIn(account);
+  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await expect(page.getByLabel('Tuesday 3 September, not restored yet')).toBeVisible();
+  await saveScreenshots(phone, 'calendar-month-unrestored');
+
+  await phone.setAirplaneMode(true);
+  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
+  await saveScreenshots(phone, 'calendar-month-picker-unrestored');
+  await page.getByRole('button', { name: 'This month' }).click();
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await saveScreenshots(phone, 'calendar-year-unrestored');
+  await page.getByRole('radio', { name: 'Timeline' }).click();
+  await saveScreenshots(phone, 'calendar-timeline-unrestored');
+  await page.getByRole('button', { name: 'Search and filter' }).click();
+  await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
+  await saveScreenshots(phone, 'calendar-search-unrestored');
+  await page.getByRole('button', { name: 'Close search' }).click();
+  await page.getByRole('button', { name: 'Recap' }).click();
+  await saveScreenshots(phone, 'recap-unrestored');
+  await phone.openUrl(getMomentLink(getMomentId(account.id, '2024-09-03')));
+  await saveScreenshots(phone, 'moment-unrestored');
 });
 
 test('offline with captures that have not uploaded', async ({ backend, openPhone }) => {

@@ -38,7 +38,8 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
   });
   // `getUri` is synchronous, so every file has its URL in advance.
   const objectUrlsByPath = new Map(
-(await database.getAll('files')).map(({ path, blob }) => [path, URL.createObjectURL(blob)]));
+    (await database.getAll('files')).map(({ path, blob }) => [path, URL.createObjectURL(blob)]),
+  );
 
   async function readBlob(path: string): Promise<Blob> {
     const file = await database.get('files', path);

@@ -3,14 +3,7 @@ import { widgetStrings } from '@fernday/strings';
 import Camera from 'lucide-react-native/icons/camera';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import {
-  Image,
-  Pressable,
-  StyleSheet,
-  Text,
-  useColorScheme,
-  View,
-} from 'react-native';
+import { Image, Pressable, StyleSheet, Text, useColorScheme, View } from 'react-native';
 
 import type { FileSystem } from '@/platform/fileSystem';
 import type { WidgetSnapshot } from '@/platform/widget';
@@ -53,7 +46,10 @@ export function OwnTile({ snapshot: { ownTile }, fileSystem, onOpenUrl }: TilePr
       style={styles.photoTile}
       onPress={() => onOpenUrl(ownTile.url)}
     >
-      <Image source={{ uri: fileSystem.getUri(ownTile.imagePath) }} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri: fileSystem.getUri(ownTile.imagePath) }}
+        style={StyleSheet.absoluteFill}
+      />
       <Text style={styles.todayCapsule}>{widgetStrings.today}</Text>
     </Pressable>
   );

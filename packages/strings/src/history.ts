@@ -12,17 +12,28 @@ export const historyStrings = {
   restorePaused: 'Restore paused',
   restorePausedTitle: 'Waiting for a connection',
   restorePausedBody: 'Any moments you’ve kept will appear once this phone is back online.',
+  restoreNotice: {
+    title: 'Still restoring your moments',
+    month: 'Some days of this month aren’t on this phone yet.',
+    year: 'Days with a dashed outline aren’t on this phone yet.',
+    timeline: 'Some days aren’t on this phone yet, so they’re missing here.',
+    search: 'Results are incomplete: some days aren’t on this phone yet.',
+    recap: 'This recap is incomplete. You can share it once all its days are on this phone.',
+  },
   viewLabel: 'Calendar view',
   views: { month: 'Month', timeline: 'Timeline', year: 'Year' },
   previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
   next: { week: 'Next week', month: 'Next month', year: 'Next year' },
   noMoment: 'no moment',
+  notRestored: 'not restored yet',
   captureToday: 'Capture today',
   emptyTitle: 'Your first moment starts today',
   emptyBody: 'Keep one photo or video a day and watch this calendar fill in.',
   month: {
     formatMonthLabel: (monthKey: MonthKey, momentCount: number): string =>
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,
+    formatUnrestoredLabel: (monthKey: MonthKey): string =>
+      `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, not fully restored yet`,
     pickerTitle: 'Go to a month',
     current: 'This month',
     formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')} kept`,
@@ -30,6 +41,7 @@ export const historyStrings = {
       `${moodNames[mood]}, ${formatCount(count, 'day')}`,
   },
   timeline: {
+    unrestoredEnd: 'Earlier days aren’t on this phone yet',
     formatStartDate: (date: string): string => `It all began on ${date}`,
   },
   search: {
@@ -38,6 +50,9 @@ export const historyStrings = {
     field: 'Search your notes',
     moodFilter: 'Filter by mood',
     formatResultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
+    formatPartialResultCount: (count: number): string =>
+      `${formatCount(count, 'moment')} found so far`,
+    noPartialResultsTitle: 'No matches so far',
     noResultsTitle: 'No moments match',
     noResultsBody: 'Try another word or mood.',
     clear: 'Clear search',
@@ -63,8 +78,6 @@ export const recapStrings = {
   loading: 'Loading pictures',
   formatProgress: (loadedCount: number, totalCount: number): string =>
     `${loadedCount}/${totalCount}`,
-  restoringTitle: 'Still restoring your moments',
-  restoringBody: 'More may appear on this poster as they arrive.',
   formatFailedTitle: (count: number): string => `${formatCount(count, 'picture')} didn’t load`,
   failedBody: 'You can still share the poster as it looks here.',
   emptyTitles: { week: 'A quiet week', month: 'A quiet month', year: 'A quiet year' },

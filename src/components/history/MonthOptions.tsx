@@ -1,17 +1,20 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
 import { clsx } from 'clsx';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import {
   getMonthStart,
   getYear,
@@ -63,10 +66,15 @@ interface MonthOptionProps {
 function MonthOption({ monthKey, isSelected, isDisabled, onPress }: MonthOptionProps): ReactNode {
   const [entries = []] = useJournalMonths([monthKey]);
   const { hiddenDates } = useUser();
+  const isRestored = useIsDateRestored(getMonthStart(monthKey));
   const coverEntry = entries.findLast(entry => !hiddenDates.includes(entry.localDate));
   return (
     <Touchable
-      aria-label={historyStrings.month.formatMonthLabel(monthKey, entries.length)}
+      aria-label={
+        isRestored
+          ? historyStrings.month.formatMonthLabel(monthKey, entries.length)
+          : historyStrings.month.formatUnrestoredLabel(monthKey)
+      }
       aria-selected={isSelected}
       disabled={isDisabled}
       onPress={onPress}
@@ -78,7 +86,13 @@ function MonthOption({ monthKey, isSelected, isDisabled, onPress }: MonthOptionP
           isSelected ? 'border-primary' : 'border-transparent',
         )}
       >
-        <View className="aspect-[5/4] overflow-hidden rounded-button bg-secondary">
+        <View
+          className={clsx(
+            'aspect-[5/4] items-center justify-center overflow-hidden rounded-button',
+            isRestored ? 'bg-secondary' : 'border border-dashed border-muted-foreground',
+          )}
+        >
+          {!isRestored && !coverEntry && <Icon icon={CloudDownload} size={20} tone="muted" />}
           {coverEntry && <MediaImage media={coverEntry} />}
         </View>
       </View>

@@ -8,7 +8,9 @@ import { pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
 async function openFailedThumbnail(status: number) {
   const services = createTestServices();
   const { thumbKey } = services.server.seedMoment({ localDate: '2027-03-01' });
-  const downloadFile = jest.spyOn(services.fileTransfer, 'downloadFile').mockResolvedValue({ status });
+  const downloadFile = jest
+    .spyOn(services.fileTransfer, 'downloadFile')
+    .mockResolvedValue({ status });
   await renderApp(services);
   await pressControl('tab', 'Calendar');
   const queryThumbnail = () => screen.queryByTestId(thumbKey, { includeHiddenElements: true });

@@ -16,7 +16,11 @@ interface MediaUri {
 export function useMediaUri(mediaKey: string | null): MediaUri {
   const { fileSystem, network } = useServices();
   const { mediaCache } = useSession();
-  const { data: path, isError, refetch } = useQuery({
+  const {
+    data: path,
+    isError,
+    refetch,
+  } = useQuery({
     queryKey: ['media', mediaKey],
     queryFn: mediaKey === null ? skipToken : () => mediaCache.getPath(mediaKey),
     initialData: () => (mediaKey === null ? undefined : mediaCache.getCachedPath(mediaKey)),

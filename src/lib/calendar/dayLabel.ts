@@ -27,3 +27,8 @@ export function formatDayLabel(
   ];
   return `${date}, ${details.filter(Boolean).join(', ').toLowerCase()}`;
 }
+
+/** Returns the screen reader label of a day whose moment, if it has one, is not restored yet. */
+export function formatUnknownDayLabel(localDate: LocalDate, today: LocalDate): string {
+  return `${formatFullDate(localDate, today)}, ${historyStrings.notRestored}`;
+}

@@ -144,6 +144,7 @@ export function createJournalStore(
         .sort(),
       entryCount: sum(Object.values(entryCounts)),
       isRestoring: restoreCursor !== null,
+      restoreCursor,
       restoreError: replicaSync.getRestoreError(),
     };
   }

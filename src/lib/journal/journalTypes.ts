@@ -47,8 +47,10 @@ export interface JournalSummary {
   /** Months that contain at least one entry, oldest first. */
   monthKeys: MonthKey[];
   entryCount: number;
-  /** True until the first download of the account's moments to this phone is complete. */
+  /** True while the account's moments are downloaded to a new phone, or to replace a corrupt month. */
   isRestoring: boolean;
+  /** Moments before this date can be missing. Null when the restore is complete. */
+  restoreCursor: LocalDate | null;
   /** Why that download last failed. Null while an attempt runs and while the phone is offline. */
   restoreError: unknown;
 }

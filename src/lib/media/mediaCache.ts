@@ -41,10 +41,7 @@ export function createMediaCache(
    * Writes to a temporary name first, so that an interrupted write is never taken for a file. The
    * name is unique because the widget's task can use the same directory.
    */
-  async function storeFile(
-    key: string,
-    writeFile: (path: string) => Promise<void>,
-  ): Promise<void> {
+  async function storeFile(key: string, writeFile: (path: string) => Promise<void>): Promise<void> {
     const partialPath = `${directory.getFilePath(key)}.${createUuid()}.partial`;
     try {
       await writeFile(partialPath);
@@ -57,8 +54,8 @@ export function createMediaCache(
 
   async function loadFile(key: string, signal: AbortSignal): Promise<string> {
     if (!(await directory.hasFile(key))) {
- await storeFile(key, path => downloader.downloadMedia(key, path, signal));
-}
+      await storeFile(key, path => downloader.downloadMedia(key, path, signal));
+    }
     return directory.getFilePath(key);
   }
 

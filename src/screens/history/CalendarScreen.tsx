@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { TabScreen } from '@/components/layout/TabScreen';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
-import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
+import { useIsRestorePaused } from '@/hooks/journal/useRestore';
 import { clampMonthKey, getYear } from '@/lib/calendar/calendarDates';
 
 import { EmptyCalendar } from './EmptyCalendar';
@@ -21,10 +21,10 @@ type ViewName = (typeof VIEW_NAMES)[number];
 const VIEW_SEGMENTS = VIEW_NAMES.map(value => ({ value, label: historyStrings.views[value] }));
 
 export function CalendarScreen(): ReactNode {
-  const { entryCount, isRestoring, restoreError } = useJournalSummary();
-  const isOnline = useIsOnline();
-  const restoreStatus =
-    isOnline && !restoreError ? historyStrings.restoring : historyStrings.restorePaused;
+  const { entryCount, isRestoring } = useJournalSummary();
+  const restoreStatus = useIsRestorePaused()
+    ? historyStrings.restorePaused
+    : historyStrings.restoring;
   const overline = isRestoring ? restoreStatus : historyStrings.formatOverline(entryCount);
   return (
     <TabScreen title={historyStrings.title} overline={overline}>

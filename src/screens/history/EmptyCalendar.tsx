@@ -6,15 +6,12 @@ import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RestorePlaceholder } from '@/components/history/RestorePlaceholder';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { ErrorState } from '@/components/ui/ErrorState';
-import { UnreachableState } from '@/components/ui/UnreachableState';
-import { useSession } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
-import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
 
 import { MonthSkeleton } from './MonthPage';
@@ -23,26 +20,15 @@ import { MonthSkeleton } from './MonthPage';
 export function EmptyCalendar(): ReactNode {
   const { isRestoring } = useJournalSummary();
   return (
-    <ScreenScrollView>{isRestoring ? <RestoreStatus /> : <FirstMomentPrompt />}</ScreenScrollView>
+    <ScreenScrollView>
+      {isRestoring ? <RestorePlaceholder skeleton={<CalendarSkeleton />} /> : <FirstMomentPrompt />}
+    </ScreenScrollView>
   );
 }
 
-function RestoreStatus(): ReactNode {
+function CalendarSkeleton(): ReactNode {
   const today = useToday();
-  const { journal } = useSession();
-  const { restoreError } = useJournalSummary();
-  const isOnline = useIsOnline();
-  if (!isOnline) {
-    return (
-      <UnreachableState
-        title={historyStrings.restorePausedTitle}
-        body={historyStrings.restorePausedBody}
-      />
-    );
-  }
-  return restoreError ? (
-    <ErrorState error={restoreError} onRetry={journal.retryRestore} />
-  ) : (
+  return (
     <>
       <View className="mx-4 mb-2 h-11 rounded-input bg-secondary" />
       <View className="mx-5 my-3 h-5 w-36 rounded-full bg-secondary" />

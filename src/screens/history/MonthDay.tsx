@@ -3,6 +3,7 @@ import { historyStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import Camera from 'lucide-react-native/icons/camera';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -16,7 +17,7 @@ import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
-import { formatDayLabel } from '@/lib/calendar/dayLabel';
+import { formatDayLabel, formatUnknownDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
@@ -24,12 +25,16 @@ interface MonthDayProps {
   localDate: LocalDate;
   entry: JournalEntry | undefined;
   today: LocalDate;
+  isRestored: boolean;
 }
 
-export function MonthDay({ localDate, entry, today }: MonthDayProps): ReactNode {
+export function MonthDay({ localDate, entry, today, isRestored }: MonthDayProps): ReactNode {
   const label = formatDayLabel(localDate, entry, today);
   if (entry) {
     return <FilledDay entry={entry} label={label} isToday={localDate === today} />;
+  }
+  if (!isRestored && localDate <= today) {
+    return <UnknownDay localDate={localDate} today={today} />;
   }
   if (localDate === today) {
     return <EmptyToday today={today} label={label} />;
@@ -80,6 +85,21 @@ function FilledDay({ entry, label, isToday }: FilledDayProps): ReactNode {
       </View>
       {isToday && <TodayRing />}
     </Touchable>
+  );
+}
+
+function UnknownDay({ localDate, today }: { localDate: LocalDate; today: LocalDate }): ReactNode {
+  return (
+    <View
+      accessible
+      aria-label={formatUnknownDayLabel(localDate, today)}
+      className="m-0.5 flex-1 rounded-cell border border-dashed border-muted-foreground/50"
+    >
+      <DayNumber localDate={localDate} tone="muted" />
+      <View className="flex-1 items-center justify-center pb-1.5 opacity-60">
+        <Icon icon={CloudDownload} size={16} tone="muted" />
+      </View>
+    </View>
   );
 }
 

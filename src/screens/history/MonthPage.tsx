@@ -1,10 +1,15 @@
 import type { MonthKey } from '@fernday/domain';
+import { historyStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useToday } from '@/hooks/device/useClock';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useRestoreCursor } from '@/hooks/journal/useRestore';
+import { getMonthStart } from '@/lib/calendar/calendarDates';
+import { isDateRestored } from '@/lib/calendar/isDateRestored';
 
 import { MonthDay } from './MonthDay';
 import { MonthGrid } from './MonthGrid';
@@ -12,6 +17,7 @@ import { MonthSummary } from './MonthSummary';
 
 export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
   const today = useToday();
+  const restoreCursor = useRestoreCursor();
   const [entries] = useJournalMonths([monthKey]);
   if (!entries) {
     return <MonthSkeleton monthKey={monthKey} />;
@@ -25,10 +31,15 @@ export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
             localDate={localDate}
             entry={entries.find(entry => entry.localDate === localDate)}
             today={today}
+            isRestored={isDateRestored(localDate, restoreCursor)}
           />
         )}
       />
-      <MonthSummary monthKey={monthKey} entries={entries} today={today} />
+      {isDateRestored(getMonthStart(monthKey), restoreCursor) ? (
+        <MonthSummary monthKey={monthKey} entries={entries} today={today} />
+      ) : (
+        <RestoreNotice body={historyStrings.restoreNotice.month} className="px-3.5" />
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { View } from 'react-native';
 
+import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -13,6 +14,7 @@ import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import {
@@ -38,10 +40,12 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   const deferredFilter = useDeferredValue(filter);
   const searchIndex = useSearchIndex();
   const results = searchEntries(searchIndex ?? [], deferredFilter);
+  const { isRestoring } = useJournalSummary();
+  const formatResultCount = isRestoring
+    ? strings.formatPartialResultCount
+    : strings.formatResultCount;
   const resultSummary =
-    searchIndex && isFilterActive(deferredFilter)
-      ? strings.formatResultCount(results.length)
-      : undefined;
+    searchIndex && isFilterActive(deferredFilter) ? formatResultCount(results.length) : undefined;
   useAnnouncement(resultSummary);
   useBackButton(useIsFocused(), onClose);
 
@@ -64,6 +68,9 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
         ListHeaderComponent={
           <View className="gap-3 pb-1">
             <MoodFilter selectedMoods={filter.moods} onChange={moods => updateFilter({ moods })} />
+            {isRestoring && (
+              <RestoreNotice body={historyStrings.restoreNotice.search} className="px-3.5" />
+            )}
             {results.length > 0 && resultSummary !== undefined && (
               <Text variant="overline" tone="muted" className="px-5">
                 {resultSummary}
@@ -73,7 +80,10 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
         }
         ListEmptyComponent={
           searchIndex ? (
-            <NoResults onClear={() => updateFilter(EMPTY_SEARCH_FILTER)} />
+            <NoResults
+              title={isRestoring ? strings.noPartialResultsTitle : strings.noResultsTitle}
+              onClear={() => updateFilter(EMPTY_SEARCH_FILTER)}
+            />
           ) : (
             <SearchResultsSkeleton />
           )
@@ -121,11 +131,11 @@ function SearchBar({ query, onChange, onClose }: SearchBarProps): ReactNode {
   );
 }
 
-function NoResults({ onClear }: { onClear(): void }): ReactNode {
+function NoResults({ title, onClear }: { title: string; onClear(): void }): ReactNode {
   return (
     <EmptyState
       art={<BadgedCharacterArt character="black-cat" icon={Search} />}
-      title={strings.noResultsTitle}
+      title={title}
       body={strings.noResultsBody}
     >
       <Button label={strings.clear} variant="tinted" onPress={onClear} />

@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
@@ -34,7 +35,7 @@ function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
   // The bar above the list names the topmost month, so it replaces the first heading.
   const rows = buildTimelineRows(entries).slice(1);
   const titleMonthKey = rows[topRowIndex]?.monthKey;
-  const oldestEntry = isRestoring || isLoading || hasOlderMonths ? undefined : entries.at(-1);
+  const oldestEntry = isLoading || hasOlderMonths ? undefined : entries.at(-1);
 
   function loadOlderMonths(): void {
     if (hasOlderMonths && !isLoading) {
@@ -57,12 +58,19 @@ function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
         onViewableItemsChanged={({ viewableItems }) =>
           setTopRowIndex(index => viewableItems[0]?.index ?? index)
         }
+        ListHeaderComponent={
+          isRestoring ? (
+            <RestoreNotice body={historyStrings.restoreNotice.timeline} className="px-3.5 pb-3" />
+          ) : null
+        }
         ListFooterComponent={
           oldestEntry ? (
             <Text variant="caption" tone="muted" className="px-5 py-3 text-center">
-              {historyStrings.timeline.formatStartDate(
-                formatLocalDate(oldestEntry.localDate, 'dayShortMonthYear'),
-              )}
+              {isRestoring
+                ? historyStrings.timeline.unrestoredEnd
+                : historyStrings.timeline.formatStartDate(
+                    formatLocalDate(oldestEntry.localDate, 'dayShortMonthYear'),
+                  )}
             </Text>
           ) : (
             <TimelineCardSkeleton />

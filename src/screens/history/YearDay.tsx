@@ -19,12 +19,16 @@ interface YearDayProps {
   localDate: LocalDate;
   entry: JournalEntry | undefined;
   today: LocalDate;
+  isRestored: boolean;
 }
 
-/** Filled, missed and future days differ in shape as well as colour: a tile, a dot and an outline. */
-export function YearDay({ localDate, entry, today }: YearDayProps): ReactNode {
+/** Days differ in shape: filled is a tile, missed a dot, future an outline, unknown a dashed outline. */
+export function YearDay({ localDate, entry, today, isRestored }: YearDayProps): ReactNode {
   if (entry) {
     return <FilledDay entry={entry} today={today} />;
+  }
+  if (!isRestored && localDate <= today) {
+    return <UnknownDay />;
   }
   if (localDate === today) {
     return <EmptyToday today={today} />;
@@ -68,6 +72,17 @@ function FilledDay({ entry, today }: { entry: JournalEntry; today: LocalDate }):
       </View>
       {localDate === today && <TodayRing />}
     </Touchable>
+  );
+}
+
+function UnknownDay(): ReactNode {
+  return (
+    <View className={clsx(CELL_CLASS, 'pointer-events-none')}>
+      <View
+        testID="year-day-unknown"
+        className="flex-1 rounded border border-dashed border-muted-foreground/50"
+      />
+    </View>
   );
 }
 

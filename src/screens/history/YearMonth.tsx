@@ -17,7 +17,9 @@ import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
+import { useRestoreCursor } from '@/hooks/journal/useRestore';
 import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
+import { isDateRestored } from '@/lib/calendar/isDateRestored';
 import { FADE_DURATION_MS } from '@/theme/motion';
 
 import { YearDay, YearSpacer } from './YearDay';
@@ -37,12 +39,17 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const monthRange = useMonthRange();
+  const restoreCursor = useRestoreCursor();
   const [entries] = useJournalMonths([monthKey]);
   const cells = buildMonthGrid(monthKey, firstWeekday).flat();
   return (
     <View className="w-[33.33%]">
       <Touchable
-        aria-label={historyStrings.month.formatMonthLabel(monthKey, entries?.length ?? 0)}
+        aria-label={
+          isDateRestored(getMonthStart(monthKey), restoreCursor)
+            ? historyStrings.month.formatMonthLabel(monthKey, entries?.length ?? 0)
+            : historyStrings.month.formatUnrestoredLabel(monthKey)
+        }
         disabled={!isMonthInRange(monthKey, monthRange)}
         onPress={() => onOpen(monthKey)}
         className="absolute inset-0 px-2"
@@ -67,6 +74,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
                 localDate={localDate}
                 entry={entries?.find(entry => entry.localDate === localDate)}
                 today={today}
+                isRestored={isDateRestored(localDate, restoreCursor)}
               />
             ),
           )}

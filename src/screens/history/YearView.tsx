@@ -3,11 +3,13 @@ import { historyStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { YearStepper } from '@/components/history/YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
 import { YearMonth } from './YearMonth';
@@ -20,12 +22,16 @@ interface YearViewProps {
 export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode {
   const { firstMonthKey, lastMonthKey } = useMonthRange();
   const [year, setYear] = useState(initialYear);
+  const isRestored = useIsDateRestored(`${year}-01-01`);
   const caption = useEntryCountCaption(year);
   return (
     <ScreenScrollView>
       <View className="px-5">
-        <YearStepper year={year} caption={caption} onChange={setYear} />
+        <YearStepper year={year} caption={isRestored ? caption : undefined} onChange={setYear} />
       </View>
+      {!isRestored && (
+        <RestoreNotice body={historyStrings.restoreNotice.year} className="px-3.5 pb-3" />
+      )}
       <Pager
         index={year}
         minIndex={getYear(firstMonthKey)}

@@ -4,13 +4,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MomentEditor } from '@/components/editor/MomentEditor';
+import { RestorePlaceholder } from '@/components/history/RestorePlaceholder';
 import { CaptureChoiceNotice } from '@/components/notices/CaptureChoiceNotice';
 import { PendingDayNotice } from '@/components/notices/PendingDayNotice';
 import { RetainedContentNotice } from '@/components/notices/RetainedContentNotice';
 import { useRetainedContent, useUnsavedContents } from '@/components/notices/useDayContents';
 import { useDelayedDay } from '@/components/notices/useDelayedDays';
 import { useIsSealed, useToday } from '@/hooks/device/useClock';
-import { useJournalEntry, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -31,11 +33,14 @@ export function OwnMomentPage({
   ...props
 }: PageProps & { localDate: LocalDate }): ReactNode {
   const entry = useJournalEntry(localDate);
-  const { isRestoring } = useJournalSummary();
+  const isRestored = useIsDateRestored(localDate);
   if (entry) {
     return <EntryPage entry={entry} {...props} />;
   }
-  return entry === undefined || isRestoring ? <MomentSkeleton /> : <MomentUnavailable />;
+  if (entry === null && !isRestored) {
+    return <RestorePlaceholder skeleton={<MomentSkeleton />} />;
+  }
+  return entry === undefined ? <MomentSkeleton /> : <MomentUnavailable />;
 }
 
 function EntryPage({

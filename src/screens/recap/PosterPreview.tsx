@@ -1,10 +1,12 @@
-import { recapStrings } from '@fernday/strings';
+import { historyStrings, recapStrings } from '@fernday/strings';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Images from 'lucide-react-native/icons/images';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
@@ -51,6 +53,18 @@ export function PosterPreview({ recap, posterRef, imageLoader }: PosterPreviewPr
         <Poster ref={posterRef} recap={recap} imageLoader={imageLoader} />
       </View>
     </View>
+  );
+}
+
+/** Replaces the poster of a period that is not fully restored, whose totals would be wrong. */
+export function UnrestoredPoster(): ReactNode {
+  return (
+    <>
+      <RestoreNotice body={historyStrings.restoreNotice.recap} className="pb-2" />
+      <View className="items-center rounded-card border-[1.5px] border-dashed border-border py-16">
+        <BadgedCharacterArt character="marshmallow" icon={CloudDownload} />
+      </View>
+    </>
   );
 }
 

@@ -9,6 +9,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import {
   getInitialRecapDate,
   getRecapPeriod,
@@ -16,7 +17,7 @@ import {
   type RecapUnit,
 } from '@/lib/recap/recapPeriod';
 
-import { PosterPreview } from './PosterPreview';
+import { PosterPreview, UnrestoredPoster } from './PosterPreview';
 import { RecapNotice } from './RecapNotice';
 import { RecapStepper } from './RecapStepper';
 import { SharePosterButton } from './SharePosterButton';
@@ -34,6 +35,7 @@ export function RecapScreen(): ReactNode {
   const [selectedDate, setSelectedDate] = useState(() => getInitialRecapDate(monthKeys, today));
   const [includesPrivate, setIncludesPrivate] = useState(true);
   const period = getRecapPeriod(unit, selectedDate, firstWeekday);
+  const isRestored = useIsDateRestored(period.startDate);
   const recap = useRecap(period, includesPrivate);
   const { imageLoader, isFetching, retryDownloads } = usePosterImageLoader(recap);
 
@@ -52,7 +54,11 @@ export function RecapScreen(): ReactNode {
         />
         <RecapStepper period={period} selectedDate={selectedDate} onSelect={setSelectedDate} />
         <RecapNotice imageLoader={imageLoader} isRetrying={isFetching} onRetry={retryDownloads} />
-        <PosterPreview recap={recap} posterRef={posterRef} imageLoader={imageLoader} />
+        {isRestored ? (
+          <PosterPreview recap={recap} posterRef={posterRef} imageLoader={imageLoader} />
+        ) : (
+          <UnrestoredPoster />
+        )}
       </View>
       <ListGroup>
         <SwitchRow

@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 import type { Recap } from '@/lib/recap/buildRecap';
 import { createPosterImageLoader, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
+import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 
 interface PosterImageLoading {
   imageLoader: PosterImageLoader;
@@ -18,7 +18,11 @@ export function usePosterImageLoader(recap: Recap | undefined): PosterImageLoadi
   const { fileSystem, network } = useServices();
   const { mediaCache } = useSession();
   const imageLoader = useMemo(
-    () => createPosterImageLoader(key => mediaCache.getPath(key).then(fileSystem.getUri), recap?.entries ?? []),
+    () =>
+      createPosterImageLoader(
+        key => mediaCache.getPath(key).then(fileSystem.getUri),
+        recap?.entries ?? [],
+      ),
     [fileSystem, mediaCache, recap],
   );
   const { isFetching, refetch } = useQuery({

@@ -9,20 +9,18 @@ export function CapturePreview({ capture }: { capture: Capture }): ReactNode {
   const { fileSystem, logger, VideoPlayer } = useServices();
   const uri = fileSystem.getUri(capture.path);
   return (
-    (
-      <View className="absolute inset-0">
-        {capture.mediaType === 'photo' ? (
-          <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-        ) : (
-          <VideoPlayer
-            uri={uri}
-            isMuted
-            isPaused={false}
-            resizeMode="cover"
-            onError={error => logger.warn('Failed to play the capture', error)}
-          />
-        )}
-      </View>
-    )
+    <View className="absolute inset-0">
+      {capture.mediaType === 'photo' ? (
+        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+      ) : (
+        <VideoPlayer
+          uri={uri}
+          isMuted
+          isPaused={false}
+          resizeMode="cover"
+          onError={error => logger.warn('Failed to play the capture', error)}
+        />
+      )}
+    </View>
   );
 }

@@ -20,10 +20,10 @@ export function linkLocalMedia({ files, mediaCache }: LocalMediaContext, media: 
   const { originalPath, mediaPath, thumbPath } = files.getPaths(media);
   const hasThumbnail = media.stage !== 'captured';
   const isCompressed = hasThumbnail && media.stage !== 'thumbnailCreated';
-    mediaCache.linkFile(media.mediaKey, isCompressed ? mediaPath : originalPath);
-    if (hasThumbnail || media.mediaType === 'photo') {
-      mediaCache.linkFile(media.thumbKey, hasThumbnail ? thumbPath : originalPath);
-    }
+  mediaCache.linkFile(media.mediaKey, isCompressed ? mediaPath : originalPath);
+  if (hasThumbnail || media.mediaType === 'photo') {
+    mediaCache.linkFile(media.thumbKey, hasThumbnail ? thumbPath : originalPath);
+  }
 }
 
 /** Removes the files of `keys`. A failure is only logged, since `removeUnusedFiles` tries again. */

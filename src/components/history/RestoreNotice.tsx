@@ -1,0 +1,43 @@
+import { commonStrings, historyStrings } from '@fernday/strings';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import { useSession } from '@/hooks/app/useSession';
+import { useIsOnline } from '@/hooks/device/useDeviceState';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
+
+interface RestoreNoticeProps {
+  /** Names what the screen lacks until the restore reaches it. */
+  body: string;
+  className: string;
+}
+
+/** Accompanies incomplete content with the state of the restore. */
+export function RestoreNotice({ body, className }: RestoreNoticeProps): ReactNode {
+  const { journal } = useSession();
+  const isOnline = useIsOnline();
+  const hasFailed = useJournalSummary().restoreError !== null;
+  const onlineTitle = hasFailed ? historyStrings.restorePaused : historyStrings.restoreNotice.title;
+  return (
+    <View className={className}>
+      <Notice
+        icon={CloudDownload}
+        iconColor="blue"
+        title={isOnline ? onlineTitle : historyStrings.restorePausedTitle}
+        body={body}
+      >
+        {hasFailed && (
+          <Button
+            label={commonStrings.retry}
+            variant="tinted"
+            size="small"
+            onPress={journal.retryRestore}
+          />
+        )}
+      </Notice>
+    </View>
+  );
+}
