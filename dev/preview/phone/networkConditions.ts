@@ -2,7 +2,7 @@ import { runWhenResumed, type Suspension } from '../../suspension';
 import type { Device } from './device';
 
 /**
- * Applies airplane mode and latency to `fetch` and `XMLHttpRequest`, which carry all Firebase and
+ * Applies airplane mode and latency to `fetch`, which carries all Firebase and
  * media traffic. Requests to the preview's own origin stand for the app's bundled files and pass.
  * While the app is suspended, no request starts, and no `fetch` response or listener data arrives.
  */
@@ -53,25 +53,5 @@ export function simulateNetworkConditions({ settings }: Device, suspension: Susp
     return response.status === 200
       ? new Response(response.body?.pipeThrough(suspendableStream), response)
       : response;
-  };
-
-  window.XMLHttpRequest = class extends XMLHttpRequest {
-    override send(body?: XMLHttpRequestBodyInit | null): void {
-      openConnection().then(
-        signal => {
-          // The caller may have aborted the request during the latency.
-          if (this.readyState === this.OPENED) {
-            signal.addEventListener('abort', () => this.abort());
-            super.send(body);
-          }
-        },
-        () => {
-          // A failed connection is reported as DONE with status 0.
-          Object.defineProperty(this, 'readyState', { value: this.DONE });
-          this.dispatchEvent(new Event('readystatechange'));
-          this.dispatchEvent(new ProgressEvent('error'));
-        },
-      );
-    }
   };
 }

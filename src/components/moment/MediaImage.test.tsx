@@ -34,9 +34,9 @@ it('shows the thumbnail after the media store recovers', async () => {
 it('doubles the delay after each failed download', async () => {
   const { downloadFile } = await openFailedThumbnail(500);
 
-  await advanceTimers(MINUTE_MS);
+  await advanceTimers(40 * SECOND_MS);
 
-  // The attempts start after 0, 1, 3, 7, 15 and 31 s.
+  // The attempts start after 0, 1, 3, 7, 15, 31 and 63 s, less up to a quarter for jitter.
   expect(downloadFile).toHaveBeenCalledTimes(6);
 });
 

@@ -2,12 +2,10 @@ import type { Activity } from '@fernday/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useToast } from '@/hooks/ui/useToast';
-import { requireNetwork } from '@/lib/queries/requireNetwork';
 
 import { usePendingRequests } from './useFriends';
 import { useUnreadMarks } from './useUnreadMarks';
@@ -29,7 +27,6 @@ interface Feed {
 
 /** Pending requests come first, so that newer activity never pushes one out of sight. */
 export function useActivityFeed(): Feed {
-  const { network } = useServices();
   const { activity } = useSession().friends;
   const { friendIds } = useUser();
   const { requesterIds } = usePendingRequests();
@@ -42,7 +39,7 @@ export function useActivityFeed(): Feed {
   const nextPage = useQuery({
     queryKey: ['activity-page', isNextPageRequested],
     async queryFn() {
-      await requireNetwork(network, activity.loadNextPage);
+      await activity.loadNextPage();
       setIsNextPageRequested(false);
       return null;
     },
@@ -78,7 +75,8 @@ export function useActivityFeed(): Feed {
   function refreshActivity(): void {
     setIsNextPageRequested(false);
     setIsRefreshing(true);
-    void requireNetwork(network, activity.refreshItems)
+    void activity
+      .refreshItems()
       .catch(showErrorToast)
       .then(() => setIsRefreshing(false));
   }

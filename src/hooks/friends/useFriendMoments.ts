@@ -14,7 +14,6 @@ import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useLoadNextPage } from '@/hooks/queries/useLoadNextPage';
 import { selectTodayMoments } from '@/lib/friends/friendMoments';
 import { getStoryQueryKey } from '@/lib/friends/friendQueryKeys';
-import { requireNetwork } from '@/lib/queries/requireNetwork';
 
 interface TodayMoments {
   /** Newest first. */
@@ -50,13 +49,11 @@ export function useTodayMoments(): TodayMoments {
 }
 
 export function useStory(ownerId: string): Story {
-  const { network } = useServices();
   const { friends } = useSession();
   const now = useNow();
   const pages = useInfiniteQuery({
     queryKey: getStoryQueryKey(ownerId),
-    queryFn: ({ pageParam }) =>
-      requireNetwork(network, () => friends.moments.loadStoryPage(ownerId, pageParam)),
+    queryFn: ({ pageParam }) => friends.moments.loadStoryPage(ownerId, pageParam),
     initialPageParam: null as LocalDate | null,
     getNextPageParam: nextBeforeDate => nextBeforeDate,
     // Every visit refetches, because a moment can have turned private since the last one.

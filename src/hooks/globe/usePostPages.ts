@@ -5,7 +5,6 @@ import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
 import { useLoadNextPage } from '@/hooks/queries/useLoadNextPage';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
-import { requireNetwork } from '@/lib/queries/requireNetwork';
 
 import { useCachedPosts } from './useLivePosts';
 import { useReportedPostIds } from './useReports';
@@ -25,20 +24,18 @@ export interface PostPages {
 
 /** Pages through every post in `geohashes`, or in the world when it is null. */
 export function usePostPages(geohashes: readonly string[] | null): PostPages {
-  const { network, repositories } = useServices();
+  const { repositories } = useServices();
   const now = useNow();
   const reports = useReportedPostIds();
   const worldSample = useCachedPosts('world');
   const pages = useInfiniteQuery({
     queryKey: ['globe', 'pages', geohashes],
     queryFn: ({ pageParam }) =>
-      requireNetwork(network, () =>
-        repositories.globe.listPosts({
-          geohashes,
-          maxCount: PAGE_SIZE,
-          afterSamplingKey: pageParam,
-        }),
-      ),
+      repositories.globe.listPosts({
+        geohashes,
+        maxCount: PAGE_SIZE,
+        afterSamplingKey: pageParam,
+      }),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: page => page[PAGE_SIZE - 1]?.samplingKey,
     // Kept pages would show withdrawn posts, and would all be read again on the next visit.

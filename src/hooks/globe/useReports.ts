@@ -4,17 +4,16 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
-import { requireNetwork } from '@/lib/queries/requireNetwork';
 
 const QUERY_KEY = ['globe', 'reportedPostIds'];
 
 /** Refetches whenever the screen appears, because the user's other phone may have added a report. */
 export function useReportedPostIds(): UseQueryResult<string[]> {
-  const { network, repositories } = useServices();
+  const { repositories } = useServices();
   const { userId } = useSession();
   return useQuery({
     queryKey: QUERY_KEY,
-    queryFn: () => requireNetwork(network, () => repositories.globe.listReportedPostIds(userId)),
+    queryFn: () => repositories.globe.listReportedPostIds(userId),
     enabled: useIsScreenVisible(),
     staleTime: 0,
   });

@@ -1,9 +1,7 @@
-import { getErrorReason } from '@fernday/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 
 interface MediaUri {
   /** A local file URI, or undefined while loading and after a failure. */
@@ -12,9 +10,9 @@ interface MediaUri {
   retryDownload(): void;
 }
 
-/** Loads `mediaKey` through the disk cache, and retries a failure with backoff. Null loads nothing. */
+/** Loads `mediaKey` through the disk cache; null loads nothing. `startQueryRefresh` retries a failure. */
 export function useMediaUri(mediaKey: string | null): MediaUri {
-  const { fileSystem, network } = useServices();
+  const { fileSystem } = useServices();
   const { mediaCache } = useSession();
   const {
     data: path,
@@ -27,12 +25,6 @@ export function useMediaUri(mediaKey: string | null): MediaUri {
     // The file can be evicted, so every mount checks the disk again.
     staleTime: 0,
     gcTime: 0,
-    // Unlike the delay of the `retry` option, this one ends early on a reconnect or `refetch`.
-    refetchInterval: ({ state }) =>
-      state.error !== null &&
-      getErrorReason(state.error) !== 'not-found' &&
-      network.isOnline() &&
-      getRetryDelayMs(state.errorUpdateCount, 0),
   });
   return {
     uri: path === undefined || isError ? undefined : fileSystem.getUri(path),

@@ -1,9 +1,11 @@
+import { AppError } from '@fernday/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
-import { OFFLINE_ERROR } from '@/lib/queries/requireNetwork';
 import { type Listener, startListener } from '@/lib/tasks/listener';
+
+const OFFLINE_ERROR = new AppError('unreachable', 'The phone has no network connection');
 
 export interface ListenerStatus {
   /** The latest failure since the last value. It is set while the phone is offline. */

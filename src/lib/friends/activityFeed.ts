@@ -61,12 +61,11 @@ export function createActivityFeed(
     markAsRead: activityIds => repository.markAsRead(activityIds),
 
     async refreshItems() {
-      // A new listener replaces one that is backing off after a failure.
-      stopListener?.();
       try {
         showPage([], await repository.listActivity(userId, null));
         maxCount = ACTIVITY_PAGE_SIZE;
       } finally {
+        // A new listener replaces one that is backing off after a failure.
         restartListener();
       }
     },

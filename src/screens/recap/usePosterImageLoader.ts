@@ -5,7 +5,6 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import type { Recap } from '@/lib/recap/buildRecap';
 import { createPosterImageLoader, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
-import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 
 interface PosterImageLoading {
   imageLoader: PosterImageLoader;
@@ -13,9 +12,9 @@ interface PosterImageLoading {
   retryDownloads(): void;
 }
 
-/** Fetches the images of `recap`, and retries the failed ones with backoff and after a reconnect. */
+/** Fetches the images of `recap`. `startQueryRefresh` retries the failed ones. */
 export function usePosterImageLoader(recap: Recap | undefined): PosterImageLoading {
-  const { fileSystem, network } = useServices();
+  const { fileSystem } = useServices();
   const { mediaCache } = useSession();
   const imageLoader = useMemo(
     () =>
@@ -27,11 +26,15 @@ export function usePosterImageLoader(recap: Recap | undefined): PosterImageLoadi
   );
   const { isFetching, refetch } = useQuery({
     queryKey: ['poster-images', imageLoader.id],
-    queryFn: ({ signal }) => imageLoader.fetchImages(signal),
+    async queryFn({ signal }) {
+      const failedCount = await imageLoader.fetchImages(signal);
+      if (failedCount > 0) {
+        throw new Error(`${failedCount} poster images failed to load`);
+      }
+      return null;
+    },
     staleTime: 0,
     gcTime: 0,
-    refetchInterval: ({ state: { data: failedCount = 0, dataUpdateCount } }) =>
-      failedCount > 0 && network.isOnline() && getRetryDelayMs(dataUpdateCount, 0),
   });
   return { imageLoader, isFetching, retryDownloads: () => void refetch() };
 }
