@@ -24,6 +24,8 @@ async function createFriendMoment(
 }
 
 async function tapWidgetTile(phone: Phone, name: string): Promise<void> {
+  // The app downloads no thumbnail once it is suspended.
+  await readFriendTileUrl(phone);
   await phone.showHomeScreen();
   await phone.page
     .getByRole('group', { name: 'Medium widget' })

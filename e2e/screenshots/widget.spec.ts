@@ -12,6 +12,7 @@ test('widget', async ({ backend, openPhone }) => {
   // A notification banner would cover the widget.
   const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
   const tiles = phone.page.getByRole('group', { name: 'Medium widget' }).getByRole('link');
+  await phone.waitForNetworkIdle();
   await phone.showHomeScreen();
   await saveScreenshots(phone, 'widget-empty');
 
@@ -20,10 +21,14 @@ test('widget', async ({ backend, openPhone }) => {
     await createFriendship(backend, account, friend);
     await createMoment(backend, friend, { visibility: 'friends', mediaIndex });
   }
+  await phone.runBackgroundTask();
   await expect(tiles).toHaveCount(4);
   await saveScreenshots(phone, 'widget-before-capture');
 
   await createMoment(backend, account, { mediaIndex: 7 });
+  await phone.openApp();
+  await phone.page.waitForFunction(() => window.phone.widget.snapshotStore.getState().ownTile);
+  await phone.showHomeScreen();
   await expect(tiles.first()).toHaveAccessibleName('Your moment for today');
   await saveScreenshots(phone, 'widget-full', { variants: ['small'] });
 });

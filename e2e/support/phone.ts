@@ -31,6 +31,8 @@ export interface Phone {
   showHomeScreen(): Promise<void>;
   /** Leaves the app and ends its process. A requested background task can start a new one. */
   quitApp(): Promise<void>;
+  /** Runs the background task, as the system does periodically, and waits for its end. */
+  runBackgroundTask(): Promise<void>;
   openApp(): Promise<void>;
   /** Makes the camera return `jpeg` as its next photo. */
   enqueuePhoto(jpeg: Buffer): Promise<void>;
@@ -92,6 +94,8 @@ export function createPhone(page: Page): Phone {
       await Promise.all([page.waitForEvent('load'), page.evaluate(() => window.phone.quitApp())]);
       await page.getByRole('group', { name: 'Small widget' }).waitFor();
     },
+
+    runBackgroundTask: () => page.evaluate(() => window.phone.runBackgroundTask()),
 
     openApp: () => page.evaluate(() => window.phone.openApp()),
 
