@@ -71,7 +71,9 @@ it('labels each tile for a screen reader', () => {
 });
 
 it('loads every image from the phone', () => {
-  const imageUris = renderWidget(FULL_SNAPSHOT).flatMap(view => view.image?.uri ?? []);
+  const imageUris = renderWidget(FULL_SNAPSHOT)
+    .map(view => view.image?.uri)
+    .filter(uri => uri !== undefined);
 
   expect(imageUris).toEqual([
     'file:///cache/sam.jpg',
@@ -86,7 +88,7 @@ it('loads every image from the phone', () => {
 it('invites a capture when there is no moment', () => {
   const views = renderWidget(EMPTY_SNAPSHOT);
 
-  expect(views.flatMap(view => view.text ?? [])).toContain('Capture today');
+  expect(views.map(view => view.text)).toContain('Capture today');
   expect(listUrls(views)).toEqual([TODAY_LINK, FRIENDS_LINK]);
 });
 

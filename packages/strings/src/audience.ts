@@ -12,9 +12,9 @@ export const audienceStrings = {
   localOnlyName: 'Not shared',
   untilConnected: 'until this phone connects',
   untilSaved: 'until this change is saved',
-  formatStillVisible: (visibility: Visibility, endCondition: string): string =>
+  formatStillVisibleHint: (visibility: Visibility, endCondition: string): string =>
     `${formatAudience(visibility)} can still see it ${endCondition}.`,
-  formatEarlierVersionVisible: (visibility: Visibility, endCondition?: string): string =>
+  formatEarlierVersionHint: (visibility: Visibility, endCondition?: string): string =>
     `${formatAudience(visibility)} can still see the earlier version${endCondition ? ` ${endCondition}` : ''}.`,
   formatWideningHint: (visibility: Visibility): string =>
     visibility === 'globe' ? 'It isn’t on the globe yet.' : 'Friends can’t see it yet.',

@@ -159,8 +159,8 @@ export const storyStrings = {
   emptyTitle: 'Nothing shared yet',
   formatEmptyBody: (name: string): string =>
     `Moments ${name} shares with friends will appear here.`,
-  goneTitle: 'This account is gone',
-  goneBody: 'It has been deleted, along with its moments.',
+  unavailableTitle: 'This account is gone',
+  unavailableBody: 'It has been deleted, along with its moments.',
   moreFailed: 'Earlier moments didn’t load.',
 } as const;
 

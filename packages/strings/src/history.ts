@@ -58,8 +58,8 @@ export const historyStrings = {
     clear: 'Clear search',
   },
   year: {
-    formatDayCount: (keptCount: number, dayCount: number): string =>
-      `${keptCount} of ${dayCount} days`,
+    formatDayCount: (momentCount: number, dayCount: number): string =>
+      `${momentCount} of ${dayCount} days`,
   },
   onThisDay: {
     title: 'On this day',

@@ -110,7 +110,7 @@ export const momentStrings = {
     next: 'Later moment',
     formatOpenStoryLabel: (name: string): string => `Open ${name}’s story`,
     offlineBody: 'This moment will open when you reconnect.',
-    goneTitle: 'This moment is no longer available',
-    goneBody: 'It may have been deleted or made private.',
+    unavailableTitle: 'This moment is no longer available',
+    unavailableBody: 'It may have been deleted or made private.',
   },
 } as const;

@@ -113,7 +113,7 @@ export const unsavedContentStrings = {
     'unreadable-record': 'Fernday couldn’t read a change that was waiting on this phone.',
   },
   unreadablePrivateHint: 'To be safe, the moment is set to Only me.',
-  formatKeptParts: (partNames: string[]): string =>
+  formatUnsavedPartsHint: (partNames: string[]): string =>
     `This phone still has the unsaved ${formatList(partNames)}.`,
   copyRawRecord: 'Copy or share its data',
 } as const;

@@ -5,5 +5,5 @@ export const widgetStrings = {
   captureToday: 'Capture today',
   noFriendMoments: 'Friends’ moments will appear here',
   ownMomentLabel: 'Your moment for today',
-  getFriendMomentLabel: (displayName: string): string => `${displayName}’s moment for today`,
+  formatFriendMomentLabel: (displayName: string): string => `${displayName}’s moment for today`,
 };

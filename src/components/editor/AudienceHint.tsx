@@ -9,7 +9,7 @@ import { useEffectiveVisibility } from '@/hooks/device/useClock';
 import { useJournalEntry } from '@/hooks/journal/useJournal';
 import { formatPendingAudience } from '@/lib/notices/audienceText';
 
-/** Says who can see `moment` on the server now, which can differ from the visibility chosen for it. */
+/** Shows the audience of `moment` on the server, which can differ from the selected visibility. */
 export function AudienceHint({ moment }: { moment: Moment }): ReactNode {
   const { friendIds } = useUser();
   const visibility = useEffectiveVisibility(moment);

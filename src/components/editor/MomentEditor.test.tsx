@@ -77,7 +77,7 @@ describe('the note', () => {
     expect(getServerMoment()?.note).toBe('Fog');
   });
 
-  it('is not written when it is closed untouched', async () => {
+  it('is not written when it is closed unmodified', async () => {
     const { getServerMoment, moment, server, setOnline } = await renderWithMoment({ note: 'Fog' });
     await pressButton('Edit note: Fog');
     await setOnline(false);
@@ -89,7 +89,7 @@ describe('the note', () => {
     expect(getServerMoment()?.note).toBe('Sun');
   });
 
-  it('follows another phone while it is open and untouched', async () => {
+  it('shows an update from another phone while it is open and unmodified', async () => {
     const { moment, server } = await renderWithMoment({ note: 'Fog' });
     await pressButton('Edit note: Fog');
 
@@ -119,7 +119,7 @@ describe('the note', () => {
     expect(getServerMoment()?.note).toBe(FULL_NOTE);
   });
 
-  it('reports one more character and keeps the text', async () => {
+  it('shows a length error at 281 characters and preserves the text', async () => {
     await renderWithMoment();
     await typeNote(`${FULL_NOTE}!`);
 
@@ -141,7 +141,7 @@ describe('the note', () => {
     expect(GlassView).not.toHaveBeenCalled();
   });
 
-  it('turns read-only at midnight, keeps its text and says why', async () => {
+  it('becomes read-only at midnight, with its text and an explanation', async () => {
     await typeAcrossMidnight();
 
     expect(getTextInput('Note').props).toMatchObject({ readOnly: true, value: 'Almost midnight' });

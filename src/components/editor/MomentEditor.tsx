@@ -17,7 +17,10 @@ import { VisibilitySelector } from './VisibilitySelector';
 
 interface MomentEditorProps {
   moment: Moment;
-  /** The screen hosts `NoteSheet`, because this editor unmounts at midnight and the text must not. */
+  /**
+   * Opens the screen's `NoteSheet`. This editor unmounts at midnight, which would discard the typed
+   * text.
+   */
   onEditNote(): void;
 }
 

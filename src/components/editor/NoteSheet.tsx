@@ -25,13 +25,13 @@ interface NoteSheetProps {
 
 export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNode {
   const inputRef = useRef<TextInput>(null);
-  const { text, isTooLong, isSealed, setText, saveNow } = useNoteDraft(moment);
+  const { text, isTooLong, isSealed, setText, flushText } = useNoteDraft(moment);
   // Closing would lose the text that is over the limit.
   const canClose = isSealed || !isTooLong;
 
   function closeSheet(): void {
     if (canClose) {
-      saveNow();
+      flushText();
       Keyboard.dismiss();
       onClose();
     }

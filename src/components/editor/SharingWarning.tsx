@@ -11,7 +11,10 @@ interface SharingWarningProps {
   onConfirm(): void;
 }
 
-/** Asks in place and not in a sheet, because the selector of a sealed moment is in one already. */
+/**
+ * An inline confirmation. It is not a sheet, because a sealed moment's selector is already inside
+ * one.
+ */
 export function SharingWarning({ warning, onConfirm }: SharingWarningProps): ReactNode {
   useAnnouncement(warning);
   return (

@@ -18,7 +18,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 /** Each save is a write to the server, and a read for every friend who is watching. */
 const AUTOSAVE_INTERVAL_MS = 3 * SECOND_MS;
 
-/** From this long before `sealAt`, typed text is saved without delay, so that it arrives in time. */
+/** Within this interval before `sealAt`, typed text is saved without the autosave delay. */
 const SEAL_MARGIN_MS = 3 * SECOND_MS;
 
 interface NoteDraft {
@@ -26,8 +26,8 @@ interface NoteDraft {
   isTooLong: boolean;
   isSealed: boolean;
   setText(text: string): void;
-  /** Saves the text that was typed since the last save. Without any, it writes nothing. */
-  saveNow(): void;
+  /** Saves the text typed since the last save, or does nothing when there is none. */
+  flushText(): void;
 }
 
 /**
@@ -44,7 +44,7 @@ export function useNoteDraft(moment: Moment): NoteDraft {
   const cancelAutosaveRef = useRef<Unsubscribe | null>(null);
   const text = typedText ?? savedNote ?? '';
 
-  function saveNow(): void {
+  function flushText(): void {
     cancelAutosaveRef.current?.();
     cancelAutosaveRef.current = null;
     const unsavedText = unsavedTextRef.current;
@@ -55,7 +55,7 @@ export function useNoteDraft(moment: Moment): NoteDraft {
     if (isSealed(moment, clock.now()) || isWithinTextLimit(unsavedText, MAX_NOTE_LENGTH)) {
       unsavedTextRef.current = null;
       journal.updateDetails(moment.localDate, { note: unsavedText.trim() || null }).catch(error => {
-        // The next save repeats this one, unless the user has typed since.
+        // The next flush retries `unsavedText`, unless newer text has replaced it.
         unsavedTextRef.current = unsavedTextRef.current ?? unsavedText;
         showErrorToast(error);
       });
@@ -68,13 +68,13 @@ export function useNoteDraft(moment: Moment): NoteDraft {
     if (!cancelAutosaveRef.current) {
       const remainingMs = moment.sealAt - SEAL_MARGIN_MS - clock.now().getTime();
       cancelAutosaveRef.current = clock.setTimer(
-        saveNow,
+        flushText,
         clamp(remainingMs, 0, AUTOSAVE_INTERVAL_MS),
       );
     }
   }
 
-  const handleAppStateChange = useEffectEvent(saveNow);
+  const handleAppStateChange = useEffectEvent(flushText);
   useEffect(() => appState.subscribe(() => handleAppStateChange()), [appState]);
 
   return {
@@ -82,6 +82,6 @@ export function useNoteDraft(moment: Moment): NoteDraft {
     isTooLong: !isWithinTextLimit(text, MAX_NOTE_LENGTH),
     isSealed: useIsSealed(moment),
     setText,
-    saveNow,
+    flushText,
   };
 }

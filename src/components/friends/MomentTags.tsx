@@ -12,7 +12,7 @@ import { useProfile } from '@/hooks/friends/useProfile';
 
 import { TagSheet } from './TagSheet';
 
-/** The widths below which a name or the count would be cut off. */
+/** The minimum capsule widths at which a name or the count is not truncated. */
 const NAME_CAPSULE_WIDTH = 96;
 const COUNT_CAPSULE_WIDTH = 60;
 

@@ -11,7 +11,7 @@ export const ROW_AVATAR_SIZE = 44;
 
 interface PersonLabelProps {
   userId: string;
-  /** Replaces the handle. */
+  /** Rendered instead of the handle. */
   caption?: string;
 }
 

@@ -20,8 +20,8 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
   const relationship = useRelationship(userId);
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'block' | 'report' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-  const remove = useRelationshipAction('removeFriend', userId, closeSheet);
-  const block = useRelationshipAction('blockUser', userId, closeSheet);
+  const removeAction = useRelationshipAction('removeFriend', userId, closeSheet);
+  const blockAction = useRelationshipAction('blockUser', userId, closeSheet);
   const reportUser = useReportUser(userId);
 
   const actions: SheetAction[] = [
@@ -59,8 +59,8 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         body={strings.removeBody}
         confirmLabel={strings.removeConfirm}
         isDestructive
-        isLoading={remove.isPending}
-        onConfirm={remove.runAction}
+        isLoading={removeAction.isPending}
+        onConfirm={removeAction.runAction}
         onClose={closeSheet}
       />
       <ConfirmSheet
@@ -69,8 +69,8 @@ export function PersonMenu({ userId }: { userId: string }): ReactNode {
         body={strings.blockBody}
         confirmLabel={strings.block}
         isDestructive
-        isLoading={block.isPending}
-        onConfirm={block.runAction}
+        isLoading={blockAction.isPending}
+        onConfirm={blockAction.runAction}
         onClose={closeSheet}
       />
       <ReportSheet

@@ -2,6 +2,7 @@ import type { Moment } from '@fernday/domain';
 import { commonStrings, getDisplayName, tabStrings, tagStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
+import { xor } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
@@ -68,11 +69,7 @@ function FriendOptions({ moment, onChange }: FriendOptionsProps): ReactNode {
 
   function toggleTag(userId: string): void {
     haptics.playEffect('selection');
-    onChange(
-      taggedUserIds.includes(userId)
-        ? taggedUserIds.filter(id => id !== userId)
-        : [...taggedUserIds, userId],
-    );
+    onChange(xor(taggedUserIds, [userId]));
   }
 
   return (

@@ -101,7 +101,7 @@ describe('TagPickerSheet', () => {
     expect(screen.getByRole('checkbox', { name: 'Ben' })).toBeDisabled();
   });
 
-  it('leads a user without friends to adding one', async () => {
+  it('navigates to AddFriend when the user has no friends', async () => {
     await renderPicker({}, []);
 
     await pressButton('Add a friend');

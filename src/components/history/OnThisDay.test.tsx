@@ -35,7 +35,7 @@ it('shows 28 and 29 February 2028 with their true dates on 28 February 2029', as
   expect(screen.getByRole('button', { name: 'A year ago, 29 Feb 2028' })).toBeOnTheScreen();
 });
 
-it('leaves out a day that is hidden from memories', async () => {
+it('excludes a date in hiddenDates', async () => {
   const services = createTestServices({ user: { hiddenDates: ['2026-03-05'] } });
   services.server.seedMoment({ localDate: '2026-03-05' });
 

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
-import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useLoadedEntries } from '@/hooks/journal/useJournal';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/calendar/memories';
 
@@ -15,7 +15,7 @@ import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/calendar
 export function OnThisDay(): ReactNode {
   const today = useToday();
   const { hiddenDates } = useUser();
-  const entries = useJournalMonths(listMemoryMonthKeys(today)).flatMap(month => month ?? []);
+  const entries = useLoadedEntries(listMemoryMonthKeys(today));
   const memories = selectMemories(entries, today, hiddenDates);
   return (
     memories.length > 0 && (

@@ -10,12 +10,12 @@ import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
 
 interface RestoreNoticeProps {
-  /** Names what the screen lacks until the restore reaches it. */
+  /** Describes the content that is missing until the restore completes. */
   body: string;
   className: string;
 }
 
-/** Accompanies incomplete content with the state of the restore. */
+/** Shows the restore status beside partially restored content. */
 export function RestoreNotice({ body, className }: RestoreNoticeProps): ReactNode {
   const { journal } = useSession();
   const isOnline = useIsOnline();

@@ -50,7 +50,7 @@ interface CachedImageProps {
   placeholder?: ReactNode;
 }
 
-/** A file that is known to be on the phone appears at once, without the placeholder or the fade. */
+/** Skips `placeholder` and the fade-in when `mediaKey` is already cached at mount. */
 function CachedImage({ mediaKey, resizeMode, placeholder }: CachedImageProps): ReactNode {
   const { uri } = useMediaUri(mediaKey);
   const [wasCached] = useState(uri !== undefined);

@@ -38,7 +38,7 @@ export function MediaView({
     retryDownload,
   } = useMediaUri(isThumbnailOnly ? null : media.mediaKey);
   const [unplayableKey, setUnplayableKey] = useState<string | null>(null);
-  const shownType = isThumbnailOnly ? 'thumbnail' : media.mediaType;
+  const renderedType = isThumbnailOnly ? 'thumbnail' : media.mediaType;
   const hasFailed = hasDownloadFailed || unplayableKey === media.mediaKey;
 
   function retryLoading(): void {
@@ -50,10 +50,10 @@ export function MediaView({
     <View className="absolute inset-0 items-center justify-center" style={PASS_THROUGH_STYLE}>
       <MediaImage
         media={media}
-        photoKey={shownType === 'photo' && !hasFailed ? media.mediaKey : undefined}
+        photoKey={renderedType === 'photo' && !hasFailed ? media.mediaKey : undefined}
         resizeMode={resizeMode}
       />
-      {shownType === 'video' && !hasFailed && (
+      {renderedType === 'video' && !hasFailed && (
         <View className="pointer-events-none absolute inset-0 items-center justify-center">
           {uri === undefined ? (
             <Spinner tone="onMedia" />

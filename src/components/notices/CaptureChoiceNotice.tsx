@@ -12,7 +12,7 @@ import { useTimeContext } from './useTimeContext';
 
 const strings = captureChoiceStrings;
 
-/** Leads to the choice between the day's capture and that of `content`, which `canBeChosen`. */
+/** Links to the CaptureChoice screen for `content`. Requires `content.canBeChosen` to be true. */
 export function CaptureChoiceNotice({ content }: { content: DayUnsavedContent }): ReactNode {
   const navigation = useNavigation();
   const entry = useJournalEntry(content.localDate);

@@ -10,7 +10,7 @@ interface DiscardSheetProps {
   onClose(): void;
 }
 
-/** Asks before dropping something that exists only on this phone. */
+/** Requests confirmation before `onDiscard` deletes data that has no server copy. */
 export function DiscardSheet({ isOpen, onDiscard, onClose }: DiscardSheetProps): ReactNode {
   const { showErrorToast } = useToast();
   return (

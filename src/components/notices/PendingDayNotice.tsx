@@ -27,7 +27,7 @@ interface PendingDayNoticeProps {
   onOpenDay?(): void;
 }
 
-/** Explains what the change of `day` waits for, or why it failed. */
+/** Shows why the pending change of `day` is delayed or has failed. */
 export function PendingDayNotice({ day, onOpenDay }: PendingDayNoticeProps): ReactNode {
   const { syncStatus } = day;
   const text = formatPendingDayNotice(day, useTimeContext());
@@ -53,7 +53,7 @@ function FailureNotice({ day, reason, text }: FailureNoticeProps): ReactNode {
   const { audienceStatus, kind, localDate } = day;
   const { journal } = useSession();
   const [isDiscarding, setIsDiscarding] = useState(false);
-  // `discardChanges` keeps a deletion or a narrowing.
+  // `discardChanges` never discards a pending deletion or a change to a narrower visibility.
   const canDiscard = kind === 'new-moment' || kind === 'edit' || audienceStatus.kind === 'widening';
   return (
     <Notice icon={SYNC_STATUS_ICONS.failed} iconColor="red" {...text}>

@@ -1,8 +1,10 @@
+import { getShortName } from '@fernday/strings';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { useToday } from '@/hooks/device/useClock';
+import { useProfiles } from '@/hooks/friends/useProfile';
 import { useJournalEntry } from '@/hooks/journal/useJournal';
 import type { DayRetainedContent } from '@/lib/journal/journalTypes';
 import { joinSentences } from '@/lib/notices/noticeText';
@@ -11,7 +13,6 @@ import { formatUnsavedParts } from '@/lib/notices/unsavedContentText';
 
 import { useUnsavedContents } from './useDayContents';
 import { useDismissNotices } from './useDismissNotices';
-import { useShortNames } from './useShortNames';
 
 interface RetainedContentNoticeProps {
   content: DayRetainedContent;
@@ -28,7 +29,7 @@ export function RetainedContentNotice({
   const today = useToday();
   const entry = useJournalEntry(localDate);
   const unsavedContents = useUnsavedContents(localDate);
-  const lostTagNames = useShortNames(content.lostTagUserIds);
+  const lostTagNames = useProfiles(content.lostTagUserIds).map(getShortName);
   const dismissNotices = useDismissNotices();
   if (!entry) {
     return null;

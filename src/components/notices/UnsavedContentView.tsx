@@ -1,4 +1,4 @@
-import { moodNames, syncStrings, unsavedContentStrings } from '@fernday/strings';
+import { getShortName, moodNames, syncStrings, unsavedContentStrings } from '@fernday/strings';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -12,11 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/app/useServices';
+import { useProfiles } from '@/hooks/friends/useProfile';
 import { useMediaSharing } from '@/hooks/media/useMediaSharing';
 import { useToast } from '@/hooks/ui/useToast';
 import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
-
-import { useShortNames } from './useShortNames';
 
 interface UnsavedContentViewProps {
   content: DayUnsavedContent;
@@ -31,7 +30,7 @@ export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewPro
   const { shareSheet } = useServices();
   const { showErrorToast } = useToast();
   const { saveMedia } = useMediaSharing();
-  const tagNames = useShortNames(taggedUserIds);
+  const tagNames = useProfiles(taggedUserIds).map(getShortName);
   const copyableText = note ?? rawRecord ?? '';
 
   return (

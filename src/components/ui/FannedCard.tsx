@@ -9,7 +9,7 @@ const BORDER_WIDTH = 4;
 interface FannedCardProps {
   artwork: ImageRequireSource;
   height: number;
-  /** Left of the centre, at it, or right of it. */
+  /** The horizontal position: -1 is left, 0 is centre and 1 is right. */
   side: -1 | 0 | 1;
   /** Absolutely positioned content above `artwork`. */
   children?: ReactNode;

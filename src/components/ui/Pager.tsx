@@ -17,7 +17,9 @@ const PAGE_SPRING = { ...SPRING, overshootClamping: true };
 const ACTIVATION_DISTANCE = 12;
 /** The fraction of a page by which the first and last pages can be dragged past the edge. */
 const MAX_OVERSCROLL = 0.08;
-/** A release selects the page nearest to where its velocity would lead in this time. */
+/**
+ * On release, the drag is extrapolated by its velocity for this duration to select the target page.
+ */
 const PROJECTION_SECONDS = 0.3;
 
 interface PagerProps {

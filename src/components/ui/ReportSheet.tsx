@@ -50,7 +50,7 @@ function ReportForm<Reason extends string>({
 }: ReportFormProps<Reason>): ReactNode {
   const { showToast } = useToast();
   const [selectedReason, setSelectedReason] = useState<Reason | null>(null);
-  const report = useMutation({
+  const reportMutation = useMutation({
     mutationFn: (reason: Reason) => onSubmit(reason),
     onSuccess() {
       onClose();
@@ -70,14 +70,14 @@ function ReportForm<Reason extends string>({
           />
         ))}
       </View>
-      {report.error && <FieldError message={getErrorMessage(report.error)} />}
+      {reportMutation.error && <FieldError message={getErrorMessage(reportMutation.error)} />}
       <View className="gap-1">
         <Button
           variant="destructive"
           label={confirmLabel}
           isDisabled={selectedReason === null}
-          isLoading={report.isPending}
-          onPress={() => selectedReason && report.mutate(selectedReason)}
+          isLoading={reportMutation.isPending}
+          onPress={() => selectedReason && reportMutation.mutate(selectedReason)}
         />
         <Button variant="plain" label={commonStrings.cancel} onPress={onClose} />
       </View>

@@ -1,4 +1,4 @@
 import { StyleSheet } from 'react-native';
 
-/** Lets touches through a view but not through its children. Tailwind has no class for this. */
+/** The view ignores touches and its children receive them. Tailwind has no `box-none` class. */
 export const PASS_THROUGH_STYLE = StyleSheet.create({ view: { pointerEvents: 'box-none' } }).view;

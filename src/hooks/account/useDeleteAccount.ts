@@ -5,7 +5,10 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSessionManager } from '@/hooks/app/useSession';
 import { useToast } from '@/hooks/ui/useToast';
 
-/** Deletes the account on the server, then on the phone. It takes the typed confirmation. */
+/**
+ * Deletes the account on the server, then on the phone. The mutation variable is the typed
+ * confirmation.
+ */
 export function useDeleteAccount(): UseMutationResult<void, Error, string> {
   const { account } = useServices().repositories;
   const { eraseAccount } = useSessionManager();

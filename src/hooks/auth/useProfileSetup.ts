@@ -14,7 +14,9 @@ interface NewProfile {
   avatar: AvatarChoice;
 }
 
-/** A failed check gives `unknown`; creating the profile decides in any case. */
+/**
+ * Returns `unknown` when the request fails. `createProfile` validates `handle` again on the server.
+ */
 export function useHandleAvailability(handle: string | undefined): Availability {
   const { repositories } = useServices();
   const [debouncedHandle] = useDebounce(handle, CHECK_DELAY_MS);

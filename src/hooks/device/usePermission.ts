@@ -7,7 +7,7 @@ interface Permission {
   /** Undefined until the first check completes. */
   status: PermissionStatus | undefined;
   /** Shows the system prompt unless the user has already answered it. */
-  requestOnce(): Promise<PermissionStatus>;
+  requestPermissionOnce(): Promise<PermissionStatus>;
 }
 
 /** The status is checked again on each return to the app, since system settings can change it. */
@@ -21,7 +21,7 @@ export function usePermission(name: PermissionName): Permission {
     staleTime: 0,
   });
 
-  async function requestOnce(): Promise<PermissionStatus> {
+  async function requestPermissionOnce(): Promise<PermissionStatus> {
     const currentStatus = await permissions.getStatus(name);
     const nextStatus =
       currentStatus === 'undetermined' ? await permissions.requestPermission(name) : currentStatus;
@@ -29,5 +29,5 @@ export function usePermission(name: PermissionName): Permission {
     return nextStatus;
   }
 
-  return { status, requestOnce };
+  return { status, requestPermissionOnce };
 }

@@ -25,7 +25,9 @@ interface Feed {
   retryLoad(): void;
 }
 
-/** Pending requests come first, so that newer activity never pushes one out of sight. */
+/**
+ * Returns request rows before activity rows, so that new activity never moves a request off screen.
+ */
 export function useActivityFeed(): Feed {
   const { activity } = useSession().friends;
   const { friendIds } = useUser();

@@ -78,7 +78,7 @@ export function useSendRequest(userId: string): FriendAction {
   });
 }
 
-/** For the list of blocked people, whose names may not have loaded, so the toast names nobody. */
+/** Unblocks `userId`. The toast omits the name, because the profile may not be loaded. */
 export function useUnblockUser(userId: string, onSettled: () => void): FriendAction {
   const { friends } = useServices().repositories;
   return useFriendAction(() =>

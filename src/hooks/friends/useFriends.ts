@@ -1,11 +1,10 @@
 import type { Profile } from '@fernday/domain';
 import { getDisplayName } from '@fernday/strings';
-import { useQueries } from '@tanstack/react-query';
 
-import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
-import { getProfileQuery } from '@/lib/friends/profiles';
+
+import { useProfiles } from './useProfile';
 
 export interface Friend {
   userId: string;
@@ -13,9 +12,9 @@ export interface Friend {
 }
 
 interface PendingRequests {
-  /** The people who asked the user, newest first. */
+  /** The senders of incoming requests, newest first. */
   requesterIds: string[];
-  /** The people whom the user asked, newest first. */
+  /** The recipients of outgoing requests, newest first. */
   addresseeIds: string[];
 }
 
@@ -24,12 +23,8 @@ export type Relationship =
 
 /** Returns the user's friends in alphabetical order. */
 export function useFriends(): Friend[] {
-  const services = useServices();
   const { friendIds } = useUser();
-  const profiles = useQueries({
-    queries: friendIds.map(userId => getProfileQuery(services, userId)),
-    combine: results => results.map(result => result.data),
-  });
+  const profiles = useProfiles(friendIds);
   return friendIds
     .map((userId, index) => ({ userId, profile: profiles[index] }))
     .sort((first, second) =>

@@ -1,5 +1,5 @@
 import type { Person, Profile } from '@fernday/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
@@ -12,6 +12,15 @@ export function useProfile(userId: string): Profile | null | undefined {
   const isSelf = useSession().userId === userId;
   const { data } = useQuery({ ...getProfileQuery(services, userId), enabled: !isSelf });
   return isSelf ? user : data;
+}
+
+/** Returns the profile of each of `userIds`: null when deleted, or undefined until it is loaded. */
+export function useProfiles(userIds: string[]): (Profile | null | undefined)[] {
+  const services = useServices();
+  return useQueries({
+    queries: userIds.map(userId => getProfileQuery(services, userId)),
+    combine: results => results.map(result => result.data),
+  });
 }
 
 /** Returns true while the phone has no profile of `userId` and its request has failed. */

@@ -27,27 +27,33 @@ export function useMapPosts(viewport: Viewport): MapPosts {
   const now = useNow();
   const isScreenVisible = useIsScreenVisible();
   const reports = useReportedPostIds();
-  const world = useLivePosts('world', WORLD_QUERY, isScreenVisible);
-  const isPartial = isPartialSample(world.posts ?? []);
-  const nearby = useLivePosts('viewport', getViewportQuery(viewport), isScreenVisible && isPartial);
+  const worldSample = useLivePosts('world', WORLD_QUERY, isScreenVisible);
+  const isPartial = isPartialSample(worldSample.posts ?? []);
+  const viewportSample = useLivePosts(
+    'viewport',
+    getViewportQuery(viewport),
+    isScreenVisible && isPartial,
+  );
   const { data: serverCount = 0 } = useQuery({
     queryKey: ['globe', 'postCount'],
     queryFn: () => globe.getPostCount(),
     enabled: isPartial && isScreenVisible,
   });
-  const error = world.error ?? nearby.error ?? reports.error;
+  const error = worldSample.error ?? viewportSample.error ?? reports.error;
 
   function retryLoad(): void {
-    world.restartListener();
-    nearby.restartListener();
+    worldSample.restartListener();
+    viewportSample.restartListener();
     void reports.refetch();
   }
 
-  // Without the reports, a post that the user has hidden would appear for a moment.
-  if (!world.posts || !reports.data) {
+  // Rendering before `reports.data` loads would briefly show posts that the user has reported.
+  if (!worldSample.posts || !reports.data) {
     return { posts: [], totalCount: null, isPartial, error, retryLoad };
   }
-  const loadedPosts = isPartial ? [...(nearby.posts ?? []), ...world.posts] : world.posts;
+  const loadedPosts = isPartial
+    ? [...(viewportSample.posts ?? []), ...worldSample.posts]
+    : worldSample.posts;
   const posts = selectVisiblePosts(loadedPosts, reports.data, now);
   const totalCount = isPartial ? Math.max(serverCount, posts.length) : posts.length;
   return { posts, totalCount, isPartial, error, retryLoad };

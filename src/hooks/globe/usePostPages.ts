@@ -38,11 +38,11 @@ export function usePostPages(geohashes: readonly string[] | null): PostPages {
       }),
     initialPageParam: undefined as number | undefined,
     getNextPageParam: page => page[PAGE_SIZE - 1]?.samplingKey,
-    // Kept pages would show withdrawn posts, and would all be read again on the next visit.
+    // Cached pages would show withdrawn posts, and would all be refetched on the next mount.
     gcTime: 0,
   });
 
-  // The map's sample is the start of the same order, so the list opens at once and works offline.
+  // `worldSample` is a prefix of the same ordering, so it is shown while loading and offline.
   const loadedPosts = pages.data?.pages.flat() ?? (geohashes ? undefined : worldSample);
 
   function refreshPosts(): void {

@@ -24,7 +24,7 @@ export function useReportPost(): (postId: string, reason: GlobeReportReason) => 
   const queryClient = useQueryClient();
   return async (postId, reason) => {
     await globe.reportPost(postId, reason);
-    // A request that began before the report would bring the post back.
+    // A fetch that started before the report would overwrite the cache without `postId`.
     await queryClient.cancelQueries({ queryKey: QUERY_KEY });
     queryClient.setQueryData<string[]>(QUERY_KEY, postIds => postIds?.concat(postId));
   };

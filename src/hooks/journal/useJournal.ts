@@ -40,3 +40,10 @@ export function useJournalMonths(
   useMonthLoading(monthKeys);
   return useJournalValue(useShallow(state => monthKeys.map(monthKey => state.months[monthKey])));
 }
+
+/** Returns the entries of `monthKeys` as one list, without the months that are still loading. */
+export function useLoadedEntries(monthKeys: readonly MonthKey[]): JournalEntry[] {
+  return useJournalMonths(monthKeys)
+    .filter(entries => entries !== undefined)
+    .flat();
+}

@@ -22,7 +22,7 @@ export function usePlaceAttachment(): PlaceAttachment {
   const { mutateAsync } = useMutation({
     mutationKey: MUTATION_KEY,
     async mutationFn(localDate: LocalDate) {
-      if ((await permission.requestOnce()) === 'granted') {
+      if ((await permission.requestPermissionOnce()) === 'granted') {
         await attachPlace(location, journal, localDate);
       }
     },

@@ -4,7 +4,7 @@ import { formatLocalTime } from '@fernday/strings';
 import { useTimeZone } from '@/hooks/device/useClock';
 import { useIs24HourClock } from '@/hooks/device/useLocale';
 
-/** Returns the time of day at which the moment was captured, on its owner's clock. */
+/** Formats `capturedAt` as a time of day in the moment's `timeZone`. */
 export function useCaptureTime({
   capturedAt,
   timeZone,

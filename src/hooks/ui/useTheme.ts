@@ -11,7 +11,7 @@ interface Theme {
 
 export const ThemeContext = createContext<Theme | null>(null);
 
-/** For values that a class cannot set, such as an SVG stroke. */
+/** Returns the theme, for props that a class cannot set, such as an SVG stroke. */
 export function useTheme(): Theme {
   return useRequiredContext(ThemeContext, 'ThemeContext');
 }

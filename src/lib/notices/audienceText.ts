@@ -17,11 +17,11 @@ export function formatRemainingAudience(day: PendingDay): string | null {
       ? audienceStrings.untilConnected
       : audienceStrings.untilSaved;
     return kind === 'edit'
-      ? audienceStrings.formatEarlierVersionVisible(serverVisibility, endCondition)
-      : audienceStrings.formatStillVisible(serverVisibility, endCondition);
+      ? audienceStrings.formatEarlierVersionHint(serverVisibility, endCondition)
+      : audienceStrings.formatStillVisibleHint(serverVisibility, endCondition);
   }
   return kind === 'edit' && storedVisibility !== 'private'
-    ? audienceStrings.formatEarlierVersionVisible(storedVisibility)
+    ? audienceStrings.formatEarlierVersionHint(storedVisibility)
     : null;
 }
 

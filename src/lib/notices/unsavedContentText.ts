@@ -17,7 +17,7 @@ const strings = unsavedContentStrings;
 /** Returns the sentence that lists what `contents` hold, or null when they hold nothing readable. */
 export function formatUnsavedParts(contents: readonly DayUnsavedContent[]): string | null {
   const partNames = uniq(contents.flatMap(listPartNames));
-  return partNames.length > 0 ? strings.formatKeptParts(partNames) : null;
+  return partNames.length > 0 ? strings.formatUnsavedPartsHint(partNames) : null;
 }
 
 /** Returns why `content` was not saved. `moment` is the moment of its date, if there is one. */

@@ -64,7 +64,7 @@ function buildFriendTile(
     imagePath,
     expiresAt: moment.sealAt,
     url: getLink(moment),
-    accessibilityLabel: widgetStrings.getFriendMomentLabel(profile.displayName),
+    accessibilityLabel: widgetStrings.formatFriendMomentLabel(profile.displayName),
     avatar: buildAvatar(profile, imagePaths),
   };
 }

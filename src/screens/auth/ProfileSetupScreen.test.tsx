@@ -33,7 +33,7 @@ describe('ProfileSetupScreen', () => {
     });
   });
 
-  it('leads to Today', async () => {
+  it('navigates to Today after submission', async () => {
     await renderProfileSetup();
 
     await submitProfile();
@@ -52,7 +52,7 @@ describe('ProfileSetupScreen', () => {
     );
   });
 
-  it('marks a free handle while typing', async () => {
+  it('marks an available handle while typing', async () => {
     await renderProfileSetup();
 
     await enterText('Handle', 'mina');
@@ -96,7 +96,7 @@ describe('ProfileSetupScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['name-required']);
   });
 
-  it('ends the form above a button whose label wraps', async () => {
+  it('adds the measured button height to the scroll view’s bottom margin', async () => {
     await renderProfileSetup();
     const button = screen.getByRole('button', { name: 'Start my journal' });
 

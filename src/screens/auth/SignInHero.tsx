@@ -17,8 +17,8 @@ const FORM_HEIGHT = 480;
 
 /** Three sample days as overlapping cards. */
 export function SignInHero(): ReactNode {
-  const freeHeight = useSafeAreaFrame().height - FORM_HEIGHT;
-  const height = clamp(freeHeight, MIN_CARD_HEIGHT, MAX_CARD_HEIGHT);
+  const availableHeight = useSafeAreaFrame().height - FORM_HEIGHT;
+  const height = clamp(availableHeight, MIN_CARD_HEIGHT, MAX_CARD_HEIGHT);
   const [firstDay, secondDay, thirdDay] = signInStrings.sampleDays;
   return (
     <View aria-hidden className="grow items-center justify-center pb-8 pt-4">

@@ -56,7 +56,7 @@ describe('SignInScreen', () => {
     expect(screen.getByRole('button', { name: 'Send me a code' })).toBeBusy();
   });
 
-  it('says so when the server is unreachable', async () => {
+  it('shows an error when the server is unreachable', async () => {
     const { network } = await renderSignIn();
     network.setOnline(false);
 
@@ -65,7 +65,7 @@ describe('SignInScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
   });
 
-  it('continues to code entry when a code was sent a moment ago', async () => {
+  it('continues to code entry after a resend-too-soon error', async () => {
     const { repositories } = await renderSignIn();
     jest
       .spyOn(repositories.auth, 'requestCode')

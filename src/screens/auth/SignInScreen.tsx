@@ -20,7 +20,7 @@ export function SignInScreen(): ReactNode {
   const scrollViewRef = useRef<ScrollView>(null);
 
   /** The form is at the end of the page, so this keeps its button above the keyboard. */
-  function revealForm(): void {
+  function scrollToForm(): void {
     if (Keyboard.isVisible()) {
       scrollViewRef.current?.scrollToEnd();
     }
@@ -40,7 +40,7 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerClassName="grow"
         style={{ marginTop: insets.top }}
-        onLayout={revealForm}
+        onLayout={scrollToForm}
       >
         <SignInHero />
         <View className="px-6" style={{ paddingBottom: insets.bottom }}>

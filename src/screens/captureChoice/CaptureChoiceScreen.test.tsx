@@ -20,7 +20,7 @@ async function captureOnTwoPhones(otherFields: Partial<Moment> = {}) {
 }
 
 describe('Keep which one?', () => {
-  it('opens by itself with the new capture selected', async () => {
+  it('opens automatically with the new capture selected', async () => {
     await captureOnTwoPhones();
 
     expect(screen.getByRole('radio', { name: 'New photo, Just now' })).toBeChecked();

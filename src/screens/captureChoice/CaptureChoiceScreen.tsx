@@ -12,7 +12,10 @@ import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { CaptureChooser } from './CaptureChooser';
 
-/** Settles which capture a day keeps: its current one, or that of the unsaved content `contentId`. */
+/**
+ * Lets the user choose between the current capture of `localDate` and that of unsaved content
+ * `contentId`.
+ */
 export function CaptureChoiceScreen({
   navigation,
   route,
@@ -27,18 +30,18 @@ export function CaptureChoiceScreen({
     state.unsavedContents.find(({ id, canBeChosen }) => id === contentId && canBeChosen),
   );
 
-  const closeEndedChoice = useEffectEvent(() => {
+  const closeUnavailableChoice = useEffectEvent(() => {
     const hasSealed = entry && isSealed(entry, clock.now());
     navigation.goBack();
     showToast(hasSealed ? captureChoiceStrings.sealed : captureChoiceStrings.unavailable);
   });
   useEffect(() => {
     if (isFocused && !content) {
-      closeEndedChoice();
+      closeUnavailableChoice();
     }
   }, [content, isFocused]);
 
-  function keepCapture(isAlternative: boolean): void {
+  function confirmChoice(isAlternative: boolean): void {
     const storeChoice = isAlternative ? journal.chooseAlternative : journal.discardUnsavedContent;
     navigation.goBack();
     storeChoice(localDate, contentId).catch(showErrorToast);
@@ -60,7 +63,7 @@ export function CaptureChoiceScreen({
         timeZone: entry.timeZone,
         visibility,
       }}
-      onKeep={keepCapture}
+      onConfirm={confirmChoice}
     />
   );
 }

@@ -16,16 +16,16 @@ import { type CaptureOption, CaptureOptionCard } from './CaptureOptionCard';
 const strings = captureChoiceStrings;
 
 interface CaptureChooserProps {
-  /** The capture that stays when the user decides nothing. It is selected at first. */
+  /** The initial selection. It remains the day's capture when the user confirms nothing. */
   currentCapture: CaptureOption;
   alternativeCapture: CaptureOption;
-  onKeep(isAlternative: boolean): void;
+  onConfirm(isAlternative: boolean): void;
 }
 
 export function CaptureChooser({
   currentCapture,
   alternativeCapture,
-  onKeep,
+  onConfirm,
 }: CaptureChooserProps): ReactNode {
   const [isAlternativeSelected, setIsAlternativeSelected] = useState(false);
   const [isMuted, setIsMuted] = useState(true);
@@ -40,7 +40,7 @@ export function CaptureChooser({
       action={
         <Button
           label={strings.confirmLabels[getOrder(selectedCapture)]}
-          onPress={() => onKeep(isAlternativeSelected)}
+          onPress={() => onConfirm(isAlternativeSelected)}
         />
       }
     >

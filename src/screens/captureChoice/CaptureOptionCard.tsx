@@ -12,7 +12,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 
-/** `visibility` is the one that the moment has when it keeps this capture. */
+/** `visibility` is the moment's resulting visibility if this capture is chosen. */
 export type CaptureOption = Pick<
   Moment,
   'capturedAt' | 'mediaKey' | 'mediaType' | 'thumbHash' | 'thumbKey' | 'timeZone' | 'visibility'

@@ -24,7 +24,7 @@ export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: bool
   const name = getDisplayName(profile);
   const timeLabel = formatTimeAgo(useNow().getTime() - item.createdAt);
 
-  function openSubject(): void {
+  function openActivityTarget(): void {
     if (item.kind === 'posted' || item.kind === 'tagged') {
       navigation.navigate('MomentDetail', { momentId: item.refId });
     } else {
@@ -39,7 +39,7 @@ export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: bool
         timeLabel,
         isUnread,
       )}
-      onPress={openSubject}
+      onPress={openActivityTarget}
       className="min-h-16 flex-row items-center gap-3 py-2"
     >
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />

@@ -25,7 +25,7 @@ async function enterInviteCode(code: string): Promise<void> {
 }
 
 describe('by handle', () => {
-  it('sends a request to a handle as people type it', async () => {
+  it('normalizes the typed handle before sending a request', async () => {
     const { friendServer } = await renderAddFriend();
 
     await findHandle(' @Cleo ');
@@ -40,7 +40,7 @@ describe('by handle', () => {
     ['cleo smith', 'handle-invalid'],
     ['ben', 'already-friends'],
     ['ada', 'user-is-self'],
-  ] as const)('answers "%s" with the words for %s', async (handle, reason) => {
+  ] as const)('for the handle "%s" shows the %s message', async (handle, reason) => {
     await renderAddFriend();
 
     await findHandle(handle);

@@ -7,7 +7,7 @@ interface AvatarGroupProps {
   right: ReactNode;
 }
 
-/** Round pictures in a row, with `center` overlapping its neighbors. */
+/** A row of avatars in which `center` overlaps `left` and `right`. */
 export function AvatarGroup({ left, center, right }: AvatarGroupProps): ReactNode {
   return (
     <View className="flex-row items-center">

@@ -1,6 +1,7 @@
 import { friendStrings, getDisplayName, getShortName } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
+import { sortBy } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -14,11 +15,9 @@ import { type Friend, useFriends } from '@/hooks/friends/useFriends';
 export function FriendAvatars(): ReactNode {
   const friends = useFriends();
   const ownerIds = useTodayMoments().moments.map(moment => moment.ownerId);
-  const getSortIndex = ({ userId }: Friend): number =>
-    ownerIds.includes(userId) ? ownerIds.indexOf(userId) : ownerIds.length;
-  const sortedFriends = [...friends].sort(
-    (first, second) => getSortIndex(first) - getSortIndex(second),
-  );
+  const sortedFriends = sortBy(friends, [
+    ({ userId }) => (ownerIds.includes(userId) ? ownerIds.indexOf(userId) : ownerIds.length),
+  ]);
 
   return (
     <ScrollView

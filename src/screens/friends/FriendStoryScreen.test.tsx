@@ -73,7 +73,7 @@ describe('moments', () => {
     expect(screen.getByText('Sealed')).toBeOnTheScreen();
   });
 
-  it('drops a listed moment that turns out to be private now', async () => {
+  it('removes a listed moment that has become private', async () => {
     const services = createFriendsTabServices();
     const moment = shareMoment(services, { localDate: '2027-03-03' });
     await renderStory(services);
@@ -133,14 +133,22 @@ describe('the menu', () => {
     expect(repositories.users.getUser('ada').friendIds).toContain('ben');
   });
 
-  it('blocks the person, which can be undone', async () => {
+  it('blocks the person', async () => {
     const { repositories } = await renderStory();
 
     await chooseMenuAction('Block');
     await pressButton('Block');
+
     expect(repositories.users.getUser('ada').blockedUserIds).toEqual(['ben']);
+  });
+
+  it('unblocks a blocked person', async () => {
+    const { repositories } = await renderStory();
+    await chooseMenuAction('Block');
+    await pressButton('Block');
 
     await pressButton('Unblock');
+
     expect(repositories.users.getUser('ada').blockedUserIds).toEqual([]);
   });
 

@@ -43,8 +43,8 @@ export function FriendStoryScreen({ route }: RootScreenProps<'FriendStory'>): Re
           {profile === null ? (
             <EmptyState
               art={<BadgedCharacterArt character="ghost" icon={UserX} />}
-              title={storyStrings.goneTitle}
-              body={storyStrings.goneBody}
+              title={storyStrings.unavailableTitle}
+              body={storyStrings.unavailableBody}
             />
           ) : (
             <EmptyState

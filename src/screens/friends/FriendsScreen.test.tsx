@@ -54,7 +54,7 @@ describe('today’s moments', () => {
     expect(screen.getByText('Sailing')).toBeOnTheScreen();
   });
 
-  it('says so when they cannot be loaded', async () => {
+  it('shows an error when the subscription fails', async () => {
     const services = createFriendsTabServices();
     jest
       .spyOn(services.repositories.sharedMoments, 'subscribeToTodayMoments')

@@ -32,12 +32,12 @@ export function HandleSearch(): ReactNode {
   });
   const { field, fieldState } = useController({ control, name: 'handle' });
   const [submittedHandle, setSubmittedHandle] = useState<string | null>(null);
-  const search = usePersonSearch(submittedHandle);
+  const searchQuery = usePersonSearch(submittedHandle);
   const submitSearch = handleSubmit(({ handle }) =>
-    handle === submittedHandle ? search.refetch() : setSubmittedHandle(handle),
+    handle === submittedHandle ? searchQuery.refetch() : setSubmittedHandle(handle),
   );
-  const errorMessage = search.error
-    ? getErrorMessage(search.error)
+  const errorMessage = searchQuery.error
+    ? getErrorMessage(searchQuery.error)
     : getIssueMessage(fieldState.error);
 
   function changeHandle(handle: string): void {
@@ -69,14 +69,14 @@ export function HandleSearch(): ReactNode {
             label={addFriendStrings.find}
             size="small"
             variant="link"
-            isLoading={search.isFetching}
+            isLoading={searchQuery.isFetching}
             onPress={submitSearch}
             className="-mr-4"
           />
         }
       />
-      {search.isSuccess && <SearchResult userId={search.data.userId} />}
-      {!search.isSuccess && errorMessage === undefined && (
+      {searchQuery.isSuccess && <SearchResult userId={searchQuery.data.userId} />}
+      {!searchQuery.isSuccess && errorMessage === undefined && (
         <Text variant="caption" tone="muted" className="px-1">
           {addFriendStrings.formatOwnHandleHint(user.handle)}
         </Text>

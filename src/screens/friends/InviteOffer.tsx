@@ -17,7 +17,7 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
   const navigation = useNavigation();
   const user = useUser();
   const relationship = useRelationship(userId);
-  const accept = useAcceptInvite(code, profile.displayName, () =>
+  const acceptAction = useAcceptInvite(code, profile.displayName, () =>
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Friends' })),
   );
   const inviterAvatar = <Avatar profile={profile} size={104} />;
@@ -36,7 +36,7 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
       </EmptyState>
     );
   }
-  if (relationship === 'friend' && !accept.isPending) {
+  if (relationship === 'friend' && !acceptAction.isPending) {
     return (
       <EmptyState
         art={bothAvatars}
@@ -59,8 +59,8 @@ export function InviteOffer({ code, inviter }: { code: string; inviter: Person }
     >
       <Button
         label={inviteStrings.accept}
-        isLoading={accept.isPending}
-        onPress={accept.runAction}
+        isLoading={acceptAction.isPending}
+        onPress={acceptAction.runAction}
       />
       <Button label={commonStrings.notNow} variant="plain" onPress={navigation.goBack} />
     </EmptyState>

@@ -19,7 +19,7 @@ it('names the inviter and says that earlier moments become visible', async () =>
   expect(screen.getByText(/@ben.*earlier ones too/)).toBeOnTheScreen();
 });
 
-it('leads to the Friends tab with the new friend once accepted', async () => {
+it('navigates to the Friends tab with the new friend once accepted', async () => {
   await renderInvite('ben');
 
   await pressButton('Accept invite');
@@ -71,7 +71,7 @@ it.each([
   expect(screen.getByText('This invite doesn’t work')).toBeOnTheScreen();
 });
 
-it('loads by itself when the network returns', async () => {
+it('reloads automatically after a reconnect', async () => {
   const { links, network } = await renderInvite('ben', { initialUrl: undefined });
   await runAndSettle(() => network.setOnline(false));
   await runAndSettle(() => links.openUrl(getInviteLink(CODE)));

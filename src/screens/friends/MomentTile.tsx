@@ -20,7 +20,7 @@ interface MomentTileProps {
   moment: Moment;
   /** A large tile also loads the full photo, because its thumbnail would look blurred. */
   size: 'large' | 'small';
-  /** When the moment was kept, for screen readers. */
+  /** The formatted capture time, for the accessibility label. */
   timeLabel: string;
   /** The caption at the bottom edge. */
   children: ReactNode;

@@ -11,8 +11,8 @@ import { useProfile } from '@/hooks/friends/useProfile';
 
 export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
   const name = getDisplayName(useProfile(userId));
-  const accept = useRelationshipAction('acceptRequest', userId);
-  const decline = useRelationshipAction('declineRequest', userId);
+  const acceptAction = useRelationshipAction('acceptRequest', userId);
+  const declineAction = useRelationshipAction('declineRequest', userId);
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
@@ -25,14 +25,14 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
               icon={X}
               label={friendRequestStrings.formatDeclineLabel(name)}
               variant="neutral"
-              isDisabled={decline.isPending}
-              onPress={decline.runAction}
+              isDisabled={declineAction.isPending}
+              onPress={declineAction.runAction}
             />
             <IconButton
               icon={Check}
               label={friendRequestStrings.formatAcceptLabel(name)}
               variant="primary"
-              isDisabled={decline.isPending}
+              isDisabled={declineAction.isPending}
               onPress={() => setIsConfirming(true)}
             />
           </>
@@ -44,8 +44,8 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
         body={friendRequestStrings.visibilityNotice}
         confirmLabel={friendRequestStrings.accept}
         cancelLabel={commonStrings.notNow}
-        isLoading={accept.isPending}
-        onConfirm={accept.runAction}
+        isLoading={acceptAction.isPending}
+        onConfirm={acceptAction.runAction}
         onClose={() => setIsConfirming(false)}
       />
     </>

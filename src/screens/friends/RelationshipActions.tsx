@@ -6,52 +6,45 @@ import { Button } from '@/components/ui/Button';
 import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { useRelationship } from '@/hooks/friends/useFriends';
 
-/** The next steps with a person who is not a friend, as full-width buttons. */
+const BUTTONS = [
+  {
+    relationship: 'request-received',
+    actionName: 'acceptRequest',
+    label: friendRequestStrings.accept,
+  },
+  {
+    relationship: 'request-received',
+    actionName: 'declineRequest',
+    label: friendRequestStrings.decline,
+  },
+  { relationship: 'request-sent', actionName: 'cancelRequest', label: friendRequestStrings.cancel },
+  { relationship: 'blocked', actionName: 'unblockUser', label: personMenuStrings.unblock },
+] as const;
+
+/** Renders the actions for the relationship with `userId`. A friend and the user have none. */
 export function RelationshipActions({ userId }: { userId: string }): ReactNode {
   const relationship = useRelationship(userId);
-  const accept = useRelationshipAction('acceptRequest', userId);
-  const decline = useRelationshipAction('declineRequest', userId);
-  const cancel = useRelationshipAction('cancelRequest', userId);
-  const unblock = useRelationshipAction('unblockUser', userId);
-
-  switch (relationship) {
-    case 'none':
-      return <AddFriendButton userId={userId} size="large" />;
-    case 'request-received':
-      return (
-        <>
-          <Button
-            label={friendRequestStrings.accept}
-            isLoading={accept.isPending}
-            onPress={accept.runAction}
-          />
-          <Button
-            label={friendRequestStrings.decline}
-            variant="neutral"
-            isLoading={decline.isPending}
-            onPress={decline.runAction}
-          />
-        </>
-      );
-    case 'request-sent':
-      return (
-        <Button
-          label={friendRequestStrings.cancel}
-          variant="neutral"
-          isLoading={cancel.isPending}
-          onPress={cancel.runAction}
-        />
-      );
-    case 'blocked':
-      return (
-        <Button
-          label={personMenuStrings.unblock}
-          variant="neutral"
-          isLoading={unblock.isPending}
-          onPress={unblock.runAction}
-        />
-      );
-    default:
-      return null;
+  if (relationship === 'none') {
+    return <AddFriendButton userId={userId} size="large" />;
   }
+  return BUTTONS.filter(button => button.relationship === relationship).map(button => (
+    <ActionButton key={button.actionName} userId={userId} button={button} />
+  ));
+}
+
+interface ActionButtonProps {
+  userId: string;
+  button: (typeof BUTTONS)[number];
+}
+
+function ActionButton({ userId, button }: ActionButtonProps): ReactNode {
+  const { isPending, runAction } = useRelationshipAction(button.actionName, userId);
+  return (
+    <Button
+      label={button.label}
+      variant={button.actionName === 'acceptRequest' ? 'primary' : 'neutral'}
+      isLoading={isPending}
+      onPress={runAction}
+    />
+  );
 }

@@ -23,15 +23,15 @@ export function SentRequests(): ReactNode {
 
 function CancelButton({ userId }: { userId: string }): ReactNode {
   const name = getDisplayName(useProfile(userId));
-  const cancel = useRelationshipAction('cancelRequest', userId);
+  const cancelAction = useRelationshipAction('cancelRequest', userId);
   return (
     <Button
       label={commonStrings.cancel}
       accessibilityLabel={friendRequestStrings.formatCancelLabel(name)}
       size="small"
       variant="neutral"
-      isLoading={cancel.isPending}
-      onPress={cancel.runAction}
+      isLoading={cancelAction.isPending}
+      onPress={cancelAction.runAction}
     />
   );
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useIsSealed, useToday } from '@/hooks/device/useClock';
+import { getYear } from '@/lib/calendar/calendarDates';
 
 import { MomentTile } from './MomentTile';
 
@@ -43,7 +44,7 @@ export function NewestTile({ moment }: { moment: Moment }): ReactNode {
 
 export function EarlierTile({ moment }: { moment: Moment }): ReactNode {
   const today = useToday();
-  const isCurrentYear = moment.localDate.slice(0, 4) === today.slice(0, 4);
+  const isCurrentYear = getYear(moment.localDate) === getYear(today);
   return (
     <View className={EARLIER_TILE_CLASS}>
       <MomentTile moment={moment} size="small" timeLabel={formatFullDate(moment.localDate, today)}>

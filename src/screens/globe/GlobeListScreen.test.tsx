@@ -59,7 +59,7 @@ describe('the world list', () => {
     expect(screen.getByRole('button', { name: /near 35.7° N/ })).toBeOnTheScreen();
   });
 
-  it('leads from the empty state to Today', async () => {
+  it('navigates from the empty state to Today', async () => {
     await renderGlobe([]);
     await pressButton('Show as a list');
 
@@ -69,7 +69,7 @@ describe('the world list', () => {
   });
 });
 
-describe('the list of a crowded position', () => {
+describe('the list of a high-density position', () => {
   it('pages through the posts of that area only', async () => {
     await renderGlobe([TOKYO, ...Array(70).fill(BERLIN)]);
     await pressButton(/^70 moments near/);

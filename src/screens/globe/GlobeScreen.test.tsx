@@ -22,7 +22,7 @@ describe('the map', () => {
     expect(screen.getByText('2 moments today')).toBeOnTheScreen();
   });
 
-  it('says when there are no moments', async () => {
+  it('shows the empty state when there are no posts', async () => {
     await renderGlobe([]);
 
     expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
@@ -82,7 +82,7 @@ describe('the map', () => {
     expect(queryBerlinPin()).toBeOnTheScreen();
   });
 
-  it('loads by itself when the network returns', async () => {
+  it('reloads automatically after a reconnect', async () => {
     const services = createTestServices();
     const { network } = services;
     await renderApp(services);
@@ -178,12 +178,19 @@ describe('reporting', () => {
     expect(screen.getByRole('button', { name: 'Report and hide' })).toBeDisabled();
   });
 
-  it('sends the reason and hides the pin', async () => {
-    const { globe, posts } = await renderGlobe([BERLIN, TOKYO]);
+  it('sends the reason', async () => {
+    const { globe, posts } = await renderGlobe([BERLIN]);
 
     await reportBerlinPin();
 
     expect([...globe.reports]).toEqual([[posts[0]!.id, 'spam']]);
+  });
+
+  it('hides the reported post', async () => {
+    await renderGlobe([BERLIN, TOKYO]);
+
+    await reportBerlinPin();
+
     expect(screen.getByText('1 moment today')).toBeOnTheScreen();
     expect(queryBerlinPin()).not.toBeOnTheScreen();
   });

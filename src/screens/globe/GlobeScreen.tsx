@@ -21,7 +21,7 @@ import { MapOverlay } from './MapOverlay';
 import { PinThumbnail } from './PinThumbnail';
 import { PostViewer } from './PostViewer';
 
-/** More posts than this at one position open as a grid, not one after another. */
+/** A pin with more posts than this opens the grid screen instead of the paged sheet. */
 const MAX_PAGED_POST_COUNT = 8;
 
 export function GlobeScreen(): ReactNode {
@@ -43,7 +43,9 @@ export function GlobeScreen(): ReactNode {
   const viewport = { ...camera, width, height };
   const { posts, totalCount, isPartial, error, retryLoad } = useMapPosts(viewport);
   const pinIndex = createPinIndex(posts);
-  const pinPosts = pinPostIds.flatMap(postId => posts.find(({ id }) => id === postId) ?? []);
+  const pinPosts = pinPostIds
+    .map(postId => posts.find(({ id }) => id === postId))
+    .filter(post => post !== undefined);
 
   function moveCamera(target: MapCamera): void {
     mapRef.current?.animateCamera(target);

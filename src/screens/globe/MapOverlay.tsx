@@ -30,7 +30,7 @@ interface MapOverlayProps extends MapControlsProps {
   onRetry(): void;
 }
 
-/** What floats above the map: its controls, or a card when there is nothing to explore. */
+/** Renders the map controls, or a card when there is an `error` or `totalCount` is 0. */
 export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
   const { contentPadding } = useBottomBar();

@@ -16,7 +16,9 @@ interface PostPagerProps {
   onSelect(postId: string): void;
 }
 
-/** The position and the two arrows that lie on a post's media. They wrap around. */
+/**
+ * The page indicator and the previous and next buttons. The index wraps at both ends of `posts`.
+ */
 export function PostPager({ posts, index, onSelect }: PostPagerProps): ReactNode {
   const position = globeStrings.post.formatPagePosition(index, posts.length);
   useAnnouncement(position);

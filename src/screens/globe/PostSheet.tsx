@@ -16,7 +16,9 @@ import { PostMedia } from './PostMedia';
 const SHEET_PADDING = 20;
 const MEDIA_ASPECT_RATIO = 3 / 4;
 
-/** The share of the screen's height that leaves room for the caption and some of the map. */
+/**
+ * The maximum fraction of the screen height, which leaves the caption and part of the map visible.
+ */
 const MAX_MEDIA_HEIGHT_RATIO = 0.56;
 
 interface PostSheetProps {

@@ -36,7 +36,7 @@ describe('on a new phone', () => {
     return openCalendar([{ localDate: '2027-03-01' }], services);
   }
 
-  it('does not call the account empty while it restores', async () => {
+  it('shows a skeleton instead of the empty state during the restore', async () => {
     await openDuringRestore();
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();

@@ -16,7 +16,10 @@ import { useJournalSummary } from '@/hooks/journal/useJournal';
 
 import { MonthSkeleton } from './MonthPage';
 
-/** The phone has no moments. The account is called empty only after a restore confirms it. */
+/**
+ * Shown when the journal has no entries. The first-moment prompt appears only after the restore
+ * completes.
+ */
 export function EmptyCalendar(): ReactNode {
   const { isRestoring } = useJournalSummary();
   return (

@@ -11,14 +11,14 @@ function expectMonthTitle(title: string): void {
 }
 
 describe('days', () => {
-  it('describes kept and empty days to a screen reader', async () => {
+  it('labels filled and empty days for a screen reader', async () => {
     await openCalendar([{ localDate: '2027-03-05', mood: 'calm' }]);
 
     expect(screen.getByRole('button', { name: 'Friday 5 March, photo, calm' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Thursday 4 March, no moment')).toBeOnTheScreen();
   });
 
-  it('opens the moment of a kept day', async () => {
+  it('opens the moment of a filled day', async () => {
     await openCalendar([{ localDate: '2027-03-02', note: 'First crocus' }]);
 
     await pressButton('Tuesday 2 March, photo');
@@ -26,7 +26,7 @@ describe('days', () => {
     expect(screen.getByText('First crocus')).toBeOnTheScreen();
   });
 
-  it('leads from an empty today to the Today tab', async () => {
+  it('navigates to the Today tab from today’s empty cell', async () => {
     await openCalendar([{ localDate: '2027-03-02' }]);
 
     await pressButton('Friday 5 March, no moment');
@@ -34,7 +34,7 @@ describe('days', () => {
     expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
   });
 
-  it('counts the days kept and the moods', async () => {
+  it('shows the entry and mood counts', async () => {
     await openCalendar([
       { localDate: '2027-03-01', mood: 'calm' },
       { localDate: '2027-03-02', mood: 'calm' },
@@ -97,9 +97,14 @@ describe('days', () => {
 });
 
 describe('changing month', () => {
-  it('steps no further than the first moment and the current month', async () => {
+  it('disables "Next month" in the current month', async () => {
     await openCalendar([{ localDate: '2027-02-10' }]);
+
     expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
+  });
+
+  it('steps back no further than the month of the first moment', async () => {
+    await openCalendar([{ localDate: '2027-02-10' }]);
 
     await pressButton('Previous month');
 

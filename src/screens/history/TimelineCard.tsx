@@ -6,12 +6,12 @@ import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { EntryCard } from './EntryCard';
 import { TimelineCaption } from './TimelineCaption';
-import { TimelinePicture } from './TimelinePicture';
+import { TimelineImage } from './TimelineImage';
 
 export function TimelineCard({ entry }: { entry: JournalEntry }): ReactNode {
   return (
     <EntryCard entry={entry}>
-      <TimelinePicture entry={entry} />
+      <TimelineImage entry={entry} />
       <TimelineCaption entry={entry} />
     </EntryCard>
   );

@@ -16,7 +16,7 @@ interface MediaViewerProps {
   children: ReactNode;
 }
 
-/** Shows the whole picture on black. */
+/** A full-screen, zoomable overlay for the uncropped media. */
 export function MediaViewer({ label, control, onClose, children }: MediaViewerProps): ReactNode {
   return (
     <Overlay isOpen label={label} onClose={onClose}>

@@ -153,7 +153,7 @@ describe('swiping', () => {
 });
 
 describe('the media', () => {
-  it('zooms with a pinch in the whole-picture view', async () => {
+  it('zooms with a pinch in the media viewer', async () => {
     await renderMomentDetail(SEALED_MOMENT);
     await pressButton('Show the whole photo');
 

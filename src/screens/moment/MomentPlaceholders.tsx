@@ -27,8 +27,8 @@ export function MomentUnavailable(): ReactNode {
   return (
     <EmptyState
       art={<BadgedCharacterArt character="ghost" icon={ImageOff} />}
-      title={momentStrings.detail.goneTitle}
-      body={momentStrings.detail.goneBody}
+      title={momentStrings.detail.unavailableTitle}
+      body={momentStrings.detail.unavailableBody}
     />
   );
 }

@@ -51,7 +51,7 @@ function EntryPage({
   const today = useToday();
   const isSealed = useIsSealed(entry);
   const captureTime = useCaptureTime(entry);
-  const isSettled = isSealed && entry.syncStatus.kind === 'saved';
+  const isSealedAndSaved = isSealed && entry.syncStatus.kind === 'saved';
   const delayedDay = useDelayedDay(entry.localDate);
   const retainedContent = useRetainedContent(entry.localDate);
   const unsavedContents = useUnsavedContents(entry.localDate);
@@ -61,7 +61,7 @@ function EntryPage({
   return (
     <MomentPage
       moment={entry}
-      syncStatus={isSettled ? undefined : entry.syncStatus}
+      syncStatus={isSealedAndSaved ? undefined : entry.syncStatus}
       isCurrent={isCurrent}
       panelKind={isSealed ? sealedPanelKind : 'editor'}
     >

@@ -1,6 +1,6 @@
 import { getMonthKey, type LocalDate } from '@fernday/domain';
 
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useJournalSummary, useLoadedEntries } from '@/hooks/journal/useJournal';
 
 interface AdjacentDates {
   earlierDate: LocalDate | null;
@@ -16,9 +16,7 @@ export function useAdjacentDates(localDate: LocalDate): AdjacentDates {
     currentMonthKey,
     monthKeys.find(monthKey => monthKey > currentMonthKey),
   ].filter(monthKey => monthKey !== undefined);
-  const dates = useJournalMonths(nearbyMonthKeys).flatMap(
-    entries => entries?.map(entry => entry.localDate) ?? [],
-  );
+  const dates = useLoadedEntries(nearbyMonthKeys).map(entry => entry.localDate);
   return {
     earlierDate: dates.findLast(date => date < localDate) ?? null,
     laterDate: dates.find(date => date > localDate) ?? null,

@@ -63,7 +63,7 @@ function MonthLayout({ recap, imageLoader }: PosterBodyProps): ReactNode {
   );
 }
 
-/** One block for each month, which its entries fill however few they are. */
+/** Renders one block per month. A month's entries stretch to fill its block. */
 function YearLayout({ recap, imageLoader }: PosterBodyProps): ReactNode {
   const entriesByMonth = groupBy(recap.entries, entry => getMonthKey(entry.localDate));
   return (

@@ -12,7 +12,7 @@ interface PosterImageProps {
   imageLoader: PosterImageLoader;
 }
 
-/** Fills the free space. Unlike `MediaImage` it never fades, which a capture would freeze. */
+/** Fills its parent. It has no fade-in, because a view capture could record a partial opacity. */
 export function PosterImage({ entry, imageLoader }: PosterImageProps): ReactNode {
   const { localDate, thumbHash } = entry;
   const image = useStore(imageLoader.store, images => images[localDate]);

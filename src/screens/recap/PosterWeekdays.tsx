@@ -8,7 +8,7 @@ import type { RecapDay } from '@/lib/recap/buildRecap';
 
 import { PosterText } from './PosterText';
 
-/** Each day of the week with its mood, or with a dot that is bright when the day was kept. */
+/** Renders the mood of each of `days`, or a dot that is opaque when the day has an entry. */
 export function PosterWeekdays({ days }: { days: readonly RecapDay[] }): ReactNode {
   return (
     <View className="-mt-1.5 flex-row rounded-xl bg-white/10 px-1.5 py-1.5">

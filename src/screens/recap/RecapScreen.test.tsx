@@ -26,7 +26,7 @@ function expectPoster(description: string): void {
 }
 
 describe('content', () => {
-  it('leaves out "Only me" moments on request', async () => {
+  it('excludes private moments when the switch is off', async () => {
     await openRecap([SHARED_PHOTO, PRIVATE_VIDEO]);
     expectPoster('March 2027, 2 moments');
 
@@ -35,7 +35,7 @@ describe('content', () => {
     expectPoster('March 2027, 1 moment');
   });
 
-  it('leaves out a day that is hidden from memories', async () => {
+  it('excludes a date in hiddenDates', async () => {
     const services = createTestServices({ user: { hiddenDates: ['2027-03-02'] } });
 
     await openRecap([SHARED_PHOTO, PRIVATE_VIDEO], services);
@@ -43,7 +43,7 @@ describe('content', () => {
     expectPoster('March 2027, 1 moment');
   });
 
-  it('has nothing to share when every moment is left out', async () => {
+  it('disables sharing when every moment is excluded', async () => {
     await openRecap([PRIVATE_VIDEO]);
 
     await pressControl('switch', PRIVATE_SWITCH_LABEL);
@@ -170,7 +170,7 @@ describe('sharing', () => {
     });
   });
 
-  it('says why a capture failed', async () => {
+  it('shows the error message when the view capture fails', async () => {
     const { viewCapture } = await openRecap([SHARED_PHOTO]);
     viewCapture.captureView.mockRejectedValue(new AppError('storage-full', 'The disk is full'));
     await loadImages();

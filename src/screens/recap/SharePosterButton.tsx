@@ -30,7 +30,7 @@ export function SharePosterButton({
   const { showErrorToast } = useToast();
   const { imageCount, store } = imageLoader;
   const settledCount = useStore(store, countSettledImages);
-  const sharing = useMutation({
+  const shareMutation = useMutation({
     mutationFn: (posterView: View) => sharePoster(services, posterView, period),
     onError: showErrorToast,
   });
@@ -42,8 +42,8 @@ export function SharePosterButton({
       label={recapStrings.share}
       icon={Share}
       isDisabled={imageCount === 0}
-      isLoading={sharing.isPending}
-      onPress={() => posterRef.current && sharing.mutate(posterRef.current)}
+      isLoading={shareMutation.isPending}
+      onPress={() => posterRef.current && shareMutation.mutate(posterRef.current)}
     />
   );
 }

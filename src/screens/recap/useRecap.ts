@@ -11,7 +11,7 @@ export function useRecap(period: RecapPeriod, includesPrivate: boolean): Recap |
   const { hiddenDates } = useUser();
   const months = useJournalMonths([...new Set(period.dates.map(getMonthKey))]);
   const isRestored = useIsDateRestored(period.startDate);
-  const entries = months.flatMap(month => month ?? []);
+  const entries = months.filter(month => month !== undefined).flat();
   return !isRestored || months.includes(undefined)
     ? undefined
     : buildRecap(period, entries, { hiddenDates, includesPrivate });

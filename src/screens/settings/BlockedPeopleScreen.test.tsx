@@ -12,7 +12,7 @@ async function renderBlockedPeople(blockedUserIds: string[]) {
   return services;
 }
 
-it('says when nobody is blocked', async () => {
+it('shows the empty state when nobody is blocked', async () => {
   await renderBlockedPeople([]);
 
   expect(screen.getByRole('heading', { name: 'Nobody is blocked' })).toBeOnTheScreen();

@@ -48,7 +48,7 @@ export function BlockedPeopleScreen(): ReactNode {
 function UnblockButton({ userId }: { userId: string }): ReactNode {
   const profile = useProfile(userId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const unblock = useUnblockUser(userId, () => setIsSheetOpen(false));
+  const unblockAction = useUnblockUser(userId, () => setIsSheetOpen(false));
   return (
     <>
       <Button
@@ -63,8 +63,8 @@ function UnblockButton({ userId }: { userId: string }): ReactNode {
         title={blockedPeopleStrings.formatConfirmTitle(profile?.displayName)}
         body={blockedPeopleStrings.confirmBody}
         confirmLabel={blockedPeopleStrings.unblock}
-        isLoading={unblock.isPending}
-        onConfirm={unblock.runAction}
+        isLoading={unblockAction.isPending}
+        onConfirm={unblockAction.runAction}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

@@ -40,7 +40,7 @@ it('explains that the confirmation is in capital letters', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Type DELETE, in capital letters.');
 });
 
-it('deletes the account and returns to sign-in', async () => {
+it('sends the trimmed confirmation', async () => {
   const { repositories } = await renderSettings();
   const deleteAccount = jest.spyOn(repositories.account, 'deleteAccount');
 
@@ -48,6 +48,14 @@ it('deletes the account and returns to sign-in', async () => {
   await pressButton('Delete forever');
 
   expect(deleteAccount).toHaveBeenCalledWith('DELETE');
+});
+
+it('returns to sign-in after the deletion', async () => {
+  await renderSettings();
+
+  await enterConfirmation('DELETE');
+  await pressButton('Delete forever');
+
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
 });
 

@@ -81,7 +81,7 @@ describe('the job', () => {
     expectHeading('Packing up your journal');
   });
 
-  it('says how many files are missing', async () => {
+  it('shows missingFileCount', async () => {
     await renderReadyExport({ missingFileCount: 2 });
 
     expect(screen.getByText('2 files couldn’t be found')).toBeOnTheScreen();
@@ -136,7 +136,7 @@ describe('the download', () => {
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
-  it('says when the phone is out of space', async () => {
+  it('shows the storage-full error', async () => {
     const { fileTransfer } = await renderReadyExport();
     jest
       .spyOn(fileTransfer, 'downloadFile')

@@ -13,7 +13,7 @@ async function renderHiddenDays(hiddenDates: string[]) {
   return services;
 }
 
-it('leads to the calendar when no day is hidden', async () => {
+it('links to the calendar when no day is hidden', async () => {
   await renderHiddenDays([]);
 
   await pressButton('Open the calendar');

@@ -1,4 +1,4 @@
-import { settingsStrings } from '@fernday/strings';
+import { friendStrings, settingsStrings } from '@fernday/strings';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -24,7 +24,7 @@ export function ProfileCard({ onPress }: { onPress(): void }): ReactNode {
             {user.displayName}
           </Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
-            @{user.handle}
+            {friendStrings.formatHandle(user.handle)}
           </Text>
         </View>
         <Icon icon={ChevronRight} size={18} tone="muted" />

@@ -7,13 +7,11 @@ import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useTimeContext } from '@/components/notices/useTimeContext';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useExportDownload } from '@/hooks/account/useExportDownload';
-import { useServices } from '@/hooks/app/useServices';
-import { useToday } from '@/hooks/device/useClock';
-import { useIs24HourClock } from '@/hooks/device/useLocale';
 
 import { ExportCard } from './ExportCard';
 import { ExportFileButtons } from './ExportFileButtons';
@@ -75,13 +73,11 @@ export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps):
 }
 
 function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
-  const { clock } = useServices();
-  const is24Hour = useIs24HourClock();
-  const today = useToday();
+  const { is24Hour, timeZone, today } = useTimeContext();
   const expiry = new Date(job.expiresAt);
   const availability = exportStrings.formatExportExpiry(
-    formatLocalTime(getLocalTime(expiry, clock.getTimeZone()), is24Hour),
-    getLocalDate(expiry, clock.getTimeZone()) === today,
+    formatLocalTime(getLocalTime(expiry, timeZone), is24Hour),
+    getLocalDate(expiry, timeZone) === today,
   );
   return (
     <ExportCard

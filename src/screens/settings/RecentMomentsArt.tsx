@@ -4,31 +4,30 @@ import { View } from 'react-native';
 import { MediaImage } from '@/components/moment/MediaImage';
 import { FannedCard } from '@/components/ui/FannedCard';
 import { useUser } from '@/hooks/app/useSession';
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useJournalSummary, useLoadedEntries } from '@/hooks/journal/useJournal';
 import { SCENE_IMAGES } from '@/theme/artwork';
 
 const THUMBNAIL_COUNT = 3;
 const CARD_HEIGHT = 152;
 
-/** The three latest moments that are not hidden, with artwork in place of any that is lacking. */
+/** Shows the three latest entries outside `hiddenDates`, with fallback artwork for missing ones. */
 export function RecentMomentsArt(): ReactNode {
   const { hiddenDates } = useUser();
-  const months = useJournalMonths(useJournalSummary().monthKeys.slice(-THUMBNAIL_COUNT));
-  const [first, second, third] = months
-    .flatMap(entries => entries ?? [])
+  const entries = useLoadedEntries(useJournalSummary().monthKeys.slice(-THUMBNAIL_COUNT));
+  const [centerEntry, rightEntry, leftEntry] = entries
     .filter(entry => !hiddenDates.includes(entry.localDate))
     .reverse();
   return (
     <View aria-hidden className="h-40 overflow-hidden bg-accent pt-6">
       <View className="flex-1 items-center">
         <FannedCard artwork={SCENE_IMAGES.lake} height={CARD_HEIGHT} side={-1}>
-          {third && <MediaImage media={third} />}
+          {leftEntry && <MediaImage media={leftEntry} />}
         </FannedCard>
         <FannedCard artwork={SCENE_IMAGES.coffee} height={CARD_HEIGHT} side={1}>
-          {second && <MediaImage media={second} />}
+          {rightEntry && <MediaImage media={rightEntry} />}
         </FannedCard>
         <FannedCard artwork={SCENE_IMAGES.sailboat} height={CARD_HEIGHT} side={0}>
-          {first && <MediaImage media={first} />}
+          {centerEntry && <MediaImage media={centerEntry} />}
         </FannedCard>
       </View>
     </View>

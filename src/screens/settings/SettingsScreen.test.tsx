@@ -179,15 +179,23 @@ describe('a setting that the server refuses', () => {
 });
 
 describe('sign out', () => {
-  it('clears the caches and the device token', async () => {
+  it('clears the caches', async () => {
     const services = await renderSettings();
-    expect(services.friendServer.getState().deviceTokens).toHaveLength(1);
 
     await pressButton('Sign out');
     await pressButton('Sign out');
 
     expect(await listAccountKeys(services)).toEqual([]);
-    expect(services.friendServer.getState().deviceTokens).toEqual([]);
+  });
+
+  it('removes the device token', async () => {
+    const { friendServer } = await renderSettings();
+    expect(friendServer.getState().deviceTokens).toHaveLength(1);
+
+    await pressButton('Sign out');
+    await pressButton('Sign out');
+
+    expect(friendServer.getState().deviceTokens).toEqual([]);
   });
 
   it('warns about an unsent change of a moment', async () => {

@@ -57,7 +57,7 @@ export function CameraControls({
         {state.phase === 'recording' ? (
           <RecordingTimer startedAt={state.startedAt} />
         ) : (
-          <TimeLeftCapsule />
+          <RemainingTimeCapsule />
         )}
         {isIdle && onCancel && (
           <IconButton
@@ -101,7 +101,7 @@ export function CameraControls({
   );
 }
 
-function TimeLeftCapsule(): ReactNode {
+function RemainingTimeCapsule(): ReactNode {
   const sealTime = getSealTime(useToday(), useTimeZone());
   const remainingMs = sealTime.getTime() - useNow().getTime();
   return <MediaCapsule icon={Hourglass} label={todayStrings.formatRemainingTime(remainingMs)} />;

@@ -21,7 +21,7 @@ import { useCaptureSaving } from './useCaptureSaving';
 interface CameraPanelProps {
   shutter: Shutter;
   /** While false the camera is inactive but stays mounted behind the moment. */
-  isShown: boolean;
+  isVisible: boolean;
   isRetaking: boolean;
   onRetakeEnd(): void;
 }
@@ -32,18 +32,18 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
     return <Viewfinder {...props} />;
   }
   return (
-    props.isShown &&
+    props.isVisible &&
     status !== undefined && (
       <CameraPermissionPrompt onCancel={props.isRetaking ? props.onRetakeEnd : undefined} />
     )
   );
 }
 
-function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelProps): ReactNode {
+function Viewfinder({ shutter, isVisible, isRetaking, onRetakeEnd }: CameraPanelProps): ReactNode {
   const { CameraView, logger } = useServices();
   const { showToast, showErrorToast } = useToast();
-  const isActive = useIsScreenVisible() && isShown;
-  const isAudioEnabled = useMicrophoneAccess(isShown);
+  const isActive = useIsScreenVisible() && isVisible;
+  const isAudioEnabled = useMicrophoneAccess(isVisible);
   const cameraRef = useRef<CameraController>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [isFlashEnabled, setIsFlashEnabled] = useState(false);
@@ -75,7 +75,7 @@ function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelPr
         isAudioEnabled={isAudioEnabled}
         onError={handleCameraError}
       />
-      {isShown && (
+      {isVisible && (
         <>
           <CameraGestures key={facing} cameraRef={cameraRef} />
           <CameraControls
@@ -94,21 +94,24 @@ function Viewfinder({ shutter, isShown, isRetaking, onRetakeEnd }: CameraPanelPr
       {saveFailure && <FailedCaptureSheet failure={saveFailure} />}
       <GlobeRetakeSheet
         isOpen={globeRetake !== null}
-        onKeepOnGlobe={() => globeRetake?.resolve('globe')}
-        onShareWithFriends={() => globeRetake?.resolve('friends')}
+        onKeepOnGlobe={() => globeRetake?.resolveVisibility('globe')}
+        onShareWithFriends={() => globeRetake?.resolveVisibility('friends')}
       />
     </View>
   );
 }
 
-/** Asks when the camera first shows, because a prompt during a hold would end the recording. */
-function useMicrophoneAccess(isCameraShown: boolean): boolean {
-  const { status, requestOnce } = usePermission('microphone');
-  const requestAccess = useEffectEvent(requestOnce);
+/**
+ * Requests the permission once `isCameraVisible` is true, because a prompt during a hold would end
+ * the recording.
+ */
+function useMicrophoneAccess(isCameraVisible: boolean): boolean {
+  const { status, requestPermissionOnce } = usePermission('microphone');
+  const requestAccess = useEffectEvent(requestPermissionOnce);
   useEffect(() => {
-    if (isCameraShown) {
+    if (isCameraVisible) {
       void requestAccess();
     }
-  }, [isCameraShown]);
+  }, [isCameraVisible]);
   return status === 'granted';
 }

@@ -15,7 +15,7 @@ const strings = todayStrings.permission;
 /** Explains the camera permission before the system asks, and after the user has denied it. */
 export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }): ReactNode {
   const { permissions } = useServices();
-  const { status, requestOnce } = usePermission('camera');
+  const { status, requestPermissionOnce } = usePermission('camera');
   const isDenied = status === 'denied';
   return (
     <ThemeScope colorScheme="dark" className="grow bg-card">
@@ -31,7 +31,7 @@ export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }):
       >
         <Button
           label={isDenied ? commonStrings.openSystemSettings : strings.request}
-          onPress={isDenied ? () => permissions.openSystemSettings() : requestOnce}
+          onPress={isDenied ? () => permissions.openSystemSettings() : requestPermissionOnce}
         />
         {onCancel && (
           <Button label={todayStrings.cancelRetake} variant="plain" onPress={onCancel} />

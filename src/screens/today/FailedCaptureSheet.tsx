@@ -19,8 +19,8 @@ export function FailedCaptureSheet({ failure }: { failure: SaveFailure }): React
         {getErrorMessage(failure.error)}
       </Text>
       <View className="mt-1 gap-1">
-        <Button label={commonStrings.retry} onPress={failure.retry} />
-        <Button label={syncStrings.discard} variant="plain" onPress={failure.discard} />
+        <Button label={commonStrings.retry} onPress={failure.retrySave} />
+        <Button label={syncStrings.discard} variant="plain" onPress={failure.discardCapture} />
       </View>
     </Sheet>
   );

@@ -17,7 +17,7 @@ import type { ShutterState } from '@/lib/capture/shutter';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
 const HOLD_DELAY_MS = 300;
-/** A thumb drifts during a hold; only lifting it ends the recording. */
+/** Larger than the screen, so that moving the touch during a hold does not end the recording. */
 const PRESS_RETENTION_OFFSET = 1_000;
 const RING_SIZE = 80;
 const RING_STROKE_WIDTH = 4;

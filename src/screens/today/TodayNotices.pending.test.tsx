@@ -44,7 +44,7 @@ describe('an offline deletion', () => {
     return services;
   }
 
-  it('reads as waiting, with who can still see the moment', async () => {
+  it('is shown as pending, with the current audience', async () => {
     await deleteOffline();
 
     expect(screen.getByText('Today’s moment isn’t deleted yet')).toBeOnTheScreen();
@@ -73,7 +73,7 @@ describe('an offline deletion', () => {
     expect(screen.queryByText('Moment deleted')).toBeNull();
   });
 
-  it('is confirmed at once for a moment that never left the phone', async () => {
+  it('is confirmed immediately for a moment that was never uploaded', async () => {
     const { network } = await renderApp();
     await runAndSettle(() => network.setOnline(false));
     await pressButton('Shutter');
@@ -133,7 +133,7 @@ describe('an unconfirmed audience', () => {
     expect(screen.getByRole('button', { name: 'Still visible to friends' })).toBeOnTheScreen();
   });
 
-  it('gets neither a notice nor a claim during an ordinary save', async () => {
+  it('shows neither a notice nor the confirmed hint in the first 2 s of a save', async () => {
     await narrowOnSlowNetwork();
 
     expect(screen.queryByText(/still s|Only you can see/)).toBeNull();

@@ -31,12 +31,12 @@ export function TodayScreen(): ReactNode {
   const { noteSheet, isNoteOpen, editNote } = useNoteSheet();
   const [shutter] = useState(() => createShutter(services));
   const isRecording = useStore(shutter.stateStore, state => state.phase === 'recording');
-  // A date instead of a flag, so that the retake ends by itself at midnight.
+  // Storing the date instead of a boolean ends the retake when `today` changes.
   const [retakeDate, setRetakeDate] = useState<LocalDate | null>(null);
   const isRetaking = Boolean(entry) && retakeDate === today;
-  const shownEntry = isRetaking ? null : entry;
+  const visibleEntry = isRetaking ? null : entry;
   const [noticesHeight, setNoticesHeight] = useState(0);
-  const frameHeight = useFrameHeight(Boolean(shownEntry), noticesHeight);
+  const frameHeight = useFrameHeight(Boolean(visibleEntry), noticesHeight);
   const isScreenVisible = useIsScreenVisible();
   useBackButton(isRetaking && isScreenVisible, () => setRetakeDate(null));
   useCaptureChoicePrompt(isScreenVisible && !isRetaking && !isNoteOpen);
@@ -57,20 +57,20 @@ export function TodayScreen(): ReactNode {
           >
             <CameraPanel
               shutter={shutter}
-              isShown={shownEntry === null}
+              isVisible={visibleEntry === null}
               isRetaking={isRetaking}
               onRetakeEnd={() => setRetakeDate(null)}
             />
-            {shownEntry && (
+            {visibleEntry && (
               <TodayMedia
-                key={shownEntry.mediaKey}
-                entry={shownEntry}
+                key={visibleEntry.mediaKey}
+                entry={visibleEntry}
                 onRetake={() => setRetakeDate(today)}
               />
             )}
           </View>
-          {shownEntry && (
-            <TodayDetails entry={shownEntry} onEditNote={() => editNote(shownEntry)} />
+          {visibleEntry && (
+            <TodayDetails entry={visibleEntry} onEditNote={() => editNote(visibleEntry)} />
           )}
           <View className={clsx('mt-2', isRecording && 'opacity-30')}>
             <OnThisDay />

@@ -14,7 +14,7 @@ import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
 import { isShownInDetail } from '@/lib/notices/contentNotices';
 import { formatUnsavedNotice, formatUnsavedReason } from '@/lib/notices/unsavedContentText';
 
-/** The notice can be dismissed only when the detail screen of its day keeps `content` in reach. */
+/** The notice is dismissible only when the detail screen of its date also shows `content`. */
 export function UnsavedContentNotice({ content }: { content: DayUnsavedContent }): ReactNode {
   const { id, localDate } = content;
   const { journal } = useSession();

@@ -7,18 +7,18 @@ import { usePermission } from '@/hooks/device/usePermission';
 import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
 import type { Capture } from '@/lib/journal/journalTypes';
 
-/** A retake of a globe moment, waiting for the user to say whether strangers may see it too. */
+/** A retake of a globe moment whose visibility the user has not confirmed yet. */
 interface GlobeRetake {
   capture: Capture;
-  resolve(visibility: Visibility): void;
+  resolveVisibility(visibility: Visibility): void;
 }
 
 /** A capture that could not be stored, waiting for the user to retry or discard it. */
 export interface SaveFailure {
   capture: Capture;
   error: unknown;
-  retry(): void;
-  discard(): void;
+  retrySave(): void;
+  discardCapture(): void;
 }
 
 interface CaptureSaving {
@@ -36,9 +36,10 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   const [globeRetake, setGlobeRetake] = useState<GlobeRetake | null>(null);
   const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
 
-  // Leaving the app declines, so that the capture is saved before the system can end the process.
+  // An app state change selects `friends`, so the capture is saved before the process can be
+  // killed.
   useEffect(
-    () => appState.subscribe(() => globeRetake?.resolve('friends')),
+    () => appState.subscribe(() => globeRetake?.resolveVisibility('friends')),
     [appState, globeRetake],
   );
 
@@ -46,14 +47,19 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
     if (!appState.isActive()) {
       return Promise.resolve('friends');
     }
-    const choice = new Promise<Visibility>(resolve => setGlobeRetake({ capture, resolve }));
+    const choice = new Promise<Visibility>(resolve =>
+      setGlobeRetake({ capture, resolveVisibility: resolve }),
+    );
     return choice.finally(() => setGlobeRetake(null));
   }
 
-  /** The system shows one prompt at a time. Without a place, the editor offers to add one. */
+  /**
+   * Requests the permissions in sequence, because the system shows one prompt at a time. A location
+   * failure is ignored; the editor can add the place later.
+   */
   async function completeNewMoment(localDate: LocalDate): Promise<void> {
     await attachCurrentPlace(localDate).catch(() => undefined);
-    await notificationPermission.requestOnce();
+    await notificationPermission.requestPermissionOnce();
   }
 
   async function storeCapture(capture: Capture): Promise<void> {
@@ -74,8 +80,8 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
       setSaveFailure({
         capture,
         error,
-        retry: () => saveCapture(capture),
-        discard: () => setSaveFailure(null),
+        retrySave: () => saveCapture(capture),
+        discardCapture: () => setSaveFailure(null),
       }),
     );
   }

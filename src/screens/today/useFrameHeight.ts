@@ -7,7 +7,7 @@ const FRAME_MARGIN = 12;
 const MIN_FRAME_HEIGHT = 190;
 const HEADER_HEIGHT = 68;
 const EDITOR_HEIGHT = 212;
-/** The part of its height that the frame keeps below notices of any height. */
+/** The minimum fraction of `availableHeight` that the frame uses, for any `noticesHeight`. */
 const MIN_FRAME_FRACTION = 0.55;
 
 /** Returns the height of the media frame: 3:4, or less where that would hide the controls. */

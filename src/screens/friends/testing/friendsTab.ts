@@ -7,7 +7,7 @@ export function createFriendsTabServices(friendIds = ['ben', 'cleo']): TestServi
   return createTestServices({ user: { friendIds }, initialUrl: FRIENDS_LINK });
 }
 
-/** By default the moment is Ben's, kept today at 09:00. */
+/** By default the moment is Ben's, captured today at 09:00. */
 export function shareMoment({ server }: TestServices, fields: Partial<Moment> = {}): Moment {
   return server.seedMoment({ ownerId: 'ben', visibility: 'friends', ...fields });
 }

@@ -12,7 +12,7 @@ import type { JournalEntry } from '@/lib/journal/journalTypes';
 /** A row that is recycled within this time, as in a fast scroll, never downloads its full photo. */
 const FULL_PHOTO_DELAY_MS = 300;
 
-export function TimelinePicture({ entry }: { entry: JournalEntry }): ReactNode {
+export function TimelineImage({ entry }: { entry: JournalEntry }): ReactNode {
   const { durationMs, mediaKey, mediaType, syncStatus } = entry;
   const [debouncedKey] = useDebounce(mediaKey, FULL_PHOTO_DELAY_MS);
   const showsFullPhoto = mediaType === 'photo' && debouncedKey === mediaKey;
