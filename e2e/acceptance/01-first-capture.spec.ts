@@ -8,6 +8,7 @@ import {
   readAccount,
   readMoments,
   readSignInCode,
+  submitEmail,
   tapShutter,
   test,
   waitUntilSaved,
@@ -23,8 +24,7 @@ test('a new account’s first tap saves a photo draft and fills today in the cal
   const { page } = phone;
 
   await test.step('sign in with the e-mailed code', async () => {
-    await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-    await page.getByRole('button', { name: 'Send me a code' }).click();
+    await submitEmail(phone, email);
     await expect(page.getByText('Check your email')).toBeVisible();
     await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
   });

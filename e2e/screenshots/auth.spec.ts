@@ -2,17 +2,13 @@ import { createUniqueHandle, getTestEmail } from '../../dev/seed/accounts';
 import {
   createAccount,
   expect,
-  type Phone,
+  pressBack,
   readSignInCode,
   saveScreenshots,
+  submitEmail,
   test,
 } from '../support';
 import { FORM_VARIANTS, STALLED_LATENCY_MS } from './steps';
-
-async function submitEmail({ page }: Phone, email: string) {
-  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
-  await page.getByRole('button', { name: 'Send me a code' }).click();
-}
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -38,7 +34,7 @@ test('terms and privacy notice', async ({ openPhone }) => {
   await phone.page.getByRole('link', { name: 'Terms' }).click();
   await saveScreenshots(phone, 'legal-terms');
 
-  await phone.page.getByRole('button', { name: 'Back' }).click();
+  await pressBack(phone);
   await phone.page.getByRole('link', { name: 'Privacy notice' }).click();
   await saveScreenshots(phone, 'legal-privacy');
 });

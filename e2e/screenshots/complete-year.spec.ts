@@ -5,6 +5,7 @@ import { createMoments } from '../../dev/seed/moments';
 import { runWithoutTriggers, type SeedBackend } from '../../dev/seed/seedBackend';
 import { type Account, createAccount, expect, openTab, saveScreenshots, test } from '../support';
 import { getDateOptions } from '../support/dateOptions';
+import { pressButton, waitForPoster } from './steps';
 
 /** Creates an account with a moment on each of the 366 days of 2024. */
 async function createCompleteAccount(backend: SeedBackend): Promise<Account> {
@@ -26,13 +27,11 @@ test('a leap year with a moment on every day', async ({ backend, openPhone }) =>
   await expect(page.getByTestId('year-day-filled').locator('img')).toHaveCount(366);
   await saveScreenshots(phone, 'calendar-year-complete');
 
-  await page.getByRole('button', { name: 'Recap' }).click();
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(phone, 'Recap');
+  await pressButton(phone, 'Previous month');
   for (const unit of ['week', 'month', 'year']) {
     await page.getByRole('radio', { name: unit }).click();
-    await expect(page.getByRole('button', { name: 'Share poster' })).toBeEnabled({
-      timeout: 90_000,
-    });
+    await waitForPoster(phone);
     await saveScreenshots(phone, `recap-${unit}-complete`);
   }
 });

@@ -4,16 +4,13 @@ import {
   createAccount,
   createHistory,
   expect,
+  openExport,
   type Phone,
+  pressBack,
   saveScreenshots,
   test,
 } from '../support';
-import { SIZE_VARIANTS } from './steps';
-
-async function openExport({ page }: Phone): Promise<void> {
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await page.getByRole('button', { name: 'Export everything' }).click();
-}
+import { pressButton, SIZE_VARIANTS } from './steps';
 
 function waitForHeading({ page }: Phone, name: string): Promise<void> {
   return expect(page.getByRole('heading', { name })).toBeVisible();
@@ -27,11 +24,11 @@ test('request and download', async ({ backend, openPhone }) => {
   await waitForHeading(phone, 'Your journal, to keep');
   await saveScreenshots(phone, 'export-start');
 
-  await phone.page.getByRole('button', { name: 'Create export' }).click();
+  await pressButton(phone, 'Create export');
   await waitForHeading(phone, 'Your export is ready');
   await saveScreenshots(phone, 'export-ready', SIZE_VARIANTS);
 
-  await phone.page.getByRole('button', { name: 'Download' }).click();
+  await pressButton(phone, 'Download');
   await waitForHeading(phone, 'Choose where to keep it');
   await saveScreenshots(phone, 'export-downloaded', SIZE_VARIANTS);
 });
@@ -61,7 +58,7 @@ test('job states', async ({ backend, openPhone }) => {
     window.phone.services.fileTransfer.downloadFile = ({ onProgress }) =>
       new Promise(() => onProgress?.(0.42));
   });
-  await phone.page.getByRole('button', { name: 'Download' }).click();
+  await pressButton(phone, 'Download');
   await expect(phone.page.getByText('42%')).toBeVisible();
   await saveScreenshots(phone, 'export-downloading');
 
@@ -82,7 +79,7 @@ test('export opened offline, loading and queued', async ({ backend, openPhone })
   await waitForHeading(phone, 'Your journal, to keep');
 
   // The real server leaves these two states too soon for a screenshot.
-  await page.getByRole('button', { name: 'Back' }).click();
+  await pressBack(phone);
   await page.evaluate(() => {
     window.phone.services.repositories.account.subscribeToExportJob = (userId, observer) => {
       const job = { id: 'job', userId, status: 'queued', createdAt: Date.now() } as const;
@@ -90,7 +87,7 @@ test('export opened offline, loading and queued', async ({ backend, openPhone })
       return () => {};
     };
   });
-  await page.getByRole('button', { name: 'Export everything' }).click();
+  await pressButton(phone, 'Export everything');
   await saveScreenshots(phone, 'export-loading');
 
   await page.evaluate(() => window.dispatchEvent(new Event('export-queued')));

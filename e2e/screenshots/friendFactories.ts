@@ -4,9 +4,6 @@ import type { MomentOptions, SeededMoment } from '../../dev/seed/moments';
 import type { SeedBackend } from '../../dev/seed/seedBackend';
 import { type Account, createAccount, createFriendship, createMoment } from '../support';
 
-/** A push banner would cover the top of a screenshot. */
-export const WITHOUT_BANNERS = { notifications: 'denied' } as const;
-
 /** Two names of the maximum length: one that can wrap, and one that cannot. */
 export const LONG_NAMES = [
   'Alexandria Montgomery-Oyelaran',

@@ -14,9 +14,8 @@ import {
   createPerson,
   LONG_NAMES,
   shareMoment,
-  WITHOUT_BANNERS,
 } from './friendFactories';
-import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { NOTIFICATIONS_DENIED, pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const SHORT_NAMES =
   'Aiko Bea Cleo Dev Elif Finn Gus Hana Ivo Jun Kemi Leo Maya Nia Omar Pia Quinn Rui Sol Tomás Uma Vik Wren'.split(
@@ -36,7 +35,7 @@ test('friends', async ({ backend, openPhone }) => {
   await shareMoment(backend, theo, 9);
   await shareMoment(backend, jonas, 7, { mediaType: 'video' });
   await shareMoment(backend, priya, 2, { taggedUserIds: [account.id, jonas.id, stranger.id] });
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
 
   await openTab(phone, 'Friends');
   await phone.page.getByText('tagged you').waitFor();
@@ -65,7 +64,7 @@ test('friends at the limit, with long names', async ({ backend, openPhone }) => 
   );
   await createFriendship(backend, await createPerson(backend, LONG_NAMES[0]), account, 'pending');
   await shareMoment(backend, account, 5, { taggedUserIds: friends.map(friend => friend.id) });
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
 
   await saveScreenshots(phone, 'tags-long', SIZE_VARIANTS);
   await pressButton(phone, /^Tag$/);
@@ -89,7 +88,7 @@ test('friends at the limit, with long names', async ({ backend, openPhone }) => 
 test('friends without content', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
   await shareMoment(backend, account, 0);
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   const { page } = phone;
 
   await pressButton(phone, /^Tag$/);
@@ -113,10 +112,10 @@ test('friends without content', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'friends-quiet', SIZE_VARIANTS);
 });
 
-test('friends before the first answer from the server', async ({ backend, openPhone }) => {
+test('friends before the first server response', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
   await createFriends(backend, account, ['Ada', 'Luis', 'Mina']);
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await phone.waitForNetworkIdle();
   await phone.setAirplaneMode(true);
   await phone.page.evaluate(async () => {

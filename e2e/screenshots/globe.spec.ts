@@ -5,15 +5,16 @@ import {
   dismissSheet,
   openTab,
   type Phone,
+  pressBack,
+  retakePhoto,
   runJobs,
   saveScreenshots,
-  tapShutter,
   test as baseTest,
 } from '../support';
 import { createAccountAt, waitForTodayMoment } from '../support/globe';
 import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
-const CROWDED_POST_COUNT = 480;
+const HIGH_DENSITY_POST_COUNT = 480;
 
 const test = baseTest.extend<{ phone: Phone }>({
   async phone({ backend, openPhone }, provide) {
@@ -25,7 +26,7 @@ const test = baseTest.extend<{ phone: Phone }>({
   },
 });
 
-// There is one globe, so the crowded state must not overlap the others.
+// All accounts share one globe, so the high-density test must not run in parallel with the others.
 test.describe.configure({ mode: 'default' });
 
 async function openLoadedGlobe(phone: Phone): Promise<void> {
@@ -38,7 +39,7 @@ async function zoomInOnRome(phone: Phone): Promise<void> {
   await pressButton(phone, 'Zoom in');
 }
 
-async function saveMapAndList(
+async function saveMapAndListScreenshots(
   phone: Phone,
   state: string,
   options?: typeof SIZE_VARIANTS,
@@ -46,14 +47,14 @@ async function saveMapAndList(
   await saveScreenshots(phone, `globe-${state}`, options);
   await pressButton(phone, 'Show as a list');
   await saveScreenshots(phone, `globe-list-${state}`, options);
-  await pressButton(phone, 'Back');
+  await pressBack(phone);
 }
 
 test('globe with posts, then offline', async ({ phone }) => {
   await openLoadedGlobe(phone);
-  await saveMapAndList(phone, 'full', SIZE_VARIANTS);
+  await saveMapAndListScreenshots(phone, 'full', SIZE_VARIANTS);
   await phone.setAirplaneMode(true);
-  await saveMapAndList(phone, 'offline');
+  await saveMapAndListScreenshots(phone, 'offline');
 });
 
 test('pin and report sheets', async ({ phone }) => {
@@ -80,21 +81,21 @@ test('pin and report sheets', async ({ phone }) => {
 test('globe while loading', async ({ phone }) => {
   await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await openTab(phone, 'Globe');
-  await saveMapAndList(phone, 'loading');
+  await saveMapAndListScreenshots(phone, 'loading');
 });
 
 test('globe without posts', async ({ phone }) => {
   await openLoadedGlobe(phone);
   await phone.setTime(new Date(Date.now() + 2 * DAY_MS));
   await phone.page.getByText('No moments yet today').waitFor();
-  await saveMapAndList(phone, 'empty', SIZE_VARIANTS);
+  await saveMapAndListScreenshots(phone, 'empty', SIZE_VARIANTS);
 });
 
 test('globe that cannot load', async ({ phone }) => {
   await phone.setAirplaneMode(true);
   await openTab(phone, 'Globe');
   await phone.page.getByRole('button', { name: 'Try again' }).waitFor();
-  await saveMapAndList(phone, 'error');
+  await saveMapAndListScreenshots(phone, 'error');
 
   await phone.setAirplaneMode(false);
   await phone.page.getByText(/\d+ moments? today/).waitFor();
@@ -104,24 +105,23 @@ test('consent and retake sheets', async ({ phone }) => {
   await phone.page.getByRole('radio', { name: 'Globe' }).click();
   await saveScreenshots(phone, 'globe-consent-open', SIZE_VARIANTS);
   await pressButton(phone, 'Share on the globe');
-  await pressButton(phone, 'Retake');
-  await tapShutter(phone);
+  await retakePhoto(phone);
   await phone.page.getByRole('button', { name: 'Keep on the globe' }).waitFor();
   await saveScreenshots(phone, 'globe-retake-open');
   await pressButton(phone, 'Friends only');
   await phone.waitForNetworkIdle();
 });
 
-test('crowded globe', async ({ backend, phone }) => {
-  const posts = generatePosts(CROWDED_POST_COUNT, new Date());
+test('globe with a high post density', async ({ backend, phone }) => {
+  const posts = generatePosts(HIGH_DENSITY_POST_COUNT, new Date());
   await Promise.all(posts.map((post, index) => backend.mediaLibrary.storeMedia(post, index)));
   await storePosts(backend, posts);
   try {
     await runJobs(backend, ['expireGlobePosts']);
     await openLoadedGlobe(phone);
-    await saveScreenshots(phone, 'globe-crowded');
+    await saveScreenshots(phone, 'globe-high-density');
     await zoomInOnRome(phone);
-    await saveScreenshots(phone, 'globe-crowded-closest');
+    await saveScreenshots(phone, 'globe-high-density-max-zoom');
     await pressButton(phone, /^(9|\d\d) moments near 4[0-4]\.\d° N, 1\d\.\d° E/);
     await saveScreenshots(phone, 'globe-list-area');
   } finally {

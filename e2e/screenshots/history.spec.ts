@@ -1,47 +1,47 @@
 import { DAY_MS, getMomentId, getMomentLink } from '@fernday/domain';
-import type { Page } from '@playwright/test';
 
 import {
   createAccount,
   createMoment,
   expect,
+  openTab,
+  type Phone,
   readAccount,
   saveScreenshots,
   tapShutter,
   test,
+  waitUntilQueued,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
-import { SIZE_VARIANTS } from './steps';
+import { openRestoredCalendar, pressButton, SIZE_VARIANTS } from './steps';
 
 const LONG_NOTE =
   'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';
 
-async function openCalendar(page: Page, viewName = 'Month'): Promise<void> {
-  await page.getByRole('tab', { name: 'Calendar' }).click();
-  await expect(page.getByText(/moments? kept/)).toBeVisible();
-  await page.getByRole('radio', { name: viewName }).click();
+async function openCalendar(phone: Phone, viewName = 'Month'): Promise<void> {
+  await openRestoredCalendar(phone);
+  await phone.page.getByRole('radio', { name: viewName }).click();
 }
 
 test('month', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
-  const { page } = phone;
-  await openCalendar(page);
+  await openCalendar(phone);
   await saveScreenshots(phone, 'calendar-month-current');
 
-  await page.getByRole('button', { name: 'Previous month' }).click();
+  await pressButton(phone, 'Previous month');
   await saveScreenshots(phone, 'calendar-month-full', SIZE_VARIANTS);
 
-  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
+  await pressButton(phone, /^\w+ \d{4}$/);
   await saveScreenshots(phone, 'calendar-month-picker', SIZE_VARIANTS);
 });
 
 test('timeline and search', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
   const { page } = phone;
-  await openCalendar(page, 'Timeline');
+  await openCalendar(phone, 'Timeline');
   await saveScreenshots(phone, 'calendar-timeline-full', SIZE_VARIANTS);
 
-  await page.getByRole('button', { name: 'Search and filter' }).click();
+  await pressButton(phone, 'Search and filter');
   await page.getByRole('textbox', { name: 'Search your notes' }).fill('morning');
   await page.getByRole('checkbox', { name: 'Calm' }).click();
   await saveScreenshots(phone, 'calendar-search-results', SIZE_VARIANTS);
@@ -59,27 +59,27 @@ test('timeline with a long note', async ({ backend, openPhone }) => {
     note: LONG_NOTE,
   });
   const phone = await openPhone({ account });
-  await openCalendar(phone.page, 'Timeline');
+  await openCalendar(phone, 'Timeline');
   await saveScreenshots(phone, 'calendar-timeline-long-text', SIZE_VARIANTS);
 
-  await phone.page.getByRole('button', { name: 'Search and filter' }).click();
+  await pressButton(phone, 'Search and filter');
   await phone.page.getByRole('textbox', { name: 'Search your notes' }).fill('lighthouse');
   await saveScreenshots(phone, 'calendar-search-long-text');
 });
 
 test('year', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
-  await openCalendar(phone.page, 'Year');
+  await openCalendar(phone, 'Year');
   await saveScreenshots(phone, 'calendar-year-current');
 
-  await phone.page.getByRole('button', { name: 'Previous year' }).click();
+  await pressButton(phone, 'Previous year');
   await expect(phone.page.getByTestId('year-day-filled').last().locator('img')).toBeAttached();
   await saveScreenshots(phone, 'calendar-year-previous', SIZE_VARIANTS);
 });
 
 test('empty calendar', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await createAccount(backend) });
-  await phone.page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(phone, 'Calendar');
   await expect(phone.page.getByText('Your first moment starts today')).toBeVisible();
   await saveScreenshots(phone, 'calendar-empty', SIZE_VARIANTS);
 });
@@ -96,7 +96,7 @@ test('restore that fails, loses the network and resumes', async ({
       Promise.reject(new Error('The restore failed'));
   });
   await phone.signIn({ id: 'sam' });
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(phone, 'Calendar');
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await saveScreenshots(phone, 'calendar-error');
 
@@ -129,23 +129,23 @@ test('paused restore', async ({ backend, consoleProblems, openPhone }) => {
         : Promise.reject(new Error('The restore failed'));
   });
   await phone.signIn(account);
-  await page.getByRole('tab', { name: 'Calendar' }).click();
+  await openTab(phone, 'Calendar');
   await expect(page.getByLabel('Tuesday 3 September, not restored yet')).toBeVisible();
   await saveScreenshots(phone, 'calendar-month-unrestored');
 
   await phone.setAirplaneMode(true);
-  await page.getByRole('button', { name: /^\w+ \d{4}$/ }).click();
+  await pressButton(phone, /^\w+ \d{4}$/);
   await saveScreenshots(phone, 'calendar-month-picker-unrestored');
-  await page.getByRole('button', { name: 'This month' }).click();
+  await pressButton(phone, 'This month');
   await page.getByRole('radio', { name: 'Year' }).click();
   await saveScreenshots(phone, 'calendar-year-unrestored');
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await saveScreenshots(phone, 'calendar-timeline-unrestored');
-  await page.getByRole('button', { name: 'Search and filter' }).click();
+  await pressButton(phone, 'Search and filter');
   await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
   await saveScreenshots(phone, 'calendar-search-unrestored');
-  await page.getByRole('button', { name: 'Close search' }).click();
-  await page.getByRole('button', { name: 'Recap' }).click();
+  await pressButton(phone, 'Close search');
+  await pressButton(phone, 'Recap');
   await saveScreenshots(phone, 'recap-unrestored');
   await phone.openUrl(getMomentLink(getMomentId(account.id, '2024-09-03')));
   await saveScreenshots(phone, 'moment-unrestored');
@@ -156,18 +156,18 @@ test('offline with captures that have not uploaded', async ({ backend, openPhone
   await createMoment(backend, account, { daysAgo: 1, mediaType: 'video', mood: 'happy' });
   const phone = await openPhone({ account });
   const { page } = phone;
-  await openCalendar(page);
+  await openCalendar(phone);
   await phone.waitForNetworkIdle();
   await phone.setAirplaneMode(true);
 
-  await page.getByRole('tab', { name: 'Today' }).click();
+  await openTab(phone, 'Today');
   for (const dayCount of [0, 4]) {
     await phone.setTime(new Date(Date.now() + dayCount * DAY_MS));
     await tapShutter(phone);
-    await expect(page.getByText('Waiting for network')).toBeVisible();
+    await waitUntilQueued(phone);
   }
 
-  await openCalendar(page);
+  await openCalendar(phone);
   await saveScreenshots(phone, 'calendar-month-offline', SIZE_VARIANTS);
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await saveScreenshots(phone, 'calendar-timeline-offline');

@@ -9,7 +9,7 @@ import {
   saveScreenshots,
   test,
 } from '../support';
-import { SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { NOTIFICATIONS_DENIED, pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 const DETAILS = {
   note: 'No wind for two hours and nobody minded.',
@@ -33,33 +33,32 @@ test('own moments', async ({ backend, openPhone }) => {
   });
   await createMoment(backend, account, { ...DETAILS, mediaIndex: 2 });
   const phone = await openPhone({ account });
-  const { page } = phone;
   await phone.openUrl(getMomentLink(sealedMoment.id));
   await saveScreenshots(phone, 'moment-sealed', SIZE_VARIANTS);
 
-  await page.getByRole('button', { name: 'Visible to' }).click();
+  await pressButton(phone, 'Visible to');
   await saveScreenshots(phone, 'moment-visibility-sheet');
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(phone, 'Done');
 
-  await page.getByRole('button', { name: 'Show the whole photo' }).click();
-  await saveScreenshots(phone, 'moment-whole-picture');
-  await page.getByRole('button', { name: 'Close' }).click();
+  await pressButton(phone, 'Show the whole photo');
+  await saveScreenshots(phone, 'moment-media-viewer');
+  await pressButton(phone, 'Close');
 
-  await page.getByRole('button', { name: 'Earlier moment' }).click();
+  await pressButton(phone, 'Earlier moment');
   await saveScreenshots(phone, 'moment-video-long-note');
 
-  await page.getByRole('button', { name: 'Later moment' }).click();
-  await page.getByRole('button', { name: 'Later moment' }).click();
+  await pressButton(phone, 'Later moment');
+  await pressButton(phone, 'Later moment');
   await saveScreenshots(phone, 'moment-draft');
-  await page.getByRole('button', { name: 'More' }).click();
+  await pressButton(phone, 'More');
   await saveScreenshots(phone, 'moment-menu');
-  await page.getByRole('button', { name: 'Delete moment' }).click();
+  await pressButton(phone, 'Delete moment');
   await saveScreenshots(phone, 'moment-delete-sheet');
 });
 
 test('a moment that is only on this phone', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
-  const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await captureOffline(phone);
   await phone.updateSettings({ clockOffsetMs: 4 * DAY_MS });
   await phone.openUrl(getMomentLink(getMomentId(account.id, getToday(account))));

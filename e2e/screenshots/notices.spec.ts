@@ -21,7 +21,7 @@ import {
   waitUntilSaved,
 } from '../support';
 import { createFriendPair } from '../support/friendPair';
-import { pressButton, SIZE_VARIANTS } from './steps';
+import { NOTIFICATIONS_DENIED, pressButton, SIZE_VARIANTS } from './steps';
 
 const NOTE = 'She finally let me brush her.';
 
@@ -38,14 +38,12 @@ async function selectMood(phone: Phone, name: string) {
 }
 
 /** Ends the day on the server and on `phone`. */
-async function passMidnight(backend: SeedBackend, account: Account, phone: Phone) {
+async function advanceToNextDay(backend: SeedBackend, account: Account, phone: Phone) {
   await sealToday(backend, account);
   await phone.setTime(getInstant(addLocalDays(getToday(account), 1), '07:30', account.timeZone));
 }
 
-const PERMISSIONS = { notifications: 'denied' } as const;
-
-test('an edit that misses midnight', async ({ backend, openPhone }) => {
+test('an edit that reaches the server after sealing', async ({ backend, openPhone }) => {
   test.slow();
   const { ada, ben } = await createFriendPair(backend);
   const moment = await createMoment(backend, ada, {
@@ -54,7 +52,7 @@ test('an edit that misses midnight', async ({ backend, openPhone }) => {
     taggedUserIds: [ben.id],
     mediaIndex: 3,
   });
-  const phone = await openPhone({ account: ada, permissions: PERMISSIONS });
+  const phone = await openPhone({ account: ada, permissions: NOTIFICATIONS_DENIED });
   const { page } = phone;
   await page.getByText('Ben').waitFor();
   await phone.waitForNetworkIdle();
@@ -64,7 +62,7 @@ test('an edit that misses midnight', async ({ backend, openPhone }) => {
   await replaceNote(phone, 'Out of signal all evening.');
   await saveScreenshots(phone, 'notice-edit-waiting', SIZE_VARIANTS);
 
-  await passMidnight(backend, ada, phone);
+  await advanceToNextDay(backend, ada, phone);
   await page.getByText('Too late to change').waitFor();
   await saveScreenshots(phone, 'notice-edit-overdue');
 
@@ -85,13 +83,17 @@ test('an edit that misses midnight', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'notice-sharing-warning');
 });
 
-test('a deletion that misses midnight', async ({ backend, consoleProblems, openPhone }) => {
+test('a deletion that reaches the server after sealing', async ({
+  backend,
+  consoleProblems,
+  openPhone,
+}) => {
   // The rules end the friend's listener when the moment turns private.
   consoleProblems.allowMessage(/The task "moments\/.*permission-denied/);
   test.slow();
   const { ada, ben } = await createFriendPair(backend);
   const moment = await createMoment(backend, ada, { note: NOTE, visibility: 'friends' });
-  const phone = await openPhone({ account: ada, permissions: PERMISSIONS });
+  const phone = await openPhone({ account: ada, permissions: NOTIFICATIONS_DENIED });
   const friendPhone = await openPhone({ account: ben });
   await friendPhone.openUrl(getMomentLink(moment.id));
   await waitUntilSaved(phone);
@@ -107,7 +109,7 @@ test('a deletion that misses midnight', async ({ backend, consoleProblems, openP
   await expect(friendPhone.page.getByText(NOTE)).toBeVisible();
   await saveScreenshots(phone, 'notice-deletion-waiting');
 
-  await passMidnight(backend, ada, phone);
+  await advanceToNextDay(backend, ada, phone);
   await saveScreenshots(phone, 'notice-deletion-overdue');
 
   await phone.setAirplaneMode(false);
@@ -153,7 +155,7 @@ test('captures on two phones', async ({ backend, openPhone }) => {
 test('several days offline', async ({ backend, openPhone }) => {
   const phone = await openPhone({
     account: await createAccount(backend),
-    permissions: PERMISSIONS,
+    permissions: NOTIFICATIONS_DENIED,
   });
   await captureOffline(phone);
   for (const dayCount of [1, 2, 3]) {
@@ -170,7 +172,7 @@ test('several days offline', async ({ backend, openPhone }) => {
 test('a capture with a future date', async ({ backend, openPhone }) => {
   const phone = await openPhone({
     account: await createAccount(backend),
-    permissions: PERMISSIONS,
+    permissions: NOTIFICATIONS_DENIED,
   });
   await phone.updateSettings({ clockOffsetMs: 3 * DAY_MS });
   await captureOffline(phone);

@@ -2,8 +2,8 @@ import { QUEUE_FORMAT } from '../../src/lib/settings/settingsFormats';
 import { getAccountStorageKey } from '../../src/lib/storage/accountStorage';
 import { serializeRecord } from '../../src/lib/storage/storedRecord';
 import { ACCENTS } from '../../src/theme/palettes';
-import { createAccount, createMoment, expect, saveScreenshots, test } from '../support';
-import { pressButton, SIZE_VARIANTS } from './steps';
+import { createAccount, createMoment, expect, pressBack, saveScreenshots, test } from '../support';
+import { NOTIFICATIONS_DENIED, pressButton, SIZE_VARIANTS } from './steps';
 
 const LONG_NAME = 'Wilhelmina Featherstonehaugh W';
 
@@ -51,7 +51,7 @@ test('accents', async ({ backend, openPhone }) => {
 test('notifications denied, offline', async ({ backend, openPhone }) => {
   const account = await createAccount(backend, { displayName: LONG_NAME, reminderTime: '20:00' });
   await createMoment(backend, account);
-  const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await phone.page.getByRole('radio', { name: 'Friends' }).waitFor();
   await phone.setAirplaneMode(true);
   await phone.page.getByRole('radio', { name: 'Friends' }).click();
@@ -105,7 +105,7 @@ test('edit profile', async ({ backend, openPhone }) => {
   await phone.page.getByRole('textbox', { name: 'Name' }).fill(`${LONG_NAME}illiams`);
   await pressButton(phone, 'Save');
   await saveScreenshots(phone, 'edit-profile-error', { variants: ['keyboard'] });
-  await pressButton(phone, 'Back');
+  await pressBack(phone);
   await saveScreenshots(phone, 'edit-profile-discard');
 });
 
@@ -114,7 +114,7 @@ test('empty lists', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Settings');
   await pressButton(phone, 'Hidden days');
   await saveScreenshots(phone, 'hidden-days-empty');
-  await pressButton(phone, 'Back');
+  await pressBack(phone);
   await pressButton(phone, 'Blocked people');
   await saveScreenshots(phone, 'blocked-people-empty');
 });

@@ -3,17 +3,12 @@ import {
   createFriendship,
   createHistory,
   openTab,
+  pressBack,
   saveScreenshots,
   test,
 } from '../support';
-import {
-  createFriend,
-  createPerson,
-  LONG_NAMES,
-  shareMoment,
-  WITHOUT_BANNERS,
-} from './friendFactories';
-import { pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { createFriend, createPerson, LONG_NAMES, shareMoment } from './friendFactories';
+import { NOTIFICATIONS_DENIED, pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 test('story', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
@@ -22,7 +17,7 @@ test('story', async ({ backend, openPhone }) => {
   const { mediaKey } = await shareMoment(backend, jonas, 1, {
     note: 'No wind for two hours and nobody minded.',
   });
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await openTab(phone, 'Friends');
   await phone.page.getByTestId(mediaKey).waitFor();
 
@@ -52,13 +47,13 @@ test('story without moments', async ({ backend, openPhone }) => {
   await createFriend(backend, account, LONG_NAMES[0], 'penguin');
   await createFriend(backend, account, 'Theo', 'slime');
   await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
-  const phone = await openPhone({ account, permissions: WITHOUT_BANNERS });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await openTab(phone, 'Friends');
 
   await pressButton(phone, `${LONG_NAMES[0]}’s story`);
   await phone.page.getByText('Nothing shared yet').waitFor();
   await saveScreenshots(phone, 'story-empty', SIZE_VARIANTS);
-  await pressButton(phone, 'Back');
+  await pressBack(phone);
 
   await pressButton(phone, 'Noor Haddad, Wants to be friends');
   await saveScreenshots(phone, 'story-request', SIZE_VARIANTS);
@@ -68,7 +63,7 @@ test('story without moments', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Block');
   await phone.page.getByText('Unblock').waitFor();
   await saveScreenshots(phone, 'story-blocked');
-  await pressButton(phone, 'Back');
+  await pressBack(phone);
 
   await phone.updateSettings({ networkLatencyMs: STALLED_LATENCY_MS });
   await pressButton(phone, 'Theo’s story');

@@ -13,15 +13,16 @@ import {
   saveScreenshots,
   tapShutter,
   test,
+  waitUntilQueued,
   waitUntilSaved,
 } from '../support';
 import { saveImmediateScreenshots } from '../support/screenshots';
-import { FORM_VARIANTS, SIZE_VARIANTS } from './steps';
+import { FORM_VARIANTS, pressButton, SIZE_VARIANTS } from './steps';
 
 const NOTE = 'First walk by the river with Miso. She found every single puddle.';
 const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
 
-async function saveSheet(phone: Phone, name: string) {
+async function saveSheetScreenshots(phone: Phone, name: string) {
   await phone.page.getByRole('dialog').waitFor();
   await saveScreenshots(phone, name);
   await dismissSheet(phone);
@@ -71,14 +72,14 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-draft', SIZE_VARIANTS);
 
-  await page.getByRole('button', { name: 'Mood' }).click();
-  await saveSheet(phone, 'today-mood-sheet');
-  await page.getByRole('button', { name: PLACE.label }).click();
-  await saveSheet(phone, 'today-place-sheet');
+  await pressButton(phone, 'Mood');
+  await saveSheetScreenshots(phone, 'today-mood-sheet');
+  await pressButton(phone, PLACE.label);
+  await saveSheetScreenshots(phone, 'today-place-sheet');
   await page.getByRole('radio', { name: 'Only me' }).click();
-  await saveSheet(phone, 'today-clear-tags-sheet');
+  await saveSheetScreenshots(phone, 'today-clear-tags-sheet');
 
-  await page.getByRole('button', { name: 'Retake' }).click();
+  await pressButton(phone, 'Retake');
   await saveScreenshots(phone, 'today-retake');
 
   for (const accent of ['rose', 'purple'] as const) {
@@ -93,27 +94,27 @@ test('note', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account });
   const { page } = phone;
   const longNote = `${NOTE} `.repeat(5);
-  await page.getByRole('button', { name: 'Add a note' }).click();
+  await pressButton(phone, 'Add a note');
   await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(longNote);
   await saveScreenshots(phone, 'note-sheet-too-long', { variants: ['keyboard'] });
 
   await page.getByRole('textbox').fill(longNote.slice(0, 280));
   await saveScreenshots(phone, 'note-sheet-full', FORM_VARIANTS);
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(phone, 'Done');
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-long-note');
 
-  await page.getByRole('button', { name: 'Edit note' }).click();
+  await pressButton(phone, 'Edit note');
   await expect(page.getByRole('textbox')).toBeFocused();
   await page.getByRole('textbox').fill(longNote);
   await phone.setTime(getInstant(addLocalDays(getToday(account), 1), '00:01', account.timeZone));
   await saveScreenshots(phone, 'note-sheet-sealed');
 
-  await page.getByRole('button', { name: 'Done' }).click();
+  await pressButton(phone, 'Done');
   await saveScreenshots(phone, 'today-unsaved-note');
-  await page.getByRole('button', { name: 'Review' }).click();
-  await saveSheet(phone, 'today-unsaved-note-sheet');
+  await pressButton(phone, 'Review');
+  await saveSheetScreenshots(phone, 'today-unsaved-note-sheet');
 });
 
 test('sync states', async ({ backend, consoleProblems, openPhone }) => {
@@ -128,10 +129,10 @@ test('sync states', async ({ backend, consoleProblems, openPhone }) => {
   await phone.setTime(getInstant(addLocalDays(getToday(account), 5), '12:00', account.timeZone));
   await phone.restart();
   await tapShutter(phone);
-  await phone.page.getByText('Waiting for network').waitFor();
+  await waitUntilQueued(phone);
   await saveScreenshots(phone, 'today-offline', { variants: ['small'] });
-  await phone.page.getByRole('button', { name: 'Place' }).click();
-  await saveSheet(phone, 'today-location-denied');
+  await pressButton(phone, 'Place');
+  await saveSheetScreenshots(phone, 'today-location-denied');
 
   await phone.setAirplaneMode(false);
   await phone.page.getByText('Check this phone’s date').waitFor();

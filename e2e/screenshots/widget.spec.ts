@@ -6,11 +6,11 @@ import {
   saveScreenshots,
   test,
 } from '../support';
+import { NOTIFICATIONS_DENIED } from './steps';
 
 test('widget', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
-  // A notification banner would cover the widget.
-  const phone = await openPhone({ account, permissions: { notifications: 'denied' } });
+  const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   const tiles = phone.page.getByRole('group', { name: 'Medium widget' }).getByRole('link');
   await phone.waitForNetworkIdle();
   await phone.showHomeScreen();

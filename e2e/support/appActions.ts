@@ -12,6 +12,17 @@ export function openTab(
   return page.getByRole('tab', { name }).click();
 }
 
+export async function submitEmail({ page }: Phone, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await page.getByRole('button', { name: 'Send me a code' }).click();
+}
+
+/** Navigates from Today to the Export screen. */
+export async function openExport({ page }: Phone): Promise<void> {
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await page.getByRole('button', { name: 'Export everything' }).click();
+}
+
 export function pressBack({ page }: Phone): Promise<void> {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
 }

@@ -2,7 +2,7 @@ import type { ExportedMoment } from '@fernday/domain';
 import { mapValues } from 'es-toolkit';
 import { unzipSync } from 'fflate';
 
-import { readSharedFile } from './appActions';
+import { openExport, readSharedFile } from './appActions';
 import type { Phone } from './phone';
 
 interface ExportArchive {
@@ -14,8 +14,7 @@ interface ExportArchive {
 /** Starting on Today, creates an export, saves the ZIP and extracts it. */
 export async function exportArchive(phone: Phone): Promise<ExportArchive> {
   const { page } = phone;
-  await page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await page.getByRole('button', { name: 'Export everything' }).click();
+  await openExport(phone);
   await page.getByRole('button', { name: 'Create export' }).click();
   await page.getByRole('button', { name: 'Download' }).click();
   const zip = await readSharedFile(phone, 'Save');
