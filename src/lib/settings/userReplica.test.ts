@@ -77,6 +77,21 @@ describe('updateUser', () => {
     ]);
   });
 
+  it('keeps a sent change across a restart when the cached user cannot be written', async () => {
+    const phone = await startSession();
+    const { network, storage } = phone.services;
+    const { setItem } = storage;
+    storage.setItem = (key, value) =>
+      key.endsWith('cache/user') ? Promise.reject(new Error('SQLITE_FULL')) : setItem(key, value);
+    await phone.getSession().updateUser(HIDE_DATE);
+    await flushPromises();
+    network.setOnline(false);
+
+    const { getSession } = await restartPhone(phone);
+
+    expect(getSession().userStore.getState().hiddenDates).toEqual([HIDE_DATE.localDate]);
+  });
+
   it('rejects a change that cannot be stored', async () => {
     const { getSession, services } = await startOffline();
     jest.spyOn(services.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));

@@ -21,7 +21,7 @@ import { applyUserChange, getChangedFields, getChoiceTime } from './userChanges'
 
 const EMPTY_QUEUE: ChangeQueue = { changes: [], refusedChanges: [], unreadableRecords: [] };
 
-/** Replaces the changes of an unreadable record, because one of them can have been this choice. */
+/** Replaces an unreadable record, which can have set `defaultVisibility` to private. */
 const PRIVATE_DEFAULT_CHANGE: QueuedChange = {
   kind: 'settings',
   settings: { defaultVisibility: 'private' },
@@ -138,6 +138,10 @@ export function startUserReplica(
     );
   }
 
+  /**
+   * Also rejects when the cached user cannot be written. `change` must then stay in the outbox, or
+   * an offline restart would show the value that it replaced.
+   */
   async function commitChange(change: QueuedChange): Promise<void> {
     const userBeforeRequest = serverUser;
     const committedUser = await repositories.users.updateUser(userId, user =>
