@@ -8,7 +8,7 @@ const reactNativeTransformer = require('@react-native/metro-babel-transformer');
 const PLAIN_LIBRARY_PATTERN =
   /node_modules\/(@firebase|@tanstack|es-toolkit|fflate|html-to-image|mediabunny|re2js|react-dom|react-hook-form|react-native-web|zod)\//;
 
-function transform(request) {
+function transformModule(request) {
   const { filename, plugins, src } = request;
   if (!PLAIN_LIBRARY_PATTERN.test(filename)) {
     return reactNativeTransformer.transform(request);
@@ -28,4 +28,4 @@ function transform(request) {
   });
 }
 
-module.exports = { ...reactNativeTransformer, transform };
+module.exports = { ...reactNativeTransformer, transform: transformModule };

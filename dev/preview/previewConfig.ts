@@ -10,7 +10,7 @@ export interface TestLogin {
   avatarUrl: string;
 }
 
-/** What the preview server tells the page. */
+/** The configuration that the preview server sends to the page. */
 export interface PreviewConfig {
   portOffset: number;
   /** Differs on each start of the server. */

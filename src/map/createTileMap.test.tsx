@@ -64,7 +64,7 @@ it('continues after a fling', async () => {
   expect(camera?.center.lon).toBeCloseTo(90);
 });
 
-it('stops a pan where the world ends', async () => {
+it('clamps a pan to the bounds of the map', async () => {
   const camera = await performGesture('map-pan', { translationY: 5_000 });
 
   expect(camera?.center.lat).toBeCloseTo(73.2, 1);

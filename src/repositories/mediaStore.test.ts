@@ -62,7 +62,7 @@ describe('put', () => {
     await expect(upload).rejects.toMatchObject({ reason: 'server-error' });
   });
 
-  it('passes on the reason of a refusal', async () => {
+  it('rejects with the reason that the callable returns', async () => {
     const upload = store.put(
       'moments/ada/2020-01-01/capture.jpg',
       fileSystem.createTemporaryFile('beach'),

@@ -16,7 +16,7 @@ export function createFakeClock(isoTime: string, initialTimeZone: string): FakeC
   function setTime(time: string | number): void {
     const targetMs = new Date(time).getTime();
     for (;;) {
-      const [timer] = [...timers].sort((a, b) => a.dueTime - b.dueTime);
+      const [timer] = [...timers].sort((first, second) => first.dueTime - second.dueTime);
       if (!timer || timer.dueTime > targetMs) {
         break;
       }

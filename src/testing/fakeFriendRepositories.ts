@@ -70,7 +70,7 @@ function createFakeFriendRepository(backend: FakeBackend): FriendRepository {
   function getPerson(userId: string | undefined, reason: AppError['reason']): Person {
     const profile = userId && friendServer.getState().profiles[userId];
     if (!profile) {
-      throw new AppError(reason, 'The fake server has no such person');
+      throw new AppError(reason, `The fake server has no profile for userId "${userId}"`);
     }
     return { userId, profile };
   }

@@ -44,7 +44,7 @@ export function buildRequest(requesterId: string, addresseeId: string): Friendsh
   return { requesterId, addresseeId, status: 'pending', createdAt: Date.parse(TEST_TIME) };
 }
 
-/** Builds an unread item that says Ben kept a moment. */
+/** Builds an unread item of kind `posted` with `actorId` "ben". */
 export function buildActivity(overrides: Partial<Activity> = {}): Activity {
   return {
     id: 'item',

@@ -100,14 +100,16 @@ export function createFakeMomentRepository(
     },
 
     async getLastUpdateTime(ownerId) {
-      const moments = listOwnMoments(ownerId).sort((a, b) => b.updatedAt - a.updatedAt);
+      const moments = listOwnMoments(ownerId).sort(
+        (first, second) => second.updatedAt - first.updatedAt,
+      );
       return countReads(moments.slice(0, 1))[0]?.updatedAt ?? 0;
     },
 
     async listMoments(ownerId, beforeDate, pageSize) {
       const moments = listOwnMoments(ownerId)
         .filter(moment => moment.localDate < beforeDate)
-        .sort((a, b) => (a.localDate < b.localDate ? 1 : -1));
+        .sort((first, second) => (first.localDate < second.localDate ? 1 : -1));
       const nextBeforeDate = moments[pageSize - 1]?.localDate ?? null;
       return { moments: countReads(moments.slice(0, pageSize)), nextBeforeDate };
     },
@@ -144,8 +146,8 @@ function assertCanSetTags(moment: Moment | null, userIds: string[], now: Date): 
   if (userIds.length === 0) {
     return;
   }
-  const awaitsFirstTags = moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
-  if (isSealed(moment, now) && !awaitsFirstTags) {
+  const acceptsFirstTags = moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
+  if (isSealed(moment, now) && !acceptsFirstTags) {
     throw new AppError('moment-sealed', 'The moment is sealed');
   }
   if (moment.visibility === 'private') {

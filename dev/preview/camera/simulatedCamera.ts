@@ -17,7 +17,7 @@ const FOCUS_DURATION_MS = 400;
 export interface SimulatedCamera {
   controller: CameraController;
   viewfinder: HTMLCanvasElement;
-  /** Points the camera at the current scene. The front camera takes the scenes in reverse order. */
+  /** Draws the scene at `sceneIndex`. When `facing` is front, the scenes are in reverse order. */
   showScene(facing: CameraFacing): void;
   setFlashEnabled(isFlashEnabled: boolean): void;
   /** Makes the next `takePhoto` return `jpeg` unchanged, for example with an EXIF orientation. */
@@ -26,7 +26,7 @@ export interface SimulatedCamera {
   enqueueVideo(mp4: Blob): void;
 }
 
-/** Creates a camera that sees the images at `sceneUrls`, one per capture. */
+/** Creates a camera that returns the images at `sceneUrls`, one for each capture. */
 export function createSimulatedCamera(
   { settings }: Device,
   fileSystem: BlobFileSystem,

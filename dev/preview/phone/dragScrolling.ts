@@ -5,7 +5,7 @@ const MOMENTUM_DURATION_MS = 250;
 
 type Axis = 'left' | 'top';
 
-/** Lets a mouse drag scroll views, as a finger does. */
+/** Scrolls a view on a mouse drag, to emulate touch scrolling. */
 export function enableDragScrolling(): void {
   document.addEventListener('pointerdown', event => {
     if (event.pointerType === 'mouse' && !isTextField(event.target)) {

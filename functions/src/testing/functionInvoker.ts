@@ -6,7 +6,7 @@ import type { FunctionDefinitions } from '../core/functionDefinitions';
 /** Runs callables and jobs in this process, without the Functions emulator. */
 export function createFunctionInvoker(definitions: FunctionDefinitions) {
   /** Invokes a callable as `userId`, or signed out when it is null. */
-  async function call<Name extends CallableName>(
+  async function invokeCallable<Name extends CallableName>(
     name: Name,
     userId: string | null,
     data: CallableRequest<Name>,
@@ -30,5 +30,5 @@ export function createFunctionInvoker(definitions: FunctionDefinitions) {
     await definition.run({ scheduleTime: new Date().toISOString() });
   }
 
-  return { call, runJob };
+  return { call: invokeCallable, runJob };
 }

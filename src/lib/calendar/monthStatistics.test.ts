@@ -18,7 +18,7 @@ describe('getMonthStatistics', () => {
     expect(getMonthStatistics('2027-02', [], TODAY).elapsedDayCount).toBe(28);
   });
 
-  it('counts a kept day after today as elapsed', () => {
+  it('counts a date after today as elapsed when it has an entry', () => {
     expect(getMonthStatistics('2027-03', buildEntries(['2027-03-06']), TODAY).elapsedDayCount).toBe(
       6,
     );

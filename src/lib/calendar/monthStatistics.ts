@@ -28,6 +28,8 @@ export function getMonthStatistics(
   return {
     entryCount: entries.length,
     elapsedDayCount: elapsedDates.length,
-    moodCounts: moodCounts.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count),
+    moodCounts: moodCounts
+      .filter(({ count }) => count > 0)
+      .sort((first, second) => second.count - first.count),
   };
 }

@@ -8,7 +8,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 /** Android reports a shorter clip as an error. */
 export const MIN_RECORDING_DURATION_MS = 700;
 
-/** Frees the shutter when the camera never reports a result. */
+/** Rejects `result` when the camera never calls back, so that the shutter returns to `idle`. */
 export const RECORDING_TIMEOUT_MS = MAX_VIDEO_DURATION_MS + 20 * SECOND_MS;
 
 export interface Recording {
@@ -37,7 +37,7 @@ export function startRecording(
     return startedAt === null ? 0 : clock.now().getTime() - startedAt;
   }
 
-  /** Fixes the duration at the first sign of the end, and returns it. */
+  /** Sets `durationMs` and calls `listener.onStop` on the first call only. Returns `durationMs`. */
   function markStopped(): number {
     if (durationMs === null) {
       durationMs = clamp(getElapsedMs(), MIN_RECORDING_DURATION_MS, MAX_VIDEO_DURATION_MS);
@@ -85,7 +85,7 @@ export function startRecording(
 
   const recordedPath = new Promise<string>((resolve, reject) => {
     const timeoutError = new Error(
-      `The camera gave no recording within ${RECORDING_TIMEOUT_MS} ms`,
+      `The camera returned no recording within ${RECORDING_TIMEOUT_MS} ms`,
     );
     unsubscribes.push(clock.setTimer(() => reject(timeoutError), RECORDING_TIMEOUT_MS));
     camera

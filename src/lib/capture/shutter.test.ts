@@ -87,7 +87,7 @@ describe('recordVideo', () => {
     );
   });
 
-  it('saves the video when the camera rejects the stop because its own limit was first', async () => {
+  it('saves the video when the camera rejects the stop after reaching maxDurationMs', async () => {
     const { recordVideo, advanceTime, camera, saveCapture } = setUpShutter();
     camera.stopRecording.mockRejectedValue(new Error('Not currently recording'));
     const recording = recordVideo();

@@ -50,7 +50,7 @@ export async function downloadExport(
 ): Promise<SharedFile> {
   const { clock, fileSystem } = services;
   const exportsDirectory = `${getAccountDirectory(fileSystem, session.userId, 'cache')}/exports`;
-  // Unique, because an abandoned download can still be cleaning up when the next one starts.
+  // The directory is unique, because an aborted download can still be removing its own.
   const outputDirectory = `${exportsDirectory}/${createUuid()}`;
   const localDate = getLocalDate(new Date(job.createdAt), clock.getTimeZone());
   const fileName = exportStrings.formatFileName(localDate);

@@ -61,10 +61,10 @@ export async function addPhoneMoments(
   await zipArchive.extractArchive(archivePath, contentDirectory);
   const moments: ExportedMoment[] = JSON.parse(await fileSystem.readText(momentsPath));
   const exportedDates = new Set(moments.map(moment => moment.localDate));
-  const absentEntries = candidates.filter(entry => !exportedDates.has(entry.localDate));
+  const missingEntries = candidates.filter(entry => !exportedDates.has(entry.localDate));
 
-  if (absentEntries.length > 0) {
-    for (const entry of absentEntries) {
+  if (missingEntries.length > 0) {
+    for (const entry of missingEntries) {
       moments.push(await exportEntry(services, session, entry, contentDirectory));
     }
     const sortedMoments = sortBy(moments, ['localDate']);

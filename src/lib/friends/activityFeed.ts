@@ -15,7 +15,7 @@ export interface ActivityFeed {
   refreshItems(): Promise<void>;
   loadNextPage(): Promise<void>;
   markAsRead(activityIds: string[]): Promise<void>;
-  /** Listens to the loaded pages until the result is called. */
+  /** Listens to the loaded pages until unsubscribed. */
   startListening(): Unsubscribe;
 }
 
@@ -47,7 +47,7 @@ export function createActivityFeed(
     restartListener();
   }
 
-  function showPage(earlierItems: Activity[], page: Activity[]): void {
+  function setLastPage(earlierItems: Activity[], page: Activity[]): void {
     query.setData({
       items: [...earlierItems, ...page],
       hasMore: page.length === ACTIVITY_PAGE_SIZE,
@@ -62,7 +62,7 @@ export function createActivityFeed(
 
     async refreshItems() {
       try {
-        showPage([], await repository.listActivity(userId, null));
+        setLastPage([], await repository.listActivity(userId, null));
         maxCount = ACTIVITY_PAGE_SIZE;
       } finally {
         // A new listener replaces one that is backing off after a failure.
@@ -77,7 +77,7 @@ export function createActivityFeed(
       if (getItems().at(-1)?.id === lastItem?.id) {
         // Malformed documents count towards `maxCount`; items restored from storage can exceed it.
         maxCount = Math.max(maxCount, getItems().length) + ACTIVITY_PAGE_SIZE;
-        showPage(getItems(), page);
+        setLastPage(getItems(), page);
         restartListener();
       }
     },

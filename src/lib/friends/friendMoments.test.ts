@@ -40,7 +40,7 @@ it('includes a friend whose date is ahead of the viewer’s', async () => {
   expect(getOwnerIds(await openTestFriends(services))).toEqual(['ben']);
 });
 
-it('keeps a moment after the viewer’s midnight while its owner’s day goes on', async () => {
+it('keeps a moment after the viewer’s midnight until its sealAt', async () => {
   shareMoment('ben', { timeZone: 'America/Los_Angeles' });
   const friends = await openTestFriends(services);
 

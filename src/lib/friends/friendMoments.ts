@@ -22,7 +22,7 @@ import type { FriendAccount, FriendServices } from './friendServices';
 export interface FriendMoments {
   /** Every loaded moment, newest first. */
   query: LiveQuery<Moment[]>;
-  /** Has data once today's moments have loaded on this phone, and their listener's error. */
+  /** True once today's moments have loaded on this phone. Its error is that of their listener. */
   isTodayLoaded: LiveQuery<true>;
   /** Applies the server's result for one moment. Null means that it is deleted or private. */
   setMoment(momentId: string, moment: Moment | null): void;
@@ -31,7 +31,7 @@ export interface FriendMoments {
   /** Loads the page before `beforeDate`. Returns the next page's `beforeDate`, or null at the end. */
   loadStoryPage(ownerId: string, beforeDate: LocalDate | null): Promise<LocalDate | null>;
   removeFormerFriendMoments(): void;
-  /** Listens to today's moments until the result is called. */
+  /** Listens to today's moments until unsubscribed. */
   startListening(): Unsubscribe;
 }
 

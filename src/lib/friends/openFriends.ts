@@ -19,7 +19,7 @@ export interface Friends {
   moments: FriendMoments;
   /** The pending requests from and to the user, newest first. */
   requests: LiveQuery<Friendship[]>;
-  /** Keeps the data equal to the server's until the result is called. */
+  /** Keeps the data equal to the server's until unsubscribed. */
   startListening(): Unsubscribe;
   /** Ends all writes to storage, including those of requests that are still in flight. */
   close(): void;

@@ -85,7 +85,7 @@ function createPersister(services: FriendServices, userId: string): Persister {
   };
 }
 
-/** Restores the queries under `STORED_KEY_PREFIX`, and stores them until the result is called. */
+/** Restores the queries under `STORED_KEY_PREFIX`, and stores them until unsubscribed. */
 export async function openStoredQueries(
   services: FriendServices,
   userId: string,

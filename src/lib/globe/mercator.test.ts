@@ -31,6 +31,6 @@ it('unprojects a point in any repetition of the world to its coordinates', () =>
   );
 });
 
-it('measures an offset across the antimeridian the short way', () => {
+it('returns the shortest offset across the antimeridian', () => {
   expect(getWrappedOffset(0.95, 0.05)).toBeCloseTo(0.1);
 });

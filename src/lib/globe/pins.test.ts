@@ -8,13 +8,13 @@ const praguePost = buildGlobePost({ lat: 50.1, lon: 14.4, samplingKey: 0.1 });
 const tokyoPost = buildGlobePost({ lat: 35.7, lon: 139.7 });
 
 describe('selectPins', () => {
-  it('merges posts that would overlap, covered by the one that samples first', () => {
+  it('clusters overlapping posts, with the lowest samplingKey as coverPost', () => {
     const pins = selectPins(createPinIndex([berlinPost, praguePost]), buildViewport());
 
     expect(pins).toMatchObject([{ coverPost: praguePost, posts: [praguePost, berlinPost] }]);
   });
 
-  it('splits a cluster at its expansion zoom, even if the map stops just short of it', () => {
+  it('splits a cluster at its expansion zoom, within the zoom tolerance', () => {
     const index = createPinIndex([berlinPost, praguePost]);
     const [cluster] = selectPins(index, buildViewport());
 
@@ -29,7 +29,7 @@ describe('selectPins', () => {
     expect(selectPins(index, buildViewport())).toMatchObject([{ expansionZoom: null }]);
   });
 
-  it('leaves out a pin far outside the viewport', () => {
+  it('omits a pin far outside the viewport', () => {
     expect(selectPins(createPinIndex([tokyoPost]), buildViewport())).toEqual([]);
   });
 

@@ -12,7 +12,7 @@ const CLUSTER_RADIUS = 60;
 /** Pins up to half a screen outside the viewport are mounted, so a pan does not reveal a blank map. */
 const MAX_RELATIVE_DISTANCE = 2;
 
-/** A map that was sent to a whole zoom can report slightly less. */
+/** After an animation to an integer zoom, a map can report a slightly smaller value. */
 const ZOOM_TOLERANCE = 0.1;
 
 type PinIndex = Supercluster<{ post: GlobePost }, Record<never, never>>;
@@ -20,7 +20,7 @@ type PinIndex = Supercluster<{ post: GlobePost }, Record<never, never>>;
 /** One post, or several that would overlap. */
 export interface Pin {
   coordinates: Coordinates;
-  /** The first of `posts`. It also covers one of the pins into which this one splits. */
+  /** The first of `posts`, so it remains the `coverPost` of one pin after this pin splits. */
   coverPost: GlobePost;
   posts: GlobePost[];
   /** The zoom at which the pin splits, or null when no zoom separates its posts. */

@@ -39,7 +39,9 @@ export function getViewportQuery(viewport: Viewport): PostQuery {
   return { geohashes, maxCount: VIEWPORT_SAMPLE_SIZE };
 }
 
-/** Returns the cells of `posts`, in which a list also finds the posts that a sample left out. */
+/**
+ * Returns the geohashes of `posts`. A query for them also finds the posts that the sample omitted.
+ */
 export function listAreaGeohashes(posts: readonly GlobePost[]): string[] {
   return [...new Set(posts.map(getGeohash))].slice(0, MAX_GEOHASH_COUNT);
 }

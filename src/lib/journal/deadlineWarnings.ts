@@ -15,13 +15,18 @@ const WARNING_ID_PREFIX = 'upload-';
 /** The upload deadline is a midnight, so its warning arrives at noon. */
 const UPLOAD_WARNING_LEAD_HOURS = 12;
 
-/** A change to a saved moment warns at the first of these times before its seal that is still ahead. */
+/**
+ * The warning for a saved moment uses the first lead time for which `sealAt - leadMs` is in the
+ * future.
+ */
 const SEAL_WARNING_LEADS_MS = [2 * HOUR_MS, 30 * MINUTE_MS, 5 * MINUTE_MS, MINUTE_MS];
 
 interface DeadlineWarnings {
   /** Resolves when the scheduled warnings match the pending days. Never rejects. */
   updateWarnings(): Promise<void>;
-  /** Leaves the warnings scheduled, since they matter most while the app is closed. */
+  /**
+   * Stops updating. Scheduled warnings remain, so that they are delivered while the app is closed.
+   */
   stop(): Promise<void>;
 }
 

@@ -162,7 +162,7 @@ describe('an edit', () => {
     expect(phone.getServerMoment()).toMatchObject(details);
   });
 
-  it('does not bring back a deleted moment', async () => {
+  it('does not recreate a deleted moment', async () => {
     const phone = await startPhoneWithDraft();
     await phone.deleteMoment();
 

@@ -119,7 +119,7 @@ describe('a refusal', () => {
     expect(phone.getStatus('2027-03-06')).toEqual({ kind: 'saved' });
   });
 
-  it('by the rules is not blamed on a correct clock', async () => {
+  it('by the rules is not reported as clock-incorrect when the clock is correct', async () => {
     const phone = await startPhoneWithDraft();
     jest
       .spyOn(phone.repositories.moments, 'writeMoment')
@@ -130,7 +130,7 @@ describe('a refusal', () => {
     expect(phone.getStatus()).toEqual({ kind: 'failed', reason: 'permission-denied' });
   });
 
-  it('is retried when the user asks', async () => {
+  it('is retried by retrySync', async () => {
     const phone = await startPhoneWithFailedUpload(refusal);
 
     await phone.retrySync();
@@ -180,7 +180,7 @@ describe('damaged local data', () => {
     expect(phone.getStatus('2027-03-06')).toEqual({ kind: 'saved' });
   });
 
-  it('keeps the capture of a corrupt record until the disk has room to recover it', async () => {
+  it('keeps the capture of a corrupt record until the disk has space to recover it', async () => {
     const { services, storage } = await closePhoneWithTwoPendingDays();
     storage.items.set(QUEUE_KEY, 'null');
     jest.spyOn(storage, 'setItem').mockRejectedValueOnce(new Error('SQLITE_FULL'));

@@ -34,7 +34,7 @@ describe('a narrower visibility', () => {
     expect(put.mock.calls.map(([, , signal]) => signal?.aborted)).toEqual([false, false]);
   });
 
-  it('is sent although the edit beside it is refused', async () => {
+  it('is sent although an edit of the same date is refused', async () => {
     const phone = await startPhoneWithDraft('friends');
     await phone.setOnline(false);
     await phone.updateDetails({ mood: 'calm' });
@@ -70,7 +70,7 @@ describe('a narrower visibility', () => {
     expect(phone.getServerMoment()?.visibility).toBe('private');
   });
 
-  it('survives discarding the retake beside it', async () => {
+  it('survives discarding a retake of the same date', async () => {
     const phone = await startPhoneWithDraft('friends');
     await phone.setOnline(false);
     jest

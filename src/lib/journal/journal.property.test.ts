@@ -35,7 +35,7 @@ function expectPhonesToMatchServer({ snapshots }: SimulationResult) {
         syncStatus: { kind: expect.stringMatching(/^(partly-)?saved$/) },
         audienceStatus: { kind: 'confirmed' },
       }))
-      .sort((a, b) => a.localDate.localeCompare(b.localDate));
+      .sort((first, second) => first.localDate.localeCompare(second.localDate));
     expect(entries.filter(isSyncable)).toEqual(expectedEntries.filter(isSyncable));
   }
 }
@@ -50,7 +50,7 @@ function expectReportedAudienceToCoverServer({ audienceReports }: SimulationResu
 function expectNoLostCapture({ server, captures, finalSnapshots }: SimulationResult) {
   const keptCaptures = [
     ...[...server.moments.values()].map(moment => moment.capturedAt),
-    ...finalSnapshots.flatMap(snapshot => snapshot.offeredCaptures),
+    ...finalSnapshots.flatMap(snapshot => snapshot.unsavedCaptures),
   ];
   for (const [capturedAt, { isSaved, isDiscarded }] of captures) {
     if (isSaved && !isDiscarded) {
@@ -88,8 +88,8 @@ function expectNoOrphanMedia({ server, finalSnapshots }: SimulationResult) {
     moment.thumbKey,
   ]);
   expect(storedKeys.sort()).toEqual(referencedKeys.sort());
-  for (const { offeredCaptures, outboxCaptures } of finalSnapshots) {
-    expect(new Set(outboxCaptures)).toEqual(new Set(offeredCaptures));
+  for (const { unsavedCaptures, outboxCaptures } of finalSnapshots) {
+    expect(new Set(outboxCaptures)).toEqual(new Set(unsavedCaptures));
   }
 }
 

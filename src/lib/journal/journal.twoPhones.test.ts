@@ -70,7 +70,7 @@ describe('two phones that edit one moment', () => {
     expect(offlinePhone.getServerMoment()?.visibility).toBe('private');
   });
 
-  it('keep the removal of a note when the retake beside it is superseded', async () => {
+  it('keep the removal of a note when a retake of the same date is superseded', async () => {
     const onlinePhone = await startPhoneWithDraft('friends');
     await onlinePhone.updateDetails({ note: 'A secret' });
     const offlinePhone = await startSecondPhone(onlinePhone);
@@ -108,7 +108,7 @@ describe('a phone whose commit was never confirmed', () => {
     return { offlinePhone, onlinePhone: await startSecondPhone(offlinePhone) };
   }
 
-  it('does not bring back the moment after the other phone has deleted it', async () => {
+  it('does not recreate the moment after the other phone has deleted it', async () => {
     const { onlinePhone, offlinePhone } = await startPhones();
     await onlinePhone.deleteMoment();
 
@@ -118,7 +118,7 @@ describe('a phone whose commit was never confirmed', () => {
     expect(offlinePhone.getEntry()).toBeNull();
   });
 
-  it('does not bring back the moment after the other phone has retaken and deleted it', async () => {
+  it('does not recreate the moment after the other phone has retaken and deleted it', async () => {
     const { onlinePhone, offlinePhone } = await startPhones();
     await onlinePhone.saveCapture('dunes', 'friends');
     await onlinePhone.deleteMoment();

@@ -62,7 +62,10 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
     });
   }
 
-  /** Also stores the visibility in the replica, because a sign-out clears the replica. */
+  /**
+   * Applies `update`, and copies the replica's visibility to `maxServerVisibility`, because a
+   * sign-out clears the replica but not the outbox.
+   */
   function storeEdit(
     localDate: LocalDate,
     update: (change: PendingChange) => PendingChange,
@@ -90,7 +93,8 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
             recordCapture(change, moment, now, { ...capture, media, visibility }),
           );
         } catch (error) {
-          // Returning the file lets the caller try again after the user has freed some space.
+          // Moving the file back to `capture.path` lets the caller retry after a storage-full
+          // error.
           await files.moveFile(originalPath, capture.path);
           throw error;
         }
@@ -147,11 +151,11 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
 
     discardUnsavedContent: (localDate, id) =>
       runEdit(localDate, async (_moment, now) => {
-        const getShownChange = (change: PendingChange): PendingChange =>
+        const getDisplayedChange = (change: PendingChange): PendingChange =>
           settleFutureCapture(change, replica.getMoment(localDate), now);
-        const { unsavedContents } = getShownChange(outbox.getChange(localDate));
+        const { unsavedContents } = getDisplayedChange(outbox.getChange(localDate));
         const media = unsavedContents.find(content => content.id === id)?.media;
-        await storeEdit(localDate, change => removeUnsavedContent(getShownChange(change), id));
+        await storeEdit(localDate, change => removeUnsavedContent(getDisplayedChange(change), id));
         if (media) {
           await removeLocalMedia(context, media);
         }

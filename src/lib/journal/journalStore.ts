@@ -40,7 +40,9 @@ const SAVED_STATUSES: Statuses = {
 /** What screens show for a date that has a record in the outbox. */
 interface OutboxDay {
   localDate: LocalDate;
-  /** Takes the place of the date's moment in the replica. */
+  /**
+   * Replaces the replica's moment for `localDate` in the state. Null when the date has no moment.
+   */
   entry: JournalEntry | null;
   pendingDay: PendingDay | null;
   unsavedContents: DayUnsavedContent[];
@@ -78,7 +80,7 @@ export function createJournalStore(
   /** The replica's moments behind each month of the state that has no outbox record. */
   const savedMonths = new Map<MonthKey, readonly Moment[]>();
 
-  function describeDay(storedChange: PendingChange): OutboxDay {
+  function createOutboxDay(storedChange: PendingChange): OutboxDay {
     const now = services.clock.now();
     const { localDate } = storedChange;
     const storedMoment = replica.getMoment(localDate);
@@ -150,7 +152,7 @@ export function createJournalStore(
   }
 
   function createState(previousMonths: Months): JournalState {
-    const days = outbox.listChanges().map(describeDay);
+    const days = outbox.listChanges().map(createOutboxDay);
     return {
       months: updateMonths(previousMonths, days),
       summary: createSummary(days),

@@ -21,7 +21,10 @@ export interface JournalEntry extends Moment {
 /** A date with an action of the user that the server has not confirmed. */
 export interface PendingDay {
   localDate: LocalDate;
-  /** `edit` is a retake, details or tags for a saved moment. `visibility` has nothing else. */
+  /**
+   * `edit` changes the capture, details or tags of a saved moment. `visibility` changes only its
+   * visibility.
+   */
   kind: 'new-moment' | 'edit' | 'deletion' | 'visibility';
   /** The time after which the server refuses the change, or null when it has none. */
   deadline: number | null;
@@ -62,9 +65,11 @@ export interface JournalState {
   summary: JournalSummary;
   pendingDays: readonly PendingDay[];
   unsavedContents: readonly DayUnsavedContent[];
-  /** Lists a moment only while it is private, so until the user shares it again. */
+  /** Includes a date only while its moment is private. */
   retainedContents: readonly DayRetainedContent[];
-  /** True when the outbox has work that needs no action of the user, at most a network. */
+  /**
+   * True when the outbox has a step that has not failed, including one that waits for the network.
+   */
   hasPendingSteps: boolean;
 }
 
@@ -77,7 +82,7 @@ export interface Journal {
   store: StoreApi<JournalState>;
   /** Returns null when `localDate` has no moment, or undefined until its month is loaded. */
   getEntry(localDate: LocalDate): JournalEntry | null | undefined;
-  /** Reads `monthKeys` from storage into `store`. A month that is loaded already costs nothing. */
+  /** Reads `monthKeys` from storage into `store`. Skips the months that are already loaded. */
   loadMonths(monthKeys: readonly MonthKey[]): Promise<void>;
 
   /** Creates the day's moment, or replaces its media and keeps its details. */
@@ -96,7 +101,9 @@ export interface Journal {
   /** Sets `isNoticeDismissed` on the unsaved, retained and local-only content of `localDate`. */
   dismissNotices(localDate: LocalDate): Promise<void>;
 
-  /** Restores and follows the server's moments until the result is called. Sending needs no listener. */
+  /**
+   * Downloads the server's moments and listens for updates, until the returned function is called.
+   */
   startListening(): Unsubscribe;
   /** Resolves when every edit that has been requested is stored or has failed. */
   waitForEdits(): Promise<void>;

@@ -4,7 +4,10 @@ import type { PendingDay } from './journalTypes';
 import { getUploadDeadline, hasDetails } from './outbox/pendingChange';
 import type { PendingChange } from './outbox/pendingChangeFormat';
 
-/** Returns what the unsent edits of `change` do to `storedMoment`, and until when they can. */
+/**
+ * Returns the `kind` of the unsent edits in `change`, and the `deadline` after which the server
+ * rejects them.
+ */
 export function describePendingChange(
   change: PendingChange,
   storedMoment: Moment | null,

@@ -54,7 +54,10 @@ export function createCacheDirectory(
     const files = await fileSystem.listFiles(directory);
     const useIndexes = new Map([...usedFileNames].map((name, index) => [name, index]));
     const getUseIndex = (file: FileInfo): number => useIndexes.get(file.name) ?? -1;
-    files.sort((a, b) => getUseIndex(a) - getUseIndex(b) || a.modifiedAt - b.modifiedAt);
+    files.sort(
+      (first, second) =>
+        getUseIndex(first) - getUseIndex(second) || first.modifiedAt - second.modifiedAt,
+    );
     totalByteCount = sumByteCounts(files);
     for (const file of files.filter(({ name }) => name !== newFileName)) {
       if (totalByteCount <= maxByteCount * EVICTION_TARGET_RATIO) {

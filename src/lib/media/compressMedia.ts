@@ -31,7 +31,8 @@ export async function compressMedia(
   try {
     return await compressVideo(services, path, VIDEO_MAX_SHORT_EDGE_PX);
   } catch (error) {
-    // iOS fails an encode in the background. The queue repeats it, at full size, on foreground.
+    // iOS fails an encoding in the background. The sync engine retries it, at full size, in the
+    // foreground.
     if (isInterrupted) {
       throw error;
     }

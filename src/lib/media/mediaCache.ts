@@ -18,7 +18,7 @@ export interface MediaCache {
   /** Resolves `key` to a file outside the cache. Readers wait while `path` is pending. */
   linkFile(key: string, path: string | Promise<string>): void;
   unlinkFile(key: string): void;
-  /** Removes cached files and aborts their downloads. Leaves linked files alone. */
+  /** Removes cached files and aborts their downloads. Does not affect linked files. */
   removeByPrefix(keyPrefix: string): Promise<void>;
   /** Aborts all downloads. Resolves when no further file can be added. */
   close(): Promise<void>;

@@ -27,7 +27,7 @@ export function createMediaDownloader({
   network,
   repositories,
 }: DownloadServices): MediaDownloader {
-  // Separate queues keep an opened photo from waiting behind a year of thumbnails.
+  // Separate queues prevent pending thumbnails from delaying a full-size download.
   const enqueueThumbnail = pLimit(THUMBNAIL_CONCURRENCY);
   const enqueueFullSize = pLimit(FULL_SIZE_CONCURRENCY);
 

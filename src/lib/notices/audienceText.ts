@@ -3,7 +3,7 @@ import { audienceStrings, visibilityNames } from '@fernday/strings';
 
 import type { JournalEntry, PendingDay, SyncStatus } from '@/lib/journal/journalTypes';
 
-/** Returns true when `syncStatus` waits for a connection, which the user can do something about. */
+/** Returns true when `syncStatus` is `waiting` with the reason `offline` or `unreachable`. */
 export function isDisconnected(syncStatus: SyncStatus): boolean {
   return syncStatus.kind === 'waiting' && ['offline', 'unreachable'].includes(syncStatus.reason);
 }
@@ -36,7 +36,10 @@ export function formatPendingAudience(day: PendingDay, visibility: Visibility): 
     : audienceStrings.formatWideningHint(visibility);
 }
 
-/** Returns the name of `visibility` once the server has confirmed it, and until then what holds now. */
+/**
+ * Returns the name of `visibility` when `audienceStatus` is confirmed, or else a name for the
+ * pending state.
+ */
 export function formatAudienceName(
   { audienceStatus, syncStatus }: Pick<JournalEntry, 'audienceStatus' | 'syncStatus'>,
   visibility: Visibility,

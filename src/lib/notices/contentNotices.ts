@@ -5,7 +5,10 @@ import type {
   JournalState,
 } from '@/lib/journal/journalTypes';
 
-/** Returns false for `content` that belongs to no moment. Only its notice on Today leads to it. */
+/**
+ * Returns true when the detail screen of a moment shows `content`. Otherwise only Today's notice
+ * opens it.
+ */
 export function isShownInDetail(state: JournalState, content: DayUnsavedContent): boolean {
   return content.reason !== 'future-date' && Boolean(selectEntry(state, content.localDate));
 }
@@ -21,9 +24,9 @@ export function selectRetainedNotices(state: JournalState): DayRetainedContent[]
 export function selectUnsavedNotices(state: JournalState): DayUnsavedContent[] {
   const retainedDates = selectRetainedNotices(state).map(content => content.localDate);
   return state.unsavedContents.filter(content => {
-    const isAnnounced =
+    const isNoticeSuppressed =
       content.canBeChosen || content.isNoticeDismissed || retainedDates.includes(content.localDate);
-    return !isAnnounced || !isShownInDetail(state, content);
+    return !isNoticeSuppressed || !isShownInDetail(state, content);
   });
 }
 

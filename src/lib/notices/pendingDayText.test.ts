@@ -34,7 +34,7 @@ describe('formatPendingDayNotice', () => {
     expect(notice?.title).toBe('Connect before 18:00 to keep this change');
   });
 
-  it('does not ask to connect when the server is at fault', () => {
+  it('does not ask to connect after a server error', () => {
     const day = buildDay({ syncStatus: { kind: 'waiting', reason: 'server-error' } });
 
     expect(formatPendingDayNotice(day, CONTEXT)).toEqual({

@@ -18,7 +18,7 @@ import { isUnconfirmedDeletion } from './pendingDeletion';
 
 const strings = pendingDayStrings;
 
-/** Returns the notice for `day`, or null when the status on its photo says enough. */
+/** Returns the notice for `day`, or null when its `syncStatus` label needs no explanation. */
 export function formatPendingDayNotice(day: PendingDay, context: TimeContext): NoticeText | null {
   const { audienceStatus, deadline, kind, localDate, syncStatus } = day;
   const momentName = formatMomentName(localDate, context.today);

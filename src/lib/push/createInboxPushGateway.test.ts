@@ -102,7 +102,7 @@ it('reports a tap once to a listener of both notifications and push', () => {
   expect(handleOpen).toHaveBeenCalledTimes(1);
 });
 
-it('goes on after a notification fails to show', async () => {
+it('continues after a notification fails to show', async () => {
   jest.spyOn(services.notifications, 'showNotification').mockRejectedValueOnce(new Error('Failed'));
 
   await sendMessage('first');

@@ -40,8 +40,8 @@ function startDelivery(services: InboxServices, device: Device): Unsubscribe {
   const seenMessageIds = new Set<string>();
 
   async function showMessage({ payload, createdAt }: PushMessage): Promise<void> {
-    const isFresh = clock.now().getTime() - createdAt <= MAX_MESSAGE_AGE_MS;
-    if (isFresh && !(await isReminderHandled(services, payload.id))) {
+    const isRecent = clock.now().getTime() - createdAt <= MAX_MESSAGE_AGE_MS;
+    if (isRecent && !(await isReminderHandled(services, payload.id))) {
       await notifications.showNotification(payload);
     }
   }

@@ -38,7 +38,7 @@ describe('startPushRegistration', () => {
     expect(await readServerTokens()).toEqual([TOKEN]);
   });
 
-  it('tries again on the next foreground after a failure', async () => {
+  it('retries on the next foreground after a failure', async () => {
     jest.spyOn(services.pushGateway, 'register').mockRejectedValueOnce(new Error('Push is down'));
     startRegistration();
     await flushPromises();
@@ -48,7 +48,7 @@ describe('startPushRegistration', () => {
     expect(await readServerTokens()).toEqual([TOKEN]);
   });
 
-  it('tries again after a backoff', async () => {
+  it('retries after a backoff', async () => {
     jest.spyOn(services.pushGateway, 'register').mockRejectedValueOnce(new Error('Push is down'));
     startRegistration();
     await flushPromises();

@@ -10,7 +10,7 @@ import { createTaskRunner } from '@/lib/tasks/taskRunner';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { PushRepository } from '@/repositories/pushRepository';
 
-/** The longest that a slow connection may delay sign-out. */
+/** The maximum time that sign-out waits for the removal of the token. */
 const REMOVAL_TIMEOUT_MS = 3 * SECOND_MS;
 
 const TOKEN_FORMAT: RecordFormat<string> = { schema: z.string(), migrations: [] };
@@ -26,7 +26,7 @@ function getTokenKey(userId: string): string {
   return getAccountStorageKey(userId, 'cache', 'device-token');
 }
 
-/** Registers this phone for push. A failure is retried with backoff until the result is called. */
+/** Registers this phone for push. A failure is retried with backoff until unsubscribed. */
 export function startPushRegistration(
   services: TokenServices,
   { userId }: { userId: string },

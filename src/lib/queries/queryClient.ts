@@ -6,7 +6,7 @@ import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 import type { Unsubscribe } from '@/platform/subscription';
 
-/** The failures that the same request can overcome later. */
+/** The error reasons for which a retry of the same request can succeed. */
 const TRANSIENT_REASONS: ErrorReason[] = ['unreachable', 'server-error', 'unknown'];
 
 /** Requests run while offline and fail at once, so a screen shows its offline state, not a spinner. */

@@ -7,7 +7,7 @@ import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { isCollage } from './posterLayout';
 
-/** Keys requested together share one call for URLs, and an abandoned poster stops after a batch. */
+/** The keys of a batch share one request for URLs. An abort takes effect between batches. */
 const BATCH_SIZE = 50;
 
 type PosterImage =

@@ -4,9 +4,9 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import type { Session } from './sessionTypes';
 
-type Queues = Pick<Session, 'journal' | 'settingsSync'>;
+type SyncSession = Pick<Session, 'journal' | 'settingsSync'>;
 
-export function hasPendingWork({ journal, settingsSync }: Queues): boolean {
+export function hasPendingWork({ journal, settingsSync }: SyncSession): boolean {
   return (
     journal.store.getState().hasPendingSteps ||
     settingsSync.statusStore.getState().hasPendingChanges
@@ -16,32 +16,32 @@ export function hasPendingWork({ journal, settingsSync }: Queues): boolean {
 /** Requests a background run when work becomes pending, and when the app leaves with such work. */
 export function startBackgroundRequests(
   { appState, backgroundScheduler }: Pick<Services, 'appState' | 'backgroundScheduler'>,
-  queues: Queues,
+  session: SyncSession,
 ): Unsubscribe {
-  let hadPendingWork = hasPendingWork(queues);
+  let hadPendingWork = hasPendingWork(session);
 
   function requestRun(): void {
-    if (!hasPendingWork(queues)) {
+    if (!hasPendingWork(session)) {
       return;
     }
     if (appState.isActive()) {
-      // The app is sending the work itself. This run covers a process that ends without notice.
+      // The active app sends the pending work. This run is a fallback if the process is killed.
       backgroundScheduler.scheduleRun();
     } else {
       backgroundScheduler.requestImmediateRun();
     }
   }
 
-  function handleQueueChange(): void {
+  function handleStatusChange(): void {
     if (!hadPendingWork) {
       requestRun();
     }
-    hadPendingWork = hasPendingWork(queues);
+    hadPendingWork = hasPendingWork(session);
   }
 
   return combineUnsubscribes([
     appState.subscribe(requestRun),
-    queues.journal.store.subscribe(handleQueueChange),
-    queues.settingsSync.statusStore.subscribe(handleQueueChange),
+    session.journal.store.subscribe(handleStatusChange),
+    session.settingsSync.statusStore.subscribe(handleStatusChange),
   ]);
 }

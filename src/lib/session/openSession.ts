@@ -26,7 +26,7 @@ export interface SessionHandle {
 }
 
 /**
- * Opens the account's stored data without waiting for the network, and starts sending its queues.
+ * Opens the account's stored data without waiting for the network, and starts sending its outbox.
  * Its server listeners start when the app becomes active.
  */
 export async function openSession(
@@ -35,7 +35,7 @@ export async function openSession(
   user: User,
 ): Promise<SessionHandle> {
   const mediaCache = createMediaCache(services, userId);
-  // Only these two can reject. They go first, so that a failure leaves nothing running.
+  // Only the next two calls can reject. They run first, so that a failure leaves no task running.
   const userChanges = await readUserChanges(services, userId);
   const journal = await openJournal(services, { userId, mediaCache });
 

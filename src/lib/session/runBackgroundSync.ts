@@ -11,7 +11,7 @@ type SyncServices = Pick<
 >;
 
 /**
- * The task of every background entry point. It sends the queues of the process's one session and
+ * The task of every background entry point. It sends the outbox of the process's one session and
  * refreshes the widget and the reminders. Resolves within `timeoutMs` and never rejects.
  */
 export async function runBackgroundSync(
@@ -31,7 +31,7 @@ export async function runBackgroundSync(
   async function syncUserAndFriends(session: Session): Promise<void> {
     await session.settingsSync.drainChanges(timeoutMs);
     if (network.isOnline()) {
-      // The user is first: the rules refuse a query for moments that names a former friend.
+      // `friendIds` must be current, because the rules deny a query that names a former friend.
       await sessionManager.refreshUser();
       const { friendIds } = session.userStore.getState();
       const now = clock.now();
@@ -48,7 +48,7 @@ export async function runBackgroundSync(
       return;
     }
     const steps = [session.widget.republishSnapshot(), session.reminders.updateSchedule()];
-    // An active app sends its queues itself, and its listeners are running.
+    // An active app already sends its pending changes and runs its listeners.
     if (!appState.isActive()) {
       steps.push(sendMoments(session), syncUserAndFriends(session));
     }
@@ -61,7 +61,7 @@ export async function runBackgroundSync(
   });
 
   const state = sessionManager.stateStore.getState();
-  // The status is loading-profile when the session has failed to open, so its queues are unknown.
+  // With the status `loading-profile` no session is open, so the outbox can have pending changes.
   const isComplete =
     state.status === 'active' ? !hasPendingWork(state.session) : state.status !== 'loading-profile';
   return { isComplete };

@@ -23,7 +23,7 @@ const REOPEN_DELAY_MS = 10 * SECOND_MS;
 
 export interface SessionManager {
   stateStore: StoreApi<SessionState>;
-  /** Restores the stored account and follows sign-in and sign-out until the result is called. */
+  /** Restores the stored account and follows sign-in and sign-out until unsubscribed. */
   start(): Unsubscribe;
   /** Resolves, after the restore or sign-out in progress, with the open session or null. */
   waitForSession(): Promise<Session | null>;
@@ -172,7 +172,8 @@ export function createSessionManager(services: Services): SessionManager {
 
     start() {
       enqueueTransition(restoreAccount);
-      // The id is read again, because a sign-out ahead in the queue outdates the reported one.
+      // The user id is read again, because a sign-out enqueued earlier makes the reported one
+      // stale.
       const unsubscribeFromAuth = repositories.auth.subscribeToUserId(() =>
         enqueueTransition(async () => switchAccount(await repositories.auth.getUserId())),
       );

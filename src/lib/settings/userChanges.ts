@@ -9,7 +9,10 @@ export const MAX_HIDDEN_DATE_CHOICE_COUNT = 100;
 
 type ChangeOfKind<Kind> = Extract<QueuedChange, { kind: Kind }>;
 
-/** For a `localDate` whose time can have been evicted, returns the latest time it can have had. */
+/**
+ * Returns the choice time of `localDate`. When it has none and `hiddenDatesChosenAt` is full,
+ * returns the oldest time, which is the upper bound of an evicted one.
+ */
 function getDateChoiceTime(
   { hiddenDatesChosenAt = {} }: User,
   localDate: string,

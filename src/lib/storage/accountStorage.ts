@@ -27,7 +27,8 @@ export function getAccountDirectory(
 /** Returns the id of each account that has a record on this phone. */
 export async function listStoredUserIds({ storage }: Pick<Services, 'storage'>): Promise<string[]> {
   const keys = await storage.getAllKeys();
-  return [...new Set(keys.flatMap(key => ACCOUNT_KEY_REGEX.exec(key)?.[1] ?? []))];
+  const userIds = keys.map(key => ACCOUNT_KEY_REGEX.exec(key)?.[1]);
+  return [...new Set(userIds.filter(userId => userId !== undefined))];
 }
 
 /** Removes the records and files of `userId` in `scope`. */

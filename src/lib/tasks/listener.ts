@@ -48,7 +48,7 @@ export function createListenerTask<Value>(listener: Listener<Value>): Task {
   };
 }
 
-/** Runs `listener` until the result is called. A reconnect or an app state change ends a backoff. */
+/** Runs `listener` until unsubscribed. A reconnect or an app state change ends a backoff. */
 export function startListener<Value>(
   services: Pick<Services, 'appState' | 'clock' | 'logger' | 'network'>,
   listener: Listener<Value>,

@@ -55,7 +55,7 @@ it('waits longer after a second failure', async () => {
   expect(attempts).toHaveLength(3);
 });
 
-it('does not repeat a refused task by itself', async () => {
+it('does not retry a task with a non-retryable error', async () => {
   const { attempts, clock, failAttempt } = startTask();
   await failAttempt('permission-denied');
 

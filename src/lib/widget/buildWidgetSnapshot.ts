@@ -45,7 +45,7 @@ function buildOwnTile(moment: Moment, imagePaths: ImagePaths, timeZone: string):
   }
   return {
     imagePath,
-    // After travel this differs from sealAt. It is when Today offers the camera again.
+    // The end of `localDate` in the current `timeZone`, which differs from `sealAt` after travel.
     expiresAt: getSealTime(moment.localDate, timeZone).getTime(),
     url: getLink(moment),
     accessibilityLabel: widgetStrings.ownMomentLabel,
@@ -69,7 +69,7 @@ function buildFriendTile(
   };
 }
 
-/** Leaves out a moment that has expired or whose thumbnail is not on the phone. */
+/** Omits a moment that has expired or whose thumbnail is not on the phone. */
 export function buildWidgetSnapshot(
   { ownMoment, friendMoments }: WidgetContent,
   imagePaths: ImagePaths,
@@ -77,7 +77,9 @@ export function buildWidgetSnapshot(
 ): WidgetSnapshot {
   const snapshot = {
     ownTile: ownMoment && buildOwnTile(ownMoment, imagePaths, clock.getTimeZone()),
-    friendTiles: friendMoments.flatMap(moment => buildFriendTile(moment, imagePaths) ?? []),
+    friendTiles: friendMoments
+      .map(moment => buildFriendTile(moment, imagePaths))
+      .filter(tile => tile !== null),
   };
   return removeExpiredTiles(snapshot, clock.now());
 }

@@ -30,8 +30,8 @@ export function createPermissions(
   return {
     async getStatus(name) {
       const status = STATUSES[await system.checkPermission(name)];
-      const lastAnswer = await storage.getItem(getStorageKey(name));
-      return status === 'undetermined' && lastAnswer === 'denied' ? 'denied' : status;
+      const storedStatus = await storage.getItem(getStorageKey(name));
+      return status === 'undetermined' && storedStatus === 'denied' ? 'denied' : status;
     },
 
     async requestPermission(name) {

@@ -88,7 +88,10 @@ export function recordLateNote(
   return settleLateEdit({ ...change, unsavedContents }, moment, now, { details: { note } });
 }
 
-/** Joins the late edits of a day in one unsaved content, unless that would drop a capture. */
+/**
+ * Merges `edit` into the unsaved content with reason `sealed`. Adds a new content when there is
+ * none, or when both have media.
+ */
 function mergeLateContent(change: PendingChange, moment: Moment, edit: LateEdit): PendingChange {
   const content = change.unsavedContents.find(
     ({ reason, media }) => reason === 'sealed' && !(media && edit.media),

@@ -68,7 +68,7 @@ const unsavedContentSchema = z.object({
   id: z.string(),
   reason: z.enum(['sealed', 'superseded', 'moment-deleted', 'future-date', 'unreadable-record']),
   media: localMediaSchema.nullable(),
-  /** Has no null value. */
+  /** Contains only the fields whose value is not null. */
   details: storedDetailsSchema.partial(),
   taggedUserIds: z.array(z.string()),
   alternative: alternativeSchema.nullable(),
@@ -78,10 +78,12 @@ const unsavedContentSchema = z.object({
 });
 export type UnsavedContent = z.infer<typeof unsavedContentSchema>;
 
-/** What the user removed or replaced and the server kept. The moment was made private for it. */
+/**
+ * Content that the user removed or replaced but the server still has. Its moment is made private.
+ */
 const retainedContentSchema = z.object({
   reason: z.enum(['sealed', 'retaken-elsewhere']),
-  /** `moment` stands for a deletion. */
+  /** The value `moment` means that the user deleted the whole moment. */
   parts: z.array(z.enum(['moment', 'media', 'mood', 'note', 'place', 'weather', 'tags'])),
   /** False when the moment was private already. */
   wasShared: z.boolean(),

@@ -28,7 +28,7 @@ import { getAllowedVisibility, getCaptureVisibility, recordVisibility } from './
 // Each function returns `change` with one action of the user added. `moment` is what the user saw.
 
 export interface Capture {
-  /** The camera's temporary file, which the journal takes over. */
+  /** The camera's temporary file. `saveCapture` moves it to the outbox. */
   path: string;
   mediaType: MediaType;
   durationMs: number | null;
@@ -124,7 +124,10 @@ export function recordDeletion(change: PendingChange, moment: Moment, now: Date)
   };
 }
 
-/** Returns to the server's moment, but keeps a pending deletion or narrowing. */
+/**
+ * Removes the pending content of `change`, and keeps its deletion and narrowing. Records a deletion
+ * when the server can have committed the first capture.
+ */
 export function recordDiscard(change: PendingChange, moment: Moment, now: Date): PendingChange {
   const { capture } = change;
   const isCreationUnconfirmed = capture !== null && capture.isCommitSent && !capture.isRetake;
@@ -149,7 +152,10 @@ function recordRetake(
   return { ...addUnusedMedia(change, moment), capture };
 }
 
-/** Returns the capture of `moment` and those that it replaces. The server can have any of them. */
+/**
+ * Returns `moment.mediaKey` and the `replacedMediaKeys` of `capture`. The server can have any of
+ * them.
+ */
 function listSeenMediaKeys({ capture }: PendingChange, moment: Moment): string[] {
   return union(capture?.replacedMediaKeys ?? [], [moment.mediaKey]);
 }

@@ -14,7 +14,9 @@ interface ReplicaSyncServices extends Pick<Services, 'appState' | 'clock' | 'log
 }
 
 export interface ReplicaSync {
-  /** Restores and follows the server's moments until the result is called. */
+  /**
+   * Downloads the server's moments and listens for updates, until the returned function is called.
+   */
   startListening(): Unsubscribe;
   /** Returns the failure that the restore is backing off from, or null. */
   getRestoreError(): unknown;
@@ -35,7 +37,10 @@ export function createReplicaSync(
   const repository = services.repositories.moments;
   let isListening = false;
 
-  /** Precedes the first page, so that an update made during the restore is past the cursor. */
+  /**
+   * Runs before `restorePage`, so that the `updatedAt` of a concurrent update exceeds
+   * `updateCursor`.
+   */
   async function initializeUpdateCursor(): Promise<void> {
     const updateCursor = await repository.getLastUpdateTime(userId);
     await replica.mergeMoments([], index => ({ ...index, updateCursor }));

@@ -51,7 +51,7 @@ export function settleLaterCapture(
     visibilityChosenAt: moment.visibilityChosenAt ?? 0,
   };
   const { note = moment.note } = nextChange.details;
-  return keepReplacedNote(
+  return addReplacedNote(
     addUnsavedContent(nextChange, { reason: 'superseded', media, alternative }),
     moment.note,
     note,
@@ -123,7 +123,7 @@ function mergeFirstDetails(
     ...(mood && !moment.mood && { mood }),
     ...(note && !moment.note && { note }),
   };
-  const nextChange = keepReplacedNote(
+  const nextChange = addReplacedNote(
     { ...change, details, taggedUserIds: null },
     note,
     moment.note,
@@ -134,7 +134,7 @@ function mergeFirstDetails(
 }
 
 /** Keeps `earlierNote` as unsaved content when the moment has a different `laterNote`. */
-function keepReplacedNote(
+function addReplacedNote(
   change: PendingChange,
   earlierNote: string | null,
   laterNote: string | null,

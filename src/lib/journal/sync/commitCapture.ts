@@ -21,7 +21,10 @@ import { planCapture } from './planCapture';
 import { runMomentTransaction } from './runMomentTransaction';
 import type { SyncContext } from './syncContext';
 
-/** Commits `sentCapture` with the details of `sentChange`, or settles why the server cannot take it. */
+/**
+ * Commits `sentCapture` with the details of `sentChange`, then updates the outbox for the outcome
+ * of `planCapture`.
+ */
 export async function commitCapture(
   context: SyncContext,
   sentChange: PendingChange,

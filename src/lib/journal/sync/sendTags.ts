@@ -28,7 +28,8 @@ export async function sendTags(
       await services.repositories.moments.setTags(getMomentId(ownerId, localDate), taggedUserIds);
       await refreshMoment(context, sentChange);
     } catch (error) {
-      // Only the server can tell: a moment that was sealed on arrival still accepts its first tags.
+      // `sealAt` alone does not decide this: a moment created after its `sealAt` accepts its first
+      // tags.
       isSealed = getErrorReason(error) === 'moment-sealed';
       if (!isSealed) {
         throw error;

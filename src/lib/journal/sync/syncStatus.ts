@@ -46,10 +46,10 @@ export function getSyncStatus(
 ): SyncStatus {
   const { capture, unsavedContents } = change;
   if (!hasUnsentEdits(change)) {
-    const hasLostEdit = unsavedContents.some(
+    const hasUnsavedEdit = unsavedContents.some(
       ({ reason }) => reason === 'sealed' || reason === 'unreadable-record',
     );
-    return { kind: hasLostEdit ? 'partly-saved' : 'saved' };
+    return { kind: hasUnsavedEdit ? 'partly-saved' : 'saved' };
   }
   const failure = taskStates.find(state => state.kind === 'failed');
   const outcome = capture && planCapture(change, capture, storedMoment, now).outcome;

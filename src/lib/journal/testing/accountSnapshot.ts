@@ -13,7 +13,7 @@ export interface AccountSnapshot {
   entries: JournalEntry[];
   serverMoments: Moment[];
   /** The readable captures that are offered as rejected content or as "Only on this phone". */
-  offeredCaptures: number[];
+  unsavedCaptures: number[];
   outboxCaptures: number[];
 }
 
@@ -29,12 +29,12 @@ export async function takeSnapshotAndSwitchAccount(
   const { months, unsavedContents } = journal.store.getState();
   const entries = monthKeys.flatMap(monthKey => months[monthKey] ?? []);
   const serverMoments = [...server.moments.values()].filter(({ ownerId }) => ownerId === userId);
-  const offeredMedia = [
+  const unsavedMedia = [
     ...entries.filter(entry => entry.syncStatus.kind === 'local-only'),
     ...compact(unsavedContents.map(content => content.media)),
   ];
-  const offeredPaths = await scheduler.runUntilSettled(
-    Promise.all(offeredMedia.map(media => mediaCache.getPath(media.mediaKey))),
+  const unsavedPaths = await scheduler.runUntilSettled(
+    Promise.all(unsavedMedia.map(media => mediaCache.getPath(media.mediaKey))),
   );
 
   await phone.switchAccount();
@@ -44,7 +44,7 @@ export async function takeSnapshotAndSwitchAccount(
   return {
     entries,
     serverMoments,
-    offeredCaptures: offeredPaths.map(readCapture),
+    unsavedCaptures: unsavedPaths.map(readCapture),
     outboxCaptures: outboxPaths.map(readCapture),
   };
 }
