@@ -97,6 +97,35 @@ const hermesRules = {
   ],
 };
 
+/** Everyday words and metaphors that have a technical term. See CONTRIBUTING.md. */
+const DENIED_IDENTIFIERS = [
+  'eventually',
+  'folder',
+  'got',
+  'kept',
+  'patience',
+  'spot',
+  'stuff',
+  'thing',
+  'things',
+  'tries',
+  'want',
+  'wanted',
+];
+
+const NAMING_CONVENTIONS = [
+  {
+    selector: 'function',
+    format: ['camelCase', 'PascalCase'],
+    // A function has a verb and a noun, so at least two words. A component can have one.
+    custom: { regex: '[A-Z]', match: true },
+  },
+  { selector: 'variable', format: ['camelCase', 'PascalCase', 'UPPER_CASE'] },
+  { selector: 'parameter', format: ['camelCase', 'PascalCase'], leadingUnderscore: 'allow' },
+  { selector: ['variable', 'parameter'], modifiers: ['destructured'], format: null },
+  { selector: 'typeLike', format: ['PascalCase'] },
+];
+
 module.exports = [
   { ignores: ['.cache', 'build', 'coverage', 'test-results', '**/functions/lib'] },
   ...reactNativeConfig,
@@ -104,6 +133,9 @@ module.exports = [
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
       curly: 'error',
+      'id-denylist': ['error', ...DENIED_IDENTIFIERS],
+      // x and y are coordinates, and X is Lucide's name for the close icon.
+      'id-length': ['error', { exceptions: ['_', 'x', 'y', 'X'], properties: 'never' }],
       'max-lines': ['error', 300],
       'no-nested-ternary': 'error',
       'no-void': 'off',
@@ -112,6 +144,10 @@ module.exports = [
         { groups: [['^\\u0000'], ['^node:'], ['^@?\\w'], ['^@/'], ['^\\.']] },
       ],
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/naming-convention': ['error', ...NAMING_CONVENTIONS] },
   },
   {
     files: ['**/*.{ts,tsx}'],
