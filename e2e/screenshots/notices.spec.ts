@@ -122,9 +122,7 @@ test('captures on two phones', async ({ backend, openPhone }) => {
   test.slow();
   const account = await createAccount(backend);
   const firstPhone = await openPhone({ account });
-  const secondPhone = await openPhone({ account });
-  await secondPhone.updateSettings({ sceneIndex: 1 });
-  await secondPhone.restart();
+  const secondPhone = await openPhone({ account, sceneIndex: 1 });
   await secondPhone.setAirplaneMode(true);
   await tapShutter(firstPhone);
   await selectMood(firstPhone, 'Loved');

@@ -118,7 +118,7 @@ test('note', async ({ backend, openPhone }) => {
 });
 
 test('sync states', async ({ backend, consoleProblems, openPhone }) => {
-  consoleProblems.allowMessage(/has not begun/);
+  consoleProblems.allowMessage(/is in the future in every time zone/);
   const account = await createAccount(backend);
   const phone = await openPhone({ account, permissions: { location: 'denied' } });
   await phone.updateSettings({ isStorageFull: true });
