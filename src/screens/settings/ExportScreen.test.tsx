@@ -46,6 +46,15 @@ describe('the job', () => {
     expect(screen.getByRole('button', { name: 'Preparing…' })).toBeDisabled();
   });
 
+  it('says that the phone is offline while it is queued', async () => {
+    const { network } = await renderExport();
+    await pressButton('Create export');
+
+    await runAndSettle(() => network.setOnline(false));
+
+    expectHeading('You’re offline');
+  });
+
   it('shows its size and expiry when it becomes ready', async () => {
     const services = await renderExport();
     await pressButton('Create export');
