@@ -72,6 +72,16 @@ function createLayerConfig(directory, layerIndex) {
   );
 }
 
+const componentRules = {
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'Identifier[name=/^(repositories|queryKey|useQueryClient)$/]',
+      message: 'Repository calls and query keys belong in a hook in src/hooks/<area>/.',
+    },
+  ],
+};
+
 const HERMES_MESSAGE = 'Hermes or React Native does not implement this API, although Node does.';
 const hermesRules = {
   'no-restricted-globals': [
@@ -160,6 +170,7 @@ module.exports = [
     },
   },
   { files: ['index.js', 'src/**', 'packages/**'], ignores: TEST_FILES, rules: hermesRules },
+  { files: ['src/{components,navigation,screens}/**'], ignores: TEST_FILES, rules: componentRules },
   restrictImports(['index.js', 'functions/src/**'], []),
   restrictImports(['packages/**'], [BARREL_IMPORTS, DEVICE_IMPORTS, FIREBASE_IMPORTS]),
   ...LAYERS.flatMap((layer, index) => layer.map(directory => createLayerConfig(directory, index))),
