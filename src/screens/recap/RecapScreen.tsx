@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
+import { usePosterImageLoader } from '@/hooks/recap/usePosterImageLoader';
 import {
   getInitialRecapDate,
   getRecapPeriod,
@@ -21,7 +22,6 @@ import { PosterPreview, UnrestoredPoster } from './PosterPreview';
 import { RecapNotice } from './RecapNotice';
 import { RecapStepper } from './RecapStepper';
 import { SharePosterButton } from './SharePosterButton';
-import { usePosterImageLoader } from './usePosterImageLoader';
 import { useRecap } from './useRecap';
 
 const UNIT_SEGMENTS = RECAP_UNITS.map(value => ({ value, label: recapStrings.units[value] }));
