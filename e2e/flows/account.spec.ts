@@ -6,7 +6,9 @@ import {
   createMoment,
   expect,
   type Phone,
+  readAccount,
   readMoments,
+  readSignInCode,
   runJobs,
   test,
 } from '../support';
@@ -15,6 +17,12 @@ import { exportArchive } from '../support/exportArchive';
 async function listStorageKeys({ page }: Phone, userId: string): Promise<string[]> {
   const keys = await page.evaluate(() => window.phone.services.storage.getAllKeys());
   return keys.filter(key => key.includes(userId));
+}
+
+async function chooseDefaultVisibility({ page }: Phone, name: RegExp): Promise<void> {
+  await page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await page.getByRole('button', { name: /^New moments/ }).click();
+  await page.getByRole('radio', { name }).click();
 }
 
 test('deleting an account signs out both of its phones and erases its data', async ({
@@ -54,4 +62,31 @@ test('an export includes a moment that is only on the phone', async ({ backend, 
 
   expect(moments.map(moment => moment.source)).toEqual(['phone', 'server']);
   expect(Object.keys(files)).toEqual(expect.arrayContaining(moments.map(moment => moment.file)));
+});
+
+test('a setting queued before sign-out does not replace a later choice on another phone', async ({
+  backend,
+  openPhone,
+}) => {
+  const account = await createAccount(backend);
+  const phone = await openPhone({ account });
+  await phone.page.getByRole('button', { name: 'Settings', exact: true }).waitFor();
+  await phone.setAirplaneMode(true);
+  await chooseDefaultVisibility(phone, /^Friends/);
+  await phone.page.getByRole('button', { name: 'Sign out' }).click();
+  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await chooseDefaultVisibility(await openPhone({ account }), /^Only me/);
+  await expect.poll(() => readAccount(backend, account.id)).toHaveProperty('settingsChosenAt');
+
+  await phone.setAirplaneMode(false);
+  await phone.page.getByRole('textbox').fill(account.email);
+  await phone.page.getByRole('button', { name: 'Send me a code' }).click();
+  const codeField = phone.page.getByRole('textbox', { name: 'Sign-in code' });
+  await codeField.waitFor();
+  await codeField.fill(await readSignInCode(backend, account.email));
+  await phone.page.getByRole('button', { name: 'Settings', exact: true }).click();
+  await phone.page.getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(phone.page.getByText(/^Your journal is safe/)).toBeVisible();
+  expect(await readAccount(backend, account.id)).toMatchObject({ defaultVisibility: 'private' });
 });
