@@ -26,6 +26,8 @@ module.exports = mergeConfig(getDefaultConfig(projectRoot), {
   serializer: { getModulesRunBeforeMainModule: () => [], getPolyfills: () => [] },
   transformer: {
     assetRegistryPath: 'react-native-web/dist/modules/AssetRegistry',
+    // The default is an absolute path, which gives each checkout a transform cache of its own.
+    asyncRequireModulePath: 'metro-runtime/src/modules/asyncRequire',
     babelTransformerPath: require.resolve('./babelTransformer'),
   },
 });

@@ -93,7 +93,7 @@ describe('deleteAccount', () => {
   });
 });
 
-describe("a capture in a second phone's queue", () => {
+describe("a capture in a second phone's outbox", () => {
   let phone: TestPhone;
 
   beforeEach(async () => {
@@ -113,7 +113,7 @@ describe("a capture in a second phone's queue", () => {
     return new Promise(resolve => {
       phone.journal.store.subscribe(() => {
         const kind = phone.getStatus(today)?.kind;
-        if (kind === 'saved' || kind === 'refused') {
+        if (kind === 'saved' || kind === 'failed') {
           resolve();
         }
       });
