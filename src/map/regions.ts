@@ -1,4 +1,5 @@
 import { clamp } from 'es-toolkit/math';
+import type { Region } from 'react-native-maps';
 
 import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';
 import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
@@ -8,14 +9,6 @@ const MAX_LONGITUDE_DELTA = 80;
 
 /** MapKit fits the whole region, so a negligible height lets the width alone set the zoom. */
 const LATITUDE_DELTA = 0.01;
-
-/** The form in which react-native-maps describes a camera. */
-interface Region {
-  latitude: number;
-  longitude: number;
-  latitudeDelta: number;
-  longitudeDelta: number;
-}
 
 export function convertToRegion({ center, zoom }: MapCamera, { width }: MapSize): Region {
   return {

@@ -48,7 +48,7 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
   useEffect(() => {
     if (isReady && sessionState.status === 'active' && pendingUrl !== null) {
       openLinkTarget(navigationRef, parseLink(pendingUrl));
-      pendingLink.clear();
+      pendingLink.clearUrl();
     }
   }, [isReady, navigationRef, pendingLink, pendingUrl, sessionState.status]);
 

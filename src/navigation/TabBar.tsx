@@ -7,10 +7,9 @@ import { BottomBar } from '@/components/layout/BottomBar';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { Icon } from '@/components/ui/Icon';
+import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { SlidingIndicator } from '@/components/ui/SlidingIndicator';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/app/useServices';
 import { useUnreadActivityCount } from '@/hooks/friends/useUnreadActivityCount';
 
 import { TABS } from './tabs';
@@ -55,20 +54,16 @@ interface TabButtonProps {
 
 /** Like the system tab bar, it keeps its text size and offers the large content viewer instead. */
 function TabButton({ tab, isSelected, badgeCount }: TabButtonProps): ReactNode {
-  const { haptics } = useServices();
   const navigation = useNavigation();
   const tone = isSelected ? 'accent' : 'muted';
   return (
-    <Touchable
+    <SelectionTouchable
       role="tab"
       aria-selected={isSelected}
       aria-label={badgeCount > 0 ? tabStrings.formatUnreadLabel(tab.label, badgeCount) : tab.label}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={tab.label}
-      onPress={() => {
-        haptics.playEffect('selection');
-        navigation.navigate('Tabs', { screen: tab.name });
-      }}
+      onPress={() => navigation.navigate('Tabs', { screen: tab.name })}
       className="flex-1 items-center justify-center gap-px"
     >
       <View>
@@ -84,6 +79,6 @@ function TabButton({ tab, isSelected, badgeCount }: TabButtonProps): ReactNode {
       <Text variant="micro" tone={tone} maxFontSizeMultiplier={1} numberOfLines={1}>
         {tab.label}
       </Text>
-    </Touchable>
+    </SelectionTouchable>
   );
 }

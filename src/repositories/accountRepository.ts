@@ -1,10 +1,11 @@
-import { type ExportJob, exportJobSchema, getErrorReason } from '@fernday/domain';
+import { type ExportJob, exportJobSchema } from '@fernday/domain';
 import { doc } from 'firebase/firestore';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
+import { rethrowUnlessReason } from './firebaseErrors';
 import { observeDocument, type Observer } from './snapshotObserver';
 
 export interface AccountRepository {
@@ -32,14 +33,9 @@ export function createAccountRepository({
     subscribeToExportJob: (userId, observer) =>
       observeDocument(doc(firestore, 'exportJobs', userId), exportJobSchema, observer),
 
-    async deleteAccount(confirmation) {
-      try {
-        await callFunction(functions, 'deleteAccount', { confirmation });
-      } catch (error) {
-        if (getErrorReason(error) !== 'account-deleted') {
-          throw error;
-        }
-      }
-    },
+    deleteAccount: confirmation =>
+      callFunction(functions, 'deleteAccount', { confirmation }).catch(error =>
+        rethrowUnlessReason(error, 'account-deleted'),
+      ),
   };
 }

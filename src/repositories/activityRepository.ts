@@ -1,10 +1,11 @@
-import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema, getErrorReason } from '@fernday/domain';
+import { type Activity, ACTIVITY_PAGE_SIZE, activitySchema } from '@fernday/domain';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FirebaseClients, QuerySdk } from './firebaseClients';
+import { rethrowUnlessReason } from './firebaseErrors';
 import { commitTransaction, fetchPage } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
@@ -53,9 +54,7 @@ export function createActivityRepository({
       });
     } catch (error) {
       // The rules deny the update of an item that the server has deleted in the meantime.
-      if (getErrorReason(error) !== 'permission-denied') {
-        throw error;
-      }
+      rethrowUnlessReason(error, 'permission-denied');
     }
   }
 

@@ -1,4 +1,4 @@
-import { AppError, type ErrorReason, isErrorReason } from '@fernday/domain';
+import { AppError, type ErrorReason, getErrorReason, isErrorReason } from '@fernday/domain';
 import { z } from 'zod';
 
 const firebaseErrorSchema = z.object({
@@ -45,4 +45,10 @@ export function toAppError(error: unknown): AppError {
     message === CALLABLE_CONNECTION_ERROR_MESSAGE ? 'unreachable' : REASONS_BY_CODE[code];
   const reason = isErrorReason(details?.reason) ? details.reason : sdkReason;
   return new AppError(reason ?? 'unknown', `${code}: ${message}`);
+}
+
+export function rethrowUnlessReason(error: unknown, ignoredReason: ErrorReason): void {
+  if (getErrorReason(error) !== ignoredReason) {
+    throw error;
+  }
 }

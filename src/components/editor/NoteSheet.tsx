@@ -8,8 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/app/useServices';
-import { useToast } from '@/hooks/ui/useToast';
+import { useSharing } from '@/hooks/media/useSharing';
 
 import { NoteInput } from './NoteInput';
 import { useNoteDraft } from './useNoteDraft';
@@ -81,8 +80,7 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
 }
 
 function SealedNoteNotice({ text }: { text: string }): ReactNode {
-  const { shareSheet } = useServices();
-  const { showErrorToast } = useToast();
+  const { shareText } = useSharing();
   return (
     <>
       <Text role="alert" variant="caption" tone="muted">
@@ -93,7 +91,7 @@ function SealedNoteNotice({ text }: { text: string }): ReactNode {
           label={syncStrings.copyNote}
           icon={Copy}
           variant="tinted"
-          onPress={() => shareSheet.shareText(text).catch(showErrorToast)}
+          onPress={() => shareText(text)}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import { type Moment, VISIBILITIES, type Visibility } from '@fernday/domain';
 import { getGlobeHint, momentStrings, visibilityNames } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { GlobeConsentSheet } from '@/components/globe/GlobeConsentSheet';
 import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
@@ -9,13 +10,12 @@ import { useSharingWarning } from '@/components/notices/useDayContents';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
-import { useUser } from '@/hooks/app/useSession';
+import { useSession, useUser } from '@/hooks/app/useSession';
 import { useEffectiveVisibility, useIsSealed } from '@/hooks/device/useClock';
 import { usePermission } from '@/hooks/device/usePermission';
 
 import { AudienceHint } from './AudienceHint';
 import { SharingWarning } from './SharingWarning';
-import { useGlobeConsent } from './useGlobeConsent';
 import { useUpdateDetails } from './useUpdateDetails';
 
 const strings = momentStrings.visibility;
@@ -25,7 +25,8 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   const isSealed = useIsSealed(moment);
   const visibility = useEffectiveVisibility(moment);
   const globeDisabledReason = useGlobeDisabledReason(moment);
-  const { hasConsented, recordConsent } = useGlobeConsent();
+  const { globeConsentStore } = useSession();
+  const { hasConsented } = useStore(globeConsentStore);
   const sharingWarning = useSharingWarning(moment);
   const [warnedVisibility, setWarnedVisibility] = useState<Visibility | null>(null);
   const [unconfirmedVisibility, setUnconfirmedVisibility] = useState<Visibility | null>(null);
@@ -47,7 +48,7 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   }
 
   function confirmGlobeShare(): void {
-    recordConsent();
+    globeConsentStore.setState({ hasConsented: true });
     applyVisibility('globe');
   }
 

@@ -10,10 +10,9 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/app/useServices';
 import { useUser } from '@/hooks/app/useSession';
 import { type Friend, useFriends } from '@/hooks/friends/useFriends';
 
@@ -63,14 +62,8 @@ export function TagPickerSheet({
 }
 
 function FriendOptions({ moment, onChange }: FriendOptionsProps): ReactNode {
-  const { haptics } = useServices();
   const friends = useFriends();
   const { taggedUserIds, untaggedUserIds = [] } = moment;
-
-  function toggleTag(userId: string): void {
-    haptics.playEffect('selection');
-    onChange(xor(taggedUserIds, [userId]));
-  }
 
   return (
     <View>
@@ -80,7 +73,7 @@ function FriendOptions({ moment, onChange }: FriendOptionsProps): ReactNode {
           friend={friend}
           isTagged={taggedUserIds.includes(friend.userId)}
           hasRemovedTag={untaggedUserIds.includes(friend.userId)}
-          onToggle={() => toggleTag(friend.userId)}
+          onToggle={() => onChange(xor(taggedUserIds, [friend.userId]))}
         />
       ))}
     </View>
@@ -97,7 +90,7 @@ interface FriendOptionProps {
 function FriendOption({ friend, isTagged, hasRemovedTag, onToggle }: FriendOptionProps): ReactNode {
   const caption = hasRemovedTag ? tagStrings.removedOwnTag : undefined;
   return (
-    <Touchable
+    <SelectionTouchable
       role="checkbox"
       aria-checked={isTagged}
       aria-label={getDisplayName(friend.profile)}
@@ -117,6 +110,6 @@ function FriendOption({ friend, isTagged, hasRemovedTag, onToggle }: FriendOptio
           {isTagged && <Icon icon={Check} size={16} tone="onPrimary" />}
         </View>
       )}
-    </Touchable>
+    </SelectionTouchable>
   );
 }

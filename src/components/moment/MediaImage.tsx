@@ -70,7 +70,11 @@ function CachedImage({ mediaKey, resizeMode, placeholder }: CachedImageProps): R
   ) : (
     <>
       {placeholder}
-      {image && <FadeInView isVisible={isLoaded}>{image}</FadeInView>}
+      {image && (
+        <FadeInView isVisible={isLoaded} style={StyleSheet.absoluteFill}>
+          {image}
+        </FadeInView>
+      )}
     </>
   );
 }

@@ -11,10 +11,8 @@ import { MoodArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/app/useServices';
 import { useProfiles } from '@/hooks/friends/useProfile';
-import { useMediaSharing } from '@/hooks/media/useMediaSharing';
-import { useToast } from '@/hooks/ui/useToast';
+import { useSharing } from '@/hooks/media/useSharing';
 import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
 
 interface UnsavedContentViewProps {
@@ -27,9 +25,7 @@ interface UnsavedContentViewProps {
 export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewProps): ReactNode {
   const { localDate, media, rawRecord, taggedUserIds } = content;
   const { mood, note = null, place } = content.details;
-  const { shareSheet } = useServices();
-  const { showErrorToast } = useToast();
-  const { saveMedia } = useMediaSharing();
+  const { saveMedia, shareText } = useSharing();
   const tagNames = useProfiles(taggedUserIds).map(getShortName);
   const copyableText = note ?? rawRecord ?? '';
 
@@ -67,7 +63,7 @@ export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewPro
             label={note === null ? unsavedContentStrings.copyRawRecord : syncStrings.copyNote}
             icon={Copy}
             variant="tinted"
-            onPress={() => shareSheet.shareText(copyableText).catch(showErrorToast)}
+            onPress={() => shareText(copyableText)}
           />
         )}
         <Button label={syncStrings.discard} variant="destructiveTinted" onPress={onDiscard} />

@@ -1,21 +1,34 @@
 import { type ReactNode, useEffect } from 'react';
-import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import type { StyleProp, ViewStyle } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { FADE_DURATION_MS } from '@/theme/motion';
 
-/** Fills its parent and fades in when `isVisible` becomes true. */
+/** Fades from `initialOpacity` to opaque, starting `delayMs` after `isVisible` becomes true. */
 export function FadeInView({
   isVisible,
+  initialOpacity = 0,
+  delayMs = 0,
+  style,
   children,
 }: {
   isVisible: boolean;
+  initialOpacity?: number;
+  delayMs?: number;
+  style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
-  const opacity = useSharedValue(isVisible ? 1 : 0);
+  const opacity = useSharedValue(initialOpacity);
   useEffect(() => {
-    opacity.set(withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }));
-  }, [isVisible, opacity]);
+    if (isVisible) {
+      opacity.set(withDelay(delayMs, withTiming(1, { duration: FADE_DURATION_MS })));
+    }
+  }, [delayMs, isVisible, opacity]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>{children}</Animated.View>;
+  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
 }

@@ -4,11 +4,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/app/useServices';
 import { type BadgeColor, SHADOWS } from '@/theme/fixedColors';
 
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
+import { SelectionTouchable } from './SelectionTouchable';
 import { SlidingIndicator } from './SlidingIndicator';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -63,16 +63,12 @@ interface SwitchRowProps extends RowProps {
 }
 
 export function SwitchRow({ label, icon, iconColor, isOn, onChange }: SwitchRowProps): ReactNode {
-  const { haptics } = useServices();
   return (
-    <Touchable
+    <SelectionTouchable
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onChange(!isOn);
-      }}
+      onPress={() => onChange(!isOn)}
       className={ROW_CLASS}
     >
       {icon && <IconBadge icon={icon} color={iconColor} />}
@@ -86,6 +82,6 @@ export function SwitchRow({ label, icon, iconColor, isOn, onChange }: SwitchRowP
           </SlidingIndicator>
         </View>
       </View>
-    </Touchable>
+    </SelectionTouchable>
   );
 }

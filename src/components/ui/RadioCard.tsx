@@ -3,11 +3,9 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useServices } from '@/hooks/app/useServices';
-
 import { Icon } from './Icon';
+import { SelectionTouchable } from './SelectionTouchable';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface RadioCardProps {
   label: string;
@@ -25,17 +23,13 @@ export function RadioCard({
   isSelected,
   onSelect,
 }: RadioCardProps): ReactNode {
-  const { haptics } = useServices();
   return (
-    <Touchable
+    <SelectionTouchable
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
       accessibilityHint={description}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onSelect();
-      }}
+      onPress={onSelect}
       className={clsx(
         'min-h-control flex-row items-center gap-3 rounded-button border-[1.5px] px-4 py-3',
         isSelected ? 'border-primary bg-accent' : 'border-border bg-card',
@@ -51,6 +45,6 @@ export function RadioCard({
         )}
       </View>
       <View className="w-5">{isSelected && <Icon icon={Check} tone="accent" />}</View>
-    </Touchable>
+    </SelectionTouchable>
   );
 }

@@ -11,6 +11,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useTimeout } from '@/hooks/ui/useTimeout';
+
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -41,12 +43,7 @@ export function Sheet(props: SheetProps): ReactNode {
     setIsMounted(true);
   }
 
-  useEffect(() => {
-    if (isMounted && !isOpen) {
-      const timer = setTimeout(() => setIsMounted(false), SLIDE_ANIMATION.duration);
-      return () => clearTimeout(timer);
-    }
-  }, [isMounted, isOpen]);
+  useTimeout(isMounted && !isOpen, SLIDE_ANIMATION.duration, () => setIsMounted(false));
 
   return (
     isMounted && (

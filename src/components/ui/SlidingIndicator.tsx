@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { type ReactNode } from 'react';
+import Animated, { useAnimatedStyle, useDerivedValue, withSpring } from 'react-native-reanimated';
 
 import { SPRING } from '@/theme/motion';
 
@@ -17,8 +17,7 @@ export function SlidingIndicator({
   itemCount,
   children,
 }: SlidingIndicatorProps): ReactNode {
-  const position = useSharedValue(selectedIndex);
-  useEffect(() => position.set(withSpring(selectedIndex, SPRING)), [position, selectedIndex]);
+  const position = useDerivedValue(() => withSpring(selectedIndex, SPRING));
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: `${position.get() * 100}%` }],
   }));

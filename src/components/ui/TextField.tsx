@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 import { FieldError } from './FieldError';
 import { MAX_FONT_SCALE, Text } from './Text';
 
-interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   ref?: Ref<TextInput>;
   label: string;
   /** A hidden label still names the field for screen readers. */
@@ -23,7 +23,6 @@ export function TextField({
   errorMessage,
   leading,
   trailing,
-  onFocus,
   onBlur,
   ...props
 }: TextFieldProps): ReactNode {
@@ -50,10 +49,7 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.mutedForeground}
           selectionColor={colors.primary}
-          onFocus={event => {
-            setIsFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);
             onBlur?.(event);

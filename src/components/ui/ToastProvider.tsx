@@ -1,9 +1,10 @@
 import { getErrorMessage } from '@fernday/strings';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 import { type ToastAction, ToastContext, type ToastController } from '@/hooks/ui/useToast';
 import { SHADOWS } from '@/theme/fixedColors';
 
@@ -28,12 +29,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     dismissToast: () => setToast(null),
   }));
 
-  useEffect(() => {
-    if (toast) {
-      const timer = setTimeout(() => setToast(null), TOAST_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [toast]);
+  useTimeout(toast, TOAST_DURATION_MS, controller.dismissToast);
 
   return (
     <ToastContext value={controller}>

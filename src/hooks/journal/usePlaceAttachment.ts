@@ -1,10 +1,9 @@
-import type { LocalDate } from '@fernday/domain';
+import { createPlace, type LocalDate } from '@fernday/domain';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { usePermission } from '@/hooks/device/usePermission';
-import { attachPlace } from '@/lib/capture/attachPlace';
 
 const MUTATION_KEY = ['attach-place'];
 
@@ -23,7 +22,8 @@ export function usePlaceAttachment(): PlaceAttachment {
     mutationKey: MUTATION_KEY,
     async mutationFn(localDate: LocalDate) {
       if ((await permission.requestPermissionOnce()) === 'granted') {
-        await attachPlace(location, journal, localDate);
+        const place = createPlace(await location.getCoordinates());
+        await journal.updateDetails(localDate, { place });
       }
     },
   });

@@ -5,10 +5,6 @@ import { isDateRestored } from '@/lib/calendar/isDateRestored';
 
 import { useJournalValue } from './useJournal';
 
-export function useRestoreCursor(): LocalDate | null {
-  return useJournalValue(state => state.summary.restoreCursor);
-}
-
 export function useIsDateRestored(localDate: LocalDate): boolean {
   return useJournalValue(state => isDateRestored(localDate, state.summary.restoreCursor));
 }

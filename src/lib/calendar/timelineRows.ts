@@ -1,5 +1,5 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
-import { takeWhile } from 'es-toolkit/array';
+import { groupBy, takeWhile } from 'es-toolkit/array';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -21,15 +21,11 @@ export function listLoadedEntries(
 
 /** Inserts a heading before the first entry of each month. */
 export function buildTimelineRows(entries: readonly JournalEntry[]): TimelineRow[] {
-  const rows: TimelineRow[] = [];
-  for (const entry of entries) {
-    const monthKey = getMonthKey(entry.localDate);
-    if (rows.at(-1)?.monthKey !== monthKey) {
-      rows.push({ kind: 'heading', monthKey });
-    }
-    rows.push({ kind: 'entry', monthKey, entry });
-  }
-  return rows;
+  const entriesByMonth = groupBy(entries, entry => getMonthKey(entry.localDate));
+  return Object.entries(entriesByMonth).flatMap(([monthKey, monthEntries]): TimelineRow[] => [
+    { kind: 'heading', monthKey },
+    ...monthEntries.map((entry): TimelineRow => ({ kind: 'entry', monthKey, entry })),
+  ]);
 }
 
 export function getRowKey(row: TimelineRow): string {

@@ -7,7 +7,7 @@ import {
   toExportedMoment,
   toExportedPerson,
 } from '@fernday/domain';
-import { sortBy } from 'es-toolkit/array';
+import { differenceBy, sortBy } from 'es-toolkit/array';
 
 import type { Journal, JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -60,8 +60,7 @@ export async function addPhoneMoments(
   const momentsPath = `${contentDirectory}/${EXPORT_MOMENTS_PATH}`;
   await zipArchive.extractArchive(archivePath, contentDirectory);
   const moments: ExportedMoment[] = JSON.parse(await fileSystem.readText(momentsPath));
-  const exportedDates = new Set(moments.map(moment => moment.localDate));
-  const missingEntries = candidates.filter(entry => !exportedDates.has(entry.localDate));
+  const missingEntries = differenceBy(candidates, moments, ({ localDate }) => localDate);
 
   if (missingEntries.length > 0) {
     for (const entry of missingEntries) {

@@ -7,6 +7,7 @@ export function selectVisiblePosts(
   now: Date,
 ): GlobePost[] {
   const postsById = new Map(posts.map(post => [post.id, post]));
-  reportedPostIds.forEach(postId => postsById.delete(postId));
-  return [...postsById.values()].filter(post => now.getTime() < post.expiresAt);
+  return [...postsById.values()].filter(
+    post => !reportedPostIds.includes(post.id) && now.getTime() < post.expiresAt,
+  );
 }

@@ -5,8 +5,8 @@ import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 
 import { replaceSchedule, type ScheduledNotification } from '@/lib/notifications/replaceSchedule';
+import { type ScheduleUpdates, startScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
 import type { Services } from '@/lib/services';
-import { createWriteLock } from '@/lib/tasks/writeLock';
 
 import type { JournalState, PendingDay } from './journalTypes';
 
@@ -20,15 +20,6 @@ const UPLOAD_WARNING_LEAD_HOURS = 12;
  * future.
  */
 const SEAL_WARNING_LEADS_MS = [2 * HOUR_MS, 30 * MINUTE_MS, 5 * MINUTE_MS, MINUTE_MS];
-
-interface DeadlineWarnings {
-  /** Resolves when the scheduled warnings match the pending days. Never rejects. */
-  updateWarnings(): Promise<void>;
-  /**
-   * Stops updating. Scheduled warnings remain, so that they are delivered while the app is closed.
-   */
-  stop(): Promise<void>;
-}
 
 function getWarningId({ localDate }: PendingDay): string {
   return WARNING_ID_PREFIX + localDate;
@@ -60,9 +51,8 @@ export function startDeadlineWarnings(
   services: Pick<Services, 'clock' | 'logger' | 'notifications'>,
   userId: string,
   store: StoreApi<JournalState>,
-): DeadlineWarnings {
-  const { clock, logger, notifications } = services;
-  const lock = createWriteLock();
+): ScheduleUpdates {
+  const { clock, notifications } = services;
   let scheduledWarnings: ScheduledNotification[] | null = null;
   let warnedDays = store.getState().pendingDays;
 
@@ -80,25 +70,11 @@ export function startDeadlineWarnings(
     warnedDays = pendingDays;
   }
 
-  function updateWarnings(): Promise<void> {
-    return lock
-      .runExclusive(reconcileWarnings)
-      .catch(error => logger.warn('Scheduling the deadline warnings failed', error));
-  }
-
-  void updateWarnings();
-  const unsubscribe = store.subscribe(({ pendingDays }, previousState) => {
-    if (pendingDays !== previousState.pendingDays) {
-      void updateWarnings();
-    }
-  });
-
-  return {
-    updateWarnings,
-
-    stop() {
-      unsubscribe();
-      return lock.close();
-    },
-  };
+  return startScheduleUpdates(services, 'deadline warnings', reconcileWarnings, updateSchedule =>
+    store.subscribe(({ pendingDays }, previousState) => {
+      if (pendingDays !== previousState.pendingDays) {
+        updateSchedule();
+      }
+    }),
+  );
 }

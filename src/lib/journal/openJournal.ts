@@ -63,7 +63,7 @@ export async function openJournal(
 
     async drainOutbox(timeoutMs) {
       await engine.drainOutbox(timeoutMs);
-      await warnings.updateWarnings();
+      await warnings.updateSchedule();
     },
 
     async close() {

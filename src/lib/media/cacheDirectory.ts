@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit/math';
+
 import { createWriteLock } from '@/lib/tasks/writeLock';
 import type { FileInfo, FileSystem } from '@/platform/fileSystem';
 
@@ -20,10 +22,6 @@ export interface CacheDirectory {
 /** Media keys contain no "_", so distinct keys get distinct names. */
 function getFileName(key: string): string {
   return key.replaceAll('/', '_');
-}
-
-function sumByteCounts(files: FileInfo[]): number {
-  return files.reduce((sum, file) => sum + file.byteCount, 0);
 }
 
 export function createCacheDirectory(
@@ -58,7 +56,7 @@ export function createCacheDirectory(
       (first, second) =>
         getUseIndex(first) - getUseIndex(second) || first.modifiedAt - second.modifiedAt,
     );
-    totalByteCount = sumByteCounts(files);
+    totalByteCount = sumBy(files, file => file.byteCount);
     for (const file of files.filter(({ name }) => name !== newFileName)) {
       if (totalByteCount <= maxByteCount * EVICTION_TARGET_RATIO) {
         break;
@@ -88,7 +86,7 @@ export function createCacheDirectory(
         await fileSystem.moveFile(sourcePath, getFilePath(key));
         totalByteCount =
           totalByteCount === null
-            ? sumByteCounts(await fileSystem.listFiles(directory))
+            ? sumBy(await fileSystem.listFiles(directory), file => file.byteCount)
             : totalByteCount + ((await fileSystem.getByteCount(getFilePath(key))) ?? 0);
         if (totalByteCount > maxByteCount) {
           await evictFiles(getFileName(key));

@@ -39,7 +39,7 @@ export function createMediaCache(
 
   /**
    * Writes to a temporary name first, so that an interrupted write is never taken for a file. The
-   * name is unique because the widget's task can use the same directory.
+   * name is unique because an aborted download of a closed session can still be removing its own.
    */
   async function storeFile(key: string, writeFile: (path: string) => Promise<void>): Promise<void> {
     const partialPath = `${directory.getFilePath(key)}.${createUuid()}.partial`;

@@ -23,7 +23,7 @@ const LINK_FORMAT: RecordFormat<LinkState> = {
 export interface PendingLink {
   store: StoreApi<LinkState>;
   start(): Unsubscribe;
-  clear(): void;
+  clearUrl(): void;
 }
 
 export function createPendingLink(
@@ -48,6 +48,6 @@ export function createPendingLink(
       );
     },
 
-    clear: () => store.setState({ url: null }),
+    clearUrl: () => store.setState({ url: null }),
   };
 }

@@ -1,12 +1,10 @@
-import { getReminderId, type LocalDate } from '@fernday/domain';
+import { getReminderId, type LocalDate, REMINDER_ID_PREFIX } from '@fernday/domain';
 import { z } from 'zod';
 
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
 import { readActiveUserId } from '@/lib/storage/activeUserId';
 import { readRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
-
-import { isReminderId } from './reminders';
 
 const HANDLED_DATES_FORMAT: RecordFormat<LocalDate[]> = {
   schema: z.array(z.string()),
@@ -34,7 +32,7 @@ export async function isReminderHandled(
   notificationId: string,
 ): Promise<boolean> {
   const userId = await readActiveUserId(services);
-  if (userId === null || !isReminderId(notificationId)) {
+  if (userId === null || !notificationId.startsWith(REMINDER_ID_PREFIX)) {
     return false;
   }
   const handledDates = await readRecord(services, getStorageKey(userId), HANDLED_DATES_FORMAT);

@@ -4,7 +4,6 @@ import {
   getLocalDate,
   getReminderId,
   type LocalDate,
-  REMINDER_ID_PREFIX,
   TODAY_LINK,
 } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
@@ -21,10 +20,6 @@ export interface ReminderInputs {
   /** Null when reminders are off or not permitted. */
   reminderTime: string | null;
   timeZone: string;
-}
-
-export function isReminderId(notificationId: string): boolean {
-  return notificationId.startsWith(REMINDER_ID_PREFIX);
 }
 
 /** Returns the dates for which the phone decides on reminders, starting with today. */

@@ -6,11 +6,11 @@ import {
   type User,
 } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
-import pLimit from 'p-limit';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Journal } from '@/lib/journal/journalTypes';
 import { replaceSchedule } from '@/lib/notifications/replaceSchedule';
+import { type ScheduleUpdates, startScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
@@ -27,13 +27,6 @@ interface ReminderSources {
   userId: string;
   userStore: StoreApi<User>;
   journal: Journal;
-}
-
-export interface Reminders {
-  /** Resolves when the scheduled reminders are up to date. Never rejects. */
-  updateSchedule(): Promise<void>;
-  /** Cancels no reminder. Resolves when no further one can be scheduled. */
-  stop(): Promise<void>;
 }
 
 /** Reads the journal on the phone, so a capture that has not been uploaded also counts. */
@@ -54,11 +47,12 @@ async function readInputs(
 }
 
 /** Keeps a reminder scheduled for each coming date without a moment. */
-export function startReminders(services: ReminderServices, sources: ReminderSources): Reminders {
-  const { clock, logger, notifications } = services;
-  const runExclusively = pLimit(1);
+export function startReminders(
+  services: ReminderServices,
+  sources: ReminderSources,
+): ScheduleUpdates {
+  const { clock, notifications } = services;
   let appliedInputs: ReminderInputs | null = null;
-  let isStopped = false;
 
   async function applyInputs(inputs: ReminderInputs): Promise<void> {
     await writeHandledDates(services, sources.userId, inputs.dates);
@@ -68,9 +62,6 @@ export function startReminders(services: ReminderServices, sources: ReminderSour
   }
 
   async function reconcileReminders(): Promise<void> {
-    if (isStopped) {
-      return;
-    }
     const inputs = await readInputs(services, sources);
     if (!isEqual(inputs, appliedInputs)) {
       // Stays null after a failure, so the next run tries again.
@@ -80,27 +71,12 @@ export function startReminders(services: ReminderServices, sources: ReminderSour
     }
   }
 
-  function updateSchedule(): Promise<void> {
-    return runExclusively(reconcileReminders).catch(error =>
-      logger.warn('Cannot schedule reminders', error),
-    );
-  }
-
-  const unsubscribe = combineUnsubscribes([
-    sources.journal.store.subscribe(updateSchedule),
-    sources.userStore.subscribe(updateSchedule),
-    // The permission and the time zone change without an event of their own.
-    subscribeToTicks(services, MINUTE_MS, updateSchedule),
-  ]);
-  void updateSchedule();
-
-  return {
-    updateSchedule,
-
-    stop() {
-      isStopped = true;
-      unsubscribe();
-      return runExclusively(() => {});
-    },
-  };
+  return startScheduleUpdates(services, 'reminders', reconcileReminders, updateSchedule =>
+    combineUnsubscribes([
+      sources.journal.store.subscribe(updateSchedule),
+      sources.userStore.subscribe(updateSchedule),
+      // The permission and the time zone change without an event of their own.
+      subscribeToTicks(services, MINUTE_MS, updateSchedule),
+    ]),
+  );
 }

@@ -6,6 +6,7 @@ import type { Services } from '@/lib/services';
 import { readStoredUser } from '@/lib/settings/userReplica';
 import type { StorageScope } from '@/lib/storage/accountStorage';
 import { readActiveUserId, writeActiveUserId } from '@/lib/storage/activeUserId';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -177,10 +178,7 @@ export function createSessionManager(services: Services): SessionManager {
       const unsubscribeFromAuth = repositories.auth.subscribeToUserId(() =>
         enqueueTransition(async () => switchAccount(await repositories.auth.getUserId())),
       );
-      return () => {
-        unsubscribeFromAuth();
-        enqueueTransition(closeAccount);
-      };
+      return combineUnsubscribes([unsubscribeFromAuth, () => enqueueTransition(closeAccount)]);
     },
 
     waitForSession: () => runExclusively(() => account?.handle?.session ?? null),

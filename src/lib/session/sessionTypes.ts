@@ -6,7 +6,7 @@ import type { Friends } from '@/lib/friends/openFriends';
 import type { GlobeConsent } from '@/lib/globe/globeConsentStore';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
-import type { Reminders } from '@/lib/reminders/startReminders';
+import type { ScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
 import type { UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsSync } from '@/lib/settings/userReplica';
 import type { WidgetUpdates } from '@/lib/widget/startWidgetUpdates';
@@ -24,7 +24,7 @@ export interface Session {
   journal: Journal;
   mediaCache: MediaCache;
   queryClient: QueryClient;
-  reminders: Reminders;
+  reminders: ScheduleUpdates;
   widget: WidgetUpdates;
 }
 

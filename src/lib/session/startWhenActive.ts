@@ -1,3 +1,4 @@
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { AppStateMonitor } from '@/platform/appState';
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -12,8 +13,5 @@ export function startWhenActive(appState: AppStateMonitor, start: () => Unsubscr
       stop ??= start();
     }
   });
-  return () => {
-    unsubscribe();
-    stop?.();
-  };
+  return combineUnsubscribes([unsubscribe, () => stop?.()]);
 }

@@ -1,4 +1,5 @@
 import type { Services } from '@/lib/services';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /**
@@ -21,9 +22,5 @@ export function subscribeToTicks(
   }
 
   scheduleTick();
-  const unsubscribeFromAppState = appState.subscribe(() => listener());
-  return () => {
-    cancelTimer();
-    unsubscribeFromAppState();
-  };
+  return combineUnsubscribes([() => cancelTimer(), appState.subscribe(() => listener())]);
 }

@@ -1,5 +1,5 @@
-import { type ErrorReason, getErrorReason, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
-import { errorMessages, signInStrings } from '@fernday/strings';
+import { getErrorReason, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
+import { getErrorMessage, signInStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -19,13 +19,11 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
   const { clock } = useServices();
   const { showToast, showErrorToast } = useToast();
   const [code, setCode] = useState('');
-  const [errorReason, setErrorReason] = useState<ErrorReason | null>(null);
   const [sentAt, setSentAt] = useState(() => clock.now().getTime());
 
   const requestCode = useRequestCode();
   const signIn = useSignIn(email, error => {
     const reason = getErrorReason(error);
-    setErrorReason(reason);
     // A code that the server has not checked is kept for the next attempt.
     if (reason !== 'unreachable' && reason !== 'server-error') {
       setCode('');
@@ -38,7 +36,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
       onSuccess() {
         setSentAt(clock.now().getTime());
         setCode('');
-        setErrorReason(null);
+        signIn.reset();
         showToast(signInStrings.code.resent);
       },
       onError: error => showErrorToast(error),
@@ -50,7 +48,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
       return;
     }
     setCode(nextCode);
-    setErrorReason(null);
+    signIn.reset();
     if (nextCode.length === SIGN_IN_CODE_LENGTH) {
       signIn.mutate(nextCode);
     }
@@ -74,7 +72,7 @@ export function SignInCodeScreen({ route }: RootScreenProps<'SignInCode'>): Reac
       </View>
       <CodeField
         value={code}
-        errorMessage={errorReason ? errorMessages[errorReason] : undefined}
+        errorMessage={signIn.error ? getErrorMessage(signIn.error) : undefined}
         onChange={enterCode}
       />
       <Text variant="caption" tone="muted" className="px-1">

@@ -6,9 +6,8 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { VideoBadge } from '@/components/moment/VideoBadges';
+import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
 import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 
@@ -31,20 +30,16 @@ export function CaptureOptionCard({
   isSelected,
   onSelect,
 }: CaptureOptionCardProps): ReactNode {
-  const { haptics } = useServices();
   const captureTime = useCaptureTime(capture);
   const ageMs = useNow().getTime() - capture.capturedAt;
   const time = order === 'new' && ageMs < MINUTE_MS ? formatTimeAgo(ageMs) : captureTime;
   const name = captureChoiceStrings.optionNames[order];
   return (
-    <Touchable
+    <SelectionTouchable
       role="radio"
       aria-checked={isSelected}
       aria-label={captureChoiceStrings.formatOptionLabel(name, capture.mediaType, time)}
-      onPress={() => {
-        haptics.playEffect('selection');
-        onSelect();
-      }}
+      onPress={onSelect}
       className={clsx(
         'flex-1 flex-row items-center gap-2.5 rounded-card bg-card',
         isSelected ? 'border-2 border-primary p-2' : 'border border-border p-[9px]',
@@ -62,6 +57,6 @@ export function CaptureOptionCard({
           {time}
         </Text>
       </View>
-    </Touchable>
+    </SelectionTouchable>
   );
 }

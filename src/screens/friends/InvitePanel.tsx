@@ -13,23 +13,19 @@ import { Button } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useServices } from '@/hooks/app/useServices';
 import { useUser } from '@/hooks/app/useSession';
 import { useOwnInvite } from '@/hooks/friends/useInvites';
-import { useToast } from '@/hooks/ui/useToast';
+import { useSharing } from '@/hooks/media/useSharing';
 
 /** The user's invite code, what accepting it grants, and the button that shares it. */
 export function InvitePanel(): ReactNode {
-  const { shareSheet } = useServices();
   const { displayName } = useUser();
-  const { showErrorToast } = useToast();
+  const { shareText } = useSharing();
   const { data: invite, error, refetch } = useOwnInvite();
 
   function shareInvite(): void {
     if (invite) {
-      shareSheet
-        .shareText(inviteStrings.formatInviteMessage(displayName, invite.code))
-        .catch(showErrorToast);
+      shareText(inviteStrings.formatInviteMessage(displayName, invite.code));
     }
   }
 

@@ -21,14 +21,14 @@ import { formatDayLabel, formatUnknownDayLabel } from '@/lib/calendar/dayLabel';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
-interface MonthDayProps {
+export interface CalendarDayProps {
   localDate: LocalDate;
   entry: JournalEntry | undefined;
   today: LocalDate;
   isRestored: boolean;
 }
 
-export function MonthDay({ localDate, entry, today, isRestored }: MonthDayProps): ReactNode {
+export function MonthDay({ localDate, entry, today, isRestored }: CalendarDayProps): ReactNode {
   const label = formatDayLabel(localDate, entry, today);
   if (entry) {
     return <FilledDay entry={entry} label={label} isToday={localDate === today} />;

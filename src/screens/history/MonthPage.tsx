@@ -6,8 +6,7 @@ import { View } from 'react-native';
 import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useToday } from '@/hooks/device/useClock';
-import { useJournalMonths } from '@/hooks/journal/useJournal';
-import { useRestoreCursor } from '@/hooks/journal/useRestore';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
 import { getMonthStart } from '@/lib/calendar/calendarDates';
 import { isDateRestored } from '@/lib/calendar/isDateRestored';
 
@@ -17,7 +16,7 @@ import { MonthSummary } from './MonthSummary';
 
 export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
   const today = useToday();
-  const restoreCursor = useRestoreCursor();
+  const { restoreCursor } = useJournalSummary();
   const [entries] = useJournalMonths([monthKey]);
   if (!entries) {
     return <MonthSkeleton monthKey={monthKey} />;

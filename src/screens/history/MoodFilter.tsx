@@ -6,9 +6,8 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
 import { MoodArt } from '@/components/ui/Artwork';
+import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { useServices } from '@/hooks/app/useServices';
 
 interface MoodFilterProps {
   selectedMoods: readonly Mood[];
@@ -16,13 +15,6 @@ interface MoodFilterProps {
 }
 
 export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactNode {
-  const { haptics } = useServices();
-
-  function toggleMood(mood: Mood): void {
-    haptics.playEffect('selection');
-    onChange(xor(selectedMoods, [mood]));
-  }
-
   return (
     <ScrollView
       horizontal
@@ -35,12 +27,12 @@ export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactN
       {MOODS.map(mood => {
         const isSelected = selectedMoods.includes(mood);
         return (
-          <Touchable
+          <SelectionTouchable
             key={mood}
             role="checkbox"
             aria-checked={isSelected}
             aria-label={moodNames[mood]}
-            onPress={() => toggleMood(mood)}
+            onPress={() => onChange(xor(selectedMoods, [mood]))}
             className={clsx(
               'min-w-11 grow items-center rounded-input border-[1.5px] px-0.5 py-1.5',
               isSelected ? 'border-primary bg-accent' : 'border-transparent',
@@ -54,7 +46,7 @@ export function MoodFilter({ selectedMoods, onChange }: MoodFilterProps): ReactN
             >
               {moodNames[mood]}
             </Text>
-          </Touchable>
+          </SelectionTouchable>
         );
       })}
     </ScrollView>

@@ -12,18 +12,13 @@ import { formatDayLabel } from '@/lib/calendar/dayLabel';
 import { getThumbHashColor } from '@/lib/calendar/thumbHashColor';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+import type { CalendarDayProps } from './MonthDay';
+
 /** Slightly under one seventh, so that rounding never wraps the last column. */
 const CELL_CLASS = 'aspect-square w-[14.28%] p-px';
 
-interface YearDayProps {
-  localDate: LocalDate;
-  entry: JournalEntry | undefined;
-  today: LocalDate;
-  isRestored: boolean;
-}
-
 /** Days differ in shape: filled is a tile, missed a dot, future an outline, unknown a dashed outline. */
-export function YearDay({ localDate, entry, today, isRestored }: YearDayProps): ReactNode {
+export function YearDay({ localDate, entry, today, isRestored }: CalendarDayProps): ReactNode {
   if (entry) {
     return <FilledDay entry={entry} today={today} />;
   }

@@ -1,26 +1,19 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated';
 
+import { FadeInView } from '@/components/ui/FadeInView';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
-import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
-import { useRestoreCursor } from '@/hooks/journal/useRestore';
 import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
 import { isDateRestored } from '@/lib/calendar/isDateRestored';
-import { FADE_DURATION_MS } from '@/theme/motion';
 
 import { YearDay, YearSpacer } from './YearDay';
 
@@ -39,7 +32,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const monthRange = useMonthRange();
-  const restoreCursor = useRestoreCursor();
+  const { restoreCursor } = useJournalSummary();
   const [entries] = useJournalMonths([monthKey]);
   const cells = buildMonthGrid(monthKey, firstWeekday).flat();
   return (
@@ -63,7 +56,12 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
           {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
         </Text>
       </Touchable>
-      <StaggeredFadeIn index={index} isReady={entries !== undefined}>
+      <FadeInView
+        isVisible={entries !== undefined}
+        initialOpacity={LOADING_OPACITY}
+        delayMs={index * STAGGER_DELAY_MS}
+        style={PASS_THROUGH_STYLE}
+      >
         <View className="flex-row flex-wrap px-[7px] pt-[22px]" style={PASS_THROUGH_STYLE}>
           {cells.map((localDate, cellIndex) =>
             localDate === null ? (
@@ -79,7 +77,7 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
             ),
           )}
         </View>
-      </StaggeredFadeIn>
+      </FadeInView>
     </View>
   );
 }
@@ -89,23 +87,4 @@ function getNameTone(monthKey: MonthKey, currentMonthKey: MonthKey): Tone {
     return 'accent';
   }
   return monthKey < currentMonthKey ? 'default' : 'muted';
-}
-
-interface StaggeredFadeInProps {
-  index: number;
-  isReady: boolean;
-  children: ReactNode;
-}
-
-function StaggeredFadeIn({ index, isReady, children }: StaggeredFadeInProps): ReactNode {
-  const opacity = useSharedValue(LOADING_OPACITY);
-  useEffect(() => {
-    if (isReady) {
-      opacity.set(
-        withDelay(index * STAGGER_DELAY_MS, withTiming(1, { duration: FADE_DURATION_MS })),
-      );
-    }
-  }, [index, isReady, opacity]);
-  const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  return <Animated.View style={[PASS_THROUGH_STYLE, animatedStyle]}>{children}</Animated.View>;
 }

@@ -13,7 +13,7 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { GlassButton } from '@/components/ui/GlassButton';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useIsSealed, useToday } from '@/hooks/device/useClock';
-import { useMediaSharing } from '@/hooks/media/useMediaSharing';
+import { useSharing } from '@/hooks/media/useSharing';
 import { useSetDateHidden } from '@/hooks/settings/useSetDateHidden';
 import { useUpdateUser } from '@/hooks/settings/useUpdateUser';
 import { useToast } from '@/hooks/ui/useToast';
@@ -26,7 +26,7 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
   const navigation = useNavigation();
   const { journal } = useSession();
   const { showToast, showErrorToast } = useToast();
-  const { saveMedia, shareMedia } = useMediaSharing();
+  const { saveMedia, shareMedia } = useSharing();
   const today = useToday();
   const isSealed = useIsSealed(entry);
   const isHidden = useUser().hiddenDates.includes(entry.localDate);

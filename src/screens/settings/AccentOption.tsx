@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getCssVariables } from '@/theme/cssVariables';
 import { type Accent, PALETTES } from '@/theme/palettes';
@@ -23,7 +23,7 @@ export function AccentOption({ accent, isSelected, onSelect }: AccentOptionProps
   const { colorScheme } = useTheme();
   const name = settingsStrings.appearance.accentNames[accent];
   return (
-    <Touchable
+    <SelectionTouchable
       role="radio"
       aria-label={name}
       aria-checked={isSelected}
@@ -58,6 +58,6 @@ export function AccentOption({ accent, isSelected, onSelect }: AccentOptionProps
       >
         {name}
       </Text>
-    </Touchable>
+    </SelectionTouchable>
   );
 }

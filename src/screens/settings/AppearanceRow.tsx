@@ -6,24 +6,17 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useServices } from '@/hooks/app/useServices';
 import { usePreference } from '@/hooks/settings/usePreferences';
-import { type Accent, ACCENTS } from '@/theme/palettes';
+import { ACCENTS } from '@/theme/palettes';
 
 import { AccentOption } from './AccentOption';
 
 const strings = settingsStrings.appearance;
 
 export function AppearanceRow(): ReactNode {
-  const { haptics } = useServices();
   const [selectedAccent, setSelectedAccent] = usePreference('accent');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = (): void => setIsSheetOpen(false);
-
-  function selectAccent(accent: Accent): void {
-    haptics.playEffect('selection');
-    setSelectedAccent(accent);
-  }
 
   return (
     <>
@@ -41,7 +34,7 @@ export function AppearanceRow(): ReactNode {
               key={accent}
               accent={accent}
               isSelected={accent === selectedAccent}
-              onSelect={() => selectAccent(accent)}
+              onSelect={() => setSelectedAccent(accent)}
             />
           ))}
         </View>

@@ -3,11 +3,11 @@ import { uniq } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSession } from '@/hooks/app/useSession';
-import { useSettingsStatus } from '@/hooks/settings/useSettingsStatus';
 import { useToast } from '@/hooks/ui/useToast';
 import { SETTING_NAMES, type UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsStatus } from '@/lib/settings/userReplica';
@@ -28,7 +28,7 @@ function listChangeLabels(change: UserChange): string[] {
 export function SettingsFailureSheet(): ReactNode {
   const { settingsSync } = useSession();
   const { showErrorToast } = useToast();
-  const status = useSettingsStatus();
+  const status = useStore(settingsSync.statusStore);
   // Closes the sheet even when the dismissal cannot be stored, and keeps its rows while it slides out.
   const [dismissedStatus, setDismissedStatus] = useState<SettingsStatus | null>(null);
   const hasFailure = status.refusedChanges.length > 0 || status.hasUnreadableRecord;

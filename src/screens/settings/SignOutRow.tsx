@@ -9,13 +9,13 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 
 import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useSessionManager } from '@/hooks/app/useSession';
+import { useSession, useSessionManager } from '@/hooks/app/useSession';
 import { useJournalValue } from '@/hooks/journal/useJournal';
-import { useSettingsStatus } from '@/hooks/settings/useSettingsStatus';
 import { useToast } from '@/hooks/ui/useToast';
 import type { BadgeColor } from '@/theme/fixedColors';
 
@@ -38,7 +38,7 @@ export function SignOutRow(): ReactNode {
   const { signOut } = useSessionManager();
   const { showErrorToast } = useToast();
   const warnings = listSignOutWarnings(useJournalValue(state => state.pendingDays));
-  const { hasPendingChanges } = useSettingsStatus();
+  const { hasPendingChanges } = useStore(useSession().settingsSync.statusStore);
   const hasWarnings = warnings.length > 0 || hasPendingChanges;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const signOutMutation = useMutation({ mutationFn: signOut, onError: showErrorToast });

@@ -10,6 +10,7 @@ import {
 
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { SpringInView } from '@/components/ui/SpringInView';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 import type { CameraController } from '@/platform/camera';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
@@ -56,12 +57,7 @@ export function CameraGestures({
   // The camera outlives this component, so it may still be zoomed from the previous capture.
   useEffect(() => void cameraRef.current?.setZoom(1), [cameraRef]);
 
-  useEffect(() => {
-    if (focusPoint) {
-      const timer = setTimeout(() => setFocusPoint(null), FOCUS_MARK_DURATION_MS);
-      return () => clearTimeout(timer);
-    }
-  }, [focusPoint]);
+  useTimeout(focusPoint, FOCUS_MARK_DURATION_MS, () => setFocusPoint(null));
 
   return (
     <>

@@ -1,9 +1,9 @@
 import { AppError } from '@fernday/domain';
-import { todayStrings } from '@fernday/strings';
+import { globeStrings, todayStrings } from '@fernday/strings';
 import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { GlobeRetakeSheet } from '@/components/globe/GlobeRetakeSheet';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useServices } from '@/hooks/app/useServices';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import { usePermission } from '@/hooks/device/usePermission';
@@ -92,10 +92,15 @@ function Viewfinder({ shutter, isVisible, isRetaking, onRetakeEnd }: CameraPanel
       )}
       {unsavedCapture && <CapturePreview capture={unsavedCapture} />}
       {saveFailure && <FailedCaptureSheet failure={saveFailure} />}
-      <GlobeRetakeSheet
+      <ConfirmSheet
         isOpen={globeRetake !== null}
-        onKeepOnGlobe={() => globeRetake?.resolveVisibility('globe')}
-        onShareWithFriends={() => globeRetake?.resolveVisibility('friends')}
+        title={globeStrings.retake.title}
+        body={globeStrings.retake.body}
+        confirmLabel={globeStrings.retake.confirm}
+        cancelLabel={globeStrings.retake.decline}
+        onConfirm={() => globeRetake?.resolveVisibility('globe')}
+        // A dismissal also selects friends, so that new media is never published by default.
+        onClose={() => globeRetake?.resolveVisibility('friends')}
       />
     </View>
   );

@@ -1,5 +1,6 @@
 import { LATE_UPLOAD_WINDOW_MS, type LocalDate, type MediaKeys } from '@fernday/domain';
 import { compact } from 'es-toolkit/array';
+import { pickBy } from 'es-toolkit/object';
 import isEqual from 'fast-deep-equal';
 
 import type { Details, LocalMedia, PendingCapture, PendingChange } from './pendingChangeFormat';
@@ -60,14 +61,14 @@ export function getUploadDeadline(capture: PendingCapture): number {
 }
 
 /** Returns the defined entries of `fields` whose values differ from those of `currentFields`. */
-export function omitUnchangedFields<Fields extends object>(
+export function omitUnchangedFields<Fields extends Record<string, unknown>>(
   fields: Fields,
-  currentFields: Record<string, unknown>,
+  currentFields: Partial<Record<keyof Fields, unknown>>,
 ): Partial<Fields> {
-  const changedEntries = Object.entries(fields).filter(
-    ([name, value]) => value !== undefined && !isEqual(value, currentFields[name]),
+  return pickBy(
+    fields,
+    (value, name) => value !== undefined && !isEqual(value, currentFields[name]),
   );
-  return Object.fromEntries(changedEntries) as Partial<Fields>;
 }
 
 export function addUnusedMedia(

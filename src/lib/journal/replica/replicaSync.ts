@@ -1,17 +1,12 @@
 import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
-import type { Services } from '@/lib/services';
+import type { SyncServices } from '@/lib/journal/sync/syncContext';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createListenerTask } from '@/lib/tasks/listener';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Unsubscribe } from '@/platform/subscription';
-import type { MomentRepository } from '@/repositories/momentRepository';
 
 import type { Replica } from './replica';
-
-interface ReplicaSyncServices extends Pick<Services, 'appState' | 'clock' | 'logger' | 'network'> {
-  repositories: { moments: MomentRepository };
-}
 
 export interface ReplicaSync {
   /**
@@ -30,7 +25,7 @@ const RESTORE_TASK_ID = 'replica/restore';
 
 /** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
 export function createReplicaSync(
-  services: ReplicaSyncServices,
+  services: SyncServices,
   userId: string,
   replica: Replica,
 ): ReplicaSync {
@@ -97,10 +92,11 @@ export function createReplicaSync(
   }
 
   const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });
-  const unsubscribeAll = combineUnsubscribes([
+  const stopSync = combineUnsubscribes([
     replica.subscribe(runner.reconcileTasks),
     services.network.subscribe(runner.reconcileTasks),
     services.appState.subscribe(() => runner.retryTasks()),
+    runner.stop,
   ]);
 
   function setListening(value: boolean): void {
@@ -122,9 +118,6 @@ export function createReplicaSync(
       return state?.kind === 'waiting' ? state.error : null;
     },
 
-    stop() {
-      unsubscribeAll();
-      runner.stop();
-    },
+    stop: stopSync,
   };
 }

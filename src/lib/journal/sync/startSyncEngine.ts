@@ -122,7 +122,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     }
   }
 
-  const unsubscribeAll = combineUnsubscribes([
+  const stopEngine = combineUnsubscribes([
     runner.subscribe(resetDeadlineTimer),
     outbox.subscribe(runner.reconcileTasks),
     network.subscribe(runner.reconcileTasks),
@@ -130,6 +130,8 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     replica.subscribe(changes =>
       runner.retryTasks(changes.map(({ localDate }) => getWriteTaskId(localDate))),
     ),
+    () => cancelDeadlineTimer?.(),
+    runner.stop,
   ]);
   runner.reconcileTasks();
 
@@ -146,10 +148,6 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
         taskStates: compact(listTaskIds(change).map(runner.getTaskState)),
       }),
 
-    stop() {
-      unsubscribeAll();
-      cancelDeadlineTimer?.();
-      runner.stop();
-    },
+    stop: stopEngine,
   };
 }

@@ -8,12 +8,13 @@ import type { SharedFile } from '@/platform/shareSheet';
 
 type OwnMedia = Pick<Moment, 'localDate' | 'mediaKey' | 'mediaType'>;
 
-interface MediaSharing {
+interface Sharing {
   saveMedia(media: OwnMedia): void;
   shareMedia(media: OwnMedia): void;
+  shareText(text: string): void;
 }
 
-export function useMediaSharing(): MediaSharing {
+export function useSharing(): Sharing {
   const { shareSheet } = useServices();
   const { mediaCache } = useSession();
   const { showToast, showErrorToast } = useToast();
@@ -27,6 +28,8 @@ export function useMediaSharing(): MediaSharing {
   }
 
   return {
+    shareText: text => shareSheet.shareText(text).catch(showErrorToast),
+
     saveMedia(media) {
       getSharedFile(media)
         .then(file => shareSheet.saveFile(file))
