@@ -83,13 +83,7 @@ test('an edit that reaches the server after sealing', async ({ backend, openPhon
   await saveScreenshots(phone, 'notice-sharing-warning');
 });
 
-test('a deletion that reaches the server after sealing', async ({
-  backend,
-  consoleProblems,
-  openPhone,
-}) => {
-  // The rules end the friend's listener when the moment turns private.
-  consoleProblems.allowMessage(/The task "moments\/.*permission-denied/);
+test('a deletion that reaches the server after sealing', async ({ backend, openPhone }) => {
   test.slow();
   const { ada, ben } = await createFriendPair(backend);
   const moment = await createMoment(backend, ada, { note: NOTE, visibility: 'friends' });

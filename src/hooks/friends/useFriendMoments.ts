@@ -77,6 +77,8 @@ export function useFriendMoment(momentId: string): FriendMomentState {
   const moment = useCachedMoments().find(
     ({ ownerId, localDate }) => getMomentId(ownerId, localDate) === momentId,
   );
+  // A moment that is shared again returns to the cache, which restarts the listener.
+  const isReadable = isFriend && (moment !== undefined || deniedMomentId !== momentId);
   const listenerStatus = useListener<Moment>(
     {
       id: `moments/${momentId}`,
@@ -87,19 +89,20 @@ export function useFriendMoment(momentId: string): FriendMomentState {
             if (error.reason === 'permission-denied') {
               setDeniedMomentId(momentId);
               friends.moments.setMoment(momentId, null);
+            } else {
+              onError(error);
             }
-            onError(error);
           },
         }),
       onValue: serverMoment => friends.moments.setMoment(momentId, serverMoment),
     },
-    isFriend,
+    isReadable,
   );
 
   if (moment) {
     return { status: 'ready', moment };
   }
-  if (!isFriend || deniedMomentId === momentId) {
+  if (!isReadable) {
     return { status: 'unavailable' };
   }
   return listenerStatus.error ? { status: 'failed', ...listenerStatus } : { status: 'loading' };

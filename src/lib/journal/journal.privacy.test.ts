@@ -251,3 +251,39 @@ describe('a deletion', () => {
     expect(phone.server.media.size).toBe(0);
   });
 });
+
+describe.each([
+  ['published', 'globe'],
+  ['removed', 'friends'],
+  ['banned', 'friends'],
+  ['invalid-media', 'friends'],
+] as const)('a globe moment whose globeStatus is %s', (globeStatus, expectedAudience) => {
+  async function startOfflinePhone() {
+    const phone = await startPhone();
+    const place = createPlace({ lat: 52.52, lon: 13.4 });
+    phone.server.seedMoment({ visibility: 'globe', place, globeStatus });
+    await flushPromises();
+    await phone.setOnline(false);
+    return phone;
+  }
+
+  it(`has the audience ${expectedAudience} while a narrowing is pending`, async () => {
+    const phone = await startOfflinePhone();
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.journal.store.getState().pendingDays).toMatchObject([
+      { audienceStatus: { kind: 'narrowing', serverVisibility: expectedAudience } },
+    ]);
+  });
+
+  it(`has the audience ${expectedAudience} while an edit is pending`, async () => {
+    const phone = await startOfflinePhone();
+
+    await phone.updateDetails({ mood: 'calm' });
+
+    expect(phone.journal.store.getState().pendingDays).toMatchObject([
+      { storedVisibility: expectedAudience },
+    ]);
+  });
+});

@@ -27,7 +27,7 @@ import { describePendingChange } from './pendingDay';
 import type { ReplicaSync } from './replica/replicaSync';
 import type { SyncEngine } from './sync/startSyncEngine';
 import type { SyncContext } from './sync/syncContext';
-import { getAudienceStatus } from './sync/syncStatus';
+import { getActualAudience, getAudienceStatus } from './sync/syncStatus';
 
 type Months = JournalState['months'];
 type Statuses = Pick<JournalEntry, 'syncStatus' | 'audienceStatus'>;
@@ -98,7 +98,9 @@ export function createJournalStore(
       pendingDay: hasUnsentEdits(change)
         ? {
             localDate,
-            storedVisibility: storedMoment ? getEffectiveVisibility(storedMoment, now) : 'private',
+            storedVisibility: storedMoment
+              ? getActualAudience(getEffectiveVisibility(storedMoment, now), change, storedMoment)
+              : 'private',
             isNoticeDismissed: change.capture?.isNoticeDismissed ?? false,
             ...describePendingChange(change, storedMoment),
             ...statuses,

@@ -18,8 +18,10 @@ export function startTimeZoneSync(
   let isOutdated = false;
 
   async function sendTimeZone(): Promise<void> {
-    await repositories.users.updateUser(userId, () => ({ timeZone: clock.getTimeZone() }));
-    isOutdated = false;
+    const timeZone = clock.getTimeZone();
+    await repositories.users.updateUser(userId, () => ({ timeZone }));
+    // The phone's zone can change during the request.
+    isOutdated = clock.getTimeZone() !== timeZone;
   }
 
   const runner = createTaskRunner(services, {

@@ -270,6 +270,17 @@ describe('the user’s time zone', () => {
     expect(services.repositories.users.getUser(TEST_USER_ID).timeZone).toBe('Asia/Tokyo');
   });
 
+  it('follows a second change that happens during the request for the first', async () => {
+    const { services } = await startSession();
+    services.clock.setTimeZone('Asia/Tokyo');
+    services.appState.setActive(true);
+
+    services.clock.setTimeZone('Asia/Seoul');
+    await flushPromises();
+
+    expect(services.repositories.users.getUser(TEST_USER_ID).timeZone).toBe('Asia/Seoul');
+  });
+
   it('follows the phone when the app returns to the foreground', async () => {
     const { services } = await startSession();
     services.appState.setActive(false);

@@ -204,6 +204,28 @@ describe('a friend’s moment', () => {
     expect(screen.queryByRole('button', { name: 'Delete moment' })).toBeNull();
   });
 
+  it('logs no failure when it turns private', async () => {
+    const { logger, moment, server } = await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
+    const logWarning = jest.spyOn(logger, 'warn');
+
+    await runAndSettle(() => server.saveMoment({ ...moment, visibility: 'private' }));
+
+    expect(logWarning).not.toHaveBeenCalled();
+  });
+
+  it('is not requested again after it turns private', async () => {
+    const { appState, moment, repositories, server } = await renderMomentDetail(
+      FRIEND_MOMENT,
+      WITH_FRIEND,
+    );
+    await runAndSettle(() => server.saveMoment({ ...moment, visibility: 'private' }));
+    const subscribeToMoment = jest.spyOn(repositories.sharedMoments, 'subscribeToMoment');
+
+    await runAndSettle(() => appState.setActive(true));
+
+    expect(subscribeToMoment).not.toHaveBeenCalled();
+  });
+
   it('says that it is no longer available once it is deleted', async () => {
     const { server } = await renderMomentDetail(FRIEND_MOMENT, WITH_FRIEND);
 

@@ -69,6 +69,21 @@ export function getSyncStatus(
   return { kind: capture ? 'uploading' : 'saving' };
 }
 
+/** Returns `visibility`, or friends when it is globe and the server withholds `storedMoment`. */
+export function getActualAudience(
+  visibility: Visibility,
+  { capture, deletion }: PendingChange,
+  storedMoment: Moment | null,
+): Visibility {
+  const isWithheld =
+    storedMoment?.visibility === 'globe' &&
+    (storedMoment.globeStatus ?? 'published') !== 'published';
+  // `globeStatus` does not describe a retake that the server can have committed without a response.
+  const hasUnconfirmedRetake =
+    capture?.isCommitSent || deletion?.mediaKeys.some(key => key !== storedMoment?.mediaKey);
+  return visibility === 'globe' && isWithheld && !hasUnconfirmedRetake ? 'friends' : visibility;
+}
+
 /** Compares the visibility that the phone shows for `change` with the one that the server can have. */
 export function getAudienceStatus(
   change: PendingChange,
@@ -82,10 +97,11 @@ export function getAudienceStatus(
   const maxVisibility = knownMoment
     ? getEffectiveVisibility({ ...knownMoment, visibility: change.maxServerVisibility }, now)
     : change.maxServerVisibility;
-  const serverVisibility =
+  const widestVisibility =
     change.deletion || change.narrowing
       ? getWiderVisibility(storedVisibility, maxVisibility)
       : storedVisibility;
+  const serverVisibility = getActualAudience(widestVisibility, change, storedMoment);
   if (isNarrower(visibility, serverVisibility)) {
     return { kind: 'narrowing', serverVisibility };
   }
