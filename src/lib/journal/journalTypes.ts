@@ -7,7 +7,7 @@ import type { RetainedContent, UnsavedContent } from './outbox/pendingChangeForm
 import type { Capture, MomentDetails } from './outbox/recordEdits';
 import type { AudienceStatus, SyncStatus } from './sync/syncStatus';
 
-export type { AudienceStatus, Capture, MomentDetails, SyncStatus };
+export type { Capture, MomentDetails, SyncStatus };
 
 /**
  * One of the user's own moments: the server's copy with the pending change applied. `thumbHash` is
