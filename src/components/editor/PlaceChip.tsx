@@ -7,7 +7,6 @@ import { type ReactNode, useState } from 'react';
 
 import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
-import { useServices } from '@/hooks/app/useServices';
 import { usePermission } from '@/hooks/device/usePermission';
 import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
 import { useToast } from '@/hooks/ui/useToast';
@@ -22,9 +21,15 @@ interface PlaceChipProps {
 }
 
 export function PlaceChip({ moment, onRemove }: PlaceChipProps): ReactNode {
-  const { status } = usePermission('location');
+  const { status, requestPermission } = usePermission('location');
   const { isLocating, attachCurrentPlace } = usePlaceAttachment();
   const { showToast } = useToast();
+
+  function addPlace(): void {
+    requestPermission()
+      .then(() => attachCurrentPlace(moment.localDate))
+      .catch(() => showToast(strings.unavailable));
+  }
 
   if (moment.place) {
     const body = moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody;
@@ -38,24 +43,15 @@ export function PlaceChip({ moment, onRemove }: PlaceChipProps): ReactNode {
     );
   }
   if (status === 'denied') {
-    return <LocationDeniedChip />;
+    return <LocationDeniedChip onConfirm={addPlace} />;
   }
   if (isLocating) {
     return <Chip label={strings.locating} icon={MapPin} />;
   }
-  return (
-    <Chip
-      label={strings.add}
-      icon={MapPinPlus}
-      onPress={() =>
-        attachCurrentPlace(moment.localDate).catch(() => showToast(strings.unavailable))
-      }
-    />
-  );
+  return <Chip label={strings.add} icon={MapPinPlus} onPress={addPlace} />;
 }
 
-function LocationDeniedChip(): ReactNode {
-  const { permissions } = useServices();
+function LocationDeniedChip({ onConfirm }: { onConfirm(): void }): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -66,7 +62,7 @@ function LocationDeniedChip(): ReactNode {
         body={strings.deniedBody}
         confirmLabel={commonStrings.openSystemSettings}
         cancelLabel={commonStrings.notNow}
-        onConfirm={() => permissions.openSystemSettings()}
+        onConfirm={onConfirm}
         onClose={() => setIsSheetOpen(false)}
       />
     </>

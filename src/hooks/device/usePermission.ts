@@ -6,7 +6,12 @@ import type { PermissionName, PermissionStatus } from '@/platform/permissions';
 interface Permission {
   /** Undefined until the first check completes. */
   status: PermissionStatus | undefined;
-  /** Shows the system prompt unless the user has already answered it. */
+  /**
+   * For a tap. Always asks the system, which can prompt again after a denial, and opens the system
+   * settings when a denied permission stays denied.
+   */
+  requestPermission(): Promise<PermissionStatus>;
+  /** For a request that the user did not start. Prompts only when the user has never been asked. */
   requestPermissionOnce(): Promise<PermissionStatus>;
 }
 
@@ -29,5 +34,15 @@ export function usePermission(name: PermissionName): Permission {
     return nextStatus;
   }
 
-  return { status, requestPermissionOnce };
+  async function requestPermission(): Promise<PermissionStatus> {
+    const previousStatus = await permissions.getStatus(name);
+    const nextStatus = await permissions.requestPermission(name);
+    queryClient.setQueryData(queryKey, nextStatus);
+    if (previousStatus === 'denied' && nextStatus === 'denied') {
+      await permissions.openSystemSettings();
+    }
+    return nextStatus;
+  }
+
+  return { status, requestPermission, requestPermissionOnce };
 }

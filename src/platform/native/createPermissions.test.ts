@@ -25,8 +25,16 @@ it.each([
   },
 );
 
-it('remembers a refusal that the system does not report', async () => {
+it('reports a refusal as dismissed while the system will prompt again', async () => {
   const permissions = createTestPermissions('denied', 'denied');
+
+  await permissions.requestPermission('camera');
+
+  expect(await permissions.getStatus('camera')).toBe('dismissed');
+});
+
+it('remembers a permanent refusal, which a check does not report', async () => {
+  const permissions = createTestPermissions('denied', 'blocked');
 
   await permissions.requestPermission('camera');
 

@@ -31,12 +31,13 @@ export function createPermissions(
     async getStatus(name) {
       const status = STATUSES[await system.checkPermission(name)];
       const storedStatus = await storage.getItem(getStorageKey(name));
-      return status === 'undetermined' && storedStatus === 'denied' ? 'denied' : status;
+      const isRefused = storedStatus === 'denied' || storedStatus === 'dismissed';
+      return status === 'undetermined' && isRefused ? storedStatus : status;
     },
 
     async requestPermission(name) {
-      const isGranted = STATUSES[await system.requestPermission(name)] === 'granted';
-      const answer = isGranted ? 'granted' : 'denied';
+      const status = STATUSES[await system.requestPermission(name)];
+      const answer = status === 'undetermined' ? 'dismissed' : status;
       await storage.setItem(getStorageKey(name), answer);
       return answer;
     },

@@ -22,7 +22,7 @@ export function useReminderSetting(): ReminderSetting {
   const { showErrorToast } = useToast();
   const updateUser = useUpdateUser();
   // Assumed to be granted until checked, so that the switch does not move when the screen opens.
-  const { status = 'granted', requestPermissionOnce } = usePermission('notifications');
+  const { status = 'granted', requestPermission } = usePermission('notifications');
   const [previousTime, setPreviousTime] = useState<string | null>(null);
 
   function setTime(time: string | null): void {
@@ -32,8 +32,7 @@ export function useReminderSetting(): ReminderSetting {
   /** Stores the time first, so that reminders start as soon as the permission is granted. */
   async function enableReminder(): Promise<void> {
     setTime(reminderTime ?? previousTime ?? DEFAULT_REMINDER_TIME);
-    // After a denial the system shows no prompt, and only its settings can grant the permission.
-    await (status === 'denied' ? permissions.openSystemSettings() : requestPermissionOnce());
+    await requestPermission();
   }
 
   function disableReminder(): void {

@@ -7,15 +7,13 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ThemeScope } from '@/components/ui/ThemeScope';
-import { useServices } from '@/hooks/app/useServices';
 import { usePermission } from '@/hooks/device/usePermission';
 
 const strings = todayStrings.permission;
 
 /** Explains the camera permission before the system asks, and after the user has denied it. */
 export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }): ReactNode {
-  const { permissions } = useServices();
-  const { status, requestPermissionOnce } = usePermission('camera');
+  const { status, requestPermission } = usePermission('camera');
   const isDenied = status === 'denied';
   return (
     <ThemeScope colorScheme="dark" className="grow bg-card">
@@ -31,7 +29,7 @@ export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }):
       >
         <Button
           label={isDenied ? commonStrings.openSystemSettings : strings.request}
-          onPress={isDenied ? () => permissions.openSystemSettings() : requestPermissionOnce}
+          onPress={requestPermission}
         />
         {onCancel && (
           <Button label={todayStrings.cancelRetake} variant="plain" onPress={onCancel} />
