@@ -124,7 +124,7 @@ for (const { name, mediaSelector, expectUprightFile, captureMedia } of CAPTURES)
     });
 
     await test.step('poster', async () => {
-      await page.getByRole('button', { name: 'Recap' }).click();
+      await page.getByRole('button', { name: 'Poster' }).click();
       await expectUprightImage(await readSharedFile(phone, 'Share poster'));
       await pressBack(phone);
     });

@@ -49,7 +49,7 @@ test('the poster file is 1,080 pixels wide and shows only the chosen moments', a
   }
   const phone = await openPhone(getDateOptions(account, '2024-09-30'));
   await openTab(phone, 'Calendar');
-  await phone.page.getByRole('button', { name: 'Recap' }).click();
+  await phone.page.getByRole('button', { name: 'Poster' }).click();
   await phone.page.getByRole('switch', { name: 'Include “Only me” moments' }).click();
 
   const poster = sharp(await readSharedFile(phone, 'Share poster'));

@@ -27,7 +27,8 @@ test('a leap year with a moment on every day', async ({ backend, openPhone }) =>
   await expect(page.getByTestId('year-day-filled').locator('img')).toHaveCount(366);
   await saveScreenshots(phone, 'calendar-year-complete');
 
-  await pressButton(phone, 'Recap');
+  await pressButton(phone, 'Poster');
+  await page.getByRole('radio', { name: 'Month' }).click();
   await pressButton(phone, 'Previous month');
   for (const unit of ['week', 'month', 'year']) {
     await page.getByRole('radio', { name: unit }).click();

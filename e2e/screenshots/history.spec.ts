@@ -145,7 +145,8 @@ test('paused restore', async ({ backend, consoleProblems, openPhone }) => {
   await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
   await saveScreenshots(phone, 'calendar-search-unrestored');
   await pressButton(phone, 'Close search');
-  await pressButton(phone, 'Recap');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await pressButton(phone, 'Poster');
   await saveScreenshots(phone, 'recap-unrestored');
   await phone.openUrl(getMomentLink(getMomentId(account.id, '2024-09-03')));
   await saveScreenshots(phone, 'moment-unrestored');

@@ -20,7 +20,7 @@ import {
 
 async function openRecap(phone: Phone): Promise<void> {
   await openRestoredCalendar(phone);
-  await pressButton(phone, 'Recap');
+  await pressButton(phone, 'Poster');
 }
 
 for (const unit of ['week', 'month', 'year']) {

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BottomBar } from '@/components/layout/BottomBar';
-import { GlassButton } from '@/components/ui/GlassButton';
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { Icon } from '@/components/ui/Icon';
 import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
@@ -17,9 +16,7 @@ import { TABS } from './tabs';
 const MAX_BADGE_COUNT = 9;
 
 export function TabBar({ selectedIndex }: { selectedIndex: number }): ReactNode {
-  const navigation = useNavigation();
   const unreadCount = useUnreadActivityCount();
-  const { action } = TABS[selectedIndex] ?? TABS[0];
   return (
     <BottomBar>
       <GlassPanel className="h-14 flex-1 p-1">
@@ -37,11 +34,6 @@ export function TabBar({ selectedIndex }: { selectedIndex: number }): ReactNode 
           ))}
         </View>
       </GlassPanel>
-      <GlassButton
-        icon={action.icon}
-        label={action.label}
-        onPress={() => navigation.navigate(action.routeName)}
-      />
     </BottomBar>
   );
 }

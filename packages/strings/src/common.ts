@@ -39,9 +39,6 @@ export const tabStrings = {
   friends: 'Friends',
   globe: 'Globe',
   settings: 'Settings',
-  recap: 'Recap',
   addFriend: 'Add a friend',
-  globeList: 'Show as a list',
-  profile: 'Your profile',
   formatUnreadLabel: (tabName: string, count: number): string => `${tabName}, ${count} new`,
 } as const;

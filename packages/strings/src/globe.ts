@@ -63,6 +63,8 @@ export const globeStrings = {
     action: 'Go to Today',
   },
   list: {
+    open: 'List',
+    openLabel: 'Show as a list',
     worldTitle: 'Around the world',
     areaTitle: 'Around here',
     overline: 'Today on the globe',

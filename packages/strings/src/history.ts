@@ -69,6 +69,7 @@ export const historyStrings = {
 } as const;
 
 export const recapStrings = {
+  open: 'Poster',
   title: 'Recap',
   overline: 'Share your days',
   unitLabel: 'Recap length',

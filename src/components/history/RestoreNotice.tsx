@@ -12,7 +12,7 @@ import { useJournalSummary } from '@/hooks/journal/useJournal';
 interface RestoreNoticeProps {
   /** Describes the content that is missing until the restore completes. */
   body: string;
-  className: string;
+  className?: string;
 }
 
 /** Shows the restore status beside partially restored content. */

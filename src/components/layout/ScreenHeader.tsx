@@ -8,17 +8,24 @@ import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 
-/** On a narrower screen the badge's text would wrap the date beside it. */
-const MIN_WIDTH_FOR_BADGE_TEXT = 375;
+/** On a narrower screen the badge's text would wrap the overline beside it. */
+const MIN_WIDTH_FOR_BADGE_TEXT = 390;
 
 interface ScreenHeaderProps {
   title: string;
   overline?: string;
+  /** Shrinks a `title` that does not fit, instead of wrapping it. */
+  isSingleLine?: boolean;
   trailing?: ReactNode;
 }
 
 /** A screen's title, with the offline notice beside it so that the layout does not shift. */
-export function ScreenHeader({ title, overline, trailing }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  overline,
+  isSingleLine = false,
+  trailing,
+}: ScreenHeaderProps): ReactNode {
   const isOnline = useIsOnline();
   return (
     <View className="flex-row items-center gap-2 px-5 pb-3 pt-1">
@@ -28,7 +35,13 @@ export function ScreenHeader({ title, overline, trailing }: ScreenHeaderProps): 
             {overline}
           </Text>
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={isSingleLine ? 1 : undefined}
+          adjustsFontSizeToFit={isSingleLine}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
       </View>

@@ -14,27 +14,39 @@ import { ScreenHeader } from './ScreenHeader';
 interface TabScreenProps {
   title: string;
   overline: string;
+  /** An icon button, shown before the avatar. */
+  headerAction?: ReactNode;
   /** Scrolling content clears the tab bar with `useBottomBar().contentPadding`. */
   children: ReactNode;
 }
 
-export function TabScreen({ title, overline, children }: TabScreenProps): ReactNode {
+export function TabScreen({ title, overline, headerAction, children }: TabScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <ScreenHeader title={title} overline={overline} trailing={<ProfileButton />} />
+      <ScreenHeader
+        title={title}
+        overline={overline}
+        isSingleLine
+        trailing={
+          <View className="flex-row">
+            {headerAction}
+            <SettingsButton />
+          </View>
+        }
+      />
       {children}
       <BottomFade />
     </View>
   );
 }
 
-function ProfileButton(): ReactNode {
+function SettingsButton(): ReactNode {
   const navigation = useNavigation();
   const user = useUser();
   return (
     <Touchable
-      aria-label={tabStrings.profile}
+      aria-label={tabStrings.settings}
       onPress={() => navigation.navigate('Settings')}
       className="-mr-0.5 h-11 w-11 items-center justify-center"
     >

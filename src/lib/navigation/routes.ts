@@ -2,6 +2,8 @@ import type { LocalDate } from '@fernday/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RecapUnit } from '@/lib/recap/recapPeriod';
+
 export type TabParamList = {
   Today: undefined;
   Calendar: undefined;
@@ -18,7 +20,8 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   MomentDetail: { momentId: string };
   CaptureChoice: { localDate: LocalDate; contentId: string };
-  Recap: undefined;
+  /** Opens on the period of `unit` that contains `localDate`. */
+  Recap: { unit: RecapUnit; localDate: LocalDate };
   AddFriend: undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };

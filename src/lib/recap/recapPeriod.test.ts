@@ -1,4 +1,4 @@
-import { getInitialRecapDate, getPeriodName, getRecapPeriod } from './recapPeriod';
+import { getLastElapsedDate, getPeriodName, getRecapPeriod } from './recapPeriod';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -30,17 +30,13 @@ describe('getRecapPeriod', () => {
   });
 });
 
-describe('getInitialRecapDate', () => {
-  it('is today when the current month has a moment', () => {
-    expect(getInitialRecapDate(['2027-02', '2027-03'], '2027-03-05')).toBe('2027-03-05');
+describe('getLastElapsedDate', () => {
+  it('is the end of a past month', () => {
+    expect(getLastElapsedDate('2027-02', '2027-03-05')).toBe('2027-02-28');
   });
 
-  it('is the end of the latest month with a moment when the current month has none', () => {
-    expect(getInitialRecapDate(['2027-01', '2027-02'], '2027-03-01')).toBe('2027-02-28');
-  });
-
-  it('is today when there are no moments', () => {
-    expect(getInitialRecapDate([], '2027-03-05')).toBe('2027-03-05');
+  it.each(['2027-03', '2027-12'])('is today for the unfinished month %s', monthKey => {
+    expect(getLastElapsedDate(monthKey, '2027-03-05')).toBe('2027-03-05');
   });
 });
 

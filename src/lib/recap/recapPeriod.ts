@@ -40,10 +40,9 @@ export function getRecapPeriod(
   return { unit, dates, startDate: dates[0] ?? localDate, endDate: dates.at(-1) ?? localDate };
 }
 
-/** Returns the last date, up to `today`, of the latest month that has a moment. */
-export function getInitialRecapDate(monthKeys: readonly MonthKey[], today: LocalDate): LocalDate {
-  const dates = listMonthDates(monthKeys.at(-1) ?? getMonthKey(today));
-  return dates.findLast(localDate => localDate <= today) ?? today;
+/** Returns the last date of `monthKey`, or `today` if that is earlier. */
+export function getLastElapsedDate(monthKey: MonthKey, today: LocalDate): LocalDate {
+  return listMonthDates(monthKey).findLast(localDate => localDate <= today) ?? today;
 }
 
 interface PeriodName {

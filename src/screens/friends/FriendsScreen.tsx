@@ -1,16 +1,30 @@
 import { friendStrings, tabStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
 import { TabScreen } from '@/components/layout/TabScreen';
+import { IconButton } from '@/components/ui/IconButton';
 import { useUser } from '@/hooks/app/useSession';
 
 import { FriendsFeed } from './FriendsFeed';
 import { InvitePrompt } from './InvitePrompt';
 
 export function FriendsScreen(): ReactNode {
+  const navigation = useNavigation();
   const friendCount = useUser().friendIds.length;
   return (
-    <TabScreen title={tabStrings.friends} overline={friendStrings.formatFriendCount(friendCount)}>
+    <TabScreen
+      title={tabStrings.friends}
+      overline={friendStrings.formatFriendCount(friendCount)}
+      headerAction={
+        <IconButton
+          icon={UserPlus}
+          label={tabStrings.addFriend}
+          onPress={() => navigation.navigate('AddFriend')}
+        />
+      }
+    >
       {friendCount > 0 ? <FriendsFeed /> : <InvitePrompt />}
     </TabScreen>
   );

@@ -14,7 +14,7 @@ import type { MapCamera } from '@/platform/globeMap';
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
-import { StatusCapsule } from './StatusCapsule';
+import { StatusCapsule, TitleCapsule } from './StatusCapsule';
 import { ZoomControls } from './ZoomControls';
 
 interface MapControlsProps {
@@ -45,15 +45,20 @@ export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps
       style={[PASS_THROUGH_STYLE, { top: insets.top, bottom: contentPadding }]}
     >
       {showsError || totalCount === 0 ? (
-        <View
-          className="w-full max-w-md shrink rounded-[28px] border border-border bg-background"
-          style={SHADOWS.floating}
-        >
-          {/* With its default flexGrow of 1, Yoga would stretch the card to the map's height. */}
-          <ScrollView alwaysBounceVertical={false} className="grow-0">
-            {showsError ? <ErrorState error={error} onRetry={onRetry} /> : <GlobeEmptyState />}
-          </ScrollView>
-        </View>
+        <>
+          <View className="grow pb-2.5 pt-1.5" style={PASS_THROUGH_STYLE}>
+            <TitleCapsule />
+          </View>
+          <View
+            className="w-full max-w-md shrink rounded-[28px] border border-border bg-background"
+            style={SHADOWS.floating}
+          >
+            {/* With its default flexGrow of 1, Yoga would stretch the card to the map's height. */}
+            <ScrollView alwaysBounceVertical={false} className="grow-0">
+              {showsError ? <ErrorState error={error} onRetry={onRetry} /> : <GlobeEmptyState />}
+            </ScrollView>
+          </View>
+        </>
       ) : (
         <MapControls {...controlsProps} />
       )}

@@ -1,8 +1,10 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
 import { historyStrings } from '@fernday/strings';
+import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { TabScreen } from '@/components/layout/TabScreen';
+import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
@@ -12,6 +14,7 @@ import { clampMonthKey, getYear } from '@/lib/calendar/calendarDates';
 
 import { EmptyCalendar } from './EmptyCalendar';
 import { MonthView } from './MonthView';
+import { SearchView } from './SearchView';
 import { TimelineView } from './TimelineView';
 import { YearView } from './YearView';
 
@@ -22,18 +25,42 @@ const VIEW_SEGMENTS = VIEW_NAMES.map(value => ({ value, label: historyStrings.vi
 
 export function CalendarScreen(): ReactNode {
   const { entryCount, isRestoring } = useJournalSummary();
+  const [isSearching, setIsSearching] = useState(false);
   const restoreStatus = useIsRestorePaused()
     ? historyStrings.restorePaused
     : historyStrings.restoring;
   const overline = isRestoring ? restoreStatus : historyStrings.formatOverline(entryCount);
   return (
-    <TabScreen title={historyStrings.title} overline={overline}>
-      {entryCount === 0 ? <EmptyCalendar /> : <CalendarViews />}
+    <TabScreen
+      title={historyStrings.title}
+      overline={overline}
+      headerAction={
+        entryCount > 0 &&
+        !isSearching && (
+          <IconButton
+            icon={Search}
+            label={historyStrings.search.open}
+            onPress={() => setIsSearching(true)}
+          />
+        )
+      }
+    >
+      {entryCount === 0 ? (
+        <EmptyCalendar />
+      ) : (
+        <CalendarViews isSearching={isSearching} onCloseSearch={() => setIsSearching(false)} />
+      )}
     </TabScreen>
   );
 }
 
-function CalendarViews(): ReactNode {
+interface CalendarViewsProps {
+  isSearching: boolean;
+  onCloseSearch(): void;
+}
+
+/** Stays mounted during a search, so that closing it returns to the same view and month. */
+function CalendarViews({ isSearching, onCloseSearch }: CalendarViewsProps): ReactNode {
   const today = useToday();
   const monthRange = useMonthRange();
   const [viewName, setViewName] = useState<ViewName>('month');
@@ -46,6 +73,9 @@ function CalendarViews(): ReactNode {
     setViewName('month');
   }
 
+  if (isSearching) {
+    return <SearchView onClose={onCloseSearch} />;
+  }
   return (
     <>
       <SegmentedControl

@@ -13,6 +13,7 @@ import { isDateRestored } from '@/lib/calendar/isDateRestored';
 import { MonthDay } from './MonthDay';
 import { MonthGrid } from './MonthGrid';
 import { MonthSummary } from './MonthSummary';
+import { PosterButton } from './PosterButton';
 
 export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
   const today = useToday();
@@ -37,7 +38,10 @@ export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
       {isDateRestored(getMonthStart(monthKey), restoreCursor) ? (
         <MonthSummary monthKey={monthKey} entries={entries} today={today} />
       ) : (
-        <RestoreNotice body={historyStrings.restoreNotice.month} className="px-3.5" />
+        <View className="gap-3 px-3.5">
+          <RestoreNotice body={historyStrings.restoreNotice.month} />
+          <PosterButton unit="month" monthKey={monthKey} />
+        </View>
       )}
     </View>
   );
@@ -50,7 +54,7 @@ export function MonthSkeleton({ monthKey }: { monthKey: MonthKey }): ReactNode {
         monthKey={monthKey}
         renderDay={() => <View className="m-0.5 flex-1 rounded-cell bg-muted" />}
       />
-      <View className="mx-3.5 h-[88px] rounded-card bg-muted" />
+      <View className="mx-3.5 h-36 rounded-card bg-muted" />
     </Skeleton>
   );
 }

@@ -1,16 +1,13 @@
 import { formatLocalDate, historyStrings } from '@fernday/strings';
-import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
-import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { buildTimelineRows } from '@/lib/calendar/timelineRows';
 
 import { MonthTitle } from './MonthTitle';
-import { SearchView } from './SearchView';
 import { TimelineCard, TimelineCardSkeleton } from './TimelineCard';
 import { TimelineList } from './TimelineList';
 import { useTimelineEntries } from './useTimelineEntries';
@@ -19,15 +16,6 @@ const MONTHS_PER_PAGE = 2;
 const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
 
 export function TimelineView(): ReactNode {
-  const [isSearching, setIsSearching] = useState(false);
-  return isSearching ? (
-    <SearchView onClose={() => setIsSearching(false)} />
-  ) : (
-    <TimelineFeed onSearch={() => setIsSearching(true)} />
-  );
-}
-
-function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
   const { isRestoring } = useJournalSummary();
   const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
   const [topRowIndex, setTopRowIndex] = useState(0);
@@ -45,9 +33,8 @@ function TimelineFeed({ onSearch }: { onSearch(): void }): ReactNode {
 
   return (
     <>
-      <View className="flex-row items-center pb-1 pl-5 pr-2.5">
-        <View className="flex-1">{titleMonthKey && <MonthTitle monthKey={titleMonthKey} />}</View>
-        <IconButton icon={Search} label={historyStrings.search.open} onPress={onSearch} />
+      <View className="min-h-11 justify-center px-5 pb-1">
+        {titleMonthKey && <MonthTitle monthKey={titleMonthKey} />}
       </View>
       <TimelineList
         rows={rows}

@@ -12,6 +12,7 @@ import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
+import { PosterButton } from './PosterButton';
 import { YearMonth } from './YearMonth';
 
 interface YearViewProps {
@@ -45,6 +46,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
           </View>
         )}
       />
+      <PosterButton unit="year" monthKey={`${year}-12`} className="mx-4 mt-3" />
     </ScreenScrollView>
   );
 }

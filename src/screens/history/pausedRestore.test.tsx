@@ -102,7 +102,6 @@ it('ends the timeline with the unknown days', async () => {
 
 it('says that search results are incomplete', async () => {
   await openPausedRestore();
-  await pressControl('radio', 'Timeline');
   await pressButton('Search and filter');
 
   await enterText('Search your notes', 'tide');
@@ -113,7 +112,7 @@ it('says that search results are incomplete', async () => {
 
 it('disables sharing for the recap of an incomplete period', async () => {
   await openPausedRestore();
-  await pressButton('Recap');
+  await pressButton('Poster');
 
   await pressButton('Previous month');
 

@@ -13,7 +13,7 @@ const PRIVATE_SWITCH_LABEL = 'Include “Only me” moments';
 
 async function openRecap(moments: Partial<Moment>[], services = createTestServices()) {
   await openCalendar(moments, services);
-  await pressButton('Recap');
+  await pressButton('Poster');
   return services;
 }
 

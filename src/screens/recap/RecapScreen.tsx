@@ -6,17 +6,11 @@ import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
-import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { usePosterImageLoader } from '@/hooks/recap/usePosterImageLoader';
-import {
-  getInitialRecapDate,
-  getRecapPeriod,
-  RECAP_UNITS,
-  type RecapUnit,
-} from '@/lib/recap/recapPeriod';
+import type { RootScreenProps } from '@/lib/navigation/routes';
+import { getRecapPeriod, RECAP_UNITS } from '@/lib/recap/recapPeriod';
 
 import { PosterPreview, UnrestoredPoster } from './PosterPreview';
 import { RecapNotice } from './RecapNotice';
@@ -26,13 +20,11 @@ import { useRecap } from './useRecap';
 
 const UNIT_SEGMENTS = RECAP_UNITS.map(value => ({ value, label: recapStrings.units[value] }));
 
-export function RecapScreen(): ReactNode {
-  const today = useToday();
+export function RecapScreen({ route }: RootScreenProps<'Recap'>): ReactNode {
   const firstWeekday = useFirstWeekday();
-  const { monthKeys } = useJournalSummary();
   const posterRef = useRef<View>(null);
-  const [unit, setUnit] = useState<RecapUnit>('month');
-  const [selectedDate, setSelectedDate] = useState(() => getInitialRecapDate(monthKeys, today));
+  const [unit, setUnit] = useState(route.params.unit);
+  const [selectedDate, setSelectedDate] = useState(route.params.localDate);
   const [includesPrivate, setIncludesPrivate] = useState(true);
   const period = getRecapPeriod(unit, selectedDate, firstWeekday);
   const isRestored = useIsDateRestored(period.startDate);
