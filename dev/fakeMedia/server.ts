@@ -1,13 +1,12 @@
-import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 import { pipeline } from 'node:stream/promises';
 
 import { EXPORT_CONTENT_TYPE, getMediaContentType } from '@fernday/domain';
 
 import type { Clock } from '../../functions/src/dependencies';
 import { EMULATOR_HOST } from '../emulators/ports';
+import { type LoopbackServer, startLoopbackServer } from './loopbackServer';
 import { type ObjectDirectory, openObjectDirectory } from './objectDirectory';
 import { computeSignature } from './signatures';
 
@@ -18,10 +17,7 @@ const CORS_HEADERS = new Map([
   ['Access-Control-Expose-Headers', '*'],
 ]);
 
-export interface FakeMediaServer {
-  baseUrl: string;
-  stop(): Promise<void>;
-}
+export type FakeMediaServer = LoopbackServer;
 
 interface ObjectRequest {
   objects: ObjectDirectory;
@@ -79,7 +75,7 @@ export async function startFakeMediaServer(options: {
   clock: Clock;
   port?: number;
 }): Promise<FakeMediaServer> {
-  const { directory, clock, port = 0 } = options;
+  const { directory, clock, port } = options;
   const objects = openObjectDirectory(directory, clock);
 
   async function handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
@@ -94,16 +90,5 @@ export async function startFakeMediaServer(options: {
     }
   }
 
-  const server = createServer((request, response) => {
-    handleRequest(request, response).catch(() => response.destroy());
-  });
-  await once(server.listen(port, EMULATOR_HOST), 'listening');
-
-  return {
-    baseUrl: `http://${EMULATOR_HOST}:${(server.address() as AddressInfo).port}`,
-    async stop() {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+  return startLoopbackServer(handleRequest, port);
 }

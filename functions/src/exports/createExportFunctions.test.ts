@@ -91,6 +91,14 @@ describe('runExportJob', () => {
     expect(await runExport(backend, 'ada')).toMatchObject({ status: 'failed' });
   });
 
+  it('removes the earlier archive when the new one is ready', async () => {
+    await runExport(backend, 'ada');
+
+    await runExport(backend, 'ada');
+
+    expect(await listArchiveKeys()).toHaveLength(1);
+  });
+
   it('stops retrying a job after its timeout', async () => {
     await requestExport();
     backend.clock.advanceTime(EXPORT_TIMEOUT_MS);

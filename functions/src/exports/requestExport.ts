@@ -28,8 +28,11 @@ export async function requestExport(
   }
   await consumeRateLimit(dependencies, EXPORT_RATE_LIMIT, { userId });
   await firestore.runTransaction(async transaction => {
-    if (!isQueued(await transaction.get(jobRef))) {
-      transaction.set(jobRef, { id: randomUUID(), userId, status: 'queued', createdAt: now });
+    const snapshot = await transaction.get(jobRef);
+    if (!isQueued(snapshot)) {
+      const previousFileKey = snapshot.get('fileKey') ?? snapshot.get('previousFileKey') ?? null;
+      const job = { id: randomUUID(), userId, status: 'queued', createdAt: now, previousFileKey };
+      transaction.set(jobRef, job);
     }
   });
 }

@@ -33,6 +33,8 @@ async function buildExport(dependencies: Dependencies, job: ExportJob): Promise<
   const isCurrent = await finishJob(firestore, job, { ...archive, status: 'ready', expiresAt });
   if (!isCurrent) {
     await mediaStore.remove(archive.fileKey);
+  } else if (job.previousFileKey) {
+    await mediaStore.remove(job.previousFileKey);
   }
 }
 

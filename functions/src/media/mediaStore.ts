@@ -29,7 +29,7 @@ export interface MediaStore {
   put(key: string, content: Buffer, contentType: string): Promise<void>;
   /** Stores content of any size in constant memory. If `content` fails, nothing is stored. */
   putStream(key: string, content: Readable, contentType: string): Promise<{ byteCount: number }>;
-  /** Resolves with null when `key` does not exist. */
+  /** Resolves with null when `key` does not exist. It may hold the whole object in memory. */
   getStream(key: string): Promise<Readable | null>;
   exists(key: string): Promise<boolean>;
   /** Succeeds when `key` does not exist. */

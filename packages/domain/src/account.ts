@@ -16,6 +16,8 @@ const exportRequestSchema = z.object({
   id: z.string(),
   userId: z.string(),
   createdAt: timestampSchema,
+  /** The archive that this job replaces once it is ready. */
+  previousFileKey: z.string().nullish(),
 });
 
 const readyExportJobSchema = exportRequestSchema.extend({

@@ -53,8 +53,13 @@ async function uploadParts(
   }
 
   const body = new XMLBuilder().build({ CompleteMultipartUpload: { Part: parts } });
-  const completion = await client.send({ method: 'POST', key, query: { uploadId }, body });
-  await parseXmlBody(completionSchema, completion);
+  const completion = await client.sendIfExists({ method: 'POST', key, query: { uploadId }, body });
+  if (completion) {
+    parseXmlBody(completionSchema, completion);
+  } else {
+    // `uploadId` no longer exists when an attempt whose response was lost has completed the upload.
+    await client.send({ method: 'HEAD', key });
+  }
   return { byteCount };
 }
 
@@ -74,12 +79,14 @@ export async function uploadStream(
     query: { uploads: '' },
     headers: { 'content-type': contentType },
   });
-  const { InitiateMultipartUploadResult } = await parseXmlBody(initiationSchema, initiation);
+  const { InitiateMultipartUploadResult } = parseXmlBody(initiationSchema, initiation);
   const uploadId = InitiateMultipartUploadResult.UploadId;
   try {
     return await uploadParts(client, { key, uploadId }, content);
   } catch (error) {
-    await client.sendIfExists({ method: 'DELETE', key, query: { uploadId } });
+    await client.sendIfExists({ method: 'DELETE', key, query: { uploadId } }).catch(abortError => {
+      throw new AggregateError([error, abortError], `${error}. Upload ${uploadId} was not aborted`);
+    });
     throw error;
   }
 }

@@ -3,8 +3,7 @@ import { AwsClient } from 'aws4fetch';
 import { XMLParser } from 'fast-xml-parser';
 import type { ZodType } from 'zod';
 
-/** The number of retries after a response with status 429 or 5xx. */
-const RETRY_COUNT = 3;
+import { DEFAULT_RETRY_POLICY, type HttpResponse, sendWithRetries } from './sendWithRetries';
 
 export interface S3Config {
   endpoint: string;
@@ -24,28 +23,31 @@ interface S3Request {
 }
 
 export interface S3Client {
-  /** Rejects unless the status is 2xx. */
-  send(request: S3Request): Promise<Response>;
+  /** Retries transient failures. Rejects unless the final status is 2xx. */
+  send(request: S3Request): Promise<HttpResponse>;
   /** Like `send`, but resolves with null for status 404. */
-  sendIfExists(request: S3Request): Promise<Response | null>;
+  sendIfExists(request: S3Request): Promise<HttpResponse | null>;
   /** Returns a URL that is valid only with the method and headers of `request`. */
   signUrl(request: S3Request, ttlMs: number): Promise<string>;
 }
 
-export async function parseXmlBody<Body>(schema: ZodType<Body>, response: Response): Promise<Body> {
+export function parseXmlBody<Body>(schema: ZodType<Body>, response: HttpResponse): Body {
   const parser = new XMLParser({ parseTagValue: false, isArray: name => name === 'Contents' });
-  return schema.parse(parser.parse(await response.text()));
+  return schema.parse(parser.parse(response.body));
 }
 
-async function requireSuccess({ method, key }: S3Request, response: Response): Promise<Response> {
-  if (!response.ok) {
-    throw new Error(`${method} "${key}" failed with ${response.status}: ${await response.text()}`);
+function requireSuccess({ method, key }: S3Request, response: HttpResponse): HttpResponse {
+  if (response.status >= 300) {
+    throw new Error(`${method} "${key}" failed with ${response.status}: ${response.body}`);
   }
   return response;
 }
 
-export function createS3Client({ endpoint, bucket, ...credentials }: S3Config): S3Client {
-  const awsClient = new AwsClient({ ...credentials, service: 's3', retries: RETRY_COUNT });
+export function createS3Client(
+  { endpoint, bucket, ...credentials }: S3Config,
+  retryPolicy = DEFAULT_RETRY_POLICY,
+): S3Client {
+  const awsClient = new AwsClient({ ...credentials, service: 's3' });
 
   function getUrl({ key, query }: S3Request): string {
     const url = new URL([bucket, ...key.split('/')].map(encodeURIComponent).join('/'), endpoint);
@@ -53,9 +55,14 @@ export function createS3Client({ endpoint, bucket, ...credentials }: S3Config): 
     return url.href;
   }
 
-  function fetchResponse(request: S3Request): Promise<Response> {
-    const { method, headers, body } = request;
-    return awsClient.fetch(getUrl(request), { method, headers, body } as RequestInit);
+  async function fetchResponse(request: S3Request): Promise<HttpResponse> {
+    const { method, body } = request;
+    // The signature does not cover `body`, and is valid for 15 minutes, so retries can reuse it.
+    const { url, headers } = await awsClient.sign(getUrl(request), {
+      method,
+      headers: request.headers,
+    });
+    return sendWithRetries({ url, method, headers, body }, retryPolicy);
   }
 
   return {
@@ -63,11 +70,7 @@ export function createS3Client({ endpoint, bucket, ...credentials }: S3Config): 
 
     async sendIfExists(request) {
       const response = await fetchResponse(request);
-      if (response.status === 404) {
-        await response.body?.cancel();
-        return null;
-      }
-      return requireSuccess(request, response);
+      return response.status === 404 ? null : requireSuccess(request, response);
     },
 
     async signUrl(request, ttlMs) {

@@ -1,11 +1,11 @@
 import { Readable } from 'node:stream';
-import type { ReadableStream } from 'node:stream/web';
 
 import { z } from 'zod';
 
 import type { ListOptions, MediaStore, StoredObject } from '../mediaStore';
 import { uploadStream } from './multipartUpload';
 import { createS3Client, parseXmlBody, type S3Client, type S3Config } from './s3Client';
+import type { RetryPolicy } from './sendWithRetries';
 
 const MAX_PAGE_SIZE = 1_000;
 
@@ -27,7 +27,7 @@ async function* listPages(
   while (cursor) {
     const query = { 'list-type': '2', 'max-keys': String(pageSize), prefix };
     const response = await client.send({ method: 'GET', key: '', query: { ...query, ...cursor } });
-    const { ListBucketResult: listing } = await parseXmlBody(listingSchema, response);
+    const { ListBucketResult: listing } = parseXmlBody(listingSchema, response);
     if (listing.Contents.length > 0) {
       yield listing.Contents.map(object => ({
         key: object.Key,
@@ -41,8 +41,8 @@ async function* listPages(
 }
 
 /** A media store on any server that implements the S3 protocol with path-style URLs. */
-export function createS3MediaStore(config: S3Config): MediaStore {
-  const client = createS3Client(config);
+export function createS3MediaStore(config: S3Config, retryPolicy?: RetryPolicy): MediaStore {
+  const client = createS3Client(config, retryPolicy);
 
   return {
     async createUploadUrl(key, { byteCount, contentType, ttlMs }) {
@@ -63,7 +63,7 @@ export function createS3MediaStore(config: S3Config): MediaStore {
 
     async getStream(key) {
       const response = await client.sendIfExists({ method: 'GET', key });
-      return response && Readable.fromWeb(response.body as ReadableStream);
+      return response && Readable.from(response.body);
     },
 
     exists: async key => (await client.sendIfExists({ method: 'HEAD', key })) !== null,
