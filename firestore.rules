@@ -44,7 +44,7 @@ service cloud.firestore {
     }
 
     function isTimeZone(value) {
-      return value.matches('[A-Za-z0-9_/+:-]{1,64}');
+      return value.matches('[A-Z+-][A-Za-z0-9_/+:-]{0,63}');
     }
 
     function hasRandomId(value, prefix, suffix) {
@@ -68,17 +68,44 @@ service cloud.firestore {
           : hasRandomId(user.avatarValue, 'avatars/' + userId + '/', '[.]jpg');
       }
 
+      // Requires one line without direction overrides, and at least one visible character.
+      function isDisplayName(name) {
+        return isText(name, 30 * 15)
+          && name.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*')
+          && !name.matches('[\\p{Z}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
+      }
+
+      function isTombstone(value) {
+        return value.keys().hasOnly(['localDate', 'mediaKey', 'capturedAt'])
+          && isText(value.localDate, 10)
+          && isText(value.mediaKey, 256)
+          && value.capturedAt is number;
+      }
+
+      function isTombstoneList(values) {
+        return values is list
+          && values.size() <= 5
+          && (values.size() < 1 || isTombstone(values[0]))
+          && (values.size() < 2 || isTombstone(values[1]))
+          && (values.size() < 3 || isTombstone(values[2]))
+          && (values.size() < 4 || isTombstone(values[3]))
+          && (values.size() < 5 || isTombstone(values[4]));
+      }
+
+      // A stored value that earlier rules accepted must not block a change to another field.
+      function isUnchanged(fieldName) {
+        return request.resource.data.get(fieldName, null) == resource.data.get(fieldName, null);
+      }
+
       function hasValidSettings(user) {
-        return isText(user.displayName, 30 * 15)
-          && user.displayName.trim() != ''
+        return (isUnchanged('displayName') || isDisplayName(user.displayName))
           && user.avatarKind in ['character', 'photo']
           && hasValidAvatar(user)
-          && isTimeZone(user.timeZone)
+          && (isUnchanged('timeZone') || isTimeZone(user.timeZone))
           && (user.reminderTime == null || user.reminderTime.matches('([01]\\d|2[0-3]):[0-5]\\d'))
           && user.defaultVisibility in ['private', 'friends']
           && isDateList(user.hiddenDates)
-          && user.get('recentDeletions', []) is list
-          && user.get('recentDeletions', []).size() <= 5;
+          && (isUnchanged('recentDeletions') || isTombstoneList(user.recentDeletions));
       }
 
       // Both maps hold epoch milliseconds, which phones compare so that the later choice wins.

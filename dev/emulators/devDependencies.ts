@@ -26,7 +26,8 @@ export function createDevDependencies(portOffset: number): Dependencies {
     firestore,
     logger: console,
     mailer: createSmtpMailer({
-      url: `smtp://${EMULATOR_HOST}:${ports.smtp}?ignoreTLS=true`,
+      url: `smtp://${EMULATOR_HOST}:${ports.smtp}`,
+      isTlsRequired: false,
       from: 'Fernday <hello@fernday.test>',
     }),
     mediaStore: createFakeMediaStore({

@@ -7,6 +7,12 @@ import { setUpRulesTest } from './testing/rulesTest';
 
 const { server, ada, ben, eve, signedOut } = setUpRulesTest();
 
+const TOMBSTONE = {
+  localDate: '2027-03-05',
+  mediaKey: 'moments/ada/2027-03-05/capture.jpg',
+  capturedAt: 1,
+};
+
 function buildDateTimes(dateCount: number) {
   const dates = Array.from({ length: dateCount }, (_, index) => `${2000 + index}-01-01`);
   return Object.fromEntries(dates.map(localDate => [localDate, 1]));
@@ -40,16 +46,18 @@ describe('users', () => {
 
   it.each([
     { displayName: 'Ada L' },
+    { displayName: 'علی\u200Cرضا' },
     ...AVATAR_CHARACTERS.map(avatarValue => ({ avatarValue })),
     { avatarKind: 'photo', avatarValue: 'avatars/ada/photo-1.jpg' },
     { timeZone: 'America/Argentina/Buenos_Aires' },
     { timeZone: 'Etc/GMT+5' },
+    { timeZone: '+05:30' },
     { reminderTime: '00:00' },
     { reminderTime: '23:59' },
     { reminderTime: null },
     { defaultVisibility: 'friends' },
     { hiddenDates: ['2027-03-04', '2027-03-05'] },
-    { recentDeletions: Array(5).fill({}) },
+    { recentDeletions: Array(5).fill(TOMBSTONE) },
     { settingsChosenAt: { reminderTime: 1 } },
     { hiddenDatesChosenAt: { '2027-03-05': 1 } },
   ])('lets the owner set %j', fields => assertSucceeds(ada.update('users/ada', fields)));
@@ -59,6 +67,20 @@ describe('users', () => {
 
   it('denies a name of 451 UTF-16 units', () =>
     assertFails(ada.update('users/ada', { displayName: 'a'.repeat(451) })));
+
+  it('denies an oversized media key in recentDeletions', () =>
+    assertFails(
+      ada.update('users/ada', { recentDeletions: [{ ...TOMBSTONE, mediaKey: 'a'.repeat(257) }] }),
+    ));
+
+  it.each([{ displayName: 'Ada\u202E' }, { timeZone: 'utc' }, { recentDeletions: [{}] }])(
+    'lets the owner change a setting beside the stored invalid value %j',
+    async fields => {
+      await server.update('users/ada', fields);
+
+      await assertSucceeds(ada.update('users/ada', { reminderTime: '08:00' }));
+    },
+  );
 
   it('accepts choice times for 100 dates', () =>
     assertSucceeds(ada.update('users/ada', { hiddenDatesChosenAt: buildDateTimes(100) })));
@@ -74,19 +96,25 @@ describe('users', () => {
 
   it.each([
     { displayName: ' ' },
+    { displayName: '\u3164' },
+    { displayName: 'Ada\nLane' },
+    { displayName: 'Ada\u202ELane' },
     { displayName: ['Ada'] },
     { avatarValue: 'dragon' },
     { avatarKind: 'video', avatarValue: 'avatars/ada/photo-1.jpg' },
     { avatarKind: 'photo', avatarValue: 'avatars/ben/photo-1.jpg' },
     { avatarKind: 'photo', avatarValue: 'moments/ada/2027-03-05/capture.jpg' },
     { timeZone: '' },
+    { timeZone: 'constructor' },
     { reminderTime: '24:00' },
     { defaultVisibility: 'globe' },
     { hiddenDates: ['yesterday'] },
     { hiddenDates: [20270305] },
     { hiddenDates: '2027-03-05' },
-    { recentDeletions: Array(6).fill({}) },
+    { recentDeletions: Array(6).fill(TOMBSTONE) },
     { recentDeletions: 'all' },
+    { recentDeletions: [TOMBSTONE, { ...TOMBSTONE, note: 'Text' }] },
+    { recentDeletions: [{ ...TOMBSTONE, capturedAt: 'Text' }] },
     { settingsChosenAt: { role: 1 } },
     { settingsChosenAt: ['reminderTime'] },
     { hiddenDatesChosenAt: { yesterday: 1 } },

@@ -1,5 +1,6 @@
 import type { CallableName, CallableRequest } from '@fernday/domain';
 
+import { MAX_REQUEST_BYTE_COUNT } from './core/defineCallable';
 import { createMoment, createUserDocuments } from './testing/factories';
 import { listMediaKeys, readAllDocuments } from './testing/inspection';
 import { setUpTestBackend } from './testing/testBackend';
@@ -94,7 +95,9 @@ function getOversizedValue(validValue: unknown): unknown {
   if (Array.isArray(validValue)) {
     return Array(1_000).fill(validValue[0]);
   }
-  return typeof validValue === 'number' ? Number.MAX_SAFE_INTEGER : 'a'.repeat(1_000_000);
+  return typeof validValue === 'number'
+    ? Number.MAX_SAFE_INTEGER
+    : 'a'.repeat(MAX_REQUEST_BYTE_COUNT / 2);
 }
 
 beforeEach(() =>
@@ -138,3 +141,9 @@ it.each(ALL_NAMES)('%s refuses malformed input', name => {
 it.each(ALL_NAMES)('%s refuses oversized input', name =>
   expectRefusalsWithoutChange(name, 'ada', INPUT_REASON, replaceEachField(name, getOversizedValue)),
 );
+
+it('refuses an oversized request body that the schema would accept', () => {
+  const email = 'sam@example.test'.padEnd(MAX_REQUEST_BYTE_COUNT);
+
+  return expectRefusalsWithoutChange('requestCode', null, 'invalid-request', [{ email }]);
+});

@@ -70,7 +70,7 @@ describe('with version 1 data', () => {
   it('signs the owner in to the same account with a stored code', async () => {
     const { verifyCode } = createSignInSteps(backend);
 
-    expect(await verifyCode(signInCode, `${ownerId}@example.test`)).toBe(ownerId);
+    expect(await verifyCode(signInCode, `${ownerId}@example.test`, {})).toBe(ownerId);
   });
 
   it('finds the owner by handle', async () => {

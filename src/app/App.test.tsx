@@ -146,7 +146,10 @@ describe('a moment link', () => {
     await restartApp(services);
 
     await runAndSettle(() =>
-      services.repositories.auth.signInWithCode('ada@example.com', TEST_SIGN_IN_CODE),
+      services.repositories.auth.signInWithCode({
+        email: 'ada@example.com',
+        code: TEST_SIGN_IN_CODE,
+      }),
     );
 
     expect(screen.getByText('From Ben')).toBeOnTheScreen();

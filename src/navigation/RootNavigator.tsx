@@ -22,6 +22,8 @@ import { SettingsFailureSheet } from '@/screens/settings/SettingsFailureSheet';
 import { openLinkTarget } from './openLinkTarget';
 import { RootStack } from './RootStack';
 
+const CODE_ENTRY_STATE = { routes: [{ name: 'SignIn' }, { name: 'SignInCode' }] };
+
 export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
   const sessionState = useStore(useSessionManager().stateStore);
   return (
@@ -40,6 +42,12 @@ interface SessionNavigatorProps {
 
 function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps): ReactNode {
   const { splashScreen } = useServices();
+  const { pendingSignIn } = useSessionManager();
+  const [initialState] = useState(() =>
+    sessionState.status === 'signed-out' && pendingSignIn.hasUnexpiredCode()
+      ? CODE_ENTRY_STATE
+      : undefined,
+  );
   const theme = useNavigationTheme();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
@@ -58,7 +66,12 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
   }
 
   return (
-    <NavigationContainer ref={navigationRef} theme={theme} onReady={handleReady}>
+    <NavigationContainer
+      ref={navigationRef}
+      initialState={initialState}
+      theme={theme}
+      onReady={handleReady}
+    >
       <OverlayHost>
         <RootStack sessionState={sessionState} />
         {sessionState.status === 'active' && <SettingsFailureSheet />}

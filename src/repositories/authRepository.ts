@@ -1,3 +1,4 @@
+import type { CallableRequest, CodeStatus } from '@fernday/domain';
 import { onAuthStateChanged, signInWithCustomToken } from 'firebase/auth';
 
 import type { Unsubscribe } from '@/platform/subscription';
@@ -7,8 +8,8 @@ import type { FirebaseClients } from './firebaseClients';
 import { runRequest } from './runRequest';
 
 export interface AuthRepository {
-  requestCode(email: string): Promise<void>;
-  signInWithCode(email: string, code: string): Promise<void>;
+  requestCode(request: CallableRequest<'requestCode'>): Promise<CodeStatus>;
+  signInWithCode(request: CallableRequest<'verifyCode'>): Promise<void>;
   signOut(): Promise<void>;
   /** Resolves, once the stored session is restored, with the signed-in user's id or null. */
   getUserId(): Promise<string | null>;
@@ -18,10 +19,10 @@ export interface AuthRepository {
 
 export function createAuthRepository({ auth, functions }: FirebaseClients): AuthRepository {
   return {
-    requestCode: email => callFunction(functions, 'requestCode', { email }),
+    requestCode: request => callFunction(functions, 'requestCode', request),
 
-    async signInWithCode(email, code) {
-      const { customToken } = await callFunction(functions, 'verifyCode', { email, code });
+    async signInWithCode(request) {
+      const { customToken } = await callFunction(functions, 'verifyCode', request);
       await runRequest(() => signInWithCustomToken(auth, customToken));
     },
 

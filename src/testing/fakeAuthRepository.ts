@@ -15,9 +15,12 @@ export function createFakeAuthRepository(
 ): AuthRepository {
   const userIdStore = createStore(() => initialUserId);
   return {
-    requestCode: async () => assertOnline(network),
+    async requestCode() {
+      assertOnline(network);
+      return { delivery: 'sent', ageMs: 0, canResend: true };
+    },
 
-    async signInWithCode(email, code) {
+    async signInWithCode({ email, code }) {
       assertOnline(network);
       if (code !== TEST_SIGN_IN_CODE) {
         throw new AppError('code-incorrect', `code "${code}" is not the code that was sent`);

@@ -15,24 +15,40 @@ export async function createAuthUser(auth: Auth, userId: string, email: string):
 }
 
 /**
- * Returns the user id for the verified address `email`, and creates the auth user if necessary. A
- * client can set any `email` on its own auth user through the Authentication API, so an existing
- * user is returned only when its `signInEmail` claim matches and its account is not deleted.
- * Otherwise `email` is removed from that user and assigned to a new one.
+ * Returns the id of the account that `email` signs in to, or null. A client can set any `email` on
+ * its own auth user through the Authentication API, so the `signInEmail` claim must match as well.
  */
-export async function findOrCreateUserId(
+export async function findUserId(
   { auth, firestore }: Dependencies,
   email: string,
-): Promise<string> {
-  const [existingUser] = (await auth.getUsers([{ email }])).users;
-  if (existingUser) {
-    const { uid, customClaims } = existingUser;
-    if (customClaims?.signInEmail === email && !(await isAccountDeleted(firestore, uid))) {
-      return uid;
-    }
+): Promise<string | null> {
+  const [authUser] = (await auth.getUsers([{ email }])).users;
+  if (authUser?.customClaims?.signInEmail !== email) {
+    return null;
+  }
+  return (await isAccountDeleted(firestore, authUser.uid)) ? null : authUser.uid;
+}
+
+/** Removes `email`, for which `findUserId` returned null, from the auth user that holds it. */
+async function releaseEmail(auth: Auth, email: string): Promise<void> {
+  const [authUser] = (await auth.getUsers([{ email }])).users;
+  if (authUser) {
+    const { uid } = authUser;
     await auth.updateUser(uid, { email: `${uid}@unassigned.invalid`, emailVerified: false });
   }
+}
+
+/** Returns the user id for the verified address `email`, and creates the auth user if necessary. */
+export async function findOrCreateUserId(
+  dependencies: Dependencies,
+  email: string,
+): Promise<string> {
+  const existingUserId = await findUserId(dependencies, email);
+  if (existingUserId) {
+    return existingUserId;
+  }
   const userId = randomUUID();
-  await createAuthUser(auth, userId, email);
+  await releaseEmail(dependencies.auth, email);
+  await createAuthUser(dependencies.auth, userId, email);
   return userId;
 }

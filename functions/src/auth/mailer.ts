@@ -5,6 +5,10 @@ export interface Email {
   html: string;
 }
 
+/** The mail server received the whole message and did not answer, so it may still deliver it. */
+export class UnconfirmedDeliveryError extends Error {}
+
 export interface Mailer {
+  /** Any rejection but an `UnconfirmedDeliveryError` means that `email` will not be delivered. */
   send(email: Email): Promise<void>;
 }

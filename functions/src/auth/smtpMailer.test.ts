@@ -1,37 +1,141 @@
-import { startSmtpServer } from '../../../dev/emulators/smtpServer';
-import type { Email } from './mailer';
+import { once } from 'node:events';
+import type { AddressInfo } from 'node:net';
+import { buffer } from 'node:stream/consumers';
+
+import PostalMime from 'postal-mime';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
+
+import { type Email, UnconfirmedDeliveryError } from './mailer';
 import { createSmtpMailer } from './smtpMailer';
 
 const EMAIL: Email = {
-  to: 'sam@example.test',
+  to: "o'neill&co@example.test",
   subject: 'It’s your code',
   text: 'Plain text\n',
   html: '<p>Rich text</p>\n',
 };
 
-function sendEmail(port: number): Promise<void> {
-  return createSmtpMailer({ url: `smtp://127.0.0.1:${port}`, from: 'hello@example.test' }).send(
-    EMAIL,
-  );
+const STALL_TIMEOUT_MS = 2_000;
+
+/** smtp-server's built-in certificate is self-signed. */
+const TRUST_CERTIFICATE = 'tls.rejectUnauthorized=false';
+
+let server: SMTPServer;
+
+async function startServer(options: SMTPServerOptions = {}) {
+  const logins: object[] = [];
+  const messages: Buffer[] = [];
+  const acknowledgeMessage = jest.fn((callback: (error?: Error) => void) => callback());
+  server = new SMTPServer({
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onAuth({ username, password }, { secure }, callback) {
+      logins.push({ username, password, secure });
+      callback(null, { user: username });
+    },
+    async onData(stream, _session, callback) {
+      messages.push(await buffer(stream));
+      acknowledgeMessage(callback);
+    },
+    ...options,
+  });
+  // A client that gives up closes its socket, which the server reports as an error.
+  server.on('error', () => {});
+  const listener = server.listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+
+  /** Resolves with the error of the mailer, or undefined. */
+  function sendEmail({ query = TRUST_CERTIFICATE, timeoutMs = 10_000 } = {}) {
+    const url = `smtp://fernday:p%40ss@127.0.0.1:${port}?${query}`;
+    const mailer = createSmtpMailer({ url, from: 'hello@example.test', timeoutMs });
+    return mailer.send(EMAIL).catch(error => error);
+  }
+
+  return { logins, messages, acknowledgeMessage, sendEmail };
 }
 
-it('delivers an e-mail over SMTP', async () => {
-  const receivedEmails: Email[] = [];
-  const server = await startSmtpServer(0, async email => void receivedEmails.push(email));
+function expectDefiniteFailure(error: unknown, expectedCode: string) {
+  expect(error).toMatchObject({ code: expectedCode });
+  expect(error).not.toBeInstanceOf(UnconfirmedDeliveryError);
+}
 
-  await sendEmail(server.port).finally(server.stop);
+// smtp-server warns on each start that its built-in certificate is not for production.
+beforeAll(() => void jest.spyOn(console, 'error').mockImplementation());
+afterEach(() => new Promise<void>(resolve => server.close(resolve)));
 
-  expect(receivedEmails).toEqual([
-    {
-      ...EMAIL,
-      text: expect.stringContaining(EMAIL.text),
-      html: expect.stringContaining(EMAIL.html),
-    },
-  ]);
+it('delivers an e-mail', async () => {
+  const { messages, sendEmail } = await startServer();
+
+  await sendEmail();
+
+  expect(await PostalMime.parse(messages[0]!)).toMatchObject({
+    to: [{ address: EMAIL.to }],
+    subject: EMAIL.subject,
+    text: expect.stringContaining(EMAIL.text),
+    html: expect.stringContaining(EMAIL.html),
+  });
 });
 
-it('rejects when the server refuses the message', async () => {
-  const server = await startSmtpServer(0, () => Promise.reject(new Error('Mailbox is full')));
+describe('TLS', () => {
+  it('authenticates after STARTTLS', async () => {
+    const { logins, sendEmail } = await startServer();
 
-  await expect(sendEmail(server.port).finally(server.stop)).rejects.toThrow('Mailbox is full');
+    await sendEmail();
+
+    expect(logins).toEqual([{ username: 'fernday', password: 'p@ss', secure: true }]);
+  });
+
+  it.each(['', 'ignoreTLS=true', 'requireTLS=false'])(
+    'sends no password to a server without STARTTLS, with the URL query %p',
+    async query => {
+      const { logins, sendEmail } = await startServer({
+        disabledCommands: ['STARTTLS'],
+        allowInsecureAuth: true,
+      });
+
+      expectDefiniteFailure(await sendEmail({ query }), 'ETLS');
+      expect(logins).toEqual([]);
+    },
+  );
+
+  it('sends no password to a server with an untrusted certificate', async () => {
+    const { logins, sendEmail } = await startServer();
+
+    expect(String(await sendEmail({ query: '' }))).toContain('certificate');
+    expect(logins).toEqual([]);
+  });
+});
+
+describe('a definite failure', () => {
+  it('is a refused password', async () => {
+    const { sendEmail } = await startServer({
+      onAuth: (_auth, _session, callback) => callback(new Error('Invalid password')),
+    });
+
+    expectDefiniteFailure(await sendEmail(), 'EAUTH');
+  });
+
+  it('is a refused message', async () => {
+    const { acknowledgeMessage, sendEmail } = await startServer();
+    acknowledgeMessage.mockImplementation(callback => callback(new Error('Mailbox is full')));
+
+    expectDefiniteFailure(await sendEmail(), 'EMESSAGE');
+  });
+
+  it.each(['onConnect', 'onRcptTo'])('is a stall in %s', async handlerName => {
+    const { sendEmail } = await startServer({ [handlerName]: () => {} });
+
+    expectDefiniteFailure(await sendEmail({ timeoutMs: STALL_TIMEOUT_MS }), 'ETIMEDOUT');
+  });
+});
+
+it('reports a message that is not acknowledged in time as unconfirmed', async () => {
+  const { acknowledgeMessage, messages, sendEmail } = await startServer();
+  acknowledgeMessage.mockImplementation(() => {});
+
+  const error = await sendEmail({ timeoutMs: STALL_TIMEOUT_MS });
+
+  expect(messages).toHaveLength(1);
+  expect(error).toBeInstanceOf(UnconfirmedDeliveryError);
 });

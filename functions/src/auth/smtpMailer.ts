@@ -1,28 +1,52 @@
 import { SECOND_MS } from '@fernday/domain';
 
-import type { Mailer } from './mailer';
+import { type Mailer, UnconfirmedDeliveryError } from './mailer';
 
 /** Lower than the app's callable timeout of 30 s, so that the app receives an SMTP failure. */
-const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
 export interface SmtpConfig {
   /** A nodemailer connection URL, such as `smtps://user:password@mail.example.com`. */
   url: string;
   from: string;
+  /** When true, which is the default, an `smtp://` server must accept STARTTLS. */
+  isTlsRequired?: boolean;
+  timeoutMs?: number;
 }
 
-export function createSmtpMailer({ url, from }: SmtpConfig): Mailer {
+export function createSmtpMailer({
+  url,
+  from,
+  isTlsRequired = true,
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+}: SmtpConfig): Mailer {
   return {
     async send(email) {
       // Loaded on first use, so that other functions start without it.
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({
         url,
-        connectionTimeout: SMTP_TIMEOUT_MS,
-        greetingTimeout: SMTP_TIMEOUT_MS,
-        socketTimeout: SMTP_TIMEOUT_MS,
+        requireTLS: isTlsRequired,
+        connectionTimeout: timeoutMs,
+        greetingTimeout: timeoutMs,
+        socketTimeout: timeoutMs,
       });
-      await transport.sendMail({ ...email, from });
+
+      // nodemailer reads the message stream only after the server has accepted the DATA command.
+      let isMessageTransmitted = false;
+      transport.use('stream', (mail, done) => {
+        mail.message.processFunc(stream => stream.once('end', () => (isMessageTransmitted = true)));
+        done();
+      });
+
+      try {
+        await transport.sendMail({ ...email, from });
+      } catch (error) {
+        const isRefusal = Object.hasOwn(Object(error), 'responseCode');
+        throw isMessageTransmitted && !isRefusal
+          ? new UnconfirmedDeliveryError(`The SMTP server did not answer the message: ${error}`)
+          : error;
+      }
     },
   };
 }

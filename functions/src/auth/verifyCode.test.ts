@@ -4,6 +4,7 @@ import { injectConcurrentCall } from '../testing/concurrentCall';
 import { createUser } from '../testing/factories';
 import { expectRefusal } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
+import { CODE_RETRY_WINDOW_MS } from './consumeCode';
 import { createSignInSteps, EMAIL, getIncorrectCode } from './testing/signInSteps';
 
 const backend = setUpTestBackend();
@@ -25,6 +26,21 @@ describe('account', () => {
     const userId = await verifyCode(code);
 
     expect(await verifyCode(await requestCode())).toBe(userId);
+  });
+
+  it.each([
+    ['post@bücher.example', 'post@xn--bcher-kva.example'],
+    ['o’neill@example.test', "o'neill@example.test"],
+  ])('is the same for %p and %p', async (typedEmail, email) => {
+    const userId = await verifyCode(await requestCode(email), email);
+
+    expect(await verifyCode(await requestCode(typedEmail), typedEmail)).toBe(userId);
+  });
+
+  it('is separate for a sub-address', async () => {
+    const email = 'sam+diary@example.test';
+
+    expect(await verifyCode(await requestCode(email), email)).not.toBe(await verifyCode(code));
   });
 
   it('is new when the previous one is being deleted', async () => {
@@ -105,16 +121,34 @@ describe('attempts', () => {
   });
 });
 
-describe('single use', () => {
-  it('refuses a second call', async () => {
+describe('a used code', () => {
+  it('is accepted again from its requester, whose response can be lost', async () => {
+    const userId = await verifyCode(code);
+    backend.clock.advanceTime(CODE_RETRY_WINDOW_MS - 1);
+
+    expect(await verifyCode(code)).toBe(userId);
+  });
+
+  it('is accepted again after the token could not be signed', async () => {
+    jest.spyOn(backend.auth, 'createCustomToken').mockRejectedValueOnce(new Error('Unavailable'));
+    await expect(verifyCode(code)).rejects.toThrow('Unavailable');
+
+    await expect(verifyCode(code)).resolves.toBeDefined();
+  });
+
+  it('is refused after the retry window, which a retry does not extend', async () => {
     await verifyCode(code);
+    backend.clock.advanceTime(CODE_RETRY_WINDOW_MS - 1);
+    await verifyCode(code);
+    backend.clock.advanceTime(1);
 
     await expectRefusal(verifyCode(code), 'code-expired');
   });
 
-  it('accepts only one of two concurrent calls', async () => {
-    const results = await Promise.allSettled([verifyCode(code), verifyCode(code)]);
+  it('is refused at once when it has no challenge id', async () => {
+    const sharedCode = await requestCode(EMAIL, {});
+    await verifyCode(sharedCode, EMAIL, {});
 
-    expect(results.map(result => result.status).sort()).toEqual(['fulfilled', 'rejected']);
+    await expectRefusal(verifyCode(sharedCode, EMAIL, {}), 'code-expired');
   });
 });

@@ -3,9 +3,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
 import { isAccountDeleted, readUser } from './documents';
+import { getIpNetwork } from './ipNetwork';
 
 export interface AnonymousCaller {
-  ipAddress: string;
+  /** The caller's IPv4 address or IPv6 prefix. */
+  network: string;
 }
 
 export interface SignedInCaller {
@@ -24,7 +26,7 @@ export function getAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCa
   const forwardedAddress = String(rawRequest.headers['x-forwarded-for'] ?? '')
     .split(',')
     .at(-1);
-  return { ipAddress: forwardedAddress?.trim() || 'unknown' };
+  return { network: getIpNetwork(forwardedAddress?.trim() ?? '') };
 }
 
 export async function requireSignIn(

@@ -17,6 +17,9 @@ import type { Dependencies, GetDependencies } from '../dependencies';
 import { getAnonymousCaller, requireProfile, requireSignIn } from './callers';
 import { throwHttpsError } from './httpsErrors';
 
+/** Unicode normalization can expand text 18-fold, so a larger request is not parsed. */
+export const MAX_REQUEST_BYTE_COUNT = 64 * 1024;
+
 export type CallableDefinition = CallableFunction<unknown, Promise<unknown>> & { kind: 'callable' };
 
 type DefineCallable<CallerType> = <Name extends CallableName>(
@@ -28,6 +31,16 @@ type DefineCallable<CallerType> = <Name extends CallableName>(
     caller: CallerType,
   ) => Promise<CallableResponse<Name>>,
 ) => CallableDefinition;
+
+function assertRequestSize({ rawRequest }: Call): void {
+  const byteCount = rawRequest.rawBody.length;
+  if (byteCount > MAX_REQUEST_BYTE_COUNT) {
+    throw new AppError(
+      'invalid-request',
+      `The request body must be at most ${MAX_REQUEST_BYTE_COUNT} bytes, received ${byteCount}`,
+    );
+  }
+}
 
 function parseRequest<Name extends CallableName>(name: Name, data: unknown): CallableRequest<Name> {
   const result = callableRequestSchemas[name].safeParse(data);
@@ -46,6 +59,7 @@ function createCallableFactory<CallerType>(
 ): DefineCallable<CallerType> {
   return (getDependencies, name, handleRequest) => {
     async function handleCall(call: Call): Promise<unknown> {
+      assertRequestSize(call);
       const dependencies = getDependencies();
       const caller = await getCaller(call, dependencies.firestore);
       return handleRequest(dependencies, parseRequest(name, call.data), caller);

@@ -2,7 +2,7 @@ import { HOUR_MS } from '@fernday/domain';
 
 import { readCollection } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
-import { consumeRateLimit, type RateLimit } from './rateLimits';
+import { consumeRateLimit, type RateLimit, reserveRateLimit } from './rateLimits';
 
 const backend = setUpTestBackend();
 const LIMIT: RateLimit = { name: 'test', maxCount: 2, windowMs: HOUR_MS };
@@ -17,6 +17,20 @@ it('refuses a use above maxCount', () =>
   expect(consumeUses('ada', 1)).rejects.toMatchObject({ reason: 'rate-limited' }));
 
 it('counts each subject separately', () => expect(consumeUses('ben', 1)).resolves.toBeUndefined());
+
+it('does not count a refused use', async () => {
+  await consumeUses('ben', LIMIT.maxCount + 1).catch(() => {});
+
+  await expect(consumeUses('ben', LIMIT.maxCount)).resolves.toBeUndefined();
+});
+
+it('does not count a refunded use', async () => {
+  const refundUse = await reserveRateLimit(backend, LIMIT, { userId: 'ben' });
+
+  await refundUse();
+
+  await expect(consumeUses('ben', LIMIT.maxCount)).resolves.toBeUndefined();
+});
 
 it('resets the count in the next window', async () => {
   backend.clock.advanceTime(LIMIT.windowMs);

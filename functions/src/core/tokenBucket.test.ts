@@ -1,7 +1,7 @@
 import { HOUR_MS } from '@fernday/domain';
 
 import { setUpTestBackend } from '../testing/testBackend';
-import { consumeToken, type TokenBucket } from './tokenBucket';
+import { reserveToken, type TokenBucket } from './tokenBucket';
 
 const backend = setUpTestBackend();
 const BUCKET: TokenBucket = { name: 'test', capacity: 2, refillIntervalMs: HOUR_MS };
@@ -10,7 +10,7 @@ const BUCKET: TokenBucket = { name: 'test', capacity: 2, refillIntervalMs: HOUR_
 async function drainBucket(address = 'ada@example.test'): Promise<number> {
   let tokenCount = 0;
   for (let index = 0; index <= BUCKET.capacity; index++) {
-    await consumeToken(backend, BUCKET, address).then(
+    await reserveToken(backend, BUCKET, address).then(
       () => tokenCount++,
       error => expect(error).toMatchObject({ reason: 'rate-limited' }),
     );

@@ -2,6 +2,7 @@ import { AppError } from '@fernday/domain';
 
 import type { Dependencies } from '../dependencies';
 import { computeKeyedHash } from './keyedHash';
+import type { Refund } from './rateLimits';
 
 export interface TokenBucket {
   name: string;
@@ -14,14 +15,14 @@ export interface TokenBucket {
  * Removes one token from the bucket of `address`, and rejects with `rate-limited` when it is empty.
  * The only stored state is `expiresAt`, the time at which the bucket is back at `capacity`.
  */
-export function consumeToken(
+export async function reserveToken(
   { clock, firestore, secret }: Pick<Dependencies, 'clock' | 'firestore' | 'secret'>,
   { name, capacity, refillIntervalMs }: TokenBucket,
   address: string,
-): Promise<void> {
+): Promise<Refund> {
   const bucketRef = firestore.doc(`rateLimits/${computeKeyedHash(secret, name, address)}`);
   const nowMs = clock.now().getTime();
-  return firestore.runTransaction(async transaction => {
+  await firestore.runTransaction(async transaction => {
     const bucket = await transaction.get(bucketRef);
     const fullAt = Math.max(nowMs, bucket.get('expiresAt')?.toMillis() ?? 0);
     const tokenCount = capacity - (fullAt - nowMs) / refillIntervalMs;
@@ -30,4 +31,11 @@ export function consumeToken(
     }
     transaction.set(bucketRef, { expiresAt: new Date(fullAt + refillIntervalMs) });
   });
+
+  return () =>
+    firestore.runTransaction(async transaction => {
+      const bucket = await transaction.get(bucketRef);
+      const fullAt = bucket.get('expiresAt')?.toMillis() ?? nowMs;
+      transaction.set(bucketRef, { expiresAt: new Date(fullAt - refillIntervalMs) });
+    });
 }

@@ -17,7 +17,10 @@ export function createFunctionInvoker(definitions: FunctionDefinitions) {
       throw new Error(`createFunctions defines no callable named "${name}"`);
     }
     const auth = userId === null ? undefined : { uid: userId };
-    const rawRequest = { headers: { 'x-forwarded-for': ipAddress } };
+    const rawRequest = {
+      headers: { 'x-forwarded-for': ipAddress },
+      rawBody: Buffer.from(JSON.stringify({ data })),
+    };
     const response = await definition.run({ data, auth, rawRequest } as unknown as Call);
     return response as CallableResponse<Name>;
   }

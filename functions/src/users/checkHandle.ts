@@ -3,6 +3,7 @@ import { type CallableRequest, type CallableResponse, HOUR_MS } from '@fernday/d
 import type { SignedInCaller } from '../core/callers';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
+import { isHandleAvailable } from './handles';
 
 /** `maxCount` allows a check on every keystroke, but not the enumeration of handles. */
 export const HANDLE_LOOKUP_LIMIT: RateLimit = {
@@ -18,5 +19,5 @@ export async function checkHandle(
 ): Promise<CallableResponse<'checkHandle'>> {
   await consumeRateLimit(dependencies, HANDLE_LOOKUP_LIMIT, { userId });
   const reservation = await dependencies.firestore.doc(`handles/${handle}`).get();
-  return { isAvailable: !reservation.exists || reservation.get('userId') === userId };
+  return { isAvailable: isHandleAvailable(reservation, userId) };
 }

@@ -13,6 +13,7 @@ import { requireOwnMediaKey } from '../media/mediaReferences';
 import type { MediaStore } from '../media/mediaStore';
 import { getNextReminderTime } from '../reminders/reminderSchedule';
 import { HANDLE_LOOKUP_LIMIT } from './checkHandle';
+import { isHandleAvailable } from './handles';
 
 async function assertOwnAvatar(mediaStore: MediaStore, key: string, userId: string): Promise<void> {
   requireOwnMediaKey(key, userId);
@@ -50,12 +51,11 @@ export async function createProfile(
   const userRef = firestore.doc(`users/${userId}`);
   const handleRef = firestore.doc(`handles/${request.handle}`);
   await firestore.runTransaction(async transaction => {
-    const [user, reservation] = await transaction.getAll(userRef, handleRef);
-    if (user?.exists) {
+    if ((await transaction.get(userRef)).exists) {
       return;
     }
-    if (reservation?.exists) {
-      throw new AppError('handle-taken', `The handle "${request.handle}" belongs to another user`);
+    if (!isHandleAvailable(await transaction.get(handleRef), userId)) {
+      throw new AppError('handle-taken', `The handle "${request.handle}" is not available`);
     }
     transaction.create(handleRef, { userId });
     transaction.create(userRef, createUserData(request, clock.now()));

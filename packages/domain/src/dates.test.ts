@@ -6,6 +6,7 @@ import {
   getLocalTime,
   getOnThisDayDates,
   getSealTime,
+  isValidTimeZone,
   listMonthDates,
   timestampSchema,
   timeZoneSchema,
@@ -129,5 +130,15 @@ describe('schemas', () => {
 
   it('refuses an unknown time zone', () => {
     expect(timeZoneSchema.safeParse('Mars/Olympus').success).toBe(false);
+  });
+});
+
+describe('isValidTimeZone', () => {
+  it.each(['Asia/Calcutta', 'Etc/GMT+5', 'UTC', '+05:30', 'GMT-03:00'])('accepts %p', timeZone => {
+    expect(isValidTimeZone(timeZone)).toBe(true);
+  });
+
+  it.each(['', 'constructor', 'not a zone +05', 'Mars/Olympus'])('refuses %p', timeZone => {
+    expect(isValidTimeZone(timeZone)).toBe(false);
   });
 });

@@ -27,8 +27,23 @@ function hasToMillis(value: unknown): value is { toMillis(): number } {
   return typeof value === 'object' && value !== null && 'toMillis' in value;
 }
 
+/** A phone that is set to a fixed offset reports it in place of a name. */
+const UTC_OFFSET_REGEX = /^(GMT|UTC)?[+-](0\d|1[0-4])(:?[0-5]\d)?$/;
+
+/** Caches the names that Intl has accepted, because constructing a formatter is slow. */
+const validTimeZones = new Set<string>();
+
 export function isValidTimeZone(timeZone: string): boolean {
-  return !Number.isNaN(tzOffset(timeZone, new Date(0)));
+  if (validTimeZones.has(timeZone) || UTC_OFFSET_REGEX.test(timeZone)) {
+    return true;
+  }
+  try {
+    Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    return false;
+  }
+  validTimeZones.add(timeZone);
+  return true;
 }
 
 function getUtcOffsetMs(instant: Date, timeZone: string): number {

@@ -21,6 +21,14 @@ describe('displayNameSchema', () => {
     expect(displayNameSchema.parse('  Zoe\u0308 \n Park ')).toBe('Zo\u00EB Park');
   });
 
+  it('removes a direction override', () => {
+    expect(displayNameSchema.parse('Ada\u202E Lane')).toBe('Ada Lane');
+  });
+
+  it('removes a lone surrogate and keeps a pair', () => {
+    expect(displayNameSchema.parse('Ada\uD83D 🌿')).toBe('Ada 🌿');
+  });
+
   it('accepts 30 emoji', () => {
     expect(displayNameSchema.safeParse('👨‍👩‍👧‍👦'.repeat(30)).success).toBe(true);
   });
@@ -28,6 +36,8 @@ describe('displayNameSchema', () => {
   it.each([
     ['  ', 'name-required'],
     ['\u200B', 'name-required'],
+    ['\u3164', 'name-required'],
+    ['\u2800\uFE0F', 'name-required'],
     ['a'.repeat(31), 'name-too-long'],
   ])('refuses %p as %s', (text, expectedReason) => {
     expect(displayNameSchema.safeParse(text).error?.issues[0]?.message).toBe(expectedReason);

@@ -2,7 +2,13 @@ import { z } from 'zod';
 
 import { timestampSchema, timeZoneSchema } from './dates';
 import { parseMediaKey } from './mediaKeys';
-import { isWithinTextLimit, normalizeIdentifier } from './text';
+import {
+  hasVisibleCharacter,
+  isWithinTextLimit,
+  normalizeDigits,
+  normalizeIdentifier,
+  normalizeLine,
+} from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 30;
 export const MIN_HANDLE_LENGTH = 3;
@@ -26,18 +32,13 @@ export const DEFAULT_VISIBILITIES = ['private', 'friends'] as const;
 
 export const displayNameSchema = z
   .string()
-  .overwrite(name =>
-    name
-      .normalize('NFC')
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim(),
-  )
-  .regex(/[^\s\p{Cf}]/u, 'name-required')
+  .overwrite(normalizeLine)
+  .refine(hasVisibleCharacter, 'name-required')
   .refine(name => isWithinTextLimit(name, MAX_DISPLAY_NAME_LENGTH), 'name-too-long');
 
 export const handleSchema = z
   .string()
-  .overwrite(handle => normalizeIdentifier(handle).replace(/^@\s*/, ''))
+  .overwrite(handle => normalizeDigits(normalizeIdentifier(handle)).replace(/^@\s*/, ''))
   .regex(/^[a-z0-9_]*$/, 'handle-invalid')
   .min(MIN_HANDLE_LENGTH, 'handle-too-short')
   .max(MAX_HANDLE_LENGTH, 'handle-too-long')

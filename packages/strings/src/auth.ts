@@ -1,5 +1,7 @@
 import { SIGN_IN_CODE_LENGTH } from '@fernday/domain';
 
+import { formatCount } from './common';
+
 export const signInStrings = {
   headline: 'One moment a day.\nKept for good.',
   tagline: 'No likes, no followers. Just your days and a few close friends.',
@@ -10,8 +12,15 @@ export const signInStrings = {
   consentConjunction: 'and',
   code: {
     title: 'Check your email',
-    sentTo: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
-    hint: 'It works for 10 minutes. Not there? Check your spam.',
+    deliveries: {
+      sent: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
+      'already-sent': 'No new code this time. Use the one we sent to',
+      unconfirmed: 'Email is slow right now. A code may still reach',
+    },
+    formatHint: (minutes: number): string =>
+      `It works for ${formatCount(minutes, 'more minute')}. Not there? Check your spam.`,
+    formatResentHint: (minutes: number): string =>
+      `That’s your second code. Not there? Check your spam, or ask for another in ${formatCount(minutes, 'minute')}.`,
     label: 'Sign-in code',
     submit: 'Sign in',
     resend: 'Send a new code',

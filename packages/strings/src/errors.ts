@@ -27,8 +27,6 @@ export const errorMessages: Record<ErrorReason, string> = {
   'code-incorrect': 'That code isn’t right. Check the email and try again.',
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-attempts-exceeded': 'Too many tries with that code. Ask for a new one.',
-  'resend-too-soon': 'We’ve just sent you a code. Give it half a minute to arrive.',
-  'resend-limit-reached': 'We’ve sent two codes. Use the latest, or try again in 10 minutes.',
 
   'name-required': 'Add a name so friends know it’s you.',
   'name-too-long': `A name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,

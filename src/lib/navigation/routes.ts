@@ -13,7 +13,7 @@ export type TabParamList = {
 
 export type RootStackParamList = {
   SignIn: undefined;
-  SignInCode: { email: string };
+  SignInCode: undefined;
   ProfileLoading: undefined;
   ProfileSetup: { userId: string };
   Legal: { documentName: 'terms' | 'privacy' };

@@ -11,6 +11,7 @@ import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { openSession, type SessionHandle } from './openSession';
+import { createPendingSignIn, type PendingSignIn } from './pendingSignIn';
 import type { Session, SessionState } from './sessionTypes';
 import {
   clearAccountData,
@@ -24,6 +25,7 @@ const REOPEN_DELAY_MS = 10 * SECOND_MS;
 
 export interface SessionManager {
   stateStore: StoreApi<SessionState>;
+  pendingSignIn: PendingSignIn;
   /** Restores the stored account and follows sign-in and sign-out until unsubscribed. */
   start(): Unsubscribe;
   /** Resolves, after the restore or sign-out in progress, with the open session or null. */
@@ -47,6 +49,7 @@ interface Account {
 export function createSessionManager(services: Services): SessionManager {
   const { appState, clock, logger, repositories } = services;
   const stateStore = createStore<SessionState>(() => ({ status: 'restoring' }));
+  const pendingSignIn = createPendingSignIn(services);
   const runExclusively = pLimit(1);
   let account: Account | null = null;
 
@@ -109,6 +112,7 @@ export function createSessionManager(services: Services): SessionManager {
     } else {
       setState({ status: 'loading-profile' });
     }
+    pendingSignIn.clearState();
     await writeActiveUserId(services, userId);
   }
 
@@ -149,6 +153,7 @@ export function createSessionManager(services: Services): SessionManager {
     const [userId, pendingSignOut] = await Promise.all([
       readActiveUserId(services),
       readPendingSignOut(services),
+      pendingSignIn.restoreState(),
     ]);
     if (pendingSignOut) {
       setState({ status: 'signed-out' });
@@ -170,6 +175,7 @@ export function createSessionManager(services: Services): SessionManager {
 
   return {
     stateStore,
+    pendingSignIn,
 
     start() {
       enqueueTransition(restoreAccount);

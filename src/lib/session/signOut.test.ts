@@ -22,7 +22,10 @@ async function startWithPendingUpload() {
 
 async function signIn({ services }: Phone, userId: string) {
   services.network.setOnline(true);
-  await services.repositories.auth.signInWithCode(`${userId}@example.com`, TEST_SIGN_IN_CODE);
+  await services.repositories.auth.signInWithCode({
+    email: `${userId}@example.com`,
+    code: TEST_SIGN_IN_CODE,
+  });
   await flushPromises();
 }
 

@@ -143,7 +143,10 @@ describe('a change that was queued before sign-out', () => {
   }
 
   async function signIn({ services }: Phone) {
-    await services.repositories.auth.signInWithCode('ada@example.com', TEST_SIGN_IN_CODE);
+    await services.repositories.auth.signInWithCode({
+      email: 'ada@example.com',
+      code: TEST_SIGN_IN_CODE,
+    });
     await flushPromises();
     return services.repositories.users.getUser(TEST_USER_ID);
   }

@@ -1,5 +1,4 @@
-import { normalizeIdentifier, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
-import { signInStrings } from '@fernday/strings';
+import { normalizeDigits, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { TextInput, View } from 'react-native';
@@ -8,6 +7,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 
 interface CodeFieldProps {
+  label: string;
   value: string;
   errorMessage: string | undefined;
   /** Receives only the digits of what was typed or pasted. */
@@ -18,7 +18,7 @@ interface CodeFieldProps {
  * One invisible input covers the digit boxes, so paste and autofill work as in any field. It has
  * no `caretHidden`, because Android shows no paste menu without a caret.
  */
-export function CodeField({ value, errorMessage, onChange }: CodeFieldProps): ReactNode {
+export function CodeField({ label, value, errorMessage, onChange }: CodeFieldProps): ReactNode {
   function getBorderClass(index: number): string {
     if (errorMessage !== undefined) {
       return 'border-destructive';
@@ -45,13 +45,13 @@ export function CodeField({ value, errorMessage, onChange }: CodeFieldProps): Re
           ))}
         </View>
         <TextInput
-          aria-label={signInStrings.code.label}
+          aria-label={label}
           value={value}
           autoComplete="one-time-code"
           autoFocus
           inputMode="numeric"
           onChangeText={text =>
-            onChange(normalizeIdentifier(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
+            onChange(normalizeDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))
           }
           // iOS ignores touches on a view whose opacity is 0.01 or less.
           className="absolute inset-0 text-transparent opacity-[0.02]"
