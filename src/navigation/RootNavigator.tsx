@@ -12,6 +12,7 @@ import { SessionProvider } from '@/components/app/SessionProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
 import { useServices } from '@/hooks/app/useServices';
 import { useSessionManager } from '@/hooks/app/useSession';
+import { useRegion } from '@/hooks/device/useLocale';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { parseLink } from '@/lib/navigation/parseLink';
 import type { PendingLink } from '@/lib/navigation/pendingLink';
@@ -26,10 +27,12 @@ const CODE_ENTRY_STATE = { routes: [{ name: 'SignIn' }, { name: 'SignInCode' }] 
 
 export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
   const sessionState = useStore(useSessionManager().stateStore);
+  // Screens memoize their formatted dates, so a change of `region` has to remount them.
+  const region = useRegion();
   return (
     sessionState.status !== 'restoring' && (
       <SessionProvider session={sessionState.status === 'active' ? sessionState.session : null}>
-        <SessionNavigator sessionState={sessionState} pendingLink={pendingLink} />
+        <SessionNavigator key={region} sessionState={sessionState} pendingLink={pendingLink} />
       </SessionProvider>
     )
   );

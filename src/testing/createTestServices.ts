@@ -59,7 +59,11 @@ export function createTestServices({
       ),
     },
     links: createFakeLinks(initialUrl),
-    locale: { getFirstWeekday: jest.fn(() => 1), uses24HourClock: jest.fn(() => true) },
+    locale: {
+      getFirstWeekday: jest.fn(() => 1),
+      getRegion: jest.fn(() => 'GB'),
+      uses24HourClock: jest.fn(() => true),
+    },
     location: { getCoordinates: jest.fn(async () => ({ lat: 52.520008, lon: 13.404954 })) },
     permissions: createFakePermissions(permissions),
     pushGateway: createFakePushGateway(auth.getUserId),

@@ -17,6 +17,7 @@ export interface DeviceSettings {
   /** Delays every request to Firebase and the media store. */
   networkLatencyMs: number;
   permissions: Record<PermissionName, PermissionStatus>;
+  region: string;
   /** Selects the camera's scene. Each capture increments it, so that a retake differs. */
   sceneIndex: number;
   timeZone: string;
@@ -37,6 +38,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
     location: 'granted',
     notifications: 'granted',
   },
+  region: 'GB',
   sceneIndex: 0,
   timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   uses24HourClock: true,

@@ -21,6 +21,7 @@ export function createDeviceServices(
     appState: { isActive: activity.getValue, subscribe: activity.subscribe },
     locale: {
       getFirstWeekday: () => settings.getState().firstWeekday,
+      getRegion: () => settings.getState().region,
       uses24HourClock: () => settings.getState().uses24HourClock,
     },
     location: {

@@ -1,6 +1,52 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@fernday/domain';
 
-import { formatFullDate, formatLocalTime, formatTimeAgo, formatVideoDuration } from './dates';
+import {
+  formatDateRange,
+  formatFullDate,
+  formatLocalDate,
+  formatLocalTime,
+  formatTimeAgo,
+  formatVideoDuration,
+  setDateRegion,
+} from './dates';
+
+beforeEach(() => setDateRegion('GB'));
+
+describe('formatLocalDate', () => {
+  it.each([
+    ['US', 'Saturday, October 23'],
+    ['JP', 'Saturday, October 23'],
+    ['GB', 'Saturday 23 October'],
+    ['BR', 'Saturday 23 October'],
+  ])('formats a date in %s as %p', (region, expectedText) => {
+    setDateRegion(region);
+
+    expect(formatLocalDate('2027-10-23', 'weekdayDayMonth')).toBe(expectedText);
+  });
+
+  it.each([
+    ['weekdayDayMonthYear', 'Saturday, October 23, 2027'],
+    ['dayMonth', 'October 23'],
+    ['dayShortMonth', 'Oct 23'],
+    ['dayShortMonthYear', 'Oct 23, 2027'],
+  ] as const)('formats the style %s in the US as %p', (style, expectedText) => {
+    setDateRegion('US');
+
+    expect(formatLocalDate('2027-10-23', style)).toBe(expectedText);
+  });
+});
+
+describe('formatDateRange', () => {
+  it.each([
+    ['GB', '2027-08-02', '2027-08-08', '2–8 Aug'],
+    ['US', '2027-08-02', '2027-08-08', 'Aug 2–8'],
+    ['US', '2027-07-26', '2027-08-01', 'Jul 26 – Aug 1'],
+  ])('in %s formats %s to %s as %p', (region, startDate, endDate, expectedText) => {
+    setDateRegion(region);
+
+    expect(formatDateRange(startDate, endDate)).toBe(expectedText);
+  });
+});
 
 describe('formatFullDate', () => {
   it('omits the current year', () => {

@@ -1,5 +1,6 @@
 import {
   DAY_MS,
+  getMonthKey,
   HOUR_MS,
   type LocalDate,
   MINUTE_MS,
@@ -10,7 +11,7 @@ import { format } from 'date-fns/format';
 
 import { formatCount } from './common';
 
-const DATE_PATTERNS = {
+const DAY_FIRST_PATTERNS = {
   /** Saturday 23 October */
   weekdayDayMonth: 'EEEE d MMMM',
   /** Saturday 23 October 2027 */
@@ -21,15 +22,61 @@ const DATE_PATTERNS = {
   dayShortMonth: 'd MMM',
   /** 23 Oct 2027 */
   dayShortMonthYear: 'd MMM yyyy',
+  day: 'd',
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM yyyy',
   shortWeekday: 'EEE',
   weekdayInitial: 'EEEEE',
-} as const;
+};
 
-export function formatLocalDate(localDate: LocalDate, style: keyof typeof DATE_PATTERNS): string {
-  return format(parseLocalDate(localDate), DATE_PATTERNS[style]);
+type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
+
+/** Lists every style, so that a new one does not compile without its month-first pattern. */
+const MONTH_FIRST_PATTERNS: Record<DateStyle, string> = {
+  weekdayDayMonth: 'EEEE, MMMM d',
+  weekdayDayMonthYear: 'EEEE, MMMM d, yyyy',
+  dayMonth: 'MMMM d',
+  dayShortMonth: 'MMM d',
+  dayShortMonthYear: 'MMM d, yyyy',
+  day: 'd',
+  month: 'MMMM',
+  shortMonth: 'MMM',
+  monthYear: 'MMMM yyyy',
+  shortWeekday: 'EEE',
+  weekdayInitial: 'EEEEE',
+};
+
+/**
+ * The regions that write the month before the day. `Intl` cannot decide this for English text: it
+ * falls back to the US order for a region that has no English locale, such as Brazil.
+ */
+const MONTH_FIRST_REGIONS = new Set(
+  'AS CA CN FM GU HU JP KP KR LT MH MN MP PH PR PW TW UM US VI'.split(' '),
+);
+
+let isMonthFirst = false;
+
+/** Sets the order of day and month for every later date. `region` is an ISO 3166-1 alpha-2 code. */
+export function setDateRegion(region: string): void {
+  isMonthFirst = MONTH_FIRST_REGIONS.has(region);
+}
+
+export function formatLocalDate(localDate: LocalDate, style: DateStyle): string {
+  const patterns = isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+  return format(parseLocalDate(localDate), patterns[style]);
+}
+
+/** Formats a range as "2–8 Aug" or "Aug 2–8", and names both months when they differ. */
+export function formatDateRange(startDate: LocalDate, endDate: LocalDate): string {
+  const start = formatLocalDate(startDate, 'dayShortMonth');
+  const end = formatLocalDate(endDate, 'dayShortMonth');
+  if (getMonthKey(startDate) !== getMonthKey(endDate)) {
+    return `${start} – ${end}`;
+  }
+  return isMonthFirst
+    ? `${start}–${formatLocalDate(endDate, 'day')}`
+    : `${formatLocalDate(startDate, 'day')}–${end}`;
 }
 
 /** Formats a date with its weekday, adding the year when it is not the year of `today`. */

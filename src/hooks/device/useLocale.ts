@@ -9,6 +9,11 @@ export function useFirstWeekday(): number {
   return useSyncExternalStore(appState.subscribe, locale.getFirstWeekday);
 }
 
+export function useRegion(): string {
+  const { appState, locale } = useServices();
+  return useSyncExternalStore(appState.subscribe, locale.getRegion);
+}
+
 export function useIs24HourClock(): boolean {
   const { appState, locale } = useServices();
   return useSyncExternalStore(appState.subscribe, locale.uses24HourClock);

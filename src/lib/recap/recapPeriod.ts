@@ -1,12 +1,7 @@
 import { getMonthKey, listMonthDates, type LocalDate, type MonthKey } from '@fernday/domain';
-import { formatLocalDate } from '@fernday/strings';
+import { formatDateRange, formatLocalDate } from '@fernday/strings';
 
-import {
-  getDayOfMonth,
-  getYear,
-  listWeekDates,
-  listYearMonthKeys,
-} from '@/lib/calendar/calendarDates';
+import { getYear, listWeekDates, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
 export const RECAP_UNITS = ['week', 'month', 'year'] as const;
 export type RecapUnit = (typeof RECAP_UNITS)[number];
@@ -62,11 +57,4 @@ export function getPeriodName({ unit, startDate, endDate }: RecapPeriod): Period
     case 'year':
       return { title: year };
   }
-}
-
-function formatDateRange(startDate: LocalDate, endDate: LocalDate): string {
-  const end = formatLocalDate(endDate, 'dayShortMonth');
-  return getMonthKey(startDate) === getMonthKey(endDate)
-    ? `${getDayOfMonth(startDate)}–${end}`
-    : `${formatLocalDate(startDate, 'dayShortMonth')} – ${end}`;
 }

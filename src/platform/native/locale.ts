@@ -5,5 +5,6 @@ import type { LocaleSettings } from '@/platform/locale';
 
 export const locale: LocaleSettings = {
   getFirstWeekday: () => getWeekStartByRegion(getCountry()),
+  getRegion: getCountry,
   uses24HourClock,
 };
