@@ -31,8 +31,8 @@ test('a new account’s first tap saves a photo draft and fills today in the cal
 
   await test.step('set up the profile', async () => {
     await page.getByRole('radio', { name: 'Ghost' }).click();
-    await page.getByRole('textbox', { name: 'Name' }).fill('Robin');
-    await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
+    await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Robin');
+    await page.getByRole('textbox', { name: 'Username' }).fill(handle);
     await page.getByRole('button', { name: 'Start my journal' }).click();
   });
 

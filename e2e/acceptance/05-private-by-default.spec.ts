@@ -15,7 +15,7 @@ test('a moment with default settings is hidden from a friend until it is shared'
   await openTab(adaPhone, 'Friends');
 
   const momentCard = adaPhone.page.getByRole('button', { name: 'Ben’s photo' });
-  const activityItem = adaPhone.page.getByLabel('Ben kept a moment');
+  const activityItem = adaPhone.page.getByLabel('Ben shared a photo');
   await expect(adaPhone.page.getByText('A quiet day so far')).toBeVisible();
   await expect(momentCard).toBeHidden();
   await expect(activityItem).toBeHidden();

@@ -3,7 +3,7 @@ import { createPlace } from '@fernday/domain';
 import { createAccount, createMoment, expect, test } from '../support';
 import { createAccountAt, openGlobe, openPin } from '../support/globe';
 
-test('an opened pin shows no name, handle or note', async ({
+test('an opened pin shows no name, username or note', async ({
   backend,
   globeCoordinates,
   openPhone,

@@ -21,7 +21,7 @@ async function listStorageKeys({ page }: Phone, userId: string): Promise<string[
 
 async function chooseDefaultVisibility({ page }: Phone, name: RegExp): Promise<void> {
   await page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await page.getByRole('button', { name: /^New moments/ }).click();
+  await page.getByRole('button', { name: /^Who sees new moments/ }).click();
   await page.getByRole('radio', { name }).click();
 }
 

@@ -14,8 +14,8 @@ test('a friendship grants access from its acceptance to its removal', async ({
   await test.step('Ada sends a request by handle', async () => {
     const { page } = adaPhone;
     await openTab(adaPhone, 'Friends');
-    await page.getByRole('button', { name: 'Add by handle' }).click();
-    await page.getByRole('textbox', { name: 'Find by handle' }).fill(`@${ben.handle}`);
+    await page.getByRole('button', { name: 'Add by username' }).click();
+    await page.getByRole('textbox', { name: 'Find by username' }).fill(`@${ben.handle}`);
     await page.keyboard.press('Enter');
     await page.getByRole('button', { name: 'Add friend' }).click();
   });

@@ -8,11 +8,11 @@ test('add a friend', async ({ backend, openPhone }) => {
   const noor = await createPerson(backend, 'Noor Haddad');
   const phone = await openPhone({ account: await createAccount(backend) });
   const { page } = phone;
-  const handleField = page.getByRole('textbox', { name: 'Find by handle' });
+  const handleField = page.getByRole('textbox', { name: 'Find by username' });
   await openTab(phone, 'Friends');
 
   await phone.setAirplaneMode(true);
-  await pressButton(phone, 'Add by handle');
+  await pressButton(phone, 'Add by username');
   await saveScreenshots(phone, 'add-friend-offline');
 
   await phone.setAirplaneMode(false);
@@ -34,7 +34,7 @@ test('add a friend', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'add-friend-sent');
 
   await handleField.clear();
-  await pressButton(phone, 'Revoke your invite');
+  await pressButton(phone, 'Cancel this link');
   await saveScreenshots(phone, 'add-friend-revoke');
   await pressButton(phone, /^Cancel$/);
 
@@ -71,7 +71,7 @@ test('invite', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Accept invite');
   await page.getByText('are now friends').waitFor();
   await phone.restart(inviteLink);
-  await page.getByText('See their story').waitFor();
+  await page.getByText('See their moments').waitFor();
   await saveScreenshots(phone, 'invite-accepted');
 
   await phone.openUrl(getInviteLink('0000000000'));

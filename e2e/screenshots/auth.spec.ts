@@ -94,13 +94,15 @@ test('profile setup', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'profile-setup-empty');
 
   await page.getByRole('radio', { name: 'Black cat' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Mina Park');
-  await page.getByRole('textbox', { name: 'Handle' }).fill('mina');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Mina Park');
+  await page.getByRole('textbox', { name: 'Username' }).fill('mina');
   await page.getByText('Available').waitFor();
   await saveScreenshots(phone, 'profile-setup-full', FORM_VARIANTS);
 
-  await page.getByRole('textbox', { name: 'Name' }).fill('Wilhelmina Featherstonehaugh-Park');
-  await page.getByRole('textbox', { name: 'Handle' }).fill('sam');
-  await page.getByText('That handle is taken').waitFor();
+  await page
+    .getByRole('textbox', { name: 'Name', exact: true })
+    .fill('Wilhelmina Featherstonehaugh-Park');
+  await page.getByRole('textbox', { name: 'Username' }).fill('sam');
+  await page.getByText('That username is taken').waitFor();
   await saveScreenshots(phone, 'profile-setup-error');
 });

@@ -46,7 +46,7 @@ async function openSetting(name: RegExp): Promise<void> {
 
 async function searchHandle(handle: string): Promise<void> {
   await openAddFriend();
-  await enterText('Find by handle', handle);
+  await enterText('Find by username', handle);
   await pressButton('Find');
 }
 

@@ -16,11 +16,11 @@ export async function sendActivityPushes(
   events: ActivityEvent[],
 ): Promise<void> {
   await Promise.all(
-    events.map(({ userId, actorId, kind, refId }) =>
+    events.map(({ userId, actorId, kind, refId, thumbnail }) =>
       sendPushToUser(dependencies, userId, {
         id: `${actorId}:${kind}:${refId}`,
         channel: 'friends',
-        title: formatActivity(kind, getDisplayName(actor)),
+        title: formatActivity({ kind, thumbnail }, getDisplayName(actor)),
         body: activityStrings.pushBodies[kind],
         url: kind === 'posted' || kind === 'tagged' ? getMomentLink(refId) : FRIENDS_LINK,
       }),

@@ -150,7 +150,7 @@ describe('push', () => {
       {
         id: expect.any(String),
         channel: 'friends',
-        title: 'Ada kept a moment',
+        title: 'Ada shared a photo',
         body: 'Take a look at their day.',
         url: `fernday://moment/${MOMENT_ID}`,
       },

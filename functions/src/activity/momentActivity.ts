@@ -32,8 +32,12 @@ function getActivitySourceFields(snapshot: DocumentSnapshot): object {
 }
 
 function listMomentEvents(momentId: string, moment: Moment, friendIds: string[]): ActivityEvent[] {
-  const { ownerId, thumbKey, thumbHash, taggedUserIds } = moment;
-  const fields = { actorId: ownerId, refId: momentId, thumbnail: { thumbKey, thumbHash } };
+  const { ownerId, thumbKey, thumbHash, mediaType, taggedUserIds } = moment;
+  const fields = {
+    actorId: ownerId,
+    refId: momentId,
+    thumbnail: { thumbKey, thumbHash, mediaType },
+  };
   const taggedFriendIds = friendIds.filter(userId => taggedUserIds.includes(userId));
   return [
     ...friendIds.map(userId => ({ ...fields, userId, kind: 'posted' as const })),

@@ -33,7 +33,7 @@ it('creates a user who is private by default', async () => {
   });
 });
 
-it('publishes only the normalized name, handle and avatar', async () => {
+it('publishes only the normalized name, username and avatar', async () => {
   await createProfile('sam', { displayName: '  Sam   Lee ', handle: '@Sam' });
 
   expect(await readDocument(backend, 'profiles/sam')).toEqual(PROFILE);

@@ -42,7 +42,11 @@ export const activitySchema = z.object({
   kind: z.enum(['request', 'accepted', 'tagged', 'posted']),
   /** A friendship id for `request` and `accepted`, a moment id for `tagged` and `posted`. */
   refId: z.string(),
-  thumbnail: momentSchema.pick({ thumbKey: true, thumbHash: true }).nullable(),
+  /** An item of format version 1 has no `mediaType`. */
+  thumbnail: momentSchema
+    .pick({ thumbKey: true, thumbHash: true, mediaType: true })
+    .partial({ mediaType: true })
+    .nullable(),
   readAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
 });

@@ -46,7 +46,7 @@ export const profileStrings = {
   choosePhoto: 'Choose a photo',
   name: 'Name',
   namePlaceholder: 'What friends call you',
-  handle: 'Handle',
+  handle: 'Username',
   handlePlaceholder: 'yourname',
   handleAvailable: 'Available',
   submit: 'Start my journal',

@@ -31,7 +31,8 @@ export function formatInviteCode(code: string): string {
 }
 
 export const friendStrings = {
-  formatFriendCount: (friendCount: number): string => `${friendCount} of ${MAX_FRIEND_COUNT}`,
+  formatFriendCount: (friendCount: number): string =>
+    friendCount === 0 ? 'No friends yet' : formatCount(friendCount, 'friend'),
   formatHandle: (handle: string): string => `@${handle}`,
   formatMomentLabel: (name: string, time: string, { mediaType, mood }: Moment): string =>
     `${name}’s ${mediaTypeNames[mediaType]}, ${time}${mood ? `, ${moodNames[mood]}` : ''}`,
@@ -45,7 +46,7 @@ export const friendStrings = {
   emptyTitle: 'Better with a few close friends',
   emptyBody: 'See one moment from each other’s day. You choose what they see.',
   invite: 'Invite a friend',
-  addByHandle: 'Add by handle',
+  addByHandle: 'Add by username',
 } as const;
 
 export const friendRequestStrings = {
@@ -71,7 +72,7 @@ export const friendRequestStrings = {
 
 /** Where the user stands with another person. */
 export const relationshipStrings = {
-  self: { title: 'That’s you', body: 'That’s you! Try a friend’s handle.' },
+  self: { title: 'That’s you', body: 'That’s you! Try a friend’s username.' },
   friend: { title: 'Friends', body: 'You’re already friends.' },
   blocked: {
     title: 'Blocked',
@@ -85,16 +86,16 @@ export const relationshipStrings = {
     title: friendRequestStrings.sent,
     body: 'You’ll see each other’s moments once they accept your request.',
   },
-  none: { title: 'Stories are for friends', body: friendRequestStrings.visibilityNotice },
+  none: { title: 'You’re not friends yet', body: friendRequestStrings.visibilityNotice },
 } as const;
 
 export const addFriendStrings = {
   title: 'Add a friend',
-  handleLabel: 'Find by handle',
-  handlePlaceholder: 'their_handle',
+  handleLabel: 'Find by username',
+  handlePlaceholder: 'their_username',
   find: 'Find',
   formatOwnHandleHint: (handle: string): string => `Friends can find you as @${handle}.`,
-  limitTitle: 'Your circle is full',
+  limitTitle: 'Your friend list is full',
   enterCode: 'Enter an invite code',
   codeLabel: 'Code or link',
   codePlaceholder: 'ABCDE-12345',
@@ -110,11 +111,13 @@ export const inviteStrings = {
   share: 'Share invite link',
   formatInviteMessage: (name: string, code: string): string =>
     `${name} would like to share one moment a day with you on Fernday.\n\nOpen ${getInviteLink(code)} or enter the code ${formatInviteCode(code)} under “Add a friend”.`,
-  revoke: 'Revoke your invite',
-  revokeTitle: 'Revoke your invite?',
-  revokeBody: 'Links and codes you’ve shared stop working, and you get a new one. Friends stay.',
-  revokeConfirm: 'Revoke',
-  revoked: 'Invite revoked',
+  revoke: 'Cancel this link',
+  revokeTitle: 'Cancel this link?',
+  revokeBody:
+    'The links and codes you’ve sent will stop working, and you’ll get a new one. You keep the friends you have.',
+  revokeConfirm: 'Cancel link',
+  revokeDismiss: 'Keep link',
+  revoked: 'Link cancelled',
   title: 'Invite',
   formatInviteTitle: (name: string): string => `${name} invited you`,
   formatInviteDescription: (handle: string): string =>
@@ -124,7 +127,7 @@ export const inviteStrings = {
   ownBody: 'Send it to someone you’d like to share your days with.',
   formatFriendsTitle: (name: string): string => `You and ${name} are friends`,
   friendsBody: 'Their moments appear in Friends.',
-  openStory: 'See their story',
+  openStory: 'See their moments',
   unavailableTitle: 'This invite doesn’t work',
 } as const;
 
@@ -139,7 +142,7 @@ export const activityStrings = {
     request: 'wants to be friends',
     accepted: 'is now your friend',
     tagged: 'tagged you',
-    posted: 'kept a moment',
+    posted: 'shared a moment',
   } satisfies Record<Activity['kind'], string>,
   pushBodies: {
     request: 'Open Fernday to answer.',
@@ -149,18 +152,27 @@ export const activityStrings = {
   } satisfies Record<Activity['kind'], string>,
 } as const;
 
-export function formatActivity(kind: Activity['kind'], actorName: string): string {
-  return `${actorName} ${activityStrings.actions[kind]}`;
+type ActivitySubject = Pick<Activity, 'kind' | 'thumbnail'>;
+
+/** Returns the text that follows the name of the person, such as "shared a photo". */
+export function formatActivityAction({ kind, thumbnail }: ActivitySubject): string {
+  return kind === 'posted' && thumbnail?.mediaType
+    ? `shared a ${mediaTypeNames[thumbnail.mediaType]}`
+    : activityStrings.actions[kind];
+}
+
+export function formatActivity(activity: ActivitySubject, actorName: string): string {
+  return `${actorName} ${formatActivityAction(activity)}`;
 }
 
 export const storyStrings = {
   today: 'Today',
-  overline: 'Story',
+  overline: 'Shared moments',
   emptyTitle: 'Nothing shared yet',
   formatEmptyBody: (name: string): string =>
     `Moments ${name} shares with friends will appear here.`,
-  unavailableTitle: 'This account is gone',
-  unavailableBody: 'It has been deleted, along with its moments.',
+  unavailableTitle: 'This account was deleted',
+  unavailableBody: 'Its moments were deleted with it.',
   moreFailed: 'Earlier moments didn’t load.',
 } as const;
 
@@ -203,20 +215,20 @@ export const tagStrings = {
   removedOwnTag: 'Removed their tag',
   noFriends: 'Add a friend, and you can tag them in your moments.',
   shareFirstTitle: 'Share it with friends?',
-  shareFirstBody: 'A moment only you can see can’t have tags. All your friends will see this one.',
+  shareFirstBody: 'You can only tag people in a shared moment. All your friends will see this one.',
   shareFirstConfirm: 'Share and tag',
 } as const;
 
 export const friendErrorMessages = {
-  'user-not-found': 'We couldn’t find anyone with that handle.',
+  'user-not-found': 'We couldn’t find anyone with that username.',
   'user-is-self': relationshipStrings.self.body,
   'user-blocked': 'You’ve blocked this person. You can unblock them in Settings.',
   'already-friends': relationshipStrings.friend.body,
   'own-friend-limit-reached': `You have ${MAX_FRIEND_COUNT} friends, which is the limit. Remove one to add someone new.`,
   'other-friend-limit-reached': `They already have ${MAX_FRIEND_COUNT} friends, which is the limit.`,
-  'friend-request-not-found': 'That request is no longer open.',
+  'friend-request-not-found': 'That request was already answered or cancelled.',
   'invite-code-invalid': `An invite code has ${INVITE_CODE_LENGTH} letters and numbers.`,
   'invite-not-found':
-    'The invite may be mistyped, expired or revoked. Ask your friend for a new one.',
-  'tags-on-private-moment': 'A moment only you can see can’t have tags.',
+    'The invite may be mistyped, expired or cancelled. Ask your friend for a new one.',
+  'tags-on-private-moment': 'You can only tag people in a shared moment.',
 };

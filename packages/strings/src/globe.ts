@@ -18,7 +18,7 @@ const GLOBE_HINTS: Record<GlobeStatus | 'pending', string> = {
   pending: 'On its way to the globe. Friends see it too.',
   published: 'On the globe until midnight, without your name.',
   'invalid-media': 'This file couldn’t go on the globe, so only friends see it. Try a retake.',
-  removed: 'Taken off the globe for today after reports. Friends still see it.',
+  removed: 'People reported it, so it’s off the globe for today. Friends still see it.',
   banned: 'Your account can’t share to the globe. Friends still see this moment.',
 };
 
@@ -59,7 +59,7 @@ export const globeStrings = {
     `${formatCount(count, 'moment')} ${describePosition(coverPost)}`,
   empty: {
     title: 'No moments yet today',
-    body: 'Be the first. Your name never appears on the globe.',
+    body: 'People everywhere can share today’s moment here, without their name. Be the first.',
     action: 'Go to Today',
   },
   list: {
@@ -90,13 +90,14 @@ export const globeStrings = {
   consent: {
     title: 'Share on the globe?',
     strangersTitle: 'Anyone on Fernday can see it',
-    strangersBody: 'The picture, sound, mood and weather. Never your name, note or tags.',
-    placeTitle: 'The pin is approximate',
-    placeBody: 'It’s rounded to about 10 km.',
+    strangersBody:
+      'They see the photo or video, with its sound, and your mood. Never your name, note or tags.',
+    placeTitle: 'Your exact location stays hidden',
+    placeBody: 'The map shows it only to about 10 km (6 miles).',
     friendsTitle: 'Friends see it too',
     friendsBody: 'With your name and note, as usual.',
-    expiryTitle: 'It leaves at midnight',
-    expiryBody: 'Then it changes to Friends.',
+    expiryTitle: 'It leaves the globe at midnight',
+    expiryBody: 'After midnight, only friends see it.',
     confirm: 'Share on the globe',
   },
   retake: {

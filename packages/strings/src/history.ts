@@ -11,7 +11,7 @@ export const historyStrings = {
   restoring: 'Restoring moments…',
   restorePaused: 'Restore paused',
   restorePausedTitle: 'Waiting for a connection',
-  restorePausedBody: 'Any moments you’ve kept will appear once this phone is back online.',
+  restorePausedBody: 'Your earlier moments will appear once this phone is back online.',
   restoreNotice: {
     title: 'Still restoring your moments',
     month: 'Some days of this month aren’t on this phone yet.',
@@ -28,7 +28,7 @@ export const historyStrings = {
   notRestored: 'not restored yet',
   captureToday: 'Capture today',
   emptyTitle: 'Your first moment starts today',
-  emptyBody: 'Keep one photo or video a day and watch this calendar fill in.',
+  emptyBody: 'Take one photo or video a day and watch this calendar fill in.',
   month: {
     formatMonthLabel: (monthKey: MonthKey, momentCount: number): string =>
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,
@@ -36,7 +36,7 @@ export const historyStrings = {
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, not fully restored yet`,
     pickerTitle: 'Go to a month',
     current: 'This month',
-    formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')} kept`,
+    formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')}`,
     formatMoodCount: (mood: Mood, count: number): string =>
       `${moodNames[mood]}, ${formatCount(count, 'day')}`,
   },

@@ -15,8 +15,8 @@ const terms: LegalDocument = {
       body: 'You keep every right to what you capture. You allow us to store it and to show it to the people you choose, and for nothing else.',
     },
     {
-      heading: 'A day seals at midnight',
-      body: 'After that, its moment can’t be edited or deleted on its own. You can still make it private, hide it from memories, or delete your whole account.',
+      heading: 'A moment is sealed at midnight',
+      body: 'After that, it can’t be edited or deleted on its own. You can still make it private, leave it out of On this day and recaps, or delete your whole account.',
     },
     {
       heading: 'Share with care',
@@ -34,19 +34,19 @@ const privacy: LegalDocument = {
   sections: [
     {
       heading: 'What we keep',
-      body: 'Your email address, name, handle, avatar, time zone and settings. Your moments, with their mood, note, tags and place. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
+      body: 'Your email address, name, username, avatar, time zone and settings. Your moments, with their mood, note, tags and place. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
     },
     {
       heading: 'Who sees a moment',
-      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Other people on Fernday can see your name, handle and avatar, but never your email address.',
+      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Other people on Fernday can see your name, username and avatar, but never your email address.',
     },
     {
       heading: 'The globe',
-      body: 'Until your day ends, anyone on Fernday can see the photo or video, its mood and a position rounded to about 10 km. Your name, handle, note and tags aren’t shown, and camera details are removed from the file. We keep a private link to your account so that we can act on reports. If a moment is reported, we can review it for 30 days, even after you make it private.',
+      body: 'Until your day ends, anyone on Fernday can see the photo or video, its mood and a position rounded to about 10 km. Your name, username, note and tags aren’t shown, and camera details are removed from the file. We keep a private link to your account so that we can act on reports. If a moment is reported, we can review it for 30 days, even after you make it private.',
     },
     {
       heading: 'Location',
-      body: 'If you allow it, your position is read when you keep a moment and rounded to about 1 km before it is stored. You can remove it until midnight.',
+      body: 'If you allow it, your position is read when you take a photo or video or add a place, and rounded to about 1 km before it is stored. You can remove it until midnight.',
     },
     {
       heading: 'Where it is stored',

@@ -13,7 +13,7 @@ const REMINDER_TEXTS = [
   { title: 'Ordinary days count too', body: 'They are often the best ones to look back on.' },
   { title: 'One for future you', body: 'What would you like to see again a year from now?' },
   { title: 'Anything make you smile?', body: 'Today has room for one moment.' },
-  { title: 'Today is still open', body: 'Keep a moment whenever you are ready.' },
+  { title: 'There’s still time today', body: 'Take a photo whenever you’re ready.' },
   { title: 'Something small will do', body: 'A face, a meal, the light on the wall.' },
   { title: 'How has today been?', body: 'Say it with a photo or a few seconds of video.' },
   { title: 'A quiet minute', body: 'Pause, look around and keep what you see.' },

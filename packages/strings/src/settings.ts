@@ -33,7 +33,7 @@ export const settingsStrings = {
   reminder: {
     toggle: 'Daily reminder',
     time: 'Remind me at',
-    timeHint: 'One gentle nudge, and only if today has no moment yet.',
+    timeHint: 'One reminder, and only if you haven’t taken today’s moment yet.',
     deniedTitle: 'Reminders are off',
     deniedBody: 'Notifications aren’t allowed for Fernday. Turn them on in your phone’s settings.',
   },
@@ -43,12 +43,12 @@ export const settingsStrings = {
     accentNames: { green: 'Green', rose: 'Rose', purple: 'Purple' },
   },
   defaultVisibility: {
-    row: 'New moments',
+    row: 'Who sees new moments',
     title: 'Who sees new moments?',
     hint: 'You can change it for any moment. Earlier ones stay as they are.',
     descriptions: {
       private: 'Private until you share it',
-      friends: 'Shared as soon as you keep it',
+      friends: 'Friends see it as soon as you take it',
     },
   },
   signOut: {
@@ -144,7 +144,8 @@ export const hiddenDaysStrings = {
   unhide: 'Unhide',
   formatUnhideLabel: (date: string): string => `Unhide ${date}`,
   emptyTitle: 'No hidden days',
-  emptyBody: 'Rather not be reminded of a day? Open it and tap Hide from memories.',
+  emptyBody:
+    'Rather not be reminded of a day? Open it, tap More and choose “Leave out of On this day and recaps”.',
   emptyAction: 'Open the calendar',
 } as const;
 
@@ -157,7 +158,7 @@ export const blockedPeopleStrings = {
   confirmBody: 'They can send you a friend request again. You won’t be friends unless you accept.',
   unblocked: 'Unblocked',
   emptyTitle: 'Nobody is blocked',
-  emptyBody: 'You can block someone from their story. They’re never told.',
+  emptyBody: 'To block someone, tap their picture, then More. They’re never told.',
 } as const;
 
 export const exportStrings = {
@@ -225,7 +226,7 @@ export const deleteAccountStrings = {
     eventual: {
       title: 'Within 24 hours',
       formatBody: (handle: string): string =>
-        `Your photos, videos, notes, tags and friendships are erased, and @${handle} is released.`,
+        `Your photos, videos, notes, tags and friendships are erased, and @${handle} becomes free for anyone to take.`,
     },
   },
   confirmationLabel: `Type ${DELETE_CONFIRMATION} to confirm`,

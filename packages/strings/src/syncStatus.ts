@@ -20,7 +20,7 @@ const REASON_NAMES: Partial<Record<DelayReason, string>> = {
   'rate-limited': 'Server busy, retrying',
   'clock-incorrect': 'Check this phone’s date',
   unauthenticated: 'Waiting for sign-in',
-  'storage-full': 'Not saved: phone is full',
+  'storage-full': 'Not saved: storage is full',
   'media-too-large': 'Not saved: too large',
   'media-invalid': 'Not saved: unreadable file',
   'media-missing': 'Not saved: missing file',

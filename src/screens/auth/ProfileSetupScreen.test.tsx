@@ -14,7 +14,7 @@ function renderProfileSetup() {
 
 async function submitProfile(name = 'Mina Park', handle = 'mina') {
   await enterText('Name', name);
-  await enterText('Handle', handle);
+  await enterText('Username', handle);
   await pressButton('Start my journal');
 }
 
@@ -55,7 +55,7 @@ describe('ProfileSetupScreen', () => {
   it('marks an available handle while typing', async () => {
     await renderProfileSetup();
 
-    await enterText('Handle', 'mina');
+    await enterText('Username', 'mina');
 
     expect(await screen.findByText('Available')).toBeOnTheScreen();
   });
@@ -64,7 +64,7 @@ describe('ProfileSetupScreen', () => {
     const { repositories } = await renderProfileSetup();
     await runAndSettle(() => repositories.users.setUser('ben', buildUser({ handle: 'mina' })));
 
-    await enterText('Handle', 'Mina');
+    await enterText('Username', 'Mina');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(errorMessages['handle-taken']);
   });
@@ -83,7 +83,7 @@ describe('ProfileSetupScreen', () => {
   it('reports a forbidden character while typing', async () => {
     await renderProfileSetup();
 
-    await enterText('Handle', 'mina!');
+    await enterText('Username', 'mina!');
 
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['handle-invalid']);
   });

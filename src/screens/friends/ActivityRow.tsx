@@ -2,6 +2,7 @@ import type { Activity } from '@fernday/domain';
 import {
   activityStrings,
   formatActivity,
+  formatActivityAction,
   formatTimeAgo,
   getDisplayName,
   getShortName,
@@ -34,19 +35,14 @@ export function ActivityRow({ item, isUnread }: { item: Activity; isUnread: bool
 
   return (
     <Touchable
-      aria-label={activityStrings.formatItemLabel(
-        formatActivity(item.kind, name),
-        timeLabel,
-        isUnread,
-      )}
+      aria-label={activityStrings.formatItemLabel(formatActivity(item, name), timeLabel, isUnread)}
       onPress={openActivityTarget}
       className="min-h-16 flex-row items-center gap-3 py-2"
     >
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
       <View className="flex-1 gap-0.5">
         <Text>
-          <Text weight="semibold">{getShortName(profile)}</Text>{' '}
-          {activityStrings.actions[item.kind]}
+          <Text weight="semibold">{getShortName(profile)}</Text> {formatActivityAction(item)}
         </Text>
         <View className="flex-row items-center gap-1.5">
           {isUnread && <View className="h-2 w-2 rounded-full bg-primary" />}

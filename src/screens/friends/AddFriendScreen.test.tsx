@@ -14,7 +14,7 @@ async function renderAddFriend(friendIds = ['ben']) {
 }
 
 async function findHandle(handle: string): Promise<void> {
-  await enterText('Find by handle', handle);
+  await enterText('Find by username', handle);
   await pressButton('Find');
 }
 
@@ -63,7 +63,7 @@ describe('by handle', () => {
     await renderAddFriend();
     await findHandle('cleo');
 
-    await enterText('Find by handle', 'cle');
+    await enterText('Find by username', 'cle');
 
     expect(screen.queryByText('Cleo')).not.toBeOnTheScreen();
   });
@@ -83,8 +83,8 @@ describe('by invite', () => {
     await renderAddFriend();
     expect(screen.getByText('ABCDE-12345')).toBeOnTheScreen();
 
-    await pressButton('Revoke your invite');
-    await pressButton('Revoke');
+    await pressButton('Cancel this link');
+    await pressButton('Cancel link');
 
     expect(screen.getByText('FGHJK-67890')).toBeOnTheScreen();
   });

@@ -101,12 +101,12 @@ describe('activity', () => {
   it('marks an item as new only during the first visit', async () => {
     await renderUnreadItem();
     await pressControl('tab', /Friends/);
-    expect(queryButton('Ben kept a moment, Just now, new')).toBeOnTheScreen();
+    expect(queryButton('Ben shared a moment, Just now, new')).toBeOnTheScreen();
 
     await pressControl('tab', 'Today');
     await pressControl('tab', 'Friends');
 
-    expect(queryButton('Ben kept a moment, Just now')).toBeOnTheScreen();
+    expect(queryButton('Ben shared a moment, Just now')).toBeOnTheScreen();
   });
 
   it('marks each item as read once, although the feed changes meanwhile', async () => {
@@ -124,7 +124,7 @@ describe('activity', () => {
     await renderUnreadItem();
     await pressControl('tab', /Friends/);
 
-    await pressButton(/Ben kept a moment/);
+    await pressButton(/Ben shared a moment/);
 
     expect(screen.getByText('Sailing')).toBeOnTheScreen();
   });

@@ -37,6 +37,7 @@ export function InviteOptions(): ReactNode {
         title={inviteStrings.revokeTitle}
         body={inviteStrings.revokeBody}
         confirmLabel={inviteStrings.revokeConfirm}
+        cancelLabel={inviteStrings.revokeDismiss}
         isDestructive
         isLoading={revokeInvites.isPending}
         onConfirm={revokeInvites.runAction}

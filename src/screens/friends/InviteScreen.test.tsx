@@ -32,7 +32,7 @@ it('starts no friendship when dismissed', async () => {
 
   await pressButton('Not now');
 
-  expect(screen.getByText('0 of 25')).toBeOnTheScreen();
+  expect(screen.getByText('No friends yet')).toBeOnTheScreen();
 });
 
 it('survives sign-in and profile setup', async () => {
@@ -42,7 +42,7 @@ it('survives sign-in and profile setup', async () => {
   await pressButton('Send me a code');
   await enterText('Sign-in code', TEST_SIGN_IN_CODE);
   await enterText('Name', 'Ada');
-  await enterText('Handle', 'ada');
+  await enterText('Username', 'ada');
   await pressButton('Start my journal');
 
   expect(screen.getByText('Ben invited you')).toBeOnTheScreen();
@@ -57,7 +57,7 @@ it('recognizes the user’s own invite', async () => {
 it('offers the story of an inviter who is already a friend', async () => {
   await renderInvite('ben', { user: { friendIds: ['ben'] } });
 
-  await pressButton('See their story');
+  await pressButton('See their moments');
 
   expect(screen.getByRole('heading', { name: 'Ben' })).toBeOnTheScreen();
 });

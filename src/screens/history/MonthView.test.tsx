@@ -41,7 +41,7 @@ describe('days', () => {
       { localDate: '2027-03-03' },
     ]);
 
-    expect(screen.getByLabelText('3 of 5 days kept')).toBeOnTheScreen();
+    expect(screen.getByLabelText('3 of 5 days')).toBeOnTheScreen();
     expect(screen.getByLabelText('Calm, 2 days')).toBeOnTheScreen();
   });
 

@@ -46,11 +46,11 @@ describe('a month', () => {
   it('has no total until the restore resumes', async () => {
     const { network } = await openPausedRestore();
     await pressButton('Previous month');
-    expect(screen.queryByText('of 28 days kept')).toBeNull();
+    expect(screen.queryByText('of 28 days')).toBeNull();
 
     await runAndSettle(() => network.setOnline(true));
 
-    expect(screen.getByLabelText('2 of 28 days kept')).toBeOnTheScreen();
+    expect(screen.getByLabelText('2 of 28 days')).toBeOnTheScreen();
   });
 
   it('is unknown while its corrupt record waits to be downloaded again', async () => {

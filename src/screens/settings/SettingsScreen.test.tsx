@@ -103,7 +103,7 @@ describe('preferences', () => {
     const services = await renderSettings();
     await runAndSettle(() => services.network.setOnline(false));
 
-    await pressButton('New moments, Only me');
+    await pressButton('Who sees new moments, Only me');
     await pressControl('radio', 'Friends');
     await runAndSettle(() => services.network.setOnline(true));
 
@@ -157,7 +157,7 @@ describe('a setting that the server refuses', () => {
     jest
       .spyOn(services.repositories.users, 'updateUser')
       .mockRejectedValue(new AppError('permission-denied', ''));
-    await pressButton(/^New moments/);
+    await pressButton(/^Who sees new moments/);
     await pressControl('radio', /^Friends/);
     return restartApp(services);
   }
