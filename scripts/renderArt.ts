@@ -11,9 +11,12 @@ const WIDTHS_PX_BY_PREFIX = {
   'app-icon': 120,
   'avatar-': 360,
   'mood-': 216,
+  'scene-beach': 480,
   'scene-coffee': 480,
   'scene-mountain-lake': 480,
   'scene-sailboat': 480,
+  'scene-tulips': 480,
+  'scene-window-cat': 480,
 };
 
 /** Renders the SVG artwork to the PNG files that the app and the widgets display. */

@@ -29,9 +29,15 @@ test('a new account’s first tap saves a photo draft and fills today in the cal
     await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
   });
 
+  await test.step('read the introduction', async () => {
+    await expect(page.getByText('it can’t be edited or deleted')).toBeVisible();
+    await page.getByRole('button', { name: 'Continue' }).click();
+  });
+
   await test.step('set up the profile', async () => {
     await page.getByRole('radio', { name: 'Ghost' }).click();
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Robin');
+    await expect(page.getByRole('textbox', { name: 'Username' })).toHaveValue(/^robin\d*$/);
     await page.getByRole('textbox', { name: 'Username' }).fill(handle);
     await page.getByRole('button', { name: 'Start my journal' }).click();
   });

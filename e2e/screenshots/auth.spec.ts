@@ -8,7 +8,7 @@ import {
   submitEmail,
   test,
 } from '../support';
-import { FORM_VARIANTS, STALLED_LATENCY_MS } from './steps';
+import { FORM_VARIANTS, pressButton, SIZE_VARIANTS, STALLED_LATENCY_MS } from './steps';
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -83,19 +83,22 @@ test('waiting for the profile', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'profile-loading-offline', { variants: ['large-text'] });
 });
 
-test('profile setup', async ({ backend, openPhone }) => {
+test('introduction and profile setup', async ({ backend, openPhone }) => {
   const email = getTestEmail(createUniqueHandle('Mina'));
   const phone = await openPhone();
   const { page } = phone;
   await submitEmail(phone, email);
   await page.getByText('Check your email').waitFor();
   await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
+  await page.getByText('How Fernday works').waitFor();
+  await saveScreenshots(phone, 'introduction', SIZE_VARIANTS);
+
+  await pressButton(phone, 'Continue');
   await page.getByText('Make it yours').waitFor();
   await saveScreenshots(phone, 'profile-setup-empty');
 
   await page.getByRole('radio', { name: 'Black cat' }).click();
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Mina Park');
-  await page.getByRole('textbox', { name: 'Username' }).fill('mina');
   await page.getByText('Available').waitFor();
   await saveScreenshots(phone, 'profile-setup-full', FORM_VARIANTS);
 

@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import type { RootStackParamList } from '@/lib/navigation/routes';
 import type { SessionState } from '@/lib/session/sessionTypes';
+import { IntroductionScreen } from '@/screens/auth/IntroductionScreen';
 import { LegalScreen } from '@/screens/auth/LegalScreen';
 import { ProfileLoadingScreen } from '@/screens/auth/ProfileLoadingScreen';
 import { ProfileSetupScreen } from '@/screens/auth/ProfileSetupScreen';
@@ -45,11 +46,14 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
         <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
       )}
       {sessionState.status === 'needs-profile' && (
-        <Stack.Screen
-          name="ProfileSetup"
-          component={ProfileSetupScreen}
-          initialParams={{ userId: sessionState.userId }}
-        />
+        <>
+          <Stack.Screen
+            name="Introduction"
+            component={IntroductionScreen}
+            initialParams={{ userId: sessionState.userId }}
+          />
+          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        </>
       )}
       {status === 'active' && (
         <>

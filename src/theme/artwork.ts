@@ -23,8 +23,13 @@ export const MOOD_IMAGES: Record<Mood, ImageRequireSource> = {
   stressed: require('../../assets/images/mood-stressed.png'),
 };
 
-export const SCENE_IMAGES: Record<'coffee' | 'lake' | 'sailboat', ImageRequireSource> = {
+type SceneName = 'beach' | 'cat' | 'coffee' | 'lake' | 'sailboat' | 'tulips';
+
+export const SCENE_IMAGES: Record<SceneName, ImageRequireSource> = {
+  beach: require('../../assets/images/scene-beach.png'),
+  cat: require('../../assets/images/scene-window-cat.png'),
   coffee: require('../../assets/images/scene-coffee.png'),
   lake: require('../../assets/images/scene-mountain-lake.png'),
   sailboat: require('../../assets/images/scene-sailboat.png'),
+  tulips: require('../../assets/images/scene-tulips.png'),
 };

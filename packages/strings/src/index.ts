@@ -7,6 +7,7 @@ export * from './errors';
 export * from './friends';
 export * from './globe';
 export * from './history';
+export * from './introduction';
 export * from './legal';
 export * from './moment';
 export * from './notices';

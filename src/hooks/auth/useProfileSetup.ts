@@ -1,8 +1,12 @@
+import { handleSchema } from '@fernday/domain';
 import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import { randomInt } from 'es-toolkit/math';
+import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { useServices } from '@/hooks/app/useServices';
 import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
+import { listHandleSuggestions } from '@/lib/profile/handleSuggestions';
 
 const CHECK_DELAY_MS = 350;
 
@@ -17,7 +21,7 @@ interface NewProfile {
 /**
  * Returns `unknown` when the request fails. `createProfile` validates `handle` again on the server.
  */
-export function useHandleAvailability(handle: string | undefined): Availability {
+function useHandleAvailability(handle: string | undefined): Availability {
   const { repositories } = useServices();
   const [debouncedHandle] = useDebounce(handle, CHECK_DELAY_MS);
   const { data: isAvailable, isError } = useQuery({
@@ -34,6 +38,32 @@ export function useHandleAvailability(handle: string | undefined): Availability 
     return 'checking';
   }
   return isAvailable ? 'available' : 'taken';
+}
+
+function createRandomSuffixes(): number[] {
+  return [randomInt(10, 100), randomInt(100, 1_000), randomInt(10_000, 100_000)];
+}
+
+/**
+ * Returns `typedHandle` and its availability. While `typedHandle` is null, returns the first
+ * suggestion for `displayName` that the server has not reported as taken.
+ */
+export function useHandleChoice(
+  displayName: string,
+  typedHandle: string | null,
+): { handle: string; availability: Availability } {
+  const [suffixes] = useState(createRandomSuffixes);
+  const [takenHandles, setTakenHandles] = useState<string[]>([]);
+  const suggestion = listHandleSuggestions(displayName, suffixes).find(
+    candidate => !takenHandles.includes(candidate),
+  );
+  const handle = typedHandle ?? suggestion ?? '';
+  const availability = useHandleAvailability(handleSchema.safeParse(handle).data);
+  // Set during the render, so that a taken suggestion is never displayed as an error.
+  if (typedHandle === null && availability === 'taken') {
+    setTakenHandles([...takenHandles, handle]);
+  }
+  return { handle, availability };
 }
 
 export function useCreateProfile(

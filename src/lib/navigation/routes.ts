@@ -15,6 +15,7 @@ export type RootStackParamList = {
   SignIn: undefined;
   SignInCode: undefined;
   ProfileLoading: undefined;
+  Introduction: { userId: string };
   ProfileSetup: { userId: string };
   Legal: { documentName: 'terms' | 'privacy' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

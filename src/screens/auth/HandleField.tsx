@@ -1,24 +1,33 @@
 import { handleSchema } from '@fernday/domain';
 import { errorMessages, getIssueMessage, profileStrings } from '@fernday/strings';
 import Check from 'lucide-react-native/icons/check';
-import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { type ReactNode, useEffect, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Spinner } from '@/components/ui/Spinner';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
-import { type Availability, useHandleAvailability } from '@/hooks/auth/useProfileSetup';
+import { type Availability, useHandleChoice } from '@/hooks/auth/useProfileSetup';
 
-/** Edits `handle` of the surrounding `FormProvider` and checks it as the user types. */
+/**
+ * Edits `handle` of the surrounding `FormProvider` and checks its availability. Until the user
+ * types in it, the field holds a suggestion for `displayName`.
+ */
 export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
   const {
-    field: { ref, value, onChange, onBlur },
+    field: { ref, onChange, onBlur },
     fieldState,
   } = useController<{ handle: string }>({ name: 'handle' });
-  const parsedHandle = handleSchema.safeParse(value);
-  const availability = useHandleAvailability(parsedHandle.data);
+  const displayName = useWatch<{ displayName: string }>({ name: 'displayName' });
+  const [typedHandle, setTypedHandle] = useState<string | null>(null);
+  const { handle, availability } = useHandleChoice(displayName, typedHandle);
+  useEffect(() => {
+    onChange(handle);
+  }, [handle, onChange]);
+
+  const parsedHandle = handleSchema.safeParse(handle);
   // A handle that is still too short is reported only on blur or submit.
   const typingIssue = parsedHandle.error?.issues.find(
     issue => issue.message !== 'handle-too-short',
@@ -29,14 +38,14 @@ export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
       label={profileStrings.handle}
       placeholder={profileStrings.handlePlaceholder}
       leading={
-        !value.trim().startsWith('@') && (
+        !handle.trim().startsWith('@') && (
           <Text tone="muted" aria-hidden>
             @
           </Text>
         )
       }
       trailing={!fieldState.error && <AvailabilityMark availability={availability} />}
-      value={value}
+      value={handle}
       errorMessage={
         availability === 'taken'
           ? errorMessages['handle-taken']
@@ -46,7 +55,8 @@ export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
       autoComplete="off"
       autoCorrect={false}
       enterKeyHint="done"
-      onChangeText={onChange}
+      selectTextOnFocus={typedHandle === null}
+      onChangeText={setTypedHandle}
       onBlur={onBlur}
       onSubmitEditing={() => onSubmit()}
     />

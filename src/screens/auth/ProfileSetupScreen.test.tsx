@@ -6,10 +6,19 @@ import { ScrollView } from 'react-native';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildUser } from '@/testing/fakeUserRepository';
 import { TEST_TIME_ZONE, TEST_USER_ID } from '@/testing/momentFactory';
-import { enterText, pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
+import {
+  enterText,
+  getTextInput,
+  pressButton,
+  pressControl,
+  renderApp,
+  runAndSettle,
+} from '@/testing/renderApp';
 
-function renderProfileSetup() {
-  return renderApp(createTestServices({ user: null }));
+async function renderProfileSetup() {
+  const services = await renderApp(createTestServices({ user: null }));
+  await pressButton('Continue');
+  return services;
 }
 
 async function submitProfile(name = 'Mina Park', handle = 'mina') {
@@ -17,6 +26,61 @@ async function submitProfile(name = 'Mina Park', handle = 'mina') {
   await enterText('Username', handle);
   await pressButton('Start my journal');
 }
+
+describe('IntroductionScreen', () => {
+  it('tells a new account that a sealed moment cannot be deleted', async () => {
+    await renderApp(createTestServices({ user: null }));
+
+    expect(screen.getByText(/can’t be edited or deleted/)).toBeOnTheScreen();
+  });
+
+  it('is skipped for an account that has a profile', async () => {
+    await renderApp();
+
+    expect(screen.queryByText('How Fernday works')).toBeNull();
+  });
+});
+
+describe('the suggested handle', () => {
+  it('is submitted when the user types only a name', async () => {
+    const { repositories } = await renderProfileSetup();
+    await enterText('Name', 'Mina Park');
+
+    await pressButton('Start my journal');
+
+    expect(repositories.users.getUser(TEST_USER_ID).handle).toBe('minapark');
+  });
+
+  it('gets a number when the name is taken', async () => {
+    const { repositories } = await renderProfileSetup();
+    await runAndSettle(() => repositories.users.setUser('ben', buildUser({ handle: 'mina' })));
+
+    await enterText('Name', 'Mina');
+    await screen.findByText('Available');
+
+    expect(getTextInput('Username')).toHaveDisplayValue(/^mina\d{2}$/);
+  });
+
+  it.each(['fern', ''])('does not replace the typed text %p', async typedHandle => {
+    await renderProfileSetup();
+    await enterText('Name', 'Mina');
+    await enterText('Username', typedHandle);
+
+    await enterText('Name', 'Mina Park');
+
+    expect(getTextInput('Username')).toHaveDisplayValue(typedHandle);
+  });
+
+  it('is not marked as available offline', async () => {
+    const { network } = await renderProfileSetup();
+    await runAndSettle(() => network.setOnline(false));
+
+    await enterText('Name', 'Mina');
+
+    expect(getTextInput('Username')).toHaveDisplayValue('mina');
+    expect(screen.queryByText('Available')).toBeNull();
+  });
+});
 
 describe('ProfileSetupScreen', () => {
   it('creates the profile from normalized input', async () => {

@@ -3,20 +3,17 @@ import { type ReactNode, useRef } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Gradient } from '@/components/ui/Gradient';
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Wordmark } from '@/components/ui/Wordmark';
-import { useTheme } from '@/hooks/ui/useTheme';
-import { PALETTES } from '@/theme/palettes';
 
+import { AccentGradient } from './AccentGradient';
 import { EmailForm } from './EmailForm';
 import { LegalLinks } from './LegalLinks';
 import { SignInHero } from './SignInHero';
 
 export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
-  const gradientColor = PALETTES[useTheme().accent].dark.primary;
   const scrollViewRef = useRef<ScrollView>(null);
 
   /** The form is at the end of the page, so this keeps its button above the keyboard. */
@@ -28,13 +25,7 @@ export function SignInScreen(): ReactNode {
 
   return (
     <KeyboardSafeView>
-      <Gradient
-        topColor={gradientColor}
-        bottomColor={gradientColor}
-        topOpacity={0.34}
-        bottomOpacity={0}
-        className="inset-x-0 top-0 h-3/5"
-      />
+      <AccentGradient />
       <ScrollView
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"

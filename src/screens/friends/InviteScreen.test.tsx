@@ -41,6 +41,7 @@ it('survives sign-in and profile setup', async () => {
   await enterText('Email address', 'ada@example.com');
   await pressButton('Send me a code');
   await enterText('Sign-in code', TEST_SIGN_IN_CODE);
+  await pressButton('Continue');
   await enterText('Name', 'Ada');
   await enterText('Username', 'ada');
   await pressButton('Start my journal');
