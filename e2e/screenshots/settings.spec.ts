@@ -32,7 +32,7 @@ test('sheets', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'settings-reminder-time', SIZE_VARIANTS);
   await pressButton(phone, 'Save');
 
-  await pressButton(phone, /^New moments/);
+  await pressButton(phone, /^Who sees new moments/);
   await saveScreenshots(phone, 'settings-default-visibility', SIZE_VARIANTS);
 });
 

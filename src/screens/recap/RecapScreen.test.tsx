@@ -54,9 +54,13 @@ describe('content', () => {
 
   it('says that moments may be missing during a restore', async () => {
     const services = createTestServices();
-    jest.spyOn(services.repositories.moments, 'listMoments').mockImplementation(neverSettle);
+    const { listMoments } = services.repositories.moments;
+    jest
+      .spyOn(services.repositories.moments, 'listMoments')
+      .mockImplementationOnce((ownerId, beforeDate) => listMoments(ownerId, beforeDate, 1))
+      .mockImplementation(neverSettle);
 
-    await openRecap([SHARED_PHOTO], services);
+    await openRecap([SHARED_PHOTO, PRIVATE_VIDEO], services);
 
     expect(screen.getByText('Still restoring your moments')).toBeOnTheScreen();
   });
