@@ -27,6 +27,7 @@ export function createPhoneContext(
   const origin = getPreviewUrl(portOffset);
   const state: DeviceSettings = {
     ...DEFAULT_DEVICE_SETTINGS,
+    hasPasscode: false,
     timeZone: account?.timeZone ?? getMiddayTimeZone(new Date()),
     permissions: { ...DEFAULT_DEVICE_SETTINGS.permissions, ...permissions },
     ...overrides,

@@ -22,12 +22,16 @@ function readSwiftConstants(relativePath: string): Record<string, string> {
 describe('the app', () => {
   const info = readPlist('Fernday/Info.plist');
 
-  it.each(['Camera', 'LocationWhenInUse', 'Microphone', 'PhotoLibrary', 'PhotoLibraryAdd'])(
-    'has a usage description for %s',
-    resourceName => {
-      expect(info[`NS${resourceName}UsageDescription`]).toMatch(/^Fernday .+\.$/);
-    },
-  );
+  it.each([
+    'Camera',
+    'FaceID',
+    'LocationWhenInUse',
+    'Microphone',
+    'PhotoLibrary',
+    'PhotoLibraryAdd',
+  ])('has a usage description for %s', resourceName => {
+    expect(info[`NS${resourceName}UsageDescription`]).toMatch(/^Fernday .+\.$/);
+  });
 
   it('registers the scheme of its links', () => {
     expect(`${info.CFBundleURLTypes[0].CFBundleURLSchemes[0]}://`).toBe(LINK_PREFIX);
@@ -92,13 +96,14 @@ describe('the widget extension', () => {
   });
 
   it('uses the shared strings', () => {
-    const { name, description, today, captureToday, noFriendMoments } = widgetStrings;
+    const { name, description, today, captureToday, locked, noFriendMoments } = widgetStrings;
 
     expect(readSwiftConstants('FerndayWidget/WidgetStrings.swift')).toEqual({
       name,
       description,
       today,
       captureToday,
+      locked,
       noFriendMoments,
     });
   });

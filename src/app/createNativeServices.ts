@@ -4,11 +4,12 @@ import { Platform } from 'react-native';
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import type { AppInfo, Services } from '@/lib/services';
 import { GlobeMap } from '@/map/GlobeMap';
-import { appStateMonitor } from '@/platform/native/appStateMonitor';
+import { createAppStateMonitor } from '@/platform/native/appStateMonitor';
 import { backgroundScheduler } from '@/platform/native/backgroundScheduler';
 import { CameraView } from '@/platform/native/CameraView';
 import { consoleLogger } from '@/platform/native/consoleLogger';
 import { createPermissions } from '@/platform/native/createPermissions';
+import { deviceAuth } from '@/platform/native/deviceAuth';
 import { fileSystem } from '@/platform/native/fileSystem';
 import { fileTransfer } from '@/platform/native/fileTransfer';
 import { GlassView } from '@/platform/native/GlassView';
@@ -20,6 +21,7 @@ import { location } from '@/platform/native/location';
 import { mediaProcessor } from '@/platform/native/mediaProcessor';
 import { createNetworkMonitor } from '@/platform/native/network';
 import { createNotifications } from '@/platform/native/notifications';
+import { screenPrivacy } from '@/platform/native/screenPrivacy';
 import { shareSheet } from '@/platform/native/shareSheet';
 import { splashScreen } from '@/platform/native/splashScreen';
 import { systemClock } from '@/platform/native/systemClock';
@@ -42,9 +44,10 @@ export function createNativeServices(
   const storage = createAsyncStorage('fernday');
   const services: Omit<Services, 'pushGateway'> = {
     appInfo: { ...appInfo, platform: isIos ? 'ios' : 'android' },
-    appState: appStateMonitor,
+    appState: createAppStateMonitor(),
     backgroundScheduler,
     clock: systemClock,
+    deviceAuth,
     fileSystem,
     fileTransfer,
     haptics,
@@ -58,6 +61,7 @@ export function createNativeServices(
     notifications: createNotifications(),
     permissions: createPermissions(systemPermissions, storage),
     repositories: createRepositories(clients, { fileSystem, fileTransfer }),
+    screenPrivacy,
     shareSheet,
     splashScreen,
     storage,

@@ -13,18 +13,18 @@ const COMPONENT_NAME = 'Fernday';
 
 /** Registers everything that the system can start: the root component and the background tasks. */
 export function registerApp(services: Services): void {
-  const { sessionManager, backgroundTask } = startProcess(services);
+  const appProcess = startProcess(services);
 
   function Root(): ReactElement {
     return (
       <SafeAreaProvider>
-        <App services={services} sessionManager={sessionManager} />
+        <App services={services} appProcess={appProcess} />
       </SafeAreaProvider>
     );
   }
 
   AppRegistry.registerComponent(COMPONENT_NAME, () => Root);
   if (services.appInfo.platform === 'android') {
-    registerWidgetTask(backgroundTask);
+    registerWidgetTask(appProcess.backgroundTask);
   }
 }

@@ -1,12 +1,16 @@
 import { setDateRegion } from '@fernday/strings';
 
+import { type AppLock, startAppLock } from '@/lib/lock/appLock';
 import type { Services } from '@/lib/services';
 import { runBackgroundSync } from '@/lib/session/runBackgroundSync';
 import { createSessionManager, type SessionManager } from '@/lib/session/sessionManager';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+import { createLockAwareWidget } from '@/lib/widget/createLockAwareWidget';
 import type { BackgroundTask } from '@/platform/backgroundScheduler';
 import type { Unsubscribe } from '@/platform/subscription';
 
 export interface AppProcess {
+  appLock: AppLock;
   sessionManager: SessionManager;
   backgroundTask: BackgroundTask;
   /** Closes the session without signing out. On a phone, the system ends the process instead. */
@@ -21,19 +25,17 @@ function startDateRegionUpdates({ appState, locale }: Services): Unsubscribe {
 }
 
 /** Starts what lives as long as the process, with or without a window. Each entry calls it once. */
-export function startProcess(services: Services): AppProcess {
-  const stopDateRegionUpdates = startDateRegionUpdates(services);
+export function startProcess(entryServices: Services): AppProcess {
+  const appLock = startAppLock(entryServices);
+  const services = { ...entryServices, widget: createLockAwareWidget(entryServices, appLock) };
   const sessionManager = createSessionManager(services);
-  const stopSessionManager = sessionManager.start();
+  const stop = combineUnsubscribes([
+    startDateRegionUpdates(services),
+    sessionManager.start(),
+    appLock.stop,
+  ]);
   const backgroundTask: BackgroundTask = timeoutMs =>
     runBackgroundSync(services, sessionManager, timeoutMs);
   services.backgroundScheduler.registerTask(backgroundTask);
-  return {
-    sessionManager,
-    backgroundTask,
-    stop() {
-      stopSessionManager();
-      stopDateRegionUpdates();
-    },
-  };
+  return { appLock, sessionManager, backgroundTask, stop };
 }

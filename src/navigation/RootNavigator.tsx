@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 
 import { SessionProvider } from '@/components/app/SessionProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useIsUnlocked } from '@/hooks/app/useAppLock';
 import { useServices } from '@/hooks/app/useServices';
 import { useSessionManager } from '@/hooks/app/useSession';
 import { useRegion } from '@/hooks/device/useLocale';
@@ -55,13 +56,14 @@ function SessionNavigator({ sessionState, pendingLink }: SessionNavigatorProps):
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   const pendingUrl = useStore(pendingLink.store, state => state.url);
+  const canOpenLink = useIsUnlocked() && isReady && sessionState.status === 'active';
 
   useEffect(() => {
-    if (isReady && sessionState.status === 'active' && pendingUrl !== null) {
+    if (canOpenLink && pendingUrl !== null) {
       openLinkTarget(navigationRef, parseLink(pendingUrl));
       pendingLink.clearUrl();
     }
-  }, [isReady, navigationRef, pendingLink, pendingUrl, sessionState.status]);
+  }, [canOpenLink, navigationRef, pendingLink, pendingUrl]);
 
   function handleReady(): void {
     setIsReady(true);

@@ -24,6 +24,8 @@ export interface WidgetSnapshot {
   ownTile: WidgetTile | null;
   /** At most three, newest first. */
   friendTiles: FriendWidgetTile[];
+  /** When true, there are no tiles and the widget shows only "Fernday is locked". */
+  isLocked?: boolean;
 }
 
 export interface HomeScreenWidget {

@@ -2,6 +2,7 @@ import type { User } from '@fernday/domain';
 import type { View } from 'react-native';
 
 import type { Services } from '@/lib/services';
+import type { DeviceAuthAvailability } from '@/platform/deviceAuth';
 import type { SharedFile, ShareResult } from '@/platform/shareSheet';
 import type { WidgetSnapshot } from '@/platform/widget';
 
@@ -52,6 +53,10 @@ export function createTestServices({
   const services = {
     ...journalServices,
     appInfo: { version: '1.0.0', platform: 'ios', supportEmail: 'support@example.com' },
+    deviceAuth: {
+      getAvailability: jest.fn(async (): Promise<DeviceAuthAvailability> => 'available'),
+      authenticateOwner: jest.fn(async (_reason: string) => true),
+    },
     haptics: { playEffect: jest.fn() },
     imagePicker: {
       pickPhoto: jest.fn(async (): Promise<string | null> =>
@@ -75,6 +80,7 @@ export function createTestServices({
       globe: createFakeGlobeRepository(server, network),
       users,
     },
+    screenPrivacy: { setSwitcherCoverEnabled: jest.fn(), dismissShareSheet: jest.fn() },
     shareSheet: {
       shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),
       shareFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),

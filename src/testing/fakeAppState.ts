@@ -1,21 +1,26 @@
 import { createEmitter } from '@/lib/tasks/emitter';
-import type { AppStateMonitor } from '@/platform/appState';
+import type { AppStateMonitor, AppStatus } from '@/platform/appState';
 
 export interface FakeAppState extends AppStateMonitor {
   setActive(isActive: boolean): void;
+  setStatus(status: AppStatus): void;
 }
 
 export function createFakeAppState(): FakeAppState {
-  const emitter = createEmitter<boolean>();
-  let isActive = true;
+  const emitter = createEmitter<AppStatus>();
+  let currentStatus: AppStatus = 'active';
+
+  function setStatus(status: AppStatus): void {
+    currentStatus = status;
+    emitter.emit(status);
+  }
 
   return {
-    isActive: () => isActive,
-    subscribe: emitter.subscribe,
-
-    setActive(value) {
-      isActive = value;
-      emitter.emit(value);
-    },
+    isActive: () => currentStatus === 'active',
+    subscribe: listener => emitter.subscribe(status => listener(status === 'active')),
+    getStatus: () => currentStatus,
+    subscribeToStatus: emitter.subscribe,
+    setActive: isActive => setStatus(isActive ? 'active' : 'background'),
+    setStatus,
   };
 }

@@ -37,7 +37,7 @@ export async function renderApp(testServices: TestServices = createTestServices(
   appProcess = startProcess(services);
   render(
     <SafeAreaProvider initialMetrics={PHONE_METRICS}>
-      <App services={services} sessionManager={appProcess.sessionManager} />
+      <App services={services} appProcess={appProcess} />
     </SafeAreaProvider>,
   );
   await runAndSettle();

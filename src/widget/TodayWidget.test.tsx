@@ -117,3 +117,11 @@ it.each(['light', 'dark'] as const)('uses the %s card colour', colorScheme => {
 
   expect(card?.backgroundColor).toBe(palette.card);
 });
+
+it('shows one tile that opens the app when the snapshot is locked', () => {
+  const views = renderWidget({ ownTile: null, friendTiles: [], isLocked: true });
+
+  expect(listTapTargets(views)).toMatchObject([
+    { accessibilityLabel: 'Fernday is locked', clickActionData: { uri: 'fernday://today' } },
+  ]);
+});

@@ -6,7 +6,7 @@ import { FlexWidget } from 'react-native-android-widget';
 
 import type { WidgetSnapshot, WidgetTile } from '@/platform/widget';
 
-import { CaptureTile, EmptyFriendsTile } from './MessageTiles';
+import { CaptureTile, EmptyFriendsTile, LockedTile } from './MessageTiles';
 import { FriendMomentTile, OwnMomentTile } from './MomentTiles';
 import type { TileFrame, WidgetPalette } from './widgetStyles';
 
@@ -28,6 +28,9 @@ interface TodayWidgetProps {
 export function TodayWidget({ snapshot, palette, width, height }: TodayWidgetProps): ReactElement {
   const { ownTile, friendTiles } = snapshot;
   const widgetFrame = { width, height, borderRadius: WIDGET_RADIUS };
+  if (snapshot.isLocked) {
+    return <LockedTile frame={widgetFrame} palette={palette} />;
+  }
   if (width < MIN_WIDTH_WITH_FRIENDS) {
     return <OwnTile tile={ownTile} frame={widgetFrame} palette={palette} />;
   }

@@ -1,8 +1,10 @@
 import { SECOND_MS } from '@fernday/domain';
+import { compact } from 'es-toolkit/array';
+import { NativeModules } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 
 import type { BackgroundTask } from '@/platform/backgroundScheduler';
-import type { HomeScreenWidget } from '@/platform/widget';
+import type { HomeScreenWidget, WidgetSnapshot } from '@/platform/widget';
 
 import { TodayWidget } from './TodayWidget';
 import { WIDGET_PALETTES } from './widgetStyles';
@@ -13,9 +15,17 @@ const WIDGET_NAME = 'TodayWidget';
 /** The library ends its task after 30 s. */
 const TASK_TIMEOUT_MS = 25 * SECOND_MS;
 
+/** Android has no widget timeline, so WidgetModule.kt requests an update when a tile expires. */
+function scheduleExpiryRefresh({ ownTile, friendTiles }: WidgetSnapshot): void {
+  const expiryTimes = compact([ownTile, ...friendTiles]).map(tile => tile.expiresAt);
+  if (expiryTimes.length > 0) {
+    NativeModules.WidgetModule.scheduleRefresh(Math.max(Math.min(...expiryTimes) - Date.now(), 0));
+  }
+}
+
 export const androidWidget: HomeScreenWidget = {
-  publishSnapshot: snapshot =>
-    requestWidgetUpdate({
+  async publishSnapshot(snapshot) {
+    await requestWidgetUpdate({
       widgetName: WIDGET_NAME,
       renderWidget({ width, height }) {
         const props = { snapshot, width, height };
@@ -24,7 +34,9 @@ export const androidWidget: HomeScreenWidget = {
           dark: <TodayWidget {...props} palette={WIDGET_PALETTES.dark} />,
         };
       },
-    }),
+    });
+    scheduleExpiryRefresh(snapshot);
+  },
 };
 
 /** Runs `task` at each periodic update, and when a widget is added or resized. */

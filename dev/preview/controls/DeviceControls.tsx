@@ -24,6 +24,7 @@ export function DeviceControls({ phone, onRestart }: DeviceControlsProps): React
   const { settings, systemUi } = phone.device;
   const state = useStore(settings);
   const isTaskRunning = useStore(systemUi, ({ backgroundRunCount }) => backgroundRunCount > 0);
+  const isSwitcherOpen = useStore(systemUi, uiState => uiState.isSwitcherOpen);
 
   return (
     <>
@@ -44,6 +45,18 @@ export function DeviceControls({ phone, onRestart }: DeviceControlsProps): React
         options={SWITCH_OPTIONS}
         value={state.isStorageFull}
         onChange={isStorageFull => settings.setState({ isStorageFull })}
+      />
+      <OptionRow
+        label="Passcode"
+        options={SWITCH_OPTIONS}
+        value={state.hasPasscode}
+        onChange={hasPasscode => settings.setState({ hasPasscode })}
+      />
+      <OptionRow
+        label="App switcher"
+        options={SWITCH_OPTIONS}
+        value={isSwitcherOpen}
+        onChange={isOpen => systemUi.setState({ isSwitcherOpen: isOpen })}
       />
       <div className="button-row">
         <button onClick={phone.showHomeScreen}>Show widget</button>

@@ -18,7 +18,8 @@ const COMPACT_INSETS = { top: 20, right: 0, bottom: 0, left: 0 };
 
 /** Fills the window with the app and draws the operating system's interface over it. */
 export function PhoneScreen({ phone }: { phone: PhoneController }): ReactNode {
-  const { foreground, isAppMounted, isSplashVisible } = useStore(phone.device.systemUi);
+  const { foreground, isAppMounted, isSplashVisible, isSwitcherCoverEnabled, isSwitcherOpen } =
+    useStore(phone.device.systemUi);
   const { width, height } = useWindowDimensions();
   const frame = useMemo(() => ({ x: 0, y: 0, width, height }), [width, height]);
   const insets = height < MIN_FULL_SCREEN_HEIGHT_PX ? COMPACT_INSETS : FULL_SCREEN_INSETS;
@@ -27,11 +28,9 @@ export function PhoneScreen({ phone }: { phone: PhoneController }): ReactNode {
     <SafeAreaFrameContext value={frame}>
       <SafeAreaInsetsContext value={insets}>
         <div className="phone-layer" data-testid="app" data-covered={foreground === 'home-screen'}>
-          {isAppMounted && (
-            <App services={phone.services} sessionManager={phone.getProcess().sessionManager} />
-          )}
+          {isAppMounted && <App services={phone.services} appProcess={phone.getProcess()} />}
         </div>
-        {isSplashVisible && (
+        {(isSplashVisible || (isSwitcherOpen && isSwitcherCoverEnabled)) && (
           <div className="phone-layer splash-screen" data-testid="splash-screen">
             <img src="/art/app-icon.svg" alt="" />
           </div>

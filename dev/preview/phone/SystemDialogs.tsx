@@ -15,8 +15,20 @@ const PROMPT_TITLES: Record<PermissionName, string> = {
 
 export function SystemDialogs({ device }: { device: Device }): ReactNode {
   const { systemUi } = device;
-  const { foreground, permissionPrompts, sharedText } = useStore(systemUi);
+  const { authenticationPrompt, foreground, permissionPrompts, sharedText } = useStore(systemUi);
   const [prompt] = permissionPrompts;
+
+  if (authenticationPrompt) {
+    return (
+      <SystemDialog
+        title={authenticationPrompt.reason}
+        actions={{
+          Cancel: () => authenticationPrompt.resolve(false),
+          'Match face': () => authenticationPrompt.resolve(true),
+        }}
+      />
+    );
+  }
 
   if (prompt) {
     return (

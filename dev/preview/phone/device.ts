@@ -1,6 +1,7 @@
 import { persist } from 'zustand/middleware';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { AppStatus } from '@/platform/appState';
 import type { LocalNotification } from '@/platform/notifications';
 import type { PermissionName, PermissionStatus } from '@/platform/permissions';
 
@@ -13,11 +14,14 @@ import {
 
 /** What the simulated operating system shows over the app. */
 interface SystemUiState {
+  authenticationPrompt: { reason: string; resolve(isAuthenticated: boolean): void } | null;
   backgroundRunCount: number;
   banner: LocalNotification | null;
   foreground: 'app' | 'home-screen' | 'system-settings';
   isAppMounted: boolean;
   isSplashVisible: boolean;
+  isSwitcherCoverEnabled: boolean;
+  isSwitcherOpen: boolean;
   /** Pending permission prompts, in request order. */
   permissionPrompts: { name: PermissionName; resolve(status: PermissionStatus): void }[];
   /** The text in the open share sheet, or null. */
@@ -33,15 +37,26 @@ export function createDevice(isAppOpen: boolean): Device {
   return {
     settings: createStore(persist(() => DEFAULT_DEVICE_SETTINGS, { name: DEVICE_SETTINGS_KEY })),
     systemUi: createStore<SystemUiState>(() => ({
+      authenticationPrompt: null,
       backgroundRunCount: 0,
       banner: null,
       foreground: isAppOpen ? 'app' : 'home-screen',
       isAppMounted: isAppOpen,
       isSplashVisible: isAppOpen,
+      isSwitcherCoverEnabled: false,
+      isSwitcherOpen: false,
       permissionPrompts: [],
       sharedText: null,
     })),
   };
+}
+
+export function selectAppStatus(state: SystemUiState): AppStatus {
+  if (state.foreground !== 'app') {
+    return 'background';
+  }
+  const hasPrompt = state.authenticationPrompt !== null || state.permissionPrompts.length > 0;
+  return hasPrompt || state.isSwitcherOpen ? 'inactive' : 'active';
 }
 
 export function createSuspension({ systemUi }: Device): Suspension {

@@ -10,6 +10,7 @@ export interface DeviceSettings {
   clockOffsetMs: number;
   coordinates: Coordinates;
   firstWeekday: number;
+  hasPasscode: boolean;
   isAirplaneModeEnabled: boolean;
   /** True while the app's request for a background run has not completed. */
   isBackgroundRunRequested: boolean;
@@ -28,6 +29,7 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   clockOffsetMs: 0,
   coordinates: { lat: 52.5163, lon: 13.4021 },
   firstWeekday: 1,
+  hasPasscode: true,
   isAirplaneModeEnabled: false,
   isBackgroundRunRequested: false,
   isStorageFull: false,

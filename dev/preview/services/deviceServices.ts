@@ -3,22 +3,37 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Services } from '@/lib/services';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import type { Device } from '../phone/device';
+import { type Device, selectAppStatus } from '../phone/device';
+import { createDeviceAuth } from './deviceAuth';
 import { createPermissions } from './permissions';
 
 /** Creates the stand-ins that need nothing but the state of `device`. */
 export function createDeviceServices(
   device: Device,
-): Pick<Services, 'appState' | 'locale' | 'location' | 'network' | 'permissions' | 'splashScreen'> {
+): Pick<
+  Services,
+  | 'appState'
+  | 'deviceAuth'
+  | 'locale'
+  | 'location'
+  | 'network'
+  | 'permissions'
+  | 'screenPrivacy'
+  | 'splashScreen'
+> {
   const { settings, systemUi } = device;
-  const activity = observeFlag(
-    systemUi,
-    ({ foreground, permissionPrompts }) => foreground === 'app' && permissionPrompts.length === 0,
-  );
-  const connectivity = observeFlag(settings, state => !state.isAirplaneModeEnabled);
+  const appStatus = observeValue(systemUi, selectAppStatus);
+  const activity = observeValue(systemUi, state => selectAppStatus(state) === 'active');
+  const connectivity = observeValue(settings, state => !state.isAirplaneModeEnabled);
 
   return {
-    appState: { isActive: activity.getValue, subscribe: activity.subscribe },
+    appState: {
+      isActive: activity.getValue,
+      subscribe: activity.subscribe,
+      getStatus: appStatus.getValue,
+      subscribeToStatus: appStatus.subscribe,
+    },
+    deviceAuth: createDeviceAuth(device),
     locale: {
       getFirstWeekday: () => settings.getState().firstWeekday,
       getRegion: () => settings.getState().region,
@@ -39,14 +54,19 @@ export function createDeviceServices(
       subscribe: connectivity.subscribe,
     },
     permissions: createPermissions(device),
+    screenPrivacy: {
+      setSwitcherCoverEnabled: isEnabled =>
+        systemUi.setState({ isSwitcherCoverEnabled: isEnabled }),
+      dismissShareSheet: () => systemUi.setState({ sharedText: null }),
+    },
     splashScreen: { hide: async () => systemUi.setState({ isSplashVisible: false }) },
   };
 }
 
-function observeFlag<State>(
+function observeValue<State, Value>(
   store: StoreApi<State>,
-  selector: (state: State) => boolean,
-): { getValue(): boolean; subscribe(listener: (value: boolean) => void): Unsubscribe } {
+  selector: (state: State) => Value,
+): { getValue(): Value; subscribe(listener: (value: Value) => void): Unsubscribe } {
   return {
     getValue: () => selector(store.getState()),
     subscribe: listener =>

@@ -1,3 +1,5 @@
+import { widgetStrings } from '@fernday/strings';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { Image, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +10,7 @@ import { APP_ICON_IMAGE } from '@/theme/artwork';
 
 import type { PhoneController } from '../phone/phoneController';
 import { useClockTime } from '../phone/useClockTime';
-import { FriendTiles, OwnTile, useWidgetPalette } from './WidgetTiles';
+import { FriendTiles, OwnTile, TodayLinkTile, useWidgetPalette } from './WidgetTiles';
 
 const WALLPAPER_STYLE = {
   position: 'absolute',
@@ -23,6 +25,11 @@ export function HomeScreen({ phone }: { phone: PhoneController }): ReactNode {
   const palette = useWidgetPalette();
   const insets = useSafeAreaInsets();
   const tileProps = { snapshot, fileSystem: phone.fileSystem, onOpenUrl: phone.openUrl };
+  const lockedTile = (
+    <View style={StyleSheet.absoluteFill}>
+      <TodayLinkTile icon={Lock} label={widgetStrings.locked} onOpenUrl={phone.openUrl} />
+    </View>
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top + 32 }]}>
@@ -32,14 +39,20 @@ export function HomeScreen({ phone }: { phone: PhoneController }): ReactNode {
         aria-label="Medium widget"
         style={[styles.widget, styles.mediumWidget, { backgroundColor: palette.card }]}
       >
-        <View style={styles.ownTileFrame}>
-          <OwnTile {...tileProps} />
-        </View>
-        <FriendTiles {...tileProps} />
+        {snapshot.isLocked ? (
+          lockedTile
+        ) : (
+          <>
+            <View style={styles.ownTileFrame}>
+              <OwnTile {...tileProps} />
+            </View>
+            <FriendTiles {...tileProps} />
+          </>
+        )}
       </View>
       <View style={styles.row}>
         <View role="group" aria-label="Small widget" style={[styles.widget, styles.smallWidget]}>
-          <OwnTile {...tileProps} />
+          {snapshot.isLocked ? lockedTile : <OwnTile {...tileProps} />}
         </View>
         <Pressable role="button" style={styles.app} onPress={phone.openApp}>
           <Image source={APP_ICON_IMAGE} style={styles.appIcon} />

@@ -1,5 +1,6 @@
 import { FRIENDS_LINK, TODAY_LINK } from '@fernday/domain';
 import { widgetStrings } from '@fernday/strings';
+import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -20,24 +21,31 @@ export function useWidgetPalette(): Palette {
   return PALETTES.green[useColorScheme() === 'dark' ? 'dark' : 'light'];
 }
 
-export function OwnTile({ snapshot: { ownTile }, fileSystem, onOpenUrl }: TileProps): ReactNode {
-  const palette = useWidgetPalette();
+interface TodayLinkTileProps {
+  icon: LucideIcon;
+  label: string;
+  onOpenUrl(url: string): void;
+}
 
+export function TodayLinkTile({ icon: Icon, label, onOpenUrl }: TodayLinkTileProps): ReactNode {
+  const palette = useWidgetPalette();
+  return (
+    <Pressable
+      role="link"
+      style={[styles.messageTile, { backgroundColor: palette.accent }]}
+      onPress={() => onOpenUrl(TODAY_LINK)}
+    >
+      <View style={[styles.iconBadge, { backgroundColor: palette.primary }]}>
+        <Icon color={palette.primaryForeground} />
+      </View>
+      <Text style={[styles.labelText, { color: palette.accentForeground }]}>{label}</Text>
+    </Pressable>
+  );
+}
+
+export function OwnTile({ snapshot: { ownTile }, fileSystem, onOpenUrl }: TileProps): ReactNode {
   if (!ownTile) {
-    return (
-      <Pressable
-        role="link"
-        style={[styles.messageTile, { backgroundColor: palette.accent }]}
-        onPress={() => onOpenUrl(TODAY_LINK)}
-      >
-        <View style={[styles.cameraBadge, { backgroundColor: palette.primary }]}>
-          <Camera color={palette.primaryForeground} />
-        </View>
-        <Text style={[styles.captureText, { color: palette.accentForeground }]}>
-          {widgetStrings.captureToday}
-        </Text>
-      </Pressable>
-    );
+    return <TodayLinkTile icon={Camera} label={widgetStrings.captureToday} onOpenUrl={onOpenUrl} />;
   }
   return (
     <Pressable
@@ -99,8 +107,8 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: 14, overflow: 'hidden' },
   photoTile: { flex: 1, justifyContent: 'flex-end' },
   messageTile: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 10, padding: 10 },
-  cameraBadge: { padding: 14, borderRadius: 26 },
-  captureText: { fontSize: 15, fontWeight: '700', textAlign: 'center' },
+  iconBadge: { padding: 14, borderRadius: 26 },
+  labelText: { fontSize: 15, fontWeight: '700', textAlign: 'center' },
   hintText: { fontSize: 13, textAlign: 'center' },
   todayCapsule: {
     alignSelf: 'flex-start',

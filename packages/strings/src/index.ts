@@ -9,6 +9,7 @@ export * from './globe';
 export * from './history';
 export * from './introduction';
 export * from './legal';
+export * from './lock';
 export * from './moment';
 export * from './notices';
 export * from './reminders';

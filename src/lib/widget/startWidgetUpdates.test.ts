@@ -163,6 +163,7 @@ it('publishes again a minute after a failure', async () => {
   phone.widget.publishSnapshot.mockReset().mockResolvedValue();
 
   phone.clock.advanceTime(MINUTE_MS);
+  await flushPromises();
 
   expect(phone.readOwnImage()).toBe('beach|360px');
 });

@@ -1,12 +1,28 @@
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus, DeviceEventEmitter, Platform } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
-import type { AppStateMonitor } from '@/platform/appState';
+import type { AppStateMonitor, AppStatus } from '@/platform/appState';
 
-export const appStateMonitor: AppStateMonitor = {
-  isActive: () => AppState.currentState === 'active',
+/** Emitted by MainActivity.kt. */
+const ACTIVITY_STOPPED_EVENT = 'ActivityStopped';
 
-  subscribe(listener) {
-    const subscription = AppState.addEventListener('change', state => listener(state === 'active'));
-    return () => subscription.remove();
-  },
-};
+function convertToStatus(state: AppStateStatus): AppStatus {
+  return state === 'active' || state === 'background' ? state : 'inactive';
+}
+
+export function createAppStateMonitor(): AppStateMonitor {
+  const statusStore = createStore<AppStatus>(() => convertToStatus(AppState.currentState));
+  AppState.addEventListener('change', state => {
+    // On Android, React Native reports a paused activity as `background`, even behind a dialog.
+    const isActivityPaused = Platform.OS === 'android' && state === 'background';
+    statusStore.setState(isActivityPaused ? 'inactive' : convertToStatus(state));
+  });
+  DeviceEventEmitter.addListener(ACTIVITY_STOPPED_EVENT, () => statusStore.setState('background'));
+
+  return {
+    isActive: () => statusStore.getState() === 'active',
+    subscribe: listener => statusStore.subscribe(status => listener(status === 'active')),
+    getStatus: statusStore.getState,
+    subscribeToStatus: statusStore.subscribe,
+  };
+}

@@ -13,6 +13,7 @@ import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
+import { useOwnerAuthentication } from '@/hooks/account/useOwnerAuthentication';
 import { useUser } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
@@ -27,6 +28,7 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
   const { field, fieldState, formState } = useController({ control, name: 'confirmation' });
   const isIncomplete = DELETE_CONFIRMATION.startsWith(field.value.trim());
   const deleteMutation = useDeleteAccount();
+  const runAsOwner = useOwnerAuthentication();
 
   return (
     <StackScreen
@@ -37,14 +39,16 @@ export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccou
           variant="destructive"
           isDisabled={!formState.isValid}
           isLoading={deleteMutation.isPending}
-          onPress={handleSubmit(({ confirmation }) => deleteMutation.mutate(confirmation))}
+          onPress={handleSubmit(({ confirmation }) =>
+            runAsOwner('deleteAccount', () => deleteMutation.mutate(confirmation)),
+          )}
         />
       }
     >
       <Text tone="muted" className="-mt-2 px-1">
         {strings.warning}
       </Text>
-      <ExportOffer onPress={() => navigation.navigate('Export')} />
+      <ExportOffer onPress={() => runAsOwner('export', () => navigation.navigate('Export'))} />
       <Consequences />
       <TextField
         label={strings.confirmationLabel}

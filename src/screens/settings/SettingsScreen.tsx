@@ -14,12 +14,14 @@ import type { ReactNode } from 'react';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useOwnerAuthentication } from '@/hooks/account/useOwnerAuthentication';
 import { useUser } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { AboutGroup } from './AboutGroup';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { EveryDayGroup } from './EveryDayGroup';
+import { LockGroup } from './LockGroup';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 
@@ -29,6 +31,7 @@ function formatRowCount(items: readonly unknown[]): string | undefined {
 
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactNode {
   const { hiddenDates, blockedUserIds } = useUser();
+  const runAsOwner = useOwnerAuthentication();
   return (
     <StackScreen title={settingsStrings.title} dismissKind="close">
       <ProfileCard onPress={() => navigation.navigate('EditProfile')} />
@@ -49,12 +52,13 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('BlockedPeople')}
         />
       </ListGroup>
+      <LockGroup />
       <ListGroup title={settingsStrings.groups.data}>
         <ListRow
           icon={Download}
           iconColor="green"
           label={exportStrings.row}
-          onPress={() => navigation.navigate('Export')}
+          onPress={() => runAsOwner('export', () => navigation.navigate('Export'))}
         />
         <SignOutRow />
         <ListRow

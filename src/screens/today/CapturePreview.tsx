@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import type { Capture } from '@/lib/journal/journalTypes';
 
 /** Shows a capture that is not in the journal yet. */
 export function CapturePreview({ capture }: { capture: Capture }): ReactNode {
   const { fileSystem, logger, VideoPlayer } = useServices();
+  const isScreenVisible = useIsScreenVisible();
   const uri = fileSystem.getUri(capture.path);
   return (
     <View className="absolute inset-0">
@@ -16,7 +18,7 @@ export function CapturePreview({ capture }: { capture: Capture }): ReactNode {
         <VideoPlayer
           uri={uri}
           isMuted
-          isPaused={false}
+          isPaused={!isScreenVisible}
           resizeMode="cover"
           onError={error => logger.warn('Failed to play the capture', error)}
         />

@@ -6,7 +6,11 @@ import { flushPromises } from '@/testing/flushPromises';
 
 /** Starts a process without a window, which uses none of the views that `TestServices` lacks. */
 export async function startSession(services: TestServices = createTestServices()) {
-  const { sessionManager: manager, stop } = startProcess(services as TestServices & Services);
+  const {
+    appLock,
+    sessionManager: manager,
+    stop,
+  } = startProcess(services as TestServices & Services);
   await flushPromises();
 
   function getSession() {
@@ -19,6 +23,7 @@ export async function startSession(services: TestServices = createTestServices()
 
   return {
     services,
+    appLock,
     manager,
     getSession,
     getStatus: () => manager.stateStore.getState().status,

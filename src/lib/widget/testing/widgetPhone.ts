@@ -1,5 +1,6 @@
 import type { Moment, Profile } from '@fernday/domain';
 
+import type { LockSettings } from '@/lib/lock/lockSettings';
 import { startSession } from '@/lib/session/testing/startSession';
 import { createTestServices } from '@/testing/createTestServices';
 import { buildProfiles } from '@/testing/fakeFriendServer';
@@ -14,7 +15,7 @@ export async function startWidgetPhone(profiles: Record<string, Profile> = {}) {
   const { appState, clock, fileSystem, friendServer, network, server, widget } = testServices;
   let isProcessRunning = true;
   friendServer.setState({ profiles: { ...buildProfiles(FRIEND_IDS), ...profiles } });
-  const { getSession, manager, saveCapture, stop } = await startSession(testServices);
+  const { appLock, getSession, manager, saveCapture, stop } = await startSession(testServices);
   const { journal } = getSession();
 
   async function runAction(action: unknown): Promise<void> {
@@ -37,6 +38,8 @@ export async function startWidgetPhone(profiles: Record<string, Profile> = {}) {
     setOnline: (isOnline: boolean) => runAction(network.setOnline(isOnline)),
     setActive: (isActive: boolean) => runAction(appState.setActive(isActive)),
     setTime: (isoTime: string) => runAction(clock.setTime(isoTime)),
+    updateLockSettings: (changes: Partial<LockSettings>) =>
+      runAction(appLock.updateSettings(changes)),
     signOut: () => runAction(manager.signOut()),
 
     async refreshInBackground() {

@@ -1,0 +1,16 @@
+import { NativeModules, Platform } from 'react-native';
+
+import type { ScreenPrivacy } from '@/platform/screenPrivacy';
+
+/** Implemented by ScreenPrivacyModule.kt and ScreenPrivacyModule.swift. */
+export const screenPrivacy: ScreenPrivacy = {
+  setSwitcherCoverEnabled: isEnabled =>
+    NativeModules.ScreenPrivacyModule.setSwitcherCoverEnabled(isEnabled),
+
+  dismissShareSheet() {
+    // Android closes its share sheet when the user leaves the app.
+    if (Platform.OS === 'ios') {
+      NativeModules.ScreenPrivacyModule.dismissShareSheet();
+    }
+  },
+};
