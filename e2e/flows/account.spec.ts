@@ -12,7 +12,7 @@ import {
   runJobs,
   test,
 } from '../support';
-import { exportArchive } from '../support/exportArchive';
+import { exportArchive, readExifDate } from '../support/exportArchive';
 
 async function listStorageKeys({ page }: Phone, userId: string): Promise<string[]> {
   const keys = await page.evaluate(() => window.phone.services.storage.getAllKeys());
@@ -61,7 +61,9 @@ test('an export includes a moment that is only on the phone', async ({ backend, 
   const { files, moments } = await exportArchive(phone);
 
   expect(moments.map(moment => moment.source)).toEqual(['phone', 'server']);
-  expect(Object.keys(files)).toEqual(expect.arrayContaining(moments.map(moment => moment.file)));
+  for (const { file, localDate } of moments) {
+    expect(await readExifDate(files[file]!)).toBe(localDate);
+  }
 });
 
 test('a setting queued before sign-out does not replace a later choice on another phone', async ({

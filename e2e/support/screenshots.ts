@@ -7,7 +7,7 @@ import { setFontScale } from './fontScale';
 import { setKeyboardVisible } from './keyboard';
 import type { Phone } from './phone';
 
-const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'build/screenshots');
 const IDLE_DURATION_MS = 250;
 
 /** A screen that is still changing after this many screenshots has an endless animation. */

@@ -16,6 +16,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   acceptInvite: INVITE,
   blockUser: FRIEND,
   cancelFriendRequest: FRIEND,
+  checkExport: {},
   checkHandle: { handle: 'sam' },
   createProfile: {
     displayName: 'Sam',

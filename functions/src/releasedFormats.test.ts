@@ -15,7 +15,12 @@ import type { ZodType } from 'zod';
 
 import { createSignInSteps } from './auth/testing/signInSteps';
 import { findMatchingPaths } from './deletion/testing/activeAccount';
-import { downloadArchive, unpackArchive } from './exports/testing/exportActions';
+import {
+  downloadArchive,
+  downloadVolume,
+  runExport,
+  unpackArchive,
+} from './exports/testing/exportActions';
 import { listReports } from './globe/moderation/listReports';
 import { postOwnerSchema } from './globe/postOwners';
 import { expectRefusal, listMediaKeys, readCollection } from './testing/inspection';
@@ -152,6 +157,29 @@ describe('with version 1 data', () => {
 
   describe('the export', () => {
     const expectedArchive = unpackArchive(readVersion1File('export.zip'));
+
+    it('serves the archive of a stored ready job', async () => {
+      const { fileKey } = documents[`exportJobs/${ownerId}`]!;
+      await backend.mediaStore.put(fileKey, expectedArchive.bytes, 'application/zip');
+
+      expect((await downloadVolume(backend, ownerId, fileKey)).moments).toEqual(
+        expectedArchive.moments,
+      );
+    });
+
+    it('replaces the archive of a stored ready job', async () => {
+      const { volumes } = await runExport(backend, ownerId);
+
+      expect(await listMediaKeys(backend, `exports/${ownerId}/`)).toEqual([volumes[0]?.fileKey]);
+    });
+
+    it('completes a stored queued job', async () => {
+      const snapshot = await backend.firestore.doc('exportJobs/ben').get();
+
+      await backend.deliverChanges([{ before: snapshot, after: snapshot }]);
+
+      expect((await downloadVolume(backend, 'ben')).account.profile.id).toBe('ben');
+    });
 
     it('has every path of the version 1 archive', async () => {
       const { files } = await downloadArchive(backend, ownerId);

@@ -22,6 +22,10 @@ export interface FileSystem {
   listFiles(directory: string): Promise<FileInfo[]>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
+  readBytes(path: string): Promise<Uint8Array>;
+  writeBytes(path: string, bytes: Uint8Array): Promise<void>;
+  /** Appends `sourcePath` to `destinationPath`, which need not exist. A failure can remove it. */
+  appendFile(sourcePath: string, destinationPath: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */

@@ -47,8 +47,9 @@ describe('export', () => {
     await repository.requestExport();
     await backend.runTriggers();
 
-    const archive = await (await fetch(await repository.getExportUrl())).arrayBuffer();
-    expect(await readyJob).toMatchObject({ byteCount: archive.byteLength });
+    const { byteCount, fileKey } = (await readyJob)!.volumes[0]!;
+    const archive = await (await fetch(await repository.getExportUrl(fileKey))).arrayBuffer();
+    expect(archive.byteLength).toBe(byteCount);
   });
 
   it('reports an error, not an absent job, while offline', async () => {

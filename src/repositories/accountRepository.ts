@@ -10,8 +10,10 @@ import { observeDocument, type Observer } from './snapshotObserver';
 
 export interface AccountRepository {
   requestExport(): Promise<void>;
-  /** Rejects with the reason `export-unavailable` unless an export is ready. */
-  getExportUrl(): Promise<string>;
+  /** Resolves with false when the account has changed since the available export began. */
+  isExportCurrent(): Promise<boolean>;
+  /** Rejects with `export-unavailable` unless `fileKey` is a volume of the available export. */
+  getExportUrl(fileKey: string): Promise<string>;
   /** Reports the latest job, or null before the first request. */
   subscribeToExportJob(userId: string, observer: Observer<ExportJob | null>): Unsubscribe;
   /** Succeeds when the account is already deleted, so that a lost reply can be retried. */
@@ -25,8 +27,10 @@ export function createAccountRepository({
   return {
     requestExport: () => callFunction(functions, 'requestExport', {}),
 
-    async getExportUrl() {
-      const { url } = await callFunction(functions, 'getExportUrl', {});
+    isExportCurrent: async () => (await callFunction(functions, 'checkExport', {})).isCurrent,
+
+    async getExportUrl(fileKey) {
+      const { url } = await callFunction(functions, 'getExportUrl', { fileKey });
       return url;
     },
 

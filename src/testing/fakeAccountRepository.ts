@@ -6,9 +6,6 @@ import type { Clock } from '@/platform/clock';
 import type { NetworkMonitor } from '@/platform/network';
 import type { AccountRepository } from '@/repositories/accountRepository';
 
-/** The key in the fake server's `media` that the export URL serves. */
-export const EXPORT_FILE_KEY = 'exports/archive.zip';
-
 export interface FakeAccountRepository extends AccountRepository {
   /** Replaces the export job, as the server would. */
   setExportJob(job: ExportJob): void;
@@ -29,11 +26,14 @@ export function createFakeAccountRepository(
         id: 'job',
         userId: 'user',
         status: 'queued',
+        volumes: [],
         createdAt: clock.now().getTime(),
       });
     },
 
-    getExportUrl: async () => `https://media.example.test/${EXPORT_FILE_KEY}`,
+    isExportCurrent: async () => true,
+
+    getExportUrl: async fileKey => `https://media.example.test/${fileKey}`,
 
     subscribeToExportJob(_userId, observer) {
       const reportJob = () => network.isOnline() && observer.onValue(jobStore.getState());

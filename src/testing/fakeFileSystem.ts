@@ -33,6 +33,11 @@ export function createFakeFileSystem(): FakeFileSystem {
     getByteCount: async path => files.get(path)?.length ?? null,
     readText: async path => readFile(path),
     writeText: async (path, text) => writeFile(path, text),
+    readBytes: async path => Uint8Array.from(readFile(path), character => character.charCodeAt(0)),
+    writeBytes: async (path, bytes) =>
+      writeFile(path, Array.from(bytes, byte => String.fromCharCode(byte)).join('')),
+    appendFile: async (sourcePath, destinationPath) =>
+      writeFile(destinationPath, (files.get(destinationPath) ?? '') + readFile(sourcePath)),
     copyFile: async (sourcePath, destinationPath) =>
       writeFile(destinationPath, readFile(sourcePath)),
 

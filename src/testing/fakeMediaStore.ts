@@ -66,13 +66,16 @@ export function createFakeFileTransfer(
       return { status: 200 };
     },
 
-    async downloadFile({ url, path, onProgress }) {
+    async downloadFile({ url, path, headers, onProgress }) {
       assertOnline(network);
       const content = server.media.get(url.slice(URL_PREFIX.length));
       server.usage.downloadCount += 1;
-      await fileSystem.writeText(path, content ?? 'Not Found');
+      const range = /^bytes=(\d+)-(\d+)$/.exec(headers?.Range ?? '');
+      const body = range ? content?.slice(Number(range[1]), Number(range[2]) + 1) : content;
+      await fileSystem.writeText(path, body ?? 'Not Found');
       onProgress?.(1);
-      return { status: content === undefined ? 404 : 200 };
+      const successStatus = range ? 206 : 200;
+      return { status: content === undefined ? 404 : successStatus };
     },
   };
 }

@@ -98,6 +98,18 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
 
     writeText: (path, text) => writeBlob(path, new Blob([text])),
 
+    readBytes: async path => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+
+    writeBytes: (path, bytes) => writeBlob(path, new Blob([new Uint8Array(bytes)])),
+
+    async appendFile(sourcePath, destinationPath) {
+      const destination = await database.get('files', destinationPath);
+      await writeBlob(
+        destinationPath,
+        new Blob([destination?.blob ?? '', await readBlob(sourcePath)]),
+      );
+    },
+
     async moveFile(sourcePath, destinationPath) {
       await copyFile(sourcePath, destinationPath);
       await database.delete('files', sourcePath);

@@ -1,100 +1,94 @@
-import { Readable } from 'node:stream';
-
 import {
-  EXPORT_MOMENTS_PATH,
+  BYTES_PER_MB,
+  EXPORT_PATHS,
   type ExportedMoment,
-  type Moment,
-  momentSchema,
-  toExportedMoment,
+  getWallClockTime,
+  MINUTE_MS,
+  timeZoneSchema,
 } from '@fernday/domain';
+import { renderExportPage } from '@fernday/strings';
 
-import { readPages } from '../core/paging';
 import { readObject } from '../media/readObject';
 import type { ExportContext } from './exportContext';
+import { loadMoments } from './loadMoments';
 import type { ZipEntry } from './putZip';
-import { EXPORT_AVATAR_PATH, readExportedAccount } from './readExportedAccount';
+import { readExportedAccount } from './readExportedAccount';
 
-/** Concurrent downloads overlap the media store's latency. Each buffers up to `MAX_MEDIA_BYTES`. */
-const DOWNLOAD_CONCURRENCY = 4;
+const MAX_VOLUME_BYTES = 1_000 * BYTES_PER_MB;
 
-/** `generateArchiveEntries` appends to these lists as it yields entries. */
+/** Ends a volume early when the media store is slow, so that the run finishes within its 540 s. */
+const MAX_VOLUME_DURATION_MS = 6 * MINUTE_MS;
+
+export interface VolumeOptions {
+  /** Counts from 1. */
+  volumeNumber: number;
+  firstMomentId?: string;
+  /** The volume ends with the file that reaches this size. */
+  maxByteCount?: number;
+}
+
+/** `generateArchiveEntries` fills this in as it yields entries. */
 export interface ArchiveManifest {
   moments: ExportedMoment[];
   missingFiles: string[];
   unreadableMomentIds: string[];
+  /** The first moment that did not fit, or null in the last volume. */
+  nextMomentId: string | null;
 }
 
-interface LoadedMoment {
-  moment: ExportedMoment;
-  content: Buffer | null;
-}
-
-/** Yields the moments in date order, which is the order of their ids. */
-async function* readMoments(
-  { firestore, logger, userId }: ExportContext,
-  manifest: ArchiveManifest,
-): AsyncGenerator<Moment> {
-  const query = firestore.collection('moments').where('ownerId', '==', userId);
-  for await (const snapshots of readPages(query)) {
-    for (const snapshot of snapshots) {
-      const { data: moment, error } = momentSchema.safeParse(snapshot.data());
-      if (moment) {
-        yield moment;
-      } else {
-        logger.error(`${snapshot.ref.path} does not match momentSchema`, error);
-        manifest.unreadableMomentIds.push(snapshot.id);
-      }
-    }
-  }
-}
-
-async function loadMoment(context: ExportContext, moment: Moment): Promise<LoadedMoment> {
-  const [content, tags] = await Promise.all([
-    readObject(context.mediaStore, moment.mediaKey),
-    Promise.all(moment.taggedUserIds.map(context.readPerson)),
-  ]);
-  const details = { isFileMissing: content === null, tags, source: 'server' } as const;
-  return { moment: toExportedMoment(moment, details, context.now), content };
-}
-
-/** Yields the media of each moment and the avatar photo, with null content for a missing file. */
-async function* loadMediaFiles(
+async function* generateMediaEntries(
   context: ExportContext,
-  manifest: ArchiveManifest,
-): AsyncGenerator<Omit<ZipEntry, 'content'> & { content: Buffer | null }> {
-  const { now, user } = context;
-  const loadedMoments: AsyncIterable<LoadedMoment> = Readable.from(
-    readMoments(context, manifest),
-  ).map(moment => loadMoment(context, moment), { concurrency: DOWNLOAD_CONCURRENCY });
-
-  for await (const { moment, content } of loadedMoments) {
-    manifest.moments.push(moment);
-    yield { path: moment.file, content, modifiedAt: new Date(moment.capturedAt) };
-  }
-  if (user.avatarKind === 'photo') {
-    const content = await readObject(context.mediaStore, user.avatarValue);
-    yield { path: EXPORT_AVATAR_PATH, content, modifiedAt: now };
-  }
-}
-
-function createJsonEntry(path: string, value: unknown, modifiedAt: Date): ZipEntry {
-  return { path, content: JSON.stringify(value, null, 2), modifiedAt };
-}
-
-/** Yields the media files, then the JSON files, which include `manifest.missingFiles`. */
-export async function* generateArchiveEntries(
-  context: ExportContext,
+  { firstMomentId, maxByteCount = MAX_VOLUME_BYTES }: VolumeOptions,
   manifest: ArchiveManifest,
 ): AsyncGenerator<ZipEntry> {
-  const account = await readExportedAccount(context);
-  for await (const { path, content, modifiedAt } of loadMediaFiles(context, manifest)) {
+  const deadline = context.now.getTime() + MAX_VOLUME_DURATION_MS;
+  let byteCount = 0;
+  let isFull = false;
+  for await (const { id, moment, content } of loadMoments(context, firstMomentId)) {
+    if (isFull) {
+      manifest.nextMomentId = id;
+      return;
+    }
+    if (!moment) {
+      manifest.unreadableMomentIds.push(id);
+      continue;
+    }
+    manifest.moments.push(moment);
     if (content) {
-      yield { path, content, modifiedAt };
+      const wallClockTime = getWallClockTime(new Date(moment.capturedAt), moment.timeZone);
+      yield { path: moment.file, content, wallClockTime };
+      byteCount += content.length;
     } else {
-      manifest.missingFiles.push(path);
+      manifest.missingFiles.push(moment.file);
+    }
+    isFull = byteCount >= maxByteCount || context.clock.now().getTime() >= deadline;
+  }
+}
+
+/** Yields the media files of one volume, then the files that describe them. */
+export async function* generateArchiveEntries(
+  context: ExportContext,
+  options: VolumeOptions,
+  manifest: ArchiveManifest,
+): AsyncGenerator<ZipEntry> {
+  const { mediaStore, now, user } = context;
+  const wallClockTime = getWallClockTime(now, timeZoneSchema.catch('UTC').parse(user.timeZone));
+  const accountFields = await readExportedAccount(context);
+  yield* generateMediaEntries(context, options, manifest);
+
+  if (user.avatarKind === 'photo') {
+    const content = await readObject(mediaStore, user.avatarValue);
+    if (content) {
+      yield { path: EXPORT_PATHS.avatar, content, wallClockTime };
+    } else {
+      manifest.missingFiles.push(EXPORT_PATHS.avatar);
     }
   }
-  const { moments, ...omissions } = manifest;
-  yield createJsonEntry(EXPORT_MOMENTS_PATH, moments, context.now);
-  yield createJsonEntry('account.json', { ...account, ...omissions }, context.now);
+
+  const { moments, nextMomentId, ...omissions } = manifest;
+  const volume = { number: options.volumeNumber, isLast: nextMomentId === null };
+  const account = { ...accountFields, exportedAt: now.toISOString(), volume, ...omissions };
+  yield { path: EXPORT_PATHS.moments, content: JSON.stringify(moments, null, 2), wallClockTime };
+  yield { path: EXPORT_PATHS.account, content: JSON.stringify(account, null, 2), wallClockTime };
+  yield { path: EXPORT_PATHS.page, content: renderExportPage({ account, moments }), wallClockTime };
 }

@@ -5,7 +5,7 @@ import { EXPORT_TIMEOUT_MS, EXPORT_TTL_MS, HOUR_MS } from '@fernday/domain';
 import { createMoment, createUser } from '../testing/factories';
 import { expectRefusal, listMediaKeys } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
-import { downloadArchive, readExportJob, runExport } from './testing/exportActions';
+import { downloadArchive, downloadVolume, readExportJob, runExport } from './testing/exportActions';
 
 const backend = setUpTestBackend();
 
@@ -52,6 +52,25 @@ describe('requestExport', () => {
     expect(await runExport(backend, 'ada')).toMatchObject({ status: 'ready' });
   });
 
+  it('does not count failed jobs against the daily limit', async () => {
+    const putStream = jest.spyOn(backend.mediaStore, 'putStream');
+    for (let index = 0; index < 10; index++) {
+      putStream.mockRejectedValueOnce(new Error('Unavailable'));
+      await runExport(backend, 'ada');
+    }
+
+    expect(await runExport(backend, 'ada')).toMatchObject({ status: 'ready' });
+  });
+
+  it('keeps the earlier archive available when its replacement fails', async () => {
+    await runExport(backend, 'ada');
+    jest.spyOn(backend.mediaStore, 'putStream').mockRejectedValue(new Error('Unavailable'));
+
+    await runExport(backend, 'ada');
+
+    expect((await downloadVolume(backend, 'ada')).moments).toHaveLength(1);
+  });
+
   it('refuses an eleventh export in one day', async () => {
     for (let index = 0; index < 10; index++) {
       await requestExport();
@@ -64,12 +83,10 @@ describe('requestExport', () => {
 
 describe('runExportJob', () => {
   it('records the size, the moment count and an expiry in 24 hours', async () => {
-    const { byteCount } = await downloadArchive(backend, 'ada');
+    const { bytes } = await downloadArchive(backend, 'ada');
 
     expect(await readExportJob(backend, 'ada')).toMatchObject({
-      byteCount,
-      momentCount: 1,
-      missingFileCount: 0,
+      volumes: [{ byteCount: bytes.length, momentCount: 1, missingFileCount: 0 }],
       expiresAt: Date.parse('2027-03-06T12:00:00Z'),
     });
   });
@@ -127,7 +144,10 @@ describe('runExportJob', () => {
     await backend.deliverChanges(changes);
 
     const [fileKey, ...otherKeys] = await listArchiveKeys();
-    expect(await readExportJob(backend, 'ada')).toMatchObject({ status: 'ready', fileKey });
+    expect(await readExportJob(backend, 'ada')).toMatchObject({
+      status: 'ready',
+      volumes: [{ fileKey }],
+    });
     expect(otherKeys).toEqual([]);
   });
 
@@ -156,6 +176,14 @@ describe('getExportUrl', () => {
     await runExport(backend, 'ada');
 
     await expectRefusal(getExportUrl('ben'), 'export-unavailable');
+  });
+
+  it("refuses the fileKey of another user's volume", async () => {
+    await createUser(backend, 'ben');
+    await runExport(backend, 'ben');
+    const { fileKey } = (await runExport(backend, 'ada')).volumes[0]!;
+
+    await expectRefusal(backend.call('getExportUrl', 'ben', { fileKey }), 'export-unavailable');
   });
 
   it('refuses after 24 hours', async () => {

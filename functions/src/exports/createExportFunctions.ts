@@ -4,6 +4,7 @@ import { defineTrigger } from '../core/defineTrigger';
 import type { FunctionDefinitions } from '../core/functionDefinitions';
 import type { RuntimeOptions } from '../core/runtimeOptions';
 import type { GetDependencies } from '../dependencies';
+import { checkExport } from './checkExport';
 import { getExportUrl } from './getExportUrl';
 import { removeExpiredExports } from './removeExpiredExports';
 import { requestExport } from './requestExport';
@@ -18,6 +19,7 @@ const EXPORT_RUNTIME: RuntimeOptions = { concurrency: 1, memory: '1GiB', timeout
 export function createExportFunctions(getDependencies: GetDependencies): FunctionDefinitions {
   return {
     requestExport: defineCallable(getDependencies, 'requestExport', requestExport),
+    checkExport: defineCallable(getDependencies, 'checkExport', checkExport),
     getExportUrl: defineCallable(getDependencies, 'getExportUrl', getExportUrl),
     runExportJob: defineTrigger(getDependencies, 'exportJobs', runExportJob, EXPORT_RUNTIME),
     removeExpiredExports: defineJob(getDependencies, '*/30 * * * *', removeExpiredExports),

@@ -1,19 +1,19 @@
-import { AppError, type CallableResponse, exportJobSchema, getExportState } from '@fernday/domain';
+import { AppError, type CallableRequest, type CallableResponse } from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
-import { parseSnapshot } from '../core/documents';
 import type { Dependencies } from '../dependencies';
+import { readAvailableExport } from './readAvailableExport';
 
 export async function getExportUrl(
-  { clock, firestore, mediaStore }: Dependencies,
-  _request: unknown,
+  dependencies: Dependencies,
+  { fileKey }: CallableRequest<'getExportUrl'>,
   { userId }: Caller,
 ): Promise<CallableResponse<'getExportUrl'>> {
-  const job = parseSnapshot(exportJobSchema, await firestore.doc(`exportJobs/${userId}`).get());
-  const now = clock.now();
-  const state = getExportState(job, now);
-  if (state.status !== 'ready') {
-    throw new AppError('export-unavailable', `The export status is "${state.status}", not "ready"`);
+  const { clock, mediaStore } = dependencies;
+  const { id, expiresAt, volumes } = await readAvailableExport(dependencies, userId);
+  const volume = fileKey ? volumes.find(other => other.fileKey === fileKey) : volumes[0];
+  if (!volume) {
+    throw new AppError('export-unavailable', `fileKey is not a volume of export ${id}`);
   }
-  return { url: await mediaStore.getUrl(state.fileKey, state.expiresAt - now.getTime()) };
+  return { url: await mediaStore.getUrl(volume.fileKey, expiresAt - clock.now().getTime()) };
 }

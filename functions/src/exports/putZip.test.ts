@@ -16,7 +16,7 @@ it('reads entries no faster than the store accepts them', async () => {
       yield {
         path: `${index}.jpg`,
         content: Buffer.alloc(ENTRY_BYTE_COUNT),
-        modifiedAt: new Date(0),
+        wallClockTime: new Date(0),
       };
     }
   }

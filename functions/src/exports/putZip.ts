@@ -7,13 +7,18 @@ import type { MediaStore } from '../media/mediaStore';
 
 export interface ZipEntry {
   path: string;
-  content: Buffer | string;
-  modifiedAt: Date;
+  content: Uint8Array | string;
+  /** A ZIP entry's date has no time zone. The UTC fields of this Date are stored. */
+  wallClockTime: Date;
 }
 
-function addEntry(zip: ZipStream, { path, content, modifiedAt }: ZipEntry): Promise<void> {
+function addEntry(zip: ZipStream, { path, content, wallClockTime }: ZipEntry): Promise<void> {
+  const source =
+    typeof content === 'string'
+      ? content
+      : Buffer.from(content.buffer, content.byteOffset, content.length);
   return new Promise((resolve, reject) => {
-    zip.entry(content, { name: path, date: modifiedAt }, error =>
+    zip.entry(source, { name: path, date: wallClockTime }, error =>
       error ? reject(error) : resolve(),
     );
   });
@@ -29,7 +34,7 @@ async function addEntries(zip: ZipStream, entries: AsyncIterable<ZipEntry>): Pro
   zip.finalize();
 }
 
-/** Streams `entries` into a ZIP object, one at a time. The format becomes ZIP64 beyond 4 GiB. */
+/** Streams `entries` into a ZIP object, one at a time. */
 export async function putZip(
   mediaStore: Pick<MediaStore, 'putStream'>,
   key: string,

@@ -1,5 +1,6 @@
 import {
   EXPORT_FORMAT_VERSION,
+  EXPORT_PATHS,
   type ExportedPerson,
   formatInstant,
   parseMomentId,
@@ -7,13 +8,20 @@ import {
 
 import type { ExportContext } from './exportContext';
 
-export const EXPORT_AVATAR_PATH = 'avatar.jpg';
+interface ExportedAccount {
+  formatVersion: number;
+  profile: { displayName: string } & Record<string, unknown>;
+  settings: Record<string, unknown>;
+  friends: ExportedPerson[];
+  blockedPeople: ExportedPerson[];
+  receivedTags: { localDate: string; taggedBy: ExportedPerson }[];
+}
 
 async function readReceivedTags({
   firestore,
   readPerson,
   userId,
-}: ExportContext): Promise<{ localDate: string; taggedBy: ExportedPerson }[]> {
+}: ExportContext): Promise<ExportedAccount['receivedTags']> {
   const tags = await firestore.collection('tags').where('taggedUserId', '==', userId).get();
   return Promise.all(
     tags.docs.map(async tag => {
@@ -24,8 +32,8 @@ async function readReceivedTags({
 }
 
 /** Returns the profile, settings and relationship fields of account.json. */
-export async function readExportedAccount(context: ExportContext): Promise<object> {
-  const { auth, now, readPerson, user, userId } = context;
+export async function readExportedAccount(context: ExportContext): Promise<ExportedAccount> {
+  const { auth, readPerson, user, userId } = context;
   const [authUser, friends, blockedPeople, receivedTags] = await Promise.all([
     auth.getUser(userId),
     Promise.all(user.friendIds.map(readPerson)),
@@ -34,14 +42,13 @@ export async function readExportedAccount(context: ExportContext): Promise<objec
   ]);
   return {
     formatVersion: EXPORT_FORMAT_VERSION,
-    exportedAt: now.toISOString(),
     profile: {
       id: userId,
       email: authUser.email ?? null,
       handle: user.handle,
       displayName: user.displayName,
       avatarKind: user.avatarKind,
-      avatarValue: user.avatarKind === 'photo' ? EXPORT_AVATAR_PATH : user.avatarValue,
+      avatarValue: user.avatarKind === 'photo' ? EXPORT_PATHS.avatar : user.avatarValue,
       isGlobeBanned: user.isGlobeBanned,
       createdAt: formatInstant(user.createdAt),
     },

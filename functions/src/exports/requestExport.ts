@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, exportJobSchema, getExportState } from '@fernday/domain';
-import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { DAY_MS, exportJobSchema, getAvailableExport, getExportStatus } from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
@@ -18,21 +17,23 @@ export async function requestExport(
   const { clock, firestore } = dependencies;
   const now = clock.now();
   const jobRef = firestore.doc(`exportJobs/${userId}`);
-  const isQueued = (snapshot: DocumentSnapshot): boolean =>
-    getExportState(parseSnapshot(exportJobSchema, snapshot), now).status === 'queued';
 
-  // The transaction repeats this check. Checking first keeps a duplicate request from consuming
-  // `EXPORT_RATE_LIMIT`.
-  if (isQueued(await jobRef.get())) {
-    return;
+  // Neither a duplicate request nor the retry of a failed job consumes `EXPORT_RATE_LIMIT`.
+  const latestJob = parseSnapshot(exportJobSchema, await jobRef.get());
+  if (getExportStatus(latestJob, now) !== 'queued' && latestJob?.status !== 'failed') {
+    await consumeRateLimit(dependencies, EXPORT_RATE_LIMIT, { userId });
   }
-  await consumeRateLimit(dependencies, EXPORT_RATE_LIMIT, { userId });
   await firestore.runTransaction(async transaction => {
-    const snapshot = await transaction.get(jobRef);
-    if (!isQueued(snapshot)) {
-      const previousFileKey = snapshot.get('fileKey') ?? snapshot.get('previousFileKey') ?? null;
-      const job = { id: randomUUID(), userId, status: 'queued', createdAt: now, previousFileKey };
-      transaction.set(jobRef, job);
+    const job = parseSnapshot(exportJobSchema, await transaction.get(jobRef));
+    if (getExportStatus(job, now) !== 'queued') {
+      const previousJob = getAvailableExport(job, now);
+      transaction.set(jobRef, {
+        id: randomUUID(),
+        userId,
+        status: 'queued',
+        createdAt: now,
+        previousJob,
+      });
     }
   });
 }

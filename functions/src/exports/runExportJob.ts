@@ -1,46 +1,91 @@
-import { EXPORT_TTL_MS, type ExportJob, exportJobSchema, getExportState } from '@fernday/domain';
-import type { DocumentData, Firestore } from 'firebase-admin/firestore';
+import {
+  EXPORT_TTL_MS,
+  exportJobSchema,
+  type ExportVolume,
+  getExportStatus,
+  type UnfinishedExportJob,
+} from '@fernday/domain';
+import { type DocumentData, FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import type { DocumentChange } from '../core/defineTrigger';
 import { parseSnapshot } from '../core/documents';
 import type { Dependencies } from '../dependencies';
-import { writeArchive } from './writeArchive';
+import { removeObjects } from '../media/removeObjects';
+import { computeFingerprint } from './computeFingerprint';
+import { createExportContext } from './exportContext';
+import { writeVolume } from './writeVolume';
 
 /**
- * Writes `result` to the document of `job`. Returns false, without writing, when that job is no
- * longer queued or has been replaced or deleted.
+ * Writes `fields` to the document of `job`. Returns false, without writing, when another run has
+ * advanced or ended that job, or when it has been replaced or deleted.
  */
-function finishJob(firestore: Firestore, job: ExportJob, result: DocumentData): Promise<boolean> {
+function updateJob(
+  firestore: Firestore,
+  job: UnfinishedExportJob,
+  fields: DocumentData,
+): Promise<boolean> {
+  const jobRef = firestore.doc(`exportJobs/${job.userId}`);
   return firestore.runTransaction(async transaction => {
-    const snapshot = await transaction.get(firestore.doc(`exportJobs/${job.userId}`));
-    const isCurrent = snapshot.get('id') === job.id && snapshot.get('status') === 'queued';
-    if (isCurrent) {
-      transaction.update(snapshot.ref, result);
+    const storedJob = parseSnapshot(exportJobSchema, await transaction.get(jobRef));
+    const isUnchanged =
+      storedJob?.id === job.id &&
+      storedJob.status === 'queued' &&
+      storedJob.volumes.length === job.volumes.length;
+    if (isUnchanged) {
+      transaction.update(jobRef, fields);
     }
-    return isCurrent;
+    return isUnchanged;
   });
 }
 
-async function buildExport(dependencies: Dependencies, job: ExportJob): Promise<void> {
-  const { clock, firestore, mediaStore } = dependencies;
+/** A failure is only logged, since `removeExpiredExports` removes the objects later. */
+async function removeVolumes(
+  { logger, mediaStore }: Dependencies,
+  volumes: ExportVolume[],
+): Promise<void> {
+  const keys = volumes.map(volume => volume.fileKey);
+  await removeObjects(mediaStore, keys).catch(error =>
+    logger.warn(`Failed to remove ${keys.join(', ')}`, error),
+  );
+}
+
+async function buildNextVolume(
+  dependencies: Dependencies,
+  job: UnfinishedExportJob,
+): Promise<void> {
+  const { clock, firestore } = dependencies;
   // Cloud Functions retries a terminated run for up to 24 hours. This check ends the retries after
   // `EXPORT_TIMEOUT_MS`.
-  if (getExportState(job, clock.now()).status === 'failed') {
+  if (getExportStatus(job, clock.now()) === 'failed') {
     throw new Error(`Export job ${job.id} timed out`);
   }
-  const archive = await writeArchive(dependencies, job.userId);
-  const expiresAt = new Date(clock.now().getTime() + EXPORT_TTL_MS);
-  const isCurrent = await finishJob(firestore, job, { ...archive, status: 'ready', expiresAt });
-  if (!isCurrent) {
-    await mediaStore.remove(archive.fileKey);
-  } else if (job.previousFileKey) {
-    await mediaStore.remove(job.previousFileKey);
+  const context = await createExportContext(dependencies, job.userId);
+  const fingerprint = job.fingerprint ?? (await computeFingerprint(context));
+  const { volume, nextMomentId } = await writeVolume(context, {
+    volumeNumber: job.volumes.length + 1,
+    firstMomentId: job.nextMomentId,
+  });
+
+  const progress = nextMomentId
+    ? { nextMomentId, lastVolumeAt: clock.now() }
+    : {
+        status: 'ready',
+        expiresAt: new Date(clock.now().getTime() + EXPORT_TTL_MS),
+        previousJob: FieldValue.delete(),
+      };
+  const volumes = [...job.volumes, volume];
+  const isUpdated = await updateJob(firestore, job, { ...progress, fingerprint, volumes });
+  if (!isUpdated) {
+    await removeVolumes(dependencies, [volume]);
+  } else if (!nextMomentId && job.previousJob) {
+    await removeVolumes(dependencies, job.previousJob.volumes);
   }
 }
 
+/** Builds one volume of a queued job. Its write to the job triggers the run for the next volume. */
 export async function runExportJob(
   dependencies: Dependencies,
-  { after }: DocumentChange,
+  { after }: Pick<DocumentChange, 'after'>,
 ): Promise<void> {
   if (after.get('status') !== 'queued') {
     return;
@@ -50,9 +95,11 @@ export async function runExportJob(
     return;
   }
   try {
-    await buildExport(dependencies, job);
+    await buildNextVolume(dependencies, job);
   } catch (error) {
     dependencies.logger.error(`Export job ${job.id} failed`, error);
-    await finishJob(dependencies.firestore, job, { status: 'failed' });
+    if (await updateJob(dependencies.firestore, job, { status: 'failed', volumes: [] })) {
+      await removeVolumes(dependencies, job.volumes);
+    }
   }
 }

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountRequestSchemas, type AccountResponses } from './account';
+import { exportRequestSchemas, type ExportResponses } from './exportJob';
 import { friendRequestSchemas, type FriendResponses } from './friends';
 import { globeRequestSchemas, type GlobeResponses } from './globe';
 import { mediaRequestSchemas, type MediaResponses } from './media';
@@ -11,6 +12,7 @@ import { userRequestSchemas, type UserResponses } from './user';
 /** The request schema of every callable function, by function name. */
 export const callableRequestSchemas = {
   ...accountRequestSchemas,
+  ...exportRequestSchemas,
   ...friendRequestSchemas,
   ...globeRequestSchemas,
   ...mediaRequestSchemas,
@@ -22,6 +24,7 @@ export const callableRequestSchemas = {
 type RequestSchemas = typeof callableRequestSchemas;
 
 type Responses = AccountResponses &
+  ExportResponses &
   FriendResponses &
   GlobeResponses &
   MediaResponses &

@@ -63,14 +63,24 @@ export function parseLocalDate(localDate: LocalDate): Date {
   return new UTCDateMini(Date.parse(`${localDate}T00:00:00Z`));
 }
 
+/** Returns a Date whose UTC fields are the wall-clock time of `instant` in `timeZone`. */
+export function getWallClockTime(instant: Date, timeZone: string): Date {
+  return new Date(instant.getTime() + getUtcOffsetMs(instant, timeZone));
+}
+
+/** Returns the UTC offset of `timeZone` at `instant`, as `+05:45` or `-08:00`. */
+export function formatUtcOffset(instant: Date, timeZone: string): string {
+  const offsetMs = getUtcOffsetMs(instant, timeZone);
+  return (offsetMs < 0 ? '-' : '+') + new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+}
+
 export function getLocalDate(instant: Date, timeZone: string): LocalDate {
-  return formatUtcDate(new Date(instant.getTime() + getUtcOffsetMs(instant, timeZone)));
+  return formatUtcDate(getWallClockTime(instant, timeZone));
 }
 
 /** Returns the wall-clock time of `instant` in `timeZone`, as `HH:MM`. */
 export function getLocalTime(instant: Date, timeZone: string): string {
-  const wallClockMs = instant.getTime() + getUtcOffsetMs(instant, timeZone);
-  return new Date(wallClockMs).toISOString().slice(11, 16);
+  return getWallClockTime(instant, timeZone).toISOString().slice(11, 16);
 }
 
 /**

@@ -6,7 +6,14 @@ import type { Profile } from './user';
 /** Increase this when a field is removed or changes meaning. docs/export.md describes the format. */
 export const EXPORT_FORMAT_VERSION = 1;
 export const EXPORT_CONTENT_TYPE = 'application/zip';
-export const EXPORT_MOMENTS_PATH = 'moments.json';
+
+export const EXPORT_PATHS = {
+  account: 'account.json',
+  avatar: 'avatar.jpg',
+  moments: 'moments.json',
+  page: 'index.html',
+  unsavedItems: 'unsaved/unsaved.json',
+} as const;
 
 /** `handle` and `displayName` are null when the person's account is deleted. */
 export interface ExportedPerson {
@@ -38,6 +45,17 @@ export interface ExportedMoment extends Pick<
   sealAt: string;
   createdAt: string;
   updatedAt: string;
+}
+
+/** The fields that the entries of moments.json and unsaved.json share. */
+export interface ExportedDay extends Pick<
+  ExportedMoment,
+  'localDate' | 'timeZone' | 'isFileMissing' | 'mood' | 'note' | 'place' | 'tags'
+> {
+  mediaType: Moment['mediaType'] | null;
+  /** Null when the entry has details only. */
+  file: string | null;
+  capturedAt: string | null;
 }
 
 export function formatInstant(timeMs: number): string {

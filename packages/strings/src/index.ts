@@ -4,6 +4,8 @@ export * from './common';
 export * from './dates';
 export * from './email';
 export * from './errors';
+export * from './export';
+export * from './exportPage/renderExportPage';
 export * from './friends';
 export * from './globe';
 export * from './history';

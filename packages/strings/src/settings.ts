@@ -1,16 +1,7 @@
-import { BYTES_PER_MB, DELETE_CONFIRMATION, type LocalDate } from '@fernday/domain';
+import { DELETE_CONFIRMATION, type LocalDate } from '@fernday/domain';
 
 import { formatCount } from './common';
 import { formatLocalDate } from './dates';
-
-/** Formats a file size as "0.4 MB", "84 MB" or "2.9 GB". */
-function formatFileSize(byteCount: number): string {
-  const megabytes = Math.max(0.1, byteCount / BYTES_PER_MB);
-  if (Math.round(megabytes) >= 1_000) {
-    return `${(megabytes / 1_000).toFixed(1)} GB`;
-  }
-  return `${megabytes.toFixed(megabytes < 10 ? 1 : 0)} MB`;
-}
 
 /** Formats one date as "your 5 March moment", and several as "3 moments". */
 function formatMoments(localDates: readonly LocalDate[]): string {
@@ -159,56 +150,6 @@ export const blockedPeopleStrings = {
   unblocked: 'Unblocked',
   emptyTitle: 'Nobody is blocked',
   emptyBody: 'To block someone, tap their picture, then More. They’re never told.',
-} as const;
-
-export const exportStrings = {
-  row: 'Export everything',
-  title: 'Export',
-  states: {
-    none: {
-      title: 'Your journal, to keep',
-      body: 'Everything you’ve kept, in one ZIP file that opens on any computer.',
-      action: 'Create export',
-    },
-    queued: {
-      title: 'Packing up your journal',
-      body: 'This can take a few minutes. You can leave and come back.',
-      action: 'Preparing…',
-    },
-    failed: {
-      title: 'That export didn’t finish',
-      body: 'Something went wrong on our side. Your moments are safe.',
-      action: 'Try again',
-    },
-    expired: {
-      title: 'Your last export has expired',
-      body: 'We keep each one for 24 hours. A new one is a tap away.',
-      action: 'Create export',
-    },
-  },
-  readyTitle: 'Your export is ready',
-  formatSummary: (momentCount: number, byteCount: number): string =>
-    `${formatCount(momentCount, 'moment')} · ${formatFileSize(byteCount)}`,
-  formatExportExpiry: (time: string, isToday: boolean): string =>
-    `Available until ${time} ${isToday ? 'today' : 'tomorrow'}`,
-  download: 'Download',
-  restart: 'Start a new export',
-  downloadingTitle: 'Downloading your journal',
-  formatDownloadProgress: (percent: number): string => `${percent}% · Keep this screen open`,
-  finishing: 'Finishing up…',
-  downloadedTitle: 'Choose where to keep it',
-  downloadedBody: 'Save it before you leave this screen. It includes your private moments.',
-  share: 'Share',
-  saved: 'Saved to your files',
-  formatMissingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
-  missingBody: 'Everything else is included, and account.json lists what is missing.',
-  contents: {
-    title: 'What’s inside',
-    media: { title: 'Photos and videos', body: 'Even those only on this phone' },
-    details: { title: 'The details', body: 'Every note, mood, place and tag' },
-    account: { title: 'Your account', body: 'Profile, settings and friends' },
-  },
-  formatFileName: (localDate: string): string => `fernday-${localDate}.zip`,
 } as const;
 
 export const deleteAccountStrings = {

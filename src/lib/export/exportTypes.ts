@@ -13,7 +13,6 @@ export interface ExportServices extends Pick<
 }
 
 export interface ExportSession {
-  userId: string;
   journal: Journal;
   mediaCache: MediaCache;
 }

@@ -7,7 +7,7 @@ import { getRetryDelayMs } from '@/lib/tasks/retryDelay';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /** The error reasons for which a retry of the same request can succeed. */
-const TRANSIENT_REASONS: ErrorReason[] = ['unreachable', 'server-error', 'unknown'];
+export const TRANSIENT_REASONS: ErrorReason[] = ['unreachable', 'server-error', 'unknown'];
 
 /** Requests run while offline and fail at once, so a screen shows its offline state, not a spinner. */
 export function createQueryClient(): QueryClient {

@@ -1,4 +1,5 @@
 import { AppError } from '@fernday/domain';
+import { fromByteArray, toByteArray } from 'base64-js';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
@@ -89,6 +90,31 @@ export const fileSystem: FileSystem = {
   readText: path => fs.readFile(path, 'utf8'),
 
   writeText: (path, text) => replacePath(path, () => fs.writeFile(path, text, 'utf8')),
+
+  readBytes: async path => toByteArray(await fs.readFile(path, 'base64')),
+
+  writeBytes: (path, bytes) =>
+    replacePath(path, () => fs.writeFile(path, fromByteArray(bytes), 'base64')),
+
+  async appendFile(sourcePath, destinationPath) {
+    const initialByteCount = (await fileSystem.getByteCount(destinationPath)) ?? 0;
+    const expectedByteCount = initialByteCount + (await fs.stat(sourcePath)).size;
+    try {
+      await fs.appendFile(destinationPath, sourcePath, 'uri');
+      // On iOS, appendFile ignores a failed write.
+      const { size } = await fs.stat(destinationPath);
+      if (size !== expectedByteCount) {
+        throw new Error(
+          `Expected ${expectedByteCount} bytes at "${destinationPath}", found ${size}`,
+        );
+      }
+    } catch (error) {
+      const writeError = await classifyWriteError(error);
+      // The file can have a gap, so it must not be continued.
+      await removePath(destinationPath);
+      throw writeError;
+    }
+  },
 
   async copyFile(sourcePath, destinationPath) {
     await assertFileExists(sourcePath);

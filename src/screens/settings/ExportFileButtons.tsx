@@ -8,16 +8,28 @@ import { useServices } from '@/hooks/app/useServices';
 import { useToast } from '@/hooks/ui/useToast';
 import type { SharedFile } from '@/platform/shareSheet';
 
-export function ExportFileButtons({ file }: { file: SharedFile }): ReactNode {
+interface ExportFileButtonsProps {
+  file: SharedFile;
+  /** Called when the file has been saved or shared. */
+  onComplete?(): void;
+}
+
+export function ExportFileButtons({ file, onComplete }: ExportFileButtonsProps): ReactNode {
   const { shareSheet } = useServices();
   const { showToast, showErrorToast } = useToast();
   const shareMutation = useMutation({
     mutationFn: () => shareSheet.shareFile(file),
+    onSuccess: result => result === 'completed' && onComplete?.(),
     onError: showErrorToast,
   });
   const saveMutation = useMutation({
     mutationFn: () => shareSheet.saveFile(file),
-    onSuccess: result => result === 'completed' && showToast(exportStrings.saved),
+    onSuccess: result => {
+      if (result === 'completed') {
+        showToast(exportStrings.saved);
+        onComplete?.();
+      }
+    },
     onError: showErrorToast,
   });
   // Each action first copies the archive, which can take several seconds.

@@ -1,4 +1,4 @@
-import { AppError, EXPORT_TIMEOUT_MS, EXPORT_TTL_MS, type ReadyExportJob } from '@fernday/domain';
+import { AppError, EXPORT_TIMEOUT_MS, EXPORT_TTL_MS, type ExportVolume } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { screen } from '@testing-library/react-native';
 
@@ -14,12 +14,15 @@ async function renderExport(services = createTestServices()) {
   return services;
 }
 
-function finishExport(services: TestServices, fields: Partial<ReadyExportJob> = {}): void {
+function finishExport(services: TestServices, fields: Partial<ExportVolume> = {}): void {
   const job = seedExport(services.server, services.clock.now());
-  services.repositories.account.setExportJob({ ...job, ...fields });
+  services.repositories.account.setExportJob({
+    ...job,
+    volumes: [{ ...job.volumes[0]!, ...fields }],
+  });
 }
 
-function renderReadyExport(fields?: Partial<ReadyExportJob>) {
+function renderReadyExport(fields?: Partial<ExportVolume>) {
   const services = createTestServices();
   finishExport(services, fields);
   return renderExport(services);
@@ -55,13 +58,15 @@ describe('the job', () => {
     expectHeading('You’re offline');
   });
 
-  it('shows its size and expiry when it becomes ready', async () => {
+  it('shows its size and times when it becomes ready', async () => {
     const services = await renderExport();
     await pressButton('Create export');
 
     await runAndSettle(() => finishExport(services, { momentCount: 3, byteCount: 1_200_000 }));
 
-    expect(screen.getByText('3 moments · 1.2 MB Available until 13:00 tomorrow')).toBeOnTheScreen();
+    expect(
+      screen.getByText('3 moments · 1.2 MB Made at 13:00 today Available until 13:00 tomorrow'),
+    ).toBeOnTheScreen();
   });
 
   it('can be retried after it has timed out', async () => {
@@ -112,6 +117,54 @@ describe('the job', () => {
   });
 });
 
+describe('an export that is older than the journal', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    finishExport(services);
+    jest.spyOn(services.repositories.account, 'isExportCurrent').mockResolvedValue(false);
+    await renderExport(services);
+  });
+
+  it('is not offered for download', () => {
+    expectHeading('Time for a fresh export');
+    expect(screen.queryByRole('button', { name: 'Download' })).not.toBeOnTheScreen();
+  });
+
+  it('can still be chosen', async () => {
+    await pressButton('Use that export');
+
+    expectHeading('Your earlier export');
+  });
+});
+
+describe('an export of two volumes', () => {
+  beforeEach(async () => {
+    const services = createTestServices();
+    services.server.seedMoment({ localDate: '2027-03-03' });
+    services.server.seedMoment({ localDate: '2027-03-04' });
+    services.repositories.account.setExportJob(
+      seedExport(services.server, services.clock.now(), 1),
+    );
+    await renderExport(services);
+    await pressButton('Download part 1');
+    await pressButton('Save');
+  });
+
+  it('continues with the second volume after the screen is reopened', async () => {
+    await pressButton('Back');
+    await pressButton('Export everything');
+
+    expect(screen.getByRole('button', { name: 'Download part 2' })).toBeOnTheScreen();
+  });
+
+  it('says when both are saved', async () => {
+    await pressButton('Download part 2');
+    await pressButton('Save');
+
+    expectHeading('Every part is saved');
+  });
+});
+
 describe('the download', () => {
   it.each([
     ['Save', 'saveFile'],
@@ -135,11 +188,11 @@ describe('the download', () => {
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 42 });
   });
 
-  it('is cancelled without an error', async () => {
+  it('is paused without an error', async () => {
     stallDownload(await renderReadyExport(), 0.42);
     await pressButton('Download');
 
-    await pressButton('Cancel');
+    await pressButton('Pause');
 
     expectHeading('Your export is ready');
     expect(screen.queryByRole('alert')).not.toBeOnTheScreen();

@@ -1,68 +1,72 @@
-import { getExportState } from '@fernday/domain';
+import { getAvailableExport, getExportStatus } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
-import Package from 'lucide-react-native/icons/package';
-import PackageOpen from 'lucide-react-native/icons/package-open';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
-import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useExportJob, useRequestExport } from '@/hooks/account/useExportJob';
+import { useIsExportCurrent } from '@/hooks/account/useIsExportCurrent';
 import { useNow } from '@/hooks/device/useClock';
 
-import { ExportCard, ExportCardSkeleton } from './ExportCard';
+import { ExportCardSkeleton } from './ExportCard';
 import { ExportLayout } from './ExportLayout';
+import { ExportRequest } from './ExportRequest';
 import { ReadyExport } from './ReadyExport';
-
-const STATUS_ICONS = { none: Package, queued: PackageOpen, failed: CircleAlert, expired: Clock };
 
 export function ExportScreen(): ReactNode {
   const now = useNow();
   const { job, error, restartListener } = useExportJob();
   const requestMutation = useRequestExport();
+  // An export that the user has opened or begun to download stays on screen, even when outdated.
+  const [chosenJobId, setChosenJobId] = useState<string | null>(null);
+  const status = getExportStatus(job ?? null, now);
+  const currencyQuery = useIsExportCurrent(status === 'ready' ? job?.id : undefined);
 
   // Without the listener, a queued job would show as being prepared after it has finished.
-  if (error && (job === undefined || job?.status === 'queued')) {
-    return (
-      <StackScreen title={exportStrings.title}>
-        <ErrorState error={error} onRetry={restartListener} />
-      </StackScreen>
-    );
-  }
-  if (job === undefined) {
-    return (
-      <ExportLayout>
-        <ExportCardSkeleton />
-      </ExportLayout>
-    );
+  if (job === undefined || (error && job?.status === 'queued')) {
+    return <PendingExport error={error} onRetry={restartListener} />;
   }
 
-  const state = getExportState(job, now);
-  if (state.status === 'ready') {
+  const availableJob = getAvailableExport(job, now);
+  const isCurrent = currencyQuery.data === true;
+  if (availableJob && (isCurrent || availableJob.id === chosenJobId)) {
     return (
       <ReadyExport
-        key={state.id}
-        job={state}
+        key={availableJob.id}
+        job={availableJob}
+        isCurrent={isCurrent}
         isRestarting={requestMutation.isPending}
-        onRestart={requestMutation.mutate}
+        onDownload={() => setChosenJobId(availableJob.id)}
+        onRestart={() =>
+          requestMutation.mutate(undefined, { onSuccess: () => setChosenJobId(null) })
+        }
       />
     );
   }
-
-  const { title, body, action } = exportStrings.states[state.status];
-  const isBusy = state.status === 'queued' || requestMutation.isPending;
+  if (status === 'ready' && currencyQuery.data === undefined) {
+    return <PendingExport error={currencyQuery.error} onRetry={currencyQuery.refetch} />;
+  }
   return (
-    <ExportLayout
-      action={<Button label={action} isLoading={isBusy} onPress={requestMutation.mutate} />}
-    >
-      <ExportCard
-        icon={STATUS_ICONS[state.status]}
-        title={title}
-        body={body}
-        isError={state.status === 'failed'}
-      />
+    <ExportRequest
+      status={status === 'ready' ? 'outdated' : status}
+      storedVolumes={job?.volumes ?? []}
+      earlierJob={availableJob}
+      isRequesting={requestMutation.isPending}
+      onRequest={requestMutation.mutate}
+      onChooseJob={setChosenJobId}
+    />
+  );
+}
+
+/** Shows a skeleton while the state of the export is unknown, or the `error` that keeps it so. */
+function PendingExport({ error, onRetry }: { error: unknown; onRetry(): void }): ReactNode {
+  return error ? (
+    <StackScreen title={exportStrings.title}>
+      <ErrorState error={error} onRetry={onRetry} />
+    </StackScreen>
+  ) : (
+    <ExportLayout>
+      <ExportCardSkeleton />
     </ExportLayout>
   );
 }

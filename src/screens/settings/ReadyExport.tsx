@@ -1,45 +1,75 @@
-import { getLocalDate, getLocalTime, type ReadyExportJob } from '@fernday/domain';
-import { commonStrings, exportStrings, formatLocalTime } from '@fernday/strings';
-import Check from 'lucide-react-native/icons/check';
+import type { ReadyExportJob } from '@fernday/domain';
+import { exportStrings } from '@fernday/strings';
+import { sumBy } from 'es-toolkit/math';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
-import PackageCheck from 'lucide-react-native/icons/package-check';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { useTimeContext } from '@/components/notices/useTimeContext';
 import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { useExportDownload } from '@/hooks/account/useExportDownload';
+import { getVolumeNumber } from '@/lib/export/downloadExport';
 
-import { ExportCard } from './ExportCard';
+import { ExportDownloadCard } from './ExportDownloadCard';
 import { ExportFileButtons } from './ExportFileButtons';
 import { ExportLayout } from './ExportLayout';
+import { ExportVolumeList } from './ExportVolumeList';
 
 interface ReadyExportProps {
   job: ReadyExportJob;
+  isCurrent: boolean;
   isRestarting: boolean;
+  onDownload(): void;
   onRestart(): void;
 }
 
-export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps): ReactNode {
-  const { state, startDownload, cancelDownload } = useExportDownload(job);
+export function ReadyExport({
+  job,
+  isCurrent,
+  isRestarting,
+  onDownload,
+  onRestart,
+}: ReadyExportProps): ReactNode {
+  const download = useExportDownload(job);
+  const { state, volumeIndex } = download;
+  const hasSeveralVolumes = job.volumes.length > 1;
+  const isStopped = state.status === 'idle' || state.status === 'paused';
+  const missingFileCount = sumBy(job.volumes, volume => volume.missingFileCount);
+  const downloadLabel = exportStrings.formatDownloadAction(getVolumeNumber(job, volumeIndex));
+
+  function startDownload(index: number): void {
+    onDownload();
+    download.startDownload(index);
+  }
+
   return (
     <ExportLayout
       action={
         <>
-          {state.status === 'idle' && (
-            <Button label={exportStrings.download} icon={Download} onPress={startDownload} />
+          {isStopped && (
+            <Button
+              label={state.status === 'paused' ? exportStrings.resume : downloadLabel}
+              icon={Download}
+              onPress={() => startDownload(volumeIndex)}
+            />
           )}
           {state.status === 'downloading' && (
-            <Button label={commonStrings.cancel} variant="neutral" onPress={cancelDownload} />
+            <Button
+              label={exportStrings.pause}
+              variant="neutral"
+              onPress={download.pauseDownload}
+            />
           )}
-          {state.status === 'downloaded' && <ExportFileButtons file={state.file} />}
+          {state.status === 'downloaded' && (
+            <ExportFileButtons
+              file={state.file}
+              onComplete={hasSeveralVolumes ? download.finishVolume : undefined}
+            />
+          )}
         </>
       }
       footer={
-        state.status === 'idle' && (
+        isStopped && (
           <Button
             label={exportStrings.restart}
             variant="link"
@@ -51,54 +81,22 @@ export function ReadyExport({ job, isRestarting, onRestart }: ReadyExportProps):
         )
       }
     >
-      {state.status === 'idle' && <ReadyCard job={job} />}
-      {state.status === 'downloading' && <DownloadingCard fraction={state.fraction} />}
-      {state.status === 'downloaded' && (
-        <ExportCard
-          icon={Check}
-          title={exportStrings.downloadedTitle}
-          body={exportStrings.downloadedBody}
-        />
-      )}
-      {job.missingFileCount > 0 && (
+      <ExportDownloadCard job={job} download={download} isCurrent={isCurrent} />
+      {missingFileCount > 0 && (
         <Notice
           icon={CircleAlert}
           iconColor="orange"
-          title={exportStrings.formatMissingTitle(job.missingFileCount)}
+          title={exportStrings.formatMissingTitle(missingFileCount)}
           body={exportStrings.missingBody}
         />
       )}
+      {hasSeveralVolumes && (
+        <ExportVolumeList
+          volumes={job.volumes}
+          progress={download.progress}
+          onDownload={isStopped ? startDownload : undefined}
+        />
+      )}
     </ExportLayout>
-  );
-}
-
-function ReadyCard({ job }: { job: ReadyExportJob }): ReactNode {
-  const { is24Hour, timeZone, today } = useTimeContext();
-  const expiry = new Date(job.expiresAt);
-  const availability = exportStrings.formatExportExpiry(
-    formatLocalTime(getLocalTime(expiry, timeZone), is24Hour),
-    getLocalDate(expiry, timeZone) === today,
-  );
-  return (
-    <ExportCard
-      icon={PackageCheck}
-      title={exportStrings.readyTitle}
-      body={`${exportStrings.formatSummary(job.momentCount, job.byteCount)}\n${availability}`}
-    />
-  );
-}
-
-function DownloadingCard({ fraction }: { fraction: number }): ReactNode {
-  const { downloadingTitle, formatDownloadProgress, finishing } = exportStrings;
-  return (
-    <ExportCard
-      icon={Download}
-      title={downloadingTitle}
-      body={fraction < 1 ? formatDownloadProgress(Math.floor(fraction * 100)) : finishing}
-    >
-      <View className="mb-1 mt-3 self-stretch">
-        <ProgressBar label={downloadingTitle} fraction={fraction} />
-      </View>
-    </ExportCard>
   );
 }

@@ -21,12 +21,17 @@ export function unpackArchive(bytes: Uint8Array) {
   const files = mapValues(unzipSync(bytes), content => Buffer.from(content));
   const moments: ExportedMoment[] = JSON.parse(String(files['moments.json']));
   const account = JSON.parse(String(files['account.json']));
-  return { files, moments, account, byteCount: bytes.length };
+  return { files, moments, account, bytes: Buffer.from(bytes) };
 }
 
-/** Runs an export, downloads it through its signed URL, and unpacks it. */
+/** Downloads a volume, by default the first, through its signed URL, and unpacks it. */
+export async function downloadVolume(backend: TestBackend, userId: string, fileKey?: string) {
+  const { url } = await backend.call('getExportUrl', userId, { fileKey });
+  return unpackArchive(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+}
+
+/** Runs an export that has one volume, and downloads it. */
 export async function downloadArchive(backend: TestBackend, userId: string) {
   await runExport(backend, userId);
-  const { url } = await backend.call('getExportUrl', userId, {});
-  return unpackArchive(new Uint8Array(await (await fetch(url)).arrayBuffer()));
+  return downloadVolume(backend, userId);
 }

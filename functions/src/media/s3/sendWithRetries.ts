@@ -1,3 +1,4 @@
+import type { ReadableStream } from 'node:stream/web';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { MINUTE_MS, SECOND_MS } from '@fernday/domain';
@@ -48,7 +49,7 @@ async function sendOnce(
     clearTimeout(timer);
     timer = startTimer(idleTimeoutMs);
     const chunks: Uint8Array[] = [];
-    for await (const chunk of (response.body ?? []) as AsyncIterable<Uint8Array>) {
+    for await (const chunk of (response.body as ReadableStream<Uint8Array> | null) ?? []) {
       chunks.push(chunk);
       timer.refresh();
     }

@@ -1,4 +1,5 @@
 import { addLocalDays, getMediaContentType, type MediaType } from '@fernday/domain';
+import readExif from 'exif-reader';
 import sharp from 'sharp';
 
 import { writeDocuments } from '../../../dev/seed/writeDocuments';
@@ -34,6 +35,7 @@ describe('media', () => {
       'media/2027-03-05.mp4': Buffer.from(video.mediaKey),
       'moments.json': expect.any(Buffer),
       'account.json': expect.any(Buffer),
+      'index.html': expect.any(Buffer),
     });
   });
 
@@ -56,7 +58,7 @@ describe('media', () => {
 
     expect(moments.map(moment => moment.isFileMissing)).toEqual([true, false]);
     expect(account.missingFiles).toEqual(['media/2027-03-04.jpg']);
-    expect(await readExportJob(backend, 'ada')).toMatchObject({ missingFileCount: 1 });
+    expect(await readExportJob(backend, 'ada')).toMatchObject({ volumes: [{ missingFileCount: 1 }] });
   });
 });
 
@@ -83,6 +85,56 @@ describe('orientation', () => {
     const video = await exportContent('video', await createVideo({ rotation }));
 
     expect(await readVideoRotation(video)).toBe(rotation);
+  });
+});
+
+describe('the capture time', () => {
+  async function exportPhoto(timeZone: string, time: string) {
+    const fields = { localDate: '2027-01-17', timeZone, capturedAt: Date.parse(time) };
+    const { mediaKey } = await createMoment(backend, { ownerId: 'ada', ...fields });
+    const original = await sharp(await createTaggedPhoto({ orientation: 1 }))
+      .jpeg()
+      .toBuffer();
+    await backend.mediaStore.put(mediaKey, original, 'image/jpeg');
+    const { bytes, files } = await downloadArchive(backend, 'ada');
+    return { archive: bytes, original, photo: files['media/2027-01-17.jpg']! };
+  }
+
+  it.each([
+    ['Pacific/Pago_Pago', '23:59:58', '-11:00'],
+    ['Pacific/Kiritimati', '00:00:02', '+14:00'],
+    ['America/St_Johns', '12:30:00', '-03:30'],
+  ])('is in the EXIF of a photo from %s', async (timeZone, localTime, offset) => {
+    const { photo } = await exportPhoto(timeZone, `2027-01-17T${localTime}${offset}`);
+
+    const { exif } = await sharp(photo).metadata();
+
+    // exif-reader returns the wall-clock time in the UTC fields of a Date.
+    expect(readExif(exif!).Photo).toMatchObject({
+      DateTimeOriginal: new Date(`2027-01-17T${localTime}Z`),
+      OffsetTimeOriginal: offset,
+    });
+  });
+
+  it('is added without re-encoding the photo', async () => {
+    const { original, photo } = await exportPhoto('UTC', '2027-01-17T12:00Z');
+
+    expect(photo.includes(original.subarray(2))).toBe(true);
+  });
+
+  it("is the local date and time of the photo's ZIP entry", async () => {
+    const { archive } = await exportPhoto('Pacific/Pago_Pago', '2027-01-17T23:30-11:00');
+
+    // The MS-DOS bit fields of the first local file header.
+    expect(archive.readUInt16LE(10)).toBe(23 * 2 ** 11 + 30 * 2 ** 5);
+    expect(archive.readUInt16LE(12)).toBe((2027 - 1980) * 2 ** 9 + 1 * 2 ** 5 + 17);
+  });
+
+  it('is in UTC when the time zone is unknown', async () => {
+    const { id } = await createMoment(backend, { ownerId: 'ada' });
+    await backend.firestore.doc(`moments/${id}`).update({ timeZone: 'Europe/Unknown' });
+
+    expect((await downloadArchive(backend, 'ada')).moments).toMatchObject([{ timeZone: 'UTC' }]);
   });
 });
 

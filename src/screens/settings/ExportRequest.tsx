@@ -1,0 +1,83 @@
+import type { ExportVolume, ReadyExportJob } from '@fernday/domain';
+import { exportStrings } from '@fernday/strings';
+import { sumBy } from 'es-toolkit/math';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Clock from 'lucide-react-native/icons/clock';
+import Package from 'lucide-react-native/icons/package';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Notice, NoticeLink } from '@/components/ui/Notice';
+
+import { ExportCard } from './ExportCard';
+import { ExportLayout } from './ExportLayout';
+import { useExportTimes } from './useExportTimes';
+
+const STATUS_ICONS = {
+  none: Package,
+  queued: PackageOpen,
+  failed: CircleAlert,
+  outdated: RefreshCw,
+  expired: Clock,
+};
+
+interface ExportRequestProps {
+  status: keyof typeof STATUS_ICONS;
+  storedVolumes: ExportVolume[];
+  /** An export that can still be downloaded instead of a new one. */
+  earlierJob: ReadyExportJob | null;
+  isRequesting: boolean;
+  onRequest(): void;
+  onChooseJob(jobId: string): void;
+}
+
+/** The Export screen while there is no current export to download. */
+export function ExportRequest({
+  status,
+  storedVolumes,
+  earlierJob,
+  isRequesting,
+  onRequest,
+  onChooseJob,
+}: ExportRequestProps): ReactNode {
+  const { title, body, action } = exportStrings.states[status];
+  const isQueued = status === 'queued';
+  const packedCount = sumBy(storedVolumes, volume => volume.momentCount);
+  return (
+    <ExportLayout
+      action={<Button label={action} isLoading={isQueued || isRequesting} onPress={onRequest} />}
+    >
+      <ExportCard
+        icon={STATUS_ICONS[status]}
+        title={title}
+        body={isQueued && packedCount > 0 ? exportStrings.formatPackingProgress(packedCount) : body}
+        isError={status === 'failed'}
+      />
+      {earlierJob && !isQueued && (
+        <EarlierExportNotice job={earlierJob} onChoose={() => onChooseJob(earlierJob.id)} />
+      )}
+    </ExportLayout>
+  );
+}
+
+function EarlierExportNotice({
+  job,
+  onChoose,
+}: {
+  job: ReadyExportJob;
+  onChoose(): void;
+}): ReactNode {
+  const { creationTime } = useExportTimes(job);
+  return (
+    <Notice
+      icon={Clock}
+      iconColor="grey"
+      title={exportStrings.formatEarlierTitle(creationTime)}
+      body={exportStrings.earlierBody}
+    >
+      <NoticeLink label={exportStrings.openEarlier} onPress={onChoose} />
+    </Notice>
+  );
+}
