@@ -58,7 +58,9 @@ describe('media', () => {
 
     expect(moments.map(moment => moment.isFileMissing)).toEqual([true, false]);
     expect(account.missingFiles).toEqual(['media/2027-03-04.jpg']);
-    expect(await readExportJob(backend, 'ada')).toMatchObject({ volumes: [{ missingFileCount: 1 }] });
+    expect(await readExportJob(backend, 'ada')).toMatchObject({
+      volumes: [{ missingFileCount: 1 }],
+    });
   });
 });
 
