@@ -13,5 +13,5 @@ export async function checkExport(
 ): Promise<CallableResponse<'checkExport'>> {
   const job = await readAvailableExport(dependencies, userId);
   const context = await createExportContext(dependencies, userId);
-  return { isCurrent: job.fingerprint === (await computeFingerprint(context)) };
+  return { isCurrent: job?.fingerprint === (await computeFingerprint(context)) };
 }

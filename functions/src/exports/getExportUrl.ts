@@ -10,10 +10,10 @@ export async function getExportUrl(
   { userId }: Caller,
 ): Promise<CallableResponse<'getExportUrl'>> {
   const { clock, mediaStore } = dependencies;
-  const { id, expiresAt, volumes } = await readAvailableExport(dependencies, userId);
-  const volume = fileKey ? volumes.find(other => other.fileKey === fileKey) : volumes[0];
-  if (!volume) {
-    throw new AppError('export-unavailable', `fileKey is not a volume of export ${id}`);
+  const job = await readAvailableExport(dependencies, userId);
+  const volume = fileKey ? job?.volumes.find(other => other.fileKey === fileKey) : job?.volumes[0];
+  if (!job || !volume) {
+    throw new AppError('export-unavailable', 'No ready, unexpired export has a volume for fileKey');
   }
-  return { url: await mediaStore.getUrl(volume.fileKey, expiresAt - clock.now().getTime()) };
+  return { url: await mediaStore.getUrl(volume.fileKey, job.expiresAt - clock.now().getTime()) };
 }

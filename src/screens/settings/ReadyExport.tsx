@@ -57,6 +57,7 @@ export function ReadyExport({
             <Button
               label={exportStrings.pause}
               variant="neutral"
+              isDisabled={state.fraction === 1}
               onPress={download.pauseDownload}
             />
           )}
