@@ -2,9 +2,9 @@ import 'react-native-get-random-values';
 import './global.css';
 
 import { parseAppConfig } from '@/app/appConfig';
+import { createAuthPersistence } from '@/app/createAuthPersistence';
 import { createNativeServices } from '@/app/createNativeServices';
 import { registerApp } from '@/app/registerApp';
-import { createAuthPersistence } from '@/platform/native/authPersistence';
 import { createFirebaseClients } from '@/repositories/firebaseClients';
 
 import appConfig from './fernday.config.json';

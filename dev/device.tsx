@@ -2,13 +2,15 @@
 import 'react-native-get-random-values';
 import '../global.css';
 
+import { createAuthPersistence } from '@/app/createAuthPersistence';
 import { createNativeServices } from '@/app/createNativeServices';
 import { registerApp } from '@/app/registerApp';
-import { createAuthPersistence } from '@/platform/native/authPersistence';
 
 import { version } from '../package.json';
+import { DeviceCameraView } from './DeviceCameraView';
 import { createEmulatorClients } from './emulatorClients';
 
 const clients = createEmulatorClients(createAuthPersistence());
+const services = createNativeServices(clients, { version, supportEmail: 'support@fernday.test' });
 
-registerApp(createNativeServices(clients, { version, supportEmail: 'support@fernday.test' }));
+registerApp({ ...services, CameraView: DeviceCameraView });

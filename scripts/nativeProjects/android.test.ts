@@ -115,6 +115,28 @@ it('rebuilds the release bundle when the app’s settings change', () => {
   expect(buildScript).toMatch(/inputs\.files\([^)]*"\.\.\/fernday\.config\.json"/);
 });
 
+it('checks the app’s settings before it builds the release bundle', () => {
+  const buildScript = readFileSync('android/app/build.gradle', 'utf8');
+
+  expect(buildScript).toMatch(
+    /createBundleReleaseJsAndAssets.+\s+task\.dependsOn\(checkAppConfig\)/,
+  );
+});
+
+it.each(['cloud-backup', 'device-transfer'])('excludes all of its data from a %s', ruleName => {
+  const rulesPath = `${SOURCE_DIRECTORY}/res/${application.dataExtractionRules.slice(1)}.xml`;
+
+  const { exclude } = parseXml(rulesPath)['data-extraction-rules'][ruleName];
+
+  expect(exclude.map(({ domain }: XmlElement) => domain)).toEqual([
+    'root',
+    'file',
+    'database',
+    'sharedpref',
+    'external',
+  ]);
+});
+
 describe('MainActivity', () => {
   const source = readFileSync(`${SOURCE_DIRECTORY}/java/app/fernday/MainActivity.kt`, 'utf8');
 

@@ -40,3 +40,11 @@ describe('react-native-compressor on iOS', () => {
     expect(source).toMatch(/if error \{[^}]+input\.markAsFinished\(\)/);
   });
 });
+
+describe('react-native-video', () => {
+  it('never manages the iOS audio session', () => {
+    const source = readInstalledFile('react-native-video/ios/Video/AudioSessionManager.swift');
+
+    expect(source).toContain('var isAudioSessionManagementForcedDisabled = true');
+  });
+});

@@ -21,7 +21,9 @@ import { location } from '@/platform/native/location';
 import { mediaProcessor } from '@/platform/native/mediaProcessor';
 import { createNetworkMonitor } from '@/platform/native/network';
 import { createNotifications } from '@/platform/native/notifications';
+import { photoLibrary } from '@/platform/native/photoLibrary';
 import { screenPrivacy } from '@/platform/native/screenPrivacy';
+import { screenReader } from '@/platform/native/screenReader';
 import { shareSheet } from '@/platform/native/shareSheet';
 import { splashScreen } from '@/platform/native/splashScreen';
 import { systemClock } from '@/platform/native/systemClock';
@@ -60,8 +62,10 @@ export function createNativeServices(
     network: createNetworkMonitor(),
     notifications: createNotifications(),
     permissions: createPermissions(systemPermissions, storage),
+    photoLibrary,
     repositories: createRepositories(clients, { fileSystem, fileTransfer }),
     screenPrivacy,
+    screenReader,
     shareSheet,
     splashScreen,
     storage,

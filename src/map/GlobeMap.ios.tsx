@@ -4,9 +4,9 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type GlobeMapProps, MAX_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { type GlobeMapProps, MOVE_DURATION_MS } from '@/platform/globeMap';
 
-import { convertToCamera, convertToRegion } from './regions';
+import { convertToCamera, convertToRegion, MAX_LIBRARY_ZOOM } from './regions';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';
 
 /** MapKit with the bundled tiles in place of Apple's map. */
@@ -35,7 +35,7 @@ export function GlobeMap({
       userInterfaceStyle={colorScheme}
       initialRegion={initialRegion}
       // Its replacement, cameraZoomRange, passes the wrong type to a native setter in 1.29.
-      maxZoomLevel={MAX_MAP_ZOOM}
+      maxZoomLevel={MAX_LIBRARY_ZOOM}
       pitchEnabled={false}
       rotateEnabled={false}
       showsCompass={false}

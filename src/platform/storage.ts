@@ -7,3 +7,6 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
   getAllKeys(): Promise<string[]>;
 }
+
+/** The Keychain or the Keystore. Its entries never leave the phone. */
+export type SecureStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;

@@ -71,6 +71,9 @@ export function createTestServices({
     },
     location: { getCoordinates: jest.fn(async () => ({ lat: 52.520008, lon: 13.404954 })) },
     permissions: createFakePermissions(permissions),
+    photoLibrary: {
+      saveMedia: jest.fn(async (_file: SharedFile): Promise<ShareResult | 'denied'> => 'completed'),
+    },
     pushGateway: createFakePushGateway(auth.getUserId),
     repositories: {
       ...journalServices.repositories,
@@ -81,6 +84,7 @@ export function createTestServices({
       users,
     },
     screenPrivacy: { setSwitcherCoverEnabled: jest.fn(), dismissShareSheet: jest.fn() },
+    screenReader: { focusView: jest.fn() },
     shareSheet: {
       shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),
       shareFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),

@@ -59,6 +59,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
   const camera = createSimulatedCamera(device, fileSystem, config.sceneUrls);
   const linkTaps = createEmitter<string>();
   const notificationTaps = createEmitter<string>();
+  const shareSheet = createShareSheet(device, fileSystem);
   const widget = createPreviewWidget();
   const deviceServices = createDeviceServices(device);
   const getProcess = once((): AppProcess => startProcess(services));
@@ -81,8 +82,10 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     logger: console,
     mediaProcessor: createMediaProcessor(fileSystem),
     notifications: createNotifications(device, clock, notificationTaps),
+    photoLibrary: { saveMedia: shareSheet.saveFile },
     repositories,
-    shareSheet: createShareSheet(device, fileSystem),
+    screenReader: { focusView() {} },
+    shareSheet,
     storage: createAsyncStorage('fernday'),
     viewCapture: createViewCapture(fileSystem),
     widget,

@@ -98,7 +98,9 @@ export const momentStrings = {
   detail: {
     more: 'More',
     formatShareLabel: (mediaType: MediaType): string => `Share ${mediaTypeNames[mediaType]}`,
-    savedToPhone: 'Saved to your phone',
+    savingToPhotos: 'Saving to your photos…',
+    savedToPhotos: 'Saved to your photos',
+    photosDenied: 'Fernday isn’t allowed to add to your photos',
     hide: 'Hide from memories',
     unhide: 'Show in memories',
     hidden: 'Hidden from On this day and recaps',

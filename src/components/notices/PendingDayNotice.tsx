@@ -6,6 +6,8 @@ import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
 import { Button } from '@/components/ui/Button';
 import { Notice, NoticeLink } from '@/components/ui/Notice';
 import { useSession } from '@/hooks/app/useSession';
+import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { useSharing } from '@/hooks/media/useSharing';
 import type { PendingDay } from '@/lib/journal/journalTypes';
 import type { NoticeText } from '@/lib/notices/noticeText';
 import { formatPendingDayNotice } from '@/lib/notices/pendingDayText';
@@ -38,7 +40,21 @@ export function PendingDayNotice({ day, onOpenDay }: PendingDayNoticeProps): Rea
     text && (
       <Notice icon={SYNC_STATUS_ICONS[syncStatus.kind]} iconColor="orange" {...text}>
         {onOpenDay && <NoticeLink label={noticeStrings.openDay} onPress={onOpenDay} />}
+        {!onOpenDay && syncStatus.kind === 'local-only' && <SaveMediaLink day={day} />}
       </Notice>
+    )
+  );
+}
+
+function SaveMediaLink({ day }: { day: PendingDay }): ReactNode {
+  const entry = useJournalEntry(day.localDate);
+  const { saveMedia } = useSharing();
+  return (
+    entry && (
+      <NoticeLink
+        label={syncStrings.formatSaveMediaLabel(entry.mediaType)}
+        onPress={() => saveMedia(entry)}
+      />
     )
   );
 }

@@ -51,6 +51,7 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps): Rea
           role="dialog"
           aria-label={label}
           aria-modal={isOpen}
+          accessibilityViewIsModal={isOpen}
           aria-hidden={!isOpen}
           onAccessibilityEscape={onClose}
           className={clsx('absolute inset-0', !isOpen && 'pointer-events-none')}

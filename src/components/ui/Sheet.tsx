@@ -2,7 +2,7 @@ import { commonStrings } from '@fernday/strings';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, type Text as NativeText, View } from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -11,6 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/hooks/app/useServices';
 import { useTimeout } from '@/hooks/ui/useTimeout';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
@@ -19,6 +20,9 @@ import { Text } from './Text';
 
 const SLIDE_ANIMATION = { duration: 260, easing: Easing.out(Easing.cubic) };
 const MIN_BOTTOM_PADDING = 16;
+
+/** The library ignores a move to position 0, so a sheet never fills its container. */
+const MIN_TOP_GAP = 1;
 
 interface SheetProps {
   isOpen: boolean;
@@ -65,7 +69,11 @@ function SheetSurface({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const frameWidth = useSafeAreaFrame().width;
+  const { screenReader } = useServices();
+  const frame = useSafeAreaFrame();
+  const [containerHeight, setContainerHeight] = useState(frame.height);
+  const [hasOpened, setHasOpened] = useState(false);
+  const titleRef = useRef<NativeText>(null);
   const sheetRef = useRef<BottomSheet>(null);
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
@@ -80,6 +88,18 @@ function SheetSurface({
     }
   }, [isOpen]);
 
+  // Only once: the library also reports each later change of the sheet's height.
+  useEffect(() => {
+    if (hasOpened && titleRef.current) {
+      screenReader.focusView(titleRef.current);
+    }
+  }, [hasOpened, screenReader]);
+
+  function handleOpened(): void {
+    setHasOpened(true);
+    onOpened?.();
+  }
+
   return (
     <KeyboardSafeView>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -87,12 +107,13 @@ function SheetSurface({
           role="button"
           aria-label={commonStrings.dismiss}
           onPress={() => onClose()}
+          onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
           className="flex-1 bg-black/45"
         />
       </Animated.View>
       <BottomSheet
         // An open sheet keeps its height when the window is resized, as on a foldable phone.
-        key={frameWidth}
+        key={frame.width}
         ref={sheetRef}
         accessible={false}
         accessibilityRole={null}
@@ -103,8 +124,9 @@ function SheetSurface({
         handleComponent={SheetHandle}
         enablePanDownToClose={isSwipeEnabled}
         enableContentPanningGesture={isSwipeEnabled}
+        maxDynamicContentSize={containerHeight - insets.top - MIN_TOP_GAP}
         topInset={insets.top}
-        onChange={index => index === 0 && onOpened?.()}
+        onChange={index => index === 0 && handleOpened()}
         onClose={() => isOpen && onClose()}
       >
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -114,6 +136,7 @@ function SheetSurface({
           >
             {titlePosition !== 'hidden' && (
               <Text
+                ref={titleRef}
                 variant="heading"
                 role="heading"
                 className={clsx(titlePosition === 'center' && 'text-center')}

@@ -9,6 +9,10 @@ import { getToneColor, type Tone } from './tones';
 export function Spinner({ tone = 'muted' }: { tone?: Tone }): ReactNode {
   const { colors } = useTheme();
   return (
-    <ActivityIndicator aria-label={commonStrings.loading} color={getToneColor(tone, colors)} />
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={commonStrings.loading}
+      color={getToneColor(tone, colors)}
+    />
   );
 }

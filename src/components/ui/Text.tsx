@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type Tone, TONE_CLASSES } from './tones';
@@ -28,6 +28,7 @@ const VARIANTS = {
 } as const;
 
 interface TextProps extends NativeTextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof VARIANTS;
   weight?: keyof typeof WEIGHT_CLASSES;
   tone?: Tone;

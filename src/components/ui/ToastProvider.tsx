@@ -9,6 +9,7 @@ import { type ToastAction, ToastContext, type ToastController } from '@/hooks/ui
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { PASS_THROUGH_STYLE } from './passThroughStyle';
+import { Spinner } from './Spinner';
 import { SpringInView } from './SpringInView';
 import { Text } from './Text';
 import { ThemeScope } from './ThemeScope';
@@ -19,6 +20,7 @@ const TOAST_DURATION_MS = 5_000;
 interface Toast {
   message: string;
   action?: ToastAction;
+  isProgress?: boolean;
 }
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
@@ -26,10 +28,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   const [controller] = useState<ToastController>(() => ({
     showToast: (message, action) => setToast({ message, action }),
     showErrorToast: error => setToast({ message: getErrorMessage(error) }),
+    showProgressToast: message => setToast({ message, isProgress: true }),
     dismissToast: () => setToast(null),
   }));
 
-  useTimeout(toast, TOAST_DURATION_MS, controller.dismissToast);
+  useTimeout(toast?.isProgress ? null : toast, TOAST_DURATION_MS, controller.dismissToast);
 
   return (
     <ToastContext value={controller}>
@@ -46,7 +49,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   );
 }
 
-function ToastView({ message, action, onDismiss }: Toast & { onDismiss(): void }): ReactNode {
+function ToastView({
+  message,
+  action,
+  isProgress,
+  onDismiss,
+}: Toast & { onDismiss(): void }): ReactNode {
   const { contentPadding } = useBottomBar();
   useAnnouncement(message);
   return (
@@ -55,6 +63,7 @@ function ToastView({ message, action, onDismiss }: Toast & { onDismiss(): void }
         colorScheme="dark"
         className="min-h-12 flex-row items-center gap-4 rounded-card bg-raised px-5"
       >
+        {isProgress && <Spinner />}
         <Text role="alert" variant="label" weight="medium" className="shrink py-3">
           {message}
         </Text>

@@ -11,6 +11,8 @@ export interface ToastController {
   showToast(message: string, action?: ToastAction): void;
   /** Shows the user's text for a thrown error. */
   showErrorToast(error: unknown): void;
+  /** Shows `message` with a spinner until another toast replaces it or it is dismissed. */
+  showProgressToast(message: string): void;
   dismissToast(): void;
 }
 

@@ -158,6 +158,16 @@ describe('the prompt', () => {
     expect(appLock.store.getState()).toMatchObject({ status: 'locked', unlockResult: 'failed' });
   });
 
+  it('forgets a missing passcode in the background, where the user can set one', async () => {
+    const { appLock, deviceAuth, setAppStatus } = await startLockedPhone();
+    deviceAuth.getAvailability.mockResolvedValue('no-passcode');
+    await appLock.requestUnlock();
+
+    await setAppStatus('background');
+
+    expect(appLock.store.getState().unlockResult).toBeNull();
+  });
+
   it('authenticates only the first of two concurrent requests', async () => {
     const { appLock, deviceAuth } = await startUnlockedPhone();
     deviceAuth.authenticateOwner.mockResolvedValue(true);

@@ -18,7 +18,7 @@ interface LockState {
   /** `covered`: the app is in the background, and its return decides whether it has locked. */
   status: 'loading' | 'unlocked' | 'covered' | 'locked';
   settings: LockSettings;
-  /** The result of the latest attempt to unlock, or null before the first one. */
+  /** The result of the latest attempt to unlock since the app left the background, if any. */
   unlockResult: AuthenticationResult | null;
 }
 
@@ -80,6 +80,8 @@ export function startAppLock(services: LockServices): AppLock {
   function handleBackground(): void {
     const { settings, status } = store.getState();
     shouldPromptOnActivation = true;
+    // The user can set or remove the passcode before returning.
+    store.setState({ unlockResult: null });
     if (settings.isEnabled && status === 'unlocked') {
       coveredAt = clock.now().getTime();
       store.setState({ status: 'covered' });

@@ -22,7 +22,9 @@ const SIGN_OUT_FORMAT: RecordFormat<SignOutRequest> = {
 };
 
 /** Returns the sign-out that was in progress when the app was last closed, if any. */
-export function readPendingSignOut(services: Services): Promise<SignOutRequest | null> {
+export function readPendingSignOut(
+  services: Pick<Services, 'logger' | 'storage'>,
+): Promise<SignOutRequest | null> {
   return readRecord(services, STORAGE_KEY, SIGN_OUT_FORMAT);
 }
 
@@ -30,7 +32,10 @@ export function readPendingSignOut(services: Services): Promise<SignOutRequest |
  * Sign-out can wait for the network while the sign-in screen already shows. Without this record,
  * closing the app then would leave the account signed in. Never rejects.
  */
-export function writePendingSignOut(services: Services, request: SignOutRequest): Promise<void> {
+export function writePendingSignOut(
+  services: Pick<Services, 'logger' | 'storage'>,
+  request: SignOutRequest,
+): Promise<void> {
   return writeRecord(services, STORAGE_KEY, SIGN_OUT_FORMAT, request).catch(error =>
     services.logger.warn('Failed to store the pending sign-out', error),
   );

@@ -5,6 +5,7 @@ import {
   type CameraRef,
   CommonResolutions,
   type Constraint,
+  type InterruptionReason,
   type Recorder,
   usePhotoOutput,
   useVideoOutput,
@@ -31,6 +32,10 @@ export function CameraView({
   const cameraRef = useRef<CameraRef>(null);
   const recorderRef = useRef<Recorder>(null);
   const [session] = useState(createCameraSession);
+  const [isMicrophoneInUse, setIsMicrophoneInUse] = useState(false);
+  if (isMicrophoneInUse && !isActive) {
+    setIsMicrophoneInUse(false);
+  }
   // The defaults on iOS are HEIC and QuickTime. The hooks compare targetResolution by identity.
   const photoOutput = usePhotoOutput({
     targetResolution: CommonResolutions.QHD_4_3,
@@ -39,7 +44,7 @@ export function CameraView({
   const videoOutput = useVideoOutput({
     targetResolution: CommonResolutions.FHD_4_3,
     fileType: 'mp4',
-    enableAudio: isAudioEnabled,
+    enableAudio: isAudioEnabled && !isMicrophoneInUse,
   });
 
   useImperativeHandle(
@@ -58,6 +63,13 @@ export function CameraView({
     [session, photoOutput, videoOutput, isFlashEnabled],
   );
 
+  /** During a call, iOS interrupts a session with an audio input, and resumes it without one. */
+  function handleInterruption(reason: InterruptionReason): void {
+    if (reason === 'audio-device-in-use-by-another-client') {
+      setIsMicrophoneInUse(true);
+    }
+  }
+
   return (
     <Camera
       ref={cameraRef}
@@ -69,12 +81,13 @@ export function CameraView({
       resizeMode="cover"
       // Android's default surface is not clipped by the rounded frame.
       implementationMode="compatible"
-      // The file matches the portrait preview however the phone is tilted.
-      orientationSource="interface"
+      // "device" saves a sideways capture upright. It runs the accelerometer even while inactive.
+      orientationSource={isActive ? 'device' : 'interface'}
       allowHapticsAndSystemSoundsPlayback
       allowBackgroundAudioPlayback
       onStarted={session.handleStart}
       onStopped={session.handleStop}
+      onInterruptionStarted={handleInterruption}
       onError={onError}
     />
   );

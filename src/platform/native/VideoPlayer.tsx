@@ -19,6 +19,7 @@ export function VideoPlayer({
       paused={isPaused}
       muted={isMuted}
       repeat
+      preventsDisplaySleepDuringVideoPlayback={false}
       // Android: a muted video must not stop the user's music.
       disableFocus={isMuted}
       // iOS: the player would take the audio session from the camera. AppDelegate.swift sets it.

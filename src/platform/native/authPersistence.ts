@@ -1,6 +1,9 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
-export function createAuthPersistence(): Persistence {
-  return getReactNativePersistence(createAsyncStorage('auth'));
+import type { SecureStorage } from '@/platform/storage';
+
+export type AuthPersistence = Persistence;
+
+export function convertToAuthPersistence(storage: SecureStorage): AuthPersistence {
+  return getReactNativePersistence(storage);
 }

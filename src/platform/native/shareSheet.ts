@@ -7,8 +7,8 @@ import type { SharedFile, ShareResult, ShareSheet } from '@/platform/shareSheet'
 import { toFileUri } from './filePaths';
 import { fileSystem } from './fileSystem';
 
-/** From this Android version on, an app can add files to Downloads without a permission. */
-const SCOPED_STORAGE_API_LEVEL = 29;
+/** From this Android version on, an app can add files to shared storage without a permission. */
+export const SCOPED_STORAGE_API_LEVEL = 29;
 
 /** Holds a copy of the last shared file, which its receiver may read after the sheet has closed. */
 const SHARE_DIRECTORY = `${fileSystem.cacheDirectory}/share`;

@@ -108,18 +108,42 @@ describe('a sealed moment', () => {
 
   it.each([
     ['Share photo', 'shareFile'],
-    ['Save photo', 'saveFile'],
+    ['Save photo', 'saveMedia'],
   ] as const)('passes its file to the system on "%s"', async (actionName, methodName) => {
-    const { fileSystem, shareSheet } = await renderMomentDetail(SEALED_MOMENT);
+    const { fileSystem, photoLibrary, shareSheet } = await renderMomentDetail(SEALED_MOMENT);
 
     await pressButton('More');
     await pressButton(actionName);
 
-    const [file] = shareSheet[methodName].mock.lastCall!;
+    const [file] = { ...photoLibrary, ...shareSheet }[methodName].mock.lastCall!;
     expect([file.fileName, fileSystem.files.get(file.path)]).toEqual([
       'fernday-2027-01-17.jpg',
       'media of 2027-01-17',
     ]);
+  });
+
+  it('saves once when Save is pressed again during the save', async () => {
+    const { photoLibrary } = await renderMomentDetail(SEALED_MOMENT);
+    photoLibrary.saveMedia.mockReturnValue(new Promise(() => {}));
+    await pressButton('More');
+    await pressButton('Save photo');
+
+    await pressButton('More');
+    await pressButton('Save photo');
+
+    expect(screen.getByText('Saving to your photos…')).toBeOnTheScreen();
+    expect(photoLibrary.saveMedia).toHaveBeenCalledTimes(1);
+  });
+
+  it('offers the system settings when the photo library is denied', async () => {
+    const { permissions, photoLibrary } = await renderMomentDetail(SEALED_MOMENT);
+    photoLibrary.saveMedia.mockResolvedValue('denied');
+    await pressButton('More');
+    await pressButton('Save photo');
+
+    await pressButton('Open settings');
+
+    expect(permissions.openSystemSettings).toHaveBeenCalled();
   });
 });
 

@@ -90,11 +90,11 @@ describe('content that was added too late', () => {
   });
 
   it('can be saved to the phone', async () => {
-    const { fileSystem, shareSheet } = await openDayWithLateContent();
+    const { fileSystem, photoLibrary } = await openDayWithLateContent();
 
     await pressButton('Save photo');
 
-    const [file] = shareSheet.saveFile.mock.lastCall!;
+    const [file] = photoLibrary.saveMedia.mock.lastCall!;
     expect(fileSystem.files.get(file.path)).toContain('capture 1');
   });
 
@@ -148,12 +148,12 @@ describe('a capture with a future date', () => {
   }
 
   it('can be saved from Today', async () => {
-    const { shareSheet } = await captureAndCorrectClock();
+    const { photoLibrary } = await captureAndCorrectClock();
 
     await pressButton('Review');
     await pressButton('Save photo');
 
-    expect(shareSheet.saveFile).toHaveBeenCalledTimes(1);
+    expect(photoLibrary.saveMedia).toHaveBeenCalledTimes(1);
   });
 
   it('can be discarded from Today', async () => {
