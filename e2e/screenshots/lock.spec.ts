@@ -23,6 +23,7 @@ test('lock', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'lock-timeout');
 
   await phone.showHomeScreen();
+  await expect(page.getByRole('link', { name: 'Fernday is locked' })).toHaveCount(2);
   await saveScreenshots(phone, 'lock-widget');
 
   await phone.openUrl(getMomentLink(getMomentId(account.id, localDate)));
@@ -31,6 +32,12 @@ test('lock', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Unlock');
   await answerPrompt(phone, 'Match face');
   await expect(page.getByRole('button', { name: 'Show the whole' })).toBeVisible();
+
+  await phone.setAirplaneMode(true);
+  await phone.restart();
+  await answerPrompt(phone, 'Match face');
+  await expect(page.getByRole('button', { name: 'Settings' })).toBeVisible();
+  await phone.setAirplaneMode(false);
 
   await phone.showHomeScreen();
   await phone.updateSettings({ hasPasscode: false });

@@ -13,6 +13,6 @@ export function createPreviewWidget(): PreviewWidget {
   const snapshotStore = createStore(persist(() => EMPTY_SNAPSHOT, { name: 'widget-snapshot' }));
   return {
     snapshotStore,
-    publishSnapshot: async snapshot => void snapshotStore.setState(snapshot),
+    publishSnapshot: async snapshot => void snapshotStore.setState(snapshot, true),
   };
 }
