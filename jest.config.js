@@ -83,6 +83,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'backend',
       roots: ['functions', 'src/repositories'],
+      setupFilesAfterEnv: ['./functions/src/testing/indexes/setUpIndexCheck.ts'],
       testRegex: '(?<!\\.s3)\\.test\\.ts$',
     },
     {

@@ -9,6 +9,7 @@ const FIRST_USED_CALLABLES: CallableName[] = [
   'verifyCode',
   'checkHandle',
   'createProfile',
+  'getServerTime',
   'createUploadUrls',
 ];
 

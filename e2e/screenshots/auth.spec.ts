@@ -108,4 +108,10 @@ test('introduction and profile setup', async ({ backend, openPhone }) => {
   await page.getByRole('textbox', { name: 'Username' }).fill('sam');
   await page.getByText('That username is taken').waitFor();
   await saveScreenshots(phone, 'profile-setup-error');
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await saveScreenshots(phone, 'profile-setup-delete');
+  await page.getByRole('button', { name: 'Delete forever' }).click();
+  await page.getByText('Your account has been deleted').waitFor();
+  await saveScreenshots(phone, 'profile-setup-deleted');
 });

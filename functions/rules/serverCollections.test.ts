@@ -23,6 +23,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'handles',
   'invites',
   'mediaSweeps',
+  'notificationLogs',
   'rateLimits',
   'signInCodes',
 ];

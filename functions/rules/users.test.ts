@@ -138,6 +138,24 @@ describe('profiles', () => {
 
   it('lets any signed-in user read by id', () => assertSucceeds(eve.get('profiles/ada')));
 
+  it('denies a user whom the owner has blocked', async () => {
+    await server.update('users/ada', { blockedUserIds: ['eve'] });
+
+    await assertFails(eve.get('profiles/ada'));
+  });
+
+  it('lets a user read the profile of someone they have blocked', async () => {
+    await server.update('users/eve', { blockedUserIds: ['ada'] });
+
+    await assertSucceeds(eve.get('profiles/ada'));
+  });
+
+  it('lets a signed-in user see that a profile is missing', () =>
+    assertSucceeds(eve.get('profiles/deleted')));
+
+  it('denies a signed-out read of a missing profile', () =>
+    assertFails(signedOut.get('profiles/deleted')));
+
   it('denies a signed-out read', () => assertFails(signedOut.get('profiles/ada')));
 
   it('denies a listing', () => assertFails(eve.list('profiles')));

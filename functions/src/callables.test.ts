@@ -51,7 +51,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
 const ALL_NAMES = Object.keys(VALID_REQUESTS) as CallableName[];
 const SIGNED_IN_NAMES = ALL_NAMES.filter(name => name !== 'requestCode' && name !== 'verifyCode');
 const PROFILE_NAMES = SIGNED_IN_NAMES.filter(
-  name => name !== 'checkHandle' && name !== 'createProfile',
+  name => name !== 'checkHandle' && name !== 'createProfile' && name !== 'deleteAccount',
 );
 
 /** Matches the reasons that describe bad input, as opposed to the state of the data. */

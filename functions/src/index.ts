@@ -1,6 +1,7 @@
 import { setGlobalOptions } from 'firebase-functions/options';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
+import { DEFAULT_RUNTIME } from './core/runtimeOptions';
 import { createFunctions } from './createFunctions';
 import type { Dependencies } from './dependencies';
 import { parameterSchemas, parseConfig, secretSchemas } from './production/config';
@@ -9,8 +10,7 @@ import { createProductionDependencies } from './production/productionDependencie
 // Deployment asks for each declared value and passes it to the functions as an environment variable.
 Object.keys(parameterSchemas).forEach(name => defineString(name));
 setGlobalOptions({
-  // One instance serves up to 80 requests at once, which the default of 256 MiB is too small for.
-  memory: '512MiB',
+  ...DEFAULT_RUNTIME,
   secrets: Object.keys(secretSchemas).map(name => defineSecret(name)),
 });
 

@@ -105,6 +105,22 @@ describe('with version 1 data', () => {
     expect(urls).toEqual(keys.map(key => expect.stringContaining(key)));
   });
 
+  it('signs a URL of each shared moment for a friend, also after it seals', async () => {
+    const keys = ownerMoments
+      .filter(({ visibility }) => visibility !== 'private')
+      .map(({ mediaKey }) => mediaKey);
+    backend.clock.advanceTime(DAY_MS);
+    await backend.runJob('sealMoments');
+    await backend.runTriggers();
+
+    const { urls } = await backend.call('getMediaUrls', VERSION_1.friendId, {
+      keys,
+      ttlMs: MEDIA_URL_TTL_MS,
+    });
+
+    expect(urls).toEqual(keys.map(key => expect.stringContaining(key)));
+  });
+
   it('sends a push to a stored device token', async () => {
     await backend.call('sendFriendRequest', 'gus', { userId: ownerId });
     await backend.runTriggers();

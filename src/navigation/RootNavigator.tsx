@@ -10,6 +10,7 @@ import { useStore } from 'zustand';
 
 import { SessionProvider } from '@/components/app/SessionProvider';
 import { OverlayHost } from '@/components/ui/OverlayHost';
+import { useDeletionNotice } from '@/hooks/account/useDeleteAccount';
 import { useIsUnlocked } from '@/hooks/app/useAppLock';
 import { useServices } from '@/hooks/app/useServices';
 import { useSessionManager } from '@/hooks/app/useSession';
@@ -28,6 +29,7 @@ const CODE_ENTRY_STATE = { routes: [{ name: 'SignIn' }, { name: 'SignInCode' }] 
 
 export function RootNavigator({ pendingLink }: { pendingLink: PendingLink }): ReactNode {
   const sessionState = useStore(useSessionManager().stateStore);
+  useDeletionNotice();
   // Screens memoize their formatted dates, so a change of `region` has to remount them.
   const region = useRegion();
   return (

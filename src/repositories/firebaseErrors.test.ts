@@ -18,6 +18,7 @@ it('reports a reason from a newer server as unknown', () => {
 it.each([
   ['auth/network-request-failed', 'unreachable'],
   ['functions/internal', 'server-error'],
+  ['functions/resource-exhausted', 'server-error'],
   ['functions/unavailable', 'server-error'],
   ['unavailable', 'server-error'],
 ])('reports the code "%s" as %s', (code, expectedReason) => {

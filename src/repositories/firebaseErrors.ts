@@ -14,6 +14,8 @@ const REASONS_BY_CODE: Record<string, ErrorReason> = {
   'deadline-exceeded': 'server-error',
   'functions/deadline-exceeded': 'server-error',
   'functions/internal': 'server-error',
+  // Without a reason in `details`, every instance of the function is busy.
+  'functions/resource-exhausted': 'server-error',
   'functions/unauthenticated': 'unauthenticated',
   'functions/unavailable': 'server-error',
   // The code of an HTTP status that the SDK does not list, such as 502.

@@ -25,11 +25,27 @@ it('reads null for a deleted account', async () => {
   expect(await connectAs('ada').getProfile('deleted')).toBeNull();
 });
 
-// Null makes the phone erase that account's pending uploads, so only a deletion may cause it.
-it('rejects instead of reading null while offline', async () => {
+it('reports a missing profile as a deleted account', async () => {
+  expect(await connectAs('ada').isAccountDeleted('deleted')).toBe(true);
+});
+
+describe('an account that has blocked the user', () => {
+  beforeEach(() => connectAs('ben').blockUser('ada'));
+
+  it('has a null profile', async () => {
+    expect(await connectAs('ada').getProfile('ben')).toBeNull();
+  });
+
+  // True makes the phone erase that account's pending uploads.
+  it('is not reported as deleted', async () => {
+    expect(await connectAs('ada').isAccountDeleted('ben')).toBe(false);
+  });
+});
+
+it('rejects instead of reporting a deletion while offline', async () => {
   const clients = createOfflineClients('ada');
 
-  await expect(createFriendRepository(clients).getProfile('ben')).rejects.toMatchObject({
+  await expect(createFriendRepository(clients).isAccountDeleted('ben')).rejects.toMatchObject({
     reason: 'unreachable',
   });
 });

@@ -15,14 +15,17 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
+import { rethrowUnlessReason } from './firebaseErrors';
 import { fetchDocument } from './firestoreRequests';
 import { observeQuery, type Observer } from './snapshotObserver';
 
 const MAX_PENDING_REQUEST_COUNT = 50;
 
 export interface FriendRepository {
-  /** Resolves with null for a deleted account. */
+  /** Resolves with null for a deleted account, and for one that has blocked the user. */
   getProfile(userId: string): Promise<Profile | null>;
+  /** Resolves with false for an account that has blocked the user. */
+  isAccountDeleted(userId: string): Promise<boolean>;
   findUser(handle: string): Promise<Person>;
   /** Reports the pending requests from and to `userId`, newest first. */
   subscribeToRequests(userId: string, observer: Observer<Friendship[]>): Unsubscribe;
@@ -45,8 +48,23 @@ export function createFriendRepository({
   firestoreLite,
   functions,
 }: FirebaseClients): FriendRepository {
+  /** The rules deny the read when `userId` exists and has blocked the user. */
+  async function fetchProfile(userId: string): Promise<Profile | 'denied' | null> {
+    try {
+      return await fetchDocument(lite.doc(firestoreLite, 'profiles', userId), profileSchema);
+    } catch (error) {
+      rethrowUnlessReason(error, 'permission-denied');
+      return 'denied';
+    }
+  }
+
   return {
-    getProfile: userId => fetchDocument(lite.doc(firestoreLite, 'profiles', userId), profileSchema),
+    async getProfile(userId) {
+      const profile = await fetchProfile(userId);
+      return profile === 'denied' ? null : profile;
+    },
+
+    isAccountDeleted: async userId => (await fetchProfile(userId)) === null,
 
     subscribeToRequests: (userId, observer) =>
       observeQuery(

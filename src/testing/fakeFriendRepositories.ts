@@ -97,6 +97,8 @@ function createFakeFriendRepository(backend: FakeBackend): FriendRepository {
   return {
     getProfile: userId =>
       callServer(backend, () => friendServer.getState().profiles[userId] ?? null),
+    isAccountDeleted: userId =>
+      callServer(backend, () => !(userId in friendServer.getState().profiles)),
     findUser: handle => callServer(backend, () => getPerson(handle, 'user-not-found')),
     subscribeToRequests: (_userId, observer) =>
       observeValue(backend, () => friendServer.getState().requests, observer),

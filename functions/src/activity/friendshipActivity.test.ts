@@ -1,3 +1,5 @@
+import { DAY_MS } from '@fernday/domain';
+
 import {
   createFriendship,
   createUsers,
@@ -10,6 +12,9 @@ import { setUpSharedFixture } from '../testing/sharedFixture';
 import { setUpTestBackend } from '../testing/testBackend';
 
 const backend = setUpTestBackend();
+
+type FriendshipCallable =
+  `${'send' | 'accept' | 'decline' | 'cancel'}FriendRequest` | 'removeFriend';
 
 async function createAccounts(): Promise<void> {
   await createUsers(backend, 'ada', 'ben', 'cleo');
@@ -45,6 +50,45 @@ describe('a request from ada to ben', () => {
     expect(await readCollection(backend, 'activity')).toMatchObject([
       { userId: 'ada', actorId: 'ben', kind: 'accepted' },
     ]);
+  });
+
+  async function callAndRunTriggers(name: FriendshipCallable, callerId: string, userId: string) {
+    await backend.call(name, callerId, { userId });
+    await backend.runTriggers();
+  }
+
+  it('sends no second push when it is cancelled and sent again', async () => {
+    await callAndRunTriggers('cancelFriendRequest', 'ada', 'ben');
+
+    await callAndRunTriggers('sendFriendRequest', 'ada', 'ben');
+
+    expect(backend.pushSender.sentPushes).toHaveLength(1);
+  });
+
+  it.each([
+    { dayCount: 29, expectedCount: 1 },
+    { dayCount: 30, expectedCount: 2 },
+  ])(
+    'has $expectedCount pushes when repeated $dayCount days after a decline',
+    async ({ dayCount, expectedCount }) => {
+      backend.clock.advanceTime(10 * DAY_MS);
+      await callAndRunTriggers('declineFriendRequest', 'ben', 'ada');
+      backend.clock.advanceTime(dayCount * DAY_MS);
+
+      await callAndRunTriggers('sendFriendRequest', 'ada', 'ben');
+
+      expect(backend.pushSender.sentPushes).toHaveLength(expectedCount);
+    },
+  );
+
+  it('notifies both again when they become friends a second time', async () => {
+    await callAndRunTriggers('acceptFriendRequest', 'ben', 'ada');
+    await callAndRunTriggers('removeFriend', 'ada', 'ben');
+
+    await callAndRunTriggers('sendFriendRequest', 'ada', 'ben');
+    await callAndRunTriggers('acceptFriendRequest', 'ben', 'ada');
+
+    expect(backend.pushSender.sentPushes).toHaveLength(4);
   });
 
   it.each([

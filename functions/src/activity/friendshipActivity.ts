@@ -27,19 +27,19 @@ export async function reconcileFriendship(
   friendshipId: string,
 ): Promise<void> {
   const { firestore } = dependencies;
-  const { actor, newEvents } = await firestore.runTransaction(async transaction => {
+  const { actor, pushEvents } = await firestore.runTransaction(async transaction => {
     const snapshot = await transaction.get(firestore.doc(`friendships/${friendshipId}`));
     const event = getFriendshipEvent(friendshipId, parseSnapshot(friendshipSchema, snapshot));
     const actorSnapshot = event && (await transaction.get(firestore.doc(`users/${event.actorId}`)));
     return {
       actor: actorSnapshot && parseSnapshot(userSchema, actorSnapshot),
-      newEvents: await reconcileActivity(dependencies, transaction, {
+      pushEvents: await reconcileActivity(dependencies, transaction, {
         refId: friendshipId,
         events: event && actorSnapshot?.exists ? [event] : [],
       }),
     };
   });
-  await sendActivityPushes(dependencies, actor, newEvents);
+  await sendActivityPushes(dependencies, actor, pushEvents);
 }
 
 /**

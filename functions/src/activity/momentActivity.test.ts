@@ -74,6 +74,15 @@ describe('posted', () => {
     ]);
   });
 
+  it('returns as read when the moment is shared again', async () => {
+    await postMoment();
+
+    await updateMoment({ visibility: 'private' });
+    await updateMoment({ visibility: 'friends' });
+
+    expect(await readActivity(backend, 'ben')).toMatchObject([{ readAt: expect.anything() }]);
+  });
+
   it('has no item while the moment is private', async () => {
     await postMoment({ visibility: 'private' });
 
@@ -155,6 +164,52 @@ describe('push', () => {
         url: `fernday://moment/${MOMENT_ID}`,
       },
     ]);
+  });
+
+  const listPushTitles = () => backend.pushSender.sentPushes.map(push => push.payload.title);
+
+  it('is sent once when the visibility is toggled', async () => {
+    await postMoment();
+
+    await updateMoment({ visibility: 'private' });
+    await updateMoment({ visibility: 'friends' });
+
+    expect(listPushTitles()).toEqual(['Ada kept a moment']);
+  });
+
+  it('is sent once when the moment is deleted and captured again', async () => {
+    await postMoment();
+    await backend.firestore.doc(`moments/${MOMENT_ID}`).delete();
+    await backend.runTriggers();
+
+    await postMoment();
+
+    expect(listPushTitles()).toEqual(['Ada kept a moment']);
+  });
+
+  it('is sent once for a tag that is toggled', async () => {
+    await postMoment();
+
+    for (const taggedUserIds of [['ben'], [], ['ben']]) {
+      backend.clock.advanceTime(HOUR_MS);
+      await updateMoment({ taggedUserIds });
+    }
+
+    expect(listPushTitles()).toEqual(['Ada kept a moment', 'Ada tagged you']);
+  });
+
+  it('names only the tag when the trigger sees the share and the tag together', async () => {
+    await postMoment({ taggedUserIds: ['ben'] });
+
+    expect(listPushTitles()).toEqual(['Ada tagged you']);
+  });
+
+  it('is sent once when the tag follows the share at once', async () => {
+    await postMoment();
+
+    await updateMoment({ taggedUserIds: ['ben'] });
+
+    expect(listPushTitles()).toHaveLength(1);
   });
 
   it('logs a failure and still writes the activity', async () => {

@@ -66,13 +66,13 @@ export async function reconcileMoment(
   const momentRef = firestore.doc(`moments/${momentId}`);
   const ownerRef = firestore.doc(`users/${parseMomentId(momentId).ownerId}`);
 
-  const { actor, newEvents } = await firestore.runTransaction(async transaction => {
+  const { actor, pushEvents } = await firestore.runTransaction(async transaction => {
     const moment = momentSchema.safeParse((await transaction.get(momentRef)).data()).data;
     const owner = parseSnapshot(userSchema, await transaction.get(ownerRef));
     const tagSnapshots = await readTagDocuments(dependencies, transaction, momentId);
     const isShared = moment !== undefined && owner !== null && moment.visibility !== 'private';
 
-    const createdEvents = await reconcileActivity(dependencies, transaction, {
+    const events = await reconcileActivity(dependencies, transaction, {
       refId: momentId,
       events: isShared ? listMomentEvents(momentId, moment, owner.friendIds) : [],
       canCreate(kind, existingKinds) {
@@ -91,9 +91,9 @@ export async function reconcileMoment(
     if (moment?.visibility === 'private' && moment.taggedUserIds.length > 0) {
       transaction.update(momentRef, { taggedUserIds: [], updatedAt: FieldValue.serverTimestamp() });
     }
-    return { actor: owner, newEvents: createdEvents };
+    return { actor: owner, pushEvents: events };
   });
-  await sendActivityPushes(dependencies, actor, newEvents);
+  await sendActivityPushes(dependencies, actor, pushEvents);
 }
 
 export async function syncMomentActivity(

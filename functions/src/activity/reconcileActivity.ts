@@ -1,9 +1,13 @@
-import { type Activity, DAY_MS } from '@fernday/domain';
+import { type Activity, DAY_MS, MINUTE_MS } from '@fernday/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
+import { type NotificationLog, readNotificationLog, recordNotifications } from './notificationLog';
 
 const ACTIVITY_TTL_MS = 90 * DAY_MS;
+
+/** A phone sends "Share and tag" as two requests. A tag within this time belongs to the share. */
+const SHARE_AND_TAG_WINDOW_MS = MINUTE_MS;
 
 export type ActivityEvent = Pick<Activity, 'userId' | 'actorId' | 'kind' | 'refId' | 'thumbnail'>;
 
@@ -21,17 +25,35 @@ function getActivityId({ userId, kind, refId }: ActivityEvent): string {
   return `${userId}_${kind}_${refId}`;
 }
 
+/** Leaves one of `events` for a user who is tagged as the moment is shared. */
+function mergeShareAndTag(
+  events: ActivityEvent[],
+  log: NotificationLog,
+  now: Date,
+): ActivityEvent[] {
+  const taggedUserIds = events.filter(({ kind }) => kind === 'tagged').map(({ userId }) => userId);
+  return events.filter(({ kind, userId }) => {
+    if (kind === 'tagged') {
+      const shareTime = log.getNotificationTime(userId, 'posted');
+      return !shareTime || now.getTime() - shareTime.getTime() >= SHARE_AND_TAG_WINDOW_MS;
+    }
+    return !taggedUserIds.includes(userId);
+  });
+}
+
 /**
- * Makes the activity items about `refId` match `events`, and returns the events that were new. It
+ * Makes the activity items about `refId` match `events`, and returns the events that need a push. It
  * reads before it writes, so it must precede the other writes of `transaction`.
  */
 export async function reconcileActivity(
-  { clock, firestore }: Dependencies,
+  dependencies: Dependencies,
   transaction: Transaction,
   { refId, events, canCreate = () => true }: ExpectedActivity,
 ): Promise<ActivityEvent[]> {
+  const { clock, firestore } = dependencies;
   const activity = firestore.collection('activity');
   const { docs } = await transaction.get(activity.where('refId', '==', refId));
+  const log = await readNotificationLog(dependencies, transaction, refId);
 
   for (const snapshot of docs) {
     const event = events.find(candidate => getActivityId(candidate) === snapshot.id);
@@ -47,11 +69,17 @@ export async function reconcileActivity(
   const newEvents = events.filter(
     event => !existingIds.has(getActivityId(event)) && canCreate(event.kind, existingKinds),
   );
-  const createdAt = clock.now();
-  const expiresAt = new Date(createdAt.getTime() + ACTIVITY_TTL_MS);
+  const now = clock.now();
+  const expiresAt = new Date(now.getTime() + ACTIVITY_TTL_MS);
   for (const event of newEvents) {
-    const item = { ...event, readAt: null, createdAt, expiresAt };
+    // An item that returns keeps its position in the feed, and does not count as unread again.
+    const notifiedAt = log.getNotificationTime(event.userId, event.kind);
+    const item = { ...event, readAt: notifiedAt, createdAt: notifiedAt ?? now, expiresAt };
     transaction.set(activity.doc(getActivityId(event)), item);
   }
-  return newEvents;
+  const firstEvents = newEvents.filter(
+    ({ userId, kind }) => !log.getNotificationTime(userId, kind),
+  );
+  recordNotifications(dependencies, transaction, refId, firstEvents);
+  return mergeShareAndTag(firstEvents, log, now);
 }

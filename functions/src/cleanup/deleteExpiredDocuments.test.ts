@@ -3,7 +3,7 @@ import { setUpTestBackend } from '../testing/testBackend';
 
 const backend = setUpTestBackend();
 
-it.each(['activity', 'invites', 'pushMessages', 'rateLimits', 'signInCodes'])(
+it.each(['activity', 'invites', 'notificationLogs', 'pushMessages', 'rateLimits', 'signInCodes'])(
   'deletes only the expired documents of %s',
   async name => {
     const nowMs = backend.clock.now().getTime();

@@ -5,6 +5,7 @@ import type { Dependencies } from '../dependencies';
 const EXPIRING_COLLECTION_NAMES = [
   'activity',
   'invites',
+  'notificationLogs',
   'pushMessages',
   'rateLimits',
   'signInCodes',

@@ -1,4 +1,4 @@
-import { defineCallable } from '../core/defineCallable';
+import { defineSetupCallable } from '../core/defineCallable';
 import { defineJob } from '../core/defineJob';
 import type { FunctionDefinitions } from '../core/functionDefinitions';
 import type { GetDependencies } from '../dependencies';
@@ -7,7 +7,7 @@ import { runDeletionJobs } from './runDeletionJobs';
 
 export function createDeletionFunctions(getDependencies: GetDependencies): FunctionDefinitions {
   return {
-    deleteAccount: defineCallable(getDependencies, 'deleteAccount', deleteAccount),
+    deleteAccount: defineSetupCallable(getDependencies, 'deleteAccount', deleteAccount),
     runDeletionJobs: defineJob(getDependencies, '*/10 * * * *', runDeletionJobs),
   };
 }

@@ -1,5 +1,10 @@
-import { createUser } from '../testing/factories';
-import { expectRefusal, readAllDocuments, readDocument } from '../testing/inspection';
+import { createMoment, createUser } from '../testing/factories';
+import {
+  expectRefusal,
+  readAllDocuments,
+  readCollection,
+  readDocument,
+} from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
 import { createGlobePost } from './testing/activeAccount';
 
@@ -50,10 +55,10 @@ it('removes only this account from the friendIds of its friends', async () => {
   expect(await readDocument(backend, 'users/ben')).toMatchObject({ friendIds: ['cleo'] });
 });
 
-it('withdraws a globe post before the job runs, even while the media store is down', async () => {
+it('withdraws a globe post before the job runs, even while the media store stalls', async () => {
   const postPath = `globePosts/${await createGlobePost(backend, 'ada')}`;
   expect(await readDocument(backend, postPath)).toBeDefined();
-  jest.spyOn(backend.mediaStore, 'remove').mockRejectedValue(new Error('Unavailable'));
+  jest.spyOn(backend.mediaStore, 'remove').mockReturnValue(new Promise(() => {}));
 
   await deleteAccount();
 
@@ -65,6 +70,35 @@ it('deletes the auth user in the job when the first attempt fails', async () => 
   await deleteAccount();
 
   await backend.runJob('runDeletionJobs');
+
+  expect((await backend.auth.listUsers()).users).toEqual([]);
+});
+
+it('removes the account from tags before the job runs', async () => {
+  const { id } = await createMoment(backend, { ownerId: 'ben', taggedUserIds: ['ada', 'cleo'] });
+
+  await deleteAccount();
+
+  expect(await readDocument(backend, `moments/${id}`)).toMatchObject({ taggedUserIds: ['cleo'] });
+});
+
+it.each(['friendships', 'activity'])(
+  'removes its request from %s before the job runs',
+  async name => {
+    await createUser(backend, 'cleo');
+    await backend.call('sendFriendRequest', 'ada', { userId: 'cleo' });
+    await backend.runTriggers();
+
+    await deleteAccount();
+
+    expect(await readCollection(backend, name)).toEqual([]);
+  },
+);
+
+it('deletes the auth user of an account without a profile', async () => {
+  await backend.firestore.doc('users/ada').delete();
+
+  await deleteAccount();
 
   expect((await backend.auth.listUsers()).users).toEqual([]);
 });

@@ -1,9 +1,10 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { Caller } from '../core/callers';
+import type { SignedInCaller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
-import { deleteGlobeData } from '../globe/deleteGlobeData';
+import { withdrawFromFriends } from '../friends/deleteFriendData';
 import { deleteAuthUser } from './deleteAuthUser';
+import { deletePosts } from './deletionSteps';
 
 /**
  * Revokes all access in one transaction. The rules deny writes by `userId` once `users/{userId}` is
@@ -28,7 +29,7 @@ function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string)
 export async function deleteAccount(
   dependencies: Dependencies,
   _request: unknown,
-  { userId }: Caller,
+  { userId }: SignedInCaller,
 ): Promise<void> {
   await revokeAccountAccess(dependencies, userId);
 
@@ -37,6 +38,7 @@ export async function deleteAccount(
     dependencies.logger.error(`A step of deleting ${userId} is deferred to its job`, error);
   await Promise.all([
     deleteAuthUser(dependencies, userId).catch(logFailure),
-    deleteGlobeData(dependencies, userId).catch(logFailure),
+    deletePosts(dependencies, userId).catch(logFailure),
+    withdrawFromFriends(dependencies, userId).catch(logFailure),
   ]);
 }

@@ -69,6 +69,7 @@ describe('an account that used every feature', () => {
       'media:moments',
       'mediaSweeps',
       'moments',
+      'notificationLogs',
       'profiles',
       'pushMessages',
       'rateLimits',
@@ -86,10 +87,42 @@ describe('an account that used every feature', () => {
     expect(await findMatchingPaths(backend, searchTerms)).toEqual([]);
   });
 
+  describe('while the media store is down', () => {
+    beforeEach(async () => {
+      const removeSpy = jest
+        .spyOn(backend.mediaStore, 'remove')
+        .mockRejectedValue(new Error('Unavailable'));
+      await deleteAccount();
+      await backend.runJob('runDeletionJobs');
+      removeSpy.mockRestore();
+    });
+
+    it('has no document left but its job', async () => {
+      const paths = await findMatchingPaths(backend, searchTerms);
+
+      expect(paths.filter(path => !path.startsWith('media:'))).toEqual([JOB_PATH]);
+    });
+
+    it('has its media removed by the first run after the outage', async () => {
+      await runJobs();
+
+      expect(await findMatchingPaths(backend, searchTerms)).toEqual([JOB_PATH]);
+    });
+  });
+
+  it('has its data removed while Authentication is down', async () => {
+    jest.spyOn(backend.auth, 'deleteUser').mockRejectedValue(new Error('Unavailable'));
+    await deleteAccount();
+
+    await runJobs();
+
+    expect(await findMatchingPaths(backend, searchTerms)).toEqual([JOB_PATH, `auth/${USER_ID}`]);
+  });
+
   it('does not change the documents and media of other accounts', async () => {
-    // Adding a tag changes `updatedAt`, and reporting a post changes `reportedKey`.
+    // Adding a tag changes `updatedAt`, and reporting a post changes `evidenceKeys`.
     const expectedDocuments = mapValues(otherDocuments, data =>
-      omit(data, ['updatedAt', 'reportedKey']),
+      omit(data, ['updatedAt', 'evidenceKeys']),
     );
 
     await deleteAccount();

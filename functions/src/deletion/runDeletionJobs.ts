@@ -8,14 +8,23 @@ import { DELETION_STEPS } from './deletionSteps';
 /** A custom token is valid for an hour, and so is the ID token that it is exchanged for. */
 const MAX_TOKEN_LIFETIME_MS = 2 * HOUR_MS;
 
+/** Rejects only after the last step, so that an outage of one service delays no other step. */
+async function runAllSteps(dependencies: Dependencies, userId: string): Promise<void> {
+  const errors: unknown[] = [];
+  for (const runStep of DELETION_STEPS) {
+    await runStep(dependencies, userId).catch(error => errors.push(error));
+  }
+  if (errors.length > 0) {
+    throw new AggregateError(errors, `Deleting user ${userId} failed: ${errors.join('; ')}`);
+  }
+}
+
 async function runDeletionJob(
   dependencies: Dependencies,
   job: QueryDocumentSnapshot,
   now: Date,
 ): Promise<void> {
-  for (const runStep of DELETION_STEPS) {
-    await runStep(dependencies, job.id);
-  }
+  await runAllSteps(dependencies, job.id);
   const tokenExpiry = new Date(timestampSchema.parse(job.get('createdAt')) + MAX_TOKEN_LIFETIME_MS);
   if (now < tokenExpiry) {
     await job.ref.update({ nextRunAt: tokenExpiry });

@@ -15,8 +15,8 @@ export async function blockUser(
   { userId }: CallableRequest<'blockUser'>,
   caller: Caller,
 ): Promise<void> {
-  await excludeFromInvites(dependencies.firestore, caller.userId, userId);
-  await updateRelationship(dependencies, caller.userId, userId, relationship => {
+  await updateRelationship(dependencies, caller.userId, userId, async relationship => {
+    await excludeFromInvites(relationship);
     endFriendship(relationship);
     relationship.transaction.update(relationship.caller.ref, {
       blockedUserIds: FieldValue.arrayUnion(userId),

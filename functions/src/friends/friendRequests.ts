@@ -1,5 +1,6 @@
 import { AppError, type CallableRequest, type CallableResponse } from '@fernday/domain';
 
+import { recordNotifications } from '../activity/notificationLog';
 import type { Caller } from '../core/callers';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
@@ -58,7 +59,12 @@ export function declineFriendRequest(
 ): Promise<void> {
   return updateRelationship(dependencies, caller.userId, userId, relationship => {
     if (hasPendingRequest(relationship, relationship.other)) {
-      relationship.transaction.update(relationship.friendshipRef, { status: 'declined' });
+      const { transaction, friendshipRef } = relationship;
+      transaction.update(friendshipRef, { status: 'declined' });
+      // Renews the log entry, so that `userId` cannot notify the caller for 30 days from now.
+      recordNotifications(dependencies, transaction, friendshipRef.id, [
+        { kind: 'request', userId: caller.userId, actorId: userId },
+      ]);
     }
   });
 }

@@ -3,7 +3,7 @@ import { inviteStrings } from '@fernday/strings';
 
 import { expectRefusal, readCollection } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
-import { LOOKUP_LIMIT } from './friendRateLimits';
+import { INVITE_LIMIT, LOOKUP_LIMIT } from './friendRateLimits';
 import {
   createUsers,
   exhaustRateLimit,
@@ -131,3 +131,18 @@ it('is rate limited, so that codes cannot be guessed', async () => {
 
   await expectRefusal(acceptInvite('ben'), 'rate-limited');
 });
+
+it('limits the number of new invites', async () => {
+  await exhaustRateLimit(backend, INVITE_LIMIT, 'ben');
+
+  await expectRefusal(backend.call('getOrCreateInvite', 'ben', {}), 'rate-limited');
+});
+
+it.each(['removeFriend', 'blockUser'] as const)(
+  'is not changed by %s with an unknown userId',
+  async name => {
+    await expectRefusal(backend.call(name, 'ada', { userId: 'nobody' }), 'user-not-found');
+
+    expect(await readCollection(backend, 'invites')).toMatchObject([{ excludedUserIds: [] }]);
+  },
+);

@@ -15,12 +15,12 @@ import { z } from 'zod';
 
 import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
-import { deleteDocuments, updateDocuments } from '../core/paging';
+import { deleteDocuments } from '../core/paging';
 import { consumeRateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 import { readVisiblePerson } from './findUser';
-import { LOOKUP_LIMIT } from './friendRateLimits';
-import { startFriendship, updateRelationship } from './relationship';
+import { INVITE_LIMIT, LOOKUP_LIMIT } from './friendRateLimits';
+import { type Relationship, startFriendship, updateRelationship } from './relationship';
 
 const INVITE_TTL_MS = 7 * DAY_MS;
 const MIN_REMAINING_TTL_MS = 2 * DAY_MS;
@@ -52,10 +52,11 @@ export function queryInvites(firestore: Firestore, inviterId: string): Query {
 }
 
 export async function getOrCreateInvite(
-  { clock, firestore }: Dependencies,
+  dependencies: Dependencies,
   _request: CallableRequest<'getOrCreateInvite'>,
   { userId }: Caller,
 ): Promise<Invite> {
+  const { clock, firestore } = dependencies;
   const nowMs = clock.now().getTime();
   const { docs } = await queryInvites(firestore, userId).get();
   const currentInvite = docs
@@ -65,6 +66,7 @@ export async function getOrCreateInvite(
     return { code: currentInvite.code, expiresAt: currentInvite.expiresAt };
   }
 
+  await consumeRateLimit(dependencies, INVITE_LIMIT, { userId });
   const invite = { code: generateInviteCode(), expiresAt: nowMs + INVITE_TTL_MS };
   await firestore
     .doc(`invites/${invite.code}`)
@@ -80,15 +82,21 @@ export function revokeInvites(
   return deleteDocuments(queryInvites(firestore, userId));
 }
 
-/** Makes every existing invite of `inviterId` invalid for `userId`. */
-export async function excludeFromInvites(
-  firestore: Firestore,
-  inviterId: string,
-  userId: string,
-): Promise<void> {
-  await updateDocuments(queryInvites(firestore, inviterId), {
-    excludedUserIds: FieldValue.arrayUnion(userId),
-  });
+/**
+ * Makes every existing invite of the caller invalid for the other user. It reads before it writes, so
+ * it must precede the other writes of `transaction`.
+ */
+export async function excludeFromInvites({
+  transaction,
+  caller,
+  other,
+}: Relationship): Promise<void> {
+  const { docs } = await transaction.get(queryInvites(caller.ref.firestore, caller.ref.id));
+  for (const invite of docs) {
+    if (!invite.get('excludedUserIds').includes(other.ref.id)) {
+      transaction.update(invite.ref, { excludedUserIds: FieldValue.arrayUnion(other.ref.id) });
+    }
+  }
 }
 
 export async function findInviter(

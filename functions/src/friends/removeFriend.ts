@@ -10,6 +10,8 @@ export async function removeFriend(
   { userId }: CallableRequest<'removeFriend'>,
   caller: Caller,
 ): Promise<void> {
-  await excludeFromInvites(dependencies.firestore, caller.userId, userId);
-  await updateRelationship(dependencies, caller.userId, userId, endFriendship);
+  await updateRelationship(dependencies, caller.userId, userId, async relationship => {
+    await excludeFromInvites(relationship);
+    endFriendship(relationship);
+  });
 }

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { getGlobeMediaKeys, getMediaContentType, type Moment } from '@fernday/domain';
 
 import type { Dependencies } from '../dependencies';
+import { assertPhotoLimits, assertVideoLimits } from '../media/mediaLimits';
 import { readObject } from '../media/readObject';
-import { assertPhotoLimits, assertVideoLimits } from './mediaLimits';
 import type { MediaCopy } from './postOwners';
 import { stripPhotoMetadata, stripVideoMetadata } from './stripMetadata';
 import { computeThumbHash, renderThumbnail } from './thumbnails';

@@ -2,6 +2,7 @@ import { defineCallable } from '../core/defineCallable';
 import { defineJob } from '../core/defineJob';
 import { defineTrigger } from '../core/defineTrigger';
 import type { FunctionDefinitions } from '../core/functionDefinitions';
+import { MEDIA_RUNTIME } from '../core/runtimeOptions';
 import type { GetDependencies } from '../dependencies';
 import { expirePosts } from './expirePosts';
 import { syncGlobePost } from './reconcilePost';
@@ -11,10 +12,6 @@ export function createGlobeFunctions(getDependencies: GetDependencies): Function
   return {
     expireGlobePosts: defineJob(getDependencies, '*/5 * * * *', expirePosts),
     reportGlobePost: defineCallable(getDependencies, 'reportGlobePost', reportPost),
-    // Each invocation can buffer a video and its copy in memory.
-    syncGlobePost: defineTrigger(getDependencies, 'moments', syncGlobePost, {
-      memory: '1GiB',
-      concurrency: 16,
-    }),
+    syncGlobePost: defineTrigger(getDependencies, 'moments', syncGlobePost, MEDIA_RUNTIME),
   };
 }

@@ -1,25 +1,21 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
 import { deleteDocuments } from '../core/paging';
-import type { Dependencies } from '../dependencies';
-import { removeObjectsByPrefix } from '../media/removeObjects';
-import { getPostKeyPrefix, postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
+import { postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
+
+export async function listPostIds(firestore: Firestore, userId: string): Promise<string[]> {
+  const { docs } = await queryPostOwners(firestore, 'ownerId', userId).get();
+  return docs.map(snapshot => postOwnerSchema.parse(snapshot.data()).postId);
+}
 
 /**
- * Deletes the posts of `userId` with their media and the reports about them.
+ * Deletes the posts of `userId` and the reports about them, but not their media.
  * Call it after `users/{userId}` is deleted, which stops new posts. Safe to interrupt and repeat.
  */
-export async function deleteGlobeData(
-  { firestore, mediaStore }: Pick<Dependencies, 'firestore' | 'mediaStore'>,
-  userId: string,
-): Promise<void> {
-  const postOwners = queryPostOwners(firestore, 'ownerId', userId);
-  const { docs } = await postOwners.get();
-  const postIds = docs.map(snapshot => postOwnerSchema.parse(snapshot.data()).postId);
-
-  // The post documents are deleted first, so that a media store failure cannot keep them published.
-  await Promise.all(postIds.map(postId => firestore.doc(`globePosts/${postId}`).delete()));
-  for (const postId of postIds) {
-    await removeObjectsByPrefix(mediaStore, getPostKeyPrefix(postId));
+export async function deleteGlobeData(firestore: Firestore, userId: string): Promise<void> {
+  for (const postId of await listPostIds(firestore, userId)) {
+    await firestore.doc(`globePosts/${postId}`).delete();
     await deleteDocuments(queryPostReports(firestore, postId));
   }
-  await deleteDocuments(postOwners);
+  await deleteDocuments(queryPostOwners(firestore, 'ownerId', userId));
 }

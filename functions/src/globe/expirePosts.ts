@@ -6,7 +6,7 @@ import type { Dependencies } from '../dependencies';
 import { removeObjectsByPrefix } from '../media/removeObjects';
 import { getPostKeyPrefix, postOwnerSchema, queryPostReports } from './postOwners';
 
-/** How long the reports and the `globePostOwners` document of a post are kept after it expires. */
+/** How long the reports, evidence and `globePostOwners` document of a post are kept after it expires. */
 const REPORT_RETENTION_MS = 30 * DAY_MS;
 
 /**
@@ -29,15 +29,17 @@ async function expirePostOwner(
   { firestore, mediaStore }: Dependencies,
   snapshot: QueryDocumentSnapshot,
 ): Promise<void> {
-  const { postId, isArchived, expiresAt } = postOwnerSchema.parse(snapshot.data());
-  // Removing by prefix includes a copy that an interrupted trigger did not record in `mediaCopy`.
-  await removeObjectsByPrefix(mediaStore, getPostKeyPrefix(postId));
-
+  const { postId, evidenceKeys, isArchived, expiresAt } = postOwnerSchema.parse(snapshot.data());
   const reports = queryPostReports(firestore, postId);
   if (isArchived) {
     await deleteDocuments(reports);
   }
-  if ((await reports.limit(1).get()).empty) {
+  const hasNoReports = (await reports.limit(1).get()).empty;
+  // Removing by prefix includes a copy that an interrupted trigger did not record in `mediaCopy`.
+  await removeObjectsByPrefix(mediaStore, getPostKeyPrefix(postId), {
+    excludedKeys: hasNoReports ? [] : evidenceKeys,
+  });
+  if (hasNoReports) {
     await snapshot.ref.delete();
   } else {
     await snapshot.ref.update({

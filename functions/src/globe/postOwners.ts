@@ -26,10 +26,19 @@ export const postOwnerSchema = z.object({
   obsoleteKeys: z.array(z.string()),
   /** The moment's last `mediaKey` that did not parse or exceeded the limits. */
   invalidKey: z.string().nullable(),
-  /** The moment's `mediaKey` at the latest report, for the operator to review. */
-  reportedKey: z.string().nullable(),
+  /** The moment's `mediaKey` at the latest report. Only release 1 wrote it. */
+  reportedKey: z.string().nullish(),
+  /** Keys of the reported copies, oldest first. They stay in the media store as long as the reports. */
+  evidenceKeys: z.array(z.string()).default([]),
+  /**
+   * The number of reports that count towards removal. It is not stored on the reports, where it would
+   * tell a blocked reporter who owns the post.
+   */
+  trustedReportCount: z.number().default(0),
   /** True after removal by reports or by the operator. The moment cannot be published again. */
   isRemoved: z.boolean(),
+  /** The `mediaKey` of the moment that the operator restored. Reports cannot remove that capture. */
+  approvedKey: z.string().nullable().default(null),
   /** True after the post has expired, while the record is kept for its reports. */
   isArchived: z.boolean(),
   /** When the expiry job next processes this record. */

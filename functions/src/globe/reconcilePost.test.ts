@@ -105,7 +105,9 @@ describe('invalid media', () => {
     ['video', 'is a photo', () => createTaggedPhoto()],
     ['video', 'is truncated', async () => TAGGED_VIDEO.subarray(0, 1_000)],
     ['video', 'lasts 12 s', () => createVideo({ durationSeconds: 12 })],
-    ['video', 'is 1080p', () => createVideo({ edgePx: 1_080 })],
+    ['video', 'is 1080p', () => createVideo({ widthPx: 1_920, heightPx: 1_080 })],
+    ['video', 'is 16,000 px wide', () => createVideo({ widthPx: 16_000, heightPx: 720 })],
+    ['video', 'lacks the end of its data', async () => (await createVideo({})).subarray(0, -100)],
     ['video', 'is over 8 MB', async () => Buffer.concat([TAGGED_VIDEO], MAX_MEDIA_BYTES + 1)],
   ] as const)(
     'refuses a %s that %s with globeStatus invalid-media',

@@ -14,9 +14,11 @@ import { writePost } from './writePost';
 function affectsPost(change: DocumentChange): boolean {
   const { before, after } = change;
   const involvesGlobe = [before, after].some(snapshot => snapshot.get('visibility') === 'globe');
-  // Moderation deletes only the post document. This trigger removes the media, because a trigger is
+  // Moderation writes only documents. This trigger removes or copies the media, because a trigger is
   // retried after a failure.
-  const isModerated = ['removed', 'banned'].includes(after.get('globeStatus'));
+  const isModerated = [before, after].some(snapshot =>
+    ['removed', 'banned'].includes(snapshot.get('globeStatus')),
+  );
   return (
     involvesGlobe && (isModerated || hasFieldChanged(change, Object.keys(postSourceSchema.shape)))
   );

@@ -1,53 +1,74 @@
-import { AppError, type CallableRequest, DAY_MS } from '@fernday/domain';
+import { AppError, type CallableRequest, DAY_MS, userSchema } from '@fernday/domain';
+import { union } from 'es-toolkit';
 
 import type { Caller } from '../core/callers';
+import { parseSnapshot } from '../core/documents';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
-import { postOwnerSchema, queryPostOwners, queryPostReports } from './postOwners';
+import { claimTrustedReport } from './claimTrustedReport';
+import { type PostOwner, postOwnerSchema, queryPostOwners } from './postOwners';
 import { writePost } from './writePost';
 
-/** The number of distinct reporters at which a post is withdrawn for all users. */
+/** The number of trusted reports at which a post is withdrawn for all users. */
 const REMOVAL_REPORT_COUNT = 3;
 
 const REPORT_RATE_LIMIT: RateLimit = { name: 'post-report', maxCount: 50, windowMs: DAY_MS };
 
+/** Returns the fields of `postOwner` after one more report. */
+function applyReport(
+  postOwner: PostOwner,
+  isTrusted: boolean,
+): Pick<PostOwner, 'evidenceKeys' | 'isRemoved' | 'trustedReportCount'> {
+  const { approvedKey, evidenceKeys, isRemoved, mediaCopy } = postOwner;
+  const isApproved = mediaCopy?.sourceKey === approvedKey;
+  const trustedReportCount = postOwner.trustedReportCount + (isTrusted && !isApproved ? 1 : 0);
+  return {
+    evidenceKeys: union(evidenceKeys, mediaCopy ? [mediaCopy.mediaKey, mediaCopy.thumbKey] : []),
+    isRemoved: isRemoved || trustedReportCount >= REMOVAL_REPORT_COUNT,
+    trustedReportCount,
+  };
+}
+
 export async function reportPost(
   dependencies: Dependencies,
   { postId, reason }: CallableRequest<'reportGlobePost'>,
-  { userId }: Caller,
+  caller: Caller,
 ): Promise<void> {
   const { clock, firestore } = dependencies;
+  const { userId } = caller;
   await consumeRateLimit(dependencies, REPORT_RATE_LIMIT, { userId });
+  const isTrusted = await claimTrustedReport(dependencies, caller);
+  const reportRef = firestore.doc(`reports/${userId}_${postId}`);
 
-  const removedMomentId = await firestore.runTransaction(async transaction => {
-    const [ownerSnapshot] = (await transaction.get(queryPostOwners(firestore, 'postId', postId)))
-      .docs;
-    const postOwner = ownerSnapshot && postOwnerSchema.parse(ownerSnapshot.data());
+  const { momentId, isRemoved } = await firestore.runTransaction(async transaction => {
+    const [snapshot] = (await transaction.get(queryPostOwners(firestore, 'postId', postId))).docs;
+    const postOwner = snapshot && postOwnerSchema.parse(snapshot.data());
     if (!postOwner || postOwner.isArchived) {
       throw new AppError('globe-post-gone', `postId ${postId} is unknown or has expired`);
     }
-
-    const reports = await transaction.get(queryPostReports(firestore, postId));
-    const reporterIds = new Set(reports.docs.map(report => report.get('reporterId')));
-    if (!reporterIds.has(userId)) {
-      reporterIds.add(userId);
-      // The reporter can read this document, so it must not contain `ownerId`.
-      transaction.create(firestore.doc(`reports/${userId}_${postId}`), {
-        kind: 'globe-post',
-        reporterId: userId,
-        globePostId: postId,
-        reason,
-        createdAt: clock.now(),
-      });
+    if (postOwner.ownerId === userId) {
+      throw new AppError('globe-post-is-own', `postId ${postId} belongs to the caller`);
+    }
+    if ((await transaction.get(reportRef)).exists) {
+      return { momentId: snapshot.id, isRemoved: postOwner.isRemoved };
     }
 
-    const isRemoved = postOwner.isRemoved || reporterIds.size >= REMOVAL_REPORT_COUNT;
-    const reportedKey = postOwner.mediaCopy?.sourceKey ?? postOwner.reportedKey;
-    transaction.update(ownerSnapshot.ref, { isRemoved, reportedKey });
-    return isRemoved ? ownerSnapshot.id : null;
+    const ownerRef = firestore.doc(`users/${postOwner.ownerId}`);
+    const owner = parseSnapshot(userSchema, await transaction.get(ownerRef));
+    const fields = applyReport(postOwner, isTrusted && !owner?.blockedUserIds.includes(userId));
+    transaction.update(snapshot.ref, fields);
+    // The reporter can read this document, so it must not contain `ownerId`.
+    transaction.create(reportRef, {
+      kind: 'globe-post',
+      reporterId: userId,
+      globePostId: postId,
+      reason,
+      createdAt: clock.now(),
+    });
+    return { momentId: snapshot.id, isRemoved: fields.isRemoved };
   });
 
-  if (removedMomentId !== null) {
-    await writePost(dependencies, removedMomentId);
+  if (isRemoved) {
+    await writePost(dependencies, momentId);
   }
 }

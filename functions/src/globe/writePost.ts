@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { type GlobeStatus, parseMomentId } from '@fernday/domain';
+import { difference } from 'es-toolkit';
 import {
   type DocumentReference,
   type DocumentSnapshot,
@@ -28,14 +29,16 @@ function createPostOwner(ownerId: string, expiresAt: number): PostOwner {
     mediaCopy: null,
     obsoleteKeys: [],
     invalidKey: null,
-    reportedKey: null,
+    evidenceKeys: [],
+    trustedReportCount: 0,
     isRemoved: false,
+    approvedKey: null,
     isArchived: false,
     expiresAt,
   };
 }
 
-/** Stores `postOwner` with `mediaCopy`, and marks the copy that it replaces as obsolete. */
+/** Stores `postOwner` with `mediaCopy`. The copy that it replaces is obsolete, unless it was reported. */
 function writePostOwner(
   transaction: Transaction,
   ownerRef: DocumentReference,
@@ -47,7 +50,7 @@ function writePostOwner(
   transaction.set(ownerRef, {
     ...postOwner,
     mediaCopy,
-    obsoleteKeys: [...postOwner.obsoleteKeys, ...replacedKeys],
+    obsoleteKeys: [...postOwner.obsoleteKeys, ...difference(replacedKeys, postOwner.evidenceKeys)],
     expiresAt: new Date(postOwner.expiresAt),
   });
 }

@@ -1,6 +1,6 @@
-import { MAX_MEDIA_BYTES, MAX_MEDIA_KEYS_PER_REQUEST } from '@fernday/domain';
+import { DAY_MS, MAX_MEDIA_BYTES, MAX_MEDIA_KEYS_PER_REQUEST } from '@fernday/domain';
 
-import { createUser } from '../testing/factories';
+import { createMoment, createUser } from '../testing/factories';
 import { expectRefusal, listMediaKeys } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
 import { uploadMedia } from './testing/uploadMedia';
@@ -46,6 +46,64 @@ it('limits the number of files an hour', async () => {
   }
 
   await expectRefusal(createUploadUrl('ada', PHOTO_KEY), 'rate-limited');
+});
+
+describe('after 496 MB in a day', () => {
+  const getVideoKey = (index: number) => `moments/ada/2027-03-05/capture-${index}.mp4`;
+
+  beforeEach(() => {
+    const files = Array.from({ length: 62 }, (_, index) => ({
+      key: getVideoKey(index),
+      byteCount: MAX_MEDIA_BYTES,
+    }));
+    return backend.call('createUploadUrls', 'ada', { files });
+  });
+
+  it('refuses another 8 MB', () =>
+    expectRefusal(createUploadUrl('ada', PHOTO_KEY, MAX_MEDIA_BYTES), 'upload-limit-reached'));
+
+  it('signs the retry of a counted file', () =>
+    expect(createUploadUrl('ada', getVideoKey(0), MAX_MEDIA_BYTES)).resolves.toBeDefined());
+
+  it('does not count a refused file', async () => {
+    await expectRefusal(
+      createUploadUrl('ada', getVideoKey(62), MAX_MEDIA_BYTES),
+      'upload-limit-reached',
+    );
+
+    await expect(createUploadUrl('ada', PHOTO_KEY, 4_000_000)).resolves.toBeDefined();
+  });
+
+  it('signs again on the next day', async () => {
+    backend.clock.advanceTime(DAY_MS);
+
+    await expect(createUploadUrl('ada', PHOTO_KEY, MAX_MEDIA_BYTES)).resolves.toBeDefined();
+  });
+});
+
+it('refuses the 21st avatar of a day', async () => {
+  const files = Array.from({ length: 20 }, (_, index) => ({
+    key: `avatars/sam/${index}.jpg`,
+    byteCount: 1,
+  }));
+  await backend.call('createUploadUrls', 'sam', { files });
+
+  await expectRefusal(createUploadUrl('sam', 'avatars/sam/last.jpg'), 'upload-limit-reached');
+});
+
+describe('a key that a moment refers to', () => {
+  it('is refused when its file is missing', async () => {
+    const { mediaKey } = await createMoment(backend, { ownerId: 'ada' });
+    await backend.mediaStore.remove(mediaKey);
+
+    await expectRefusal(createUploadUrl('ada', mediaKey), 'permission-denied');
+  });
+
+  it('is signed when its file exists, so that a phone can repeat its upload', async () => {
+    const { mediaKey } = await createMoment(backend, { ownerId: 'ada' });
+
+    await expect(createUploadUrl('ada', mediaKey)).resolves.toBeDefined();
+  });
 });
 
 describe('during profile setup', () => {

@@ -13,8 +13,9 @@ import {
 import type { SignedInCaller } from '../core/callers';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
-import { requireOwnMediaKey } from './mediaReferences';
+import { readReferrers, requireOwnMediaKey } from './mediaReferences';
 import { type PendingUpload, scheduleSweeps } from './sweepMedia';
+import { consumeUploadQuota, type UploadFile } from './uploadQuota';
 
 const UPLOAD_URL_TTL_MS = 15 * MINUTE_MS;
 const UPLOAD_LIMIT: RateLimit = { name: 'uploads', maxCount: 300, windowMs: HOUR_MS };
@@ -25,8 +26,6 @@ const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;
 /** The bounds of firestore.rules for creating a moment, relative to the start of its date in UTC. */
 const EARLIEST_COMMIT_OFFSET_MS = -16 * HOUR_MS;
 const LATEST_COMMIT_OFFSET_MS = 36 * HOUR_MS + LATE_UPLOAD_WINDOW_MS;
-
-type UploadFile = CallableRequest<'createUploadUrls'>['files'][number];
 
 /**
  * Returns the last time at which a moment for `localDate` can be committed in any time zone. Throws
@@ -68,6 +67,23 @@ function authorizeUpload(
   return { key, commitDeadline: getCommitDeadline(parsedKey.localDate, now) };
 }
 
+/**
+ * Refuses the first upload of a key that a document already refers to, which would add media to a
+ * sealed moment. Repeating a completed upload is allowed, because it cannot replace the object.
+ */
+async function assertUploadsPrecedeCommit(
+  { firestore, mediaStore }: Dependencies,
+  files: UploadFile[],
+): Promise<void> {
+  const keys = files.map(file => file.key);
+  const referrers = await readReferrers(firestore, keys);
+  for (const key of keys) {
+    if (referrers.has(key) && !(await mediaStore.exists(key))) {
+      throw new AppError('permission-denied', `${key} was committed without an upload`);
+    }
+  }
+}
+
 export async function createUploadUrls(
   dependencies: Dependencies,
   { files }: CallableRequest<'createUploadUrls'>,
@@ -76,6 +92,8 @@ export async function createUploadUrls(
   const { clock, firestore, mediaStore } = dependencies;
   const pendingUploads = files.map(file => authorizeUpload(file, caller, clock.now()));
   await consumeRateLimit(dependencies, UPLOAD_LIMIT, { userId: caller.userId }, files.length);
+  await assertUploadsPrecedeCommit(dependencies, files);
+  await consumeUploadQuota(dependencies, caller.userId, files);
   await scheduleSweeps(firestore, caller.userId, pendingUploads);
 
   const uploads = await Promise.all(

@@ -71,6 +71,14 @@ describe('avatar', () => {
     expect(await canReadMedia('stranger', key)).toBe(true);
   });
 
+  it('is refused to a user whom its owner has blocked', async () => {
+    await backend.firestore.doc('users/owner').update({ avatarKind: 'photo', avatarValue: key });
+
+    await backend.call('blockUser', 'owner', { userId: 'stranger' });
+
+    expect(await canReadMedia('stranger', key)).toBe(false);
+  });
+
   it('is refused when it is not in use', async () => {
     expect(await canReadMedia('stranger', key)).toBe(false);
   });

@@ -8,16 +8,20 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
+import { listInvalidKeys } from './checkSharedMedia';
 import { readReferrers } from './mediaReferences';
 
 /** The expiry of a signed URL has a resolution of one second. */
 const MIN_URL_TTL_MS = SECOND_MS;
 
-/** Mirrors the read rule for moments in firestore.rules. */
-function canViewMoment(moment: DocumentSnapshot, { userId, user }: Caller): boolean {
-  const ownerId = moment.get('ownerId');
-  const isShared = moment.get('visibility') !== 'private';
-  return ownerId === userId || (isShared && user.friendIds.includes(ownerId));
+/** Mirrors the read rule for a friend's moment in firestore.rules. */
+function canViewMoment(moment: DocumentSnapshot, { user }: Caller): boolean {
+  return moment.get('visibility') !== 'private' && user.friendIds.includes(moment.get('ownerId'));
+}
+
+/** Mirrors the read rule for profiles in firestore.rules. */
+function canViewAvatar(owner: DocumentSnapshot, { userId }: Caller): boolean {
+  return !owner.get('blockedUserIds').includes(userId);
 }
 
 /** Returns for how long after `now` the caller may read `key`, which `referrer` refers to. */
@@ -27,14 +31,15 @@ function getAccessDurationMs(
   caller: Caller,
   now: Date,
 ): number {
-  switch (parseMediaKey(key)?.kind) {
-    case 'avatar':
-      return Infinity;
-    case 'globe':
-      return referrer.get('expiresAt').toMillis() - now.getTime();
-    default:
-      return canViewMoment(referrer, caller) ? Infinity : 0;
+  const parsedKey = parseMediaKey(key);
+  if (parsedKey?.kind === 'globe') {
+    return referrer.get('expiresAt').toMillis() - now.getTime();
   }
+  if (parsedKey?.ownerId === caller.userId) {
+    return Infinity;
+  }
+  const canView = parsedKey?.kind === 'avatar' ? canViewAvatar : canViewMoment;
+  return canView(referrer, caller) && !listInvalidKeys(referrer).includes(key) ? Infinity : 0;
 }
 
 export async function getMediaUrls(

@@ -1,4 +1,5 @@
 import { AppError, getMomentId, type ParsedMediaKey, parseMediaKey } from '@fernday/domain';
+import { filterAsync } from 'es-toolkit';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import type { Dependencies } from '../dependencies';
@@ -43,11 +44,23 @@ export async function readReferrers(
   );
 }
 
+/** Returns whether `key` is a globe copy that is kept for the operator, because it was reported. */
+async function isReportEvidence(firestore: Firestore, key: string): Promise<boolean> {
+  if (parseMediaKey(key)?.kind !== 'globe') {
+    return false;
+  }
+  const postOwners = firestore.collection('globePostOwners');
+  return !(await postOwners.where('evidenceKeys', 'array-contains', key).get()).empty;
+}
+
 export async function removeUnreferencedObjects(
   { firestore, mediaStore }: Dependencies,
   keys: string[],
 ): Promise<void> {
   const referrers = await readReferrers(firestore, keys);
-  const unreferencedKeys = keys.filter(key => !referrers.has(key));
+  const unreferencedKeys = await filterAsync(
+    keys,
+    async key => !referrers.has(key) && !(await isReportEvidence(firestore, key)),
+  );
   await removeObjects(mediaStore, unreferencedKeys);
 }

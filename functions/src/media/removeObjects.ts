@@ -8,9 +8,13 @@ export async function removeObjects(mediaStore: MediaStore, keys: string[]): Pro
   await pLimit(REMOVAL_CONCURRENCY).map(keys, key => mediaStore.remove(key));
 }
 
-export async function removeObjectsByPrefix(mediaStore: MediaStore, prefix: string): Promise<void> {
+export async function removeObjectsByPrefix(
+  mediaStore: MediaStore,
+  prefix: string,
+  { excludedKeys = [] }: { excludedKeys?: string[] } = {},
+): Promise<void> {
   for await (const objects of mediaStore.listPages(prefix)) {
-    const keys = objects.map(object => object.key);
+    const keys = objects.map(object => object.key).filter(key => !excludedKeys.includes(key));
     await removeObjects(mediaStore, keys);
   }
 }

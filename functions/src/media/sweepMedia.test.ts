@@ -53,6 +53,16 @@ it('removes an unused avatar and keeps the current one', async () => {
   expect(await sweepMediaAfter(2 * DAY_MS)).toEqual(['avatars/ada/current.jpg']);
 });
 
+it('removes an unused avatar although another one is uploaded every day', async () => {
+  for (const name of ['first', 'second']) {
+    await uploadMedia(backend, 'ada', `avatars/ada/${name}.jpg`);
+    backend.clock.advanceTime(DAY_MS);
+  }
+  await uploadMedia(backend, 'ada', 'avatars/ada/third.jpg');
+
+  expect(await sweepMediaAfter(HOUR_MS)).toEqual(['avatars/ada/third.jpg']);
+});
+
 describe('a globe copy without a post', () => {
   const key = 'globe/post/media.jpg';
 

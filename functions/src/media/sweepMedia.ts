@@ -29,7 +29,9 @@ export async function scheduleSweeps(
   );
   const batch = firestore.batch();
   for (const [prefix, commitDeadline] of deadlinesByPrefix) {
-    const sweepRef = firestore.doc(`mediaSweeps/${prefix.replaceAll('/', '_')}`);
+    // Each day has its own document, so that a new upload does not postpone an earlier day's sweep.
+    const dayIndex = Math.floor(commitDeadline / DAY_MS);
+    const sweepRef = firestore.doc(`mediaSweeps/${prefix.replaceAll('/', '_')}${dayIndex}`);
     batch.set(sweepRef, { userId, prefix, dueAt: new Date(commitDeadline + SWEEP_DELAY_MS) });
   }
   await batch.commit();

@@ -53,7 +53,7 @@ export interface GlobeResponses {
   reportGlobePost: void;
 }
 
-export const GLOBE_ERROR_REASONS = ['globe-post-gone'] as const;
+export const GLOBE_ERROR_REASONS = ['globe-post-gone', 'globe-post-is-own'] as const;
 
 export function getGeohash({ lat, lon }: Coordinates): string {
   return encode(lat, lon, MAX_GEOHASH_LENGTH);

@@ -55,4 +55,5 @@ export const MEDIA_ERROR_REASONS = [
   'media-invalid',
   'media-missing',
   'storage-full',
+  'upload-limit-reached',
 ] as const;

@@ -46,6 +46,7 @@ export const errorMessages: Record<ErrorReason, string> = {
   'media-invalid': 'This photo or video couldn’t be read.',
   'media-missing': 'This photo or video is no longer on this phone.',
   'storage-full': 'This phone is out of space. Free some up and try again.',
+  'upload-limit-reached': 'You’ve reached the daily upload limit. It resets within 24 hours.',
 
   ...accountErrorMessages,
   ...friendErrorMessages,

@@ -171,8 +171,8 @@ export const storyStrings = {
   emptyTitle: 'Nothing shared yet',
   formatEmptyBody: (name: string): string =>
     `Moments ${name} shares with friends will appear here.`,
-  unavailableTitle: 'This account was deleted',
-  unavailableBody: 'Its moments were deleted with it.',
+  unavailableTitle: 'This account isn’t available',
+  unavailableBody: 'Its profile and moments can’t be shown.',
   moreFailed: 'Earlier moments didn’t load.',
 } as const;
 

@@ -12,6 +12,7 @@ import { mediaTypeNames, moodNames } from './moment';
 
 export const globeErrorMessages = {
   'globe-post-gone': 'That moment has already left the globe.',
+  'globe-post-is-own': 'This is your own moment. You can take it off the globe on Today.',
 };
 
 const GLOBE_HINTS: Record<GlobeStatus | 'pending', string> = {

@@ -38,11 +38,11 @@ const privacy: LegalDocument = {
     },
     {
       heading: 'Who sees a moment',
-      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Other people on Fernday can see your name, username and avatar, but never your email address.',
+      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Unless you block them, other people on Fernday can see your name, username and avatar, but never your email address.',
     },
     {
       heading: 'The globe',
-      body: 'Until your day ends, anyone on Fernday can see the photo or video, its mood and a position rounded to about 10 km. Your name, username, note and tags aren’t shown, and camera details are removed from the file. We keep a private link to your account so that we can act on reports. If a moment is reported, we can review it for 30 days, even after you make it private.',
+      body: 'Until your day ends, anyone on Fernday can see the photo or video, its mood and a position rounded to about 10 km. Your name, username, note and tags aren’t shown, and camera details are removed from the file. We keep a private link to your account so that we can act on reports. If a moment is reported, we can review it for 30 days, even after you replace it, delete it or make it private.',
     },
     {
       heading: 'Location',

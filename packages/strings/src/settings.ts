@@ -173,4 +173,9 @@ export const deleteAccountStrings = {
   confirmationLabel: `Type ${DELETE_CONFIRMATION} to confirm`,
   action: 'Delete forever',
   done: 'Your account has been deleted',
+  unconfirmed: 'We couldn’t confirm the deletion. Check your connection and try again.',
+  withoutProfile: {
+    title: 'Delete this account?',
+    body: 'You haven’t started a journal yet. We’ll erase your email address and sign you out.',
+  },
 } as const;

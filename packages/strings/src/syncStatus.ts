@@ -18,6 +18,7 @@ const REASON_NAMES: Partial<Record<DelayReason, string>> = {
   unreachable: 'Can’t reach the server',
   'server-error': 'Server trouble, retrying',
   'rate-limited': 'Server busy, retrying',
+  'upload-limit-reached': 'Daily limit, uploads later',
   'clock-incorrect': 'Check this phone’s date',
   unauthenticated: 'Waiting for sign-in',
   'storage-full': 'Not saved: storage is full',

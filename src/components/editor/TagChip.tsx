@@ -17,12 +17,17 @@ export function TagChip({ moment }: { moment: Moment }): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
   const { friendIds } = useUser();
   const sharingWarning = useSharingWarning(moment);
-  const [openSheet, setOpenSheet] = useState<'share' | 'picker' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'share' | 'share-picker' | 'picker' | null>(null);
   const needsSharing = moment.visibility === 'private' && friendIds.length > 0;
 
-  function shareWithFriends(): void {
-    updateDetails({ visibility: 'friends' });
-    setOpenSheet('picker');
+  /** "Share and tag" shares only now, so that a tagged friend gets one notification for both. */
+  function saveTags(taggedUserIds: string[] | null): void {
+    if (openSheet === 'share-picker') {
+      updateDetails({ visibility: 'friends', taggedUserIds: taggedUserIds ?? [] });
+    } else if (taggedUserIds) {
+      updateDetails({ taggedUserIds });
+    }
+    setOpenSheet(null);
   }
 
   return (
@@ -37,14 +42,13 @@ export function TagChip({ moment }: { moment: Moment }): ReactNode {
         title={tagStrings.shareFirstTitle}
         body={joinSentences([tagStrings.shareFirstBody, sharingWarning])}
         confirmLabel={tagStrings.shareFirstConfirm}
-        onConfirm={shareWithFriends}
+        onConfirm={() => setOpenSheet('share-picker')}
         onClose={() => setOpenSheet(null)}
       />
       <TagPickerSheet
-        isOpen={openSheet === 'picker'}
+        isOpen={openSheet === 'picker' || openSheet === 'share-picker'}
         moment={moment}
-        onChange={taggedUserIds => updateDetails({ taggedUserIds })}
-        onClose={() => setOpenSheet(null)}
+        onClose={saveTags}
       />
     </>
   );

@@ -8,7 +8,7 @@ import { Avatar } from '@/components/profile/Avatar';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSession } from '@/hooks/app/useSession';
-import { useProfile } from '@/hooks/friends/useProfile';
+import { useProfile, useVisibleUserIds } from '@/hooks/friends/useProfile';
 
 import { TagSheet } from './TagSheet';
 
@@ -27,9 +27,10 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
   const { userId } = useSession();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [rowWidth, setRowWidth] = useState(0);
+  const visibleUserIds = useVisibleUserIds(moment.taggedUserIds);
   const taggedUserIds = [
-    ...moment.taggedUserIds.filter(id => id === userId),
-    ...moment.taggedUserIds.filter(id => id !== userId),
+    ...visibleUserIds.filter(id => id === userId),
+    ...visibleUserIds.filter(id => id !== userId),
   ];
   const tagCount = taggedUserIds.length;
   const needsCount = hasBadge || tagCount * NAME_CAPSULE_WIDTH > rowWidth;
@@ -73,11 +74,9 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
 function NameCapsule({ userId, isSelf }: { userId: string; isSelf: boolean }): ReactNode {
   const profile = useProfile(userId);
   return (
-    profile !== null && (
-      <MediaCapsule
-        label={isSelf ? commonStrings.you : getShortName(profile)}
-        leading={<Avatar profile={profile} size={22} />}
-      />
-    )
+    <MediaCapsule
+      label={isSelf ? commonStrings.you : getShortName(profile)}
+      leading={<Avatar profile={profile} size={22} />}
+    />
   );
 }

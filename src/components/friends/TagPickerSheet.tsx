@@ -5,7 +5,7 @@ import { clsx } from 'clsx';
 import { xor } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -18,35 +18,53 @@ import { type Friend, useFriends } from '@/hooks/friends/useFriends';
 
 import { PersonLabel } from './PersonLabel';
 
-interface FriendOptionsProps {
-  moment: Pick<Moment, 'taggedUserIds' | 'untaggedUserIds'>;
-  /** Called on every tap, so closing the sheet loses nothing. */
-  onChange(taggedUserIds: string[]): void;
-}
-
-interface TagPickerSheetProps extends FriendOptionsProps {
+interface TagPickerSheetProps {
   isOpen: boolean;
-  onClose(): void;
+  moment: Pick<Moment, 'taggedUserIds' | 'untaggedUserIds'>;
+  /**
+   * Called for Done and for a dismissal, so that closing the sheet loses nothing. `taggedUserIds` is
+   * null when the user ticked nothing.
+   */
+  onClose(taggedUserIds: string[] | null): void;
 }
 
-export function TagPickerSheet({
-  isOpen,
-  onClose,
-  moment,
-  onChange,
-}: TagPickerSheetProps): ReactNode {
+export function TagPickerSheet({ isOpen, moment, onClose }: TagPickerSheetProps): ReactNode {
   const navigation = useNavigation();
   const hasFriends = useUser().friendIds.length > 0;
+  const [selectedUserIds, setSelectedUserIds] = useState<string[] | null>(null);
+
+  function closeSheet(): void {
+    onClose(selectedUserIds);
+  }
+
+  // The selection is reset on opening, so that the ticks stay while the sheet slides out.
+  const [wasOpen, setWasOpen] = useState(isOpen);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
+      setSelectedUserIds(null);
+    }
+  }
+
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={tagStrings.pickerTitle} titlePosition="hidden">
+    <Sheet
+      isOpen={isOpen}
+      onClose={closeSheet}
+      title={tagStrings.pickerTitle}
+      titlePosition="hidden"
+    >
       <View className="-mb-2 flex-row items-center gap-3">
         <Text variant="heading" role="heading" className="flex-1">
           {tagStrings.pickerTitle}
         </Text>
-        <Button label={commonStrings.done} size="small" variant="tinted" onPress={onClose} />
+        <Button label={commonStrings.done} size="small" variant="tinted" onPress={closeSheet} />
       </View>
       {hasFriends ? (
-        <FriendOptions moment={moment} onChange={onChange} />
+        <FriendOptions
+          taggedUserIds={selectedUserIds ?? moment.taggedUserIds}
+          untaggedUserIds={moment.untaggedUserIds ?? []}
+          onChange={setSelectedUserIds}
+        />
       ) : (
         <>
           <Text tone="muted">{tagStrings.noFriends}</Text>
@@ -61,10 +79,18 @@ export function TagPickerSheet({
   );
 }
 
-function FriendOptions({ moment, onChange }: FriendOptionsProps): ReactNode {
-  const friends = useFriends();
-  const { taggedUserIds, untaggedUserIds = [] } = moment;
+interface FriendOptionsProps {
+  taggedUserIds: string[];
+  untaggedUserIds: string[];
+  onChange(taggedUserIds: string[]): void;
+}
 
+function FriendOptions({
+  taggedUserIds,
+  untaggedUserIds,
+  onChange,
+}: FriendOptionsProps): ReactNode {
+  const friends = useFriends();
   return (
     <View>
       {friends.map(friend => (

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useSession } from '@/hooks/app/useSession';
 import { useRemoveOwnTag } from '@/hooks/friends/useFriendActions';
 import { type Relationship, useRelationship } from '@/hooks/friends/useFriends';
-import { useProfile } from '@/hooks/friends/useProfile';
+import { useVisibleUserIds } from '@/hooks/friends/useProfile';
 
 import { AddFriendButton } from './AddFriendButton';
 import { PersonRow } from './PersonRow';
@@ -54,9 +54,10 @@ export function TagSheet({ isOpen, momentId, taggedUserIds, onClose }: TagSheetP
 
 function TaggedPersonRow({ userId }: { userId: string }): ReactNode {
   const relationship = useRelationship(userId);
-  const isDeleted = useProfile(userId) === null;
+  // Reads the profile again, because a block can start while the moment is on screen.
+  const isVisible = useVisibleUserIds([userId]).includes(userId);
   return (
-    !isDeleted && (
+    isVisible && (
       <PersonRow
         userId={userId}
         caption={CAPTIONS[relationship]}

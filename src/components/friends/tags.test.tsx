@@ -7,10 +7,10 @@ import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/re
 
 describe('MomentTags', () => {
   /** Opens Ben's sealed moment. Cleo is the user's friend, and Dev is not. */
-  function renderTaggedMoment(taggedUserIds: string[]) {
+  function renderTaggedMoment(taggedUserIds: string[], blockedUserIds: string[] = []) {
     const localDate = '2027-03-01';
     const services = createTestServices({
-      user: { friendIds: ['ben', 'cleo'] },
+      user: { friendIds: ['ben', 'cleo'], blockedUserIds },
       initialUrl: getMomentLink(getMomentId('ben', localDate)),
     });
     services.server.seedMoment({ ownerId: 'ben', localDate, visibility: 'friends', taggedUserIds });
@@ -31,6 +31,18 @@ describe('MomentTags', () => {
       expect(tagRow).toHaveTextContent(expectedText);
     },
   );
+
+  it('leaves out a person whom the user has blocked', async () => {
+    await renderTaggedMoment(['cleo', 'dev'], ['dev']);
+
+    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('Cleo1');
+  });
+
+  it('leaves out a person whose profile is unavailable', async () => {
+    await renderTaggedMoment(['blocker', 'cleo']);
+
+    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('Cleo1');
+  });
 
   it('removes the user’s tag with one tap', async () => {
     await renderTaggedMoment(['ada', 'cleo']);
@@ -82,8 +94,31 @@ describe('TagPickerSheet', () => {
 
     await pressControl('checkbox', 'Cleo');
     await pressControl('checkbox', 'Ben');
+    await pressButton('Done');
 
     expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual(['cleo']);
+  });
+
+  it('sends no tag before Done', async () => {
+    const { server } = await renderPicker();
+
+    await pressControl('checkbox', 'Cleo');
+
+    expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual([]);
+  });
+
+  it('shares a private moment together with its tags', async () => {
+    const { server } = await renderPicker({ visibility: 'private' });
+    await pressButton('Share and tag');
+    await pressControl('checkbox', 'Cleo');
+    expect(server.getMoment('ada', TEST_DATE)?.visibility).toBe('private');
+
+    await pressButton('Done');
+
+    expect(server.getMoment('ada', TEST_DATE)).toMatchObject({
+      visibility: 'friends',
+      taggedUserIds: ['cleo'],
+    });
   });
 
   it('works offline', async () => {

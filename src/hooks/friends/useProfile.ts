@@ -1,11 +1,12 @@
 import type { Person, Profile } from '@fernday/domain';
 import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { difference, intersection } from 'es-toolkit/array';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { getProfileQuery } from '@/lib/friends/profiles';
 
-/** Returns null for a deleted account, or undefined until the profile has been loaded once. */
+/** Returns null when the account is deleted or has blocked the user, and undefined until loaded. */
 export function useProfile(userId: string): Profile | null | undefined {
   const services = useServices();
   const user = useUser();
@@ -14,13 +15,30 @@ export function useProfile(userId: string): Profile | null | undefined {
   return isSelf ? user : data;
 }
 
-/** Returns the profile of each of `userIds`: null when deleted, or undefined until it is loaded. */
+/** Returns the profile of each of `userIds`: null when unavailable, or undefined until it is loaded. */
 export function useProfiles(userIds: string[]): (Profile | null | undefined)[] {
   const services = useServices();
   return useQueries({
     queries: userIds.map(userId => getProfileQuery(services, userId)),
     combine: results => results.map(result => result.data),
   });
+}
+
+/**
+ * Returns those of `userIds` whom the user may see: nobody who is deleted, or who is on either side of
+ * a block. Only the server knows of a block by a non-friend, so their profile is read on every mount.
+ */
+export function useVisibleUserIds(userIds: string[]): string[] {
+  const services = useServices();
+  const session = useSession();
+  const { blockedUserIds, friendIds } = useUser();
+  const knownIds = [session.userId, ...friendIds];
+  const strangerIds = difference(userIds, [...knownIds, ...blockedUserIds]);
+  const results = useQueries({
+    queries: strangerIds.map(userId => getProfileQuery(services, userId, 0)),
+  });
+  const visibleStrangerIds = strangerIds.filter((_, index) => results[index]?.data);
+  return intersection(userIds, [...knownIds, ...visibleStrangerIds]);
 }
 
 /** Returns true while the phone has no profile of `userId` and its request has failed. */

@@ -1,7 +1,7 @@
 import type { Unsubscribe } from '@/platform/subscription';
 
 import type { FriendMoments } from './friendMoments';
-import { getStoryQueryKey } from './friendQueryKeys';
+import { getStoryQueryKey, PROFILES_KEY } from './friendQueryKeys';
 import type { FriendAccount, FriendServices } from './friendServices';
 
 /** Removes a person's cached moments and media when the friendship ends, whoever ended it. */
@@ -22,6 +22,11 @@ export function startFormerFriendCleanup(
     for (const userId of previousUser.friendIds.filter(id => !friendIds.includes(id))) {
       moments.removeFormerFriendMoments();
       queryClient.removeQueries({ queryKey: getStoryQueryKey(userId) });
+      // The friendship may have ended with a block, which hides the profile.
+      void queryClient.invalidateQueries({
+        queryKey: [...PROFILES_KEY, userId],
+        refetchType: 'all',
+      });
       mediaCache
         .removeByPrefix(`moments/${userId}/`)
         .catch(error => logger.error(`Failed to remove the cached media of user ${userId}`, error));

@@ -16,7 +16,7 @@ it.each([
 
   const { queryClient } = await openTestFriends(services);
 
-  expect(await queryClient.fetchQuery(profileQuery)).toEqual(expectedProfile);
+  expect(queryClient.getQueryData(profileQuery.queryKey)).toEqual(expectedProfile);
 });
 
 it('reads each friend’s profile once, before any screen asks for it', async () => {
@@ -27,4 +27,16 @@ it('reads each friend’s profile once, before any screen asks for it', async ()
   await openTestFriends(services, ['ben', 'cleo']);
 
   expect(getProfile.mock.calls).toEqual([['ben'], ['cleo']]);
+});
+
+it('reads an unavailable profile again when that person becomes a friend', async () => {
+  const services = createTestServices();
+  const { queryKey } = getProfileQuery(services, 'ben');
+  const firstSession = await openTestFriends(services, []);
+  firstSession.queryClient.setQueryData(queryKey, null);
+  firstSession.close();
+
+  const { queryClient } = await openTestFriends(services, ['ben']);
+
+  expect(queryClient.getQueryData(queryKey)).toMatchObject({ displayName: 'Ben' });
 });

@@ -11,17 +11,19 @@ import type { FriendAccount, FriendServices } from './friendServices';
 interface ProfileQuery {
   queryKey: string[];
   queryFn(): Promise<Profile | null>;
-  staleTime: number;
+  staleTime(query: { state: { data?: Profile | null } }): number;
 }
 
 export function getProfileQuery(
   { repositories }: { repositories: { friends: Pick<FriendRepository, 'getProfile'> } },
   userId: string,
+  maxAgeMs = HOUR_MS,
 ): ProfileQuery {
   return {
     queryKey: [...PROFILES_KEY, userId],
     queryFn: () => repositories.friends.getProfile(userId),
-    staleTime: HOUR_MS,
+    // A null profile is always stale, because a block can end.
+    staleTime: ({ state }) => (state.data ? maxAgeMs : 0),
   };
 }
 
@@ -36,10 +38,7 @@ export function startProfilePrefetch(
       .map(request => request.requesterId)
       .filter(requesterId => requesterId !== userId);
     for (const otherUserId of [...userStore.getState().friendIds, ...requesterIds]) {
-      void queryClient.prefetchQuery({
-        ...getProfileQuery(services, otherUserId),
-        staleTime: Infinity,
-      });
+      void queryClient.prefetchQuery(getProfileQuery(services, otherUserId, Infinity));
     }
   }
 

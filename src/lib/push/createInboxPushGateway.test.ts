@@ -1,4 +1,4 @@
-import { HOUR_MS, SECOND_MS } from '@fernday/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@fernday/domain';
 
 import { writeHandledDates } from '@/lib/reminders/isReminderHandled';
 import { writeActiveUserId } from '@/lib/storage/activeUserId';
@@ -70,6 +70,47 @@ it('drops a message that waited an hour for the network', async () => {
   await flushPromises();
 
   expect(getDisplayedIds()).toEqual([]);
+});
+
+describe.each([6, -6])('with a phone clock that is %d minutes off', minuteCount => {
+  let offsetMs: number;
+
+  async function restartGateway(): Promise<void> {
+    gateway.unregister();
+    const now = () => new Date(services.clock.now().getTime() + offsetMs);
+    await createInboxPushGateway({ ...services, clock: { ...services.clock, now } }).register();
+    await flushPromises();
+  }
+
+  beforeEach(() => {
+    offsetMs = minuteCount * MINUTE_MS;
+  });
+
+  it('shows a new message', async () => {
+    await restartGateway();
+
+    await sendMessage('first');
+
+    expect(getDisplayedIds()).toEqual(['first']);
+  });
+
+  it('does not repeat a message after a restart', async () => {
+    await sendMessage('first');
+    await services.notifications.cancelNotifications(['first']);
+
+    await restartGateway();
+
+    expect(getDisplayedIds()).toEqual([]);
+  });
+
+  it('shows a new message after the clock is corrected', async () => {
+    await restartGateway();
+    offsetMs = 0;
+
+    await sendMessage('first');
+
+    expect(getDisplayedIds()).toEqual(['first']);
+  });
 });
 
 it('shows a reminder only for a date that the phone does not handle itself', async () => {

@@ -9,7 +9,10 @@ import { startListener } from '@/lib/tasks/listener';
 import type { PushGateway } from '@/platform/pushGateway';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { AuthRepository } from '@/repositories/authRepository';
+import type { MomentRepository } from '@/repositories/momentRepository';
 import type { Device, PushMessage, PushRepository } from '@/repositories/pushRepository';
+
+import { createServerClock, type ServerClock } from './serverClock';
 
 const INSTALLATION_ID_FORMAT: RecordFormat<string> = { schema: z.uuid(), migrations: [] };
 const INSTALLATION_ID_KEY = 'installation-id';
@@ -21,7 +24,11 @@ interface InboxServices extends Pick<
   Services,
   'appState' | 'clock' | 'logger' | 'network' | 'notifications' | 'storage'
 > {
-  repositories: { auth: Pick<AuthRepository, 'getUserId'>; push: PushRepository };
+  repositories: {
+    auth: Pick<AuthRepository, 'getUserId'>;
+    moments: Pick<MomentRepository, 'fetchServerTime'>;
+    push: PushRepository;
+  };
 }
 
 async function getDevice(services: InboxServices): Promise<Device> {
@@ -35,20 +42,25 @@ async function getDevice(services: InboxServices): Promise<Device> {
   return { userId, token: `${userId}_${installationId}` };
 }
 
-function startDelivery(services: InboxServices, device: Device): Unsubscribe {
-  const { clock, logger, notifications, repositories } = services;
+function startDelivery(
+  services: InboxServices,
+  device: Device,
+  serverClock: ServerClock,
+): Unsubscribe {
+  const { logger, notifications, repositories } = services;
   const seenMessageIds = new Set<string>();
 
   async function showMessage({ payload, createdAt }: PushMessage): Promise<void> {
-    const isRecent = clock.now().getTime() - createdAt <= MAX_MESSAGE_AGE_MS;
-    if (isRecent && !(await isReminderHandled(services, payload.id))) {
+    const isStale = await serverClock.isOlderThan(createdAt, MAX_MESSAGE_AGE_MS);
+    if (!isStale && !(await isReminderHandled(services, payload.id))) {
       await notifications.showNotification(payload);
     }
   }
 
   return startListener<PushMessage[]>(services, {
     id: 'pushMessages',
-    subscribe: observer => repositories.push.subscribeToMessages(device, clock.now(), observer),
+    subscribe: observer =>
+      repositories.push.subscribeToMessages(device, serverClock.startTime, observer),
     onValue(messages) {
       for (const message of messages.filter(({ id }) => !seenMessageIds.has(id))) {
         seenMessageIds.add(message.id);
@@ -69,8 +81,11 @@ export function createInboxPushGateway(services: InboxServices): PushGateway {
     async register() {
       isRegistered = true;
       const device = await getDevice(services);
+      const serverClock = await createServerClock(services.clock, () =>
+        services.repositories.moments.fetchServerTime(),
+      );
       stopDelivery?.();
-      stopDelivery = isRegistered ? startDelivery(services, device) : undefined;
+      stopDelivery = isRegistered ? startDelivery(services, device, serverClock) : undefined;
       return device.token;
     },
 

@@ -17,7 +17,7 @@ export async function clearDeletedAccounts(
   try {
     const otherUserIds = (await listStoredUserIds(services)).filter(id => id !== activeUserId);
     for (const userId of otherUserIds) {
-      if ((await services.repositories.friends.getProfile(userId)) === null) {
+      if (await services.repositories.friends.isAccountDeleted(userId)) {
         await Promise.all(
           STORAGE_SCOPES.map(scope => clearAccountStorage(services, userId, scope)),
         );

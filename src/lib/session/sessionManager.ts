@@ -10,6 +10,7 @@ import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { clearDeletionNotice, expireDeletionNotice, writeDeletionNotice } from './deletionNotice';
 import { openSession, type SessionHandle } from './openSession';
 import { createPendingSignIn, type PendingSignIn } from './pendingSignIn';
 import type { Session, SessionState } from './sessionTypes';
@@ -34,8 +35,8 @@ export interface SessionManager {
   refreshUser(): Promise<void>;
   /** Clears the account's caches. Its pending uploads stay and resume when it signs in again. */
   signOut(): Promise<void>;
-  /** Signs out and removes everything of the account from the phone, pending uploads included. */
-  eraseAccount(): Promise<void>;
+  /** Deletes the account on the server, then everything of it on the phone, pending uploads included. */
+  deleteAccount(confirmation: string): Promise<void>;
 }
 
 interface Account {
@@ -87,6 +88,7 @@ export function createSessionManager(services: Services): SessionManager {
     if (user) {
       const handle = account.handle ?? (await activateSession(account, user));
       await handle.setServerUser(user);
+      await expireDeletionNotice(services);
     } else if (account.handle) {
       // The document existed before, so the account has been deleted, possibly on another phone.
       await signOut(['cache', 'outbox']);
@@ -167,6 +169,8 @@ export function createSessionManager(services: Services): SessionManager {
     if (account) {
       const request = { userId: account.userId, scopes };
       await writePendingSignOut(services, request);
+      const isAccountDeleted = scopes.includes('outbox');
+      await (isAccountDeleted ? writeDeletionNotice(services) : clearDeletionNotice(services));
       setState({ status: 'signed-out' });
       await closeAccount();
       await completeSignOut(services, request);
@@ -198,6 +202,17 @@ export function createSessionManager(services: Services): SessionManager {
     },
 
     signOut: () => runExclusively(() => signOut(['cache'])),
-    eraseAccount: () => runExclusively(() => signOut(['cache', 'outbox'])),
+
+    async deleteAccount(confirmation) {
+      const userId = account?.userId;
+      await writeDeletionNotice(services);
+      await repositories.account.deleteAccount(confirmation);
+      await runExclusively(async () => {
+        // The listener can end the session before the reply, and another account can then sign in.
+        if (account?.userId === userId) {
+          await signOut(['cache', 'outbox']);
+        }
+      });
+    },
   };
 }

@@ -1,4 +1,4 @@
-import { AppError } from '@fernday/domain';
+import { AppError, HOUR_MS } from '@fernday/domain';
 
 import { EMPTY_SNAPSHOT } from '@/lib/widget/snapshotTiles';
 import { createTestServices } from '@/testing/createTestServices';
@@ -9,6 +9,7 @@ import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE, TEST_USER_ID } from '@/testing/momentFactory';
 import { neverSettle } from '@/testing/neverSettle';
 
+import { takeDeletionNotice } from './deletionNotice';
 import { startSession } from './testing/startSession';
 
 type Phone = Awaited<ReturnType<typeof startSession>>;
@@ -157,7 +158,7 @@ describe('account deletion', () => {
   it('erases pending uploads too', async () => {
     const phone = await startWithPendingUpload();
 
-    await phone.manager.eraseAccount();
+    await phone.manager.deleteAccount('DELETE');
 
     expect(listAccountData(phone)).toEqual([]);
   });
@@ -168,7 +169,7 @@ describe('account deletion', () => {
       .spyOn(phone.services.notifications, 'cancelAllNotifications')
       .mockRejectedValue(new Error('The notification service is unavailable'));
 
-    await phone.manager.eraseAccount();
+    await phone.manager.deleteAccount('DELETE');
 
     expect(listAccountData(phone)).toEqual([]);
   });
@@ -180,6 +181,44 @@ describe('account deletion', () => {
     await flushPromises();
 
     expect(phone.getStatus()).toBe('signed-out');
+  });
+});
+
+describe('a deletion without a reply', () => {
+  let phone: Phone;
+
+  beforeEach(async () => {
+    phone = await startSession();
+    jest
+      .spyOn(phone.services.repositories.account, 'deleteAccount')
+      .mockRejectedValue(new AppError('unreachable', 'No reply'));
+    await expect(phone.manager.deleteAccount('DELETE')).rejects.toThrow('No reply');
+  });
+
+  it('leaves a notice when Authentication has ended the session by the next start', async () => {
+    await phone.stop();
+    phone.services.clock.advanceTime(2 * HOUR_MS);
+    await phone.services.repositories.auth.signOut();
+    phone.services.repositories.users.setUser(TEST_USER_ID, null);
+    phone.services.network.setOnline(false);
+
+    await startSession(phone.services);
+
+    expect(await takeDeletionNotice(phone.services)).toBe(true);
+  });
+
+  it('leaves no notice once the server shows that the account still exists', async () => {
+    phone.services.clock.advanceTime(HOUR_MS);
+
+    await phone.manager.refreshUser();
+
+    expect(await takeDeletionNotice(phone.services)).toBe(false);
+  });
+
+  it('leaves no notice after the user signs out', async () => {
+    await phone.manager.signOut();
+
+    expect(await takeDeletionNotice(phone.services)).toBe(false);
   });
 });
 
@@ -211,7 +250,7 @@ describe('the pending upload of an account whose credentials are rejected', () =
   it('is kept when the server does not say whether that account exists', async () => {
     const phone = await startWithRejectedCredentials();
     jest
-      .spyOn(phone.services.repositories.friends, 'getProfile')
+      .spyOn(phone.services.repositories.friends, 'isAccountDeleted')
       .mockRejectedValue(new AppError('unreachable', 'The server did not respond'));
 
     await signInAsBen(phone);

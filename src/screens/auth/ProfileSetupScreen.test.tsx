@@ -97,6 +97,15 @@ describe('ProfileSetupScreen', () => {
     });
   });
 
+  it('deletes an account that has no profile', async () => {
+    await renderProfileSetup();
+
+    await pressButton('Delete account');
+    await pressButton('Delete forever');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Your account has been deleted');
+  });
+
   it('navigates to Today after submission', async () => {
     await renderProfileSetup();
 

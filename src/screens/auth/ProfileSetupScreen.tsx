@@ -19,6 +19,7 @@ import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice } from '@/lib/profile/avatarChoice';
 
+import { DeleteAccountButton } from './DeleteAccountButton';
 import { HandleField } from './HandleField';
 
 const formSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
@@ -69,6 +70,7 @@ export function ProfileSetupScreen({ route }: RootScreenProps<'ProfileSetup'>): 
           <NameField onSubmit={() => form.setFocus('handle')} />
           <HandleField onSubmit={submitForm} />
         </FormProvider>
+        <DeleteAccountButton />
       </View>
     </StackScreen>
   );

@@ -116,6 +116,7 @@ describe('the sync status', () => {
   it.each([
     ['unreachable', 'Can’t reach the server'],
     ['server-error', 'Server trouble, retrying'],
+    ['upload-limit-reached', 'Daily limit, uploads later'],
     ['clock-incorrect', 'Check this phone’s date'],
   ] as const)('names the cause %s', async (reason, expectedText) => {
     const { repositories } = await renderApp();

@@ -147,7 +147,10 @@ describe('the phone of release 1', () => {
   });
 
   it('keeps its installation id', async () => {
-    expect(await createInboxPushGateway(createUpdatedPhone()).register()).toBe(DEVICE_TOKEN);
+    const services = createUpdatedPhone();
+    services.network.setOnline(true);
+
+    expect(await createInboxPushGateway(services).register()).toBe(DEVICE_TOKEN);
   });
 
   it('keeps a permission that the user denied', async () => {

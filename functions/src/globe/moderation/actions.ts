@@ -1,19 +1,48 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { readMoment } from '../../core/documents';
 import type { Dependencies } from '../../dependencies';
 import { queryPostOwners } from '../postOwners';
 import { writePost } from '../writePost';
 
 export type ModerationDependencies = Pick<Dependencies, 'clock' | 'firestore' | 'mediaStore'>;
 
+async function requirePostOwner(
+  { firestore }: ModerationDependencies,
+  postId: string,
+): Promise<QueryDocumentSnapshot> {
+  const [postOwner] = (await queryPostOwners(firestore, 'postId', postId).get()).docs;
+  if (!postOwner) {
+    throw new Error(`postId "${postId}" does not exist`);
+  }
+  return postOwner;
+}
+
 /** Withdraws the post `postId`. Its owner cannot publish again for the same local date. */
 export async function removePost(
   dependencies: ModerationDependencies,
   postId: string,
 ): Promise<void> {
-  const [postOwner] = (await queryPostOwners(dependencies.firestore, 'postId', postId).get()).docs;
-  if (!postOwner) {
-    throw new Error(`postId "${postId}" does not exist`);
-  }
+  const postOwner = await requirePostOwner(dependencies, postId);
   await postOwner.ref.update({ isRemoved: true });
+  await writePost(dependencies, postOwner.id);
+}
+
+/**
+ * Reverses the removal of `postId`, and exempts its current capture from removal by reports. The
+ * trigger `syncGlobePost` publishes it if its owner still shares it.
+ */
+export async function restorePost(
+  dependencies: ModerationDependencies,
+  postId: string,
+): Promise<void> {
+  const postOwner = await requirePostOwner(dependencies, postId);
+  if (postOwner.get('isArchived')) {
+    throw new Error(`postId "${postId}" has expired`);
+  }
+  const moment = await readMoment(dependencies.firestore, postOwner.id);
+  const approvedKey = moment?.mediaKey ?? null;
+  await postOwner.ref.update({ isRemoved: false, trustedReportCount: 0, approvedKey });
   await writePost(dependencies, postOwner.id);
 }
 

@@ -1,5 +1,5 @@
 import { DAY_MS, MEDIA_URL_TTL_MS } from '@fernday/domain';
-import { countBy, groupBy } from 'es-toolkit';
+import { compact, countBy, filterAsync, groupBy } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -9,9 +9,11 @@ import type { ModerationDependencies } from './actions';
 
 const REVIEW_PERIOD_MS = 30 * DAY_MS;
 
+/** `reporterId` is null after the reporter's account has been deleted. */
+const baseReportSchema = z.object({ reporterId: z.string().nullable(), reason: z.string() });
 const reportSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('globe-post'), globePostId: z.string(), reason: z.string() }),
-  z.object({ kind: z.literal('person'), reportedUserId: z.string(), reason: z.string() }),
+  baseReportSchema.extend({ kind: z.literal('globe-post'), globePostId: z.string() }),
+  baseReportSchema.extend({ kind: z.literal('person'), reportedUserId: z.string() }),
 ]);
 type Report = z.infer<typeof reportSchema>;
 
@@ -26,9 +28,13 @@ interface PostSummary {
   status: 'live' | 'removed' | 'ended';
   owner?: UserSummary;
   mediaUrl?: string;
+  evidenceUrls?: string[];
 }
 
-type Reported<Summary> = Summary & { reasonCounts: Record<string, number> };
+type Reported<Summary> = Summary & {
+  reasonCounts: Record<string, number>;
+  reporters: (UserSummary | null)[];
+};
 
 async function summarizeUser(firestore: Firestore, userId: string): Promise<UserSummary> {
   const user = await readUser(firestore, userId);
@@ -43,19 +49,27 @@ async function summarizePost(
   if (!snapshot) {
     return { postId, status: 'ended' };
   }
-  const { ownerId, isRemoved, mediaCopy, reportedKey } = postOwnerSchema.parse(snapshot.data());
+  const { ownerId, isRemoved, mediaCopy, reportedKey, evidenceKeys } = postOwnerSchema.parse(
+    snapshot.data(),
+  );
   const withdrawnStatus = isRemoved ? 'removed' : 'ended';
-  const hasMedia = reportedKey !== null && (await mediaStore.exists(reportedKey));
+  const keys = await filterAsync(compact([reportedKey, ...evidenceKeys]), key =>
+    mediaStore.exists(key),
+  );
+  const latestMediaKey = keys.filter(key => !key.endsWith('.thumb.jpg')).at(-1);
+  const signUrl = (key: string): Promise<string> => mediaStore.getUrl(key, MEDIA_URL_TTL_MS);
   return {
     postId,
     status: mediaCopy ? 'live' : withdrawnStatus,
     owner: await summarizeUser(firestore, ownerId),
-    mediaUrl: hasMedia ? await mediaStore.getUrl(reportedKey, MEDIA_URL_TTL_MS) : undefined,
+    mediaUrl: latestMediaKey && (await signUrl(latestMediaKey)),
+    evidenceUrls: await Promise.all(keys.map(signUrl)),
   };
 }
 
 /** Returns one summary for each key of `reportsBySubjectId`, by descending report count. */
 function summarizeSubjects<Summary>(
+  firestore: Firestore,
   reportsBySubjectId: Record<string, Report[]>,
   summarizeSubject: (subjectId: string) => Promise<Summary>,
 ): Promise<Reported<Summary>[]> {
@@ -65,6 +79,11 @@ function summarizeSubjects<Summary>(
       .map(async ([subjectId, reports]) => ({
         ...(await summarizeSubject(subjectId)),
         reasonCounts: countBy(reports, report => report.reason),
+        reporters: await Promise.all(
+          reports.map(async ({ reporterId }) =>
+            reporterId === null ? null : summarizeUser(firestore, reporterId),
+          ),
+        ),
       })),
   );
 }
@@ -80,10 +99,12 @@ export async function listReports(
   const personReports = reports.filter(report => report.kind === 'person');
   return {
     posts: await summarizeSubjects(
+      firestore,
       groupBy(postReports, report => report.globePostId),
       postId => summarizePost(dependencies, postId),
     ),
     people: await summarizeSubjects(
+      firestore,
       groupBy(personReports, report => report.reportedUserId),
       userId => summarizeUser(firestore, userId),
     ),

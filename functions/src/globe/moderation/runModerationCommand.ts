@@ -1,10 +1,18 @@
-import { banUser, type ModerationDependencies, removePost, unbanUser } from './actions';
+import {
+  banUser,
+  type ModerationDependencies,
+  removePost,
+  restorePost,
+  unbanUser,
+} from './actions';
 import { listReports } from './listReports';
 
-const USAGE = 'Expected one of: reports, remove <postId>, ban <userId>, unban <userId>';
+const USAGE =
+  'Expected one of: reports, remove <postId>, restore <postId>, ban <userId>, unban <userId>';
 
 const ACTIONS = new Map([
   ['remove', { runAction: removePost, result: 'Removed post' }],
+  ['restore', { runAction: restorePost, result: 'Restored post' }],
   ['ban', { runAction: banUser, result: 'Banned user' }],
   ['unban', { runAction: unbanUser, result: 'Unbanned user' }],
 ]);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   createPlace,
+  DAY_MS,
   getMediaContentType,
   getMomentMediaKeys,
   type GlobePost,
@@ -87,6 +88,19 @@ export function setUpGlobeBackend() {
 
     async deleteMoment({ id }: StoredMoment): Promise<void> {
       await backend.firestore.doc(`moments/${id}`).delete();
+    },
+
+    /** Gives each of `STRANGER_IDS` an account of the age `ageMs`, with three sealed moments. */
+    async establishStrangers({ ageMs = 7 * DAY_MS } = {}): Promise<void> {
+      const createdAt = new Date(backend.clock.now().getTime() - ageMs);
+      const localDates = ['2027-03-01', '2027-03-02', '2027-03-03'];
+      for (const ownerId of STRANGER_IDS) {
+        await backend.firestore.doc(`users/${ownerId}`).update({ createdAt });
+        await Promise.all(
+          localDates.map(localDate => createMoment(backend, { ownerId, localDate })),
+        );
+      }
+      await backend.takeChanges();
     },
 
     async reportPost({ id: postId }: Pick<GlobePost, 'id'>, reporterIds: string[]): Promise<void> {

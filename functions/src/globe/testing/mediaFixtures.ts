@@ -42,13 +42,18 @@ export function openVideo(video: Uint8Array): Input {
 }
 
 /** A video of one frame whose container declares the given properties. */
-export async function createVideo({ durationSeconds = 1, edgePx = 64, rotation = 0 as Rotation }) {
+export async function createVideo({
+  durationSeconds = 1,
+  widthPx = 64,
+  heightPx = 64,
+  rotation = 0 as Rotation,
+}) {
   const track = (await openVideo(TAGGED_VIDEO).getPrimaryVideoTrack())!;
   const packet = (await new EncodedPacketSink(track).getFirstPacket())!;
   const decoderConfig = {
     ...(await track.getDecoderConfig())!,
-    codedWidth: edgePx,
-    codedHeight: edgePx,
+    codedWidth: widthPx,
+    codedHeight: heightPx,
   };
 
   const output = new Output({ format: new Mp4OutputFormat(), target: new BufferTarget() });

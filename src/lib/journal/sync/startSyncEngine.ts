@@ -19,6 +19,7 @@ const RETRYABLE_REASONS: ErrorReason[] = [
   'unauthenticated',
   'unknown',
   'unreachable',
+  'upload-limit-reached',
 ];
 
 export interface SyncEngine {

@@ -9,6 +9,9 @@ import {
 /** A native recorder can exceed `MAX_VIDEO_DURATION_MS` by a few frames. */
 const DURATION_TOLERANCE_MS = SECOND_MS;
 
+/** Allows an aspect ratio of 8:3 at `VIDEO_MAX_SHORT_EDGE_PX`, wider than that of a phone's camera. */
+const VIDEO_MAX_LONG_EDGE_PX = 1_920;
+
 function assertAtMost(name: string, value: number, maxValue: number): void {
   if (value > maxValue) {
     throw new RangeError(`${name} must be at most ${maxValue}, received ${value}`);
@@ -27,15 +30,19 @@ export async function assertPhotoLimits(photo: Buffer): Promise<void> {
 }
 
 export async function assertVideoLimits(video: Buffer): Promise<void> {
-  const { BufferSource, Input, MP4, QTFF } = await import('mediabunny');
+  const { BufferSource, EncodedPacketSink, Input, MP4, QTFF } = await import('mediabunny');
   assertAtMost('byteCount', video.length, MAX_MEDIA_BYTES);
   const input = new Input({ source: new BufferSource(video), formats: [MP4, QTFF] });
   const track = await input.getPrimaryVideoTrack();
   if (!track) {
     throw new TypeError('video has no video track');
   }
-  const shortEdgePx = Math.min(await track.getCodedWidth(), await track.getCodedHeight());
-  assertAtMost('shortEdgePx', shortEdgePx, VIDEO_MAX_SHORT_EDGE_PX);
+  const edgesPx = [await track.getCodedWidth(), await track.getCodedHeight()];
+  assertAtMost('shortEdgePx', Math.min(...edgesPx), VIDEO_MAX_SHORT_EDGE_PX);
+  assertAtMost('longEdgePx', Math.max(...edgesPx), VIDEO_MAX_LONG_EDGE_PX);
+  if (!(await new EncodedPacketSink(track).getPacket(Infinity))) {
+    throw new TypeError('video ends before its last frame');
+  }
   const durationMs = (await input.computeDuration()) * SECOND_MS;
   assertAtMost('durationMs', durationMs, MAX_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS);
 }
