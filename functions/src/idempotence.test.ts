@@ -12,7 +12,7 @@ import { setUpTestBackend } from './testing/testBackend';
 const backend = setUpTestBackend();
 
 const TEMPORARY_PATH_PATTERN =
-  /^(exports|globe|globePosts|invites|mediaSweeps|pushMessages|rateLimits)\//;
+  /^(exports|globe|globePosts|invites|mediaSweeps|notificationLogs|pushMessages|rateLimits)\//;
 
 let changes: DocumentChange[];
 
@@ -87,7 +87,10 @@ describe('all jobs, ten days later', () => {
     expect(await readMomentValues('visibility')).toEqual(new Set(['friends', 'private']));
   });
 
-  it('delete every temporary document and media object', async () => {
+  it('delete every temporary document and media object once reports have expired', async () => {
+    await runAllJobs();
+    backend.clock.advanceTime(30 * DAY_MS);
+
     await runAllJobs();
 
     const { documents, mediaKeys } = await readBackendState();
