@@ -1,4 +1,4 @@
-import { addLocalDays, type LocalDate, type MediaType } from '@fernday/domain';
+import { addLocalDays, type LocalDate, MAX_NOTE_LENGTH, type MediaType } from '@fernday/domain';
 
 import { formatCount, formatList } from './common';
 import { formatLocalDate } from './dates';
@@ -108,6 +108,8 @@ export const unsavedContentStrings = {
   reasons: {
     sealed: 'The day sealed before this change arrived.',
     superseded: 'You used two phones, and a day holds only one moment.',
+    retaken: 'You took a new one in its place.',
+    'note-too-long': `The note was longer than ${MAX_NOTE_LENGTH} characters.`,
     'moment-deleted': 'The moment was deleted on another phone before this change arrived.',
     'future-date': 'This phone’s date was wrong, and that day hadn’t begun.',
     'unreadable-record': 'Fernday couldn’t read a change that was waiting on this phone.',

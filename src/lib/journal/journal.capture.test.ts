@@ -97,10 +97,12 @@ describe('a retake', () => {
     expect(phone.getServerMedia()).toBe('dunes|2048px');
   });
 
-  it('removes the replaced media from the server and the phone', async () => {
+  it('removes the replaced media from the server and, at the seal, the phone', async () => {
     const phone = await startPhoneWithDraft();
 
     await phone.saveCapture('dunes');
+
+    await phone.setTime(SEAL_TIME);
 
     const contents = [...phone.server.media.values(), ...phone.fileSystem.files.values()];
     expect(contents).not.toContainEqual(expect.stringContaining('beach'));
@@ -134,12 +136,15 @@ describe('an edit', () => {
     expect(phone.getServerMoment()?.note).toBe(note);
   });
 
-  it('refuses a note of 281 graphemes', async () => {
+  it('keeps a note of 281 graphemes as unsaved content', async () => {
     const phone = await startPhoneWithDraft();
 
-    const update = phone.updateDetails({ note: `${'a'.repeat(280)}👨‍👩‍👧‍👦` });
+    const note = `${'a'.repeat(280)}👨‍👩‍👧‍👦`;
 
-    await expect(update).rejects.toMatchObject({ reason: 'note-too-long' });
+    await phone.updateDetails({ note });
+
+    expect(phone.getServerMoment()?.note).toBeNull();
+    expect(phone.getState().unsavedContents).toMatchObject([{ details: { note } }]);
   });
 
   it('stores a blank note as null', async () => {

@@ -1,8 +1,17 @@
-import { AppError, getMonthKey, isSealed, type LocalDate, type Moment } from '@fernday/domain';
+import {
+  AppError,
+  type ErrorReason,
+  getMonthKey,
+  isSealed,
+  type LocalDate,
+  type Moment,
+} from '@fernday/domain';
+import { differenceBy } from 'es-toolkit/array';
 
 import { createWriteLock } from '@/lib/tasks/writeLock';
 
 import type { Journal } from './journalTypes';
+import { listRetakenMedia } from './outbox/alternatives';
 import { applyPendingChange } from './outbox/applyPendingChange';
 import { settleFutureCapture } from './outbox/futureCapture';
 import { linkLocalMedia, removeLocalMedia } from './outbox/localMedia';
@@ -21,8 +30,11 @@ import {
   removeUnsavedContent,
 } from './outbox/unsavedContent';
 import { raiseMaxServerVisibility } from './outbox/visibility';
+import { retainRetakenMedia } from './sync/retakenMedia';
 import type { SyncEngine } from './sync/startSyncEngine';
 import type { SyncContext } from './sync/syncContext';
+
+const UNUSABLE_MEDIA_REASONS: ErrorReason[] = ['media-invalid', 'media-missing', 'media-too-large'];
 
 type JournalEditor = Pick<
   Journal,
@@ -54,12 +66,22 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
     return lock.runExclusive(async () => {
       await replica.loadMonths([getMonthKey(localDate)]);
       const moment = applyPendingChange(replica.getMoment(localDate), outbox.getChange(localDate));
+      const retakenMedia = listRetakenMedia(outbox.getChange(localDate));
       await edit(moment, now);
       engine.retryWrite(localDate);
       if (moment && isMediaDiscarded(outbox.getChange(localDate), moment.mediaKey)) {
         await removeLocalMedia(context, moment);
       }
+      const usedMedia = listLocalMedia(outbox.getChange(localDate));
+      for (const media of differenceBy(retakenMedia, usedMedia, ({ mediaKey }) => mediaKey)) {
+        await removeLocalMedia(context, media);
+      }
     });
+  }
+
+  function hasUnusableMedia(localDate: LocalDate): boolean {
+    const status = engine.getStatus(outbox.getChange(localDate));
+    return status.kind === 'failed' && UNUSABLE_MEDIA_REASONS.includes(status.reason);
   }
 
   /**
@@ -83,6 +105,8 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
     saveCapture: (capture, visibility) =>
       runEdit(capture.localDate, async (moment, now) => {
         const { localDate, mediaType } = capture;
+        const isRetained = moment && !isSealed(moment, now) && !hasUnusableMedia(localDate);
+        const retakenMedia = isRetained ? await retainRetakenMedia(context, moment) : undefined;
         const keys = files.createKeys(localDate, mediaType);
         const media: LocalMedia = { ...keys, mediaType, thumbHash: '', stage: 'captured' };
         const { originalPath } = files.getPaths(media);
@@ -90,7 +114,7 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
         linkLocalMedia(context, media);
         try {
           await storeEdit(localDate, change =>
-            recordCapture(change, moment, now, { ...capture, media, visibility }),
+            recordCapture(change, moment, now, { ...capture, media, retakenMedia, visibility }),
           );
         } catch (error) {
           // Moving the file back to `capture.path` lets the caller retry after a storage-full

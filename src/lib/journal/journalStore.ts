@@ -106,11 +106,14 @@ export function createJournalStore(
             ...statuses,
           }
         : null,
-      unsavedContents: change.unsavedContents.map(content => ({
-        ...content,
-        localDate,
-        canBeChosen: isEditable && content.alternative !== null,
-      })),
+      unsavedContents: change.unsavedContents
+        .filter(content => isEditable || content.reason !== 'retaken')
+        .map(content => ({
+          ...content,
+          localDate,
+          canBeChosen: isEditable && content.alternative !== null,
+          canBeShortened: isEditable && content.reason === 'note-too-long',
+        })),
       retainedContent:
         change.retainedContent && moment?.visibility === 'private'
           ? { ...change.retainedContent, localDate }

@@ -40,6 +40,8 @@ export interface DayUnsavedContent extends UnsavedContent {
   localDate: LocalDate;
   /** True while `chooseAlternative` can make `media` the capture of the day. */
   canBeChosen: boolean;
+  /** True while `details.note`, which is over the limit, can still be edited and saved. */
+  canBeShortened: boolean;
 }
 
 export interface DayRetainedContent extends RetainedContent {
@@ -85,11 +87,15 @@ export interface Journal {
   /** Reads `monthKeys` from storage into `store`. Skips the months that are already loaded. */
   loadMonths(monthKeys: readonly MonthKey[]): Promise<void>;
 
-  /** Creates the day's moment, or replaces its media and keeps its details. */
+  /**
+   * Creates the day's moment, or replaces its media and keeps its details. The replaced capture is an
+   * alternative until the seal.
+   */
   saveCapture(capture: Capture, visibility: Visibility): Promise<void>;
   /**
    * Changing to private clears the tags, and removing the place changes globe to friends. On a
-   * sealed moment only `visibility` applies, and a `note` of any length becomes unsaved content.
+   * sealed moment only `visibility` applies, and a first `place` until the moment is committed. A
+   * `note` that is too long or too late becomes unsaved content.
    */
   updateDetails(localDate: LocalDate, details: Partial<MomentDetails>): Promise<void>;
   deleteMoment(localDate: LocalDate): Promise<void>;

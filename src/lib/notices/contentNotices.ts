@@ -19,17 +19,22 @@ export function selectRetainedNotices(state: JournalState): DayRetainedContent[]
 
 /**
  * Returns the unsaved contents that need a notice of their own. A content that can be chosen has
- * another kind of notice, and the notice of a retained content also names the rest of its day.
+ * another kind of notice, the editor shows a note that can be shortened, and the notice of a
+ * retained content also names the rest of its day.
  */
 export function selectUnsavedNotices(state: JournalState): DayUnsavedContent[] {
   const retainedDates = selectRetainedNotices(state).map(content => content.localDate);
   return state.unsavedContents.filter(content => {
     const isNoticeSuppressed =
-      content.canBeChosen || content.isNoticeDismissed || retainedDates.includes(content.localDate);
+      content.canBeChosen ||
+      content.canBeShortened ||
+      content.isNoticeDismissed ||
+      retainedDates.includes(content.localDate);
     return !isNoticeSuppressed || !isShownInDetail(state, content);
   });
 }
 
+/** Returns the newest alternative that can be chosen. */
 export function selectCaptureChoice(state: JournalState): DayUnsavedContent | undefined {
-  return state.unsavedContents.find(content => content.canBeChosen);
+  return state.unsavedContents.findLast(content => content.canBeChosen);
 }

@@ -56,6 +56,14 @@ export function listLocalMedia({ capture, unsavedContents }: PendingChange): Loc
   return compact([capture, ...unsavedContents].map(content => content?.media));
 }
 
+/** Returns the media of `capture` if it has `mediaKey`. */
+export function getPendingMedia(
+  { capture }: PendingChange,
+  { mediaKey }: MediaKeys,
+): LocalMedia | null {
+  return capture?.media.mediaKey === mediaKey ? capture.media : null;
+}
+
 export function getUploadDeadline(capture: PendingCapture): number {
   return capture.sealAt + LATE_UPLOAD_WINDOW_MS;
 }

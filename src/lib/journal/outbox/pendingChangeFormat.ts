@@ -36,6 +36,8 @@ const pendingCaptureSchema = z.object({
   isCommitSent: z.boolean(),
   /** The captures that the commit may overwrite. Any other one on the server is a conflict. */
   replacedMediaKeys: z.array(z.string()),
+  /** True while the server's capture that this one replaces has no copy in the outbox. */
+  isAlternativeMissing: z.boolean().optional(),
   /** Set when the user dismisses the notice that the upload deadline has passed. */
   isNoticeDismissed: z.boolean().optional(),
 });
@@ -55,7 +57,7 @@ export type Narrowing = z.infer<typeof narrowingSchema>;
 const wideningSchema = narrowingSchema.extend({ mediaKey: z.string() });
 export type Widening = z.infer<typeof wideningSchema>;
 
-/** What a capture that lost a conflict needs in order to become the day's moment again. */
+/** What a replaced capture needs in order to become the day's moment again. */
 const alternativeSchema = z.object({
   ...captureFields,
   place: storedDetailsSchema.shape.place,
@@ -63,10 +65,21 @@ const alternativeSchema = z.object({
 });
 export type Alternative = z.infer<typeof alternativeSchema>;
 
-/** Content that the server will not receive. It stays on the phone until the user discards it. */
+/**
+ * Content that the server will not receive. It stays on the phone until the user discards it, or,
+ * for the reason `retaken`, until its moment is sealed or deleted.
+ */
 const unsavedContentSchema = z.object({
   id: z.string(),
-  reason: z.enum(['sealed', 'superseded', 'moment-deleted', 'future-date', 'unreadable-record']),
+  reason: z.enum([
+    'sealed',
+    'superseded',
+    'retaken',
+    'note-too-long',
+    'moment-deleted',
+    'future-date',
+    'unreadable-record',
+  ]),
   media: localMediaSchema.nullable(),
   /** Contains only the fields whose value is not null. */
   details: storedDetailsSchema.partial(),

@@ -1,5 +1,4 @@
 import {
-  AppError,
   getSealTime,
   isSealed,
   isWithinTextLimit,
@@ -13,8 +12,14 @@ import {
 import { union } from 'es-toolkit/array';
 import { clamp } from 'es-toolkit/math';
 
+import { addAlternative } from './alternatives';
 import { recordLateNote, settleLateEdit } from './lateEdits';
-import { addUnusedMedia, clearContent, omitUnchangedFields } from './pendingChange';
+import {
+  addUnusedMedia,
+  clearContent,
+  getPendingMedia,
+  omitUnchangedFields,
+} from './pendingChange';
 import type {
   Alternative,
   Details,
@@ -22,7 +27,7 @@ import type {
   PendingCapture,
   PendingChange,
 } from './pendingChangeFormat';
-import { settleOrphanedEdits } from './unsavedContent';
+import { addUnsavedContent, removeContentsByReason, settleOrphanedEdits } from './unsavedContent';
 import { getAllowedVisibility, getCaptureVisibility, recordVisibility } from './visibility';
 
 // Each function returns `change` with one action of the user added. `moment` is what the user saw.
@@ -41,13 +46,23 @@ export interface Capture {
 
 export type MomentDetails = Details & Pick<Moment, 'visibility' | 'taggedUserIds'>;
 
+interface StoredCapture extends Capture {
+  media: LocalMedia;
+  visibility: Visibility;
+  /**
+   * The files of the capture that a retake replaces, to keep as an alternative. Null when they are
+   * not on the phone, and undefined when that capture is not to be kept.
+   */
+  retakenMedia?: LocalMedia | null;
+}
+
 export function recordCapture(
   change: PendingChange,
   moment: Moment | null,
   now: Date,
-  capture: Capture & { media: LocalMedia; visibility: Visibility },
+  capture: StoredCapture,
 ): PendingChange {
-  const { media, visibility, capturedAt, localDate, timeZone } = capture;
+  const { media, retakenMedia, visibility, capturedAt, localDate, timeZone } = capture;
   const durationMs = media.mediaType === 'video' ? clampDuration(capture.durationMs ?? 0) : null;
   if (!moment) {
     const firstCapture: PendingCapture = {
@@ -67,14 +82,18 @@ export function recordCapture(
   if (isSealed(moment, now)) {
     return settleLateEdit(change, moment, now, { media, isMediaReplaced: true });
   }
-  const nextChange = recordRetake(change, moment, { media, capturedAt, durationMs });
+  const nextChange = recordRetake(
+    retakenMedia ? replaceRetakenCapture(change, moment, retakenMedia) : change,
+    moment,
+    { media, capturedAt, durationMs, ...(retakenMedia === null && { isAlternativeMissing: true }) },
+  );
   return visibility === moment.visibility
     ? nextChange
     : recordDetails(nextChange, { ...moment, mediaKey: media.mediaKey }, now, { visibility });
 }
 
 /**
- * Replaces the capture of `moment` with `media`, a copy of one that lost a conflict. The visibility,
+ * Replaces the capture of `moment` with `media`, a copy of an alternative's files. The visibility,
  * tags and place of `alternative` return with it, unless the user has since withheld them.
  */
 export function recordAlternative(
@@ -105,20 +124,29 @@ export function recordDetails(
     { ...moment, ...changedContent, visibility: chosenVisibility ?? moment.visibility },
     now,
   );
+  const editedChange =
+    note === undefined ? change : removeContentsByReason(change, 'note-too-long');
   const nextChange =
     chosenVisibility || visibility !== moment.visibility
-      ? recordVisibility(change, moment, now, visibility)
-      : change;
+      ? recordVisibility(editedChange, moment, now, visibility)
+      : editedChange;
   if (!isSealed(moment, now)) {
     return recordContent(nextChange, { ...moment, visibility }, changedContent);
+  }
+  // The place of a video that crossed midnight follows its capture, and is part of the same commit.
+  const isCreationUnsent =
+    change.capture && !change.capture.isRetake && !change.capture.isCommitSent;
+  if (changedContent.place && !moment.place && isCreationUnsent) {
+    return { ...nextChange, details: { ...nextChange.details, place: changedContent.place } };
   }
   return note === undefined ? nextChange : recordLateNote(nextChange, moment, now, note);
 }
 
 export function recordDeletion(change: PendingChange, moment: Moment, now: Date): PendingChange {
   const mediaKeys = union(change.deletion?.mediaKeys ?? [], listSeenMediaKeys(change, moment));
+  const clearedChange = removeContentsByReason(clearContent(change), 'retaken', 'note-too-long');
   return {
-    ...addUnusedMedia(clearContent(change), moment),
+    ...addUnusedMedia(clearedChange, moment),
     deletion: { deletedAt: now.getTime(), mediaKeys },
     retainedContent: null,
   };
@@ -134,6 +162,17 @@ export function recordDiscard(change: PendingChange, moment: Moment, now: Date):
   return isCreationUnconfirmed ? recordDeletion(change, moment, now) : clearContent(change);
 }
 
+/** Makes the capture of `moment` the only alternative with the reason `retaken`. */
+function replaceRetakenCapture(
+  change: PendingChange,
+  moment: Moment,
+  media: LocalMedia,
+): PendingChange {
+  // The stage of a pending capture can have advanced since `media` was read.
+  const currentMedia = getPendingMedia(change, moment) ?? media;
+  return addAlternative(removeContentsByReason(change, 'retaken'), 'retaken', moment, currentMedia);
+}
+
 function recordRetake(
   change: PendingChange,
   moment: Moment,
@@ -146,6 +185,7 @@ function recordRetake(
     visibilityChosenAt: moment.visibilityChosenAt ?? 0,
     isRetake: change.capture?.isRetake ?? true,
     isCommitSent: change.capture?.isCommitSent ?? false,
+    isAlternativeMissing: change.capture?.isAlternativeMissing ?? false,
     replacedMediaKeys: listSeenMediaKeys(change, moment),
     ...fields,
   };
@@ -165,10 +205,12 @@ function recordContent(
   moment: Moment,
   content: Partial<Omit<MomentDetails, 'visibility'>>,
 ): PendingChange {
-  const { taggedUserIds = change.taggedUserIds, ...details } = content;
-  if (details.note && !isWithinTextLimit(details.note, MAX_NOTE_LENGTH)) {
-    throw new AppError('note-too-long', `note must have at most ${MAX_NOTE_LENGTH} graphemes`);
+  const { note, ...otherContent } = content;
+  if (note && !isWithinTextLimit(note, MAX_NOTE_LENGTH)) {
+    const nextChange = addUnsavedContent(change, { reason: 'note-too-long', details: { note } });
+    return recordContent(nextChange, moment, otherContent);
   }
+  const { taggedUserIds = change.taggedUserIds, ...details } = content;
   const hasTags = (taggedUserIds ?? moment.taggedUserIds).length > 0;
   return {
     ...change,

@@ -35,6 +35,16 @@ export function removeUnsavedContent(change: PendingChange, id: string): Pending
   };
 }
 
+export function removeContentsByReason(
+  change: PendingChange,
+  ...reasons: UnsavedContent['reason'][]
+): PendingChange {
+  return {
+    ...change,
+    unsavedContents: change.unsavedContents.filter(content => !reasons.includes(content.reason)),
+  };
+}
+
 /** Removes the alternative that is a copy of `moment`, once `moment` is no longer being replaced. */
 export function removeAlternativeCopy(change: PendingChange, moment: Moment | null): PendingChange {
   const copy = change.unsavedContents.find(

@@ -1,6 +1,7 @@
 import { getErrorReason, type Moment } from '@fernday/domain';
 import { pick, pickBy } from 'es-toolkit/object';
 
+import { addAlternative } from '@/lib/journal/outbox/alternatives';
 import { linkLocalMedia } from '@/lib/journal/outbox/localMedia';
 import {
   addUnusedMedia,
@@ -46,13 +47,9 @@ export function settleLaterCapture(
     details: capture.isRetake ? change.details : pickBy(change.details, value => value !== null),
     widening: exposesDetails ? null : change.widening,
   };
-  const alternative = {
-    ...pick(moment, ['capturedAt', 'durationMs', 'visibility', 'place', 'taggedUserIds']),
-    visibilityChosenAt: moment.visibilityChosenAt ?? 0,
-  };
   const { note = moment.note } = nextChange.details;
   return addReplacedNote(
-    addUnsavedContent(nextChange, { reason: 'superseded', media, alternative }),
+    addAlternative(nextChange, 'superseded', moment, media),
     moment.note,
     note,
   );

@@ -1,6 +1,7 @@
 import type { Moment } from '@fernday/domain';
-import { compact } from 'es-toolkit/array';
+import { compact, difference } from 'es-toolkit/array';
 
+import { listExpiredMedia, listRetakenMedia } from '@/lib/journal/outbox/alternatives';
 import { hasDetails, listLocalMedia } from '@/lib/journal/outbox/pendingChange';
 import type {
   LocalMedia,
@@ -20,6 +21,8 @@ export type SyncStep =
   | { kind: 'create-thumbnail'; media: LocalMedia }
   | { kind: 'compress-media'; media: LocalMedia }
   | { kind: 'upload-media'; media: LocalMedia }
+  | { kind: 'download-retaken-media'; capture: PendingCapture }
+  | { kind: 'remove-retaken-media'; media: LocalMedia }
   | { kind: 'commit-capture'; capture: PendingCapture }
   | { kind: 'send-details' }
   | { kind: 'send-tags'; taggedUserIds: string[] }
@@ -64,7 +67,12 @@ export function listMediaSteps(
 ): SyncStep[] {
   const captureStep = change.capture && getCaptureStep(change, change.capture, storedMoment, now);
   return compact([
-    ...listLocalMedia(change).map(getProcessingStep),
+    // Retaken media is processed only if the user chooses it, so that it cannot delay the retake.
+    ...difference(listLocalMedia(change), listRetakenMedia(change)).map(getProcessingStep),
+    ...listExpiredMedia(change, storedMoment, now).map<SyncStep>(media => ({
+      kind: 'remove-retaken-media',
+      media,
+    })),
     captureStep?.kind === 'upload-media' && captureStep,
   ]);
 }
@@ -84,7 +92,10 @@ function getCaptureStep(
     case 'upload-required':
       return getProcessingStep(media) ?? { kind: 'upload-media', media };
     default:
-      return { kind: 'commit-capture', capture };
+      return {
+        kind: capture.isAlternativeMissing ? 'download-retaken-media' : 'commit-capture',
+        capture,
+      };
   }
 }
 

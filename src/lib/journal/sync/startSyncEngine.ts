@@ -78,6 +78,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
   function canRunStep(step: SyncStep, change: PendingChange): boolean {
     switch (step.kind) {
       case 'create-thumbnail':
+      case 'remove-retaken-media':
         return true;
       case 'compress-media':
         return (

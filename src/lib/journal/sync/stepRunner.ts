@@ -6,6 +6,7 @@ import { commitCapture } from './commitCapture';
 import type { SyncStep } from './getNextStep';
 import { compressLocalMedia, createLocalThumbnail } from './processMedia';
 import { removeUnusedMedia } from './removeUnusedMedia';
+import { downloadRetakenMedia, removeRetakenMedia } from './retakenMedia';
 import { sendDeletion } from './sendDeletion';
 import { sendDetails } from './sendDetails';
 import { sendNarrowing } from './sendNarrowing';
@@ -43,6 +44,10 @@ export function createStepRunner(context: SyncContext): RunStep {
         return enqueueCompression(() => compressLocalMedia(context, localDate, step.media));
       case 'upload-media':
         return enqueueUpload(() => uploadMedia(context, localDate, step.media, signal));
+      case 'download-retaken-media':
+        return downloadRetakenMedia(context, localDate, step.capture);
+      case 'remove-retaken-media':
+        return removeRetakenMedia(context, localDate, step.media);
       case 'commit-capture':
         return commitCapture(context, change, step.capture);
       case 'send-details':

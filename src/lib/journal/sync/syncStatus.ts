@@ -47,7 +47,8 @@ export function getSyncStatus(
   const { capture, unsavedContents } = change;
   if (!hasUnsentEdits(change)) {
     const hasUnsavedEdit = unsavedContents.some(
-      ({ reason }) => reason === 'sealed' || reason === 'unreadable-record',
+      ({ reason }) =>
+        reason === 'sealed' || reason === 'note-too-long' || reason === 'unreadable-record',
     );
     return { kind: hasUnsavedEdit ? 'partly-saved' : 'saved' };
   }

@@ -1,0 +1,40 @@
+import { isSealed, type Moment } from '@fernday/domain';
+import { pick } from 'es-toolkit/object';
+
+import { applyPendingChange } from './applyPendingChange';
+import type { LocalMedia, PendingChange } from './pendingChangeFormat';
+import { addUnsavedContent } from './unsavedContent';
+
+/** Keeps `media`, the files of the capture of `moment`, for the user to choose until the seal. */
+export function addAlternative(
+  change: PendingChange,
+  reason: 'retaken' | 'superseded',
+  moment: Moment,
+  media: LocalMedia | null,
+): PendingChange {
+  const alternative = {
+    ...pick(moment, ['capturedAt', 'durationMs', 'visibility', 'place', 'taggedUserIds']),
+    visibilityChosenAt: moment.visibilityChosenAt ?? 0,
+  };
+  return addUnsavedContent(change, { reason, media, alternative });
+}
+
+/**
+ * Returns the media that retakes replaced, once their moment is sealed or deleted. The user chose to
+ * replace them, so they are removed without a notice.
+ */
+export function listExpiredMedia(
+  change: PendingChange,
+  storedMoment: Moment | null,
+  now: Date,
+): LocalMedia[] {
+  const moment = applyPendingChange(storedMoment, change);
+  return moment && !isSealed(moment, now) ? [] : listRetakenMedia(change);
+}
+
+export function listRetakenMedia({ unsavedContents }: PendingChange): LocalMedia[] {
+  return unsavedContents
+    .filter(content => content.reason === 'retaken')
+    .map(content => content.media)
+    .filter(media => media !== null);
+}
