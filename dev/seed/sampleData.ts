@@ -3,7 +3,7 @@ import {
   DAY_MS,
   DEFAULT_REMINDER_TIME,
   getLocalDate,
-  getOnThisDayDates,
+  listAnniversaryDates,
 } from '@fernday/domain';
 import { range } from 'es-toolkit';
 
@@ -53,7 +53,7 @@ function createSampleAccount(
  */
 async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> {
   const today = getLocalDate(backend.clock.now(), owner.timeZone);
-  const anniversaryDates = Object.values(getOnThisDayDates(today)).flat();
+  const anniversaryDates = [1, 12].flatMap(monthCount => listAnniversaryDates(today, monthCount));
   const hasMoment = (daysAgo: number): boolean =>
     anniversaryDates.includes(addLocalDays(today, -daysAgo)) ||
     hashToInteger(`missed ${daysAgo}`) % 100 >= MISSED_DAY_PERCENTAGE;

@@ -23,7 +23,7 @@ test('a draft from 23:58 cannot be edited or deleted after midnight', async ({
   const phone = await openPhone({ account });
   const { page } = phone;
   const noteButton = page.getByRole('button', { name: 'Add a note' });
-  const moodButton = page.getByRole('button', { name: 'Mood' });
+  const moodButton = page.getByRole('radio', { name: 'Happy' });
   const deleteButton = page.getByRole('button', { name: 'Delete moment' });
 
   await test.step('at 23:58 the draft can be edited and deleted', async () => {

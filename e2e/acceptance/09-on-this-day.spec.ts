@@ -12,7 +12,8 @@ test('Today shows the moment from exactly one year ago', async ({ backend, openP
 
   const card = phone.page.getByRole('button', { name: 'A year ago, 23 Oct 2024' });
   await expect(card.getByTestId(moment.thumbKey)).toBeVisible();
+  await expect(card).toContainText('First frost on the ferns.');
   await card.click();
 
-  await expect(phone.page.getByText('First frost on the ferns.')).toBeVisible();
+  await expect(phone.page.getByRole('heading', { name: /October.* 2024/ })).toBeVisible();
 });

@@ -28,7 +28,7 @@ test('a moment captured and tagged offline reaches a friend after reconnecting',
     const { page } = benPhone;
     await captureOffline(benPhone);
     await page.getByRole('radio', { name: 'Friends' }).click();
-    await page.getByRole('button', { name: 'Tag', exact: true }).click();
+    await page.getByRole('button', { name: 'Tag friends', exact: true }).click();
     await page.getByRole('checkbox', { name: 'Ada' }).click();
     await page.getByRole('button', { name: 'Done' }).click();
     await waitUntilQueued(benPhone);

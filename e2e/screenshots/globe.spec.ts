@@ -2,11 +2,11 @@ import { DAY_MS } from '@fernday/domain';
 
 import { generatePosts, storePosts } from '../../dev/seed/globe';
 import {
+  captureRetake,
   dismissSheet,
   openTab,
   type Phone,
   pressBack,
-  retakePhoto,
   runJobs,
   saveScreenshots,
   test as baseTest,
@@ -105,7 +105,7 @@ test('consent and retake sheets', async ({ phone }) => {
   await phone.page.getByRole('radio', { name: 'Globe' }).click();
   await saveScreenshots(phone, 'globe-consent-open', SIZE_VARIANTS);
   await pressButton(phone, 'Share on the globe');
-  await retakePhoto(phone);
+  await captureRetake(phone);
   await phone.page.getByRole('button', { name: 'Keep on the globe' }).waitFor();
   await saveScreenshots(phone, 'globe-retake-open');
   await pressButton(phone, 'Friends only');

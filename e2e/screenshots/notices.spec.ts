@@ -33,7 +33,6 @@ async function replaceNote(phone: Phone, text: string) {
 }
 
 async function selectMood(phone: Phone, name: string) {
-  await pressButton(phone, 'Mood');
   await phone.page.getByRole('radio', { name }).click();
 }
 

@@ -32,6 +32,26 @@ test('camera', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
   await phone.page.getByText('A year ago').waitFor();
   await saveScreenshots(phone, 'today-camera', SIZE_VARIANTS);
+
+  await pressButton(phone, /\d memories/);
+  await saveScreenshots(phone, 'today-memories', SIZE_VARIANTS);
+});
+
+test('first day', async ({ backend, openPhone }) => {
+  const phone = await openPhone({
+    account: await createAccount(backend),
+    permissions: { location: 'undetermined', microphone: 'denied', notifications: 'undetermined' },
+  });
+  await saveScreenshots(phone, 'today-microphone-denied', { variants: ['small'] });
+  await tapShutter(phone);
+  await waitUntilSaved(phone);
+  await saveScreenshots(phone, 'today-first-moment');
+
+  await pressButton(phone, 'Get a daily reminder');
+  await saveSheetScreenshots(phone, 'today-reminder-offer');
+  await pressButton(phone, 'Don’t suggest this again');
+  await pressButton(phone, 'Remember where you were');
+  await saveSheetScreenshots(phone, 'today-place-offer');
 });
 
 test('recording', async ({ backend, openPhone }) => {
@@ -72,8 +92,10 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-draft', SIZE_VARIANTS);
 
-  await pressButton(phone, 'Mood');
-  await saveSheetScreenshots(phone, 'today-mood-sheet');
+  await pressButton(phone, 'See how to add the widget');
+  await saveSheetScreenshots(phone, 'today-widget-offer');
+  await pressButton(phone, 'editable until midnight');
+  await saveSheetScreenshots(phone, 'today-sealing-sheet');
   await pressButton(phone, PLACE.label);
   await saveSheetScreenshots(phone, 'today-place-sheet');
   await page.getByRole('radio', { name: 'Only me' }).click();
@@ -81,6 +103,11 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
 
   await pressButton(phone, 'Retake');
   await saveScreenshots(phone, 'today-retake');
+  await tapShutter(phone);
+  await page.getByRole('heading', { name: 'Keep which one?' }).waitFor();
+  await saveScreenshots(phone, 'today-retake-choice');
+  await pressButton(phone, 'Keep the new one');
+  await waitUntilSaved(phone);
 
   for (const accent of ['rose', 'purple'] as const) {
     await phone.setAccent(accent);
@@ -131,7 +158,7 @@ test('sync states', async ({ backend, consoleProblems, openPhone }) => {
   await tapShutter(phone);
   await waitUntilQueued(phone);
   await saveScreenshots(phone, 'today-offline', { variants: ['small'] });
-  await pressButton(phone, 'Place');
+  await pressButton(phone, 'Add place');
   await saveSheetScreenshots(phone, 'today-location-denied');
 
   await phone.setAirplaneMode(false);

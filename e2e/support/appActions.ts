@@ -42,9 +42,15 @@ export function tapShutter(phone: Phone): Promise<void> {
   return getShutter(phone).click();
 }
 
-export async function retakePhoto(phone: Phone): Promise<void> {
+export async function captureRetake(phone: Phone): Promise<void> {
   await phone.page.getByRole('button', { name: 'Retake' }).click();
   await tapShutter(phone);
+}
+
+/** Captures a retake and keeps it. */
+export async function retakePhoto(phone: Phone): Promise<void> {
+  await captureRetake(phone);
+  await phone.page.getByRole('button', { name: 'Keep the new one' }).click();
 }
 
 /** Presses the shutter and resolves when the recording starts. `page.mouse.up()` releases it. */
@@ -68,7 +74,7 @@ export function waitUntilQueued({ page }: Phone): Promise<void> {
 
 /** Waits until Today reports that the server has the moment. */
 export function waitUntilSaved({ page }: Phone): Promise<void> {
-  return page.getByText('Saved', { exact: true }).waitFor();
+  return page.getByText(/^Saved( ·|$)/).waitFor();
 }
 
 /** Locates the media on Today, which opens the detail screen. */

@@ -124,11 +124,11 @@ describe('a moment link', () => {
 
   it('closes a sheet that was open', async () => {
     const { links } = await renderWithMoment();
-    await pressButton('Mood');
+    await pressButton(/editable until midnight/);
 
     await runAndSettle(() => links.openUrl(BEN_LINK));
 
-    expect(screen.queryByText('How did today feel?')).toBeNull();
+    expect(screen.queryByText('Yours to change until midnight')).toBeNull();
   });
 
   it.each(['ada_2027-03-05', 'ben_2027-03-04'])(
@@ -180,7 +180,7 @@ describe('the keyboard', () => {
     await renderWithMoment();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-    await pressButton('Mood');
+    await pressButton(/editable until midnight/);
 
     expect(dismissKeyboard).toHaveBeenCalled();
   });
@@ -207,6 +207,7 @@ describe('the error boundary', () => {
     await pressControl('tab', 'Calendar');
     // React logs the error that the boundary caught.
     jest.mocked(console.error).mockClear();
+    locale.getFirstWeekday.mockReturnValue(1);
 
     await pressButton('Back to Today');
 

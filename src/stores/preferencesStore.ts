@@ -9,12 +9,13 @@ import { type Accent, ACCENTS } from '@/theme/palettes';
 /** Choices that belong to this phone rather than to an account. */
 export interface Preferences {
   accent: Accent;
+  dismissedOfferIds?: string[];
 }
 
 export type PreferencesStore = StoreApi<Preferences>;
 
 export const PREFERENCES_FORMAT: RecordFormat<Preferences> = {
-  schema: z.object({ accent: z.enum(ACCENTS) }),
+  schema: z.object({ accent: z.enum(ACCENTS), dismissedOfferIds: z.array(z.string()).optional() }),
   migrations: [],
 };
 

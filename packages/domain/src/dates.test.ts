@@ -4,9 +4,9 @@ import {
   getInstant,
   getLocalDate,
   getLocalTime,
-  getOnThisDayDates,
   getSealTime,
   isValidTimeZone,
+  listAnniversaryDates,
   listMonthDates,
   timestampSchema,
   timeZoneSchema,
@@ -89,34 +89,31 @@ describe('month arithmetic', () => {
   });
 });
 
-describe('getOnThisDayDates', () => {
-  it('returns the same day one month and one year earlier', () => {
-    expect(getOnThisDayDates('2027-12-19')).toEqual({
-      monthAgoDates: ['2027-11-19'],
-      yearAgoDates: ['2026-12-19'],
-    });
+describe('listAnniversaryDates', () => {
+  it('returns the same day monthCount months earlier', () => {
+    expect(listAnniversaryDates('2027-12-19', 24)).toEqual(['2025-12-19']);
   });
 
   it('returns 28 to 31 January for 28 February', () => {
-    expect(getOnThisDayDates('2027-02-28').monthAgoDates).toEqual(listDates('2027-01-28', 4));
+    expect(listAnniversaryDates('2027-02-28', 1)).toEqual(listDates('2027-01-28', 4));
   });
 
   it('returns no date when the previous month is too short', () => {
-    expect(getOnThisDayDates('2027-03-31').monthAgoDates).toEqual([]);
+    expect(listAnniversaryDates('2027-03-31', 1)).toEqual([]);
   });
 
   it('returns a leap day on the following 28 February', () => {
-    expect(getOnThisDayDates('2029-02-28').yearAgoDates).toEqual(['2028-02-28', '2028-02-29']);
+    expect(listAnniversaryDates('2029-02-28', 12)).toEqual(['2028-02-28', '2028-02-29']);
   });
 
   it.each([
-    ['monthAgoDates', '2026-12-01'],
-    ['yearAgoDates', '2026-01-01'],
-  ] as const)('returns every date exactly once in %s', (listName, firstDate) => {
+    [1, '2026-12-01'],
+    [12, '2026-01-01'],
+  ] as const)('returns every date exactly once for monthCount %d', (monthCount, firstDate) => {
     const fourYearDayCount = 1_461;
 
-    const dates = listDates('2027-01-01', fourYearDayCount).flatMap(
-      localDate => getOnThisDayDates(localDate)[listName],
+    const dates = listDates('2027-01-01', fourYearDayCount).flatMap(localDate =>
+      listAnniversaryDates(localDate, monthCount),
     );
 
     expect(dates).toEqual(listDates(firstDate, fourYearDayCount));

@@ -105,7 +105,7 @@ export function addLocalDays(localDate: LocalDate, dayCount: number): LocalDate 
 }
 
 /** Adds calendar months, clamping to the last day of a shorter month. */
-function addLocalMonths(localDate: LocalDate, monthCount: number): LocalDate {
+export function addLocalMonths(localDate: LocalDate, monthCount: number): LocalDate {
   return formatUtcDate(addMonths(parseLocalDate(localDate), monthCount));
 }
 
@@ -125,23 +125,11 @@ export function listMonthDates(monthKey: MonthKey): LocalDate[] {
   );
 }
 
-export interface OnThisDayDates {
-  monthAgoDates: LocalDate[];
-  yearAgoDates: LocalDate[];
-}
-
 /**
- * Returns the dates whose one-month and one-year anniversaries fall on `localDate`. An anniversary
+ * Returns the dates whose anniversary after `monthCount` months falls on `localDate`. An anniversary
  * on a day that its month lacks is clamped to that month's last day, so every date has exactly one.
  */
-export function getOnThisDayDates(localDate: LocalDate): OnThisDayDates {
-  return {
-    monthAgoDates: listAnniversaryDates(localDate, 1),
-    yearAgoDates: listAnniversaryDates(localDate, 12),
-  };
-}
-
-function listAnniversaryDates(localDate: LocalDate, monthCount: number): LocalDate[] {
+export function listAnniversaryDates(localDate: LocalDate, monthCount: number): LocalDate[] {
   return listMonthDates(addMonthsToKey(getMonthKey(localDate), -monthCount)).filter(
     pastDate => addLocalMonths(pastDate, monthCount) === localDate,
   );

@@ -63,8 +63,10 @@ export const historyStrings = {
   },
   onThisDay: {
     title: 'On this day',
-    month: 'A month ago',
-    year: 'A year ago',
+    formatAge: ({ unit, count }: { unit: 'week' | 'month' | 'year'; count: number }): string =>
+      count === 1 ? `A ${unit} ago` : `${formatCount(count, unit)} ago`,
+    formatMemoryCount: (memoryCount: number): string =>
+      formatCount(memoryCount, 'memory', 'memories'),
   },
 } as const;
 

@@ -36,8 +36,21 @@ export const syncStrings = {
 } as const;
 
 export const momentStrings = {
-  sealed: 'Sealed',
-  sealsAtMidnight: 'Seals at midnight',
+  sealing: {
+    savedDraftStatus: 'Saved · editable until midnight',
+    draft: {
+      status: 'Editable until midnight',
+      title: 'Yours to change until midnight',
+      body: 'You can retake, edit or delete this moment today. At midnight it’s sealed: kept for good, and it can’t be edited or deleted. You can always make it private.',
+    },
+    sealed: {
+      status: 'Sealed',
+      title: 'This day is sealed',
+      body: 'At midnight a moment is kept for good, so it can’t be edited or deleted. You can still make it private, or leave it out of On this day and recaps.',
+    },
+    friendBody:
+      'A moment can be changed until midnight on the day it was taken. Then it’s sealed, and stays as it is.',
+  },
   mediaUnavailable: 'Couldn’t load. Tap to try again',
   mute: 'Mute',
   unmute: 'Unmute',
@@ -46,25 +59,25 @@ export const momentStrings = {
     placeholder: 'Add a note about today…',
     formatEditLabel: (note: string | null): string => (note ? `Edit note: ${note}` : 'Add a note'),
     formatCharacterCount: (length: number): string => `${length}/${MAX_NOTE_LENGTH}`,
-    sealed: 'The day sealed at midnight, so this note can’t change. Your words are kept to copy.',
+    sealed:
+      'The day sealed at midnight, so this note can’t change. You can still copy what you wrote.',
+    overlong: `Too long to save. Shorten it to ${MAX_NOTE_LENGTH} characters.`,
   },
   mood: {
-    add: 'Mood',
     title: 'How did today feel?',
     none: 'No mood',
+    clearHint: 'Removes the mood',
     formatChipLabel: (mood: Mood): string => `Mood: ${moodNames[mood]}`,
   },
-  tag: 'Tag',
+  tag: 'Tag friends',
   place: {
-    add: 'Place',
+    add: 'Add place',
     locating: 'Finding place…',
     removeTitle: 'Remove the place?',
     removeBody: 'You can add it again until midnight.',
     removeGlobeBody: 'The globe needs a place, so this moment will be shared with friends only.',
     remove: 'Remove place',
     unavailable: 'We couldn’t find where you are. Please try again.',
-    deniedTitle: 'Location is off',
-    deniedBody: 'Allow location in settings to add a place or share a moment on the globe.',
   },
   removeWeather: {
     title: 'Remove the weather?',
@@ -91,7 +104,7 @@ export const momentStrings = {
   delete: {
     action: 'Delete moment',
     title: 'Delete today’s moment?',
-    body: 'It will be gone for good. You can keep a new one until midnight.',
+    body: 'It will be gone for good. You can take a new one until midnight.',
     confirm: 'Delete',
     done: 'Moment deleted',
   },
@@ -101,10 +114,10 @@ export const momentStrings = {
     savingToPhotos: 'Saving to your photos…',
     savedToPhotos: 'Saved to your photos',
     photosDenied: 'Fernday isn’t allowed to add to your photos',
-    hide: 'Hide from memories',
-    unhide: 'Show in memories',
-    hidden: 'Hidden from On this day and recaps',
-    unhidden: 'Back in your memories',
+    hide: 'Leave out of On this day and recaps',
+    unhide: 'Include in On this day and recaps',
+    hidden: 'Left out of On this day and recaps',
+    unhidden: 'Back in On this day and recaps',
     formatOpenViewerLabel: (mediaType: MediaType): string =>
       `Show the whole ${mediaTypeNames[mediaType]}`,
     formatViewerLabel: (mediaType: MediaType): string => `Whole ${mediaTypeNames[mediaType]}`,

@@ -1,12 +1,30 @@
+import { HOUR_MS } from '@fernday/domain';
+
+import { formatCount } from './common';
 import { formatDuration } from './dates';
 
 export const todayStrings = {
-  formatRemainingTime: (remainingMs: number): string => `${formatDuration(remainingMs)} left today`,
+  /** Never uses days, because a date can have 24 or 25 hours left. */
+  formatRemainingTime(remainingMs: number): string {
+    const hourCount = Math.floor(remainingMs / HOUR_MS);
+    return `${hourCount > 0 ? `${hourCount} h` : formatDuration(remainingMs)} left today`;
+  },
   openMoment: 'Open today’s moment',
   retake: 'Retake',
-  cancelRetake: 'Keep the current moment',
+  cancelRetake: 'Cancel the retake',
   saveFailed: 'This moment isn’t saved yet',
   sealedHint: 'This day is sealed. The camera returns tomorrow.',
+  savedToYesterday: 'Saved to yesterday, because you started before midnight.',
+  viewMoment: 'View',
+  recap: {
+    titles: { week: 'Last week', month: 'Last month', year: 'Last year' },
+    formatMomentCount: (momentCount: number): string => formatCount(momentCount, 'moment'),
+    action: 'Recap',
+  },
+  microphone: {
+    request: 'Videos have no sound · Allow microphone',
+    denied: 'Microphone is off · Open settings',
+  },
   camera: {
     hint: 'Tap for a photo, hold for video',
     recordingHint: 'Let go to finish',
@@ -23,9 +41,10 @@ export const todayStrings = {
   },
   permission: {
     requestTitle: 'Ready for today’s moment?',
-    requestBody: 'Fernday needs the camera, and the microphone for sound in videos.',
+    requestBody:
+      'Your phone will ask for the camera, then for the microphone so that videos have sound.',
     request: 'Continue',
     deniedTitle: 'The camera is off',
-    deniedBody: 'Allow Fernday to use the camera in settings to keep today’s moment.',
+    deniedBody: 'Allow Fernday to use the camera in your phone’s settings to take today’s photo.',
   },
 } as const;

@@ -6,6 +6,7 @@ import {
   getTextInput,
   pressButton,
   pressControl,
+  restartApp,
   runAndSettle,
 } from '@/testing/renderApp';
 import { renderWithMoment } from '@/testing/renderMoment';
@@ -129,6 +130,28 @@ describe('the note', () => {
     expect(getTextInput('Note')).toHaveDisplayValue(`${FULL_NOTE}!`);
   });
 
+  it('survives a restart while it is too long', async () => {
+    const services = await renderWithMoment();
+    await typeNote(`${FULL_NOTE}!`);
+    await runAndSettle(() => services.clock.advanceTime(3_000));
+
+    await restartApp(services);
+    await pressButton(/^Edit note/);
+
+    expect(getTextInput('Note')).toHaveDisplayValue(`${FULL_NOTE}!`);
+  });
+
+  it('has no length error once it is shortened', async () => {
+    const { clock } = await renderWithMoment();
+    await typeNote(`${FULL_NOTE}!`);
+    await runAndSettle(() => clock.advanceTime(3_000));
+
+    await enterText('Note', 'Fog');
+    await pressButton('Done');
+
+    expect(screen.queryByText(/Too long/)).toBeNull();
+  });
+
   it('re-renders neither the media nor the tab bar while it is typed', async () => {
     const { GlassView, VideoPlayer } = await renderWithMoment({ mediaType: 'video' });
     await pressButton('Add a note');
@@ -168,54 +191,6 @@ describe('the note', () => {
     await pressButton('Copy or share note');
 
     expect(shareSheet.shareText).toHaveBeenCalledWith('Written in a tunnel');
-  });
-});
-
-describe('the chips', () => {
-  it('set the mood', async () => {
-    const { getServerMoment } = await renderWithMoment();
-
-    await pressButton('Mood');
-    await pressControl('radio', 'Calm');
-
-    expect(getServerMoment()?.mood).toBe('calm');
-  });
-
-  it('clear the mood', async () => {
-    const { getServerMoment } = await renderWithMoment({ mood: 'calm' });
-
-    await pressButton('Mood: Calm');
-    await pressButton('No mood');
-
-    expect(getServerMoment()?.mood).toBeNull();
-  });
-
-  it('add the place', async () => {
-    const { getServerMoment } = await renderWithMoment();
-
-    await pressButton('Place');
-
-    expect(getServerMoment()?.place).toEqual(PLACE);
-  });
-
-  it('take the moment off the globe when the place is removed', async () => {
-    const { getServerMoment } = await renderWithMoment({ place: PLACE, visibility: 'globe' });
-
-    await pressButton(PLACE.label);
-    await pressButton('Remove place');
-
-    expect(getServerMoment()).toMatchObject({ place: null, visibility: 'friends' });
-  });
-
-  it('remove the weather', async () => {
-    const { getServerMoment } = await renderWithMoment({
-      weather: { tempC: 7.6, symbol: 'rain', fetchedAt: 0 },
-    });
-
-    await pressButton('8 °C, rain');
-    await pressButton('Remove weather');
-
-    expect(getServerMoment()?.weather).toBeNull();
   });
 });
 

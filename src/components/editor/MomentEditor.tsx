@@ -1,19 +1,15 @@
 import type { Moment } from '@fernday/domain';
-import { formatWeather, momentStrings } from '@fernday/strings';
-import CloudSun from 'lucide-react-native/icons/cloud-sun';
+import { momentStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { useOverlongNote } from '@/components/notices/useDayContents';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 
-import { MoodChip } from './MoodChip';
-import { PlaceChip } from './PlaceChip';
-import { RemovableChip } from './RemovableChip';
-import { TagChip } from './TagChip';
-import { useUpdateDetails } from './useUpdateDetails';
 import { VisibilitySelector } from './VisibilitySelector';
+
+const strings = momentStrings.note;
 
 interface MomentEditorProps {
   moment: Moment;
@@ -24,34 +20,26 @@ interface MomentEditorProps {
   onEditNote(): void;
 }
 
-/** The controls of an unsealed moment. */
+/** The controls of an unsealed moment that sit below its media: the note and the audience. */
 export function MomentEditor({ moment, onEditNote }: MomentEditorProps): ReactNode {
-  const updateDetails = useUpdateDetails(moment.localDate);
+  const overlongNote = useOverlongNote(moment.localDate);
+  const note = overlongNote ?? moment.note;
   return (
-    <Card className="gap-2 px-3.5 pb-3 pt-2">
+    <Card className="gap-1 px-3.5 pb-3.5 pt-1.5">
       <Touchable
-        aria-label={momentStrings.note.formatEditLabel(moment.note)}
+        aria-label={strings.formatEditLabel(note)}
+        accessibilityHint={overlongNote === null ? undefined : strings.overlong}
         onPress={onEditNote}
-        className="-mb-1 min-h-11 justify-center px-0.5 py-1"
+        className="min-h-11 justify-center gap-0.5 px-1 py-2"
       >
-        <Text tone={moment.note ? 'default' : 'muted'}>
-          {moment.note ?? momentStrings.note.placeholder}
-        </Text>
-      </Touchable>
-      <View className="flex-row flex-wrap gap-x-1.5">
-        <MoodChip mood={moment.mood} onChange={mood => updateDetails({ mood })} />
-        <TagChip moment={moment} />
-        <PlaceChip moment={moment} onRemove={() => updateDetails({ place: null })} />
-        {moment.weather && (
-          <RemovableChip
-            label={formatWeather(moment.weather)}
-            icon={CloudSun}
-            confirmation={momentStrings.removeWeather}
-            onRemove={() => updateDetails({ weather: null })}
-          />
+        {overlongNote !== null && (
+          <Text variant="label" tone="destructive">
+            {strings.overlong}
+          </Text>
         )}
-      </View>
-      <VisibilitySelector moment={moment} />
+        <Text tone={note ? 'default' : 'muted'}>{note ?? strings.placeholder}</Text>
+      </Touchable>
+      <VisibilitySelector moment={moment} isCompact />
     </Card>
   );
 }

@@ -2,11 +2,13 @@ import type { Moment } from '@fernday/domain';
 import { momentStrings, tagStrings } from '@fernday/strings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { TagPickerSheet } from '@/components/friends/TagPickerSheet';
 import { useSharingWarning } from '@/components/notices/useDayContents';
-import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/app/useSession';
 import { joinSentences } from '@/lib/notices/noticeText';
 
@@ -32,11 +34,15 @@ export function TagChip({ moment }: { moment: Moment }): ReactNode {
 
   return (
     <>
-      <Chip
-        label={momentStrings.tag}
-        icon={UserPlus}
+      <Touchable
+        aria-label={momentStrings.tag}
         onPress={() => setOpenSheet(needsSharing ? 'share' : 'picker')}
-      />
+        className="py-1.5"
+      >
+        <View className="h-8 w-11 items-center justify-center rounded-full bg-black/55">
+          <Icon icon={UserPlus} size={16} tone="onMedia" />
+        </View>
+      </Touchable>
       <ConfirmSheet
         isOpen={openSheet === 'share'}
         title={tagStrings.shareFirstTitle}

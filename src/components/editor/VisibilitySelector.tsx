@@ -20,7 +20,16 @@ import { useUpdateDetails } from './useUpdateDetails';
 
 const strings = momentStrings.visibility;
 
-export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
+interface VisibilitySelectorProps {
+  moment: Moment;
+  /** Omits the hint where it would only repeat the selected segment. */
+  isCompact?: boolean;
+}
+
+export function VisibilitySelector({
+  moment,
+  isCompact = false,
+}: VisibilitySelectorProps): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
   const isSealed = useIsSealed(moment);
   const visibility = useEffectiveVisibility(moment);
@@ -60,21 +69,19 @@ export function VisibilitySelector({ moment }: { moment: Moment }): ReactNode {
   }));
 
   return (
-    <View className="gap-2">
+    <View className="gap-1.5">
       <SegmentedControl
         label={strings.title}
         segments={segments}
         value={visibility}
         onChange={sharingWarning === null ? requestVisibility : setWarnedVisibility}
       />
-      <View>
-        <AudienceHint moment={moment} />
-        {globeDisabledReason !== null && visibility !== 'globe' && !isSealed && (
-          <Text variant="caption" tone="muted" className="text-center">
-            {globeDisabledReason}
-          </Text>
-        )}
-      </View>
+      <AudienceHint moment={moment} isCompact={isCompact} />
+      {globeDisabledReason !== null && visibility !== 'globe' && !isSealed && (
+        <Text variant="caption" tone="muted" className="text-center">
+          {globeDisabledReason}
+        </Text>
+      )}
       {sharingWarning !== null && warnedVisibility !== null && (
         <SharingWarning
           warning={sharingWarning}

@@ -1,13 +1,8 @@
-import {
-  isSealed,
-  isWithinTextLimit,
-  MAX_NOTE_LENGTH,
-  type Moment,
-  SECOND_MS,
-} from '@fernday/domain';
+import { isWithinTextLimit, MAX_NOTE_LENGTH, type Moment, SECOND_MS } from '@fernday/domain';
 import { clamp } from 'es-toolkit/math';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { useOverlongNote } from '@/components/notices/useDayContents';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useIsSealed } from '@/hooks/device/useClock';
@@ -39,10 +34,11 @@ export function useNoteDraft(moment: Moment): NoteDraft {
   const { journal } = useSession();
   const { showErrorToast } = useToast();
   const savedNote = useJournalEntry(moment.localDate)?.note;
+  const overlongNote = useOverlongNote(moment.localDate);
   const [typedText, setTypedText] = useState<string | null>(null);
   const unsavedTextRef = useRef<string | null>(null);
   const cancelAutosaveRef = useRef<Unsubscribe | null>(null);
-  const text = typedText ?? savedNote ?? '';
+  const text = typedText ?? overlongNote ?? savedNote ?? '';
 
   function flushText(): void {
     cancelAutosaveRef.current?.();
@@ -51,15 +47,13 @@ export function useNoteDraft(moment: Moment): NoteDraft {
     if (unsavedText === null) {
       return;
     }
-    // After sealing, the journal keeps text of any length as unsaved content.
-    if (isSealed(moment, clock.now()) || isWithinTextLimit(unsavedText, MAX_NOTE_LENGTH)) {
-      unsavedTextRef.current = null;
-      journal.updateDetails(moment.localDate, { note: unsavedText.trim() || null }).catch(error => {
-        // The next flush retries `unsavedText`, unless newer text has replaced it.
-        unsavedTextRef.current = unsavedTextRef.current ?? unsavedText;
-        showErrorToast(error);
-      });
-    }
+    unsavedTextRef.current = null;
+    // The journal keeps text that is too long or too late as unsaved content.
+    journal.updateDetails(moment.localDate, { note: unsavedText.trim() || null }).catch(error => {
+      // The next flush retries `unsavedText`, unless newer text has replaced it.
+      unsavedTextRef.current = unsavedTextRef.current ?? unsavedText;
+      showErrorToast(error);
+    });
   }
 
   function setText(nextText: string): void {

@@ -85,7 +85,7 @@ describe('TagPickerSheet', () => {
     const services = createTestServices({ user: { friendIds } });
     services.server.seedMoment({ visibility: 'friends', ...fields });
     await renderApp(services);
-    await pressButton('Tag');
+    await pressButton('Tag friends');
     return services;
   }
 

@@ -1,56 +1,108 @@
 import { formatLocalDate, historyStrings } from '@fernday/strings';
+import { compact } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MediaImage } from '@/components/moment/MediaImage';
-import { Text } from '@/components/ui/Text';
+import { VideoBadge } from '@/components/moment/VideoBadges';
+import { Gradient } from '@/components/ui/Gradient';
+import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUser } from '@/hooks/app/useSession';
-import { useToday } from '@/hooks/device/useClock';
-import { useLoadedEntries } from '@/hooks/journal/useJournal';
+import { useMemories } from '@/hooks/journal/useMemories';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
-import { listMemoryMonthKeys, type Memory, selectMemories } from '@/lib/calendar/memories';
+import type { Memory } from '@/lib/calendar/memories';
+import { FIXED_COLORS } from '@/theme/fixedColors';
 
-/** The moments from a month and a year ago. Renders nothing when there are none. */
+const SCREEN_MARGIN = 12;
+const CARD_GAP = 10;
+/** Leaves part of the next card in view. */
+const CARD_WIDTH_FRACTION = 0.8;
+const LIST_STYLE = { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN };
+
+const strings = historyStrings.onThisDay;
+
+/** A screen-wide carousel of today's memories. Renders nothing when there are none. */
 export function OnThisDay(): ReactNode {
-  const today = useToday();
-  const { hiddenDates } = useUser();
-  const entries = useLoadedEntries(listMemoryMonthKeys(today));
-  const memories = selectMemories(entries, today, hiddenDates);
+  const memories = useMemories();
+  const contentWidth = useSafeAreaFrame().width - 2 * SCREEN_MARGIN;
+  const cardWidth = memories.length > 1 ? contentWidth * CARD_WIDTH_FRACTION : contentWidth;
   return (
     memories.length > 0 && (
-      <View className="gap-2">
-        <Text role="heading" variant="overline" tone="muted" className="px-2">
-          {historyStrings.onThisDay.title}
+      <View className="gap-2.5 pt-5">
+        <Text role="heading" variant="heading" className="px-5">
+          {strings.title}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
-          {memories.map(memory => (
-            <MemoryCard key={memory.entry.localDate} {...memory} />
-          ))}
-        </View>
+        <FlatList
+          horizontal
+          data={memories}
+          keyExtractor={memory => memory.entry.localDate}
+          renderItem={({ item }) => (
+            <MemoryCard memory={item} width={cardWidth} height={contentWidth} />
+          )}
+          // Each mounted card downloads and decodes a full photo.
+          initialNumToRender={2}
+          windowSize={3}
+          snapToInterval={cardWidth + CARD_GAP}
+          decelerationRate="fast"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={LIST_STYLE}
+        />
       </View>
     )
   );
 }
 
-function MemoryCard({ age, entry }: Memory): ReactNode {
+interface MemoryCardProps {
+  memory: Memory;
+  width: number;
+  height: number;
+}
+
+function MemoryCard({ memory: { age, entry }, width, height }: MemoryCardProps): ReactNode {
   const openMoment = useOpenMoment();
-  const title = historyStrings.onThisDay[age];
-  const date = formatLocalDate(entry.localDate, age === 'month' ? 'dayMonth' : 'dayShortMonthYear');
+  const title = strings.formatAge(age);
+  const date = formatLocalDate(entry.localDate, 'dayShortMonthYear');
   return (
     <Touchable
-      aria-label={`${title}, ${date}`}
+      aria-label={compact([title, date, entry.note]).join(', ')}
       onPress={() => openMoment(entry)}
-      className="min-w-[48%] max-w-full grow flex-row items-center gap-2 rounded-[18px] border border-border bg-card p-1.5"
+      className="justify-between overflow-hidden rounded-[28px] bg-muted"
+      style={{ width, height }}
     >
-      <View className="h-[50px] w-[38px] overflow-hidden rounded-xl bg-muted">
-        <MediaImage media={entry} />
+      <MediaImage
+        media={entry}
+        photoKey={entry.mediaType === 'photo' ? entry.mediaKey : undefined}
+      />
+      <Gradient
+        topColor={FIXED_COLORS.black}
+        bottomColor={FIXED_COLORS.black}
+        topOpacity={0}
+        bottomOpacity={0.85}
+        className="inset-x-0 bottom-0 h-1/2"
+      />
+      <View className="flex-row justify-between p-3.5">
+        <MediaCapsule label={title} />
+        {entry.mediaType === 'video' && <VideoBadge size={32} />}
       </View>
-      <View className="shrink">
-        <Text variant="caption" weight="bold">
-          {title}
-        </Text>
-        <Text variant="caption" tone="muted">
+      <View className="gap-0.5 px-[18px] pb-5">
+        {entry.note !== null && (
+          <Text
+            weight="bold"
+            tone="onMedia"
+            numberOfLines={2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
+            {entry.note}
+          </Text>
+        )}
+        <Text
+          variant="caption"
+          weight="medium"
+          tone="onMedia"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {date}
         </Text>
       </View>

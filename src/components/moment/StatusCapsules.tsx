@@ -1,35 +1,61 @@
 import type { Moment } from '@fernday/domain';
-import { formatSyncStatus, momentStrings } from '@fernday/strings';
+import { commonStrings, formatSyncStatus, momentStrings } from '@fernday/strings';
+import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { Button } from '@/components/ui/Button';
+import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
+import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import { Sheet } from '@/components/ui/Sheet';
+import { useSession } from '@/hooks/app/useSession';
 import { useIsSealed } from '@/hooks/device/useClock';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
 
 import { SYNC_STATUS_ICONS } from './momentIcons';
+
+const strings = momentStrings.sealing;
 
 interface StatusCapsulesProps {
   moment: Moment;
   syncStatus?: SyncStatus;
 }
 
+/** Shows whether `moment` is saved and sealed. A press explains sealing. */
 export function StatusCapsules({ moment, syncStatus }: StatusCapsulesProps): ReactNode {
   const isSealed = useIsSealed(moment);
+  const isOwn = useSession().userId === moment.ownerId;
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const explanation = isSealed ? strings.sealed : strings.draft;
+  const capsuleProps = { maxLineCount: 2, onPress: () => setIsSheetOpen(true) };
+  const isSavedDraft = !isSealed && syncStatus?.kind === 'saved';
+
   return (
-    <View className="pointer-events-none flex-row flex-wrap justify-between gap-2">
-      <MediaCapsule
-        icon={isSealed ? Lock : LockOpen}
-        label={isSealed ? momentStrings.sealed : momentStrings.sealsAtMidnight}
-      />
-      {syncStatus && (
-        <MediaCapsule
-          icon={SYNC_STATUS_ICONS[syncStatus.kind]}
-          label={formatSyncStatus(syncStatus)}
+    <View className="shrink flex-row flex-wrap gap-x-2" style={PASS_THROUGH_STYLE}>
+      {(isSealed || !syncStatus) && (
+        <MediaCapsuleButton
+          {...capsuleProps}
+          icon={isSealed ? Lock : LockOpen}
+          label={explanation.status}
         />
       )}
+      {syncStatus && (
+        <MediaCapsuleButton
+          {...capsuleProps}
+          icon={isSavedDraft ? Check : SYNC_STATUS_ICONS[syncStatus.kind]}
+          label={isSavedDraft ? strings.savedDraftStatus : formatSyncStatus(syncStatus)}
+        />
+      )}
+      <Sheet
+        isOpen={isSheetOpen}
+        title={explanation.title}
+        body={isOwn ? explanation.body : strings.friendBody}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <Button label={commonStrings.done} variant="tinted" onPress={() => setIsSheetOpen(false)} />
+      </Sheet>
     </View>
   );
 }

@@ -11,9 +11,22 @@ export function useUnsavedContents(localDate: LocalDate): DayUnsavedContent[] {
   return useJournalValue(
     useShallow(state =>
       state.unsavedContents.filter(
-        content => content.localDate === localDate && isShownInDetail(state, content),
+        content =>
+          content.localDate === localDate &&
+          !content.canBeShortened &&
+          isShownInDetail(state, content),
       ),
     ),
+  );
+}
+
+/** Returns the note of `localDate` that is over the limit, while it can still be shortened. */
+export function useOverlongNote(localDate: LocalDate): string | null {
+  return useJournalValue(
+    state =>
+      state.unsavedContents.find(
+        content => content.localDate === localDate && content.canBeShortened,
+      )?.details.note ?? null,
   );
 }
 

@@ -33,6 +33,16 @@ export function useJournalEntry(localDate: LocalDate): JournalEntry | null | und
   return useJournalValue(state => selectEntry(state, localDate));
 }
 
+/** As `useJournalEntry`, for each of `localDates`. An edit of another date causes no render. */
+export function useJournalEntries(
+  localDates: readonly LocalDate[],
+): (JournalEntry | null | undefined)[] {
+  useMonthLoading([...new Set(localDates.map(getMonthKey))]);
+  return useJournalValue(
+    useShallow(state => localDates.map(localDate => selectEntry(state, localDate))),
+  );
+}
+
 /** Returns the entries of each month, oldest first; undefined while it is read from storage. */
 export function useJournalMonths(
   monthKeys: readonly MonthKey[],

@@ -1,31 +1,42 @@
-import { createPlace, type LocalDate } from '@fernday/domain';
+import { createPlace, type LocalDate, type Place } from '@fernday/domain';
+import { momentStrings } from '@fernday/strings';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { usePermission } from '@/hooks/device/usePermission';
+import { useToast } from '@/hooks/ui/useToast';
 
-const MUTATION_KEY = ['attach-place'];
+const MUTATION_KEY = ['find-place'];
 
 interface PlaceAttachment {
-  isLocating: boolean;
-  /** Asks for permission the first time, and does nothing when it is denied. */
-  attachCurrentPlace(localDate: LocalDate): Promise<void>;
+  /** Resolves to null without the location permission. Never shows its prompt. */
+  findCurrentPlace(): Promise<Place | null>;
+  /** Sets the place of the moment of `localDate`, and shows a toast when that fails. */
+  attachCurrentPlace(localDate: LocalDate): void;
 }
 
 export function usePlaceAttachment(): PlaceAttachment {
-  const { location } = useServices();
+  const { location, permissions } = useServices();
   const { journal } = useSession();
-  const permission = usePermission('location');
-  const isLocating = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutateAsync } = useMutation({
+  const { showToast, showErrorToast } = useToast();
+  const { mutateAsync: findCurrentPlace } = useMutation({
     mutationKey: MUTATION_KEY,
-    async mutationFn(localDate: LocalDate) {
-      if ((await permission.requestPermissionOnce()) === 'granted') {
-        const place = createPlace(await location.getCoordinates());
-        await journal.updateDetails(localDate, { place });
-      }
+    async mutationFn() {
+      const isGranted = (await permissions.getStatus('location')) === 'granted';
+      return isGranted ? createPlace(await location.getCoordinates()) : null;
     },
   });
-  return { isLocating, attachCurrentPlace: mutateAsync };
+
+  function attachCurrentPlace(localDate: LocalDate): void {
+    findCurrentPlace().then(
+      place => place && journal.updateDetails(localDate, { place }).catch(showErrorToast),
+      () => showToast(momentStrings.place.unavailable),
+    );
+  }
+
+  return { findCurrentPlace, attachCurrentPlace };
+}
+
+export function useIsLocating(): boolean {
+  return useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
 }

@@ -9,8 +9,8 @@ import {
 } from '@fernday/domain';
 import { chunk } from 'es-toolkit/array';
 
-const DAYS_PER_WEEK = 7;
-const MONTHS_PER_YEAR = 12;
+export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 export interface MonthRange {
   firstMonthKey: MonthKey;

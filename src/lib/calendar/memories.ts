@@ -1,33 +1,57 @@
 import {
-  addMonthsToKey,
-  getMonthKey,
-  getOnThisDayDates,
+  addLocalDays,
+  addLocalMonths,
+  listAnniversaryDates,
   type LocalDate,
-  type MonthKey,
 } from '@fernday/domain';
+import { range } from 'es-toolkit/math';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+import { DAYS_PER_WEEK, getYear, MONTHS_PER_YEAR } from './calendarDates';
+
+interface MemoryAge {
+  unit: 'week' | 'month' | 'year';
+  count: number;
+}
+
+interface MemoryDate {
+  age: MemoryAge;
+  localDate: LocalDate;
+}
+
 export interface Memory {
-  age: 'month' | 'year';
+  age: MemoryAge;
   entry: JournalEntry;
 }
 
-/** Returns the only two months that can hold a memory for `today`. */
-export function listMemoryMonthKeys(today: LocalDate): MonthKey[] {
-  return [-1, -12].map(monthCount => addMonthsToKey(getMonthKey(today), monthCount));
+/**
+ * Returns the dates whose moments are memories on `today`, oldest first: every earlier year, a
+ * month ago and, while `firstEntryDate` is less than a month ago, a week ago.
+ */
+export function listMemoryDates(
+  today: LocalDate,
+  firstEntryDate: LocalDate,
+  hiddenDates: readonly LocalDate[],
+): MemoryDate[] {
+  const yearCounts = range(getYear(today) - getYear(firstEntryDate), 0, -1);
+  const isUnderOneMonthOld = today < addLocalMonths(firstEntryDate, 1);
+  const ages: MemoryAge[] = [
+    ...yearCounts.map<MemoryAge>(count => ({ unit: 'year', count })),
+    { unit: isUnderOneMonthOld ? 'week' : 'month', count: 1 },
+  ];
+  return ages
+    .flatMap(age => listDatesOfAge(today, age).map(localDate => ({ age, localDate })))
+    .filter(({ localDate }) => localDate >= firstEntryDate && !hiddenDates.includes(localDate));
 }
 
-/** Returns the entries from a month and a year before `today`, without the hidden ones. */
-export function selectMemories(
-  entries: readonly JournalEntry[],
-  today: LocalDate,
-  hiddenDates: readonly LocalDate[],
-): Memory[] {
-  const { monthAgoDates, yearAgoDates } = getOnThisDayDates(today);
-  const selectByDates = (age: Memory['age'], dates: LocalDate[]): Memory[] =>
-    entries
-      .filter(({ localDate }) => dates.includes(localDate) && !hiddenDates.includes(localDate))
-      .map(entry => ({ age, entry }));
-  return [...selectByDates('month', monthAgoDates), ...selectByDates('year', yearAgoDates)];
+function listDatesOfAge(today: LocalDate, { unit, count }: MemoryAge): LocalDate[] {
+  switch (unit) {
+    case 'week':
+      return [addLocalDays(today, -count * DAYS_PER_WEEK)];
+    case 'month':
+      return listAnniversaryDates(today, count);
+    case 'year':
+      return listAnniversaryDates(today, count * MONTHS_PER_YEAR);
+  }
 }

@@ -13,7 +13,7 @@ export type ShutterState =
   | { phase: 'busy' }
   | { phase: 'recording'; startedAt: number };
 
-type SaveCapture = (capture: Capture) => Promise<void>;
+export type SaveCapture = (capture: Capture) => Promise<void>;
 type CapturedFile = Pick<Capture, 'path' | 'mediaType' | 'durationMs'>;
 
 /** Runs one capture at a time. A request made before the previous capture is saved is ignored. */

@@ -1,4 +1,9 @@
-import { getLastElapsedDate, getPeriodName, getRecapPeriod } from './recapPeriod';
+import {
+  getLastElapsedDate,
+  getPeriodName,
+  getRecapPeriod,
+  listFinishedPeriods,
+} from './recapPeriod';
 
 const SUNDAY = 0;
 const MONDAY = 1;
@@ -49,5 +54,18 @@ describe('getPeriodName', () => {
     ['year', '2027-09-15', { title: '2027' }],
   ] as const)('names the %s of %s as %j', (unit, localDate, expectedName) => {
     expect(getPeriodName(getRecapPeriod(unit, localDate, MONDAY))).toEqual(expectedName);
+  });
+});
+
+describe('listFinishedPeriods', () => {
+  it.each([
+    ['2027-03-07', ['week 2027-02-22', 'month 2027-02-01']],
+    ['2027-03-08', ['week 2027-03-01']],
+    ['2027-01-14', ['week 2027-01-04', 'year 2026-01-01']],
+    ['2027-01-15', ['week 2027-01-04']],
+  ])('on %s returns %j', (today, expectedPeriods) => {
+    const periods = listFinishedPeriods(today, 1);
+
+    expect(periods.map(({ unit, startDate }) => `${unit} ${startDate}`)).toEqual(expectedPeriods);
   });
 });

@@ -1,10 +1,24 @@
-import { getMonthKey, listMonthDates, type LocalDate, type MonthKey } from '@fernday/domain';
+import {
+  addLocalDays,
+  getMonthKey,
+  listMonthDates,
+  type LocalDate,
+  type MonthKey,
+} from '@fernday/domain';
 import { formatDateRange, formatLocalDate } from '@fernday/strings';
 
-import { getYear, listWeekDates, listYearMonthKeys } from '@/lib/calendar/calendarDates';
+import {
+  getMonthStart,
+  getYear,
+  listWeekDates,
+  listYearMonthKeys,
+} from '@/lib/calendar/calendarDates';
 
 export const RECAP_UNITS = ['week', 'month', 'year'] as const;
 export type RecapUnit = (typeof RECAP_UNITS)[number];
+
+/** For how many days after its end a period counts as just finished. */
+const FINISHED_DAY_COUNTS: Record<RecapUnit, number> = { week: 7, month: 7, year: 14 };
 
 export interface RecapPeriod {
   unit: RecapUnit;
@@ -38,6 +52,18 @@ export function getRecapPeriod(
 /** Returns the last date of `monthKey`, or `today` if that is earlier. */
 export function getLastElapsedDate(monthKey: MonthKey, today: LocalDate): LocalDate {
   return listMonthDates(monthKey).findLast(localDate => localDate <= today) ?? today;
+}
+
+/** Returns the week, month and year that have just finished on `today`, in that order. */
+export function listFinishedPeriods(today: LocalDate, firstWeekday: number): RecapPeriod[] {
+  const startDates: Record<RecapUnit, LocalDate> = {
+    week: getRecapPeriod('week', today, firstWeekday).startDate,
+    month: getMonthStart(getMonthKey(today)),
+    year: `${getYear(today)}-01-01`,
+  };
+  return RECAP_UNITS.filter(
+    unit => today < addLocalDays(startDates[unit], FINISHED_DAY_COUNTS[unit]),
+  ).map(unit => getRecapPeriod(unit, addLocalDays(startDates[unit], -1), firstWeekday));
 }
 
 interface PeriodName {

@@ -7,6 +7,7 @@ const FEEDBACK_TYPES: Record<HapticEffect, HapticFeedbackTypes> = {
   shutter: HapticFeedbackTypes.impactMedium,
   'recording-start': HapticFeedbackTypes.impactHeavy,
   'recording-stop': HapticFeedbackTypes.impactLight,
+  'capture-saved': HapticFeedbackTypes.notificationSuccess,
 };
 
 export const haptics: Haptics = {

@@ -14,7 +14,6 @@ describe('an unsealed moment', () => {
   it('can be edited', async () => {
     const { getServerMoment } = await renderMomentDetail();
 
-    await pressButton('Mood');
     await pressControl('radio', 'Loved');
 
     expect(getServerMoment()?.mood).toBe('loved');
@@ -34,7 +33,7 @@ describe('an unsealed moment', () => {
   it('does not leave its date hidden once it is deleted', async () => {
     const { repositories } = await renderMomentDetail();
     await pressButton('More');
-    await pressButton('Hide from memories');
+    await pressButton('Leave out of On this day and recaps');
     await pressButton('More');
     await pressButton('Delete moment');
 
@@ -91,7 +90,7 @@ describe('a sealed moment', () => {
     const { repositories } = await renderMomentDetail(SEALED_MOMENT);
 
     await pressButton('More');
-    await pressButton('Hide from memories');
+    await pressButton('Leave out of On this day and recaps');
 
     expect(repositories.users.getUser(TEST_USER_ID).hiddenDates).toEqual(['2027-01-17']);
   });
@@ -99,7 +98,7 @@ describe('a sealed moment', () => {
   it('returns to memories on undo', async () => {
     const { repositories } = await renderMomentDetail(SEALED_MOMENT);
     await pressButton('More');
-    await pressButton('Hide from memories');
+    await pressButton('Leave out of On this day and recaps');
 
     await pressButton('Undo');
 

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MediaEditor } from '@/components/editor/MediaEditor';
 import { MomentTags } from '@/components/friends/MomentTags';
 import { MediaView } from '@/components/moment/MediaView';
 import { MuteButton } from '@/components/moment/MuteButton';
@@ -63,15 +64,22 @@ export function MomentPage({
         <Scrim edge="top" />
         <View
           className="flex-1 justify-between px-4 pb-3"
-          style={[PASS_THROUGH_STYLE, { paddingTop: insets.top + 6 }]}
+          style={[PASS_THROUGH_STYLE, { paddingTop: insets.top }]}
         >
           <StatusCapsules moment={moment} syncStatus={syncStatus} />
-          <View className="flex-row items-center gap-2" style={PASS_THROUGH_STYLE}>
-            <View className="flex-1" style={PASS_THROUGH_STYLE}>
-              <MomentTags moment={moment} hasBadge />
+          {panelKind === 'editor' ? (
+            <View style={PASS_THROUGH_STYLE}>
+              <View className="self-end">{muteButton}</View>
+              <MediaEditor moment={moment} />
             </View>
-            {muteButton}
-          </View>
+          ) : (
+            <View className="flex-row items-center gap-2" style={PASS_THROUGH_STYLE}>
+              <View className="flex-1" style={PASS_THROUGH_STYLE}>
+                <MomentTags moment={moment} hasBadge />
+              </View>
+              {muteButton}
+            </View>
+          )}
         </View>
       </View>
       <View className="gap-3 px-5 pt-4" style={{ paddingBottom: contentPadding }}>

@@ -2,7 +2,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
-const PANEL_HEIGHTS = { summary: 172, summaryWithNotice: 300, editor: 276 };
+const PANEL_HEIGHTS = { summary: 172, summaryWithNotice: 300, editor: 196 };
 const MIN_HEIGHT_FRACTION = 0.35;
 
 export type PanelKind = keyof typeof PANEL_HEIGHTS;

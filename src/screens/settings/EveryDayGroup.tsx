@@ -9,8 +9,10 @@ import { SwitchRow } from '@/components/ui/ListRow';
 
 import { AppearanceRow } from './AppearanceRow';
 import { InfoRow } from './InfoRow';
+import { LocationRow } from './LocationRow';
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { useReminderSetting } from './useReminderSetting';
+import { WidgetRow } from './WidgetRow';
 
 const strings = settingsStrings.reminder;
 
@@ -39,6 +41,8 @@ export function EveryDayGroup(): ReactNode {
           />
         </InfoRow>
       )}
+      <LocationRow />
+      <WidgetRow />
       <AppearanceRow />
     </ListGroup>
   );

@@ -1,5 +1,5 @@
 import { getSealTime, SECOND_MS } from '@fernday/domain';
-import { formatVideoDuration, todayStrings } from '@fernday/strings';
+import { commonStrings, formatVideoDuration, todayStrings } from '@fernday/strings';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SwitchCamera from 'lucide-react-native/icons/switch-camera';
 import X from 'lucide-react-native/icons/x';
@@ -10,15 +10,21 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { MediaCapsule, MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Scrim } from '@/components/ui/Scrim';
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Text } from '@/components/ui/Text';
 import { useElapsedSeconds, useNow, useTimeZone, useToday } from '@/hooks/device/useClock';
+import { useJournalValue } from '@/hooks/journal/useJournal';
 import type { Shutter } from '@/lib/capture/shutter';
+import type { JournalState } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
+import { MicrophoneNotice } from './MicrophoneNotice';
 import { ShutterButton } from './ShutterButton';
+
+/** The shutter's hints end after this many moments, or after the first video. */
+const HINTED_ENTRY_COUNT = 3;
 
 const strings = todayStrings.camera;
 
@@ -26,6 +32,7 @@ interface CameraControlsProps {
   shutter: Shutter;
   isAudioEnabled: boolean;
   isFlashEnabled: boolean;
+  scrollHint: ReactNode;
   onTakePhoto(): void;
   onRecordVideo(): void;
   onToggleFlash(): void;
@@ -38,6 +45,7 @@ export function CameraControls({
   shutter,
   isAudioEnabled,
   isFlashEnabled,
+  scrollHint,
   onTakePhoto,
   onRecordVideo,
   onToggleFlash,
@@ -46,38 +54,39 @@ export function CameraControls({
 }: CameraControlsProps): ReactNode {
   const state = useStore(shutter.stateStore);
   const isIdle = state.phase === 'idle';
-  const recordingHint = isAudioEnabled ? strings.recordingHint : strings.silentRecordingHint;
+  const isRecording = state.phase === 'recording';
+  const isShutterLearned = useJournalValue(selectIsShutterLearned);
+  const shutterHint = isRecording ? strings.recordingHint : strings.hint;
+  const isSilent = isRecording && !isAudioEnabled;
   return (
     <View className="absolute inset-0" style={PASS_THROUGH_STYLE}>
       <Scrim edge="bottom" />
-      <View
-        className="flex-1 flex-row items-start justify-between p-3.5"
-        style={PASS_THROUGH_STYLE}
-      >
-        {state.phase === 'recording' ? (
-          <RecordingTimer startedAt={state.startedAt} />
-        ) : (
-          <RemainingTimeCapsule />
-        )}
-        {isIdle && onCancel && (
-          <IconButton
-            variant="onMedia"
-            icon={X}
-            label={todayStrings.cancelRetake}
-            onPress={onCancel}
-          />
-        )}
+      <View className="flex-1 px-3 pt-1.5" style={PASS_THROUGH_STYLE}>
+        <View
+          className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-1.5"
+          style={PASS_THROUGH_STYLE}
+        >
+          {isRecording ? <RecordingTimer startedAt={state.startedAt} /> : <RemainingTimeCapsule />}
+          {!isRecording && scrollHint}
+          {isIdle && onCancel && (
+            <MediaCapsuleButton
+              icon={X}
+              label={commonStrings.cancel}
+              accessibilityLabel={todayStrings.cancelRetake}
+              onPress={onCancel}
+            />
+          )}
+        </View>
+        {!isRecording && <MicrophoneNotice />}
       </View>
-      <Text
-        variant="caption"
-        weight="semibold"
-        tone="onMedia"
-        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="mx-4 self-center overflow-hidden rounded-full bg-black/55 px-3 py-1 text-center"
-      >
-        {state.phase === 'recording' ? recordingHint : strings.hint}
-      </Text>
-      <View className="flex-row items-center justify-around pb-5 pt-3" style={PASS_THROUGH_STYLE}>
+      {(isSilent || !isShutterLearned) && (
+        <MediaCapsule
+          label={isSilent ? strings.silentRecordingHint : shutterHint}
+          maxLineCount={2}
+          className="pointer-events-none mx-3 mb-3 self-center"
+        />
+      )}
+      <View className="flex-row items-center justify-around py-5" style={PASS_THROUGH_STYLE}>
         {isIdle && (
           <IconButton
             variant="onMedia"
@@ -101,17 +110,30 @@ export function CameraControls({
   );
 }
 
+function selectIsShutterLearned({ months, summary }: JournalState): boolean {
+  return (
+    summary.entryCount >= HINTED_ENTRY_COUNT ||
+    Object.values(months).some(entries => entries?.some(entry => entry.mediaType === 'video'))
+  );
+}
+
 function RemainingTimeCapsule(): ReactNode {
   const sealTime = getSealTime(useToday(), useTimeZone());
   const remainingMs = sealTime.getTime() - useNow().getTime();
-  return <MediaCapsule icon={Hourglass} label={todayStrings.formatRemainingTime(remainingMs)} />;
+  return (
+    <MediaCapsule
+      icon={Hourglass}
+      label={todayStrings.formatRemainingTime(remainingMs)}
+      className="my-1.5"
+    />
+  );
 }
 
 function RecordingTimer({ startedAt }: { startedAt: number }): ReactNode {
   const elapsedSeconds = useElapsedSeconds(startedAt);
   return (
     <View
-      className="mx-auto min-h-8 flex-row items-center gap-1.5 rounded-full px-3"
+      className="mx-auto my-1.5 min-h-8 flex-row items-center gap-1.5 rounded-full px-3"
       style={{ backgroundColor: FIXED_COLORS.recordingLabel }}
     >
       <View className="h-2 w-2 rounded-full bg-white" />

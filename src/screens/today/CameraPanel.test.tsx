@@ -45,6 +45,17 @@ describe('the shutter', () => {
     expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.mediaType).toBe('video');
   });
 
+  it('has no hint after three moments', async () => {
+    const services = createTestServices();
+    for (const localDate of ['2027-03-02', '2027-03-03', '2027-03-04']) {
+      services.server.seedMoment({ localDate });
+    }
+
+    await renderApp(services);
+
+    expect(screen.queryByText(/hold for video/)).toBeNull();
+  });
+
   it('says so when the camera fails', async () => {
     const { camera } = await renderApp();
     camera.takePhoto.mockRejectedValue(new Error('The session is not running'));
@@ -52,6 +63,29 @@ describe('the shutter', () => {
     await pressButton('Shutter');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/camera isn’t responding/);
+  });
+});
+
+describe('a video that crosses midnight', () => {
+  async function recordAcrossMidnight() {
+    const services = await renderApp();
+    await runAndSettle(() => services.clock.setTime('2027-03-05T22:59:57Z'));
+    await fireShutterEvent('longPress');
+    await runAndSettle(() => services.clock.advanceTime(6_000));
+    await fireShutterEvent('pressOut');
+    return services;
+  }
+
+  it('is reported as saved to yesterday', async () => {
+    await recordAcrossMidnight();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Saved to yesterday/);
+  });
+
+  it('keeps its place', async () => {
+    const { server } = await recordAcrossMidnight();
+
+    expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.place).toMatchObject({ lat: 52.52 });
   });
 });
 
@@ -150,6 +184,26 @@ describe('permissions', () => {
     await runAndSettle(() => appState.setActive(true));
 
     expect(screen.getByRole('button', { name: 'Shutter' })).toBeOnTheScreen();
+  });
+
+  it('does not ask for the microphone without a press', async () => {
+    const { permissions } = await renderApp(
+      createTestServices({ permissions: { microphone: 'undetermined' } }),
+    );
+
+    await fireShutterEvent('longPress');
+
+    expect(permissions.requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('links to system settings when the microphone is denied', async () => {
+    const { permissions } = await renderApp(
+      createTestServices({ permissions: { microphone: 'denied' } }),
+    );
+
+    await pressButton(/Microphone is off/);
+
+    expect(permissions.openSystemSettings).toHaveBeenCalled();
   });
 
   it('records without audio when the microphone is denied', async () => {

@@ -1,6 +1,6 @@
 import { AppError } from '@fernday/domain';
 import { globeStrings, todayStrings } from '@fernday/strings';
-import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -23,6 +23,7 @@ interface CameraPanelProps {
   /** While false the camera is inactive but stays mounted behind the moment. */
   isVisible: boolean;
   isRetaking: boolean;
+  scrollHint: ReactNode;
   onRetakeEnd(): void;
 }
 
@@ -39,15 +40,21 @@ export function CameraPanel(props: CameraPanelProps): ReactNode {
   );
 }
 
-function Viewfinder({ shutter, isVisible, isRetaking, onRetakeEnd }: CameraPanelProps): ReactNode {
+function Viewfinder({
+  shutter,
+  isVisible,
+  isRetaking,
+  scrollHint,
+  onRetakeEnd,
+}: CameraPanelProps): ReactNode {
   const { CameraView, logger } = useServices();
   const { showToast, showErrorToast } = useToast();
   const isActive = useIsScreenVisible() && isVisible;
-  const isAudioEnabled = useMicrophoneAccess(isVisible);
+  const isAudioEnabled = usePermission('microphone').status === 'granted';
   const cameraRef = useRef<CameraController>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [isFlashEnabled, setIsFlashEnabled] = useState(false);
-  const { saveCapture, globeRetake, saveFailure } = useCaptureSaving(onRetakeEnd);
+  const { prepareCapture, globeRetake, saveFailure } = useCaptureSaving(onRetakeEnd);
   const unsavedCapture = (globeRetake ?? saveFailure)?.capture;
 
   function handleCameraError(error: unknown): void {
@@ -61,34 +68,35 @@ function Viewfinder({ shutter, isVisible, isRetaking, onRetakeEnd }: CameraPanel
 
   function startCapture(method: 'takePhoto' | 'recordVideo'): void {
     if (cameraRef.current) {
-      shutter[method](cameraRef.current, saveCapture).catch(handleCameraError);
+      shutter[method](cameraRef.current, prepareCapture()).catch(handleCameraError);
     }
   }
 
   return (
     <View className="absolute inset-0 bg-black">
-      <CameraView
-        ref={cameraRef}
-        isActive={isActive}
-        facing={facing}
-        isFlashEnabled={isFlashEnabled}
-        isAudioEnabled={isAudioEnabled}
-        onError={handleCameraError}
-      />
+      <View className="aspect-[3/4] w-full">
+        <CameraView
+          ref={cameraRef}
+          isActive={isActive}
+          facing={facing}
+          isFlashEnabled={isFlashEnabled}
+          isAudioEnabled={isAudioEnabled}
+          onError={handleCameraError}
+        />
+        {isVisible && <CameraGestures key={facing} cameraRef={cameraRef} />}
+      </View>
       {isVisible && (
-        <>
-          <CameraGestures key={facing} cameraRef={cameraRef} />
-          <CameraControls
-            shutter={shutter}
-            isAudioEnabled={isAudioEnabled}
-            isFlashEnabled={isFlashEnabled}
-            onTakePhoto={() => startCapture('takePhoto')}
-            onRecordVideo={() => startCapture('recordVideo')}
-            onToggleFlash={() => setIsFlashEnabled(!isFlashEnabled)}
-            onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
-            onCancel={isRetaking ? onRetakeEnd : undefined}
-          />
-        </>
+        <CameraControls
+          shutter={shutter}
+          isAudioEnabled={isAudioEnabled}
+          isFlashEnabled={isFlashEnabled}
+          scrollHint={scrollHint}
+          onTakePhoto={() => startCapture('takePhoto')}
+          onRecordVideo={() => startCapture('recordVideo')}
+          onToggleFlash={() => setIsFlashEnabled(!isFlashEnabled)}
+          onFlip={() => setFacing(facing === 'back' ? 'front' : 'back')}
+          onCancel={isRetaking ? onRetakeEnd : undefined}
+        />
       )}
       {unsavedCapture && <CapturePreview capture={unsavedCapture} />}
       {saveFailure && <FailedCaptureSheet failure={saveFailure} />}
@@ -104,19 +112,4 @@ function Viewfinder({ shutter, isVisible, isRetaking, onRetakeEnd }: CameraPanel
       />
     </View>
   );
-}
-
-/**
- * Requests the permission once `isCameraVisible` is true, because a prompt during a hold would end
- * the recording.
- */
-function useMicrophoneAccess(isCameraVisible: boolean): boolean {
-  const { status, requestPermissionOnce } = usePermission('microphone');
-  const requestAccess = useEffectEvent(requestPermissionOnce);
-  useEffect(() => {
-    if (isCameraVisible) {
-      void requestAccess();
-    }
-  }, [isCameraVisible]);
-  return status === 'granted';
 }

@@ -14,7 +14,16 @@ const strings = todayStrings.permission;
 /** Explains the camera permission before the system asks, and after the user has denied it. */
 export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }): ReactNode {
   const { status, requestPermission } = usePermission('camera');
+  const microphone = usePermission('microphone');
   const isDenied = status === 'denied';
+
+  /** Requests the microphone now, because a prompt during a hold would end the recording. */
+  async function requestPermissions(): Promise<void> {
+    if ((await requestPermission()) === 'granted') {
+      await microphone.requestPermissionOnce();
+    }
+  }
+
   return (
     <ThemeScope colorScheme="dark" className="grow bg-card">
       <EmptyState
@@ -29,7 +38,7 @@ export function CameraPermissionPrompt({ onCancel }: { onCancel?: () => void }):
       >
         <Button
           label={isDenied ? commonStrings.openSystemSettings : strings.request}
-          onPress={requestPermission}
+          onPress={requestPermissions}
         />
         {onCancel && (
           <Button label={todayStrings.cancelRetake} variant="plain" onPress={onCancel} />

@@ -3,30 +3,36 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { type ReactNode, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { MediaEditor } from '@/components/editor/MediaEditor';
 import { MomentTags } from '@/components/friends/MomentTags';
 import { MediaView } from '@/components/moment/MediaView';
 import { MuteButton } from '@/components/moment/MuteButton';
 import { StatusCapsules } from '@/components/moment/StatusCapsules';
-import { Button } from '@/components/ui/Button';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { SpringInView } from '@/components/ui/SpringInView';
 import { useIsSealed } from '@/hooks/device/useClock';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+/** The controls fade in while the spring of the media comes to rest. */
+const CONTROLS_DELAY_MS = 120;
+
 interface TodayMediaProps {
   entry: JournalEntry;
+  scrollHint: ReactNode;
   onRetake(): void;
 }
 
-export function TodayMedia({ entry, onRetake }: TodayMediaProps): ReactNode {
+export function TodayMedia({ entry, scrollHint, onRetake }: TodayMediaProps): ReactNode {
   const openMoment = useOpenMoment();
   const isSealed = useIsSealed(entry);
   const [isMuted, setIsMuted] = useState(true);
   // MediaView gets only these fields, so that editing a detail does not re-render it.
   const { mediaType, mediaKey, thumbKey, thumbHash } = entry;
   return (
-    <View className="absolute inset-0 justify-between p-3.5">
+    <View className="absolute inset-0">
       <SpringInView initialScale={1.08} style={StyleSheet.absoluteFill}>
         <Pressable
           role="button"
@@ -36,22 +42,25 @@ export function TodayMedia({ entry, onRetake }: TodayMediaProps): ReactNode {
         />
         <MediaView media={{ mediaType, mediaKey, thumbKey, thumbHash }} isMuted={isMuted} />
       </SpringInView>
-      <StatusCapsules moment={entry} syncStatus={entry.syncStatus} />
-      <View className="flex-row items-center gap-2" style={PASS_THROUGH_STYLE}>
-        <View className="flex-1" style={PASS_THROUGH_STYLE}>
-          <MomentTags moment={entry} />
+      <FadeInView
+        isVisible
+        delayMs={CONTROLS_DELAY_MS}
+        style={[StyleSheet.absoluteFill, PASS_THROUGH_STYLE]}
+      >
+        <View className="flex-1 px-3 pb-3 pt-1.5" style={PASS_THROUGH_STYLE}>
+          <View className="flex-row items-start justify-between gap-1.5" style={PASS_THROUGH_STYLE}>
+            <StatusCapsules moment={entry} syncStatus={entry.syncStatus} />
+            {!isSealed && (
+              <MediaCapsuleButton label={todayStrings.retake} icon={RotateCcw} onPress={onRetake} />
+            )}
+          </View>
+          <View className="flex-1 items-end" style={PASS_THROUGH_STYLE}>
+            {scrollHint}
+            {mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
+          </View>
+          {isSealed ? <MomentTags moment={entry} /> : <MediaEditor moment={entry} />}
         </View>
-        {mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
-        {!isSealed && (
-          <Button
-            label={todayStrings.retake}
-            icon={RotateCcw}
-            variant="onMedia"
-            size="small"
-            onPress={onRetake}
-          />
-        )}
-      </View>
+      </FadeInView>
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, renderApp, runAndSettle } from '@/testing/renderApp';
 import { renderWithMoment } from '@/testing/renderMoment';
 
-import { retakePhoto } from './testing/editActions';
+import { captureRetake } from './testing/editActions';
 
 const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
 
@@ -47,7 +47,7 @@ describe('a new moment', () => {
 
     await pressButton('Shutter');
 
-    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved/)).toBeOnTheScreen();
   });
 
   it('reads no position when location is denied', async () => {
@@ -60,17 +60,16 @@ describe('a new moment', () => {
     expect(location.getCoordinates).not.toHaveBeenCalled();
   });
 
-  it('is followed by the location prompt and then the notification prompt', async () => {
+  it('is followed by no system prompt', async () => {
     const { permissions } = await renderApp(
       createTestServices({
         permissions: { location: 'undetermined', notifications: 'undetermined' },
       }),
     );
-    expect(permissions.requestPermission).not.toHaveBeenCalled();
 
     await pressButton('Shutter');
 
-    expect(permissions.requestPermission.mock.calls).toEqual([['location'], ['notifications']]);
+    expect(permissions.requestPermission).not.toHaveBeenCalled();
   });
 
   it('can still be saved a minute after the disk was full', async () => {
@@ -81,7 +80,7 @@ describe('a new moment', () => {
 
     await pressButton('Try again');
 
-    expect(screen.getByText('Saved')).toBeOnTheScreen();
+    expect(screen.getByText(/^Saved/)).toBeOnTheScreen();
   });
 
   it('is reported as unsaved when the disk is full', async () => {
@@ -95,6 +94,14 @@ describe('a new moment', () => {
 });
 
 describe('the sync status', () => {
+  it('explains sealing when it is pressed', async () => {
+    await renderWithMoment();
+
+    await pressButton('Saved · editable until midnight');
+
+    expect(screen.getByText(/can’t be edited or deleted/)).toBeOnTheScreen();
+  });
+
   it('shows an upload in progress', async () => {
     const { repositories } = await renderApp();
     jest.spyOn(repositories.media, 'put').mockImplementation(neverSettle);
@@ -153,7 +160,7 @@ describe('a retake', () => {
   it('replaces the media and keeps the details', async () => {
     const { getServerMoment, moment } = await renderWithMoment({ note: 'Fog', mood: 'calm' });
 
-    await retakePhoto();
+    await captureRetake();
 
     expect(getServerMoment()).toMatchObject({
       note: 'Fog',
@@ -162,11 +169,38 @@ describe('a retake', () => {
     });
   });
 
+  it('shows both captures, with the new one selected', async () => {
+    await renderWithMoment();
+
+    await captureRetake();
+
+    expect(screen.getByRole('radio', { name: /New photo/ })).toBeChecked();
+    expect(screen.getByRole('radio', { name: /Earlier photo/ })).toBeOnTheScreen();
+  });
+
+  it('refreshes the place', async () => {
+    const { getServerMoment } = await renderWithMoment({ place: { ...PLACE, lat: 48.14 } });
+
+    await captureRetake();
+
+    expect(getServerMoment()?.place).toEqual(PLACE);
+  });
+
+  it('does not restore a place that the user removed', async () => {
+    const { getServerMoment } = await renderWithMoment({ place: PLACE });
+    await pressButton(PLACE.label);
+    await pressButton('Remove place');
+
+    await captureRetake();
+
+    expect(getServerMoment()?.place).toBeNull();
+  });
+
   it('can be cancelled', async () => {
     await renderWithMoment();
     await pressButton('Retake');
 
-    await pressButton('Keep the current moment');
+    await pressButton('Cancel the retake');
 
     expect(screen.getByRole('button', { name: 'Open today’s moment' })).toBeOnTheScreen();
   });
@@ -177,7 +211,7 @@ describe('a retake', () => {
       place: PLACE,
     });
 
-    await retakePhoto();
+    await captureRetake();
 
     expect(getServerMoment()?.mediaKey).toBe(moment.mediaKey);
   });
@@ -189,7 +223,7 @@ describe('a retake', () => {
     'of a globe moment answered with "%s" has visibility %s',
     async (answer, expectedVisibility) => {
       const { getServerMoment } = await renderWithMoment({ visibility: 'globe', place: PLACE });
-      await retakePhoto();
+      await captureRetake();
 
       await pressButton(answer);
 
@@ -202,7 +236,7 @@ describe('a retake', () => {
       visibility: 'globe',
       place: PLACE,
     });
-    await retakePhoto();
+    await captureRetake();
 
     await runAndSettle(() => appState.setActive(false));
 

@@ -1,7 +1,6 @@
 import type { LocalDate } from '@fernday/domain';
 import { formatLocalDate, tabStrings } from '@fernday/strings';
-import { clsx } from 'clsx';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -17,11 +16,14 @@ import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { createShutter } from '@/lib/capture/shutter';
 
 import { CameraPanel } from './CameraPanel';
+import { OfferCard } from './OfferCard';
+import { RecapCards } from './RecapCards';
+import { ScrollHint } from './ScrollHint';
 import { TodayDetails } from './TodayDetails';
 import { TodayMedia } from './TodayMedia';
 import { TodayNotices } from './TodayNotices';
 import { useCaptureChoicePrompt } from './useCaptureChoicePrompt';
-import { useFrameHeight } from './useFrameHeight';
+import { useFrameHeights } from './useFrameHeights';
 
 export function TodayScreen(): ReactNode {
   const services = useServices();
@@ -36,35 +38,59 @@ export function TodayScreen(): ReactNode {
   const isRetaking = Boolean(entry) && retakeDate === today;
   const visibleEntry = isRetaking ? null : entry;
   const [noticesHeight, setNoticesHeight] = useState(0);
-  const frameHeight = useFrameHeight(Boolean(visibleEntry), noticesHeight);
+  const { mediaHeight, cameraHeight } = useFrameHeights(noticesHeight);
   const isScreenVisible = useIsScreenVisible();
   useBackButton(isRetaking && isScreenVisible, () => setRetakeDate(null));
   useCaptureChoicePrompt(isScreenVisible && !isRetaking && !isNoteOpen);
 
+  // The cards are below the fold, so they mount after the first frame.
+  const areCardsMounted = useDeferredValue(true, false);
+  const scrollViewRef = useRef<ScrollView>(null);
+  const momentHeightRef = useRef(0);
+  const scrollHint = areCardsMounted && !isRetaking && (
+    <ScrollHint
+      onPress={() =>
+        scrollViewRef.current?.scrollTo({ y: noticesHeight + momentHeightRef.current })
+      }
+    />
+  );
+
   return (
     <TabScreen title={tabStrings.today} overline={formatLocalDate(today, 'weekdayDayMonth')}>
-      <ScrollView scrollEnabled={!isRecording} showsVerticalScrollIndicator={false}>
+      <ScrollView
+        ref={scrollViewRef}
+        scrollEnabled={!isRecording}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingBottom: contentPadding }}
+      >
         <View
           className="px-3"
           onLayout={event => setNoticesHeight(event.nativeEvent.layout.height)}
         >
           <TodayNotices />
         </View>
-        <View className="gap-2.5 px-3" style={{ paddingBottom: contentPadding }}>
+        <View
+          className="gap-2.5 px-3"
+          onLayout={event => {
+            momentHeightRef.current = event.nativeEvent.layout.height;
+          }}
+        >
           <View
             className="overflow-hidden rounded-media bg-muted"
-            style={{ minHeight: frameHeight }}
+            style={{ minHeight: visibleEntry ? mediaHeight : cameraHeight }}
           >
             <CameraPanel
               shutter={shutter}
               isVisible={visibleEntry === null}
               isRetaking={isRetaking}
+              scrollHint={scrollHint}
               onRetakeEnd={() => setRetakeDate(null)}
             />
             {visibleEntry && (
               <TodayMedia
                 key={visibleEntry.mediaKey}
                 entry={visibleEntry}
+                scrollHint={scrollHint}
                 onRetake={() => setRetakeDate(today)}
               />
             )}
@@ -72,10 +98,14 @@ export function TodayScreen(): ReactNode {
           {visibleEntry && (
             <TodayDetails entry={visibleEntry} onEditNote={() => editNote(visibleEntry)} />
           )}
-          <View className={clsx('mt-2', isRecording && 'opacity-30')}>
-            <OnThisDay />
-          </View>
         </View>
+        {areCardsMounted && (
+          <>
+            <OnThisDay />
+            <RecapCards />
+            <OfferCard />
+          </>
+        )}
       </ScrollView>
       {noteSheet}
     </TabScreen>

@@ -1,11 +1,16 @@
-import type { LocalDate, Visibility } from '@fernday/domain';
+import { getLocalDate, type Place, type Visibility } from '@fernday/domain';
+import { todayStrings } from '@fernday/strings';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
-import { usePermission } from '@/hooks/device/usePermission';
 import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
+import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
+import { useToast } from '@/hooks/ui/useToast';
+import type { SaveCapture } from '@/lib/capture/shutter';
 import type { Capture } from '@/lib/journal/journalTypes';
+
+type PendingPlace = Promise<Place | null>;
 
 /** A retake of a globe moment whose visibility the user has not confirmed yet. */
 interface GlobeRetake {
@@ -22,17 +27,21 @@ export interface SaveFailure {
 }
 
 interface CaptureSaving {
-  /** Never rejects: a failure is reported as `saveFailure`. */
-  saveCapture(capture: Capture): Promise<void>;
+  /**
+   * Starts finding the place at the shutter press, so that a video that crosses midnight is committed
+   * with it. The returned function never rejects: a failure is reported as `saveFailure`.
+   */
+  prepareCapture(): SaveCapture;
   globeRetake: GlobeRetake | null;
   saveFailure: SaveFailure | null;
 }
 
 export function useCaptureSaving(onSaved: () => void): CaptureSaving {
-  const { appState } = useServices();
+  const { appState, clock, haptics } = useServices();
   const { journal, userStore } = useSession();
-  const { attachCurrentPlace } = usePlaceAttachment();
-  const notificationPermission = usePermission('notifications');
+  const { findCurrentPlace } = usePlaceAttachment();
+  const { showToast, showErrorToast } = useToast();
+  const openMoment = useOpenMoment();
   const [globeRetake, setGlobeRetake] = useState<GlobeRetake | null>(null);
   const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
 
@@ -53,38 +62,61 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
     return choice.finally(() => setGlobeRetake(null));
   }
 
-  /**
-   * Requests the permissions in sequence, because the system shows one prompt at a time. A location
-   * failure is ignored; the editor can add the place later.
-   */
-  async function completeNewMoment(localDate: LocalDate): Promise<void> {
-    await attachCurrentPlace(localDate).catch(() => undefined);
-    await notificationPermission.requestPermissionOnce();
+  /** A retake replaces only a place that the moment still has, while it is still the capture. */
+  async function attachPlace(capture: Capture, place: Place, isRetake: boolean): Promise<void> {
+    const entry = journal.getEntry(capture.localDate);
+    if (!isRetake || (entry?.place && entry.capturedAt === capture.capturedAt)) {
+      await journal.updateDetails(capture.localDate, { place });
+    }
   }
 
-  async function storeCapture(capture: Capture): Promise<void> {
+  function reportSavedCapture({ localDate, capturedAt, timeZone }: Capture): void {
+    const entry = journal.getEntry(localDate);
+    // A retake that ends after the seal is not the day's capture, and has a notice of its own.
+    if (entry?.capturedAt !== capturedAt) {
+      return;
+    }
+    haptics.playEffect('capture-saved');
+    if (localDate < getLocalDate(clock.now(), timeZone)) {
+      showToast(todayStrings.savedToYesterday, {
+        label: todayStrings.viewMoment,
+        onPress: () => openMoment(entry),
+      });
+    }
+  }
+
+  async function storeCapture(capture: Capture, pendingPlace: PendingPlace): Promise<void> {
     const previousEntry = journal.getEntry(capture.localDate);
     const visibility = previousEntry?.visibility ?? userStore.getState().defaultVisibility;
     const confirmedVisibility =
       visibility === 'globe' ? await confirmGlobeRetake(capture) : visibility;
     await journal.saveCapture(capture, confirmedVisibility);
+    pendingPlace
+      .then(place => place && attachPlace(capture, place, Boolean(previousEntry)))
+      .catch(showErrorToast);
     onSaved();
-    if (!previousEntry) {
-      void completeNewMoment(capture.localDate);
-    }
+    reportSavedCapture(capture);
   }
 
-  function saveCapture(capture: Capture): Promise<void> {
+  function saveCapture(capture: Capture, pendingPlace: PendingPlace): Promise<void> {
     setSaveFailure(null);
-    return storeCapture(capture).catch(error =>
+    return storeCapture(capture, pendingPlace).catch(error =>
       setSaveFailure({
         capture,
         error,
-        retrySave: () => saveCapture(capture),
+        retrySave: () => saveCapture(capture, pendingPlace),
         discardCapture: () => setSaveFailure(null),
       }),
     );
   }
 
-  return { saveCapture, globeRetake, saveFailure };
+  function prepareCapture(): SaveCapture {
+    const entry = journal.getEntry(getLocalDate(clock.now(), clock.getTimeZone()));
+    // A location failure is ignored; the editor can add the place later.
+    const pendingPlace =
+      entry?.place === null ? Promise.resolve(null) : findCurrentPlace().catch(() => null);
+    return capture => saveCapture(capture, pendingPlace);
+  }
+
+  return { prepareCapture, globeRetake, saveFailure };
 }

@@ -1,12 +1,16 @@
 import { enterText, pressButton, pressControl } from '@/testing/renderApp';
 
-export async function retakePhoto() {
+export async function captureRetake() {
   await pressButton('Retake');
   await pressButton('Shutter');
 }
 
+export async function retakePhoto() {
+  await captureRetake();
+  await pressButton('Keep the new one');
+}
+
 export async function selectMood(moodName: string) {
-  await pressButton('Mood');
   await pressControl('radio', moodName);
 }
 

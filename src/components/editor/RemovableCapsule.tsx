@@ -1,30 +1,31 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { type ReactNode, useState } from 'react';
 
-import { Chip } from '@/components/ui/Chip';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 
-interface RemovableChipProps {
+interface RemovableCapsuleProps {
   label: string;
   icon: LucideIcon;
   confirmation: { title: string; body: string; confirmLabel: string };
   onRemove(): void;
 }
 
-export function RemovableChip({
+export function RemovableCapsule({
   label,
   icon,
   confirmation,
   onRemove,
-}: RemovableChipProps): ReactNode {
+}: RemovableCapsuleProps): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Chip
+      <MediaCapsuleButton
         label={label}
         icon={icon}
         accessibilityHint={confirmation.confirmLabel}
         onPress={() => setIsConfirming(true)}
+        className="shrink"
       />
       <ConfirmSheet
         {...confirmation}

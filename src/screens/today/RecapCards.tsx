@@ -1,0 +1,83 @@
+import { todayStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import { difference } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { MediaImage } from '@/components/moment/MediaImage';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useUser } from '@/hooks/app/useSession';
+import { useToday } from '@/hooks/device/useClock';
+import { useFirstWeekday } from '@/hooks/device/useLocale';
+import { useJournalEntries } from '@/hooks/journal/useJournal';
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { listFinishedPeriods, type RecapPeriod } from '@/lib/recap/recapPeriod';
+
+const THUMBNAIL_COUNT = 3;
+const THUMBNAIL_ANGLE_DEGREES = 7;
+
+const strings = todayStrings.recap;
+
+/** A card for each week, month and year that has just ended and has a moment. */
+export function RecapCards(): ReactNode {
+  const periods = listFinishedPeriods(useToday(), useFirstWeekday());
+  return periods.map(period => <RecapCard key={period.unit} period={period} />);
+}
+
+function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
+  const { unit, dates, startDate, endDate } = period;
+  const navigation = useNavigation();
+  const { hiddenDates } = useUser();
+  const isRestored = useIsDateRestored(startDate);
+  const days = useJournalEntries(difference(dates, hiddenDates));
+  const entries = days.filter(entry => entry !== null && entry !== undefined);
+  if (!isRestored || days.includes(undefined) || entries.length === 0) {
+    return null;
+  }
+  const momentCount = strings.formatMomentCount(entries.length);
+  return (
+    <Touchable
+      aria-label={`${strings.titles[unit]}, ${momentCount}`}
+      onPress={() => navigation.navigate('Recap', { unit, localDate: endDate })}
+      className="mx-3 mt-3 flex-row items-center gap-3.5 rounded-card border border-border bg-card p-3.5"
+    >
+      <ThumbnailStack entries={entries.slice(-THUMBNAIL_COUNT)} />
+      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
+        <View className="shrink">
+          <Text weight="semibold">{strings.titles[unit]}</Text>
+          <Text variant="caption" tone="muted">
+            {momentCount}
+          </Text>
+        </View>
+        <View className="hidden rounded-full bg-primary px-4 py-2 min-[360px]:flex">
+          <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {strings.action}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+function ThumbnailStack({ entries }: { entries: JournalEntry[] }): ReactNode {
+  const centerIndex = (entries.length - 1) / 2;
+  return (
+    <View className="flex-row pl-[18px]">
+      {entries.map((entry, index) => (
+        <View
+          key={entry.localDate}
+          className="-ml-[18px] rounded-cell bg-card p-0.5"
+          style={{
+            transform: [{ rotate: `${(index - centerIndex) * THUMBNAIL_ANGLE_DEGREES}deg` }],
+          }}
+        >
+          <View className="h-[50px] w-[38px] overflow-hidden rounded-[9px] bg-muted">
+            <MediaImage media={entry} />
+          </View>
+        </View>
+      ))}
+    </View>
+  );
+}

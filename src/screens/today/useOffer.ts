@@ -1,0 +1,91 @@
+import { offerStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
+import Bell from 'lucide-react-native/icons/bell';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ComponentType } from 'react';
+
+import { WidgetSheet } from '@/components/offers/WidgetSheet';
+import { useUser } from '@/hooks/app/useSession';
+import { usePermission } from '@/hooks/device/usePermission';
+import { useJournalValue } from '@/hooks/journal/useJournal';
+import { usePreference } from '@/hooks/settings/usePreferences';
+import type { PermissionStatus } from '@/platform/permissions';
+
+import { type OfferSheetProps, PlaceOfferSheet, ReminderOfferSheet } from './OfferSheets';
+
+/** A feature that Today suggests. Its card opens `Sheet`, or calls `onAccept`. */
+export interface Offer {
+  /** Stored in `dismissedOfferIds`, so it must not change. */
+  id: string;
+  icon: LucideIcon;
+  strings: { title: string; action: string; hint: string };
+  isApplicable: boolean;
+  Sheet?: ComponentType<OfferSheetProps>;
+  onAccept?(): void;
+}
+
+interface CurrentOffer {
+  /** The first applicable offer that is not dismissed. There is none before the first moment. */
+  offer: Offer | undefined;
+  dismissOffer(id: string): void;
+}
+
+export function useOffer(): CurrentOffer {
+  const offers = useOffers();
+  const hasEntries = useJournalValue(state => state.summary.entryCount > 0);
+  const [dismissedIds = [], setDismissedIds] = usePreference('dismissedOfferIds');
+  return {
+    offer: offers.find(
+      ({ id, isApplicable }) => hasEntries && isApplicable && !dismissedIds.includes(id),
+    ),
+    dismissOffer: id => setDismissedIds([...dismissedIds, id]),
+  };
+}
+
+/** Returns the offers in the order of display, or none until the permissions have been checked. */
+function useOffers(): Offer[] {
+  const navigation = useNavigation();
+  const { friendIds } = useUser();
+  const locationStatus = usePermission('location').status;
+  const notificationStatus = usePermission('notifications').status;
+  if (!locationStatus || !notificationStatus) {
+    return [];
+  }
+  return [
+    {
+      id: 'reminder',
+      icon: Bell,
+      strings: offerStrings.reminder,
+      isApplicable: isUnanswered(notificationStatus),
+      Sheet: ReminderOfferSheet,
+    },
+    {
+      id: 'place',
+      icon: MapPin,
+      strings: offerStrings.place,
+      isApplicable: isUnanswered(locationStatus),
+      Sheet: PlaceOfferSheet,
+    },
+    {
+      id: 'friend',
+      icon: UserPlus,
+      strings: offerStrings.friend,
+      isApplicable: friendIds.length === 0,
+      onAccept: () => navigation.navigate('AddFriend'),
+    },
+    {
+      id: 'widget',
+      icon: LayoutGrid,
+      strings: offerStrings.widget,
+      isApplicable: true,
+      Sheet: WidgetSheet,
+    },
+  ];
+}
+
+function isUnanswered(status: PermissionStatus): boolean {
+  return status === 'undetermined' || status === 'dismissed';
+}
