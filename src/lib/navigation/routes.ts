@@ -23,6 +23,8 @@ export type RootStackParamList = {
   CaptureChoice: { localDate: LocalDate; contentId: string };
   /** Opens on the period of `unit` that contains `localDate`. */
   Recap: { unit: RecapUnit; localDate: LocalDate };
+  /** Plays the moments of `localDates`, oldest first, without the hidden ones. */
+  Play: { title: string; localDates: readonly LocalDate[] };
   AddFriend: undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };
