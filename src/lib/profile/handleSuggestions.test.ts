@@ -4,12 +4,8 @@ it.each([
   [' Mina  Park ', 'minapark'],
   ['Zoë O’Brien', 'zoeobrien'],
   ['Nguyễn Thị', 'nguyenthi'],
-  ['Мария', 'mariya'],
-  ['Νίκος', 'nikos'],
-  ['李明', 'liming'],
-  ['さくら', 'sakura'],
-  ['민아', 'mina'],
-  ['محمد', 'mhmd'],
+  ['Søren Weiß', 'sorenweiss'],
+  ['Łukasz Đặng', 'lukaszdang'],
   ['🌸 𝓜ina', 'mina'],
 ])('suggests for %p the handle %p first', (displayName, expectedHandle) => {
   expect(listHandleSuggestions(displayName, [42])[0]).toBe(expectedHandle);
@@ -30,6 +26,10 @@ it('truncates a long name and keeps the suffix', () => {
   ]);
 });
 
-it.each(['', '🌸'])('suggests nothing for %p', displayName => {
+it.each(['Мария', '李明', 'محمد', '🌸', '민아 7'])('uses a neutral prefix for %p', displayName => {
+  expect(listHandleSuggestions(displayName, [42, 731])).toEqual(['friend42', 'friend731']);
+});
+
+it.each(['', '  '])('suggests nothing for %p', displayName => {
   expect(listHandleSuggestions(displayName, [42])).toEqual([]);
 });

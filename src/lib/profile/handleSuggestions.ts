@@ -1,16 +1,22 @@
 import { handleSchema, MAX_HANDLE_LENGTH } from '@fernday/domain';
-import { transliterate } from 'transliteration';
+import { deburr } from 'es-toolkit/string';
+
+/** Replaces a name that has no Latin letter. It is suggested only with a suffix. */
+const FALLBACK_PREFIX = 'friend';
 
 /**
- * Returns the valid handles for `displayName` in order of preference: the name in Latin letters,
- * then the name with each of `suffixes`. A name without a letter or digit has none.
+ * Returns the valid handles for `displayName` in order of preference: its Latin letters and digits,
+ * then those with each of `suffixes`. A blank name has none.
  */
 export function listHandleSuggestions(displayName: string, suffixes: readonly number[]): string[] {
-  const latinName = transliterate(displayName.normalize('NFKC'))
+  if (displayName.trim() === '') {
+    return [];
+  }
+  const latinName = deburr(displayName.normalize('NFKC'))
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
-  if (latinName === '') {
-    return [];
+  if (!/[a-z]/.test(latinName)) {
+    return suffixes.map(suffix => `${FALLBACK_PREFIX}${suffix}`);
   }
   return ['', ...suffixes.map(String)]
     .map(suffix => latinName.slice(0, MAX_HANDLE_LENGTH - suffix.length) + suffix)
