@@ -133,7 +133,7 @@ export const hiddenDaysStrings = {
   title: 'Hidden days',
   hint: 'These days stay in your calendar, but never appear in On this day or a recap.',
   unhide: 'Unhide',
-  formatUnhideLabel: (date: string): string => `Unhide ${date}`,
+  shown: 'Shown',
   emptyTitle: 'No hidden days',
   emptyBody:
     'Rather not be reminded of a day? Open it, tap More and choose “Leave out of On this day and recaps”.',

@@ -11,14 +11,16 @@ import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 
 interface HiddenDayRowProps {
   localDate: LocalDate;
+  isHidden: boolean;
   onUnhide(): void;
 }
 
 /** Shows no thumbnail, because the user has asked not to be shown this day. */
-export function HiddenDayRow({ localDate, onUnhide }: HiddenDayRowProps): ReactNode {
+export function HiddenDayRow({ localDate, isHidden, onUnhide }: HiddenDayRowProps): ReactNode {
   const { userId } = useSession();
   const openMoment = useOpenMoment();
   const fullDate = formatLocalDate(localDate, 'weekdayDayMonthYear');
+  const buttonLabel = isHidden ? hiddenDaysStrings.unhide : hiddenDaysStrings.shown;
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
       <Touchable
@@ -36,8 +38,9 @@ export function HiddenDayRow({ localDate, onUnhide }: HiddenDayRowProps): ReactN
         </Text>
       </Touchable>
       <Button
-        label={hiddenDaysStrings.unhide}
-        accessibilityLabel={hiddenDaysStrings.formatUnhideLabel(fullDate)}
+        label={buttonLabel}
+        accessibilityLabel={`${buttonLabel} ${fullDate}`}
+        isDisabled={!isHidden}
         variant="tinted"
         size="small"
         onPress={onUnhide}

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
-import { pressButton } from '@/testing/renderApp';
+import { pressButton, runAndSettle } from '@/testing/renderApp';
 
 import { getServerUser, renderSettings } from './testing/renderSettings';
 
@@ -41,6 +41,19 @@ it('unhides one day', async () => {
   const services = await renderHiddenDays(['2026-09-30', '2027-02-14']);
 
   await pressButton('Unhide Sunday 14 February 2027');
+
+  expect(getServerUser(services).hiddenDates).toEqual(['2026-09-30']);
+});
+
+it('unhides one day when the first row is tapped twice', async () => {
+  const services = await renderHiddenDays(['2026-09-30', '2027-02-14']);
+  const pressFirstRow = () =>
+    runAndSettle(() =>
+      fireEvent.press(screen.getAllByRole('button', { name: /^(Unhide|Shown) / })[0]!),
+    );
+
+  await pressFirstRow();
+  await pressFirstRow();
 
   expect(getServerUser(services).hiddenDates).toEqual(['2026-09-30']);
 });

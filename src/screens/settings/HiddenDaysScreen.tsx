@@ -1,6 +1,8 @@
+import type { LocalDate } from '@fernday/domain';
 import { hiddenDaysStrings } from '@fernday/strings';
+import { union } from 'es-toolkit/array';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
@@ -17,11 +19,18 @@ import { HiddenDayRow } from './HiddenDayRow';
 export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>): ReactNode {
   const { hiddenDates } = useUser();
   const setDateHidden = useSetDateHidden();
-  const datesNewestFirst = [...hiddenDates].sort().reverse();
+  // An unhidden day keeps its row. Otherwise the next row would receive the second tap of a double tap.
+  const [unhiddenDates, setUnhiddenDates] = useState<LocalDate[]>([]);
+  const datesNewestFirst = union(hiddenDates, unhiddenDates).sort().reverse();
+
+  function unhideDate(localDate: LocalDate): void {
+    setUnhiddenDates([...unhiddenDates, localDate]);
+    setDateHidden(localDate, false);
+  }
 
   return (
     <StackScreen title={hiddenDaysStrings.title}>
-      {hiddenDates.length === 0 ? (
+      {datesNewestFirst.length === 0 ? (
         <EmptyState
           art={<BadgedCharacterArt character="marshmallow" icon={EyeOff} />}
           title={hiddenDaysStrings.emptyTitle}
@@ -43,7 +52,8 @@ export function HiddenDaysScreen({ navigation }: RootScreenProps<'HiddenDays'>):
               <HiddenDayRow
                 key={localDate}
                 localDate={localDate}
-                onUnhide={() => setDateHidden(localDate, false)}
+                isHidden={hiddenDates.includes(localDate)}
+                onUnhide={() => unhideDate(localDate)}
               />
             ))}
           </ListGroup>
