@@ -1,3 +1,6 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
 import {
   createAccount,
   createMoment,
@@ -6,10 +9,12 @@ import {
   type Phone,
   pressBack,
   readAccount,
+  readSharedFile,
   saveScreenshots,
   test,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
+import { OUTPUT_DIRECTORY } from '../support/screenshots';
 import {
   openRestoredCalendar,
   pressButton,
@@ -23,6 +28,18 @@ async function openRecap(phone: Phone): Promise<void> {
   await pressButton(phone, 'Poster');
 }
 
+/** Saves the shared file of every shape and style as `poster-<name>-<shape>-<style>.png`. */
+async function savePosterFiles(phone: Phone, name: string): Promise<void> {
+  for (const shape of ['post', 'story']) {
+    await phone.page.getByRole('radio', { name: shape }).click();
+    for (const style of ['night', 'colour', 'paper']) {
+      await phone.page.getByRole('radio', { name: style }).click();
+      const filePath = path.join(OUTPUT_DIRECTORY, `poster-${name}-${shape}-${style}.png`);
+      await writeFile(filePath, await readSharedFile(phone, 'Share poster'));
+    }
+  }
+}
+
 for (const unit of ['week', 'month', 'year']) {
   test(`${unit} of the sample history`, async ({ backend, openPhone }) => {
     const phone = await openPhone({ account: await readAccount(backend, 'sam') });
@@ -30,9 +47,28 @@ for (const unit of ['week', 'month', 'year']) {
     await phone.page.getByRole('radio', { name: unit }).click();
     await pressButton(phone, `Previous ${unit}`);
     await waitForPoster(phone);
-    await saveScreenshots(phone, `recap-${unit}-typical`, SIZE_VARIANTS);
+    await saveScreenshots(phone, `recap-${unit}-typical`);
+    await savePosterFiles(phone, unit);
+
+    await phone.page.getByRole('switch', { name: 'Show moods' }).click();
+    await saveScreenshots(phone, `recap-${unit}-story-moods`);
   });
 }
+
+test('choosing days', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  await openRecap(phone);
+  await pressButton(phone, 'Previous month');
+  await pressButton(phone, 'Choose days');
+  await phone.page.getByRole('checkbox').nth(1).click();
+  await phone.page.getByRole('radio', { name: 'Big photo' }).nth(2).click();
+  await saveScreenshots(phone, 'recap-days', SIZE_VARIANTS);
+
+  await pressButton(phone, 'Done');
+  await phone.page.getByRole('radio', { name: 'Night' }).click();
+  await waitForPoster(phone);
+  await saveScreenshots(phone, 'recap-chosen', SIZE_VARIANTS);
+});
 
 test('one moment, then none', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);
@@ -46,8 +82,12 @@ test('one moment, then none', async ({ backend, openPhone }) => {
     await saveScreenshots(phone, `recap-${unit}-one-moment`);
   }
 
-  await page.getByRole('switch').click();
-  await saveScreenshots(phone, 'recap-all-private', SIZE_VARIANTS);
+  await pressButton(phone, 'Choose days');
+  await page.getByRole('switch', { name: 'Only me' }).click();
+  await saveScreenshots(phone, 'recap-days-all-private');
+
+  await pressButton(phone, 'Done');
+  await saveScreenshots(phone, 'recap-all-excluded', SIZE_VARIANTS);
 
   await pressButton(phone, 'Previous week');
   await saveScreenshots(phone, 'recap-empty');

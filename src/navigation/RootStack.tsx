@@ -16,6 +16,7 @@ import { FriendStoryScreen } from '@/screens/friends/FriendStoryScreen';
 import { InviteScreen } from '@/screens/friends/InviteScreen';
 import { GlobeListScreen } from '@/screens/globe/GlobeListScreen';
 import { MomentDetailScreen } from '@/screens/moment/MomentDetailScreen';
+import { RecapDaysScreen } from '@/screens/recap/RecapDaysScreen';
 import { RecapScreen } from '@/screens/recap/RecapScreen';
 import { BlockedPeopleScreen } from '@/screens/settings/BlockedPeopleScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
@@ -66,6 +67,7 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
           />
           <Stack.Screen name="CaptureChoice" component={CaptureChoiceScreen} />
           <Stack.Screen name="Recap" component={RecapScreen} />
+          <Stack.Screen name="RecapDays" getComponent={() => RecapDaysScreen} />
           <Stack.Screen name="AddFriend" component={AddFriendScreen} />
           <Stack.Screen name="Invite" component={InviteScreen} />
           <Stack.Screen name="FriendStory" component={FriendStoryScreen} />

@@ -1,6 +1,7 @@
 import { parseHexColor } from './cssVariables';
 import { BADGE_COLORS, FIXED_COLORS } from './fixedColors';
 import { ACCENTS, type Palette, PALETTES } from './palettes';
+import { getPosterColors } from './posterColors';
 
 const MIN_TEXT_CONTRAST = 4.5;
 const MIN_ICON_CONTRAST = 3;
@@ -62,4 +63,15 @@ it('meets WCAG AA on the recording timer', () => {
   expect(getContrast(FIXED_COLORS.white, FIXED_COLORS.recordingLabel)).toBeGreaterThanOrEqual(
     MIN_TEXT_CONTRAST,
   );
+});
+
+it.each(ACCENTS)('meets WCAG AA in every poster style of the %s accent', accent => {
+  const contrasts = Object.values(getPosterColors(accent)).flatMap(
+    ({ background, text, mutedText }) => [
+      getContrast(text, background),
+      getContrast(mutedText, background),
+    ],
+  );
+
+  expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
 });

@@ -73,26 +73,52 @@ export const historyStrings = {
 export const recapStrings = {
   open: 'Poster',
   title: 'Recap',
-  overline: 'Share your days',
   unitLabel: 'Recap length',
   units: { week: 'Week', month: 'Month', year: 'Year' },
-  includePrivate: 'Include “Only me” moments',
+  styleLabel: 'Poster style',
+  styles: { paper: 'Paper', night: 'Night', accent: 'Colour' },
+  shapeLabel: 'Poster shape',
+  shapes: { post: 'Post', story: 'Story' },
+  showMoods: 'Show moods',
   share: 'Share poster',
   loading: 'Loading pictures',
   formatProgress: (loadedCount: number, totalCount: number): string =>
     `${loadedCount}/${totalCount}`,
   formatFailedTitle: (count: number): string => `${formatCount(count, 'picture')} didn’t load`,
   failedBody: 'You can still share the poster as it looks here.',
-  emptyTitles: { week: 'A quiet week', month: 'A quiet month', year: 'A quiet year' },
-  emptyBody: 'One moment is all a poster needs.',
-  allPrivateTitle: 'These are all “Only me”',
-  allPrivateBody: 'Include them to make a poster.',
+  placeholders: {
+    empty: { title: 'No moments here', body: 'One moment is all a poster needs.' },
+    excluded: { title: 'Every day is left out', body: 'Tap Choose days to bring one back.' },
+    unrestored: {
+      title: 'Not ready yet',
+      body: 'The poster appears once these days are on this phone.',
+    },
+  },
+  days: {
+    title: 'Choose days',
+    hint: 'Tap a day to leave it out of your posters. Tap a star to pick the big photo.',
+    includePrivate: 'Include “Only me” days',
+    allPrivate: 'These days are all “Only me”. Include them to make a poster.',
+    formatSummary(shownCount: number, privateCount: number): string {
+      if (shownCount === 0) {
+        return 'None shown';
+      }
+      if (shownCount === 1) {
+        return privateCount === 1 ? '1 shown, and it’s “Only me”' : '1 shown, not “Only me”';
+      }
+      return `${shownCount} shown, ${privateCount === 0 ? 'none' : privateCount} of them “Only me”`;
+    },
+    formatDayLabel: (date: string, isPrivate: boolean): string =>
+      isPrivate ? `${date}, Only me` : date,
+    formatLeadLabel: (date: string): string => `Big photo: ${date}`,
+  },
   poster: {
     formatPosterLabel: (period: string, momentCount: number): string =>
       `Poster for ${period}, ${formatCount(momentCount, 'moment')}`,
     yearSubtitle: 'My year in moments',
-    formatMomentUnit: (count: number): string => (count === 1 ? 'moment' : 'moments'),
-    formatVideoUnit: (count: number): string => (count === 1 ? 'video' : 'videos'),
-    streak: 'days in a row',
+    formatCounts: (momentCount: number, videoCount: number): string =>
+      videoCount === 0
+        ? formatCount(momentCount, 'moment')
+        : `${formatCount(momentCount, 'moment')} · ${formatCount(videoCount, 'video')}`,
   },
 } as const;

@@ -21,7 +21,9 @@ interface StackScreenProps {
   dismissButton?: ReactNode;
   /** The main button. It sits beside the dismiss button and stays above the keyboard. */
   action?: ReactNode;
-  /** Pass false for a virtualized list, which must clear `useBottomBar().contentPadding` itself. */
+  /** Stays in view between the scrolling content and the bottom bar. */
+  footer?: ReactNode;
+  /** Pass false for a virtualized list. Without `footer`, it must clear the bottom bar itself. */
   isScrollable?: boolean;
   children: ReactNode;
 }
@@ -33,6 +35,7 @@ export function StackScreen({
   dismissKind = 'back',
   dismissButton,
   action,
+  footer,
   isScrollable = true,
   children,
 }: StackScreenProps): ReactNode {
@@ -40,7 +43,8 @@ export function StackScreen({
   const [actionHeight, setActionHeight] = useState(0);
   const { contentPadding, topOffset } = useBottomBar(actionHeight);
   // With an action the viewport ends above the bar, so the bar never covers a focused field.
-  const viewportMargin = action ? topOffset : 0;
+  const viewportMargin = action && !footer ? topOffset : 0;
+  const paddingBottom = footer ? 0 : contentPadding - viewportMargin;
   const header = <ScreenHeader title={title} overline={overline} trailing={headerTrailing} />;
   return (
     <KeyboardSafeView>
@@ -52,10 +56,7 @@ export function StackScreen({
             style={{ marginBottom: viewportMargin }}
           >
             {header}
-            <View
-              className="grow gap-4 px-4"
-              style={{ paddingBottom: contentPadding - viewportMargin }}
-            >
+            <View className="grow gap-4 px-4" style={{ paddingBottom }}>
               {children}
             </View>
           </ScrollView>
@@ -64,6 +65,11 @@ export function StackScreen({
             {header}
             {children}
           </>
+        )}
+        {footer && (
+          <View className="px-4 pt-3" style={{ paddingBottom: contentPadding }}>
+            {footer}
+          </View>
         )}
       </View>
       <BottomFade actionHeight={action && isScrollable ? actionHeight : undefined} />

@@ -25,6 +25,7 @@ export type RootStackParamList = {
   Recap: { unit: RecapUnit; localDate: LocalDate };
   /** Plays the moments of `localDates`, oldest first, without the hidden ones. */
   Play: { title: string; localDates: readonly LocalDate[] };
+  RecapDays: { unit: RecapUnit; localDate: LocalDate };
   AddFriend: undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };

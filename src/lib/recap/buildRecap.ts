@@ -1,59 +1,79 @@
-import type { LocalDate } from '@fernday/domain';
+import { type LocalDate, type Mood, MOODS } from '@fernday/domain';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
-import type { RecapPeriod } from './recapPeriod';
+import type { DaySelection } from './recapChoices';
+import { getPeriodKey, type RecapPeriod } from './recapPeriod';
 
-export interface RecapDay {
-  localDate: LocalDate;
-  entry: JournalEntry | undefined;
-}
+const MAX_TOP_MOOD_COUNT = 3;
+
+/** The fields that a poster may show. Notes, tags and places are not among them. */
+export type PosterEntry = Pick<
+  JournalEntry,
+  'localDate' | 'mediaType' | 'mediaKey' | 'thumbKey' | 'thumbHash' | 'mood'
+>;
 
 /** The content of a poster. An excluded day is indistinguishable from a day without a moment. */
 export interface Recap {
   period: RecapPeriod;
-  days: RecapDay[];
-  /** The included entries, oldest first. */
-  entries: JournalEntry[];
+  /** The included entries: the lead, then the others, oldest first. */
+  entries: PosterEntry[];
   videoCount: number;
-  /** The length of the longest run of consecutive days with an included entry. */
-  longestStreak: number;
-  /** The number of entries excluded only because `includesPrivate` is false. */
-  excludedPrivateCount: number;
+  privateCount: number;
+  /** Most frequent first. */
+  topMoods: Mood[];
 }
 
-interface RecapOptions {
-  hiddenDates: readonly LocalDate[];
-  includesPrivate: boolean;
+/** Returns the entries of `period` that the user can choose from. */
+export function listRecapCandidates(
+  { startDate, endDate }: RecapPeriod,
+  journalEntries: readonly JournalEntry[],
+  hiddenDates: readonly LocalDate[],
+): JournalEntry[] {
+  return journalEntries
+    .filter(({ localDate }) => localDate >= startDate && localDate <= endDate)
+    .filter(({ localDate }) => !hiddenDates.includes(localDate));
 }
 
 export function buildRecap(
   period: RecapPeriod,
-  journalEntries: readonly JournalEntry[],
-  { hiddenDates, includesPrivate }: RecapOptions,
+  candidates: readonly JournalEntry[],
+  { includesPrivate, excludedDates, leadDates }: DaySelection,
 ): Recap {
-  const candidates = journalEntries
-    .filter(({ localDate }) => localDate >= period.startDate && localDate <= period.endDate)
-    .filter(({ localDate }) => !hiddenDates.includes(localDate));
-  const entries = candidates.filter(entry => includesPrivate || entry.visibility !== 'private');
-  const entriesByDate = new Map(entries.map(entry => [entry.localDate, entry]));
-  const days = period.dates.map(localDate => ({ localDate, entry: entriesByDate.get(localDate) }));
+  const entries = candidates
+    .filter(entry => includesPrivate || entry.visibility !== 'private')
+    .filter(entry => !excludedDates.includes(entry.localDate));
+  const leadEntry = findLeadEntry(entries, leadDates[getPeriodKey(period)]);
   return {
     period,
-    days,
-    entries,
+    entries: leadEntry ? [leadEntry, ...entries.filter(entry => entry !== leadEntry)] : [],
     videoCount: entries.filter(entry => entry.mediaType === 'video').length,
-    longestStreak: getLongestStreak(days),
-    excludedPrivateCount: candidates.length - entries.length,
+    privateCount: entries.filter(entry => entry.visibility === 'private').length,
+    topMoods: listTopMoods(entries),
   };
 }
 
-function getLongestStreak(days: readonly RecapDay[]): number {
-  let currentStreak = 0;
-  let longestStreak = 0;
-  for (const { entry } of days) {
-    currentStreak = entry ? currentStreak + 1 : 0;
-    longestStreak = Math.max(longestStreak, currentStreak);
-  }
-  return longestStreak;
+/**
+ * Without an included `chosenDate`, prefers the latest photo that the user has already shared. A
+ * video comes last, because only its thumbnail can be drawn.
+ */
+function findLeadEntry(
+  entries: readonly JournalEntry[],
+  chosenDate: LocalDate | undefined,
+): JournalEntry | undefined {
+  const photos = entries.filter(entry => entry.mediaType === 'photo');
+  return (
+    entries.find(entry => entry.localDate === chosenDate) ??
+    photos.findLast(entry => entry.visibility !== 'private') ??
+    photos.at(-1) ??
+    entries.at(-1)
+  );
+}
+
+function listTopMoods(entries: readonly JournalEntry[]): Mood[] {
+  return MOODS.map(mood => ({ mood, count: entries.filter(entry => entry.mood === mood).length }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count)
+    .slice(0, MAX_TOP_MOOD_COUNT)
+    .map(({ mood }) => mood);
 }

@@ -30,7 +30,7 @@ function setUpLoader(entries: JournalEntry[]) {
 }
 
 describe('createPosterImageLoader', () => {
-  it('uses the full photo in a collage', async () => {
+  it('uses the full photo for a large tile', async () => {
     const { fetchImages, getImage } = setUpLoader([PHOTO]);
 
     await fetchImages();
@@ -55,12 +55,14 @@ describe('createPosterImageLoader', () => {
     expect(getImage(VIDEO)).toEqual({ status: 'decoding', uri: VIDEO.thumbKey });
   });
 
-  it('fetches only the 366 thumbnails for a full year', async () => {
+  it('fetches the lead photo and 365 thumbnails for a full year', async () => {
     const { fetchImages, loadUri } = setUpLoader(YEAR_ENTRIES);
 
     await fetchImages();
 
-    expect(loadUri.mock.calls.flat()).toEqual(YEAR_ENTRIES.map(entry => entry.thumbKey));
+    expect(loadUri.mock.calls.flat()).toEqual(
+      YEAR_ENTRIES.map((entry, index) => (index === 0 ? entry.mediaKey : entry.thumbKey)),
+    );
   });
 
   it('requests no further batch after an abort', async () => {
@@ -83,7 +85,7 @@ describe('createPosterImageLoader', () => {
   });
 
   it('fails only the image whose file is unavailable', async () => {
-    const { fetchImages, loadUri, loader } = setUpLoader(YEAR_ENTRIES);
+    const { fetchImages, loadUri, loader } = setUpLoader([VIDEO, PHOTO]);
     loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
 
     await fetchImages();

@@ -3,12 +3,13 @@ import { chunk } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { JournalEntry } from '@/lib/journal/journalTypes';
-
-import { isCollage } from './posterLayout';
+import type { PosterEntry } from './buildRecap';
 
 /** The keys of a batch share one request for URLs. An abort takes effect between batches. */
 const BATCH_SIZE = 50;
+
+/** Up to this many entries, every tile is larger than a thumbnail. Above it, only the lead is. */
+const MAX_FULL_PHOTO_COUNT = 12;
 
 type PosterImage =
   /** The file is on the phone, and its `Image` has not drawn it yet. */
@@ -27,9 +28,10 @@ export interface PosterImageLoader {
   setImage(localDate: LocalDate, image: PosterImage): void;
 }
 
+/** The first of `entries` is the lead. */
 export function createPosterImageLoader(
   loadUri: (mediaKey: string) => Promise<string>,
-  entries: readonly JournalEntry[],
+  entries: readonly PosterEntry[],
 ): PosterImageLoader {
   const store = createStore<PosterImages>(() => ({}));
 
@@ -37,14 +39,16 @@ export function createPosterImageLoader(
     store.setState({ [localDate]: image });
   }
 
-  /** A collage tile is larger than a thumbnail, so it uses the full photo when it is available. */
-  function loadTileUri({ mediaType, mediaKey, thumbKey }: JournalEntry): Promise<string> {
-    return mediaType === 'photo' && isCollage(entries.length)
+  /** A large tile uses the full photo when it is available. */
+  function loadTileUri(entry: PosterEntry): Promise<string> {
+    const { mediaType, mediaKey, thumbKey } = entry;
+    const isLarge = entry === entries[0] || entries.length <= MAX_FULL_PHOTO_COUNT;
+    return mediaType === 'photo' && isLarge
       ? loadUri(mediaKey).catch(() => loadUri(thumbKey))
       : loadUri(thumbKey);
   }
 
-  async function fetchImage(entry: JournalEntry, signal: AbortSignal): Promise<void> {
+  async function fetchImage(entry: PosterEntry, signal: AbortSignal): Promise<void> {
     const uri = await loadTileUri(entry).catch(() => null);
     if (!signal.aborted) {
       setImage(entry.localDate, uri === null ? { status: 'failed' } : { status: 'decoding', uri });

@@ -1,29 +1,45 @@
-import { range } from 'es-toolkit/math';
+import { range, sum } from 'es-toolkit/math';
 
-import { POSTER_FILE_SIZE, POSTER_SIZE, splitIntoRows } from './posterLayout';
+import {
+  buildPosterLayout,
+  getPosterFileSize,
+  POSTER_SHAPES,
+  POSTER_SIZES,
+  POSTER_STYLES,
+} from './posterLayout';
 
-describe('splitIntoRows', () => {
-  it.each([
-    [0, []],
-    [1, [1]],
-    [2, [2]],
-    [7, [2, 3, 2]],
-    [12, [4, 4, 4]],
-    [30, [6, 6, 6, 6, 6]],
-    [31, [6, 6, 7, 6, 6]],
-  ])('splits %i items into rows of %j', (itemCount, expectedLengths) => {
-    expect(splitIntoRows(range(itemCount)).map(row => row.length)).toEqual(expectedLengths);
-  });
+const ENTRY_COUNTS = range(1, 367);
 
-  it('keeps every item once and in order, for any count up to 31', () => {
-    const itemLists = range(32).map(itemCount => range(itemCount));
+describe.each(POSTER_STYLES)('the %s style', posterStyle => {
+  describe.each(POSTER_SHAPES)('as a %s with 1 to 366 entries', shape => {
+    const { width, height } = POSTER_SIZES[shape];
+    const tileAreaLists = ENTRY_COUNTS.map(entryCount =>
+      buildPosterLayout(posterStyle, shape, entryCount).tileFrames.map(
+        frame => frame.width * frame.height,
+      ),
+    );
 
-    expect(itemLists.map(items => splitIntoRows(items).flat())).toEqual(itemLists);
+    it('has one frame for each entry', () => {
+      expect(tileAreaLists.map(areas => areas.length)).toEqual(ENTRY_COUNTS);
+    });
+
+    it('fills more than half of the poster with photos', () => {
+      expect(Math.min(...tileAreaLists.map(sum))).toBeGreaterThan((width * height) / 2);
+    });
+
+    it('makes the lead the largest frame', () => {
+      const failingLists = tileAreaLists.filter(([leadArea = 0, ...areas]) =>
+        areas.some(area => area > leadArea * 1.01),
+      );
+
+      expect(failingLists).toEqual([]);
+    });
   });
 });
 
-it('gives the file the aspect ratio of the poster, so a capture is not stretched', () => {
-  expect(POSTER_FILE_SIZE.widthPx / POSTER_FILE_SIZE.heightPx).toBe(
-    POSTER_SIZE.width / POSTER_SIZE.height,
-  );
+it.each([
+  ['post', { widthPx: 1080, heightPx: 1350 }],
+  ['story', { widthPx: 1080, heightPx: 1920 }],
+] as const)('gives a %s the file size %j', (shape, expectedSize) => {
+  expect(getPosterFileSize(shape)).toEqual(expectedSize);
 });

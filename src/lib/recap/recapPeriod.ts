@@ -84,3 +84,14 @@ export function getPeriodName({ unit, startDate, endDate }: RecapPeriod): Period
       return { title: year };
   }
 }
+
+/** Returns "2–8 Aug 2027", "September 2027" or "2027". */
+export function formatPeriodName(period: RecapPeriod): string {
+  const { title, subtitle } = getPeriodName(period);
+  return subtitle === undefined ? title : `${title} ${subtitle}`;
+}
+
+/** Identifies a period in storage and in file names, such as "month-2027-09-01". */
+export function getPeriodKey({ unit, startDate }: RecapPeriod): string {
+  return `${unit}-${startDate}`;
+}

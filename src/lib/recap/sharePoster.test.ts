@@ -12,7 +12,7 @@ describe('sharePoster', () => {
   it('removes the temporary file after sharing', async () => {
     const services = createTestServices();
 
-    await sharePoster(services, POSTER_VIEW, WEEK);
+    await sharePoster(services, POSTER_VIEW, WEEK, 'post');
 
     expect(services.fileSystem.files.size).toBe(0);
   });
@@ -21,7 +21,9 @@ describe('sharePoster', () => {
     const services = createTestServices();
     services.shareSheet.shareFile.mockRejectedValue(new Error('No app accepts the file'));
 
-    await expect(sharePoster(services, POSTER_VIEW, WEEK)).rejects.toThrow('No app accepts');
+    await expect(sharePoster(services, POSTER_VIEW, WEEK, 'post')).rejects.toThrow(
+      'No app accepts',
+    );
 
     expect(services.fileSystem.files.size).toBe(0);
   });

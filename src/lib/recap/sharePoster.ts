@@ -2,8 +2,8 @@ import type { View } from 'react-native';
 
 import type { Services } from '@/lib/services';
 
-import { POSTER_FILE_SIZE } from './posterLayout';
-import type { RecapPeriod } from './recapPeriod';
+import { getPosterFileSize, type PosterShape } from './posterLayout';
+import { getPeriodKey, type RecapPeriod } from './recapPeriod';
 
 /** Renders `posterView` to a temporary PNG, opens the share sheet with it and removes the file. */
 export async function sharePoster(
@@ -13,11 +13,12 @@ export async function sharePoster(
     viewCapture,
   }: Pick<Services, 'fileSystem' | 'shareSheet' | 'viewCapture'>,
   posterView: View,
-  { unit, startDate }: RecapPeriod,
+  period: RecapPeriod,
+  shape: PosterShape,
 ): Promise<void> {
-  const path = await viewCapture.captureView(posterView, POSTER_FILE_SIZE);
+  const path = await viewCapture.captureView(posterView, getPosterFileSize(shape));
   try {
-    const fileName = `fernday-${unit}-${startDate}.png`;
+    const fileName = `fernday-${getPeriodKey(period)}.png`;
     await shareSheet.shareFile({ path, fileName, contentType: 'image/png' });
   } finally {
     await fileSystem.removePath(path);

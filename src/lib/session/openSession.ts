@@ -6,6 +6,7 @@ import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { startPushRegistration } from '@/lib/push/deviceToken';
 import { createQueryClient, startQueryRefresh } from '@/lib/queries/queryClient';
+import { createRecapChoicesStore } from '@/lib/recap/recapChoices';
 import { startReminders } from '@/lib/reminders/startReminders';
 import type { Services } from '@/lib/services';
 import { startTimeZoneSync } from '@/lib/settings/timeZoneSync';
@@ -53,6 +54,7 @@ export async function openSession(
     journal,
     mediaCache,
     queryClient,
+    recapChoicesStore: createRecapChoicesStore(services, userId),
     reminders: startReminders(services, { userId, userStore, journal }),
     widget: startWidgetUpdates(services, {
       friendMoments: friends.moments,

@@ -7,6 +7,7 @@ import type { GlobeConsent } from '@/lib/globe/globeConsentStore';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { ScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
+import type { RecapChoices } from '@/lib/recap/recapChoices';
 import type { UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsSync } from '@/lib/settings/userReplica';
 import type { WidgetUpdates } from '@/lib/widget/startWidgetUpdates';
@@ -24,6 +25,7 @@ export interface Session {
   journal: Journal;
   mediaCache: MediaCache;
   queryClient: QueryClient;
+  recapChoicesStore: StoreApi<RecapChoices>;
   reminders: ScheduleUpdates;
   widget: WidgetUpdates;
 }

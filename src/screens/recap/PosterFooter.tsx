@@ -2,37 +2,35 @@ import { commonStrings, recapStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MoodArt } from '@/components/ui/Artwork';
 import type { Recap } from '@/lib/recap/buildRecap';
+import type { PosterLayout } from '@/lib/recap/posterLayout';
+import type { PosterColors } from '@/theme/posterColors';
 
 import { PosterText } from './PosterText';
 
-export function PosterFooter({ recap }: { recap: Recap }): ReactNode {
-  const { entries, longestStreak, videoCount } = recap;
-  const { formatMomentUnit, streak, formatVideoUnit } = recapStrings.poster;
-  const [prefix, suffix] = commonStrings.wordmark;
-  return (
-    <View className="flex-row items-end gap-5">
-      <Statistic value={entries.length} label={formatMomentUnit(entries.length)} />
-      {videoCount > 0 && <Statistic value={videoCount} label={formatVideoUnit(videoCount)} />}
-      {longestStreak > 1 && <Statistic value={longestStreak} label={streak} />}
-      <PosterText weight="extrabold" className="ml-auto">
-        {prefix}
-        <PosterText weight="extrabold" tone="accent">
-          {suffix}
-        </PosterText>
-      </PosterText>
-    </View>
-  );
+interface PosterFooterProps {
+  recap: Recap;
+  layout: PosterLayout;
+  colors: PosterColors;
+  showsMoods: boolean;
 }
 
-function Statistic({ value, label }: { value: number; label: string }): ReactNode {
+export function PosterFooter({ recap, layout, colors, showsMoods }: PosterFooterProps): ReactNode {
   return (
-    <View>
-      <PosterText variant="heading" weight="extrabold">
-        {value}
+    <View className="absolute inset-x-5 flex-row items-center gap-2" style={layout.footerFrame}>
+      <PosterText variant="caption" weight="medium" color={colors.mutedText} className="flex-1">
+        {recapStrings.poster.formatCounts(recap.entries.length, recap.videoCount)}
       </PosterText>
-      <PosterText variant="micro" weight="regular" className="pb-0.5">
-        {label}
+      {showsMoods && (
+        <View testID="poster-mood" className="flex-row gap-0.5">
+          {recap.topMoods.map(mood => (
+            <MoodArt key={mood} mood={mood} size={20} />
+          ))}
+        </View>
+      )}
+      <PosterText variant="label" weight="extrabold" color={colors.text} numberOfLines={1}>
+        {commonStrings.appName}
       </PosterText>
     </View>
   );

@@ -1,7 +1,6 @@
 import { commonStrings, recapStrings } from '@fernday/strings';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -23,23 +22,21 @@ export function RecapNotice({ imageLoader, isRetrying, onRetry }: RecapNoticePro
     return null;
   }
   return (
-    <View className="pb-2">
-      <Notice
-        icon={ImageOff}
-        iconColor="orange"
-        title={recapStrings.formatFailedTitle(failedCount)}
-        body={recapStrings.failedBody}
-      >
-        {isOnline && (
-          <Button
-            label={commonStrings.retry}
-            variant="tinted"
-            size="small"
-            isLoading={isRetrying}
-            onPress={onRetry}
-          />
-        )}
-      </Notice>
-    </View>
+    <Notice
+      icon={ImageOff}
+      iconColor="orange"
+      title={recapStrings.formatFailedTitle(failedCount)}
+      body={recapStrings.failedBody}
+    >
+      {isOnline && (
+        <Button
+          label={commonStrings.retry}
+          variant="tinted"
+          size="small"
+          isLoading={isRetrying}
+          onPress={onRetry}
+        />
+      )}
+    </Notice>
   );
 }

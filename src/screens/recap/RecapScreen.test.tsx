@@ -9,7 +9,7 @@ import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
 const SHARED_PHOTO: Partial<Moment> = { localDate: '2027-03-01', visibility: 'friends' };
 const PRIVATE_VIDEO: Partial<Moment> = { localDate: '2027-03-02', mediaType: 'video' };
-const PRIVATE_SWITCH_LABEL = 'Include “Only me” moments';
+const PRIVATE_SWITCH_LABEL = 'Include “Only me” days';
 
 async function openRecap(moments: Partial<Moment>[], services = createTestServices()) {
   await openCalendar(moments, services);
@@ -25,14 +25,53 @@ function expectPoster(description: string): void {
   expect(screen.getByRole('img', { name: `Poster for ${description}` })).toBeOnTheScreen();
 }
 
-describe('content', () => {
-  it('excludes private moments when the switch is off', async () => {
+describe('choosing days', () => {
+  it('counts the private days beside the share button', async () => {
     await openRecap([SHARED_PHOTO, PRIVATE_VIDEO]);
-    expectPoster('March 2027, 2 moments');
 
-    await pressControl('switch', PRIVATE_SWITCH_LABEL);
+    expect(screen.getByText('2 shown, 1 of them “Only me”')).toBeOnTheScreen();
+  });
+
+  it.each(['Done', 'Back'])('excludes an unchecked day after %s', async buttonName => {
+    await openRecap([SHARED_PHOTO, PRIVATE_VIDEO]);
+    await pressButton(/^Choose days/);
+
+    await pressControl('checkbox', '2 Mar, Only me');
+    await pressButton(buttonName);
 
     expectPoster('March 2027, 1 moment');
+  });
+
+  it('disables sharing when every moment is excluded', async () => {
+    await openRecap([PRIVATE_VIDEO]);
+    await pressButton(/^Choose days/);
+
+    await pressControl('switch', PRIVATE_SWITCH_LABEL);
+    await pressButton('Done');
+
+    expect(screen.getByText('Every day is left out')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share poster' })).toBeDisabled();
+  });
+});
+
+describe('content', () => {
+  it('shows moods only after the switch is turned on', async () => {
+    await openRecap([{ ...SHARED_PHOTO, mood: 'sad' }]);
+    expect(screen.queryByTestId('poster-mood')).toBeNull();
+
+    await pressControl('switch', 'Show moods');
+
+    expect(screen.getAllByTestId('poster-mood')).toHaveLength(2);
+  });
+
+  it('prints no note and no place', async () => {
+    await openRecap([
+      { ...SHARED_PHOTO, note: 'At home', place: { lat: 51.5, lon: -0.1, label: 'Home' } },
+    ]);
+
+    expect(screen.getByRole('img', { name: /^Poster for/ })).toHaveTextContent(
+      ['March', '2027', '1 moment', 'Fernday'].join(''),
+    );
   });
 
   it('excludes a date in hiddenDates', async () => {
@@ -41,15 +80,6 @@ describe('content', () => {
     await openRecap([SHARED_PHOTO, PRIVATE_VIDEO], services);
 
     expectPoster('March 2027, 1 moment');
-  });
-
-  it('disables sharing when every moment is excluded', async () => {
-    await openRecap([PRIVATE_VIDEO]);
-
-    await pressControl('switch', PRIVATE_SWITCH_LABEL);
-
-    expect(screen.getByText('These are all “Only me”')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Share poster' })).toBeDisabled();
   });
 
   it('says that moments may be missing during a restore', async () => {
@@ -103,6 +133,7 @@ describe('content', () => {
       services.clock.setTimeZone(phoneZone);
 
       await openRecap([{ localDate: '2027-01-17', timeZone: captureZone }], services);
+      await pressButton(/^Choose days/);
 
       expect(screen.getByText('17 Jan')).toBeOnTheScreen();
     },
@@ -117,6 +148,15 @@ describe('images', () => {
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
     expect(screen.queryByRole('button', { name: 'Share poster' })).toBeNull();
+  });
+
+  it('keeps the drawn images when the style changes', async () => {
+    await openRecap([SHARED_PHOTO]);
+    await loadImages();
+
+    await pressControl('radio', 'Night');
+
+    expect(screen.getByRole('button', { name: 'Share poster' })).toBeEnabled();
   });
 
   async function openUncachedMonthOffline() {

@@ -11,11 +11,13 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/app/useServices';
 import { useToast } from '@/hooks/ui/useToast';
 import { countSettledImages, type PosterImageLoader } from '@/lib/recap/posterImageLoader';
+import type { PosterShape } from '@/lib/recap/posterLayout';
 import type { RecapPeriod } from '@/lib/recap/recapPeriod';
 import { sharePoster } from '@/lib/recap/sharePoster';
 
 interface SharePosterButtonProps {
   period: RecapPeriod;
+  shape: PosterShape;
   posterRef: RefObject<View | null>;
   imageLoader: PosterImageLoader;
 }
@@ -23,6 +25,7 @@ interface SharePosterButtonProps {
 /** Shows progress in place of the button until every image is drawn, so no tile is captured blank. */
 export function SharePosterButton({
   period,
+  shape,
   posterRef,
   imageLoader,
 }: SharePosterButtonProps): ReactNode {
@@ -31,7 +34,7 @@ export function SharePosterButton({
   const { imageCount, store } = imageLoader;
   const settledCount = useStore(store, countSettledImages);
   const shareMutation = useMutation({
-    mutationFn: (posterView: View) => sharePoster(services, posterView, period),
+    mutationFn: (posterView: View) => sharePoster(services, posterView, period, shape),
     onError: showErrorToast,
   });
 
