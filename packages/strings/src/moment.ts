@@ -117,6 +117,7 @@ export const momentStrings = {
     hide: 'Leave out of On this day and recaps',
     unhide: 'Include in On this day and recaps',
     hidden: 'Left out of On this day and recaps',
+    hiddenStatus: 'Hidden day: not in On this day or recaps',
     unhidden: 'Back in On this day and recaps',
     formatOpenViewerLabel: (mediaType: MediaType): string =>
       `Show the whole ${mediaTypeNames[mediaType]}`,

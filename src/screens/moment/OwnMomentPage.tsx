@@ -17,6 +17,7 @@ import { useCaptureTime } from '@/hooks/moment/useCaptureTime';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { OwnAudienceChip } from './AudienceChips';
+import { HiddenDayLabel } from './HiddenDayLabel';
 import { MomentHeading } from './MomentHeading';
 import { MomentPage } from './MomentPage';
 import { MomentSkeleton, MomentUnavailable } from './MomentPlaceholders';
@@ -70,6 +71,7 @@ function EntryPage({
         subtitle={captureTime}
         mood={isSealed ? entry.mood : null}
       />
+      <HiddenDayLabel localDate={entry.localDate} />
       {delayedDay && <PendingDayNotice day={delayedDay} />}
       {isSealed ? (
         <MomentSummary moment={entry} audienceChip={<OwnAudienceChip entry={entry} />} />

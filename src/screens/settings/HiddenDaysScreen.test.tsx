@@ -37,6 +37,17 @@ it('opens the moment of a day', async () => {
   expect(screen.getByText('A hard day')).toBeOnTheScreen();
 });
 
+it('labels a hidden day in its detail until it is unhidden', async () => {
+  await renderHiddenDays(['2027-02-14']);
+  await pressButton('Sunday 14 February 2027');
+  expect(screen.getByText(/^Hidden day:/)).toBeOnTheScreen();
+
+  await pressButton('More');
+  await pressButton('Include in On this day and recaps');
+
+  expect(screen.queryByText(/^Hidden day:/)).toBeNull();
+});
+
 it('unhides one day', async () => {
   const services = await renderHiddenDays(['2026-09-30', '2027-02-14']);
 
