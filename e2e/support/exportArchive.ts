@@ -27,6 +27,7 @@ interface ExportArchive {
 export async function createAndSaveExport(phone: Phone): Promise<ExportArchive> {
   const { page } = phone;
   await page.getByRole('button', { name: 'Create export' }).click();
+  await page.getByRole('button', { name: /Create export|Preparing/ }).waitFor({ state: 'hidden' });
   await page.getByRole('button', { name: 'Download' }).click();
   const zip = await readSharedFile(phone, 'Save');
 

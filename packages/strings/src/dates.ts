@@ -12,6 +12,8 @@ import { format } from 'date-fns/format';
 import { formatCount } from './common';
 
 const DAY_FIRST_PATTERNS = {
+  /** Saturday 23 Oct */
+  weekdayDayShortMonth: 'EEEE d MMM',
   /** Saturday 23 October */
   weekdayDayMonth: 'EEEE d MMMM',
   /** Saturday 23 October 2027 */

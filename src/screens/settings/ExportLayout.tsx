@@ -1,4 +1,5 @@
 import { exportStrings } from '@fernday/strings';
+import BookOpen from 'lucide-react-native/icons/book-open';
 import Images from 'lucide-react-native/icons/images';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -16,13 +17,14 @@ interface ExportLayoutProps {
 }
 
 export function ExportLayout({ action, footer, children }: ExportLayoutProps): ReactNode {
-  const { title, media, details, account } = exportStrings.contents;
+  const { title, media, details, page, account } = exportStrings.contents;
   return (
     <StackScreen title={exportStrings.title} action={action}>
       {children}
       <ListGroup title={title}>
         <InfoRow icon={Images} iconColor="blue" {...media} />
         <InfoRow icon={NotebookPen} iconColor="orange" {...details} />
+        <InfoRow icon={BookOpen} iconColor="green" {...page} />
         <InfoRow icon={UserRound} iconColor="purple" {...account} />
       </ListGroup>
       {footer}

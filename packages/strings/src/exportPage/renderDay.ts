@@ -48,7 +48,7 @@ function renderPeople(people: ExportedPerson[]): string {
 
 export function renderDay(
   day: ExportedDay,
-  dateStyle: 'weekdayDayMonth' | 'dayShortMonthYear',
+  dateStyle: 'weekdayDayShortMonth' | 'dayShortMonthYear',
 ): string {
   const { capturedAt, localDate, mood, note, place, tags, timeZone } = day;
   const time = capturedAt === null ? '' : getLocalTime(new Date(capturedAt), timeZone);

@@ -48,7 +48,7 @@ function renderSection(id: string, title: string, summary: string, days: string[
 
 function renderMonth([monthKey, moments]: [MonthKey, ExportedDay[]]): string {
   const title = formatLocalDate(`${monthKey}-01`, 'monthYear');
-  const days = moments.map(moment => renderDay(moment, 'weekdayDayMonth'));
+  const days = moments.map(moment => renderDay(moment, 'weekdayDayShortMonth'));
   return renderSection(monthKey, title, formatCount(moments.length, 'moment'), days);
 }
 
