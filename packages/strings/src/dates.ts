@@ -36,6 +36,7 @@ type DateStyle = keyof typeof DAY_FIRST_PATTERNS;
 
 /** Lists every style, so that a new one does not compile without its month-first pattern. */
 const MONTH_FIRST_PATTERNS: Record<DateStyle, string> = {
+  weekdayDayShortMonth: 'EEEE, MMM d',
   weekdayDayMonth: 'EEEE, MMMM d',
   weekdayDayMonthYear: 'EEEE, MMMM d, yyyy',
   dayMonth: 'MMMM d',
