@@ -1,12 +1,22 @@
 import type { MediaKeys } from '@fernday/domain';
 
-import type { SyncContext } from '@/lib/journal/sync/syncContext';
+import type { MediaCache } from '@/lib/media/mediaCache';
+import type { Services } from '@/lib/services';
 
+import type { Outbox } from './outbox';
+import type { OutboxFiles } from './outboxFiles';
 import { listLocalMedia } from './pendingChange';
 import type { LocalMedia } from './pendingChangeFormat';
 
+interface LocalMediaContext {
+  services: Pick<Services, 'logger'>;
+  files: OutboxFiles;
+  mediaCache: MediaCache;
+  outbox: Outbox;
+}
+
 /** Resolves the keys of `media` to the files that exist at its stage, so that screens can show it. */
-export function linkLocalMedia({ files, mediaCache }: SyncContext, media: LocalMedia): void {
+export function linkLocalMedia({ files, mediaCache }: LocalMediaContext, media: LocalMedia): void {
   const { originalPath, mediaPath, thumbPath } = files.getPaths(media);
   const hasThumbnail = media.stage !== 'captured';
   const isCompressed = hasThumbnail && media.stage !== 'thumbnailCreated';
@@ -18,7 +28,7 @@ export function linkLocalMedia({ files, mediaCache }: SyncContext, media: LocalM
 
 /** Removes the files of `keys`. A failure is only logged, since `removeUnusedFiles` tries again. */
 export function removeLocalMedia(
-  { files, mediaCache, services }: SyncContext,
+  { files, mediaCache, services }: LocalMediaContext,
   keys: MediaKeys,
 ): Promise<void> {
   mediaCache.unlinkFile(keys.mediaKey);
@@ -33,7 +43,7 @@ export function removeLocalMedia(
  * outbox files stay until `removeUnusedFiles`, because a screen can still be showing them.
  */
 export async function cacheLocalMedia(
-  { files, mediaCache, outbox, services }: SyncContext,
+  { files, mediaCache, outbox, services }: LocalMediaContext,
   keys: MediaKeys,
 ): Promise<void> {
   const { mediaPath, thumbPath } = files.getPaths(keys);
@@ -52,7 +62,7 @@ export async function cacheLocalMedia(
  * Removes the files that no pending change refers to. Must not run concurrently with a capture,
  * whose file is stored before its record.
  */
-export function removeUnusedFiles({ files, outbox, services }: SyncContext): Promise<void> {
+export function removeUnusedFiles({ files, outbox, services }: LocalMediaContext): Promise<void> {
   return files
     .removeOtherFiles(outbox.listChanges().flatMap(listLocalMedia))
     .catch(error => services.logger.warn('Removing unused outbox files failed', error));

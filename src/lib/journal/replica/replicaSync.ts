@@ -1,12 +1,17 @@
 import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
 
-import type { SyncServices } from '@/lib/journal/sync/syncContext';
+import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createListenerTask } from '@/lib/tasks/listener';
 import { createTaskRunner, type Task } from '@/lib/tasks/taskRunner';
 import type { Unsubscribe } from '@/platform/subscription';
+import type { Repositories } from '@/repositories/createRepositories';
 
 import type { Replica } from './replica';
+
+interface ReplicaServices extends Pick<Services, 'appState' | 'clock' | 'logger' | 'network'> {
+  repositories: Pick<Repositories, 'moments'>;
+}
 
 export interface ReplicaSync {
   /**
@@ -25,7 +30,7 @@ const RESTORE_TASK_ID = 'replica/restore';
 
 /** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
 export function createReplicaSync(
-  services: SyncServices,
+  services: ReplicaServices,
   userId: string,
   replica: Replica,
 ): ReplicaSync {
