@@ -32,6 +32,9 @@ export async function listPhoneContent(
       .flatMap(monthKey => months[monthKey] ?? [])
       .filter(entry => pendingDates.has(entry.localDate) || entry.updatedAt >= job.createdAt)
       .filter(isInVolume),
-    unsavedContents: unsavedContents.filter(isInVolume),
+    // The user chose to replace a retaken capture, so it is not part of the journal.
+    unsavedContents: unsavedContents
+      .filter(isInVolume)
+      .filter(({ reason }) => reason !== 'retaken'),
   };
 }
