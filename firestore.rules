@@ -5,16 +5,28 @@ rules_version = '2';
 // access. An expression that raises an error, for example on a missing field, denies the request.
 service cloud.firestore {
   match /databases/{database}/documents {
+    function getCallerPath() {
+      return /databases/$(database)/documents/users/$(request.auth.uid);
+    }
+
+    // auth_time is the sign-in time in epoch seconds, which a token refresh keeps. exemptAuthTime is
+    // that of the session that revoked the others.
+    function isSessionRevoked(user) {
+      return 'sessionsRevokedAt' in user
+        && request.auth.token.auth_time * 1000 < user.sessionsRevokedAt.toMillis()
+        && request.auth.token.auth_time != user.exemptAuthTime;
+    }
+
+    // Every allow statement must call this, directly or through isCaller. It looks up only the
+    // caller's own document, whose repeated lookups are cached and not counted against the limit.
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null
+        && !(exists(getCallerPath()) && isSessionRevoked(get(getCallerPath()).data));
     }
 
     function isCaller(userId) {
-      return request.auth.uid == userId;
-    }
-
-    function getCallerPath() {
-      return /databases/$(database)/documents/users/$(request.auth.uid);
+      return request.auth.uid == userId
+        && isSignedIn();
     }
 
     // Requires users/{userId}, because an ID token stays valid for up to an hour after account
@@ -53,7 +65,14 @@ service cloud.firestore {
 
     match /users/{userId} {
       function getSettingNames() {
-        return ['displayName', 'avatarKind', 'avatarValue', 'reminderTime', 'defaultVisibility'];
+        return [
+          'displayName', 'avatarKind', 'avatarValue', 'reminderTime', 'previousReminderTime',
+          'defaultVisibility'
+        ];
+      }
+
+      function isLocalTime(value) {
+        return value.matches('([01]\\d|2[0-3]):[0-5]\\d');
       }
 
       function isDateList(values) {
@@ -102,7 +121,8 @@ service cloud.firestore {
           && user.avatarKind in ['character', 'photo']
           && hasValidAvatar(user)
           && (isUnchanged('timeZone') || isTimeZone(user.timeZone))
-          && (user.reminderTime == null || user.reminderTime.matches('([01]\\d|2[0-3]):[0-5]\\d'))
+          && (user.reminderTime == null || isLocalTime(user.reminderTime))
+          && (isUnchanged('previousReminderTime') || isLocalTime(user.previousReminderTime))
           && user.defaultVisibility in ['private', 'friends']
           && isDateList(user.hiddenDates)
           && (isUnchanged('recentDeletions') || isTombstoneList(user.recentDeletions));
@@ -237,7 +257,8 @@ service cloud.firestore {
       allow get: if isCaller(momentId.split('_')[0]);
       allow list: if isCaller(resource.data.ownerId);
       // Reads friendIds of the caller, not of the owner, so a query over 25 owners needs one get().
-      allow read: if resource.data.visibility in ['friends', 'globe']
+      allow read: if isSignedIn()
+        && resource.data.visibility in ['friends', 'globe']
         && resource.data.ownerId in get(getCallerPath()).data.friendIds;
 
       allow create: if isValidWrite(request.resource.data)
@@ -252,7 +273,8 @@ service cloud.firestore {
     }
 
     match /friendships/{friendshipId} {
-      allow read: if request.auth.uid in resource.data.userIds;
+      allow read: if isSignedIn()
+        && request.auth.uid in resource.data.userIds;
     }
 
     match /tags/{tagId} {

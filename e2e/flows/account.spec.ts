@@ -75,8 +75,11 @@ test('a setting queued before sign-out does not replace a later choice on anothe
   await phone.page.getByRole('button', { name: 'Settings', exact: true }).waitFor();
   await phone.setAirplaneMode(true);
   await chooseDefaultVisibility(phone, /^Friends/);
-  await phone.page.getByRole('button', { name: 'Sign out' }).click();
-  await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await phone.page
+    .getByRole('dialog')
+    .getByRole('button', { name: 'Sign out', exact: true })
+    .click();
   await chooseDefaultVisibility(await openPhone({ account }), /^Only me/);
   await expect.poll(() => readAccount(backend, account.id)).toHaveProperty('settingsChosenAt');
 
@@ -87,7 +90,7 @@ test('a setting queued before sign-out does not replace a later choice on anothe
   await codeField.waitFor();
   await codeField.fill(await readSignInCode(backend, account.email));
   await phone.page.getByRole('button', { name: 'Settings', exact: true }).click();
-  await phone.page.getByRole('button', { name: 'Sign out' }).click();
+  await phone.page.getByRole('button', { name: 'Sign out', exact: true }).click();
 
   await expect(phone.page.getByText(/^Your journal is safe/)).toBeVisible();
   expect(await readAccount(backend, account.id)).toMatchObject({ defaultVisibility: 'private' });

@@ -58,6 +58,24 @@ test('sign-in code', async ({ openPhone }) => {
   await saveScreenshots(phone, 'sign-in-code-attempts-exceeded');
 });
 
+test('sign-in code after a restart and a repeated request', async ({ backend, openPhone }) => {
+  const account = await createAccount(backend);
+  const phone = await openPhone();
+  const { page } = phone;
+  await submitEmail(phone, account.email);
+  await page.getByText('Check your email').waitFor();
+  await pressBack(phone);
+  await submitEmail(phone, account.email);
+  await page.getByText('No new code').waitFor();
+
+  await phone.restart();
+  await page.getByText('No new code').waitFor();
+  await saveScreenshots(phone, 'sign-in-code-already-sent');
+
+  await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, account.email));
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
 test('expired sign-in code', async ({ openPhone }) => {
   const phone = await openPhone();
   await submitEmail(phone, getTestEmail(createUniqueHandle('Mina')));

@@ -19,7 +19,7 @@ test('settings', async ({ backend, openPhone }) => {
 
   await phone.page.getByText(/^Version/).evaluate(element => element.scrollIntoView());
   await saveScreenshots(phone, 'settings-about');
-  await pressButton(phone, 'Sign out');
+  await pressButton(phone, /^Sign out$/);
   await saveScreenshots(phone, 'settings-sign-out');
 });
 
@@ -58,7 +58,7 @@ test('notifications denied, offline', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Settings');
   await saveScreenshots(phone, 'settings-denied-offline', SIZE_VARIANTS);
 
-  await pressButton(phone, 'Sign out');
+  await pressButton(phone, /^Sign out$/);
   await saveScreenshots(phone, 'settings-sign-out-pending');
 });
 
@@ -72,7 +72,7 @@ test('sign-out with a moment that friends can still see', async ({ backend, open
   await pressButton(phone, 'Settings');
   await phone.page.getByRole('switch', { name: 'Daily reminder' }).click();
 
-  await pressButton(phone, 'Sign out');
+  await pressButton(phone, /^Sign out$/);
   await saveScreenshots(phone, 'settings-sign-out-still-visible', SIZE_VARIANTS);
 });
 

@@ -26,6 +26,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'notificationLogs',
   'rateLimits',
   'signInCodes',
+  'emailChanges',
 ];
 
 describe.each(OWNER_COLLECTIONS)('reading %s', name => {

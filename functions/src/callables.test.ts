@@ -9,15 +9,19 @@ const backend = setUpTestBackend();
 
 const MEDIA_KEY = 'moments/ada/2027-03-05/capture.jpg';
 const INVITE = { code: '0123456789' };
+const EMAIL_CHANGE = { newEmail: 'sam@example.test' };
 const FRIEND = { userId: 'ben' };
 
 const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   acceptFriendRequest: FRIEND,
   acceptInvite: INVITE,
   blockUser: FRIEND,
+  cancelEmailChange: {},
   cancelFriendRequest: FRIEND,
   checkExport: {},
+  changeHandle: { handle: 'sam' },
   checkHandle: { handle: 'sam' },
+  confirmEmailChange: { ...EMAIL_CHANGE, code: '123456' },
   createProfile: {
     displayName: 'Sam',
     handle: 'sam',
@@ -30,6 +34,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   deleteAccount: { confirmation: 'DELETE' },
   findInviter: INVITE,
   findUser: { handle: 'ben' },
+  getEmailStatus: {},
   getExportUrl: {},
   getMediaUrls: { keys: [MEDIA_KEY], ttlMs: 1_000 },
   getOrCreateInvite: {},
@@ -40,12 +45,16 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   reportGlobePost: { postId: '00000000-0000-4000-8000-000000000000', reason: 'spam' },
   reportUser: { ...FRIEND, reason: 'spam' },
   requestCode: { email: 'sam@example.test' },
+  requestEmailChangeCode: { ...EMAIL_CHANGE, recipient: 'new' },
   requestExport: {},
   revokeInvites: {},
+  revokeOtherSessions: { deviceToken: 'ada_phone' },
+  scheduleEmailChange: EMAIL_CHANGE,
   sendFriendRequest: FRIEND,
   setTags: { localDate: '2027-03-05', taggedUserIds: ['ben'] },
   unblockUser: FRIEND,
   verifyCode: { email: 'sam@example.test', code: '123456' },
+  verifyNewEmail: { ...EMAIL_CHANGE, code: '123456' },
 };
 
 const ALL_NAMES = Object.keys(VALID_REQUESTS) as CallableName[];

@@ -1,3 +1,4 @@
+import { createAccountFunctions } from './account/createAccountFunctions';
 import { createAuthFunctions } from './auth/createAuthFunctions';
 import { createCleanupFunctions } from './cleanup/createCleanupFunctions';
 import type { FunctionDefinitions } from './core/functionDefinitions';
@@ -14,6 +15,7 @@ import { createUserFunctions } from './users/createUserFunctions';
 /** Defines every Cloud Function. The entry points differ only in the dependencies that they pass. */
 export function createFunctions(getDependencies: GetDependencies): FunctionDefinitions {
   return {
+    ...createAccountFunctions(getDependencies),
     ...createAuthFunctions(getDependencies),
     ...createCleanupFunctions(getDependencies),
     ...createDeletionFunctions(getDependencies),

@@ -19,6 +19,8 @@ import { MomentDetailScreen } from '@/screens/moment/MomentDetailScreen';
 import { RecapDaysScreen } from '@/screens/recap/RecapDaysScreen';
 import { RecapScreen } from '@/screens/recap/RecapScreen';
 import { BlockedPeopleScreen } from '@/screens/settings/BlockedPeopleScreen';
+import { ChangeEmailScreen } from '@/screens/settings/ChangeEmailScreen';
+import { ChangeHandleScreen } from '@/screens/settings/ChangeHandleScreen';
 import { DeleteAccountScreen } from '@/screens/settings/DeleteAccountScreen';
 import { EditProfileScreen } from '@/screens/settings/EditProfileScreen';
 import { ExportScreen } from '@/screens/settings/ExportScreen';
@@ -78,6 +80,8 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
             options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+          <Stack.Screen name="ChangeHandle" component={ChangeHandleScreen} />
           <Stack.Screen name="HiddenDays" component={HiddenDaysScreen} />
           <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
           <Stack.Screen name="Export" component={ExportScreen} />

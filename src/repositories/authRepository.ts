@@ -11,6 +11,8 @@ export interface AuthRepository {
   requestCode(request: CallableRequest<'requestCode'>): Promise<CodeStatus>;
   signInWithCode(request: CallableRequest<'verifyCode'>): Promise<void>;
   signOut(): Promise<void>;
+  /** Signs out every other phone. `deviceToken` is that of this phone. */
+  revokeOtherSessions(deviceToken: string | null): Promise<void>;
   /** Resolves, once the stored session is restored, with the signed-in user's id or null. */
   getUserId(): Promise<string | null>;
   /** Reports the signed-in user's id or null, first when the stored session is restored. */
@@ -27,6 +29,9 @@ export function createAuthRepository({ auth, functions }: FirebaseClients): Auth
     },
 
     signOut: () => auth.signOut(),
+
+    revokeOtherSessions: deviceToken =>
+      callFunction(functions, 'revokeOtherSessions', { deviceToken }),
 
     async getUserId() {
       await auth.authStateReady();

@@ -4,6 +4,7 @@ import type { FileTransfer } from '@/platform/fileTransfer';
 import { type AccountRepository, createAccountRepository } from './accountRepository';
 import { type ActivityRepository, createActivityRepository } from './activityRepository';
 import { type AuthRepository, createAuthRepository } from './authRepository';
+import { createEmailRepository, type EmailRepository } from './emailRepository';
 import type { FirebaseClients } from './firebaseClients';
 import { createFriendRepository, type FriendRepository } from './friendRepository';
 import { createGlobeRepository, type GlobeRepository } from './globeRepository';
@@ -21,6 +22,7 @@ export interface Repositories {
   account: AccountRepository;
   activity: ActivityRepository;
   auth: AuthRepository;
+  email: EmailRepository;
   friends: FriendRepository;
   globe: GlobeRepository;
   media: MediaStore;
@@ -38,6 +40,7 @@ export function createRepositories(
     account: createAccountRepository(clients),
     activity: createActivityRepository(clients),
     auth: createAuthRepository(clients),
+    email: createEmailRepository(clients),
     friends: createFriendRepository(clients),
     globe: createGlobeRepository(clients),
     media: createMediaStore(clients, device),

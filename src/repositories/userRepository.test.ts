@@ -41,6 +41,7 @@ describe('updateUser', () => {
       avatarKind: 'character',
       avatarValue: 'frog',
       reminderTime: '08:15',
+      previousReminderTime: '07:30',
       defaultVisibility: 'friends',
     } as const;
     const chosenAt = Date.now();
@@ -91,5 +92,25 @@ describe('subscribeToUser', () => {
     await backend.firestore.doc('users/ada').update({ defaultVisibility: 'everyone' });
 
     expect(await observeUser().waitForError()).toMatchObject({ reason: 'unknown' });
+  });
+});
+
+describe('after another session has revoked this one', () => {
+  const expectedError = { reason: 'session-revoked' };
+
+  beforeEach(() =>
+    backend.call('revokeOtherSessions', 'ada', { deviceToken: null }, { authTime: 1 }),
+  );
+
+  it('does not report an update as denied, which would discard it', () =>
+    expect(repository.updateUser('ada', () => ({ reminderTime: null }))).rejects.toMatchObject(
+      expectedError,
+    ));
+
+  it('reports the cause to a read', () =>
+    expect(repository.fetchUser('ada')).rejects.toMatchObject(expectedError));
+
+  it('reports the cause to a listener', async () => {
+    expect(await observeUser().waitForError()).toMatchObject(expectedError);
   });
 });

@@ -10,6 +10,7 @@ import { createFakePushGateway } from '../../dev/fakePush';
 import { createFakeAccountRepository } from './fakeAccountRepository';
 import { createFakeAuthRepository } from './fakeAuthRepository';
 import { createFakeCamera } from './fakeCamera';
+import { createFakeEmailRepository } from './fakeEmailRepository';
 import { createFakeFriendRepositories } from './fakeFriendRepositories';
 import { createFakeFriendServer } from './fakeFriendServer';
 import { createFakeGlobeRepository } from './fakeGlobeRepository';
@@ -80,6 +81,7 @@ export function createTestServices({
       ...createFakeFriendRepositories({ server, friendServer, network, updateUser }),
       account: createFakeAccountRepository(clock, network),
       auth,
+      email: createFakeEmailRepository(clock, network),
       globe: createFakeGlobeRepository(server, network),
       users,
     },

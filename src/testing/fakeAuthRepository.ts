@@ -29,6 +29,7 @@ export function createFakeAuthRepository(
     },
 
     signOut: async () => userIdStore.setState(null),
+    revokeOtherSessions: async () => assertOnline(network),
     getUserId: async () => userIdStore.getState(),
 
     subscribeToUserId(listener) {

@@ -54,6 +54,11 @@ export function createFakeUserRepository(network: NetworkMonitor): FakeUserRepos
     setUser,
     isHandleAvailable,
 
+    async changeHandle(handle) {
+      assertOnline(network);
+      setUser(TEST_USER_ID, { ...getUser(TEST_USER_ID), handle });
+    },
+
     async createProfile(profile) {
       if (!(await isHandleAvailable(profile.handle))) {
         throw new AppError('handle-taken', `handle "${profile.handle}" is taken`);

@@ -24,5 +24,7 @@ export function setUpRulesTest() {
     ben: createRulesClient(projectId, { sub: 'ben' }),
     eve: createRulesClient(projectId, { sub: 'eve' }),
     signedOut: createRulesClient(projectId),
+    createSession: (userId: string, authTime: number) =>
+      createRulesClient(projectId, { sub: userId, auth_time: authTime }),
   };
 }

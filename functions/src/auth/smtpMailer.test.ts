@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
-import { type Email, UnconfirmedDeliveryError } from './mailer';
+import { type Email, RecipientRefusedError, UnconfirmedDeliveryError } from './mailer';
 import { createSmtpMailer } from './smtpMailer';
 
 const EMAIL: Email = {
@@ -139,3 +139,18 @@ it('reports a message that is not acknowledged in time as unconfirmed', async ()
   expect(messages).toHaveLength(1);
   expect(error).toBeInstanceOf(UnconfirmedDeliveryError);
 });
+
+it.each([
+  [550, true],
+  [451, false],
+])(
+  'reports a recipient refused with %d as permanently refused: %p',
+  async (responseCode, isPermanent) => {
+    const refusal = Object.assign(new Error('Mailbox unavailable'), { responseCode });
+    const { sendEmail } = await startServer({
+      onRcptTo: (_address, _session, callback) => callback(refusal),
+    });
+
+    expect((await sendEmail()) instanceof RecipientRefusedError).toBe(isPermanent);
+  },
+);

@@ -1,9 +1,11 @@
 import { SECOND_MS } from '@fernday/domain';
 
-import { type Mailer, UnconfirmedDeliveryError } from './mailer';
+import { type Mailer, RecipientRefusedError, UnconfirmedDeliveryError } from './mailer';
 
 /** Lower than the app's callable timeout of 30 s, so that the app receives an SMTP failure. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
+
+const MIN_PERMANENT_FAILURE_CODE = 500;
 
 export interface SmtpConfig {
   /** A nodemailer connection URL, such as `smtps://user:password@mail.example.com`. */
@@ -12,6 +14,24 @@ export interface SmtpConfig {
   /** When true, which is the default, an `smtp://` server must accept STARTTLS. */
   isTlsRequired?: boolean;
   timeoutMs?: number;
+}
+
+/** A rejection of nodemailer. `responseCode` is set when the server has answered `command`. */
+interface SmtpError {
+  command?: string;
+  responseCode?: number;
+}
+
+function toMailerError(error: SmtpError, isMessageTransmitted: boolean): unknown {
+  const { command, responseCode } = error;
+  if (responseCode === undefined) {
+    return isMessageTransmitted
+      ? new UnconfirmedDeliveryError(`The SMTP server did not answer the message: ${error}`)
+      : error;
+  }
+  return command === 'RCPT TO' && responseCode >= MIN_PERMANENT_FAILURE_CODE
+    ? new RecipientRefusedError(String(error))
+    : error;
 }
 
 export function createSmtpMailer({
@@ -39,14 +59,9 @@ export function createSmtpMailer({
         done();
       });
 
-      try {
-        await transport.sendMail({ ...email, from });
-      } catch (error) {
-        const isRefusal = Object.hasOwn(Object(error), 'responseCode');
-        throw isMessageTransmitted && !isRefusal
-          ? new UnconfirmedDeliveryError(`The SMTP server did not answer the message: ${error}`)
-          : error;
-      }
+      await transport.sendMail({ ...email, from }).catch(error => {
+        throw toMailerError(error, isMessageTransmitted);
+      });
     },
   };
 }

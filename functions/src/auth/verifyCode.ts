@@ -1,6 +1,7 @@
 import { type CallableRequest, type CallableResponse, HOUR_MS } from '@fernday/domain';
 
 import type { AnonymousCaller } from '../core/callers';
+import { getEmailChangeRef } from '../core/documents';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 import { findOrCreateUserId } from './authUsers';
@@ -16,5 +17,7 @@ export async function verifyCode(
   await consumeRateLimit(dependencies, NETWORK_LIMIT, { address: network });
   await consumeCode(dependencies, challenge, code);
   const userId = await findOrCreateUserId(dependencies, challenge.email);
+  // A sign-in proves that the address is not lost.
+  await getEmailChangeRef(dependencies.firestore, userId).delete();
   return { customToken: await dependencies.auth.createCustomToken(userId) };
 }

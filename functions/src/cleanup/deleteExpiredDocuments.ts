@@ -4,6 +4,7 @@ import type { Dependencies } from '../dependencies';
 /** The collections whose documents are deleted after `expiresAt`. */
 const EXPIRING_COLLECTION_NAMES = [
   'activity',
+  'emailChanges',
   'invites',
   'notificationLogs',
   'pushMessages',

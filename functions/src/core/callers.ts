@@ -1,4 +1,4 @@
-import { AppError, type User } from '@fernday/domain';
+import { AppError, SECOND_MS, type User } from '@fernday/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { CallableRequest } from 'firebase-functions/https';
 
@@ -10,8 +10,10 @@ export interface AnonymousCaller {
   network: string;
 }
 
-export interface SignedInCaller {
+export interface SignedInCaller extends AnonymousCaller {
   userId: string;
+  /** The sign-in time in epoch seconds. A token refresh keeps it, so it identifies the session. */
+  authTime: number;
   /** Null until the caller has created a profile. */
   user: User | null;
 }
@@ -29,10 +31,19 @@ export function getAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCa
   return { network: getIpNetwork(forwardedAddress?.trim() ?? '') };
 }
 
+/** `firestore.rules` has the same condition. */
+function isSessionRevoked(
+  { sessionsRevokedAt = 0, exemptAuthTime }: User,
+  authTime: number,
+): boolean {
+  return authTime * SECOND_MS < sessionsRevokedAt && authTime !== exemptAuthTime;
+}
+
 export async function requireSignIn(
-  { auth }: CallableRequest,
+  call: CallableRequest,
   firestore: Firestore,
 ): Promise<SignedInCaller> {
+  const { auth } = call;
   if (!auth) {
     throw new AppError('unauthenticated', 'The request has no valid ID token');
   }
@@ -41,13 +52,17 @@ export async function requireSignIn(
   if (!user && (await isAccountDeleted(firestore, userId))) {
     throw new AppError('account-deleted', `The account ${userId} is deleted`);
   }
-  return { userId, user };
+  const authTime = auth.token.auth_time;
+  if (user && isSessionRevoked(user, authTime)) {
+    throw new AppError('session-revoked', `auth_time ${authTime} is before sessionsRevokedAt`);
+  }
+  return { ...getAnonymousCaller(call), userId, authTime, user };
 }
 
 export async function requireProfile(call: CallableRequest, firestore: Firestore): Promise<Caller> {
-  const { userId, user } = await requireSignIn(call, firestore);
+  const { user, ...caller } = await requireSignIn(call, firestore);
   if (!user) {
-    throw new AppError('profile-required', `users/${userId} does not exist`);
+    throw new AppError('profile-required', `users/${caller.userId} does not exist`);
   }
-  return { userId, user };
+  return { ...caller, user };
 }

@@ -1,5 +1,5 @@
 import { type Moment, momentSchema, type User, userSchema } from '@fernday/domain';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import type { ZodType } from 'zod';
 
 /** Returns null when the document does not exist. Throws when it does not match `schema`. */
@@ -25,4 +25,9 @@ export async function readMoment(firestore: Firestore, momentId: string): Promis
 export async function isAccountDeleted(firestore: Firestore, userId: string): Promise<boolean> {
   const deletionJob = await firestore.doc(`deletionJobs/${userId}`).get();
   return deletionJob.exists;
+}
+
+/** Deleting this document cancels the unfinished address change of `userId`. */
+export function getEmailChangeRef(firestore: Firestore, userId: string): DocumentReference {
+  return firestore.doc(`emailChanges/${userId}`);
 }

@@ -29,7 +29,7 @@ function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string)
 export async function deleteAccount(
   dependencies: Dependencies,
   _request: unknown,
-  { userId }: SignedInCaller,
+  { userId }: Pick<SignedInCaller, 'userId'>,
 ): Promise<void> {
   await revokeAccountAccess(dependencies, userId);
 

@@ -12,6 +12,7 @@ import { deleteAuthUser } from './deleteAuthUser';
 /** The collections whose documents store their owner's id in `userId`. */
 const OWNED_COLLECTION_NAMES = [
   'deviceTokens',
+  'emailChanges',
   'exportJobs',
   'handles',
   'mediaSweeps',

@@ -1,4 +1,4 @@
-import { DAY_MS, TODAY_LINK } from '@fernday/domain';
+import { DAY_MS, HOUR_MS, TODAY_LINK } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
 
 import { createDeviceToken, createMoment, createUser } from '../testing/factories';
@@ -45,6 +45,14 @@ it('sends one reminder when the job is repeated', async () => {
   await sendRemindersAt(DUE_TIME_MS);
 
   expect(await sendRemindersAt(DUE_TIME_MS)).toHaveLength(1);
+});
+
+it('sends no second reminder after the time is moved to later that day', async () => {
+  await sendRemindersAt(DUE_TIME_MS);
+  await backend.firestore.doc('users/ada').update({ reminderTime: '21:00' });
+  await backend.runTriggers();
+
+  expect(await sendRemindersAt(DUE_TIME_MS + HOUR_MS)).toHaveLength(1);
 });
 
 it('sends one reminder when two runs overlap', async () => {

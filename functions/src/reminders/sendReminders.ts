@@ -24,9 +24,14 @@ async function sendReminder(
   }
 
   const localDate = getLocalDate(dueTime, user.timeZone);
+  // A later `reminderTime` or another time zone can make one date due twice.
+  if (localDate === snapshot.get('lastReminderDate')) {
+    return;
+  }
   const momentId = getMomentId(snapshot.id, localDate);
   const moment = await dependencies.firestore.doc(`moments/${momentId}`).get();
   if (!moment.exists && localDate === getLocalDate(now, user.timeZone)) {
+    await snapshot.ref.update({ lastReminderDate: localDate });
     await sendPushToUser(dependencies, snapshot.id, {
       id: getReminderId(localDate),
       channel: 'reminders',

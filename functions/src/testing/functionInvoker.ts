@@ -10,13 +10,13 @@ export function createFunctionInvoker(definitions: FunctionDefinitions) {
     name: Name,
     userId: string | null,
     data: CallableRequest<Name>,
-    { ipAddress = '203.0.113.1' } = {},
+    { ipAddress = '203.0.113.1', authTime = 0 } = {},
   ): Promise<CallableResponse<Name>> {
     const definition = definitions[name];
     if (definition?.kind !== 'callable') {
       throw new Error(`createFunctions defines no callable named "${name}"`);
     }
-    const auth = userId === null ? undefined : { uid: userId };
+    const auth = userId === null ? undefined : { uid: userId, token: { auth_time: authTime } };
     const rawRequest = {
       headers: { 'x-forwarded-for': ipAddress },
       rawBody: Buffer.from(JSON.stringify({ data })),

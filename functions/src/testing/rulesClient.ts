@@ -20,7 +20,10 @@ import {
 import { getEmulatorUrl } from './emulatorProject';
 
 /** Uses the lite SDK, whose requests are independent: it has no cache, stream or retry. */
-export function createRulesClient(projectId: string, mockUserToken?: 'owner' | { sub: string }) {
+export function createRulesClient(
+  projectId: string,
+  mockUserToken?: 'owner' | { sub: string; auth_time?: number },
+) {
   // The SDK logs every denied request, including those that a test expects.
   setLogLevel('silent');
   const firestore = getFirestore(initializeApp({ projectId }, randomUUID()));

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { accountRequestSchemas, type AccountResponses } from './account';
+import { emailChangeRequestSchemas, type EmailChangeResponses } from './emailChange';
 import { exportRequestSchemas, type ExportResponses } from './exportJob';
 import { friendRequestSchemas, type FriendResponses } from './friends';
 import { globeRequestSchemas, type GlobeResponses } from './globe';
@@ -13,6 +14,7 @@ import { userRequestSchemas, type UserResponses } from './user';
 export const callableRequestSchemas = {
   ...accountRequestSchemas,
   ...exportRequestSchemas,
+  ...emailChangeRequestSchemas,
   ...friendRequestSchemas,
   ...globeRequestSchemas,
   ...mediaRequestSchemas,
@@ -25,6 +27,7 @@ type RequestSchemas = typeof callableRequestSchemas;
 
 type Responses = AccountResponses &
   ExportResponses &
+  EmailChangeResponses &
   FriendResponses &
   GlobeResponses &
   MediaResponses &

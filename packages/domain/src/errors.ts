@@ -1,4 +1,5 @@
 import { ACCOUNT_ERROR_REASONS } from './account';
+import { EMAIL_CHANGE_ERROR_REASONS } from './emailChange';
 import { FRIEND_ERROR_REASONS } from './friends';
 import { GLOBE_ERROR_REASONS } from './globe';
 import { MEDIA_ERROR_REASONS } from './media';
@@ -18,6 +19,7 @@ const ERROR_REASONS = [
   'rate-limited',
   'unknown',
   ...ACCOUNT_ERROR_REASONS,
+  ...EMAIL_CHANGE_ERROR_REASONS,
   ...FRIEND_ERROR_REASONS,
   ...GLOBE_ERROR_REASONS,
   ...MEDIA_ERROR_REASONS,

@@ -19,3 +19,4 @@ export * from './requestTimeout';
 export * from './signIn';
 export * from './text';
 export * from './user';
+export * from './emailChange';

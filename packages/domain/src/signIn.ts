@@ -37,7 +37,7 @@ export function formatEmail(email: string): string {
   }
 }
 
-const signInCodeSchema = z
+export const signInCodeSchema = z
   .string()
   .overwrite(code => normalizeDigits(normalizeIdentifier(code)).replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), 'code-incorrect');
@@ -56,6 +56,8 @@ export const signInRequestSchemas = {
     challengeId: challengeIdSchema,
     code: signInCodeSchema,
   }),
+  /** `deviceToken` is that of the calling phone, which keeps its notifications. */
+  revokeOtherSessions: z.strictObject({ deviceToken: z.string().max(256).nullable() }),
 };
 
 /** The state of the latest code of a challenge. */
@@ -72,6 +74,7 @@ export interface CodeStatus {
 export interface SignInResponses {
   requestCode: CodeStatus;
   verifyCode: { customToken: string };
+  revokeOtherSessions: void;
 }
 
 export const SIGN_IN_ERROR_REASONS = [
@@ -80,4 +83,5 @@ export const SIGN_IN_ERROR_REASONS = [
   'code-incorrect',
   'code-expired',
   'code-attempts-exceeded',
+  'session-revoked',
 ] as const;

@@ -63,6 +63,8 @@ const choiceTimesSchema = z.record(z.string(), z.number()).catch({}).optional();
 export const userSchema = profileSchema.extend({
   timeZone: z.string(),
   reminderTime: z.string().nullable(),
+  /** The `reminderTime` at which the reminder was last switched off. */
+  previousReminderTime: z.string().optional(),
   defaultVisibility: z.enum(DEFAULT_VISIBILITIES),
   hiddenDates: z.array(z.string()),
   /** When the user last chose each setting, by field name. Release 1 did not write it. */
@@ -72,6 +74,9 @@ export const userSchema = profileSchema.extend({
   friendIds: z.array(z.string()),
   blockedUserIds: z.array(z.string()),
   isGlobeBanned: z.boolean(),
+  /** Sessions with an earlier `auth_time` are refused, except the one that `exemptAuthTime` names. */
+  sessionsRevokedAt: timestampSchema.optional(),
+  exemptAuthTime: z.number().optional(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;
@@ -87,6 +92,7 @@ function isValidAvatar({ avatarKind, avatarValue }: ProfileAvatar): boolean {
 }
 
 export const userRequestSchemas = {
+  changeHandle: z.strictObject({ handle: handleSchema }),
   checkHandle: z.strictObject({ handle: handleSchema }),
   createProfile: z
     .strictObject({
@@ -99,6 +105,7 @@ export const userRequestSchemas = {
 };
 
 export interface UserResponses {
+  changeHandle: void;
   checkHandle: { isAvailable: boolean };
   createProfile: void;
 }

@@ -18,7 +18,7 @@ export const signInStrings = {
       unconfirmed: 'Email is slow right now. A code may still reach',
     },
     formatHint: (minutes: number): string =>
-      `It works for ${formatCount(minutes, 'more minute')}. Not there? Check your spam.`,
+      `It works for ${formatCount(minutes, 'minute')}. Not there? Check your spam.`,
     formatResentHint: (minutes: number): string =>
       `That’s your second code. Not there? Check your spam, or ask for another in ${formatCount(minutes, 'minute')}.`,
     label: 'Sign-in code',

@@ -27,6 +27,10 @@ export const errorMessages: Record<ErrorReason, string> = {
   'code-incorrect': 'That code isn’t right. Check the email and try again.',
   'code-expired': 'That code has expired. Ask for a new one.',
   'code-attempts-exceeded': 'Too many tries with that code. Ask for a new one.',
+  'session-revoked': 'This phone was signed out from another one. Sign in to carry on.',
+  'email-unchanged': 'That’s the address you already use.',
+  'email-taken': 'That address already has a Fernday journal. Go back and choose another.',
+  'email-change-expired': 'This change has timed out or been cancelled. Go back and start again.',
 
   'name-required': 'Add a name so friends know it’s you.',
   'name-too-long': `A name can have up to ${MAX_DISPLAY_NAME_LENGTH} characters.`,

@@ -21,3 +21,4 @@ export * from './syncStatus';
 export * from './today';
 export * from './uploads';
 export * from './widget';
+export * from './account';

@@ -13,6 +13,7 @@ export const lockStrings = {
     enable: 'Turn on the lock',
     disable: 'Turn off the lock',
     change: 'Change the lock',
+    changeEmail: 'Change your email',
     deleteAccount: 'Delete your account',
     export: 'Export your moments',
   },

@@ -97,6 +97,7 @@ export const settingsStrings = {
       avatarKind: 'Your picture',
       avatarValue: 'Your picture',
       reminderTime: 'Daily reminder',
+      previousReminderTime: 'Daily reminder',
       defaultVisibility: 'Who sees new moments',
     },
     formatHiddenDateLabel: (localDate: LocalDate, isHidden: boolean): string =>

@@ -1,21 +1,15 @@
-import {
-  type ErrorReason,
-  formatEmail,
-  getErrorReason,
-  SIGN_IN_CODE_LENGTH,
-} from '@fernday/domain';
+import { type ErrorReason, getErrorReason, SIGN_IN_CODE_LENGTH } from '@fernday/domain';
 import { getErrorMessage, signInStrings } from '@fernday/strings';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
 import { useToast } from '@/hooks/ui/useToast';
 import type { SentCode } from '@/lib/session/pendingSignIn';
 
 import { CodeField } from './CodeField';
+import { LabeledEmail } from './LabeledEmail';
 import { ResendPrompt } from './ResendPrompt';
 
 const strings = signInStrings.code;
@@ -99,10 +93,7 @@ export function CodeEntry({
         />
       }
     >
-      <View className="px-1">
-        <Text tone="muted">{strings.deliveries[sentCode.delivery]}</Text>
-        <Text weight="semibold">{formatEmail(email)}</Text>
-      </View>
+      <LabeledEmail label={strings.deliveries[sentCode.delivery]} email={email} />
       <CodeField
         label={fieldLabel}
         value={code}

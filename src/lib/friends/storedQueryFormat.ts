@@ -1,4 +1,4 @@
-import type { Activity, Friendship, Profile } from '@fernday/domain';
+import type { Activity, EmailStatus, Friendship, Profile } from '@fernday/domain';
 import { z } from 'zod';
 
 import type { Services } from '@/lib/services';
@@ -37,9 +37,15 @@ const profileSchema = z.object({
   avatarValue: z.string(),
 }) satisfies z.ZodType<Profile>;
 
+const emailStatusSchema = z.object({
+  email: z.string(),
+  scheduledChange: z.object({ newEmail: z.string(), dueAt: z.number() }).nullable(),
+}) satisfies z.ZodType<EmailStatus>;
+
 /** The schema of each stored query's data, by the second element of its key. */
 const DATA_SCHEMAS: Record<string, z.ZodType> = {
   activity: z.object({ items: activitySchema.array(), hasMore: z.boolean() }),
+  'email-status': emailStatusSchema,
   'friend-moments': storedMomentSchema.array(),
   'friend-requests': requestSchema.array(),
   'is-today-loaded': z.literal(true),

@@ -32,6 +32,8 @@ export type RootStackParamList = {
   GlobeList: { geohashes: string[] } | undefined;
   Settings: undefined;
   EditProfile: undefined;
+  ChangeEmail: undefined;
+  ChangeHandle: undefined;
   HiddenDays: undefined;
   BlockedPeople: undefined;
   Export: undefined;

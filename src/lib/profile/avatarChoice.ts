@@ -39,11 +39,12 @@ export async function uploadAvatar(
   { repositories }: Pick<Services, 'repositories'>,
   userId: string,
   choice: AvatarChoice,
+  signal?: AbortSignal,
 ): Promise<ProfileAvatar> {
   if (choice.avatarKind !== 'picked-photo') {
     return { avatarKind: choice.avatarKind, avatarValue: choice.avatarValue };
   }
   const key = getAvatarKey(userId, createUuid());
-  await repositories.media.put(key, choice.path);
+  await repositories.media.put(key, choice.path, signal);
   return { avatarKind: 'photo', avatarValue: key };
 }

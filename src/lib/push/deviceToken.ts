@@ -26,6 +26,10 @@ function getTokenKey(userId: string): string {
   return getAccountStorageKey(userId, 'cache', 'device-token');
 }
 
+export function readDeviceToken(services: TokenServices, userId: string): Promise<string | null> {
+  return readRecord(services, getTokenKey(userId), TOKEN_FORMAT);
+}
+
 /** Registers this phone for push. A failure is retried with backoff until unsubscribed. */
 export function startPushRegistration(
   services: TokenServices,
@@ -61,7 +65,7 @@ export function startPushRegistration(
 export async function removeDeviceToken(services: TokenServices, userId: string): Promise<void> {
   const { logger, network, repositories } = services;
   try {
-    const token = await readRecord(services, getTokenKey(userId), TOKEN_FORMAT);
+    const token = await readDeviceToken(services, userId);
     if (token !== null && network.isOnline()) {
       await pTimeout(repositories.push.removeDeviceToken(token), {
         milliseconds: REMOVAL_TIMEOUT_MS,

@@ -61,6 +61,19 @@ describe('schedule', () => {
     expect([...phone.scheduled.keys()][0]).toBe(TOMORROW_ID);
   });
 
+  it('has no second reminder today after the time is moved, also across a restart', async () => {
+    const phone = await startReminderPhone({ time: '2027-03-05T18:59:30Z' });
+    await phone.stopReminders();
+    await phone.advanceTime(MINUTE_MS);
+
+    const userStore = createStore(() => buildUser({ reminderTime: '21:00' }));
+    startReminders(phone, { journal: phone.journal, userId: TEST_USER_ID, userStore });
+    await flushPromises();
+
+    expect(phone.scheduled.has(TODAY_ID)).toBe(false);
+    expect(phone.getDeliveryTime(TOMORROW_ID)).toEqual(new Date('2027-03-06T20:00Z'));
+  });
+
   it('gains a date at midnight', async () => {
     const phone = await startReminderPhone({ time: '2027-03-05T22:59:30Z' });
 

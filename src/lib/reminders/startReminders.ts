@@ -15,6 +15,7 @@ import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { subscribeToTicks } from '@/lib/time/subscribeToTicks';
 
+import { recordDeliveryTimes } from './deliveryTimes';
 import { writeHandledDates } from './isReminderHandled';
 import { listReminderDates, listReminders, type ReminderInputs } from './reminders';
 
@@ -58,7 +59,9 @@ export function startReminders(
     await writeHandledDates(services, sources.userId, inputs.dates);
     // A capture also dismisses a reminder that has already been delivered.
     await notifications.cancelNotifications(inputs.capturedDates.map(getReminderId));
-    await replaceSchedule(services, REMINDER_ID_PREFIX, listReminders(inputs, clock.now()));
+    const reminders = listReminders(inputs, clock.now());
+    const undeliveredReminders = await recordDeliveryTimes(services, sources.userId, reminders);
+    await replaceSchedule(services, REMINDER_ID_PREFIX, undeliveredReminders);
   }
 
   async function reconcileReminders(): Promise<void> {

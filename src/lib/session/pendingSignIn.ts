@@ -1,4 +1,5 @@
 import { type CodeStatus, SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
+import isEqual from 'fast-deep-equal';
 import { v4 as createUuid } from 'uuid';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
@@ -20,11 +21,18 @@ const signInStateSchema = z.object({
   challengeId: z.string(),
   /** Null until the server has answered a request for `email`. */
   sentCode: sentCodeSchema.nullable(),
+  /** True when another phone has ended the previous session, which the sign-in screen explains. */
+  wasSessionRevoked: z.boolean(),
 });
 type SignInState = z.infer<typeof signInStateSchema>;
 
 const SIGN_IN_FORMAT: RecordFormat<SignInState> = { schema: signInStateSchema, migrations: [] };
-const EMPTY_STATE: SignInState = { email: '', challengeId: '', sentCode: null };
+const EMPTY_STATE: SignInState = {
+  email: '',
+  challengeId: '',
+  sentCode: null,
+  wasSessionRevoked: false,
+};
 
 /** The sign-in in progress. It is stored, since the system can end the app while mail is read. */
 export interface PendingSignIn {
@@ -51,7 +59,7 @@ export function createPendingSignIn(
     restoreState: async () => store.persist.rehydrate(),
 
     clearState() {
-      if (store.getState().email !== '') {
+      if (!isEqual(store.getState(), EMPTY_STATE)) {
         store.setState(EMPTY_STATE);
       }
     },

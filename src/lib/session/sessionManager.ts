@@ -1,4 +1,4 @@
-import { SECOND_MS, type User } from '@fernday/domain';
+import { getErrorReason, SECOND_MS, type User } from '@fernday/domain';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -97,11 +97,20 @@ export function createSessionManager(services: Services): SessionManager {
     }
   }
 
+  /** Keeps the outbox, which is sent after the next sign-in. */
+  async function signOutIfRevoked(userId: string, error: unknown): Promise<void> {
+    if (getErrorReason(error) === 'session-revoked' && account?.userId === userId) {
+      pendingSignIn.store.setState({ wasSessionRevoked: true });
+      await signOut(['cache']);
+    }
+  }
+
   function subscribeToUser(userId: string): Unsubscribe {
     return startListener<User | null>(services, {
       id: `users/${userId}`,
       subscribe: observer => repositories.users.subscribeToUser(userId, observer),
       onValue: user => void enqueueTransition(() => applyServerUser(userId, user)),
+      onError: error => enqueueTransition(() => signOutIfRevoked(userId, error)),
     });
   }
 
@@ -196,7 +205,10 @@ export function createSessionManager(services: Services): SessionManager {
     async refreshUser() {
       if (account) {
         const { userId } = account;
-        const user = await repositories.users.fetchUser(userId);
+        const user = await repositories.users.fetchUser(userId).catch(async error => {
+          await runExclusively(() => signOutIfRevoked(userId, error));
+          throw error;
+        });
         await runExclusively(() => applyServerUser(userId, user));
       }
     },

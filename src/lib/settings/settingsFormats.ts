@@ -14,6 +14,7 @@ const settingsSchema = z.object({
   avatarKind: z.enum(['character', 'photo']),
   avatarValue: z.string(),
   reminderTime: z.string().nullable(),
+  previousReminderTime: z.string().optional(),
   defaultVisibility: z.enum(['private', 'friends']),
 });
 export const SETTING_NAMES = settingsSchema.keyof().options;

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { StackScreen } from '@/components/layout/StackScreen';
 import { AvatarPicker } from '@/components/profile/AvatarPicker';
+import { HandleField } from '@/components/profile/HandleField';
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
 import { GlassButton } from '@/components/ui/GlassButton';
@@ -20,7 +21,6 @@ import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice } from '@/lib/profile/avatarChoice';
 
 import { DeleteAccountButton } from './DeleteAccountButton';
-import { HandleField } from './HandleField';
 
 const formSchema = z.object({ displayName: displayNameSchema, handle: handleSchema });
 

@@ -105,3 +105,19 @@ it('discards a change only after asking', async () => {
 
   expect(screen.getByRole('button', { name: 'Edit profile: Ada Lane, @ada' })).toBeOnTheScreen();
 });
+
+it('saves nothing when the changes are discarded during the upload of a photo', async () => {
+  const services = await renderEditProfile();
+  let finishUpload = () => {};
+  jest
+    .spyOn(services.repositories.media, 'put')
+    .mockImplementation(() => new Promise(resolve => (finishUpload = resolve)));
+  await pressControl('radio', 'Choose a photo');
+  await pressButton('Save');
+  await pressButton('Back');
+
+  await pressButton('Discard');
+  await runAndSettle(finishUpload);
+
+  expect(getServerUser(services).avatarKind).toBe('character');
+});

@@ -28,6 +28,9 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   const user = useUser();
   const { showToast, showErrorToast } = useToast();
   const [newAvatar, setNewAvatar] = useState<AvatarChoice | null>(null);
+  // Discard aborts it, which stops a save whose photo is still uploading.
+  const [saveController] = useState(() => new AbortController());
+  const { signal } = saveController;
   const form = useForm({
     resolver: zodResolver(formSchema),
     // An unedited field follows a change from another phone.
@@ -40,7 +43,10 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
 
   const saveMutation = useMutation({
     async mutationFn(editedFields: Partial<z.infer<typeof formSchema>>) {
-      const avatarFields = newAvatar && (await uploadAvatar(services, userId, newAvatar));
+      const avatarFields = newAvatar && (await uploadAvatar(services, userId, newAvatar, signal));
+      if (signal.aborted) {
+        throw new Error('The changes were discarded during the upload');
+      }
       const settings = { ...editedFields, ...avatarFields };
       if (Object.keys(settings).length > 0) {
         await updateUser({ kind: 'settings', settings });
@@ -50,7 +56,11 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       showToast(
         services.network.isOnline() ? editProfileStrings.saved : editProfileStrings.savedOffline,
       ),
-    onError: showErrorToast,
+    onError(error) {
+      if (!signal.aborted) {
+        showErrorToast(error);
+      }
+    },
   });
   const submitForm = form.handleSubmit(fields => saveMutation.mutate(isNameEdited ? fields : {}));
 
@@ -83,6 +93,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       </View>
       <UnsavedChangesSheet
         hasChanges={(isNameEdited || newAvatar !== null) && !saveMutation.isSuccess}
+        onDiscard={() => saveController.abort()}
       />
     </StackScreen>
   );

@@ -37,10 +37,12 @@ describe('the daily reminder', () => {
     expect(getServerUser(services).reminderTime).toBeNull();
   });
 
-  it('returns to its time when it is turned on again', async () => {
-    await renderWithPermission('granted', '07:30');
-
+  it('returns to its time when it is turned on again after a restart', async () => {
+    const services = await renderWithPermission('granted', '07:30');
     await pressSwitch();
+    await restartApp(services);
+    await pressButton('Settings');
+
     await pressSwitch();
 
     expect(screen.getByRole('button', { name: 'Remind me at, 07:30' })).toBeOnTheScreen();

@@ -19,6 +19,7 @@ import { useUser } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { AboutGroup } from './AboutGroup';
+import { AccountGroup } from './AccountGroup';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { EveryDayGroup } from './EveryDayGroup';
 import { LockGroup } from './LockGroup';
@@ -53,6 +54,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
         />
       </ListGroup>
       <LockGroup />
+      <AccountGroup />
       <ListGroup title={settingsStrings.groups.data}>
         <ListRow
           icon={Download}

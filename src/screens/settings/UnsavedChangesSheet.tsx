@@ -4,11 +4,27 @@ import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
+interface UnsavedChangesSheetProps {
+  hasChanges: boolean;
+  onDiscard(): void;
+}
+
 /** Asks before the screen is left, by any button or gesture, while `hasChanges` is true. */
-export function UnsavedChangesSheet({ hasChanges }: { hasChanges: boolean }): ReactNode {
+export function UnsavedChangesSheet({
+  hasChanges,
+  onDiscard,
+}: UnsavedChangesSheetProps): ReactNode {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
+
+  function discardChanges(): void {
+    if (blockedAction) {
+      onDiscard();
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
@@ -17,7 +33,7 @@ export function UnsavedChangesSheet({ hasChanges }: { hasChanges: boolean }): Re
       confirmLabel={editProfileStrings.discard}
       cancelLabel={editProfileStrings.keepEditing}
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

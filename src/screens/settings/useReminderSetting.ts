@@ -1,5 +1,4 @@
 import { DEFAULT_REMINDER_TIME } from '@fernday/domain';
-import { useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useUser } from '@/hooks/app/useSession';
@@ -18,26 +17,28 @@ interface ReminderSetting {
 
 export function useReminderSetting(): ReminderSetting {
   const { permissions } = useServices();
-  const { reminderTime } = useUser();
+  const { reminderTime, previousReminderTime = DEFAULT_REMINDER_TIME } = useUser();
+  const latestTime = reminderTime ?? previousReminderTime;
   const { showErrorToast } = useToast();
   const updateUser = useUpdateUser();
   // Assumed to be granted until checked, so that the switch does not move when the screen opens.
   const { status = 'granted', requestPermission } = usePermission('notifications');
-  const [previousTime, setPreviousTime] = useState<string | null>(null);
 
-  function setTime(time: string | null): void {
+  function setTime(time: string): void {
     updateUser({ kind: 'settings', settings: { reminderTime: time } });
   }
 
   /** Stores the time first, so that reminders start as soon as the permission is granted. */
   async function enableReminder(): Promise<void> {
-    setTime(reminderTime ?? previousTime ?? DEFAULT_REMINDER_TIME);
+    setTime(latestTime);
     await requestPermission();
   }
 
   function disableReminder(): void {
-    setPreviousTime(reminderTime);
-    setTime(null);
+    updateUser({
+      kind: 'settings',
+      settings: { reminderTime: null, previousReminderTime: latestTime },
+    });
   }
 
   return {

@@ -16,6 +16,7 @@ const RETRYABLE_REASONS: ErrorReason[] = [
   'clock-incorrect',
   'rate-limited',
   'server-error',
+  'session-revoked',
   'unauthenticated',
   'unknown',
   'unreachable',

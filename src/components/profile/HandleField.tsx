@@ -11,17 +11,24 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { type Availability, useHandleChoice } from '@/hooks/auth/useProfileSetup';
 
+interface HandleFieldProps {
+  /** The handle of an existing profile, which takes the place of the suggestion. */
+  currentHandle?: string;
+  onSubmit(): void;
+}
+
 /**
  * Edits `handle` of the surrounding `FormProvider` and checks its availability. Until the user
  * types in it, the field holds a suggestion for `displayName`.
  */
-export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
+export function HandleField({ currentHandle, onSubmit }: HandleFieldProps): ReactNode {
   const {
     field: { ref, onChange, onBlur },
     fieldState,
   } = useController<{ handle: string }>({ name: 'handle' });
-  const displayName = useWatch<{ displayName: string }>({ name: 'displayName' });
-  const [typedHandle, setTypedHandle] = useState<string | null>(null);
+  const displayName =
+    useWatch<{ displayName?: string }, 'displayName'>({ name: 'displayName' }) ?? '';
+  const [typedHandle, setTypedHandle] = useState(currentHandle ?? null);
   const { handle, availability } = useHandleChoice(displayName, typedHandle);
   useEffect(() => {
     onChange(handle);
@@ -44,7 +51,10 @@ export function HandleField({ onSubmit }: { onSubmit(): void }): ReactNode {
           </Text>
         )
       }
-      trailing={!fieldState.error && <AvailabilityMark availability={availability} />}
+      trailing={
+        !fieldState.error &&
+        handle !== currentHandle && <AvailabilityMark availability={availability} />
+      }
       value={handle}
       errorMessage={
         availability === 'taken'

@@ -1,0 +1,82 @@
+import { AppError, type EmailStatus, timestampSchema } from '@fernday/domain';
+import { z } from 'zod';
+
+import { findUserId, readSignInEmail, setSignInEmail } from '../auth/authUsers';
+import type { SignedInCaller } from '../core/callers';
+import { getEmailChangeRef, parseSnapshot, readUser } from '../core/documents';
+import { deleteAccount } from '../deletion/deleteAccount';
+import type { Dependencies } from '../dependencies';
+
+/** Parses `emailChanges/{userId}`, which exists once the code of `newEmail` has been verified. */
+const emailChangeSchema = z.object({
+  newEmail: z.string(),
+  /** The `auth_time` of the session that verified `newEmail`. */
+  authTime: z.number(),
+  /** When a scheduled change applies. */
+  dueAt: timestampSchema.optional(),
+  /** When a change that is neither confirmed nor scheduled is abandoned. */
+  expiresAt: timestampSchema.optional(),
+});
+type EmailChange = z.infer<typeof emailChangeSchema>;
+
+export async function readEmailChange(
+  { clock, firestore }: Dependencies,
+  userId: string,
+): Promise<EmailChange | null> {
+  const change = parseSnapshot(emailChangeSchema, await getEmailChangeRef(firestore, userId).get());
+  return clock.now().getTime() < (change?.expiresAt ?? Infinity) ? change : null;
+}
+
+export async function requireVerifiedChange(
+  dependencies: Dependencies,
+  { userId, authTime }: SignedInCaller,
+  newEmail: string,
+): Promise<EmailChange> {
+  const change = await readEmailChange(dependencies, userId);
+  if (change?.newEmail !== newEmail || change.authTime !== authTime) {
+    throw new AppError('email-change-expired', 'This session has not verified newEmail');
+  }
+  return change;
+}
+
+export async function readEmailStatus(
+  dependencies: Dependencies,
+  userId: string,
+): Promise<EmailStatus> {
+  const [email, change] = await Promise.all([
+    readSignInEmail(dependencies.auth, userId),
+    readEmailChange(dependencies, userId),
+  ]);
+  const scheduledChange = change?.dueAt ? { newEmail: change.newEmail, dueAt: change.dueAt } : null;
+  return { email, scheduledChange };
+}
+
+/** Rejects with `email-taken` when `email` signs in to a profile other than that of `userId`. */
+export async function assertEmailAvailable(
+  dependencies: Dependencies,
+  userId: string,
+  email: string,
+): Promise<void> {
+  const holderId = await findUserId(dependencies, email);
+  if (holderId && holderId !== userId && (await readUser(dependencies.firestore, holderId))) {
+    throw new AppError('email-taken', 'newEmail belongs to another account');
+  }
+}
+
+/**
+ * Makes `newEmail` the address of `userId`. A sign-in with `newEmail` that never created a profile,
+ * as when the user tries the address too early, is deleted. Idempotent.
+ */
+export async function applyEmailChange(
+  dependencies: Dependencies,
+  userId: string,
+  newEmail: string,
+): Promise<void> {
+  await assertEmailAvailable(dependencies, userId, newEmail);
+  const holderId = await findUserId(dependencies, newEmail);
+  if (holderId && holderId !== userId) {
+    await deleteAccount(dependencies, null, { userId: holderId });
+  }
+  await setSignInEmail(dependencies.auth, userId, newEmail);
+  await getEmailChangeRef(dependencies.firestore, userId).delete();
+}

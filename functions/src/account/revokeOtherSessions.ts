@@ -1,0 +1,35 @@
+import { type CallableRequest, SECOND_MS } from '@fernday/domain';
+
+import type { Caller } from '../core/callers';
+import { getEmailChangeRef } from '../core/documents';
+import type { Dependencies } from '../dependencies';
+
+/**
+ * Ends every session of the caller but the calling one, with the device tokens and the address
+ * change of those sessions. The calling session is exempted by its `auth_time` instead of being
+ * replaced, so a lost response cannot sign it out, and no session can obtain a newer `auth_time`.
+ */
+export function revokeOtherSessions(
+  { clock, firestore }: Dependencies,
+  { deviceToken }: CallableRequest<'revokeOtherSessions'>,
+  { authTime, userId }: Caller,
+): Promise<void> {
+  // `auth_time` has whole seconds, and a sign-in later in the current second must stay valid.
+  const sessionsRevokedAt = new Date(Math.floor(clock.now().getTime() / SECOND_MS) * SECOND_MS);
+  return firestore.runTransaction(async transaction => {
+    const [devices, emailChange] = await Promise.all([
+      transaction.get(firestore.collection('deviceTokens').where('userId', '==', userId)),
+      transaction.get(getEmailChangeRef(firestore, userId)),
+    ]);
+    transaction.update(firestore.doc(`users/${userId}`), {
+      sessionsRevokedAt,
+      exemptAuthTime: authTime,
+    });
+    devices.docs
+      .filter(device => device.id !== deviceToken)
+      .forEach(device => transaction.delete(device.ref));
+    if (emailChange.get('authTime') !== authTime) {
+      transaction.delete(emailChange.ref);
+    }
+  });
+}
