@@ -19,7 +19,7 @@ const emailChangeSchema = z.object({
 });
 type EmailChange = z.infer<typeof emailChangeSchema>;
 
-export async function readEmailChange(
+async function readEmailChange(
   { clock, firestore }: Dependencies,
   userId: string,
 ): Promise<EmailChange | null> {

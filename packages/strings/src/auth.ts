@@ -14,7 +14,7 @@ export const signInStrings = {
     title: 'Check your email',
     deliveries: {
       sent: `We sent a ${SIGN_IN_CODE_LENGTH}-digit code to`,
-      'already-sent': 'No new code this time. Use the one we sent to',
+      'already-sent': 'No new code yet. Use the one we sent to',
       unconfirmed: 'Email is slow right now. A code may still reach',
     },
     formatHint: (minutes: number): string =>
