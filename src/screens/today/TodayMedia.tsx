@@ -8,16 +8,12 @@ import { MomentTags } from '@/components/friends/MomentTags';
 import { MediaView } from '@/components/moment/MediaView';
 import { MuteButton } from '@/components/moment/MuteButton';
 import { StatusCapsules } from '@/components/moment/StatusCapsules';
-import { FadeInView } from '@/components/ui/FadeInView';
 import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { SpringInView } from '@/components/ui/SpringInView';
 import { useIsSealed } from '@/hooks/device/useClock';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
-
-/** The controls fade in while the spring of the media comes to rest. */
-const CONTROLS_DELAY_MS = 120;
 
 interface TodayMediaProps {
   entry: JournalEntry;
@@ -42,25 +38,19 @@ export function TodayMedia({ entry, scrollHint, onRetake }: TodayMediaProps): Re
         />
         <MediaView media={{ mediaType, mediaKey, thumbKey, thumbHash }} isMuted={isMuted} />
       </SpringInView>
-      <FadeInView
-        isVisible
-        delayMs={CONTROLS_DELAY_MS}
-        style={[StyleSheet.absoluteFill, PASS_THROUGH_STYLE]}
-      >
-        <View className="flex-1 px-3 pb-3 pt-1.5" style={PASS_THROUGH_STYLE}>
-          <View className="flex-row items-start justify-between gap-1.5" style={PASS_THROUGH_STYLE}>
-            <StatusCapsules moment={entry} syncStatus={entry.syncStatus} />
-            {!isSealed && (
-              <MediaCapsuleButton label={todayStrings.retake} icon={RotateCcw} onPress={onRetake} />
-            )}
-          </View>
-          <View className="flex-1 items-end" style={PASS_THROUGH_STYLE}>
-            {scrollHint}
-            {mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
-          </View>
-          {isSealed ? <MomentTags moment={entry} /> : <MediaEditor moment={entry} />}
+      <View className="absolute inset-0 px-3 pb-3 pt-1.5" style={PASS_THROUGH_STYLE}>
+        <View className="flex-row items-start justify-between gap-1.5" style={PASS_THROUGH_STYLE}>
+          <StatusCapsules moment={entry} syncStatus={entry.syncStatus} />
+          {!isSealed && (
+            <MediaCapsuleButton label={todayStrings.retake} icon={RotateCcw} onPress={onRetake} />
+          )}
         </View>
-      </FadeInView>
+        <View className="flex-1 items-end" style={PASS_THROUGH_STYLE}>
+          {scrollHint}
+          {mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
+        </View>
+        {isSealed ? <MomentTags moment={entry} /> : <MediaEditor moment={entry} />}
+      </View>
     </View>
   );
 }
