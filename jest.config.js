@@ -47,7 +47,7 @@ module.exports = {
       ...nodeProject,
       displayName: 'logic',
       roots: ['packages', 'src', 'dev', 'scripts'],
-      testRegex: '\\.test\\.ts$',
+      testRegex: '(?<!\\.release)\\.test\\.ts$',
       testPathIgnorePatterns: ['<rootDir>/src/repositories/'],
     },
     {
@@ -91,6 +91,12 @@ module.exports = {
       displayName: 'media-store',
       roots: ['functions'],
       testRegex: '\\.s3\\.test\\.ts$',
+    },
+    {
+      ...nodeProject,
+      displayName: 'release',
+      roots: ['dev'],
+      testRegex: '\\.release\\.test\\.ts$',
     },
   ],
 };

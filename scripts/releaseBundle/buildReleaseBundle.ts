@@ -6,6 +6,7 @@ import { BYTES_PER_MB } from '@fernday/domain';
 
 import { buildMapTiles } from '../buildMapTiles';
 import { type Platform, REACT_NATIVE_CLI_PATH } from '../reactNativeCli';
+import { getBundlePath, getOutputDirectory } from './bundlePaths';
 import { findDevelopmentSources } from './developmentSources';
 
 const HERMES_DIRECTORY_NAMES: Partial<Record<NodeJS.Platform, string>> = {
@@ -40,13 +41,11 @@ function assertNoDevelopmentSources(sourceMapPath: string): void {
   }
 }
 
-/** Writes the minified bundle, its Hermes bytecode and its assets to `build/<platform>/`. */
-export async function buildReleaseBundle(platform: Platform): Promise<BundleSize> {
-  const outputDirectory = `build/${platform}`;
-  const bundlePath = `${outputDirectory}/index.bundle`;
+/** Writes the minified bundle, its source map and its images to an empty `build/<platform>/`. */
+export function buildJavaScript(platform: Platform): void {
+  const outputDirectory = getOutputDirectory(platform);
+  const bundlePath = getBundlePath(platform);
   const sourceMapPath = `${bundlePath}.map`;
-  const bytecodePath = `${outputDirectory}/index.hbc`;
-  const assetDirectory = `${outputDirectory}/assets`;
   rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
@@ -59,10 +58,23 @@ export async function buildReleaseBundle(platform: Platform): Promise<BundleSize
     '--minify=true',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
-    `--assets-dest=${assetDirectory}`,
+    `--assets-dest=${outputDirectory}/assets`,
   ]);
   assertNoDevelopmentSources(sourceMapPath);
-  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath]);
+}
+
+export function compileBytecode(sourcePath: string, bytecodePath: string): void {
+  runCommand(HERMES_COMPILER_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, sourcePath]);
+}
+
+/** Writes the minified bundle, its Hermes bytecode and its assets to `build/<platform>/`. */
+export async function buildReleaseBundle(platform: Platform): Promise<BundleSize> {
+  const bundlePath = getBundlePath(platform);
+  const bytecodePath = `${getOutputDirectory(platform)}/index.hbc`;
+  const assetDirectory = `${getOutputDirectory(platform)}/assets`;
+
+  buildJavaScript(platform);
+  compileBytecode(bundlePath, bytecodePath);
   await buildMapTiles();
   cpSync('assets/map-tiles', `${assetDirectory}/map-tiles`, { recursive: true });
 

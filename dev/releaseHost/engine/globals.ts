@@ -1,0 +1,46 @@
+import type { RunParameters, RunResult } from '../runTypes';
+
+interface EngineGlobals {
+  // Set before the host starts.
+  runParameters: RunParameters;
+  markTaskBoundary(): void;
+  print(text: string): void;
+  HermesInternal: {
+    enqueueJob(callback: () => void): void;
+    enablePromiseRejectionTracker(options: {
+      allRejections: boolean;
+      onUnhandled(id: number, error: unknown): void;
+    }): void;
+  };
+
+  // Set by React Native when the bundle runs.
+  __rctDeviceEventEmitter: { emit(eventName: string, payload: unknown): void };
+  RN$AppRegistry: {
+    runApplication(componentName: string, options: object): void;
+    startHeadlessTask(taskId: number, taskName: string, payload: object): void;
+  };
+}
+
+export const engine = globalThis as unknown as EngineGlobals;
+
+export const parameters = engine.runParameters;
+
+/** Printed as JSON when the run ends. */
+export const result: RunResult = {
+  errors: [],
+  device: parameters.device,
+  writtenDocumentPaths: [],
+  taskStepNames: [],
+};
+
+export function defineGlobals(values: object): void {
+  Object.assign(globalThis, values);
+}
+
+export function recordError(error: unknown): void {
+  result.errors.push(error instanceof Error ? String(error.stack) : String(error));
+}
+
+export function emitDeviceEvent(eventName: string, payload: unknown): void {
+  engine.__rctDeviceEventEmitter.emit(eventName, payload);
+}

@@ -1,0 +1,139 @@
+import { getInviteLink } from '@fernday/domain';
+import {
+  addFriendStrings,
+  blockedPeopleStrings,
+  commonStrings,
+  deleteAccountStrings,
+  exportStrings,
+  formatFullDate,
+  friendStrings,
+  globeStrings,
+  hiddenDaysStrings,
+  historyStrings,
+  inviteStrings,
+  legalStrings,
+  momentStrings,
+  profileStrings,
+  recapStrings,
+  settingsStrings,
+  signInStrings,
+  storyStrings,
+  tabStrings,
+  todayStrings,
+} from '@fernday/strings';
+
+import type { Action, Step } from './runTypes';
+import { buildProfile, GLOBE_POST_COUNT, TODAY } from './sampleAccount';
+
+const pressButton = (label: string): Action => ({ kind: 'press', role: 'button', label });
+const pressRadio = (label: string): Action => ({ kind: 'press', role: 'radio', label });
+const pressTab = (label: string): Action => ({ kind: 'press', role: 'tab', label });
+const enterText = (label: string, text: string): Action => ({ kind: 'enterText', label, text });
+const openLink = (url: string): Action => ({ kind: 'openLink', url });
+const formatDay = (localDate: string): string => `${formatFullDate(localDate, TODAY)}, photo`;
+
+function measureStep(name: string, action: Action, expectedText: string): Step {
+  return { name, action, expectedText };
+}
+
+const { search, views } = historyStrings;
+const { shutter } = todayStrings.camera;
+const user = buildProfile(0);
+const friendName = buildProfile(1).displayName;
+
+export const LAUNCH: Step = { action: { kind: 'launch' } };
+const GO_BACK: Step = { action: pressButton(commonStrings.back) };
+const OPEN_CALENDAR: Step = { action: pressTab(tabStrings.calendar) };
+
+export const COLD_START = measureStep('Cold start to Today', LAUNCH.action, shutter);
+export const TAKE_PHOTO = measureStep('Take a photo', pressButton(shutter), todayStrings.retake);
+export const RESTORE = measureStep(
+  'Sign in and restore',
+  enterText(signInStrings.code.label, '123456'),
+  shutter,
+);
+
+/** Opens a screen with the button `label`, and closes it again. */
+function visitScreen(name: string, label: string, expectedText: string): Step[] {
+  return [measureStep(name, pressButton(label), expectedText), GO_BACK];
+}
+
+export function expectMomentCount(momentCount: number): Step {
+  return { ...OPEN_CALENDAR, expectedText: historyStrings.formatOverline(momentCount) };
+}
+
+/** Starts from a new installation. */
+export const SIGN_IN_STEPS = [
+  measureStep('First launch', LAUNCH.action, signInStrings.sendCode),
+  { action: enterText(signInStrings.email, 'person@example.com') },
+  measureStep('Sign-in code', pressButton(signInStrings.sendCode), signInStrings.code.title),
+  RESTORE,
+];
+
+/** Each runs in a new process, on the data that `SIGN_IN_STEPS` left on the device. */
+export const SCENARIOS: Record<string, Step[]> = {
+  today: [COLD_START, TAKE_PHOTO],
+  month: [
+    LAUNCH,
+    measureStep('Calendar', OPEN_CALENDAR.action, formatDay('2027-03-04')),
+    measureStep(
+      'A full month',
+      pressButton(historyStrings.previous.month),
+      formatDay('2027-02-28'),
+    ),
+    ...visitScreen('Moment', formatDay('2027-02-14'), momentStrings.detail.previous),
+    measureStep('Recap', pressButton(recapStrings.open), recapStrings.share),
+  ],
+  year: [
+    LAUNCH,
+    OPEN_CALENDAR,
+    measureStep('Year', pressRadio(views.year), formatDay('2027-03-04')),
+    measureStep('A full year', pressButton(historyStrings.previous.year), formatDay('2026-12-31')),
+  ],
+  search: [
+    LAUNCH,
+    OPEN_CALENDAR,
+    measureStep('Timeline', pressRadio(views.timeline), search.open),
+    measureStep('Search', pressButton(search.open), formatDay('2027-03-04')),
+    measureStep('Search, first key', enterText(search.field, 'c'), 'found'),
+    measureStep('Search, two words', enterText(search.field, 'creme sao'), 'found'),
+  ],
+  friends: [
+    LAUNCH,
+    measureStep('Friends', pressTab(tabStrings.friends), friendName),
+    ...visitScreen('Story', friendStrings.formatStoryLabel(friendName, false), storyStrings.today),
+    ...visitScreen('Add a friend', tabStrings.addFriend, addFriendStrings.limitTitle),
+    measureStep(
+      'Invite',
+      openLink(getInviteLink('ABCDE12345')),
+      inviteStrings.formatInviteTitle('Ivy'),
+    ),
+  ],
+  globe: [
+    LAUNCH,
+    measureStep(
+      'Globe',
+      pressTab(tabStrings.globe),
+      globeStrings.formatPostCount(GLOBE_POST_COUNT),
+    ),
+    measureStep(
+      'Globe list',
+      pressButton(globeStrings.list.openLabel),
+      globeStrings.list.worldTitle,
+    ),
+  ],
+  settings: [
+    LAUNCH,
+    measureStep('Settings', pressButton(tabStrings.settings), settingsStrings.reminder.toggle),
+    ...visitScreen(
+      'Edit profile',
+      settingsStrings.formatEditProfileLabel(user.displayName, user.handle),
+      profileStrings.name,
+    ),
+    ...visitScreen('Hidden days', hiddenDaysStrings.title, hiddenDaysStrings.emptyTitle),
+    ...visitScreen('Blocked people', blockedPeopleStrings.title, blockedPeopleStrings.emptyBody),
+    ...visitScreen('Export', exportStrings.row, exportStrings.title),
+    ...visitScreen('Delete account', deleteAccountStrings.title, deleteAccountStrings.exportAction),
+    ...visitScreen('Legal', legalStrings.terms.title, legalStrings.terms.title),
+  ],
+};
