@@ -5,7 +5,7 @@ import { PreviewPage } from './preview/controls/PreviewPage';
 import { createPhone } from './preview/phone/createPhone';
 import { enableDragScrolling } from './preview/phone/dragScrolling';
 import { eraseStaleData } from './preview/phone/eraseStaleData';
-import { APP_START_MARK, PHONE_READY_EVENT } from './preview/phone/phoneController';
+import { PHONE_READY_EVENT } from './preview/phone/phoneController';
 import { PhoneScreen } from './preview/phone/PhoneScreen';
 import { PREVIEW_CONFIG_URL, type PreviewConfig } from './preview/previewConfig';
 
@@ -18,7 +18,6 @@ function renderPage(page: ReactNode): void {
 
 async function startPhone(config: PreviewConfig): Promise<void> {
   await eraseStaleData(config.runId);
-  performance.mark(APP_START_MARK);
   const phone = await createPhone(config);
   window.phone = phone;
   window.parent.dispatchEvent(new Event(PHONE_READY_EVENT));

@@ -19,9 +19,6 @@ export const APP_CLOSED_PARAMETER = 'closed';
 /** Dispatched on the parent window when `window.phone` is set. */
 export const PHONE_READY_EVENT = 'phoneready';
 
-/** The performance mark at which the bundle has loaded and the app starts. */
-export const APP_START_MARK = 'app-start';
-
 /** Operates the simulated phone. The control panel and the end-to-end tests both use it. */
 export interface PhoneController {
   camera: SimulatedCamera;
