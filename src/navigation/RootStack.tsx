@@ -31,7 +31,10 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** No screen uses a native modal presentation, which would cover sheets and toasts on iOS. */
+/**
+ * No screen uses a native modal presentation, which would cover sheets and toasts on iOS. With
+ * `getComponent` and Metro's inline requires, a screen's modules load when it first opens.
+ */
 export function RootStack({ sessionState }: { sessionState: SessionState }): ReactNode {
   const { status } = sessionState;
   const isMotionReduced = useReducedMotion();
@@ -41,54 +44,54 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
     >
       {status === 'signed-out' && (
         <>
-          <Stack.Screen name="SignIn" component={SignInScreen} />
-          <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+          <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
+          <Stack.Screen name="SignInCode" getComponent={() => SignInCodeScreen} />
         </>
       )}
       {status === 'loading-profile' && (
-        <Stack.Screen name="ProfileLoading" component={ProfileLoadingScreen} />
+        <Stack.Screen name="ProfileLoading" getComponent={() => ProfileLoadingScreen} />
       )}
       {sessionState.status === 'needs-profile' && (
         <>
           <Stack.Screen
             name="Introduction"
-            component={IntroductionScreen}
+            getComponent={() => IntroductionScreen}
             initialParams={{ userId: sessionState.userId }}
           />
-          <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+          <Stack.Screen name="ProfileSetup" getComponent={() => ProfileSetupScreen} />
         </>
       )}
       {status === 'active' && (
         <>
-          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="Tabs" getComponent={() => TabNavigator} />
           <Stack.Screen
             name="MomentDetail"
-            component={MomentDetailScreen}
+            getComponent={() => MomentDetailScreen}
             // From iOS 26 a swipe anywhere goes back by default, in place of showing the earlier day.
             options={{ fullScreenGestureEnabled: false }}
           />
-          <Stack.Screen name="CaptureChoice" component={CaptureChoiceScreen} />
-          <Stack.Screen name="Recap" component={RecapScreen} />
+          <Stack.Screen name="CaptureChoice" getComponent={() => CaptureChoiceScreen} />
+          <Stack.Screen name="Recap" getComponent={() => RecapScreen} />
           <Stack.Screen name="RecapDays" getComponent={() => RecapDaysScreen} />
-          <Stack.Screen name="AddFriend" component={AddFriendScreen} />
-          <Stack.Screen name="Invite" component={InviteScreen} />
-          <Stack.Screen name="FriendStory" component={FriendStoryScreen} />
-          <Stack.Screen name="GlobeList" component={GlobeListScreen} />
+          <Stack.Screen name="AddFriend" getComponent={() => AddFriendScreen} />
+          <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+          <Stack.Screen name="FriendStory" getComponent={() => FriendStoryScreen} />
+          <Stack.Screen name="GlobeList" getComponent={() => GlobeListScreen} />
           <Stack.Screen
             name="Settings"
-            component={SettingsScreen}
+            getComponent={() => SettingsScreen}
             options={{ animation: isMotionReduced ? 'fade' : 'slide_from_bottom' }}
           />
-          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-          <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
-          <Stack.Screen name="ChangeHandle" component={ChangeHandleScreen} />
-          <Stack.Screen name="HiddenDays" component={HiddenDaysScreen} />
-          <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
-          <Stack.Screen name="Export" component={ExportScreen} />
-          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="EditProfile" getComponent={() => EditProfileScreen} />
+          <Stack.Screen name="ChangeEmail" getComponent={() => ChangeEmailScreen} />
+          <Stack.Screen name="ChangeHandle" getComponent={() => ChangeHandleScreen} />
+          <Stack.Screen name="HiddenDays" getComponent={() => HiddenDaysScreen} />
+          <Stack.Screen name="BlockedPeople" getComponent={() => BlockedPeopleScreen} />
+          <Stack.Screen name="Export" getComponent={() => ExportScreen} />
+          <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
         </>
       )}
-      <Stack.Screen name="Legal" component={LegalScreen} navigationKey={status} />
+      <Stack.Screen name="Legal" getComponent={() => LegalScreen} navigationKey={status} />
     </Stack.Navigator>
   );
 }

@@ -19,10 +19,10 @@ function renderTabBar({ state }: BottomTabBarProps): ReactNode {
 export function TabNavigator(): ReactNode {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Calendar" component={CalendarScreen} />
-      <Tab.Screen name="Friends" component={FriendsScreen} />
-      <Tab.Screen name="Globe" component={GlobeScreen} />
+      <Tab.Screen name="Today" getComponent={() => TodayScreen} />
+      <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} />
+      <Tab.Screen name="Friends" getComponent={() => FriendsScreen} />
+      <Tab.Screen name="Globe" getComponent={() => GlobeScreen} />
     </Tab.Navigator>
   );
 }

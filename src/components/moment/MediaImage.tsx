@@ -1,11 +1,10 @@
 import type { Moment } from '@fernday/domain';
-import { toByteArray } from 'base64-js';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { thumbHashToDataURL } from 'thumbhash';
 
 import { FadeInView } from '@/components/ui/FadeInView';
-import { useMediaUri } from '@/hooks/media/useMediaUri';
+import { useIsMediaCached, useMediaUri } from '@/hooks/media/useMediaUri';
+import { decodeThumbHash } from '@/lib/media/decodeThumbHash';
 
 type ResizeMode = 'cover' | 'contain';
 
@@ -22,6 +21,12 @@ export function MediaImage({
   photoKey,
   resizeMode = 'cover',
 }: MediaImageProps): ReactNode {
+  // Decoding a hash and starting a download would delay the first render of a list or a grid.
+  const isMounted = useDeferredValue(true, useIsMediaCached(thumbKey));
+  if (!isMounted) {
+    return null;
+  }
+
   // A ThumbHash has only an approximate aspect ratio, so it would show around a contained image.
   const hasPlaceholder = thumbHash !== '' && resizeMode === 'cover';
   return (
@@ -40,7 +45,7 @@ export function MediaImage({
 }
 
 export function ThumbHashImage({ thumbHash }: { thumbHash: string }): ReactNode {
-  const uri = thumbHashToDataURL(toByteArray(thumbHash));
+  const uri = decodeThumbHash(thumbHash);
   return <Image source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />;
 }
 

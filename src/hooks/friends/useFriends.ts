@@ -6,6 +6,9 @@ import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
 import { useProfiles } from './useProfile';
 
+/** On Hermes, `localeCompare` would create a collator for each comparison. */
+const NAME_COLLATOR = new Intl.Collator();
+
 export interface Friend {
   userId: string;
   profile: Profile | null | undefined;
@@ -28,7 +31,7 @@ export function useFriends(): Friend[] {
   return friendIds
     .map((userId, index) => ({ userId, profile: profiles[index] }))
     .sort((first, second) =>
-      getDisplayName(first.profile).localeCompare(getDisplayName(second.profile)),
+      NAME_COLLATOR.compare(getDisplayName(first.profile), getDisplayName(second.profile)),
     );
 }
 

@@ -1,5 +1,6 @@
 import type { GlobePost } from '@fernday/domain';
 import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
@@ -47,14 +48,19 @@ export function useMapPosts(viewport: Viewport): MapPosts {
     void reports.refetch();
   }
 
-  // Rendering before `reports.data` loads would briefly show posts that the user has reported.
-  if (!worldSample.posts || !reports.data) {
+  // A new array makes the map cluster its posts and render its markers again.
+  const posts = useMemo(() => {
+    // Rendering before `reports.data` loads would briefly show posts that the user has reported.
+    if (!worldSample.posts || !reports.data) {
+      return null;
+    }
+    const viewportPosts = isPartial ? (viewportSample.posts ?? []) : [];
+    return selectVisiblePosts([...viewportPosts, ...worldSample.posts], reports.data, now);
+  }, [isPartial, now, reports.data, viewportSample.posts, worldSample.posts]);
+
+  if (!posts) {
     return { posts: [], totalCount: null, isPartial, error, retryLoad };
   }
-  const loadedPosts = isPartial
-    ? [...(viewportSample.posts ?? []), ...worldSample.posts]
-    : worldSample.posts;
-  const posts = selectVisiblePosts(loadedPosts, reports.data, now);
   const totalCount = isPartial ? Math.max(serverCount, posts.length) : posts.length;
   return { posts, totalCount, isPartial, error, retryLoad };
 }

@@ -10,6 +10,11 @@ interface MediaUri {
   retryDownload(): void;
 }
 
+/** Returns true when `useMediaUri` would have a URI for `mediaKey` in its first render. */
+export function useIsMediaCached(mediaKey: string): boolean {
+  return useSession().mediaCache.getCachedPath(mediaKey) !== undefined;
+}
+
 /** Loads `mediaKey` through the disk cache; null loads nothing. `startQueryRefresh` retries a failure. */
 export function useMediaUri(mediaKey: string | null): MediaUri {
   const { fileSystem } = useServices();

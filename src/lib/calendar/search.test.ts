@@ -1,8 +1,8 @@
-import { buildSearchIndex, isFilterActive, markMatches, searchEntries } from './search';
+import { isFilterActive, markMatches, searchEntries } from './search';
 import { buildEntry } from './testing/buildEntry';
 
 function isNoteFound(note: string | null, query: string): boolean {
-  return searchEntries(buildSearchIndex([buildEntry({ note })]), { query, moods: [] }).length > 0;
+  return searchEntries([buildEntry({ note })], { query, moods: [] }).length > 0;
 }
 
 describe('searchEntries', () => {
@@ -39,10 +39,10 @@ describe('searchEntries', () => {
     const calmRain = buildEntry({ mood: 'calm', note: 'Rain' });
     const sadRain = buildEntry({ mood: 'sad', note: 'Rain again' });
     const calmSun = buildEntry({ mood: 'calm', note: 'Sun' });
-    const index = buildSearchIndex([calmRain, sadRain, calmSun, buildEntry()]);
+    const entries = [calmRain, sadRain, calmSun, buildEntry()];
 
     it('returns the entries with any selected mood', () => {
-      expect(searchEntries(index, { query: '', moods: ['calm', 'sad'] })).toEqual([
+      expect(searchEntries(entries, { query: '', moods: ['calm', 'sad'] })).toEqual([
         calmRain,
         sadRain,
         calmSun,
@@ -50,11 +50,11 @@ describe('searchEntries', () => {
     });
 
     it('requires both the mood and the query to match', () => {
-      expect(searchEntries(index, { query: 'rain', moods: ['calm'] })).toEqual([calmRain]);
+      expect(searchEntries(entries, { query: 'rain', moods: ['calm'] })).toEqual([calmRain]);
     });
 
     it('returns every entry for an empty filter', () => {
-      expect(searchEntries(index, { query: '', moods: [] })).toHaveLength(4);
+      expect(searchEntries(entries, { query: '', moods: [] })).toHaveLength(4);
     });
   });
 });

@@ -1,9 +1,14 @@
 import { isSealed, type Moment } from '@fernday/domain';
-import { type Persister, persistQueryClient } from '@tanstack/query-persist-client-core';
+import {
+  type Persister,
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/query-persist-client-core';
 import {
   type DehydratedState,
   hashKey,
   partialMatchKey,
+  type Query,
   type QueryClient,
 } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
@@ -60,7 +65,7 @@ function createPersister(services: FriendServices, userId: string): Persister {
   const { clock, logger } = services;
   let storedQueries: StoredQuery[] = [];
 
-  /** TanStack calls the persister after a change to any query, so most calls write nothing. */
+  /** A query is also updated when its request starts or fails, which leaves its data unchanged. */
   async function writeChangedQueries(queries: StoredQuery[]): Promise<void> {
     if (!isEqual(queries, storedQueries)) {
       storedQueries = queries;
@@ -85,6 +90,10 @@ function createPersister(services: FriendServices, userId: string): Persister {
   };
 }
 
+function isStoredQuery({ queryKey, state }: Query): boolean {
+  return queryKey[0] === STORED_KEY_PREFIX && state.data !== undefined;
+}
+
 /** Restores the queries under `STORED_KEY_PREFIX`, and stores them until unsubscribed. */
 export async function openStoredQueries(
   services: FriendServices,
@@ -92,16 +101,15 @@ export async function openStoredQueries(
   queryClient: QueryClient,
 ): Promise<Unsubscribe> {
   queryClient.setQueryDefaults([STORED_KEY_PREFIX], { gcTime: Infinity });
-  const [stopPersisting, restorePromise] = persistQueryClient({
-    queryClient,
-    persister: createPersister(services, userId),
-    maxAge: Infinity,
-    dehydrateOptions: {
-      // The default omits a query whose last refetch failed, which would lose its data offline.
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        queryKey[0] === STORED_KEY_PREFIX && state.data !== undefined,
-    },
+  const persister = createPersister(services, userId);
+  await persistQueryClientRestore({ queryClient, persister, maxAge: Infinity });
+
+  // The default omits a query whose last refetch failed, which would lose its data offline.
+  const dehydrateOptions = { shouldDehydrateQuery: isStoredQuery };
+  // `persistQueryClientSubscribe` would dehydrate the cache several times for each thumbnail.
+  return queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (query.queryKey[0] === STORED_KEY_PREFIX && (type === 'updated' || type === 'removed')) {
+      void persistQueryClientSave({ queryClient, persister, dehydrateOptions });
+    }
   });
-  await restorePromise;
-  return stopPersisting;
 }

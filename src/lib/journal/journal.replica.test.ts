@@ -33,7 +33,7 @@ async function loadAllEntries({ getState, journal }: TestPhone) {
 
 describe('a new phone', () => {
   async function startPhoneWithFailedSecondPage() {
-    const services = createServicesWithHistory(300);
+    const services = createServicesWithHistory(150);
     const { listMoments } = services.repositories.moments;
     jest
       .spyOn(services.repositories.moments, 'listMoments')
@@ -55,7 +55,7 @@ describe('a new phone', () => {
   it('restores the newest moments first', async () => {
     const phone = await startPhoneWithFailedSecondPage();
 
-    expect(phone.getState().summary).toMatchObject({ entryCount: 200, isRestoring: true });
+    expect(phone.getState().summary).toMatchObject({ entryCount: 100, isRestoring: true });
     expect(phone.getEntry(YESTERDAY)?.localDate).toBe(YESTERDAY);
   });
 
@@ -66,7 +66,7 @@ describe('a new phone', () => {
     phone.journal.retryRestore();
     await flushPromises();
 
-    expect(phone.getState().summary).toMatchObject({ entryCount: 300, restoreError: null });
+    expect(phone.getState().summary).toMatchObject({ entryCount: 150, restoreError: null });
   });
 
   it('resumes after a restart without reading earlier pages again', async () => {
@@ -75,8 +75,8 @@ describe('a new phone', () => {
 
     phone = await restartPhone(phone);
 
-    expect(phone.getState().summary.entryCount).toBe(300);
-    expect(phone.server.usage.documentReadCount).toBeLessThan(110);
+    expect(phone.getState().summary.entryCount).toBe(150);
+    expect(phone.server.usage.documentReadCount).toBeLessThan(60);
   });
 });
 

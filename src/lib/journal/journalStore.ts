@@ -130,7 +130,7 @@ export function createJournalStore(
         months[monthKey] = mergeEntries(moments, monthDays);
         savedMonths.delete(monthKey);
       } else if (savedMonths.get(monthKey) !== moments) {
-        months[monthKey] = mergeEntries(moments, []);
+        months[monthKey] = moments.map(moment => createEntry(moment, SAVED_STATUSES));
         savedMonths.set(monthKey, moments);
       }
     }

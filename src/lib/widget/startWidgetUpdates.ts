@@ -5,7 +5,8 @@ import isEqual from 'fast-deep-equal';
 
 import { type FriendMoments, selectTodayMoments } from '@/lib/friends/friendMoments';
 import { getProfileQuery } from '@/lib/friends/profiles';
-import type { Journal } from '@/lib/journal/journalTypes';
+import { selectEntry } from '@/lib/journal/journalStore';
+import type { Journal, JournalState } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -113,11 +114,24 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
     await lastPublication;
   }
 
+  /** A restore or an upload changes the journal many times, but rarely today's image. */
+  function handleJournalChange(state: JournalState, previousState: JournalState): void {
+    const today = getLocalDate(clock.now(), clock.getTimeZone());
+    const entry = selectEntry(state, today);
+    const previousEntry = selectEntry(previousState, today);
+    if (
+      entry?.thumbKey !== previousEntry?.thumbKey ||
+      entry?.thumbHash !== previousEntry?.thumbHash
+    ) {
+      void updateSnapshot();
+    }
+  }
+
   const unsubscribe = combineUnsubscribes([
     cancelStartupTimeout,
     subscribeToTicks(services, MINUTE_MS, updateSnapshot),
     network.subscribe(updateSnapshot),
-    sources.journal.store.subscribe(updateSnapshot),
+    sources.journal.store.subscribe(handleJournalChange),
     sources.friendMoments.query.subscribe(updateSnapshot),
   ]);
   void updateSnapshot();

@@ -1,10 +1,12 @@
+import { getTimeZone } from 'react-native-localize';
+
 import type { Clock } from '@/platform/clock';
 
 export const systemClock: Clock = {
   now: () => new Date(),
 
-  // On Hermes, `Date` and existing formatters keep the old zone after travel; a new one does not.
-  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  // On Hermes, a new `Intl.DateTimeFormat` is slow, and an old one keeps its zone after travel.
+  getTimeZone,
 
   setTimer(callback, delayMs) {
     const timerId = setTimeout(callback, delayMs);

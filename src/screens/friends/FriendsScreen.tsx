@@ -4,6 +4,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
 
 import { TabScreen } from '@/components/layout/TabScreen';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUser } from '@/hooks/app/useSession';
 
@@ -25,7 +26,7 @@ export function FriendsScreen(): ReactNode {
         />
       }
     >
-      {friendCount > 0 ? <FriendsFeed /> : <InvitePrompt />}
+      <DeferredMount>{friendCount > 0 ? <FriendsFeed /> : <InvitePrompt />}</DeferredMount>
     </TabScreen>
   );
 }

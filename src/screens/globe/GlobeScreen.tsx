@@ -1,7 +1,7 @@
 import type { GlobePost } from '@fernday/domain';
 import { globeStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useRef, useState } from 'react';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -17,6 +17,7 @@ import { getInitialCamera } from '@/lib/globe/viewport';
 import type { GlobeMapHandle, MapCamera, MapMarker } from '@/platform/globeMap';
 import { MAP_COLORS } from '@/theme/mapColors';
 
+import { IncrementalMap } from './IncrementalMap';
 import { MapOverlay } from './MapOverlay';
 import { PinThumbnail } from './PinThumbnail';
 import { PostViewer } from './PostViewer';
@@ -25,7 +26,7 @@ import { PostViewer } from './PostViewer';
 const MAX_PAGED_POST_COUNT = 8;
 
 export function GlobeScreen(): ReactNode {
-  const { clock, haptics, GlobeMap } = useServices();
+  const { clock, haptics } = useServices();
   const { journal } = useSession();
   const { colorScheme } = useTheme();
   const navigation = useNavigation();
@@ -42,7 +43,7 @@ export function GlobeScreen(): ReactNode {
   const waterColor = MAP_COLORS[colorScheme].water;
   const viewport = { ...camera, width, height };
   const { posts, totalCount, isPartial, error, retryLoad } = useMapPosts(viewport);
-  const pinIndex = createPinIndex(posts);
+  const pinIndex = useMemo(() => createPinIndex(posts), [posts]);
   const pinPosts = pinPostIds
     .map(postId => posts.find(({ id }) => id === postId))
     .filter(post => post !== undefined);
@@ -80,7 +81,7 @@ export function GlobeScreen(): ReactNode {
 
   return (
     <View className="flex-1" style={{ backgroundColor: waterColor }}>
-      <GlobeMap
+      <IncrementalMap
         ref={mapRef}
         colorScheme={colorScheme}
         size={{ width, height }}

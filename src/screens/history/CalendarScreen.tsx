@@ -4,6 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 
 import { TabScreen } from '@/components/layout/TabScreen';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
@@ -85,9 +86,13 @@ function CalendarViews({ isSearching, onCloseSearch }: CalendarViewsProps): Reac
         onChange={setViewName}
         className="mx-4 mb-2"
       />
-      {viewName === 'month' && <MonthView monthKey={monthKey} onChange={showMonth} />}
-      {viewName === 'timeline' && <TimelineView />}
-      {viewName === 'year' && <YearView initialYear={getYear(monthKey)} onOpenMonth={showMonth} />}
+      <DeferredMount key={viewName}>
+        {viewName === 'month' && <MonthView monthKey={monthKey} onChange={showMonth} />}
+        {viewName === 'timeline' && <TimelineView />}
+        {viewName === 'year' && (
+          <YearView initialYear={getYear(monthKey)} onOpenMonth={showMonth} />
+        )}
+      </DeferredMount>
     </>
   );
 }

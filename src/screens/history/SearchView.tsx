@@ -18,12 +18,10 @@ import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import {
-  buildSearchIndex,
   EMPTY_SEARCH_FILTER,
   isFilterActive,
   searchEntries,
   type SearchFilter,
-  type SearchIndex,
 } from '@/lib/calendar/search';
 import { buildTimelineRows, type TimelineRow } from '@/lib/calendar/timelineRows';
 
@@ -38,14 +36,14 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const deferredFilter = useDeferredValue(filter);
-  const searchIndex = useSearchIndex();
-  const results = searchEntries(searchIndex ?? [], deferredFilter);
+  const { entries, isLoading } = useTimelineEntries(Infinity);
+  const results = searchEntries(isLoading ? [] : entries, deferredFilter);
   const { isRestoring } = useJournalSummary();
   const formatResultCount = isRestoring
     ? strings.formatPartialResultCount
     : strings.formatResultCount;
   const resultSummary =
-    searchIndex && isFilterActive(deferredFilter) ? formatResultCount(results.length) : undefined;
+    !isLoading && isFilterActive(deferredFilter) ? formatResultCount(results.length) : undefined;
   useAnnouncement(resultSummary);
   useBackButton(useIsFocused(), onClose);
 
@@ -79,24 +77,18 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
           </View>
         }
         ListEmptyComponent={
-          searchIndex ? (
+          isLoading ? (
+            <SearchResultsSkeleton />
+          ) : (
             <NoResults
               title={isRestoring ? strings.noPartialResultsTitle : strings.noResultsTitle}
               onClear={() => updateFilter(EMPTY_SEARCH_FILTER)}
             />
-          ) : (
-            <SearchResultsSkeleton />
           )
         }
       />
     </>
   );
-}
-
-/** Returns undefined until every stored month has been read. */
-function useSearchIndex(): SearchIndex | undefined {
-  const { entries, isLoading } = useTimelineEntries(Infinity);
-  return isLoading ? undefined : buildSearchIndex(entries);
 }
 
 interface SearchBarProps {

@@ -2,7 +2,7 @@ import type { LocalDate } from '@fernday/domain';
 import { historyStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ThumbHashImage } from '@/components/moment/MediaImage';
@@ -49,8 +49,6 @@ export function YearSpacer(): ReactNode {
 function FilledDay({ entry, today }: { entry: JournalEntry; today: LocalDate }): ReactNode {
   const openMoment = useOpenMoment();
   const { localDate, thumbHash } = entry;
-  // Decoding a year of hashes would delay the first paint, so that shows only the average colours.
-  const deferredThumbHash = useDeferredValue(thumbHash, '');
   return (
     <Touchable
       testID="year-day-filled"
@@ -63,7 +61,7 @@ function FilledDay({ entry, today }: { entry: JournalEntry; today: LocalDate }):
         className="flex-1 overflow-hidden rounded border-white/10 bg-primary dark:border-[0.5px]"
         style={{ backgroundColor: getThumbHashColor(thumbHash) }}
       >
-        {deferredThumbHash !== '' && <ThumbHashImage thumbHash={deferredThumbHash} />}
+        {thumbHash !== '' && <ThumbHashImage thumbHash={thumbHash} />}
       </View>
       {localDate === today && <TodayRing />}
     </Touchable>

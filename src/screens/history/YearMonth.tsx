@@ -1,4 +1,4 @@
-import { getMonthKey, type MonthKey } from '@fernday/domain';
+import { getMonthKey, type LocalDate, type MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
 import { type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,31 +10,46 @@ import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
 import { isDateRestored } from '@/lib/calendar/isDateRestored';
+import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { YearDay, YearSpacer } from './YearDay';
 
-const STAGGER_DELAY_MS = 45;
-const LOADING_OPACITY = 0.15;
+const COLUMN_COUNT = 7;
+const LOADING_OPACITY = 0.5;
 
 interface YearMonthProps {
   monthKey: MonthKey;
-  /** The month's position in the year, from 0, which delays its fade-in. */
-  index: number;
+  /** Undefined shows a placeholder of the same size as the days. */
+  entries: readonly JournalEntry[] | undefined;
   onOpen(monthKey: MonthKey): void;
 }
 
 /** The month's button lies behind its days, so a tap anywhere but on a filled day opens the month. */
-export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNode {
+export function YearMonth({ monthKey, entries, onOpen }: YearMonthProps): ReactNode {
   const today = useToday();
   const firstWeekday = useFirstWeekday();
   const monthRange = useMonthRange();
   const { restoreCursor } = useJournalSummary();
-  const [entries] = useJournalMonths([monthKey]);
-  const cells = buildMonthGrid(monthKey, firstWeekday).flat();
+  const rows = buildMonthGrid(monthKey, firstWeekday);
+
+  function renderCell(localDate: LocalDate | null, cellIndex: number): ReactNode {
+    return localDate === null ? (
+      <YearSpacer key={cellIndex} />
+    ) : (
+      <YearDay
+        key={localDate}
+        localDate={localDate}
+        entry={entries?.find(entry => entry.localDate === localDate)}
+        today={today}
+        isRestored={isDateRestored(localDate, restoreCursor)}
+      />
+    );
+  }
+
   return (
     <View className="w-[33.33%]">
       <Touchable
@@ -59,22 +74,16 @@ export function YearMonth({ monthKey, index, onOpen }: YearMonthProps): ReactNod
       <FadeInView
         isVisible={entries !== undefined}
         initialOpacity={LOADING_OPACITY}
-        delayMs={index * STAGGER_DELAY_MS}
         style={PASS_THROUGH_STYLE}
       >
         <View className="flex-row flex-wrap px-[7px] pt-[22px]" style={PASS_THROUGH_STYLE}>
-          {cells.map((localDate, cellIndex) =>
-            localDate === null ? (
-              <YearSpacer key={cellIndex} />
-            ) : (
-              <YearDay
-                key={localDate}
-                localDate={localDate}
-                entry={entries?.find(entry => entry.localDate === localDate)}
-                today={today}
-                isRestored={isDateRestored(localDate, restoreCursor)}
-              />
-            ),
+          {entries ? (
+            rows.flat().map(renderCell)
+          ) : (
+            <View
+              className="pointer-events-none w-full rounded bg-muted"
+              style={{ aspectRatio: COLUMN_COUNT / rows.length }}
+            />
           )}
         </View>
       </FadeInView>

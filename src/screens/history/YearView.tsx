@@ -13,7 +13,7 @@ import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
 
 import { PosterButton } from './PosterButton';
-import { YearMonth } from './YearMonth';
+import { YearPage } from './YearPage';
 
 interface YearViewProps {
   initialYear: number;
@@ -38,13 +38,7 @@ export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode
         minIndex={getYear(firstMonthKey)}
         maxIndex={getYear(lastMonthKey)}
         onChange={setYear}
-        renderPage={pageYear => (
-          <View className="flex-row flex-wrap gap-y-3 px-3">
-            {listYearMonthKeys(pageYear).map((monthKey, index) => (
-              <YearMonth key={monthKey} monthKey={monthKey} index={index} onOpen={onOpenMonth} />
-            ))}
-          </View>
-        )}
+        renderPage={pageYear => <YearPage year={pageYear} onOpenMonth={onOpenMonth} />}
       />
       <PosterButton unit="year" monthKey={`${year}-12`} className="mx-4 mt-3" />
     </ScreenScrollView>

@@ -1,5 +1,5 @@
 import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
-import { sortBy } from 'es-toolkit/array';
+import { compact, groupBy } from 'es-toolkit/array';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 
@@ -94,12 +94,12 @@ export async function openReplica(
     }
   }
 
-  function applyChange({ localDate, after }: MomentChange): void {
-    const monthKey = getMonthKey(localDate);
-    const moments = (months.get(monthKey) ?? [])
-      .filter(moment => moment.localDate !== localDate)
-      .concat(after ?? []);
-    months.set(monthKey, sortBy(moments, ['localDate']));
+  function applyMonthChanges(monthKey: MonthKey, changes: MomentChange[]): void {
+    const momentsByDate = new Map<LocalDate, Moment | null>();
+    months.get(monthKey)?.forEach(moment => momentsByDate.set(moment.localDate, moment));
+    changes.forEach(({ localDate, after }) => momentsByDate.set(localDate, after));
+    const sortedDates = [...momentsByDate.keys()].sort();
+    months.set(monthKey, compact(sortedDates.map(localDate => momentsByDate.get(localDate))));
     dirtyMonthKeys.add(monthKey);
   }
 
@@ -122,7 +122,10 @@ export async function openReplica(
     if (effectiveChanges.length === 0 && isEqual(nextIndex, index)) {
       return;
     }
-    effectiveChanges.forEach(applyChange);
+    const changesByMonth = groupBy(effectiveChanges, change => getMonthKey(change.localDate));
+    for (const [monthKey, monthChanges] of Object.entries(changesByMonth)) {
+      applyMonthChanges(monthKey, monthChanges);
+    }
     index = nextIndex;
     for (const monthKey of dirtyMonthKeys) {
       index = indexMonth(index, monthKey, months.get(monthKey) ?? []);

@@ -33,10 +33,13 @@ export function indexMonth(
   monthKey: MonthKey,
   moments: readonly Moment[],
 ): ReplicaIndex {
-  const momentCounts = Object.entries({ ...index.momentCountsByMonth, [monthKey]: moments.length });
+  const momentCountsByMonth = { ...index.momentCountsByMonth, [monthKey]: moments.length };
+  if (moments.length === 0) {
+    delete momentCountsByMonth[monthKey];
+  }
   return {
     ...index,
-    momentCountsByMonth: Object.fromEntries(momentCounts.filter(([, count]) => count > 0)),
+    momentCountsByMonth,
     draftDates: [
       ...index.draftDates.filter(localDate => getMonthKey(localDate) !== monthKey),
       ...moments.filter(moment => moment.state === 'draft').map(moment => moment.localDate),

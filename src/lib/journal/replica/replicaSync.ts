@@ -25,7 +25,8 @@ export interface ReplicaSync {
   stop(): void;
 }
 
-const RESTORE_PAGE_SIZE = 200;
+/** A page is parsed and stored in one task, during which the app cannot respond. */
+const RESTORE_PAGE_SIZE = 100;
 const RESTORE_TASK_ID = 'replica/restore';
 
 /** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
