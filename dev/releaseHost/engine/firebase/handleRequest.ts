@@ -25,7 +25,7 @@ function createToken(): string {
 const CALLABLES: {
   [Name in CallableName]?: (request: CallableRequest<Name>) => CallableResponse<Name>;
 } = {
-  requestCode: () => {},
+  requestCode: () => ({ delivery: 'sent', ageMs: 0, canResend: true }),
   verifyCode: () => ({ customToken: createToken() }),
   getServerTime: () => ({ timeMs: Date.now() }),
   getMediaUrls: ({ keys }) => ({ urls: keys.map(key => `${MEDIA_ORIGIN}/${key}`) }),
