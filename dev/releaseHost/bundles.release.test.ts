@@ -5,7 +5,14 @@ import { PLATFORMS } from '../../scripts/reactNativeCli';
 import { readBundle } from './hostScript';
 import { runOnNode } from './runOnNode';
 import { buildServerData, TODAY, USER_ID } from './sampleAccount';
-import { expectMomentCount, LAUNCH, SCENARIOS, SIGN_IN_STEPS, TAKE_PHOTO } from './scenarios';
+import {
+  expectMomentCount,
+  FIRST_LAUNCH_SCENARIOS,
+  LAUNCH,
+  SCENARIOS,
+  SIGN_IN_STEPS,
+  TAKE_PHOTO,
+} from './scenarios';
 
 /** Several pages of a restore, and the whole of the previous year. */
 const MOMENT_COUNT = 450;
@@ -33,6 +40,12 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
     expect(() => restartApp(steps, { isOnline: false })).not.toThrow();
   });
 
+  it('leads a new account to its profile setup', () => {
+    const steps = FIRST_LAUNCH_SCENARIOS.newAccount;
+
+    expect(() => runOnNode(platform, { server, steps })).not.toThrow();
+  });
+
   it('uploads an offline capture in a background launch', () => {
     const { device } = restartApp([LAUNCH, TAKE_PHOTO], { isOnline: false });
 
@@ -49,7 +62,7 @@ describe.each(PLATFORMS)('the %s bundle', platform => {
 
 it.each([
   ['toSorted', '.sort(', '.toSorted('],
-  ['TextDecoder', 'JSON.stringify(', '(new TextDecoder(),JSON).stringify('],
+  ['TextDecoder', '=JSON.stringify(', '=new TextDecoder()&&JSON.stringify('],
 ])('fails when shipped code uses %s', (builtInName, originalCode, faultyCode) => {
   const faultyBundle = readBundle('android').replaceAll(originalCode, faultyCode);
 

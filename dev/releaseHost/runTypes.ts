@@ -5,6 +5,13 @@ export type Action =
   | { kind: 'launch' }
   | { kind: 'launchInBackground' }
   | { kind: 'initializeModules' }
+  // Changes the server without notifying a listener. Null `fields` delete the document.
+  | {
+      kind: 'setDocument';
+      collectionId: string;
+      documentId: string;
+      fields: FirestoreFields | null;
+    }
   | { kind: 'openLink'; url: string }
   | { kind: 'press'; role: string; label: string }
   | { kind: 'enterText'; label: string; text: string };

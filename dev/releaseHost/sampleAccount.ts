@@ -65,7 +65,7 @@ export function buildProfile(index: number): Profile {
   };
 }
 
-function buildMoment(ownerId: string, ageInDays: number): Moment {
+export function buildMoment(ownerId: string, ageInDays: number): Moment {
   const localDate = addLocalDays(TODAY, -ageInDays);
   const capturedAt = Date.parse(`${localDate}T08:00:00Z`);
   const wordIndexes = [...getSeededBytes(ownerId + localDate).subarray(0, NOTE_WORD_COUNT)];
@@ -145,7 +145,7 @@ function encodeValue(value: unknown, fieldName = ''): FirestoreValue {
   }
 }
 
-function encodeFields(document: object): FirestoreFields {
+export function encodeFields(document: object): FirestoreFields {
   return mapValues(document as Record<string, unknown>, (value, name) => encodeValue(value, name));
 }
 

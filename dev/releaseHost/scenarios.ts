@@ -1,7 +1,8 @@
-import { getInviteLink } from '@fernday/domain';
+import { getInviteLink, getMomentId } from '@fernday/domain';
 import {
   addFriendStrings,
   blockedPeopleStrings,
+  captureChoiceStrings,
   commonStrings,
   deleteAccountStrings,
   exportStrings,
@@ -10,6 +11,7 @@ import {
   globeStrings,
   hiddenDaysStrings,
   historyStrings,
+  introductionStrings,
   inviteStrings,
   legalStrings,
   momentStrings,
@@ -23,7 +25,14 @@ import {
 } from '@fernday/strings';
 
 import type { Action, Step } from './runTypes';
-import { buildProfile, GLOBE_POST_COUNT, TODAY } from './sampleAccount';
+import {
+  buildMoment,
+  buildProfile,
+  encodeFields,
+  GLOBE_POST_COUNT,
+  TODAY,
+  USER_ID,
+} from './sampleAccount';
 
 const pressButton = (label: string): Action => ({ kind: 'press', role: 'button', label });
 const pressRadio = (label: string): Action => ({ kind: 'press', role: 'radio', label });
@@ -44,6 +53,17 @@ const friendName = buildProfile(1).displayName;
 export const LAUNCH: Step = { action: { kind: 'launch' } };
 const GO_BACK: Step = { action: pressButton(commonStrings.back) };
 const OPEN_CALENDAR: Step = { action: pressTab(tabStrings.calendar) };
+const DELETE_PROFILE: Step = {
+  action: { kind: 'setDocument', collectionId: 'users', documentId: USER_ID, fields: null },
+};
+const CAPTURE_ON_OTHER_PHONE: Step = {
+  action: {
+    kind: 'setDocument',
+    collectionId: 'moments',
+    documentId: getMomentId(USER_ID, TODAY),
+    fields: encodeFields(buildMoment(USER_ID, 0)),
+  },
+};
 
 export const COLD_START = measureStep('Cold start to Today', LAUNCH.action, shutter);
 export const TAKE_PHOTO = measureStep('Take a photo', pressButton(shutter), todayStrings.retake);
@@ -62,7 +82,6 @@ export function expectMomentCount(momentCount: number): Step {
   return { ...OPEN_CALENDAR, expectedText: historyStrings.formatOverline(momentCount) };
 }
 
-/** Starts from a new installation. */
 export const SIGN_IN_STEPS = [
   measureStep('First launch', LAUNCH.action, signInStrings.sendCode),
   { action: enterText(signInStrings.email, 'person@example.com') },
@@ -70,9 +89,25 @@ export const SIGN_IN_STEPS = [
   RESTORE,
 ];
 
+/** Each starts from a new installation. */
+export const FIRST_LAUNCH_SCENARIOS: Record<string, Step[]> = {
+  signIn: SIGN_IN_STEPS,
+  newAccount: [
+    DELETE_PROFILE,
+    ...SIGN_IN_STEPS.filter(step => step !== RESTORE).map(({ action }) => ({ action })),
+    measureStep('Introduction', RESTORE.action, introductionStrings.title),
+    measureStep('Profile setup', pressButton(introductionStrings.continue), profileStrings.title),
+  ],
+};
+
 /** Each runs in a new process, on the data that `SIGN_IN_STEPS` left on the device. */
 export const SCENARIOS: Record<string, Step[]> = {
   today: [COLD_START, TAKE_PHOTO],
+  conflict: [
+    LAUNCH,
+    CAPTURE_ON_OTHER_PHONE,
+    measureStep('Capture choice', TAKE_PHOTO.action, captureChoiceStrings.title),
+  ],
   month: [
     LAUNCH,
     measureStep('Calendar', OPEN_CALENDAR.action, formatDay('2027-03-04')),
@@ -82,7 +117,7 @@ export const SCENARIOS: Record<string, Step[]> = {
       formatDay('2027-02-28'),
     ),
     ...visitScreen('Moment', formatDay('2027-02-14'), momentStrings.detail.previous),
-    measureStep('Recap', pressButton(recapStrings.open), recapStrings.share),
+    measureStep('Recap', pressButton(recapStrings.open), recapStrings.unitLabel),
   ],
   year: [
     LAUNCH,

@@ -1,5 +1,8 @@
 import type { RunParameters, RunResult } from '../runTypes';
 
+/** What the Firestore SDK logs when it cannot connect. */
+const OFFLINE_MESSAGE_REGEX = /transport errored|Could not reach Cloud Firestore/;
+
 interface EngineGlobals {
   // Set before the host starts.
   runParameters: RunParameters;
@@ -38,7 +41,10 @@ export function defineGlobals(values: object): void {
 }
 
 export function recordError(error: unknown): void {
-  result.errors.push(error instanceof Error ? String(error.stack) : String(error));
+  const message = error instanceof Error ? String(error.stack) : String(error);
+  if (parameters.isOnline || !OFFLINE_MESSAGE_REGEX.test(message)) {
+    result.errors.push(message);
+  }
 }
 
 export function emitDeviceEvent(eventName: string, payload: unknown): void {

@@ -10,6 +10,7 @@ import {
   startTimer,
 } from './eventLoop';
 import { dispatchUserEvent, nativeFabricUIManager } from './fabric';
+import { setDocument } from './firebase/documents';
 import { defineGlobals, emitDeviceEvent, engine, parameters, recordError, result } from './globals';
 import { installNativeModules } from './native/installNativeModules';
 import { nativeRuntimeScheduler } from './reactScheduler';
@@ -33,7 +34,7 @@ function startBackgroundRun(): void {
   }
 }
 
-/** Returns the calls that the system would make into JavaScript for `action`, one for each task. */
+/** Returns the tasks that perform `action`. Finding a control is not part of them. */
 function listActionTasks(action: Action): (() => void)[] {
   switch (action.kind) {
     case 'launch':
@@ -42,6 +43,8 @@ function listActionTasks(action: Action): (() => void)[] {
       return [runEntryModules, startBackgroundRun];
     case 'initializeModules':
       return [initializeAllModules];
+    case 'setDocument':
+      return [() => setDocument(action.collectionId, action.documentId, action.fields)];
     case 'openLink':
       return [() => emitDeviceEvent('url', { url: action.url })];
     case 'press': {

@@ -6,9 +6,15 @@ function isAccessible({ props }: ViewNode): boolean {
   );
 }
 
+function listVisibleChildren({ viewName, children }: ViewNode): ViewNode[] {
+  return viewName === 'RNSScreenStack' ? children.slice(-1) : children;
+}
+
 /** Omits what a screen reader would skip, such as a screen under the current one. */
 function listAccessibleNodes(nodes: ViewNode[]): ViewNode[] {
-  return nodes.filter(isAccessible).flatMap(node => [node, ...listAccessibleNodes(node.children)]);
+  return nodes
+    .filter(isAccessible)
+    .flatMap(node => [node, ...listAccessibleNodes(listVisibleChildren(node))]);
 }
 
 function listTexts(nodes: ViewNode[]): string[] {

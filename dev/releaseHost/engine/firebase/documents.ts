@@ -23,6 +23,18 @@ function getCollection(collectionId: string): Record<string, FirestoreFields> {
   return (parameters.server.collections[collectionId] ??= {});
 }
 
+export function setDocument(
+  collectionId: string,
+  documentId: string,
+  fields: FirestoreFields | null,
+): void {
+  if (fields) {
+    getCollection(collectionId)[documentId] = fields;
+  } else {
+    delete getCollection(collectionId)[documentId];
+  }
+}
+
 function parseName(name: string): { collectionId: string; documentId: string } {
   const [collectionId = '', documentId = ''] = name.slice(NAME_PREFIX.length).split('/');
   return { collectionId, documentId };

@@ -32,6 +32,7 @@ const CALLABLES: {
   createUploadUrls: ({ files }) => ({
     uploads: files.map(({ key }) => ({ url: `${MEDIA_ORIGIN}/${key}`, headers: {} })),
   }),
+  removeMedia: () => {},
   getOrCreateInvite: () => ({ code: 'ABCDE12345', expiresAt: Date.parse('2100-01-01') }),
   findInviter: () => ({
     userId: 'inviter',
