@@ -1,5 +1,6 @@
 import { getInviteLink, getMomentId } from '@fernday/domain';
 import {
+  accountStrings,
   addFriendStrings,
   blockedPeopleStrings,
   captureChoiceStrings,
@@ -118,6 +119,7 @@ export const SCENARIOS: Record<string, Step[]> = {
     ),
     ...visitScreen('Moment', formatDay('2027-02-14'), momentStrings.detail.previous),
     measureStep('Recap', pressButton(recapStrings.open), recapStrings.unitLabel),
+    measureStep('Recap days', pressButton(recapStrings.days.title), commonStrings.done),
   ],
   year: [
     LAUNCH,
@@ -165,6 +167,8 @@ export const SCENARIOS: Record<string, Step[]> = {
       settingsStrings.formatEditProfileLabel(user.displayName, user.handle),
       profileStrings.name,
     ),
+    ...visitScreen('Change email', accountStrings.email.row, accountStrings.email.current),
+    ...visitScreen('Change handle', accountStrings.handle.row, accountStrings.handle.title),
     ...visitScreen('Hidden days', hiddenDaysStrings.title, hiddenDaysStrings.emptyTitle),
     ...visitScreen('Blocked people', blockedPeopleStrings.title, blockedPeopleStrings.emptyBody),
     ...visitScreen('Export', exportStrings.row, exportStrings.title),

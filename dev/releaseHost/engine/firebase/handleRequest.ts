@@ -27,6 +27,7 @@ const CALLABLES: {
 } = {
   requestCode: () => ({ delivery: 'sent', ageMs: 0, canResend: true }),
   verifyCode: () => ({ customToken: createToken() }),
+  getEmailStatus: () => ({ email: 'person@example.com', scheduledChange: null }),
   getServerTime: () => ({ timeMs: Date.now() }),
   getMediaUrls: ({ keys }) => ({ urls: keys.map(key => `${MEDIA_ORIGIN}/${key}`) }),
   createUploadUrls: ({ files }) => ({
