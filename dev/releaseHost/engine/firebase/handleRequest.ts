@@ -28,6 +28,7 @@ const CALLABLES: {
   requestCode: () => ({ delivery: 'sent', ageMs: 0, canResend: true }),
   verifyCode: () => ({ customToken: createToken() }),
   getEmailStatus: () => ({ email: 'person@example.com', scheduledChange: null }),
+  checkHandle: () => ({ isAvailable: true }),
   getServerTime: () => ({ timeMs: Date.now() }),
   getMediaUrls: ({ keys }) => ({ urls: keys.map(key => `${MEDIA_ORIGIN}/${key}`) }),
   createUploadUrls: ({ files }) => ({
