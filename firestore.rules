@@ -87,10 +87,15 @@ service cloud.firestore {
           : hasRandomId(user.avatarValue, 'avatars/' + userId + '/', '[.]jpg');
       }
 
-      // Requires one line without direction overrides, and at least one visible character.
+      // Also excludes direction overrides.
+      function isSingleLine(text) {
+        return text.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*');
+      }
+
+      // Requires at least one visible character.
       function isDisplayName(name) {
         return isText(name, 30 * 15)
-          && name.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*')
+          && isSingleLine(name)
           && !name.matches('[\\p{Z}\\p{Cf}\\p{M}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
       }
 
@@ -138,13 +143,37 @@ service cloud.firestore {
           && isDateList(dateTimes.keys());
       }
 
+      // A key is a position in hundredths of a degree. The split detects a comma inside a key.
+      function hasPlaceKeys(places, maxCount) {
+        let keyList = places.keys().join(',');
+        return places.size() == 0
+          || (places.size() <= maxCount
+            && keyList.split(',').size() == places.size()
+            && (keyList + ',').matches('(-?\\d{1,4}_-?\\d{1,5},)+'));
+      }
+
+      // Rules cannot iterate over a map, so the length limit applies to the joined names.
+      function isPlaceNameMap(names) {
+        let joinedNames = names.values().join('');
+        return hasPlaceKeys(names, 200)
+          && isText(joinedNames, names.size() * 30 * 15)
+          && isSingleLine(joinedNames);
+      }
+
+      function hasValidPlaceNames(user) {
+        return (isUnchanged('placeNames') || isPlaceNameMap(user.placeNames))
+          && (isUnchanged('placeNamesChosenAt') || hasPlaceKeys(user.placeNamesChosenAt, 400));
+      }
+
       allow get: if isCaller(userId);
       allow update: if isCaller(userId)
         && changesOnlyFields(getSettingNames().concat([
-          'settingsChosenAt', 'hiddenDates', 'hiddenDatesChosenAt', 'timeZone', 'recentDeletions'
+          'settingsChosenAt', 'hiddenDates', 'hiddenDatesChosenAt', 'timeZone', 'recentDeletions',
+          'placeNames', 'placeNamesChosenAt'
         ]))
         && hasValidSettings(request.resource.data)
-        && hasValidChoiceTimes(request.resource.data);
+        && hasValidChoiceTimes(request.resource.data)
+        && hasValidPlaceNames(request.resource.data);
     }
 
     match /profiles/{userId} {

@@ -30,6 +30,7 @@ it.each<[string, () => Promise<unknown>]>([
   ],
   ['a new moment', () => createMoment(backend, { ownerId: 'ada', localDate: '2027-03-04' })],
   ['a deletion', () => firestore.doc('moments/ada_2027-03-05').delete()],
+  ['a new place name', () => firestore.doc('users/ada').update({ placeNames: { '0_0': 'Boat' } })],
   ['a profile change', () => firestore.doc('users/ada').update({ displayName: 'Ada L.' })],
 ])('reports an export as not current after %s', async (_name, changeAccount) => {
   await changeAccount();

@@ -41,7 +41,8 @@ async function loadMoment(
     readObject(context.mediaStore, moment.mediaKey),
     Promise.all(moment.taggedUserIds.map(context.readPerson)),
   ]);
-  const details = { isFileMissing: content === null, tags, source: 'server' } as const;
+  const { placeNames } = context.user;
+  const details = { isFileMissing: content === null, placeNames, tags, source: 'server' } as const;
   return {
     id,
     moment: toExportedMoment(moment, details, context.now),

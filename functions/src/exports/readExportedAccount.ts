@@ -3,6 +3,8 @@ import {
   EXPORT_PATHS,
   type ExportedPerson,
   formatInstant,
+  listNamedPlaces,
+  type NamedPlace,
   parseMomentId,
 } from '@fernday/domain';
 
@@ -12,6 +14,7 @@ interface ExportedAccount {
   formatVersion: number;
   profile: { displayName: string } & Record<string, unknown>;
   settings: Record<string, unknown>;
+  namedPlaces: NamedPlace[];
   friends: ExportedPerson[];
   blockedPeople: ExportedPerson[];
   receivedTags: { localDate: string; taggedBy: ExportedPerson }[];
@@ -58,6 +61,7 @@ export async function readExportedAccount(context: ExportContext): Promise<Expor
       defaultVisibility: user.defaultVisibility,
       hiddenDates: user.hiddenDates,
     },
+    namedPlaces: listNamedPlaces(user.placeNames),
     friends,
     blockedPeople,
     receivedTags,

@@ -34,6 +34,12 @@ describe('profile', () => {
     });
   });
 
+  it('does not mirror placeNames', async () => {
+    await updateUser({ displayName: 'Ada L', placeNames: { '5252_1340': 'Home' } });
+
+    expect(await readDocument(backend, 'profiles/ada')).not.toHaveProperty('placeNames');
+  });
+
   it('keeps the latest name when an earlier event arrives last', async () => {
     const earlierChanges = await updateUser({ displayName: 'Earlier' });
     await updateUser({ displayName: 'Latest' });

@@ -4,6 +4,7 @@ import { FRIEND_ERROR_REASONS } from './friends';
 import { GLOBE_ERROR_REASONS } from './globe';
 import { MEDIA_ERROR_REASONS } from './media';
 import { MOMENT_ERROR_REASONS } from './moment';
+import { PLACE_NAME_ERROR_REASONS } from './placeNames';
 import { SIGN_IN_ERROR_REASONS } from './signIn';
 import { USER_ERROR_REASONS } from './user';
 
@@ -24,6 +25,7 @@ const ERROR_REASONS = [
   ...GLOBE_ERROR_REASONS,
   ...MEDIA_ERROR_REASONS,
   ...MOMENT_ERROR_REASONS,
+  ...PLACE_NAME_ERROR_REASONS,
   ...SIGN_IN_ERROR_REASONS,
   ...USER_ERROR_REASONS,
 ] as const;

@@ -1,6 +1,7 @@
 import { getMomentId } from './ids';
 import { MEDIA_FILE_EXTENSIONS } from './mediaKeys';
 import { getEffectiveVisibility, isSealed, type Moment, type Weather } from './moment';
+import { findNamedPlace, type PlaceNames } from './placeNames';
 import type { Profile } from './user';
 
 /** Increase this when a field is removed or changes meaning. docs/export.md describes the format. */
@@ -39,6 +40,8 @@ export interface ExportedMoment extends Pick<
   file: string;
   isFileMissing: boolean;
   weather: (Omit<Weather, 'fetchedAt'> & { fetchedAt: string }) | null;
+  /** The user's own name for `place`. */
+  placeName: string | null;
   tags: ExportedPerson[];
   source: 'server' | 'phone';
   capturedAt: string;
@@ -50,7 +53,7 @@ export interface ExportedMoment extends Pick<
 /** The fields that the entries of moments.json and unsaved.json share. */
 export interface ExportedDay extends Pick<
   ExportedMoment,
-  'localDate' | 'timeZone' | 'isFileMissing' | 'mood' | 'note' | 'place' | 'tags'
+  'localDate' | 'timeZone' | 'isFileMissing' | 'mood' | 'note' | 'place' | 'placeName' | 'tags'
 > {
   mediaType: Moment['mediaType'] | null;
   /** Null when the entry has details only. */
@@ -71,9 +74,13 @@ export function toExportedPerson(id: string, profile: Profile | null): ExportedP
   return { id, handle: profile?.handle ?? null, displayName: profile?.displayName ?? null };
 }
 
+interface ExportDetails extends Pick<ExportedMoment, 'isFileMissing' | 'tags' | 'source'> {
+  placeNames: PlaceNames | undefined;
+}
+
 export function toExportedMoment(
   moment: Moment,
-  { isFileMissing, tags, source }: Pick<ExportedMoment, 'isFileMissing' | 'tags' | 'source'>,
+  { isFileMissing, placeNames, tags, source }: ExportDetails,
   now: Date,
 ): ExportedMoment {
   const { weather } = moment;
@@ -89,6 +96,7 @@ export function toExportedMoment(
     note: moment.note,
     weather: weather && { ...weather, fetchedAt: formatInstant(weather.fetchedAt) },
     place: moment.place,
+    placeName: findNamedPlace(placeNames, moment.place)?.name ?? null,
     tags,
     visibility: getEffectiveVisibility(moment, now),
     state: isSealed(moment, now) ? 'sealed' : 'draft',

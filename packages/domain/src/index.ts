@@ -15,6 +15,7 @@ export * from './media';
 export * from './mediaKeys';
 export * from './moment';
 export * from './place';
+export * from './placeNames';
 export * from './requestTimeout';
 export * from './signIn';
 export * from './text';

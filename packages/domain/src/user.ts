@@ -71,6 +71,10 @@ export const userSchema = profileSchema.extend({
   settingsChosenAt: choiceTimesSchema,
   /** When the user hid or unhid each of the most recently changed dates. */
   hiddenDatesChosenAt: choiceTimesSchema,
+  /** The user's private names for places, by `getPlaceKey`. Absent until the first name. */
+  placeNames: z.record(z.string(), z.string()).catch({}).optional(),
+  /** When the user set or removed the name of each of the most recently changed places. */
+  placeNamesChosenAt: choiceTimesSchema,
   friendIds: z.array(z.string()),
   blockedUserIds: z.array(z.string()),
   isGlobeBanned: z.boolean(),

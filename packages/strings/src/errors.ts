@@ -10,6 +10,7 @@ import {
 
 import { friendErrorMessages } from './friends';
 import { globeErrorMessages } from './globe';
+import { placeErrorMessages } from './places';
 import { accountErrorMessages } from './settings';
 
 export const errorMessages: Record<ErrorReason, string> = {
@@ -55,6 +56,7 @@ export const errorMessages: Record<ErrorReason, string> = {
   ...accountErrorMessages,
   ...friendErrorMessages,
   ...globeErrorMessages,
+  ...placeErrorMessages,
 };
 
 /** Returns the user's text for a thrown error. */

@@ -14,6 +14,7 @@ export * from './legal';
 export * from './lock';
 export * from './moment';
 export * from './notices';
+export * from './places';
 export * from './offers';
 export * from './reminders';
 export * from './settings';

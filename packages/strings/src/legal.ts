@@ -34,7 +34,7 @@ const privacy: LegalDocument = {
   sections: [
     {
       heading: 'What we keep',
-      body: 'Your email address, name, username, avatar, time zone and settings. Your moments, with their mood, note, tags and place. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
+      body: 'Your email address, name, username, avatar, time zone, settings and your names for places. Your moments, with their mood, note, tags and place. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
     },
     {
       heading: 'Who sees a moment',

@@ -1,4 +1,4 @@
-import { DAY_MS, MINUTE_MS } from '@fernday/domain';
+import { createPlace, DAY_MS, MINUTE_MS } from '@fernday/domain';
 
 import { type ExportPhone, startExportPhone } from './testing/exportPhone';
 
@@ -65,6 +65,14 @@ describe('a moment that is only on this phone', () => {
 
     expect(phone.listExportPaths()).toEqual([path]);
   });
+});
+
+it('gives a moment from this phone the place name in account.json', async () => {
+  const job = phone.createExport();
+  await phone.saveCapture('beach');
+  await phone.updateDetails({ place: createPlace({ lat: 54.18, lon: 12.08 }) });
+
+  expect((await phone.readArchive(job)).moments).toMatchObject([{ placeName: 'The beach' }]);
 });
 
 it('adds a moment that uploaded between the request and the download', async () => {

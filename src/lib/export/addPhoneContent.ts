@@ -4,11 +4,15 @@ import {
   type ExportedDay,
   type ExportedMoment,
   type ExportedPerson,
+  findNamedPlace,
   formatInstant,
   getExportMediaPath,
   getInstant,
+  getPlaceKey,
   MEDIA_FILE_EXTENSIONS,
   type Moment,
+  type NamedPlace,
+  type PlaceNames,
   toExportedMoment,
   toExportedPerson,
 } from '@fernday/domain';
@@ -59,21 +63,31 @@ async function copyMedia(
   return true;
 }
 
-async function exportMoment(context: ArchiveContext, moment: Moment): Promise<ExportedMoment> {
+async function exportMoment(
+  context: ArchiveContext,
+  moment: Moment,
+  placeNames: PlaceNames,
+): Promise<ExportedMoment> {
   const isFileMissing = !(await copyMedia(context, moment, getExportMediaPath(moment)));
   const tags = await readPeople(context, moment.taggedUserIds);
-  return toExportedMoment(moment, { isFileMissing, tags, source: 'phone' }, context.clock.now());
+  return toExportedMoment(
+    moment,
+    { isFileMissing, placeNames, tags, source: 'phone' },
+    context.clock.now(),
+  );
 }
 
 async function exportUnsavedItem(
   context: ArchiveContext,
   { capturedAt, media, taggedUserIds, ...fields }: UnsavedItem,
   itemNumber: number,
+  placeNames: PlaceNames,
 ): Promise<ExportedUnsavedItem> {
   const { localDate, timeZone } = fields;
   const details = {
     ...fields,
     capturedAt: capturedAt === null ? null : formatInstant(capturedAt),
+    placeName: findNamedPlace(placeNames, fields.place)?.name ?? null,
     tags: await readPeople(context, taggedUserIds),
   };
   if (!media) {
@@ -106,14 +120,16 @@ export async function addPhoneContent(
 
   const account = JSON.parse(await readFile(EXPORT_PATHS.account));
   const serverMoments: ExportedMoment[] = JSON.parse(await readFile(EXPORT_PATHS.moments));
+  const namedPlaces: NamedPlace[] = account.namedPlaces ?? [];
+  const placeNames = Object.fromEntries(namedPlaces.map(place => [getPlaceKey(place), place.name]));
 
   const phoneMoments: ExportedMoment[] = [];
   for (const entry of differenceBy(content.entries, serverMoments, day => day.localDate)) {
-    phoneMoments.push(await exportMoment(context, entry));
+    phoneMoments.push(await exportMoment(context, entry, placeNames));
   }
   const unsavedItems: ExportedUnsavedItem[] = [];
   for (const item of listUnsavedItems(content, serverMoments, clock.getTimeZone())) {
-    unsavedItems.push(await exportUnsavedItem(context, item, unsavedItems.length + 1));
+    unsavedItems.push(await exportUnsavedItem(context, item, unsavedItems.length + 1, placeNames));
   }
 
   const moments = sortBy([...serverMoments, ...phoneMoments], ['localDate']);

@@ -22,6 +22,8 @@ export const SETTING_NAMES = settingsSchema.keyof().options;
 const userChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('settings'), settings: settingsSchema.partial() }),
   z.object({ kind: z.literal('hidden-date'), localDate: z.string(), isHidden: z.boolean() }),
+  // A null `name` removes the name.
+  z.object({ kind: z.literal('place-name'), placeKey: z.string(), name: z.string().nullable() }),
 ]);
 export type UserChange = z.infer<typeof userChangeSchema>;
 
@@ -61,6 +63,8 @@ export const USER_FORMAT: RecordFormat<User> = {
     hiddenDates: z.array(z.string()),
     settingsChosenAt: choiceTimesSchema.optional(),
     hiddenDatesChosenAt: choiceTimesSchema.optional(),
+    placeNames: z.record(z.string(), z.string()).optional(),
+    placeNamesChosenAt: choiceTimesSchema.optional(),
     friendIds: z.array(z.string()),
     blockedUserIds: z.array(z.string()),
     isGlobeBanned: z.boolean(),

@@ -1,25 +1,46 @@
 import type { User } from '@fernday/domain';
 import { orderBy, union, without } from 'es-toolkit/array';
-import { mapValues, pickBy } from 'es-toolkit/object';
+import { mapValues, omit, pickBy } from 'es-toolkit/object';
 
 import { type QueuedChange, UNKNOWN_CHOICE_TIME, type UserChange } from './settingsFormats';
 
-/** `firestore.rules` has the same limit. */
+// `firestore.rules` has the same limits.
 export const MAX_HIDDEN_DATE_CHOICE_COUNT = 100;
+const MAX_PLACE_CHOICE_COUNT = 400;
 
 type ChangeOfKind<Kind> = Extract<QueuedChange, { kind: Kind }>;
+type ChoiceTimes = Record<string, number>;
 
 /**
- * Returns the choice time of `localDate`. When it has none and `hiddenDatesChosenAt` is full,
+ * Returns the choice time of `key`. When it has none and `choiceTimes` has `maxCount` entries,
  * returns the oldest time, which is the upper bound of an evicted one.
  */
+function getStoredTime(
+  choiceTimes: ChoiceTimes,
+  key: string,
+  maxCount: number,
+): number | undefined {
+  const times = Object.values(choiceTimes);
+  return choiceTimes[key] ?? (times.length >= maxCount ? Math.min(...times) : undefined);
+}
+
 function getDateChoiceTime(
   { hiddenDatesChosenAt = {} }: User,
   localDate: string,
 ): number | undefined {
-  const times = Object.values(hiddenDatesChosenAt);
-  const isFull = times.length >= MAX_HIDDEN_DATE_CHOICE_COUNT;
-  return hiddenDatesChosenAt[localDate] ?? (isFull ? Math.min(...times) : undefined);
+  return getStoredTime(hiddenDatesChosenAt, localDate, MAX_HIDDEN_DATE_CHOICE_COUNT);
+}
+
+function getPlaceChoiceTime(
+  { placeNamesChosenAt = {} }: User,
+  placeKey: string,
+): number | undefined {
+  return getStoredTime(placeNamesChosenAt, placeKey, MAX_PLACE_CHOICE_COUNT);
+}
+
+function takeNewestTimes(choiceTimes: ChoiceTimes, maxCount: number): ChoiceTimes {
+  const newestTimes = orderBy(Object.entries(choiceTimes), [([, time]) => time], ['desc']);
+  return Object.fromEntries(newestTimes.slice(0, maxCount));
 }
 
 /**
@@ -64,28 +85,60 @@ function getHiddenDateFields(
   if (!canReplaceChoice(storedTime, { chosenAt, isNarrowing: isHidden })) {
     return {};
   }
-  const times = Object.entries({
+  const times = {
     ...user.hiddenDatesChosenAt,
     [localDate]: Math.max(chosenAt, storedTime ?? chosenAt),
-  });
-  const newestTimes = orderBy(times, [([, time]) => time], ['desc']);
+  };
   return {
     hiddenDates: isHidden
       ? union(user.hiddenDates, [localDate])
       : without(user.hiddenDates, localDate),
-    hiddenDatesChosenAt: Object.fromEntries(newestTimes.slice(0, MAX_HIDDEN_DATE_CHOICE_COUNT)),
+    hiddenDatesChosenAt: takeNewestTimes(times, MAX_HIDDEN_DATE_CHOICE_COUNT),
+  };
+}
+
+function getPlaceNameFields(
+  user: User,
+  { placeKey, name, chosenAt }: ChangeOfKind<'place-name'>,
+): Partial<User> {
+  if (!canReplaceChoice(getPlaceChoiceTime(user, placeKey), { chosenAt, isNarrowing: false })) {
+    return {};
+  }
+  const { placeNames = {}, placeNamesChosenAt } = user;
+  return {
+    placeNames: name === null ? omit(placeNames, [placeKey]) : { ...placeNames, [placeKey]: name },
+    placeNamesChosenAt: takeNewestTimes(
+      { ...placeNamesChosenAt, [placeKey]: chosenAt },
+      MAX_PLACE_CHOICE_COUNT,
+    ),
   };
 }
 
 /** Returns the fields that `change` writes, without those for which `user` has a later choice. */
 export function getChangedFields(user: User, change: QueuedChange): Partial<User> {
-  return change.kind === 'settings'
-    ? getSettingsFields(user, change)
-    : getHiddenDateFields(user, change);
+  switch (change.kind) {
+    case 'settings':
+      return getSettingsFields(user, change);
+    case 'hidden-date':
+      return getHiddenDateFields(user, change);
+    case 'place-name':
+      return getPlaceNameFields(user, change);
+  }
 }
 
 export function applyUserChange(user: User, change: QueuedChange): User {
   return { ...user, ...getChangedFields(user, change) };
+}
+
+function listReplacedTimes(user: User, change: UserChange): (number | undefined)[] {
+  switch (change.kind) {
+    case 'settings':
+      return Object.keys(change.settings).map(name => user.settingsChosenAt?.[name]);
+    case 'hidden-date':
+      return [getDateChoiceTime(user, change.localDate)];
+    case 'place-name':
+      return [getPlaceChoiceTime(user, change.placeKey)];
+  }
 }
 
 /**
@@ -93,9 +146,6 @@ export function applyUserChange(user: User, change: QueuedChange): User {
  * in `user` later than that: a change always replaces the value that this phone showed.
  */
 export function getChoiceTime(user: User, change: UserChange, now: Date): number {
-  const replacedTimes =
-    change.kind === 'settings'
-      ? Object.keys(change.settings).map(name => user.settingsChosenAt?.[name])
-      : [getDateChoiceTime(user, change.localDate)];
+  const replacedTimes = listReplacedTimes(user, change);
   return Math.max(now.getTime(), ...replacedTimes.map(time => (time ?? UNKNOWN_CHOICE_TIME) + 1));
 }

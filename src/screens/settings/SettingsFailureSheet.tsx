@@ -1,4 +1,4 @@
-import { settingsStrings } from '@fernday/strings';
+import { placeStrings, settingsStrings } from '@fernday/strings';
 import { uniq } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
@@ -17,11 +17,16 @@ import { InfoRow } from './InfoRow';
 const strings = settingsStrings.failure;
 
 function listChangeLabels(change: UserChange): string[] {
-  return change.kind === 'hidden-date'
-    ? [strings.formatHiddenDateLabel(change.localDate, change.isHidden)]
-    : SETTING_NAMES.filter(name => name in change.settings).map(
+  switch (change.kind) {
+    case 'settings':
+      return SETTING_NAMES.filter(name => name in change.settings).map(
         name => strings.settingLabels[name],
       );
+    case 'hidden-date':
+      return [strings.formatHiddenDateLabel(change.localDate, change.isHidden)];
+    case 'place-name':
+      return [placeStrings.naming.formatChangeLabel(change.name)];
+  }
 }
 
 /** Reports unsaved settings above any screen, because a refusal can arrive long after the change. */

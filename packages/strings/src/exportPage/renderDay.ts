@@ -46,17 +46,22 @@ function renderPeople(people: ExportedPerson[]): string {
   return `<p class="caption">With ${names.join(', ')}</p>`;
 }
 
+function renderPlace(label: string, name: string | null): string {
+  const prefix = name ? `<bdi>${escape(name)}</bdi> · ` : '';
+  return `<p class="caption">${prefix}${escape(label)}</p>`;
+}
+
 export function renderDay(
   day: ExportedDay,
   dateStyle: 'weekdayDayShortMonth' | 'dayShortMonthYear',
 ): string {
-  const { capturedAt, localDate, mood, note, place, tags, timeZone } = day;
+  const { capturedAt, localDate, mood, note, place, placeName, tags, timeZone } = day;
   const time = capturedAt === null ? '' : getLocalTime(new Date(capturedAt), timeZone);
   const details = [
     mood && renderMood(mood),
     note && `<p class="note" dir="auto">${escape(note)}</p>`,
     tags.length > 0 && renderPeople(tags),
-    place && `<p class="caption">${escape(place.label)}</p>`,
+    place && renderPlace(place.label, placeName),
   ];
   return `<article>
   ${renderMedia(day)}

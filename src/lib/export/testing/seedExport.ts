@@ -13,12 +13,19 @@ import { TEST_USER_ID } from '@/testing/momentFactory';
 /** Stores an export of the server's moments, in the format of `createFakeZipArchive`. */
 export function seedExport(server: FakeServer, now: Date, momentsPerVolume = 100): ReadyExportJob {
   const exportMoment = (moment: Moment) =>
-    toExportedMoment(moment, { isFileMissing: false, tags: [], source: 'server' }, now);
+    toExportedMoment(
+      moment,
+      { isFileMissing: false, placeNames: {}, tags: [], source: 'server' },
+      now,
+    );
 
   function storeVolume(moments: Moment[], volumeIndex: number): ExportVolume {
     const fileKey = `exports/${volumeIndex}.zip`;
     const archive = JSON.stringify({
-      'account.json': JSON.stringify({ profile: { displayName: 'Ada' } }),
+      'account.json': JSON.stringify({
+        profile: { displayName: 'Ada' },
+        namedPlaces: [{ lat: 54.18, lon: 12.08, name: 'The beach' }],
+      }),
       'moments.json': JSON.stringify(moments.map(exportMoment)),
       ...Object.fromEntries(
         moments.map(moment => [exportMoment(moment).file, server.media.get(moment.mediaKey)]),
