@@ -4,9 +4,10 @@ import type { Locator } from '@playwright/test';
 import { createAccount, createMoment, expect, test } from '../support';
 import { getPin, openGlobe } from '../support/globe';
 
-async function getCenter(element: Locator): Promise<{ x: number; y: number }> {
+/** Returns the point of the map that the pin marks. */
+async function getTipPosition(element: Locator): Promise<{ x: number; y: number }> {
   const { x, y, width, height } = (await element.boundingBox())!;
-  return { x: Math.round(x + width / 2), y: Math.round(y + height / 2) };
+  return { x: Math.round(x + width / 2), y: Math.round(y + height) };
 }
 
 test('the tile map follows a double click and a drag', async ({
@@ -23,18 +24,18 @@ test('the tile map follows a double click and a drag', async ({
   const { mouse } = phone.page;
   const pin = getPin(phone, globeCoordinates);
   await openGlobe(phone);
-  const { x, y } = await getCenter(pin);
+  const { x, y } = await getTipPosition(pin);
 
   await test.step('a double click doubles the pin’s distance from the pointer', async () => {
     await mouse.dblclick(x + 50, y);
-    await expect.poll(() => getCenter(pin)).toEqual({ x: x - 50, y });
+    await expect.poll(() => getTipPosition(pin)).toEqual({ x: x - 50, y });
   });
 
   await test.step('a drag that starts on the pin moves it without opening it', async () => {
-    await mouse.move(x - 50, y);
+    await mouse.move(x - 50, y - 30);
     await mouse.down();
-    await mouse.move(x + 50, y, { steps: 20 });
-    await expect.poll(async () => (await getCenter(pin)).x).toBeGreaterThan(x + 20);
+    await mouse.move(x + 50, y - 30, { steps: 20 });
+    await expect.poll(async () => (await getTipPosition(pin)).x).toBeGreaterThan(x + 20);
     await mouse.up();
     await phone.waitForNetworkIdle();
     await expect(phone.page.getByRole('dialog')).toBeHidden();

@@ -4,10 +4,13 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type GlobeMapProps, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { type GlobeMapProps, MARKER_SIZE, MOVE_DURATION_MS } from '@/platform/globeMap';
 
 import { convertToCamera, convertToRegion, MAX_LIBRARY_ZOOM } from './regions';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';
+
+/** MapKit centres a marker on its coordinate, and ignores the `anchor` prop. */
+const MARKER_CENTER_OFFSET = { x: 0, y: -MARKER_SIZE / 2 };
 
 /** MapKit with the bundled tiles in place of Apple's map. */
 export function GlobeMap({
@@ -54,6 +57,7 @@ export function GlobeMap({
         <Marker
           key={id}
           coordinate={{ latitude: coordinates.lat, longitude: coordinates.lon }}
+          centerOffset={MARKER_CENTER_OFFSET}
           onPress={() => onPress()}
         >
           <View

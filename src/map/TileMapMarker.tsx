@@ -24,16 +24,13 @@ export function TileMapMarker({
   const positionStyle = useAnimatedStyle(() => {
     const worldSize = getWorldSize(zoom.get());
     const centerX = getWrappedOffset(x.get(), point.x) * worldSize + size.width / 2;
-    const centerY = (point.y - y.get()) * worldSize + size.height / 2;
+    const bottomY = (point.y - y.get()) * worldSize + size.height / 2;
     return {
-      transform: [
-        { translateX: centerX - MARKER_SIZE / 2 },
-        { translateY: centerY - MARKER_SIZE / 2 },
-      ],
+      transform: [{ translateX: centerX - MARKER_SIZE / 2 }, { translateY: bottomY - MARKER_SIZE }],
     };
   });
   return (
-    <Animated.View style={[styles.marker, positionStyle]}>
+    <Animated.View testID="map-marker" style={[styles.marker, positionStyle]}>
       <Pressable
         role="button"
         aria-label={marker.accessibilityLabel}

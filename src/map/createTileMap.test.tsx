@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { type MapCamera, MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { type MapCamera, type MapMarker, MARKER_SIZE, MAX_MAP_ZOOM } from '@/platform/globeMap';
 import { runAndSettle } from '@/testing/renderApp';
 
 import { createTileMap } from './createTileMap';
@@ -14,7 +14,7 @@ const SIZE = { width: 400, height: 800 };
 /** At zoom 3, 256 points are 45° of longitude. */
 const INITIAL_CAMERA = { center: { lat: 0, lon: 0 }, zoom: 3 };
 
-async function renderMap() {
+async function renderMap(markers: MapMarker[] = []) {
   const onCameraChange = jest.fn<void, [MapCamera]>();
   render(
     <GestureHandlerRootView>
@@ -23,7 +23,7 @@ async function renderMap() {
         colorScheme="dark"
         size={SIZE}
         initialCamera={INITIAL_CAMERA}
-        markers={[]}
+        markers={markers}
         onCameraChange={onCameraChange}
       />
     </GestureHandlerRootView>,
@@ -50,6 +50,17 @@ it('shows the bundled tiles of its colour scheme', async () => {
 
   const uris = screen.UNSAFE_getAllByType(Image).map(image => image.props.source.uri);
   expect(uris).toContain('asset:/map-tiles/dark/3/4/4.png');
+});
+
+it('puts a marker above its point', async () => {
+  const coordinates = INITIAL_CAMERA.center;
+  await renderMap([
+    { id: 'pin', coordinates, accessibilityLabel: 'Pin', content: null, onPress: jest.fn() },
+  ]);
+
+  expect(screen.getByTestId('map-marker')).toHaveStyle({
+    transform: [{ translateX: 200 - MARKER_SIZE / 2 }, { translateY: 400 - MARKER_SIZE }],
+  });
 });
 
 it('follows a pan', async () => {

@@ -3,10 +3,10 @@ import type { ReactNode, Ref } from 'react';
 
 export const MIN_MAP_ZOOM = 2;
 
-/** One level beyond the bundled tiles. Any closer, they look blurred. */
+/** Any closer, the bundled tiles look blurred. */
 export const MAX_MAP_ZOOM = 5;
 
-export const MARKER_SIZE = 72;
+export const MARKER_SIZE = 76;
 export const MOVE_DURATION_MS = 320;
 
 export interface MapCamera {
@@ -24,7 +24,7 @@ export interface MapMarker {
   id: string;
   coordinates: Coordinates;
   accessibilityLabel: string;
-  /** A square of `MARKER_SIZE` points, which the map centres on `coordinates`. */
+  /** A square of `MARKER_SIZE` points, with the middle of its bottom edge at `coordinates`. */
   content: ReactNode;
   onPress(): void;
 }

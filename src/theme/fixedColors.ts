@@ -35,5 +35,6 @@ export const GLASS_FALLBACK_STYLES = {
 
 export const SHADOWS = {
   control: { boxShadow: '0 1px 4px rgba(0,0,0,0.12)' },
+  pin: { boxShadow: '0 2px 6px rgba(0,0,0,0.28)' },
   floating: { boxShadow: '0 6px 18px rgba(0,0,0,0.16)' },
 } as const;

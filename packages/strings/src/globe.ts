@@ -45,8 +45,6 @@ export const globeStrings = {
   loading: 'Finding today’s moments',
   formatPostCount: (count: number): string => `${formatCount(count, 'moment')} today`,
   formatOfflinePostCount: (count: number): string => `Offline · ${formatCount(count, 'moment')}`,
-  zoomIn: 'Zoom in',
-  zoomOut: 'Zoom out',
   showNearest: 'Show the nearest moment',
   describePost: (post: GlobePost): string =>
     [

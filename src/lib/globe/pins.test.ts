@@ -8,10 +8,10 @@ const praguePost = buildGlobePost({ lat: 50.1, lon: 14.4, samplingKey: 0.1 });
 const tokyoPost = buildGlobePost({ lat: 35.7, lon: 139.7 });
 
 describe('selectPins', () => {
-  it('clusters overlapping posts, with the lowest samplingKey as coverPost', () => {
-    const pins = selectPins(createPinIndex([berlinPost, praguePost]), buildViewport());
+  it('clusters overlapping items, with the first as coverItem', () => {
+    const pins = selectPins(createPinIndex([praguePost, berlinPost]), buildViewport());
 
-    expect(pins).toMatchObject([{ coverPost: praguePost, posts: [praguePost, berlinPost] }]);
+    expect(pins).toMatchObject([{ coverItem: praguePost, items: [praguePost, berlinPost] }]);
   });
 
   it('splits a cluster at its expansion zoom, within the zoom tolerance', () => {
@@ -57,7 +57,7 @@ describe('findOffscreenPin', () => {
 
     const pin = findOffscreenPin(createPinIndex([berlinPost, tokyoPost]), viewport);
 
-    expect(pin?.coverPost).toBe(tokyoPost);
+    expect(pin?.coverItem).toBe(tokyoPost);
   });
 
   it('returns null while a pin is in view', () => {

@@ -1,7 +1,7 @@
-import type { Coordinates, GlobePost } from '@fernday/domain';
+import type { Coordinates } from '@fernday/domain';
 import Supercluster from 'supercluster';
 
-import { MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
 
 import { TILE_SIZE } from './mercator';
 import { getRelativeDistance, type Viewport } from './viewport';
@@ -15,64 +15,78 @@ const MAX_RELATIVE_DISTANCE = 2;
 /** After an animation to an integer zoom, a map can report a slightly smaller value. */
 const ZOOM_TOLERANCE = 0.1;
 
-type PinIndex = Supercluster<{ post: GlobePost }, Record<never, never>>;
+type PinIndex<Item> = Supercluster<{ item: Item; itemIndex: number }, Record<never, never>>;
 
-/** One post, or several that would overlap. */
-export interface Pin {
+/** One item, or several that would overlap. */
+export interface Pin<Item> {
   coordinates: Coordinates;
-  /** The first of `posts`, so it remains the `coverPost` of one pin after this pin splits. */
-  coverPost: GlobePost;
-  posts: GlobePost[];
-  /** The zoom at which the pin splits, or null when no zoom separates its posts. */
+  /** The first of `items`, so it remains the `coverItem` of one pin after this pin splits. */
+  coverItem: Item;
+  /** In the order in which `createPinIndex` received them. */
+  items: Item[];
+  /** The zoom at which the pin splits, or null when no zoom separates its items. */
   expansionZoom: number | null;
 }
 
-export function createPinIndex(posts: readonly GlobePost[]): PinIndex {
-  const index: PinIndex = new Supercluster({
+export function createPinIndex<Item extends Coordinates>(items: readonly Item[]): PinIndex<Item> {
+  const index: PinIndex<Item> = new Supercluster({
     extent: TILE_SIZE,
     radius: CLUSTER_RADIUS,
+    minZoom: MIN_MAP_ZOOM,
     maxZoom: MAX_MAP_ZOOM,
   });
   return index.load(
-    posts.map(post => ({
+    items.map((item, itemIndex) => ({
       type: 'Feature',
-      geometry: { type: 'Point', coordinates: [post.lon, post.lat] },
-      properties: { post },
+      geometry: { type: 'Point', coordinates: [item.lon, item.lat] },
+      properties: { item, itemIndex },
     })),
   );
 }
 
-function listPins(index: PinIndex, zoom: number): Pin[] {
+function listPins<Item>(index: PinIndex<Item>, zoom: number): Pin<Item>[] {
   const features = index.getClusters([-180, -90, 180, 90], Math.floor(zoom + ZOOM_TOLERANCE));
   return features.map(({ geometry, properties }) => {
-    if ('post' in properties) {
-      const { post } = properties;
-      const coordinates = { lat: post.lat, lon: post.lon };
-      return { coordinates, coverPost: post, posts: [post], expansionZoom: null };
-    }
     const [lon, lat] = geometry.coordinates as [number, number];
-    const posts = index
+    const coordinates = { lat, lon };
+    if ('item' in properties) {
+      const { item } = properties;
+      return { coordinates, coverItem: item, items: [item], expansionZoom: null };
+    }
+    const items = index
       .getLeaves(properties.cluster_id, Infinity)
-      .map(leaf => leaf.properties.post)
-      .sort((left, right) => left.samplingKey - right.samplingKey);
+      .sort((left, right) => left.properties.itemIndex - right.properties.itemIndex)
+      .map(leaf => leaf.properties.item);
     const expansionZoom = index.getClusterExpansionZoom(properties.cluster_id);
     return {
-      coordinates: { lat, lon },
-      coverPost: posts[0] as GlobePost,
-      posts,
+      coordinates,
+      coverItem: items[0] as Item,
+      items,
       expansionZoom: expansionZoom <= MAX_MAP_ZOOM ? expansionZoom : null,
     };
   });
 }
 
-function listPinsByDistance(index: PinIndex, viewport: Viewport): { pin: Pin; distance: number }[] {
+/** Returns the pin that contains `item` at `zoom`, in view or not. */
+export function findPin<Item>(
+  index: PinIndex<Item>,
+  item: Item,
+  zoom: number,
+): Pin<Item> | undefined {
+  return listPins(index, zoom).find(pin => pin.items.includes(item));
+}
+
+function listPinsByDistance<Item>(
+  index: PinIndex<Item>,
+  viewport: Viewport,
+): { pin: Pin<Item>; distance: number }[] {
   return listPins(index, viewport.zoom)
     .map(pin => ({ pin, distance: getRelativeDistance(viewport, pin.coordinates) }))
     .sort((left, right) => left.distance - right.distance);
 }
 
 /** Returns the pins to mount for `viewport`, from north to south. */
-export function selectPins(index: PinIndex, viewport: Viewport): Pin[] {
+export function selectPins<Item>(index: PinIndex<Item>, viewport: Viewport): Pin<Item>[] {
   return listPinsByDistance(index, viewport)
     .filter(({ distance }) => distance <= MAX_RELATIVE_DISTANCE)
     .slice(0, MAX_PIN_COUNT)
@@ -81,7 +95,10 @@ export function selectPins(index: PinIndex, viewport: Viewport): Pin[] {
 }
 
 /** Returns the nearest pin when none is in view, and otherwise null. */
-export function findOffscreenPin(index: PinIndex, viewport: Viewport): Pin | null {
+export function findOffscreenPin<Item>(
+  index: PinIndex<Item>,
+  viewport: Viewport,
+): Pin<Item> | null {
   const [nearest] = listPinsByDistance(index, viewport);
   return nearest && nearest.distance > 1 ? nearest.pin : null;
 }

@@ -1,10 +1,12 @@
 import type { GlobePost } from '@fernday/domain';
 import { globeStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit/array';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { IncrementalMap } from '@/components/map/IncrementalMap';
 import { Gradient } from '@/components/ui/Gradient';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
@@ -17,7 +19,6 @@ import { getInitialCamera } from '@/lib/globe/viewport';
 import type { GlobeMapHandle, MapCamera, MapMarker } from '@/platform/globeMap';
 import { MAP_COLORS } from '@/theme/mapColors';
 
-import { IncrementalMap } from './IncrementalMap';
 import { MapOverlay } from './MapOverlay';
 import { PinThumbnail } from './PinThumbnail';
 import { PostViewer } from './PostViewer';
@@ -43,7 +44,7 @@ export function GlobeScreen(): ReactNode {
   const waterColor = MAP_COLORS[colorScheme].water;
   const viewport = { ...camera, width, height };
   const { posts, totalCount, isPartial, error, retryLoad } = useMapPosts(viewport);
-  const pinIndex = useMemo(() => createPinIndex(posts), [posts]);
+  const pinIndex = useMemo(() => createPinIndex(sortBy(posts, ['samplingKey'])), [posts]);
   const pinPosts = pinPostIds
     .map(postId => posts.find(({ id }) => id === postId))
     .filter(post => post !== undefined);
@@ -56,25 +57,25 @@ export function GlobeScreen(): ReactNode {
     navigation.navigate('GlobeList', { geohashes: listAreaGeohashes(areaPosts) });
   }
 
-  function openPin(pin: Pin): void {
+  function openPin(pin: Pin<GlobePost>): void {
     haptics.playEffect('selection');
     if (pin.expansionZoom !== null) {
       moveCamera({ center: pin.coordinates, zoom: pin.expansionZoom });
-    } else if (pin.posts.length > MAX_PAGED_POST_COUNT) {
-      showArea(pin.posts);
+    } else if (pin.items.length > MAX_PAGED_POST_COUNT) {
+      showArea(pin.items);
     } else {
-      setPinPostIds(pin.posts.map(({ id }) => id));
-      setSelectedPostId(pin.coverPost.id);
+      setPinPostIds(pin.items.map(({ id }) => id));
+      setSelectedPostId(pin.coverItem.id);
     }
   }
 
   const markers = selectPins(pinIndex, viewport).map((pin): MapMarker => ({
-    id: pin.coverPost.id,
+    id: pin.coverItem.id,
     coordinates: pin.coordinates,
     accessibilityLabel:
-      pin.posts.length > 1
-        ? globeStrings.describeCluster(pin.posts.length, pin.coverPost)
-        : globeStrings.describePost(pin.coverPost),
+      pin.items.length > 1
+        ? globeStrings.describeCluster(pin.items.length, pin.coverItem)
+        : globeStrings.describePost(pin.coverItem),
     content: <PinThumbnail pin={pin} isPartial={isPartial} />,
     onPress: () => openPin(pin),
   }));

@@ -1,9 +1,11 @@
+import type { GlobePost } from '@fernday/domain';
 import { globeStrings } from '@fernday/strings';
 import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ZoomControls } from '@/components/map/ZoomControls';
 import { Button } from '@/components/ui/Button';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
@@ -15,13 +17,12 @@ import { SHADOWS } from '@/theme/fixedColors';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
 import { StatusCapsule, TitleCapsule } from './StatusCapsule';
-import { ZoomControls } from './ZoomControls';
 
 interface MapControlsProps {
   totalCount: number | null;
   camera: MapCamera;
   /** The nearest pin, when none is in view. */
-  offscreenPin: Pin | null;
+  offscreenPin: Pin<GlobePost> | null;
   onMoveCamera(camera: MapCamera): void;
 }
 

@@ -1,4 +1,4 @@
-import { globeStrings } from '@fernday/strings';
+import { mapStrings } from '@fernday/strings';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
@@ -19,14 +19,14 @@ export function ZoomControls({ zoom, onChange }: ZoomControlsProps): ReactNode {
     <GlassPanel className="items-center py-0.5">
       <IconButton
         icon={Plus}
-        label={globeStrings.zoomIn}
+        label={mapStrings.zoomIn}
         isDisabled={zoom >= MAX_MAP_ZOOM}
         onPress={() => onChange(Math.min(Math.round(zoom) + 1, MAX_MAP_ZOOM))}
       />
       <View className="h-px w-5 bg-muted-foreground/25" />
       <IconButton
         icon={Minus}
-        label={globeStrings.zoomOut}
+        label={mapStrings.zoomOut}
         isDisabled={zoom <= MIN_MAP_ZOOM}
         onPress={() => onChange(Math.max(Math.round(zoom) - 1, MIN_MAP_ZOOM))}
       />
