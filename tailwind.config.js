@@ -28,6 +28,7 @@ module.exports = {
       ...Object.fromEntries(COLOR_NAMES.map(name => [name, `rgb(var(--${name}) / <alpha-value>)`])),
     },
     fontSize: {
+      display: ['52px', { lineHeight: '60px', letterSpacing: '-2px' }],
       title: ['30px', { lineHeight: '36px', letterSpacing: '-0.8px' }],
       heading: ['21px', { lineHeight: '27px', letterSpacing: '-0.4px' }],
       body: ['16px', '22px'],

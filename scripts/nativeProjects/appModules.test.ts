@@ -4,6 +4,7 @@ const readText = (filePath: string) => readFileSync(filePath, 'utf8');
 const readKotlin = (name: string) => readText(`android/app/src/main/java/app/fernday/${name}.kt`);
 
 it.each([
+  ['ScreenAwakeModule', 'setKeepAwakeEnabled', 'platform/native/screenAwake.ts'],
   ['ScreenPrivacyModule', 'setSwitcherCoverEnabled', 'platform/native/screenPrivacy.ts'],
   ['WidgetModule', 'scheduleRefresh', 'widget/androidWidget.tsx'],
 ])('exports %s.%s on Android, as %s calls it', (moduleName, methodName, adapterPath) => {
@@ -14,6 +15,7 @@ it.each([
 
 it.each([
   ['PhotoLibraryModule', 'saveMedia', 'platform/native/photoLibrary.ts'],
+  ['ScreenAwakeModule', 'setKeepAwakeEnabled', 'platform/native/screenAwake.ts'],
   ['ScreenPrivacyModule', 'dismissShareSheet', 'platform/native/screenPrivacy.ts'],
   ['ScreenPrivacyModule', 'setSwitcherCoverEnabled', 'platform/native/screenPrivacy.ts'],
 ])('exports %s.%s on iOS, as %s calls it', (moduleName, methodName, adapterPath) => {

@@ -22,6 +22,7 @@ import { mediaProcessor } from '@/platform/native/mediaProcessor';
 import { createNetworkMonitor } from '@/platform/native/network';
 import { createNotifications } from '@/platform/native/notifications';
 import { photoLibrary } from '@/platform/native/photoLibrary';
+import { screenAwake } from '@/platform/native/screenAwake';
 import { screenPrivacy } from '@/platform/native/screenPrivacy';
 import { screenReader } from '@/platform/native/screenReader';
 import { shareSheet } from '@/platform/native/shareSheet';
@@ -64,6 +65,7 @@ export function createNativeServices(
     permissions: createPermissions(systemPermissions, storage),
     photoLibrary,
     repositories: createRepositories(clients, { fileSystem, fileTransfer }),
+    screenAwake,
     screenPrivacy,
     screenReader,
     shareSheet,

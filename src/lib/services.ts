@@ -21,6 +21,7 @@ import type { Notifications } from '@/platform/notifications';
 import type { Permissions } from '@/platform/permissions';
 import type { PhotoLibrary } from '@/platform/photoLibrary';
 import type { PushGateway } from '@/platform/pushGateway';
+import type { ScreenAwake } from '@/platform/screenAwake';
 import type { ScreenPrivacy } from '@/platform/screenPrivacy';
 import type { ScreenReader } from '@/platform/screenReader';
 import type { ShareSheet } from '@/platform/shareSheet';
@@ -61,6 +62,7 @@ export interface Services {
   photoLibrary: PhotoLibrary;
   pushGateway: PushGateway;
   repositories: Repositories;
+  screenAwake: ScreenAwake;
   screenPrivacy: ScreenPrivacy;
   screenReader: ScreenReader;
   shareSheet: ShareSheet;

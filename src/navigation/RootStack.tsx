@@ -16,6 +16,7 @@ import { FriendStoryScreen } from '@/screens/friends/FriendStoryScreen';
 import { InviteScreen } from '@/screens/friends/InviteScreen';
 import { GlobeListScreen } from '@/screens/globe/GlobeListScreen';
 import { MomentDetailScreen } from '@/screens/moment/MomentDetailScreen';
+import { PlayScreen } from '@/screens/play/PlayScreen';
 import { RecapDaysScreen } from '@/screens/recap/RecapDaysScreen';
 import { RecapScreen } from '@/screens/recap/RecapScreen';
 import { BlockedPeopleScreen } from '@/screens/settings/BlockedPeopleScreen';
@@ -71,6 +72,12 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
             options={{ fullScreenGestureEnabled: false }}
           />
           <Stack.Screen name="CaptureChoice" getComponent={() => CaptureChoiceScreen} />
+          <Stack.Screen
+            name="Play"
+            getComponent={() => PlayScreen}
+            // A drag on the progress bar would start the back gesture of iOS.
+            options={{ animation: 'fade', gestureEnabled: false }}
+          />
           <Stack.Screen name="Recap" getComponent={() => RecapScreen} />
           <Stack.Screen name="RecapDays" getComponent={() => RecapDaysScreen} />
           <Stack.Screen name="AddFriend" getComponent={() => AddFriendScreen} />

@@ -85,6 +85,7 @@ export function createTestServices({
       globe: createFakeGlobeRepository(server, network),
       users,
     },
+    screenAwake: { setKeepAwakeEnabled: jest.fn() },
     screenPrivacy: { setSwitcherCoverEnabled: jest.fn(), dismissShareSheet: jest.fn() },
     screenReader: { focusView: jest.fn() },
     shareSheet: {

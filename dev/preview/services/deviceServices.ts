@@ -18,6 +18,7 @@ export function createDeviceServices(
   | 'location'
   | 'network'
   | 'permissions'
+  | 'screenAwake'
   | 'screenPrivacy'
   | 'splashScreen'
 > {
@@ -54,6 +55,8 @@ export function createDeviceServices(
       subscribe: connectivity.subscribe,
     },
     permissions: createPermissions(device),
+    // The simulated phone never sleeps.
+    screenAwake: { setKeepAwakeEnabled: () => {} },
     screenPrivacy: {
       setSwitcherCoverEnabled: isEnabled =>
         systemUi.setState({ isSwitcherCoverEnabled: isEnabled }),

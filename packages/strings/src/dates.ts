@@ -28,6 +28,7 @@ const DAY_FIRST_PATTERNS = {
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM yyyy',
+  weekday: 'EEEE',
   shortWeekday: 'EEE',
   weekdayInitial: 'EEEEE',
 };
@@ -46,6 +47,7 @@ const MONTH_FIRST_PATTERNS: Record<DateStyle, string> = {
   month: 'MMMM',
   shortMonth: 'MMM',
   monthYear: 'MMMM yyyy',
+  weekday: 'EEEE',
   shortWeekday: 'EEE',
   weekdayInitial: 'EEEEE',
 };

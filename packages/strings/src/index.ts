@@ -16,6 +16,7 @@ export * from './moment';
 export * from './notices';
 export * from './places';
 export * from './offers';
+export * from './play';
 export * from './reminders';
 export * from './settings';
 export * from './syncStatus';

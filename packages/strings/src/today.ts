@@ -19,7 +19,6 @@ export const todayStrings = {
   recap: {
     titles: { week: 'Last week', month: 'Last month', year: 'Last year' },
     formatMomentCount: (momentCount: number): string => formatCount(momentCount, 'moment'),
-    action: 'Recap',
   },
   microphone: {
     request: 'Videos have no sound · Allow microphone',

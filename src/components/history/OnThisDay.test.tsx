@@ -54,7 +54,7 @@ it('is counted by a hint on the frame, including every earlier year', async () =
   expect(screen.getByRole('button', { name: '2 memories' })).toBeOnTheScreen();
 });
 
-it('is followed by a card that opens the recap of last week', async () => {
+it('is followed by a card that plays last week', async () => {
   const services = createTestServices();
   services.server.seedMoment({ localDate: '2027-02-23' });
   services.server.seedMoment({ localDate: '2027-03-04' });
@@ -62,5 +62,5 @@ it('is followed by a card that opens the recap of last week', async () => {
 
   await pressButton('Last week, 1 moment');
 
-  expect(screen.getAllByText(/22–28 Feb/)[0]).toBeOnTheScreen();
+  expect(screen.getByRole('adjustable', { name: '22–28 Feb 2027' })).toBeOnTheScreen();
 });

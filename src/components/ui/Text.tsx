@@ -18,6 +18,7 @@ const WEIGHT_CLASSES = {
 } as const;
 
 const VARIANTS = {
+  display: { className: 'text-display', weight: 'extrabold' },
   title: { className: 'text-title', weight: 'extrabold' },
   heading: { className: 'text-heading', weight: 'bold' },
   body: { className: 'text-body', weight: 'regular' },

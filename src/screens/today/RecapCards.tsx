@@ -1,5 +1,7 @@
-import { todayStrings } from '@fernday/strings';
-import { useNavigation } from '@react-navigation/native';
+import { playStrings, todayStrings } from '@fernday/strings';
+import Play from 'lucide-react-native/icons/play';
+import { Icon } from '@/components/ui/Icon';
+import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import { difference } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -13,7 +15,7 @@ import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useJournalEntries } from '@/hooks/journal/useJournal';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
-import { listFinishedPeriods, type RecapPeriod } from '@/lib/recap/recapPeriod';
+import { formatPeriodName, listFinishedPeriods, type RecapPeriod } from '@/lib/recap/recapPeriod';
 
 const THUMBNAIL_COUNT = 3;
 const THUMBNAIL_ANGLE_DEGREES = 7;
@@ -27,8 +29,8 @@ export function RecapCards(): ReactNode {
 }
 
 function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
-  const { unit, dates, startDate, endDate } = period;
-  const navigation = useNavigation();
+  const { unit, dates, startDate } = period;
+  const openPlay = useOpenPlay();
   const { hiddenDates } = useUser();
   const isRestored = useIsDateRestored(startDate);
   const days = useJournalEntries(difference(dates, hiddenDates));
@@ -40,7 +42,8 @@ function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
   return (
     <Touchable
       aria-label={`${strings.titles[unit]}, ${momentCount}`}
-      onPress={() => navigation.navigate('Recap', { unit, localDate: endDate })}
+      accessibilityHint={playStrings.play}
+ onPress={() => openPlay(formatPeriodName(period), dates)}
       className="mx-3 mt-3 flex-row items-center gap-3.5 rounded-card border border-border bg-card p-3.5"
     >
       <ThumbnailStack entries={entries.slice(-THUMBNAIL_COUNT)} />
@@ -51,9 +54,10 @@ function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
             {momentCount}
           </Text>
         </View>
-        <View className="hidden rounded-full bg-primary px-4 py-2 min-[360px]:flex">
+        <View className="hidden flex-row items-center gap-1.5 rounded-full bg-primary px-4 py-2 min-[360px]:flex">
+<Icon icon={Play} size={13} tone="onPrimary" isFilled />
           <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {strings.action}
+            {playStrings.play}
           </Text>
         </View>
       </View>

@@ -1,0 +1,28 @@
+import { getMonthKey, type LocalDate, type Moment } from '@fernday/domain';
+import { difference, uniq } from 'es-toolkit/array';
+
+import { useUser } from '@/hooks/app/useSession';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { isDateRestored } from '@/lib/calendar/isDateRestored';
+
+export interface Playlist {
+  /** Oldest first, without the hidden dates. Empty while `isLoading`. */
+  moments: readonly Moment[];
+  isLoading: boolean;
+  /** False while the restore can still add moments. */
+  isRestored: boolean;
+}
+
+export function usePlaylist(localDates: readonly LocalDate[]): Playlist {
+  const { hiddenDates } = useUser();
+  const { restoreCursor } = useJournalSummary();
+  const months = useJournalMonths(uniq(localDates.map(getMonthKey)).sort());
+  const includedDates = new Set(difference(localDates, hiddenDates));
+  const isLoading = months.includes(undefined);
+  const entries = isLoading ? [] : months.filter(month => month !== undefined).flat();
+  return {
+    moments: entries.filter(entry => includedDates.has(entry.localDate)),
+    isLoading,
+    isRestored: localDates.every(localDate => isDateRestored(localDate, restoreCursor)),
+  };
+}
