@@ -15,6 +15,8 @@ import {
 import { getDateOptions } from '../support/dateOptions';
 import { openRestoredCalendar, pressButton, SIZE_VARIANTS } from './steps';
 
+const YEAR_TIMEOUT_MS = 60_000;
+
 const LONG_NOTE =
   'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';
 
@@ -73,8 +75,53 @@ test('year', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-year-current');
 
   await pressButton(phone, 'Previous year');
-  await expect(phone.page.getByTestId('year-day-filled').last().locator('img')).toBeAttached();
+  await expect(phone.page.getByLabel(/December.*photo/).last().locator('img')).toBeAttached({ timeout: YEAR_TIMEOUT_MS });
   await saveScreenshots(phone, 'calendar-year-previous', SIZE_VARIANTS);
+
+  await phone.page.getByRole('radio', { name: 'Moods' }).click();
+  await saveScreenshots(phone, 'calendar-year-moods');
+});
+
+test('scrolled timeline', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  const { page } = phone;
+  await openCalendar(phone);
+  await pressButton(phone, 'Previous month');
+  await page.getByRole('radio', { name: 'Timeline' }).click();
+  await saveScreenshots(phone, 'calendar-timeline-earlier-month');
+
+  await page.getByTestId('timeline').hover();
+  await page.mouse.wheel(0, 1_200);
+  await saveScreenshots(phone, 'calendar-timeline-scrolled');
+});
+
+test('play', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  const { page } = phone;
+  await openCalendar(phone);
+  await pressButton(phone, 'Previous month');
+  await phone.waitForNetworkIdle();
+  await pressButton(phone, 'Play');
+  await expect(page.getByRole('slider')).toHaveAttribute('aria-valuetext', /^[3-9] of/);
+  await pressButton(phone, 'Pause');
+  await page.getByRole('slider').click();
+  await saveScreenshots(phone, 'play-month', SIZE_VARIANTS);
+
+  await phone.setAirplaneMode(true);
+  await pressButton(phone, 'Close');
+  await page.getByRole('radio', { name: 'Year' }).click();
+  await pressButton(phone, 'Play');
+  await expect(page.getByText('Offline · playing')).toBeVisible();
+  await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuetext', /^1 of/);
+  await pressButton(phone, 'Pause');
+  await saveScreenshots(phone, 'play-offline');
+
+  await pressButton(phone, 'Close');
+  await page.getByRole('radio', { name: 'Month' }).click();
+  await pressButton(phone, 'Previous month');
+  await pressButton(phone, 'Play');
+  await expect(page.getByText('These moments didn’t load')).toBeVisible();
+  await saveScreenshots(phone, 'play-unavailable');
 });
 
 test('empty calendar', async ({ backend, openPhone }) => {

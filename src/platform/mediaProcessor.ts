@@ -21,6 +21,6 @@ export interface MediaProcessor {
   getVideoMetadata(path: string): Promise<VideoMetadata>;
   /** Encodes an H.264 MP4 without location metadata. The caller must verify the output. */
   compressVideo(path: string, options: { maxLongEdgePx: number }): Promise<string>;
-  /** Writes the first frame as an upright JPEG. */
+  /** Writes the first frame as an upright JPEG, at the size of the video. */
   extractVideoFrame(path: string): Promise<string>;
 }

@@ -19,6 +19,16 @@ export const BADGE_COLORS = {
 } as const;
 export type BadgeColor = keyof typeof BADGE_COLORS;
 
+/** The colours of the faces in `MOOD_IMAGES`. */
+export const MOOD_COLORS = {
+  happy: '#FFD968',
+  calm: '#A9E0C3',
+  loved: '#FFC2D1',
+  tired: '#D3C9F2',
+  sad: '#B4D3F5',
+  stressed: '#FFBE96',
+} as const;
+
 /** The glass surface on phones without system glass. */
 export const GLASS_FALLBACK_STYLES = {
   light: {

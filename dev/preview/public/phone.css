@@ -215,3 +215,12 @@
 [data-testid='pager'] {
   touch-action: pan-y !important;
 }
+
+/*
+ * In a browser, React Navigation gives a covered screen `display: none`, so its lists measure 0 and
+ * lose their position. On a phone a covered screen keeps its layout.
+ */
+.phone-layer [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

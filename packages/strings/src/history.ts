@@ -29,6 +29,7 @@ export const historyStrings = {
   captureToday: 'Capture today',
   emptyTitle: 'Your first moment starts today',
   emptyBody: 'Take one photo or video a day and watch this calendar fill in.',
+  formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')}`,
   month: {
     formatMonthLabel: (monthKey: MonthKey, momentCount: number): string =>
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,
@@ -36,7 +37,6 @@ export const historyStrings = {
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, not fully restored yet`,
     pickerTitle: 'Go to a month',
     current: 'This month',
-    formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')}`,
     formatMoodCount: (mood: Mood, count: number): string =>
       `${moodNames[mood]}, ${formatCount(count, 'day')}`,
   },
@@ -58,8 +58,8 @@ export const historyStrings = {
     clear: 'Clear search',
   },
   year: {
-    formatDayCount: (momentCount: number, dayCount: number): string =>
-      `${momentCount} of ${dayCount} days`,
+    modeLabel: 'Show the year as',
+    modes: { photos: 'Photos', moods: 'Moods' },
   },
   onThisDay: {
     title: 'On this day',

@@ -11,33 +11,54 @@ import { useUser } from '@/hooks/app/useSession';
 import { BottomFade } from './BottomFade';
 import { ScreenHeader } from './ScreenHeader';
 
-interface TabScreenProps {
+interface TabHeaderProps {
   title: string;
   overline: string;
   /** An icon button, shown before the avatar. */
   headerAction?: ReactNode;
+}
+
+interface TabScreenFrameProps {
   /** Scrolling content clears the tab bar with `useBottomBar().contentPadding`. */
   children: ReactNode;
 }
 
-export function TabScreen({ title, overline, headerAction, children }: TabScreenProps): ReactNode {
+export function TabScreen({
+  children,
+  ...headerProps
+}: TabHeaderProps & TabScreenFrameProps): ReactNode {
+  return (
+    <TabScreenFrame>
+      <TabHeader {...headerProps} />
+      {children}
+    </TabScreenFrame>
+  );
+}
+
+/** A `TabScreen` for a tab that positions its own `TabHeader`. */
+export function TabScreenFrame({ children }: TabScreenFrameProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <ScreenHeader
-        title={title}
-        overline={overline}
-        isSingleLine
-        trailing={
-          <View className="flex-row">
-            {headerAction}
-            <SettingsButton />
-          </View>
-        }
-      />
       {children}
       <BottomFade />
     </View>
+  );
+}
+
+export function TabHeader({ title, overline, headerAction }: TabHeaderProps): ReactNode {
+  return (
+    <ScreenHeader
+      title={title}
+      overline={overline}
+      isSingleLine
+      trailing={
+        <View className="flex-row">
+          {headerAction}
+          <SettingsButton />
+        </View>
+      }
+    />
   );
 }
 

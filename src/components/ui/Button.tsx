@@ -23,6 +23,7 @@ const DISABLED_VARIANT = { className: 'bg-muted', tone: 'muted' } as const;
 
 const SIZES = {
   large: { className: 'min-h-control gap-2 rounded-button px-5', text: 'body', iconSize: 20 },
+  medium: { className: 'min-h-11 gap-1.5 rounded-input px-3', text: 'body', iconSize: 16 },
   small: { className: 'min-h-11 gap-1.5 rounded-full px-4', text: 'label', iconSize: 16 },
 } as const;
 
@@ -32,6 +33,7 @@ interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   size?: keyof typeof SIZES;
   icon?: LucideIcon;
+  isIconFilled?: boolean;
   isDisabled?: boolean;
   isLoading?: boolean;
   accessibilityLabel?: string;
@@ -45,6 +47,7 @@ export function Button({
   variant = 'primary',
   size = 'large',
   icon,
+  isIconFilled,
   isDisabled = false,
   isLoading = false,
   accessibilityLabel,
@@ -67,7 +70,9 @@ export function Button({
         )}
       >
         {isLoading && <Spinner tone={tone} />}
-        {icon && !isLoading && <Icon icon={icon} size={SIZES[size].iconSize} tone={tone} />}
+        {icon && !isLoading && (
+          <Icon icon={icon} size={SIZES[size].iconSize} tone={tone} isFilled={isIconFilled} />
+        )}
         <Text
           variant={SIZES[size].text}
           weight="semibold"

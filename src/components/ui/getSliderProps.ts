@@ -12,7 +12,13 @@ interface SliderOptions {
 }
 
 /** Returns the props with which a screen reader steps a draggable view through `itemCount` items. */
-export function getSliderProps({ label, valueText, index, itemCount, onChange }: SliderOptions): ViewProps {
+export function getSliderProps({
+  label,
+  valueText,
+  index,
+  itemCount,
+  onChange,
+}: SliderOptions): ViewProps {
   return {
     accessible: true,
     accessibilityRole: 'adjustable',

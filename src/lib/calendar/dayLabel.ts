@@ -9,16 +9,11 @@ import {
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
+import { getEmptyDayStatus, type HistoryBounds } from './emptyDayStatus';
+
 /** Returns the screen reader label of a day, such as "Friday 5 March, photo, calm". */
-export function formatDayLabel(
-  localDate: LocalDate,
-  entry: JournalEntry | undefined,
-  today: LocalDate,
-): string {
-  const date = formatFullDate(localDate, today);
-  if (!entry) {
-    return localDate > today ? date : `${date}, ${historyStrings.noMoment}`;
-  }
+export function formatDayLabel(entry: JournalEntry, today: LocalDate): string {
+  const date = formatFullDate(entry.localDate, today);
   const { mediaType, mood, syncStatus } = entry;
   const details = [
     mediaTypeNames[mediaType],
@@ -28,7 +23,16 @@ export function formatDayLabel(
   return `${date}, ${details.filter(Boolean).join(', ').toLowerCase()}`;
 }
 
-/** Returns the screen reader label of a day whose moment, if it has one, is not restored yet. */
-export function formatUnknownDayLabel(localDate: LocalDate, today: LocalDate): string {
-  return `${formatFullDate(localDate, today)}, ${historyStrings.notRestored}`;
+/** Returns the screen reader label of a day without an entry. */
+export function formatEmptyDayLabel(localDate: LocalDate, bounds: HistoryBounds): string {
+  const date = formatFullDate(localDate, bounds.today);
+  switch (getEmptyDayStatus(localDate, bounds)) {
+    case 'outside':
+      return date;
+    case 'unknown':
+      return `${date}, ${historyStrings.notRestored}`;
+    case 'missed':
+    case 'today':
+      return `${date}, ${historyStrings.noMoment}`;
+  }
 }

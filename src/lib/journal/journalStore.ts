@@ -150,6 +150,7 @@ export function createJournalStore(
         .filter(monthKey => entryCounts[monthKey] !== 0)
         .sort(),
       entryCount: sum(Object.values(entryCounts)),
+      entryCountsByMonth: entryCounts,
       isRestoring: restoreCursor !== null,
       restoreCursor,
       restoreError: replicaSync.getRestoreError(),

@@ -52,6 +52,7 @@ export interface JournalSummary {
   /** Months that contain at least one entry, oldest first. */
   monthKeys: MonthKey[];
   entryCount: number;
+  entryCountsByMonth: Readonly<Partial<Record<MonthKey, number>>>;
   /** True while the account's moments are downloaded to a new phone, or to replace a corrupt month. */
   isRestoring: boolean;
   /** Moments before this date can be missing. Null when the restore is complete. */

@@ -3,7 +3,7 @@ import { AppError } from '@fernday/domain';
 import { createFakeJournalServices } from '@/testing/fakeJournalServices';
 import { flushPromises } from '@/testing/flushPromises';
 
-import { createMediaCache } from './mediaCache';
+import { createMediaCache, getVideoStillKey } from './mediaCache';
 
 const CONTENT = 'ten bytes!';
 const getKey = (index: number) => `moments/ben/2027-03-05/${index}.thumb.jpg`;
@@ -194,5 +194,29 @@ describe('removal', () => {
     await createMediaCache(services, 'ada', 5 * CONTENT.length).getPath(KEY);
 
     expect(fileSystem.files.size).toBe(4);
+  });
+});
+
+describe('a video still', () => {
+  const VIDEO_KEY = 'moments/ada/2027-03-05/1.mp4';
+
+  it('is the unscaled first frame of the stored video', async () => {
+    const { cache, fileSystem, server } = setUpCache();
+    server.media.set(VIDEO_KEY, 'waves');
+
+    const path = await cache.getPath(getVideoStillKey(VIDEO_KEY));
+
+    expect(await fileSystem.readText(path)).toBe('waves|frame');
+  });
+
+  it('is not extracted again after a restart', async () => {
+    const { cache, mediaProcessor, server, services } = setUpCache();
+    server.media.set(VIDEO_KEY, 'waves');
+    await cache.getPath(getVideoStillKey(VIDEO_KEY));
+    const extractVideoFrame = jest.spyOn(mediaProcessor, 'extractVideoFrame');
+
+    await createMediaCache(services, 'ada').getPath(getVideoStillKey(VIDEO_KEY));
+
+    expect(extractVideoFrame).not.toHaveBeenCalled();
   });
 });

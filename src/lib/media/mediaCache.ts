@@ -1,11 +1,18 @@
 import { v4 as createUuid } from 'uuid';
 
+import type { Services } from '@/lib/services';
 import { getAccountDirectory } from '@/lib/storage/accountStorage';
 
 import { createCacheDirectory } from './cacheDirectory';
 import { createMediaDownloader, type DownloadServices } from './mediaDownloader';
 
 const MAX_CACHE_BYTES = 400_000_000;
+const STILL_SUFFIX = '.still.jpg';
+
+/** Returns the cache's key for the first frame of a video at full size. The server has no such file. */
+export function getVideoStillKey(videoKey: string): string {
+  return videoKey + STILL_SUFFIX;
+}
 
 /** Resolves media keys to files on the phone. Caches by key, because signed URLs change. */
 export interface MediaCache {
@@ -25,11 +32,11 @@ export interface MediaCache {
 }
 
 export function createMediaCache(
-  services: DownloadServices,
+  services: DownloadServices & Pick<Services, 'mediaProcessor'>,
   userId: string,
   maxByteCount = MAX_CACHE_BYTES,
 ): MediaCache {
-  const { fileSystem } = services;
+  const { fileSystem, mediaProcessor } = services;
   const directoryPath = `${getAccountDirectory(fileSystem, userId, 'cache')}/media`;
   const directory = createCacheDirectory(fileSystem, directoryPath, maxByteCount);
   const downloader = createMediaDownloader(services);
@@ -52,9 +59,18 @@ export function createMediaCache(
     }
   }
 
+  async function extractStill(stillKey: string, path: string): Promise<void> {
+    const videoPath = await getPath(stillKey.slice(0, -STILL_SUFFIX.length));
+    await fileSystem.moveFile(await mediaProcessor.extractVideoFrame(videoPath), path);
+  }
+
   async function loadFile(key: string, signal: AbortSignal): Promise<string> {
     if (!(await directory.hasFile(key))) {
-      await storeFile(key, path => downloader.downloadMedia(key, path, signal));
+      await storeFile(key, path =>
+        key.endsWith(STILL_SUFFIX)
+          ? extractStill(key, path)
+          : downloader.downloadMedia(key, path, signal),
+      );
     }
     return directory.getFilePath(key);
   }
@@ -69,6 +85,10 @@ export function createMediaCache(
     return path;
   }
 
+  async function getPath(key: string): Promise<string> {
+    return links.get(key) ?? loads.get(key)?.path ?? startLoad(key);
+  }
+
   function abortLoads(keyPrefix: string): void {
     for (const [key, { controller }] of loads) {
       if (key.startsWith(keyPrefix)) {
@@ -78,7 +98,7 @@ export function createMediaCache(
   }
 
   return {
-    getPath: async key => links.get(key) ?? loads.get(key)?.path ?? startLoad(key),
+    getPath,
     addFile: (key, path) => storeFile(key, partialPath => fileSystem.copyFile(path, partialPath)),
     linkFile: (key, path) => links.set(key, path),
     unlinkFile: key => links.delete(key),

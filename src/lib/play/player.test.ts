@@ -44,7 +44,16 @@ function setUpPlayer(overridesList: Partial<Moment>[]) {
   }
 
   const { getState } = player.store;
-  return { services, moments, mediaCache, player, transitions, getState, startPlayback, advanceTime };
+  return {
+    services,
+    moments,
+    mediaCache,
+    player,
+    transitions,
+    getState,
+    startPlayback,
+    advanceTime,
+  };
 }
 
 describe('timing', () => {
@@ -107,7 +116,9 @@ describe('loading ahead', () => {
     moments[index]!.mediaKey in pathsByKey;
 
   it('plays 31 full-size photos within 33 s at 10 Mbit/s and 100 ms of latency', async () => {
-    const { advanceTime, getState, services, startPlayback, transitions } = setUpPlayer(buildPhotos(31));
+    const { advanceTime, getState, services, startPlayback, transitions } = setUpPlayer(
+      buildPhotos(31),
+    );
     throttleDownloads(services, { bitsPerSecond: 10_000_000, latencyMs: 100 });
     await startPlayback();
 
@@ -128,7 +139,9 @@ describe('loading ahead', () => {
   });
 
   it.each([31, 365])('mounts 3 and downloads 9 of %i moments after 2 s', async momentCount => {
-    const { advanceTime, getState, services, startPlayback } = setUpPlayer(buildPhotos(momentCount));
+    const { advanceTime, getState, services, startPlayback } = setUpPlayer(
+      buildPhotos(momentCount),
+    );
     await startPlayback();
 
     await advanceTime(2_000);
@@ -151,7 +164,9 @@ describe('loading ahead', () => {
 
 describe('offline', () => {
   it('plays only the moments with a cached photo or thumbnail', async () => {
-    const { advanceTime, mediaCache, moments, services, startPlayback, transitions } = setUpPlayer(buildPhotos(31));
+    const { advanceTime, mediaCache, moments, services, startPlayback, transitions } = setUpPlayer(
+      buildPhotos(31),
+    );
     await mediaCache.getPath(moments[3]!.mediaKey);
     await mediaCache.getPath(moments[20]!.thumbKey);
     services.network.setOnline(false);
@@ -187,13 +202,16 @@ describe('setMoments', () => {
   it.each([
     { removedIndex: 0, expectedDate: '2026-01-02' },
     { removedIndex: 1, expectedDate: '2026-01-03' },
-  ])('shows $expectedDate when index $removedIndex is removed at index 1', async ({ removedIndex, expectedDate }) => {
-    const { getState, moments, player, startPlayback } = setUpPlayer(buildPhotos(3));
-    await startPlayback();
-    player.seekToIndex(1);
+  ])(
+    'shows $expectedDate when index $removedIndex is removed at index 1',
+    async ({ removedIndex, expectedDate }) => {
+      const { getState, moments, player, startPlayback } = setUpPlayer(buildPhotos(3));
+      await startPlayback();
+      player.seekToIndex(1);
 
-    player.setMoments(moments.filter((_, index) => index !== removedIndex));
+      player.setMoments(moments.filter((_, index) => index !== removedIndex));
 
-    expect(getState().moments[getState().index]?.localDate).toBe(expectedDate);
-  });
+      expect(getState().moments[getState().index]?.localDate).toBe(expectedDate);
+    },
+  );
 });

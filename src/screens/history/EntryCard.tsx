@@ -16,7 +16,7 @@ interface EntryCardProps {
 /** A card that opens `entry`. A screen reader reads it as the day followed by the whole note. */
 export function EntryCard({ entry, className, children }: EntryCardProps): ReactNode {
   const openMoment = useOpenMoment();
-  const dayLabel = formatDayLabel(entry.localDate, entry, useToday());
+  const dayLabel = formatDayLabel(entry, useToday());
   return (
     <Touchable
       aria-label={entry.note ? `${dayLabel}. ${entry.note}` : dayLabel}

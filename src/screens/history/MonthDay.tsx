@@ -17,26 +17,30 @@ import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
-import { formatDayLabel, formatUnknownDayLabel } from '@/lib/calendar/dayLabel';
+import { formatDayLabel, formatEmptyDayLabel } from '@/lib/calendar/dayLabel';
+import { getEmptyDayStatus, type HistoryBounds } from '@/lib/calendar/emptyDayStatus';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
-export interface CalendarDayProps {
+interface MonthDayProps {
   localDate: LocalDate;
   entry: JournalEntry | undefined;
-  today: LocalDate;
-  isRestored: boolean;
+  bounds: HistoryBounds;
 }
 
-export function MonthDay({ localDate, entry, today, isRestored }: CalendarDayProps): ReactNode {
-  const label = formatDayLabel(localDate, entry, today);
+export function MonthDay({ localDate, entry, bounds }: MonthDayProps): ReactNode {
+  const { today } = bounds;
   if (entry) {
-    return <FilledDay entry={entry} label={label} isToday={localDate === today} />;
+    return (
+      <FilledDay entry={entry} label={formatDayLabel(entry, today)} isToday={localDate === today} />
+    );
   }
-  if (!isRestored && localDate <= today) {
-    return <UnknownDay localDate={localDate} today={today} />;
+  const status = getEmptyDayStatus(localDate, bounds);
+  const label = formatEmptyDayLabel(localDate, bounds);
+  if (status === 'unknown') {
+    return <UnknownDay localDate={localDate} label={label} />;
   }
-  if (localDate === today) {
+  if (status === 'today') {
     return <EmptyToday today={today} label={label} />;
   }
   return (
@@ -45,7 +49,7 @@ export function MonthDay({ localDate, entry, today, isRestored }: CalendarDayPro
       aria-label={label}
       className={clsx(
         'm-0.5 flex-1 rounded-cell border',
-        localDate < today ? 'border-muted bg-muted' : 'border-border',
+        status === 'missed' ? 'border-muted bg-muted' : 'border-border',
       )}
     >
       <DayNumber localDate={localDate} tone="muted" />
@@ -88,11 +92,11 @@ function FilledDay({ entry, label, isToday }: FilledDayProps): ReactNode {
   );
 }
 
-function UnknownDay({ localDate, today }: { localDate: LocalDate; today: LocalDate }): ReactNode {
+function UnknownDay({ localDate, label }: { localDate: LocalDate; label: string }): ReactNode {
   return (
     <View
       accessible
-      aria-label={formatUnknownDayLabel(localDate, today)}
+      aria-label={label}
       className="m-0.5 flex-1 rounded-cell border border-dashed border-muted-foreground/50"
     >
       <DayNumber localDate={localDate} tone="muted" />

@@ -5,8 +5,8 @@ import { View } from 'react-native';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { Skeleton } from '@/components/ui/Skeleton';
-import { useToday } from '@/hooks/device/useClock';
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
+import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useIncrementalMount } from '@/hooks/ui/useIncrementalMount';
 import { getMonthStart } from '@/lib/calendar/calendarDates';
 import { isDateRestored } from '@/lib/calendar/isDateRestored';
@@ -14,13 +14,12 @@ import { isDateRestored } from '@/lib/calendar/isDateRestored';
 import { MonthDay } from './MonthDay';
 import { MonthGrid } from './MonthGrid';
 import { MonthSummary } from './MonthSummary';
-import { PosterButton } from './PosterButton';
+import { PeriodActions } from './PeriodActions';
 
 const DAYS_PER_BATCH = 16;
 
 export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
-  const today = useToday();
-  const { restoreCursor } = useJournalSummary();
+  const bounds = useHistoryBounds();
   const [entries] = useJournalMonths([monthKey]);
   const mountedDates = useIncrementalMount(entries ? listMonthDates(monthKey) : [], DAYS_PER_BATCH);
   if (!entries || mountedDates.size === 0) {
@@ -35,20 +34,19 @@ export function MonthPage({ monthKey }: { monthKey: MonthKey }): ReactNode {
             <MonthDay
               localDate={localDate}
               entry={entries.find(entry => entry.localDate === localDate)}
-              today={today}
-              isRestored={isDateRestored(localDate, restoreCursor)}
+              bounds={bounds}
             />
           ) : (
             <DayPlaceholder />
           )
         }
       />
-      {isDateRestored(getMonthStart(monthKey), restoreCursor) ? (
-        <MonthSummary monthKey={monthKey} entries={entries} today={today} />
+      {isDateRestored(getMonthStart(monthKey), bounds.restoreCursor) ? (
+        <MonthSummary monthKey={monthKey} entries={entries} bounds={bounds} />
       ) : (
         <View className="gap-3 px-3.5">
           <RestoreNotice body={historyStrings.restoreNotice.month} />
-          <PosterButton unit="month" monthKey={monthKey} />
+          <PeriodActions unit="month" monthKey={monthKey} hasEntries={entries.length > 0} />
         </View>
       )}
     </View>
@@ -63,7 +61,7 @@ export function MonthSkeleton({ monthKey }: { monthKey: MonthKey }): ReactNode {
   return (
     <Skeleton className="gap-4">
       <MonthGrid monthKey={monthKey} renderDay={() => <DayPlaceholder />} />
-      <View className="mx-3.5 h-36 rounded-card bg-muted" />
+      <View className="mx-3.5 h-[116px] rounded-card bg-muted" />
     </Skeleton>
   );
 }

@@ -1,53 +1,50 @@
-import type { LocalDate, MonthKey } from '@fernday/domain';
+import { listMonthDates, type MonthKey } from '@fernday/domain';
 import { historyStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MoodArt } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
-import { getMonthStatistics } from '@/lib/calendar/monthStatistics';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import type { HistoryBounds } from '@/lib/calendar/emptyDayStatus';
+import { getPeriodStatistics } from '@/lib/calendar/periodStatistics';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
-import { PosterButton } from './PosterButton';
+import { MoodCounts } from './MoodCounts';
+import { PeriodActions } from './PeriodActions';
+
+const MAX_MOOD_COUNT = 3;
 
 interface MonthSummaryProps {
   monthKey: MonthKey;
   entries: readonly JournalEntry[];
-  today: LocalDate;
+  bounds: HistoryBounds;
 }
 
-export function MonthSummary({ monthKey, entries, today }: MonthSummaryProps): ReactNode {
-  const { entryCount, elapsedDayCount, moodCounts } = getMonthStatistics(monthKey, entries, today);
-  const caption = historyStrings.month.formatDayTotal(elapsedDayCount);
+export function MonthSummary({ monthKey, entries, bounds }: MonthSummaryProps): ReactNode {
+  const { entryCount, elapsedDayCount, moodCounts } = getPeriodStatistics(
+    listMonthDates(monthKey),
+    entries,
+    bounds,
+  );
+  const caption = historyStrings.formatDayTotal(elapsedDayCount);
   return (
-    <Card className="mx-3.5 gap-3 p-3">
-      <View className="flex-row flex-wrap items-center justify-between gap-3 px-1">
-        <View accessible aria-label={`${entryCount} ${caption}`}>
-          <Text variant="title" tone="accent">
+    <Card className="mx-3.5 gap-2.5 p-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">
+        <View
+          accessible
+          aria-label={`${entryCount} ${caption}`}
+          className="flex-row items-baseline gap-1.5"
+        >
+          <Text variant="title" tone="accent" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {entryCount}
           </Text>
           <Text variant="caption" tone="muted">
             {caption}
           </Text>
         </View>
-        <View className="flex-row gap-1">
-          {moodCounts.map(({ mood, count }) => (
-            <View
-              key={mood}
-              accessible
-              aria-label={historyStrings.month.formatMoodCount(mood, count)}
-              className="items-center gap-0.5"
-            >
-              <MoodArt mood={mood} size={32} />
-              <Text variant="caption" weight="bold">
-                {count}
-              </Text>
-            </View>
-          ))}
-        </View>
+        <MoodCounts moodCounts={moodCounts.slice(0, MAX_MOOD_COUNT)} />
       </View>
-      <PosterButton unit="month" monthKey={monthKey} />
+      <PeriodActions unit="month" monthKey={monthKey} hasEntries={entryCount > 0} />
     </Card>
   );
 }

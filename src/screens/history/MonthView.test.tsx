@@ -12,10 +12,17 @@ function expectMonthTitle(title: string): void {
 
 describe('days', () => {
   it('labels filled and empty days for a screen reader', async () => {
-    await openCalendar([{ localDate: '2027-03-05', mood: 'calm' }]);
+    await openCalendar([{ localDate: '2027-03-02' }, { localDate: '2027-03-05', mood: 'calm' }]);
 
     expect(screen.getByRole('button', { name: 'Friday 5 March, photo, calm' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Thursday 4 March, no moment')).toBeOnTheScreen();
+  });
+
+  it('neither misses nor counts the days before the earliest moment', async () => {
+    await openCalendar([{ localDate: '2027-03-03' }]);
+
+    expect(screen.getByLabelText('Tuesday 2 March')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1 of 3 days')).toBeOnTheScreen();
   });
 
   it('opens the moment of a filled day', async () => {

@@ -16,7 +16,7 @@ export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
   const visibility = useEffectiveVisibility(entry);
   const captureTime = useCaptureTime(entry);
   return (
-    <View className="min-h-[60px] flex-row items-center gap-3 px-2 pb-1 pt-2.5">
+    <View className="flex-1 flex-row items-center gap-3 px-2 pt-2">
       <View className="min-w-8 items-center">
         <Text
           variant="micro"
@@ -30,15 +30,20 @@ export function TimelineCaption({ entry }: { entry: JournalEntry }): ReactNode {
           {getDayOfMonth(entry.localDate)}
         </Text>
       </View>
-      <View className="flex-1 gap-0.5">
-        {entry.note !== null && <Text numberOfLines={3}>{entry.note}</Text>}
+      <View className="flex-1">
+        {entry.note !== null && <Text numberOfLines={2}>{entry.note}</Text>}
         <View className="flex-row items-center gap-1">
           <Icon
             icon={VISIBILITY_ICONS[getWidestVisibility(entry, visibility)]}
             size={12}
             tone="muted"
           />
-          <Text variant="caption" tone="muted" className="shrink">
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={entry.note === null ? 3 : 1}
+            className="shrink"
+          >
             {`${formatAudienceName(entry, visibility)} · ${captureTime}`}
           </Text>
         </View>

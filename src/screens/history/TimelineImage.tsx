@@ -1,26 +1,34 @@
 import { formatSyncStatus } from '@fernday/strings';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
-import { MediaImage } from '@/components/moment/MediaImage';
+import { MediaImage, ThumbHashImage } from '@/components/moment/MediaImage';
 import { SYNC_STATUS_ICONS } from '@/components/moment/momentIcons';
 import { VideoDurationBadge } from '@/components/moment/VideoBadges';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
+import { useTimeout } from '@/hooks/ui/useTimeout';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { getVideoStillKey } from '@/lib/media/mediaCache';
 
-/** A row that is recycled within this time, as in a fast scroll, never downloads its full photo. */
-const FULL_PHOTO_DELAY_MS = 300;
+/** A row that unmounts within this time, as in a fast scroll, downloads only its thumbnail. */
+const FULL_SIZE_DELAY_MS = 300;
 
+/** The whole picture. Its ThumbHash fills the rest of the frame when it is not 3:4. */
 export function TimelineImage({ entry }: { entry: JournalEntry }): ReactNode {
-  const { durationMs, mediaKey, mediaType, syncStatus } = entry;
-  const [debouncedKey] = useDebounce(mediaKey, FULL_PHOTO_DELAY_MS);
-  const showsFullPhoto = mediaType === 'photo' && debouncedKey === mediaKey;
+  const { durationMs, mediaKey, mediaType, syncStatus, thumbHash } = entry;
+  const [isThumbnailOnly, setIsThumbnailOnly] = useState(true);
+  useTimeout(isThumbnailOnly, FULL_SIZE_DELAY_MS, () => setIsThumbnailOnly(false));
+  const photoKey = mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
 
   return (
-    <View className="aspect-[4/3] overflow-hidden rounded-button bg-muted">
-      <MediaImage media={entry} photoKey={showsFullPhoto ? mediaKey : undefined} />
-      <View className="flex-row justify-end gap-2 p-2.5">
+    <View className="aspect-[3/4] overflow-hidden rounded-button bg-muted">
+      {thumbHash !== '' && <ThumbHashImage thumbHash={thumbHash} />}
+      <MediaImage
+        media={entry}
+        photoKey={isThumbnailOnly ? undefined : photoKey}
+        resizeMode="contain"
+      />
+      <View className="flex-row gap-2 p-2.5">
         {syncStatus.kind !== 'saved' && (
           <MediaCapsule
             icon={SYNC_STATUS_ICONS[syncStatus.kind]}

@@ -1,6 +1,7 @@
 import type { Moment } from '@fernday/domain';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
+import { getVideoStillKey } from '@/lib/media/mediaCache';
 import { createTestServices } from '@/testing/createTestServices';
 import { enterText, pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
@@ -29,6 +30,39 @@ it('lists moments newest first', async () => {
     'Tuesday 2 March, photo, happy. Note: rain all day',
     'Wednesday 10 February, photo, calm. Note: river walk',
   ]);
+});
+
+it('opens on the month that the month view shows', async () => {
+  await openCalendar(MOMENTS);
+  await pressButton('Previous month');
+
+  await pressControl('radio', 'Timeline');
+
+  expect(listRowLabels()[0]).toContain('river walk');
+});
+
+it('keeps the month of its scrubber for the month view', async () => {
+  await openTimeline();
+  const scrubber = screen.getByRole('adjustable', { name: 'Go to a month' });
+  await runAndSettle(() =>
+    fireEvent(scrubber, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+  );
+
+  await pressControl('radio', 'Month');
+
+  expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
+});
+
+it('shows the full-size still of a video', async () => {
+  const services = createTestServices();
+  const { mediaKey } = services.server.seedMoment({ localDate: '2027-03-04', mediaType: 'video' });
+  await openTimeline(services);
+
+  await runAndSettle();
+
+  expect(
+    screen.getByTestId(getVideoStillKey(mediaKey), { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
 });
 
 it('shows times on a 12-hour clock when the phone does', async () => {

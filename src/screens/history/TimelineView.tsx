@@ -1,69 +1,103 @@
+import type { MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { FlatList, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
+import { CaptionSpacer } from '@/components/moment/CaptionSpacer';
 import { Text } from '@/components/ui/Text';
+import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
-import { buildTimelineRows } from '@/lib/calendar/timelineRows';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
+import { buildTimelineLayout, findHeading } from '@/lib/calendar/timelineLayout';
 
-import { MonthTitle } from './MonthTitle';
-import { TimelineCard, TimelineCardSkeleton } from './TimelineCard';
-import { TimelineList } from './TimelineList';
-import { useTimelineEntries } from './useTimelineEntries';
+import { MonthScrubber } from './MonthScrubber';
+import { getCardHeight, HEADING_HEIGHT, TimelineRow } from './TimelineRow';
+import { useTimelineScroll } from './useTimelineScroll';
 
-const MONTHS_PER_PAGE = 2;
-const VIEWABILITY_CONFIG = { minimumViewTime: 0 };
+/** The height of `CaptionSpacer` at font scale 1, which applies until it is measured. */
+const DEFAULT_TEXT_HEIGHT = 62;
 
-export function TimelineView(): ReactNode {
-  const { isRestoring } = useJournalSummary();
-  const [monthCount, setMonthCount] = useState(MONTHS_PER_PAGE);
-  const [topRowIndex, setTopRowIndex] = useState(0);
-  const { entries, isLoading, hasOlderMonths } = useTimelineEntries(monthCount);
-  // The bar above the list names the topmost month, so it replaces the first heading.
-  const rows = buildTimelineRows(entries).slice(1);
-  const titleMonthKey = rows[topRowIndex]?.monthKey;
-  const oldestEntry = isLoading || hasOlderMonths ? undefined : entries.at(-1);
+interface TimelineViewProps {
+  monthKey: MonthKey;
+  /** The list extends up by this distance, behind the header. */
+  headerHeight: number;
+  onChange(monthKey: MonthKey): void;
+  onHeaderHiddenChange(isHidden: boolean): void;
+}
 
-  function loadOlderMonths(): void {
-    if (hasOlderMonths && !isLoading) {
-      setMonthCount(monthCount + MONTHS_PER_PAGE);
-    }
-  }
+/** Uses `FlatList`, which takes exact row offsets. `FlashList` can only estimate a distant month's. */
+export function TimelineView({
+  monthKey,
+  headerHeight,
+  onChange,
+  onHeaderHiddenChange,
+}: TimelineViewProps): ReactNode {
+  const summary = useJournalSummary();
+  const { contentPadding } = useBottomBar();
+  const [textHeight, setTextHeight] = useState(DEFAULT_TEXT_HEIGHT);
+  const cardHeight = getCardHeight(useSafeAreaFrame().width, textHeight);
+  const layout = buildTimelineLayout(summary, { headingHeight: HEADING_HEIGHT, cardHeight });
+  const heading = findHeading(layout, monthKey);
+  const [initialIndex] = useState(heading?.index);
+  const { listRef, handleScroll, scrollToHeading } = useTimelineScroll({
+    layout,
+    heading,
+    cardHeight,
+    headerHeight,
+    onMonthChange: onChange,
+    onHeaderHiddenChange,
+  });
 
   return (
-    <>
-      <View className="min-h-11 justify-center px-5 pb-1">
-        {titleMonthKey && <MonthTitle monthKey={titleMonthKey} />}
+    <View className="flex-1" style={{ marginTop: -headerHeight }}>
+      <View className="absolute" onLayout={event => setTextHeight(event.nativeEvent.layout.height)}>
+        <CaptionSpacer />
       </View>
-      <TimelineList
-        rows={rows}
-        renderEntry={entry => <TimelineCard entry={entry} />}
-        onEndReached={loadOlderMonths}
-        onEndReachedThreshold={3}
-        viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={({ viewableItems }) =>
-          setTopRowIndex(index => viewableItems[0]?.index ?? index)
-        }
+      <FlatList
+        ref={listRef}
+        testID="timeline"
+        data={layout.items}
+        renderItem={({ item }) => <TimelineRow item={item} />}
+        keyExtractor={item => `${item.monthKey}/${item.entryIndex}`}
+        getItemLayout={(_, index) => layout.items[index] ?? { index, offset: 0, length: 0 }}
+        initialScrollIndex={initialIndex}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        onScroll={event => handleScroll(event.nativeEvent.contentOffset.y)}
+        scrollEventThrottle={16}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={{ paddingTop: headerHeight, paddingBottom: contentPadding }}
         ListHeaderComponent={
-          isRestoring ? (
-            <RestoreNotice body={historyStrings.restoreNotice.timeline} className="px-3.5 pb-3" />
+          summary.isRestoring ? (
+            <RestoreNotice body={historyStrings.restoreNotice.timeline} className="px-3.5 pb-1" />
           ) : null
         }
-        ListFooterComponent={
-          oldestEntry ? (
-            <Text variant="caption" tone="muted" className="px-5 py-3 text-center">
-              {isRestoring
-                ? historyStrings.timeline.unrestoredEnd
-                : historyStrings.timeline.formatStartDate(
-                    formatLocalDate(oldestEntry.localDate, 'dayShortMonthYear'),
-                  )}
-            </Text>
-          ) : (
-            <TimelineCardSkeleton />
-          )
-        }
+        ListFooterComponent={TimelineFooter}
       />
-    </>
+      {heading && layout.headings.length > 1 && (
+        <MonthScrubber
+          headings={layout.headings}
+          selectedHeading={heading}
+          trackInsets={{ top: headerHeight, bottom: contentPadding }}
+          onSelect={scrollToHeading}
+        />
+      )}
+    </View>
+  );
+}
+
+function TimelineFooter(): ReactNode {
+  const { firstEntryDate, restoreCursor } = useHistoryBounds();
+  return (
+    <Text variant="caption" tone="muted" className="px-5 pb-12 pt-3 text-center">
+      {restoreCursor === null
+        ? historyStrings.timeline.formatStartDate(
+            formatLocalDate(firstEntryDate, 'dayShortMonthYear'),
+          )
+        : historyStrings.timeline.unrestoredEnd}
+    </Text>
   );
 }

@@ -1,99 +1,57 @@
-import { getMonthKey, type LocalDate, type MonthKey } from '@fernday/domain';
+import { getMonthKey, type MonthKey } from '@fernday/domain';
 import { formatLocalDate, historyStrings } from '@fernday/strings';
-import { type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { FadeInView } from '@/components/ui/FadeInView';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import type { Tone } from '@/components/ui/tones';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/device/useClock';
-import { useFirstWeekday } from '@/hooks/device/useLocale';
-import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
-import { buildMonthGrid, getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
-import { isDateRestored } from '@/lib/calendar/isDateRestored';
-import type { JournalEntry } from '@/lib/journal/journalTypes';
-
-import { YearDay, YearSpacer } from './YearDay';
-
-const COLUMN_COUNT = 7;
-const LOADING_OPACITY = 0.5;
+import { useIsDateRestored } from '@/hooks/journal/useRestore';
+import { getMonthStart, isMonthInRange } from '@/lib/calendar/calendarDates';
 
 interface YearMonthProps {
   monthKey: MonthKey;
-  /** Undefined shows a placeholder of the same size as the days. */
-  entries: readonly JournalEntry[] | undefined;
+  entryCount: number;
   onOpen(monthKey: MonthKey): void;
+  /** The days, which wrap in seven columns. */
+  children: ReactNode;
 }
 
 /** The month's button lies behind its days, so a tap anywhere but on a filled day opens the month. */
-export function YearMonth({ monthKey, entries, onOpen }: YearMonthProps): ReactNode {
-  const today = useToday();
-  const firstWeekday = useFirstWeekday();
-  const monthRange = useMonthRange();
-  const { restoreCursor } = useJournalSummary();
-  const rows = buildMonthGrid(monthKey, firstWeekday);
-
-  function renderCell(localDate: LocalDate | null, cellIndex: number): ReactNode {
-    return localDate === null ? (
-      <YearSpacer key={cellIndex} />
-    ) : (
-      <YearDay
-        key={localDate}
-        localDate={localDate}
-        entry={entries?.find(entry => entry.localDate === localDate)}
-        today={today}
-        isRestored={isDateRestored(localDate, restoreCursor)}
-      />
-    );
-  }
-
+export function YearMonth({ monthKey, entryCount, onOpen, children }: YearMonthProps): ReactNode {
+  const isCurrent = monthKey === getMonthKey(useToday());
+  const isInRange = isMonthInRange(monthKey, useMonthRange());
+  const isRestored = useIsDateRestored(getMonthStart(monthKey));
+  const rangeTone = isInRange ? 'default' : 'muted';
   return (
-    <View className="w-[33.33%]">
+    <View className="w-[33.33%] px-[3px] pt-[18px]">
       <Touchable
         aria-label={
-          isDateRestored(getMonthStart(monthKey), restoreCursor)
-            ? historyStrings.month.formatMonthLabel(monthKey, entries?.length ?? 0)
+          isRestored
+            ? historyStrings.month.formatMonthLabel(monthKey, entryCount)
             : historyStrings.month.formatUnrestoredLabel(monthKey)
         }
-        disabled={!isMonthInRange(monthKey, monthRange)}
+        disabled={!isInRange}
         onPress={() => onOpen(monthKey)}
-        className="absolute inset-0 px-2"
+        className="absolute inset-0 px-[3px]"
       >
         <Text
-          variant="caption"
+          variant="micro"
           weight="bold"
-          tone={getNameTone(monthKey, getMonthKey(today))}
+          tone={isCurrent ? 'accent' : rangeTone}
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {formatLocalDate(getMonthStart(monthKey), 'shortMonth')}
         </Text>
       </Touchable>
-      <FadeInView
-        isVisible={entries !== undefined}
-        initialOpacity={LOADING_OPACITY}
+      <View
+        className="aspect-[7/5] w-full flex-row flex-wrap content-start overflow-hidden rounded-md"
         style={PASS_THROUGH_STYLE}
       >
-        <View className="flex-row flex-wrap px-[7px] pt-[22px]" style={PASS_THROUGH_STYLE}>
-          {entries ? (
-            rows.flat().map(renderCell)
-          ) : (
-            <View
-              className="pointer-events-none w-full rounded bg-muted"
-              style={{ aspectRatio: COLUMN_COUNT / rows.length }}
-            />
-          )}
-        </View>
-      </FadeInView>
+        {children}
+      </View>
     </View>
   );
-}
-
-function getNameTone(monthKey: MonthKey, currentMonthKey: MonthKey): Tone {
-  if (monthKey === currentMonthKey) {
-    return 'accent';
-  }
-  return monthKey < currentMonthKey ? 'default' : 'muted';
 }

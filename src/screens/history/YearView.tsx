@@ -1,4 +1,4 @@
-import { listMonthDates, type MonthKey } from '@fernday/domain';
+import { addMonthsToKey, listMonthDates, type MonthKey } from '@fernday/domain';
 import { historyStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -7,52 +7,93 @@ import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { YearStepper } from '@/components/history/YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
-import { getYear, listYearMonthKeys } from '@/lib/calendar/calendarDates';
+import {
+  clampMonthKey,
+  getYear,
+  listYearMonthKeys,
+  MONTHS_PER_YEAR,
+} from '@/lib/calendar/calendarDates';
+import { getPeriodStatistics, type PeriodStatistics } from '@/lib/calendar/periodStatistics';
 
-import { PosterButton } from './PosterButton';
+import { MoodCounts } from './MoodCounts';
+import { PeriodActions } from './PeriodActions';
+import { YEAR_MODES, type YearMode } from './YearDay';
 import { YearPage } from './YearPage';
 
+const MODE_SEGMENTS = YEAR_MODES.map(value => ({ value, label: historyStrings.year.modes[value] }));
+
 interface YearViewProps {
-  initialYear: number;
+  /** A month of the year to show. */
+  monthKey: MonthKey;
+  onChange(monthKey: MonthKey): void;
   onOpenMonth(monthKey: MonthKey): void;
 }
 
-export function YearView({ initialYear, onOpenMonth }: YearViewProps): ReactNode {
-  const { firstMonthKey, lastMonthKey } = useMonthRange();
-  const [year, setYear] = useState(initialYear);
+export function YearView({ monthKey, onChange, onOpenMonth }: YearViewProps): ReactNode {
+  const monthRange = useMonthRange();
+  const [mode, setMode] = useState<YearMode>('photos');
+  const year = getYear(monthKey);
   const isRestored = useIsDateRestored(`${year}-01-01`);
-  const caption = useEntryCountCaption(year);
+  const statistics = useYearStatistics(year);
+  const totals = isRestored ? statistics : undefined;
+  const caption =
+    totals && `${totals.entryCount} ${historyStrings.formatDayTotal(totals.elapsedDayCount)}`;
+
+  function selectYear(nextYear: number): void {
+    const sameMonthKey = addMonthsToKey(monthKey, (nextYear - year) * MONTHS_PER_YEAR);
+    onChange(clampMonthKey(sameMonthKey, monthRange));
+  }
+
   return (
     <ScreenScrollView>
       <View className="px-5">
-        <YearStepper year={year} caption={isRestored ? caption : undefined} onChange={setYear} />
+        <YearStepper year={year} caption={caption} onChange={selectYear} />
       </View>
       {!isRestored && (
         <RestoreNotice body={historyStrings.restoreNotice.year} className="px-3.5 pb-3" />
       )}
       <Pager
+        // A remount spreads the change of all 365 cells over several tasks.
+        key={mode}
         index={year}
-        minIndex={getYear(firstMonthKey)}
-        maxIndex={getYear(lastMonthKey)}
-        onChange={setYear}
-        renderPage={pageYear => <YearPage year={pageYear} onOpenMonth={onOpenMonth} />}
+        minIndex={getYear(monthRange.firstMonthKey)}
+        maxIndex={getYear(monthRange.lastMonthKey)}
+        onChange={selectYear}
+        renderPage={pageYear => <YearPage year={pageYear} mode={mode} onOpenMonth={onOpenMonth} />}
       />
-      <PosterButton unit="year" monthKey={`${year}-12`} className="mx-4 mt-3" />
+      <View className="gap-2 px-4 pt-2">
+        {mode === 'moods' && totals && <MoodCounts moodCounts={totals.moodCounts} />}
+        <View className="flex-row flex-wrap gap-1.5">
+          <SegmentedControl
+            label={historyStrings.year.modeLabel}
+            segments={MODE_SEGMENTS}
+            value={mode}
+            onChange={setMode}
+            className="w-[150px] grow"
+          />
+          <PeriodActions
+            unit="year"
+            monthKey={monthKey}
+            hasEntries={statistics?.entryCount !== 0}
+          />
+        </View>
+      </View>
     </ScreenScrollView>
   );
 }
 
 /** Returns undefined until every month of `year` is loaded. */
-function useEntryCountCaption(year: number): string | undefined {
+function useYearStatistics(year: number): PeriodStatistics | undefined {
+  const bounds = useHistoryBounds();
   const monthKeys = listYearMonthKeys(year);
   const months = useJournalMonths(monthKeys);
+  const entries = months.filter(month => month !== undefined).flat();
   return months.includes(undefined)
     ? undefined
-    : historyStrings.year.formatDayCount(
-        months.flat().length,
-        monthKeys.flatMap(listMonthDates).length,
-      );
+    : getPeriodStatistics(monthKeys.flatMap(listMonthDates), entries, bounds);
 }

@@ -19,7 +19,14 @@ interface PlayControlsProps {
   onRestart(): void;
 }
 
-export function PlayControls({ isEnded, isPaused, isMuted, onPausedChange, onMutedChange, onRestart }: PlayControlsProps): ReactNode {
+export function PlayControls({
+  isEnded,
+  isPaused,
+  isMuted,
+  onPausedChange,
+  onMutedChange,
+  onRestart,
+}: PlayControlsProps): ReactNode {
   return (
     <BottomBar className="justify-between">
       <BackButton kind="close" />

@@ -21,9 +21,18 @@ interface PlayHeaderProps {
 }
 
 /** The progress bar, title and position. A tap or a drag anywhere on them seeks. */
-export function PlayHeader({ title, index, momentCount, isRestored, onSeek, onHoldChange }: PlayHeaderProps): ReactNode {
+export function PlayHeader({
+  title,
+  index,
+  momentCount,
+  isRestored,
+  onSeek,
+  onHoldChange,
+}: PlayHeaderProps): ReactNode {
   const trackWidth = useSafeAreaFrame().width - 2 * TRACK_INSET;
-  const formatPosition = isRestored ? playStrings.formatPosition : playStrings.formatPartialPosition;
+  const formatPosition = isRestored
+    ? playStrings.formatPosition
+    : playStrings.formatPartialPosition;
   const valueText = formatPosition(index + 1, momentCount);
 
   function seekToPoint(x: number): void {
@@ -52,18 +61,38 @@ export function PlayHeader({ title, index, momentCount, isRestored, onSeek, onHo
   return (
     <GestureDetector gesture={panGesture}>
       <View
-        {...getSliderProps({ label: title, valueText, index, itemCount: momentCount, onChange: onSeek })}
+        {...getSliderProps({
+          label: title,
+          valueText,
+          index,
+          itemCount: momentCount,
+          onChange: onSeek,
+        })}
         className="gap-3 pb-4 pt-2.5"
         style={{ paddingHorizontal: TRACK_INSET }}
       >
         <View className="h-[3px] rounded-full bg-white/25">
-          <View className="h-full rounded-full bg-white" style={{ width: `${((index + 1) / momentCount) * 100}%` }} />
+          <View
+            className="h-full rounded-full bg-white"
+            style={{ width: `${((index + 1) / momentCount) * 100}%` }}
+          />
         </View>
         <View className="flex-row items-center gap-3 px-0.5">
-          <Text weight="semibold" tone="onMedia" numberOfLines={1} maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="flex-1">
+          <Text
+            weight="semibold"
+            tone="onMedia"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="flex-1"
+          >
             {title}
           </Text>
-          <Text variant="label" tone="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE} className="opacity-80">
+          <Text
+            variant="label"
+            tone="onMedia"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="opacity-80"
+          >
             {valueText}
           </Text>
         </View>

@@ -45,7 +45,9 @@ it('steps to a video, which plays with sound', async () => {
 it('pauses while the frame is held', async () => {
   const { clock } = await playMonth();
 
-  await runAndSettle(() => fireEvent(screen.getByRole('button', { name: 'Next moment' }), 'pressIn'));
+  await runAndSettle(() =>
+    fireEvent(screen.getByRole('button', { name: 'Next moment' }), 'pressIn'),
+  );
   await runAndSettle(() => clock.advanceTime(SECOND_MS));
 
   expectPosition('1 of 3');
@@ -55,7 +57,9 @@ it('seeks to the end of the progress bar', async () => {
   await playMonth();
   const event = { x: 380 };
 
-  await runAndSettle(() => fireGestureHandler(getByGestureTestId('play-scrubber'), [event, event, event]));
+  await runAndSettle(() =>
+    fireGestureHandler(getByGestureTestId('play-scrubber'), [event, event, event]),
+  );
 
   expectPosition('3 of 3');
 });
@@ -102,7 +106,9 @@ it('does not advance in the background or under the lock', async () => {
 
 it('offers a retry when no moment can be downloaded', async () => {
   const services = createTestServices();
-  const downloadFile = jest.spyOn(services.fileTransfer, 'downloadFile').mockResolvedValue({ status: 500 });
+  const downloadFile = jest
+    .spyOn(services.fileTransfer, 'downloadFile')
+    .mockResolvedValue({ status: 500 });
   await playMonth(services);
   expect(screen.getByText(playStrings.unavailableTitle)).toBeOnTheScreen();
 

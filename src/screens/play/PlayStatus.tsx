@@ -14,12 +14,22 @@ import type { PlayerState } from '@/lib/play/player';
 const SPINNER_DELAY_MS = 400;
 
 /** Shows on the frame that playback waits for a download, and why days are missing. */
-export function PlayStatus({ state, isRestored }: { state: PlayerState; isRestored: boolean }): ReactNode {
+export function PlayStatus({
+  state,
+  isRestored,
+}: {
+  state: PlayerState;
+  isRestored: boolean;
+}): ReactNode {
   const skipNotice = useIsOnline() ? playStrings.failureNotice : playStrings.offlineNotice;
   return (
     <View className="pointer-events-none absolute inset-0 items-center gap-2 p-3">
-      {state.hasSkippedMoments && <MediaCapsule icon={CloudOff} label={skipNotice} maxLineCount={2} />}
-      {!isRestored && <MediaCapsule icon={CloudDownload} label={playStrings.unrestoredNotice} maxLineCount={2} />}
+      {state.hasSkippedMoments && (
+        <MediaCapsule icon={CloudOff} label={skipNotice} maxLineCount={2} />
+      )}
+      {!isRestored && (
+        <MediaCapsule icon={CloudDownload} label={playStrings.unrestoredNotice} maxLineCount={2} />
+      )}
       {state.status === 'buffering' && (
         <FadeInView isVisible delayMs={SPINNER_DELAY_MS} style={StyleSheet.absoluteFill}>
           <View className="m-auto rounded-full bg-black/55 p-3">

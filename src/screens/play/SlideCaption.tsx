@@ -34,7 +34,13 @@ export function SlideCaption({ moment, title }: { moment: Moment; title: string 
       <CaptionSpacer />
       <View className="flex-1">
         <View className="flex-row items-center gap-0.5 opacity-80">
-          <Text variant="caption" weight="semibold" tone="onMedia" numberOfLines={1} className="shrink">
+          <Text
+            variant="caption"
+            weight="semibold"
+            tone="onMedia"
+            numberOfLines={1}
+            className="shrink"
+          >
             {dateDetail}
           </Text>
           <Icon icon={ChevronRight} size={14} tone="onMedia" />

@@ -59,7 +59,10 @@ export function SlideFrame({ state, isPaused, isMuted, children }: SlideFramePro
 
   return (
     <View className="flex-1 items-center" style={{ maxHeight: width / FRAME_ASPECT_RATIO }}>
-      <View className="h-full overflow-hidden rounded-media" style={{ aspectRatio: FRAME_ASPECT_RATIO }}>
+      <View
+        className="h-full overflow-hidden rounded-media"
+        style={{ aspectRatio: FRAME_ASPECT_RATIO }}
+      >
         <SlideStack state={state} renderMedia={renderMedia} />
         {children}
       </View>
@@ -70,7 +73,12 @@ export function SlideFrame({ state, isPaused, isMuted, children }: SlideFramePro
 function SlideImage({ uri }: { uri: string | undefined }): ReactNode {
   return (
     uri !== undefined && (
-      <Image source={{ uri }} resizeMode="contain" fadeDuration={0} style={StyleSheet.absoluteFill} />
+      <Image
+        source={{ uri }}
+        resizeMode="contain"
+        fadeDuration={0}
+        style={StyleSheet.absoluteFill}
+      />
     )
   );
 }

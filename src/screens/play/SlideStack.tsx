@@ -1,7 +1,12 @@
 import type { Moment } from '@fernday/domain';
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { ThumbHashImage } from '@/components/moment/MediaImage';
 import type { PlayerState } from '@/lib/play/player';
@@ -39,7 +44,9 @@ function Slide({ isCurrent, children }: { isCurrent: boolean; children: ReactNod
   }, [isCurrent, opacity]);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, isCurrent && styles.currentSlide, animatedStyle]}>
+    <Animated.View
+      style={[StyleSheet.absoluteFill, isCurrent && styles.currentSlide, animatedStyle]}
+    >
       {children}
     </Animated.View>
   );

@@ -61,7 +61,11 @@ export function Slideshow({ title, playlist }: { title: string; playlist: Playli
         onHoldChange={setIsHeld}
       />
       <SlideFrame state={state} isPaused={isPaused || status !== 'ready'} isMuted={isMuted}>
-        <StepButtons onPrevious={player.showPrevious} onNext={player.showNext} onHoldChange={setIsHeld} />
+        <StepButtons
+          onPrevious={player.showPrevious}
+          onNext={player.showNext}
+          onHoldChange={setIsHeld}
+        />
         <PlayStatus state={state} isRestored={playlist.isRestored} />
       </SlideFrame>
       {moment && <SlideCaption moment={moment} title={title} />}

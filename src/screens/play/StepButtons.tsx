@@ -24,8 +24,18 @@ export function StepButtons({ onPrevious, onNext, onHoldChange }: StepButtonsPro
   } satisfies PressableProps;
   return (
     <View className="absolute inset-0 flex-row">
-      <Touchable {...holdProps} aria-label={playStrings.previous} onPress={() => onPrevious()} className="w-1/3" />
-      <Touchable {...holdProps} aria-label={playStrings.next} onPress={() => onNext()} className="flex-1" />
+      <Touchable
+        {...holdProps}
+        aria-label={playStrings.previous}
+        onPress={() => onPrevious()}
+        className="w-1/3"
+      />
+      <Touchable
+        {...holdProps}
+        aria-label={playStrings.next}
+        onPress={() => onNext()}
+        className="flex-1"
+      />
     </View>
   );
 }

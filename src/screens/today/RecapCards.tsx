@@ -1,12 +1,11 @@
 import { playStrings, todayStrings } from '@fernday/strings';
-import Play from 'lucide-react-native/icons/play';
-import { Icon } from '@/components/ui/Icon';
-import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import { difference } from 'es-toolkit/array';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
+import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/app/useSession';
@@ -14,6 +13,7 @@ import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useJournalEntries } from '@/hooks/journal/useJournal';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
+import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { formatPeriodName, listFinishedPeriods, type RecapPeriod } from '@/lib/recap/recapPeriod';
 
@@ -43,7 +43,7 @@ function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
     <Touchable
       aria-label={`${strings.titles[unit]}, ${momentCount}`}
       accessibilityHint={playStrings.play}
- onPress={() => openPlay(formatPeriodName(period), dates)}
+      onPress={() => openPlay(formatPeriodName(period), dates)}
       className="mx-3 mt-3 flex-row items-center gap-3.5 rounded-card border border-border bg-card p-3.5"
     >
       <ThumbnailStack entries={entries.slice(-THUMBNAIL_COUNT)} />
@@ -55,7 +55,7 @@ function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
           </Text>
         </View>
         <View className="hidden flex-row items-center gap-1.5 rounded-full bg-primary px-4 py-2 min-[360px]:flex">
-<Icon icon={Play} size={13} tone="onPrimary" isFilled />
+          <Icon icon={Play} size={13} tone="onPrimary" isFilled />
           <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {playStrings.play}
           </Text>
