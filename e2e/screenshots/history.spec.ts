@@ -75,7 +75,12 @@ test('year', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-year-current');
 
   await pressButton(phone, 'Previous year');
-  await expect(phone.page.getByLabel(/December.*photo/).last().locator('img')).toBeAttached({ timeout: YEAR_TIMEOUT_MS });
+  await expect(
+    phone.page
+      .getByLabel(/December.*photo/)
+      .last()
+      .locator('img'),
+  ).toBeAttached({ timeout: YEAR_TIMEOUT_MS });
   await saveScreenshots(phone, 'calendar-year-previous', SIZE_VARIANTS);
 
   await phone.page.getByRole('radio', { name: 'Moods' }).click();

@@ -156,6 +156,8 @@ describe('changing month', () => {
 
   it('downloads no thumbnail of a month that is not shown', async () => {
     const services = createTestServices();
+    // Earlier in the month, Today shows thumbnails of February.
+    services.clock.setTime('2027-03-20T12:00:00Z');
     const getUrl = jest.spyOn(services.repositories.media, 'getUrl');
 
     await openCalendar([{ localDate: '2027-02-28' }, { localDate: '2027-03-01' }], services);

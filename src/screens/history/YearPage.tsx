@@ -28,7 +28,7 @@ export function YearPage({ year, mode, onOpenMonth }: YearPageProps): ReactNode 
   const loadedKeys = monthKeys.filter((_, index) => months[index] !== undefined);
   const mountedKeys = useIncrementalMount(loadedKeys, MONTHS_PER_BATCH);
   return (
-    <View className="flex-row flex-wrap gap-y-2 px-[13px]">
+    <View className="flex-row flex-wrap gap-y-1.5 px-[13px]">
       {monthKeys.map((monthKey, index) => {
         const entries = months[index];
         return (
