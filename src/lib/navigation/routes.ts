@@ -23,9 +23,9 @@ export type RootStackParamList = {
   CaptureChoice: { localDate: LocalDate; contentId: string };
   /** Opens on the period of `unit` that contains `localDate`. */
   Recap: { unit: RecapUnit; localDate: LocalDate };
+  RecapDays: { unit: RecapUnit; localDate: LocalDate };
   /** Plays the moments of `localDates`, oldest first, without the hidden ones. */
   Play: { title: string; localDates: readonly LocalDate[] };
-  RecapDays: { unit: RecapUnit; localDate: LocalDate };
   AddFriend: undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };

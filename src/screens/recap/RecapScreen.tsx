@@ -14,6 +14,7 @@ import { useSession } from '@/hooks/app/useSession';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
+import { useMountedTiles } from '@/hooks/recap/useMountedTiles';
 import { usePosterImageLoader } from '@/hooks/recap/usePosterImageLoader';
 import { useRecap } from '@/hooks/recap/useRecap';
 import type { RootScreenProps } from '@/lib/navigation/routes';
@@ -45,6 +46,7 @@ export function RecapScreen({ navigation, route }: RootScreenProps<'Recap'>): Re
   const isRestored = useIsDateRestored(period.startDate);
   const { recap, candidates } = useRecap(period, choices.daySelection);
   const { imageLoader, isFetching, retryDownloads } = usePosterImageLoader(recap);
+  const { mountedDates, isComplete } = useMountedTiles(recap);
   const emptyReason = candidates.length === 0 ? 'empty' : 'excluded';
   const unitControl = (
     <SegmentedControl
@@ -78,6 +80,7 @@ export function RecapScreen({ navigation, route }: RootScreenProps<'Recap'>): Re
           period={period}
           shape={choices.shape}
           posterRef={posterRef}
+          isDisabled={!isComplete}
           imageLoader={imageLoader}
         />
       }
@@ -96,6 +99,7 @@ export function RecapScreen({ navigation, route }: RootScreenProps<'Recap'>): Re
                   ref={posterRef}
                   recap={recap}
                   appearance={choices}
+                  mountedDates={mountedDates}
                   imageLoader={imageLoader}
                 />
               )}

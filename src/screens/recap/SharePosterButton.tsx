@@ -19,6 +19,7 @@ interface SharePosterButtonProps {
   period: RecapPeriod;
   shape: PosterShape;
   posterRef: RefObject<View | null>;
+  isDisabled: boolean;
   imageLoader: PosterImageLoader;
 }
 
@@ -27,6 +28,7 @@ export function SharePosterButton({
   period,
   shape,
   posterRef,
+  isDisabled,
   imageLoader,
 }: SharePosterButtonProps): ReactNode {
   const services = useServices();
@@ -44,7 +46,7 @@ export function SharePosterButton({
     <Button
       label={recapStrings.share}
       icon={Share}
-      isDisabled={imageCount === 0}
+      isDisabled={isDisabled}
       isLoading={shareMutation.isPending}
       onPress={() => posterRef.current && shareMutation.mutate(posterRef.current)}
     />
