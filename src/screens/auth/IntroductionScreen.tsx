@@ -4,7 +4,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
@@ -17,9 +17,9 @@ import { SCENE_IMAGES } from '@/theme/artwork';
 
 import { AccentGradient } from './AccentGradient';
 
-const MIN_CARD_HEIGHT = 64;
+const MIN_CARD_HEIGHT = 96;
 const MAX_CARD_HEIGHT = 184;
-/** The height of everything on the screen but the cards. */
+/** The height of everything on the screen but the cards, at font scale 1. */
 const CONTENT_HEIGHT = 540;
 
 const RULES = [
@@ -51,7 +51,7 @@ export function IntroductionScreen({
           </Text>
           {RULES.map(({ icon, title, body }) => (
             <View key={title} accessible className="flex-row items-center gap-3.5">
-              <View className="h-10 w-10 items-center justify-center rounded-full bg-accent">
+              <View className="h-10 w-10 items-center justify-center rounded-full border border-primary/15 bg-accent">
                 <Icon icon={icon} size={20} tone="accent" />
               </View>
               <View className="flex-1">
@@ -74,7 +74,8 @@ export function IntroductionScreen({
 }
 
 function SceneCards(): ReactNode {
-  const availableHeight = useSafeAreaFrame().height - CONTENT_HEIGHT;
+  const { fontScale } = useWindowDimensions();
+  const availableHeight = useSafeAreaFrame().height - CONTENT_HEIGHT * fontScale;
   const height = clamp(availableHeight, MIN_CARD_HEIGHT, MAX_CARD_HEIGHT);
   return (
     <View
