@@ -28,19 +28,26 @@ async function openRecap(phone: Phone): Promise<void> {
   await pressButton(phone, 'Poster');
 }
 
-/** Saves the shared file of every shape and style as `poster-<name>-<shape>-<style>.png`. */
+/** The preview's view capture copies every style of every tile, which is slow for a year. */
+const YEAR_CAPTURE_TIMEOUT_MS = 120_000;
+
+async function savePosterFile(phone: Phone, name: string): Promise<void> {
+  const png = await readSharedFile(phone, 'Share poster');
+  await writeFile(path.join(OUTPUT_DIRECTORY, `poster-${name}.png`), png);
+}
+
+/** Saves the shared file of every shape and style. */
 async function savePosterFiles(phone: Phone, name: string): Promise<void> {
   for (const shape of ['post', 'story']) {
     await phone.page.getByRole('radio', { name: shape }).click();
     for (const style of ['night', 'colour', 'paper']) {
       await phone.page.getByRole('radio', { name: style }).click();
-      const filePath = path.join(OUTPUT_DIRECTORY, `poster-${name}-${shape}-${style}.png`);
-      await writeFile(filePath, await readSharedFile(phone, 'Share poster'));
+      await savePosterFile(phone, `${name}-${shape}-${style}`);
     }
   }
 }
 
-for (const unit of ['week', 'month', 'year']) {
+for (const unit of ['week', 'month']) {
   test(`${unit} of the sample history`, async ({ backend, openPhone }) => {
     const phone = await openPhone({ account: await readAccount(backend, 'sam') });
     await openRecap(phone);
@@ -54,6 +61,21 @@ for (const unit of ['week', 'month', 'year']) {
     await saveScreenshots(phone, `recap-${unit}-story-moods`);
   });
 }
+
+test('year of the sample history', async ({ backend, openPhone }) => {
+  test.slow();
+  const phone = await openPhone({ account: await readAccount(backend, 'sam') });
+  await openRecap(phone);
+  await phone.page.getByRole('radio', { name: 'Year' }).click();
+  await pressButton(phone, 'Previous year');
+  await waitForPoster(phone);
+  await saveScreenshots(phone, 'recap-year-typical');
+
+  await phone.page.getByRole('radio', { name: 'Colour' }).click();
+  await phone.page.getByRole('radio', { name: 'Story' }).click();
+  phone.page.setDefaultTimeout(YEAR_CAPTURE_TIMEOUT_MS);
+  await savePosterFile(phone, 'year-story-colour');
+});
 
 test('choosing days', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await readAccount(backend, 'sam') });
@@ -106,6 +128,7 @@ test('offline, then loading', async ({ backend, openPhone }) => {
     isAirplaneModeEnabled: false,
     networkLatencyMs: STALLED_LATENCY_MS,
   });
+  await pressButton(phone, 'Previous month');
   await expect(phone.page.getByRole('progressbar', { name: 'Loading pictures' })).toBeVisible();
   await saveScreenshots(phone, 'recap-loading', SIZE_VARIANTS);
 });

@@ -41,6 +41,7 @@ const TARGET_TILE_ASPECT_RATIO = 0.8;
 const TARGET_BANNER_ASPECT_RATIO = 1.3;
 const LEAD_FRACTION_WEIGHT = 3;
 const SPARE_CELL_WEIGHT = 1.5;
+const OFF_CENTER_COST = 0.12;
 
 /**
  * Divides a rectangle into a lead and `tileCount` tiles that cover it exactly. Where the best grid
@@ -88,7 +89,7 @@ function listGrids({ tileCount, leadPosition }: MosaicOptions): Grid[] {
   return grids;
 }
 
-/** Increases with the cropping of the photos, the error of the lead's size and the spare cells. */
+/** Increases with cropping, errors in the lead's size and position, and spare cells. */
 function getGridCost(
   { columnCount, rowCount, leadColumnSpan, leadRowSpan }: Grid,
   { tileCount, aspectRatio, leadPosition }: MosaicOptions,
@@ -99,7 +100,9 @@ function getGridCost(
   const leadRatio = (cellRatio * leadColumnSpan) / leadRowSpan;
   const targetLeadRatio =
     leadPosition === 'banner' ? TARGET_BANNER_ASPECT_RATIO : TARGET_TILE_ASPECT_RATIO;
+  const isOffCenter = leadPosition === 'center' && (columnCount - leadColumnSpan) % 2 === 1;
   return (
+    (isOffCenter ? OFF_CENTER_COST : 0) +
     getRatioError(cellRatio, TARGET_TILE_ASPECT_RATIO) +
     getRatioError(leadRatio, targetLeadRatio) / 2 +
     getRatioError(leadCellCount / cellCount, getTargetLeadFraction(tileCount)) *

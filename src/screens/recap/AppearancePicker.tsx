@@ -35,7 +35,7 @@ export function AppearancePicker({ appearance, onChange }: AppearancePickerProps
             )}
           >
             <View
-              className="flex-1 rounded-full border border-foreground/20"
+              className="flex-1 rounded-full border border-foreground/30"
               style={{ backgroundColor: colorsByStyle[posterStyle].background }}
             />
           </SelectionTouchable>

@@ -28,7 +28,7 @@ export function PosterPreview({ shape, children }: PosterPreviewProps): ReactNod
             style={[size, SHADOWS.floating]}
           >
             <View style={{ transform: [{ scale }] }}>{children}</View>
-            <View className="pointer-events-none absolute inset-0 rounded-input border border-foreground/10" />
+            <View className="pointer-events-none absolute inset-0 rounded-input border border-foreground/15" />
           </View>
         ) : (
           <Skeleton>

@@ -9,12 +9,19 @@ import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
 const SHARED_PHOTO: Partial<Moment> = { localDate: '2027-03-01', visibility: 'friends' };
 const PRIVATE_VIDEO: Partial<Moment> = { localDate: '2027-03-02', mediaType: 'video' };
+/** Neither Today nor the calendar shows it, so the recap is the first to request its files. */
+const UNCACHED_PHOTO: Partial<Moment> = { localDate: '2026-06-09' };
 const PRIVATE_SWITCH_LABEL = 'Include “Only me” days';
 
 async function openRecap(moments: Partial<Moment>[], services = createTestServices()) {
   await openCalendar(moments, services);
   await pressButton('Poster');
   return services;
+}
+
+async function showPreviousYear() {
+  await pressControl('radio', 'Year');
+  await pressButton('Previous year');
 }
 
 function loadImages(images = screen.getAllByTestId('poster-image')): Promise<void> {
@@ -98,8 +105,7 @@ describe('content', () => {
   it('steps back as far as the first year', async () => {
     await openRecap([{ localDate: '2026-06-09' }, SHARED_PHOTO]);
 
-    await pressControl('radio', 'Year');
-    await pressButton('Previous year');
+    await showPreviousYear();
 
     expectPoster('2026, 1 moment');
     expect(screen.getByRole('button', { name: 'Previous year' })).toBeDisabled();
@@ -160,9 +166,9 @@ describe('images', () => {
   });
 
   async function openUncachedMonthOffline() {
-    const services = await openRecap([{ localDate: '2027-02-10' }, SHARED_PHOTO]);
+    const services = await openRecap([UNCACHED_PHOTO, SHARED_PHOTO]);
     await runAndSettle(() => services.network.setOnline(false));
-    await pressButton('Previous month');
+    await showPreviousYear();
     return services;
   }
 
@@ -174,11 +180,11 @@ describe('images', () => {
   });
 
   it('fetches a missing image on "Try again"', async () => {
-    const { repositories } = await openRecap([{ localDate: '2027-02-10' }, SHARED_PHOTO]);
+    const { repositories } = await openRecap([UNCACHED_PHOTO, SHARED_PHOTO]);
     const getUrl = jest
       .spyOn(repositories.media, 'getUrl')
       .mockRejectedValue(new AppError('unreachable', 'The server did not respond'));
-    await pressButton('Previous month');
+    await showPreviousYear();
     getUrl.mockRestore();
 
     await pressButton('Try again');
