@@ -10,7 +10,7 @@ import { createFirebaseClients } from '@/repositories/firebaseClients';
 import appConfig from './fernday.config.json';
 import { version } from './package.json';
 
-const { firebase, supportEmail } = parseAppConfig(appConfig);
+const { firebase, supportEmail, inviteOrigin } = parseAppConfig(appConfig);
 const clients = createFirebaseClients(firebase, createAuthPersistence());
 
-registerApp(createNativeServices(clients, { version, supportEmail }));
+registerApp(createNativeServices(clients, { version, supportEmail, inviteOrigin }));

@@ -9,8 +9,13 @@ import { registerApp } from '@/app/registerApp';
 import { version } from '../package.json';
 import { DeviceCameraView } from './DeviceCameraView';
 import { createEmulatorClients } from './emulatorClients';
+import { getFunctionsUrl } from './emulators/ports';
 
 const clients = createEmulatorClients(createAuthPersistence());
-const services = createNativeServices(clients, { version, supportEmail: 'support@fernday.test' });
+const services = createNativeServices(clients, {
+  version,
+  supportEmail: 'support@fernday.test',
+  inviteOrigin: getFunctionsUrl(),
+});
 
 registerApp({ ...services, CameraView: DeviceCameraView });

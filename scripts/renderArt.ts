@@ -1,4 +1,4 @@
-import { mkdir, readdir } from 'node:fs/promises';
+import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -19,6 +19,14 @@ const WIDTHS_PX_BY_PREFIX = {
   'scene-window-cat': 480,
 };
 
+const INVITE_PAGE_ART_PATH = 'functions/src/invitePage/artwork.json';
+const INVITE_PAGE_ART_NAMES = [
+  'app-icon',
+  'scene-coffee',
+  'scene-mountain-lake',
+  'scene-window-cat',
+];
+
 /** Renders the SVG artwork to the PNG files that the app and the widgets display. */
 async function renderArt(): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
@@ -33,4 +41,14 @@ async function renderArt(): Promise<void> {
   }
 }
 
+/** Copies the SVG sources that the invite page embeds into a module of the functions' bundle. */
+async function writeInvitePageArt(): Promise<void> {
+  const svgByName: Record<string, string> = {};
+  for (const name of INVITE_PAGE_ART_NAMES) {
+    svgByName[name] = await readFile(path.join(SOURCE_DIRECTORY, `${name}.svg`), 'utf8');
+  }
+  await writeFile(INVITE_PAGE_ART_PATH, `${JSON.stringify(svgByName, null, 2)}\n`);
+}
+
 void renderArt();
+void writeInvitePageArt();

@@ -21,6 +21,10 @@ export function createDevDependencies(portOffset: number): Dependencies {
   const firestore = getFirestore(app);
 
   return {
+    appListing: {
+      appStoreUrl: 'https://app-store.fernday.test',
+      playStoreUrl: 'https://play-store.fernday.test',
+    },
     auth: getAuth(app),
     clock: systemClock,
     firestore,

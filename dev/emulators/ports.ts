@@ -38,7 +38,11 @@ export function getEmulatorPorts(portOffset = 0): EmulatorPorts {
   };
 }
 
-export function getCallableUrl(portOffset: number, name: string): string {
+export function getFunctionsUrl(portOffset = 0): string {
   const port = getEmulatorPorts(portOffset).functions;
-  return `http://${EMULATOR_HOST}:${port}/${PROJECT_ID}/us-central1/${name}`;
+  return `http://${EMULATOR_HOST}:${port}/${PROJECT_ID}/us-central1`;
+}
+
+export function getCallableUrl(portOffset: number, name: string): string {
+  return `${getFunctionsUrl(portOffset)}/${name}`;
 }

@@ -14,6 +14,7 @@ import type { RunOptions, RunParameters, RunResult } from './runTypes';
 const PLACEHOLDER_CONFIG: AppConfig = {
   firebase: { apiKey: 'placeholder', projectId: 'demo-fernday', appId: 'placeholder' },
   supportEmail: 'support@example.com',
+  inviteOrigin: 'https://example.com',
 };
 
 const bundleHost = once(() => {

@@ -15,7 +15,7 @@ test('a friendship grants access from its acceptance to its removal', async ({
     const { page } = adaPhone;
     await openTab(adaPhone, 'Friends');
     await page.getByRole('button', { name: 'Add by username' }).click();
-    await page.getByRole('textbox', { name: 'Find by username' }).fill(`@${ben.handle}`);
+    await page.getByRole('textbox', { name: 'Username or invite code' }).fill(`@${ben.handle}`);
     await page.keyboard.press('Enter');
     await page.getByRole('button', { name: 'Add friend' }).click();
   });

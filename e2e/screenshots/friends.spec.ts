@@ -1,13 +1,6 @@
 import { MAX_FRIEND_COUNT } from '@fernday/domain';
 
-import {
-  createAccount,
-  createFriendship,
-  dismissSheet,
-  openTab,
-  saveScreenshots,
-  test,
-} from '../support';
+import { createAccount, createFriendship, openTab, saveScreenshots, test } from '../support';
 import {
   createFriend,
   createFriends,
@@ -97,10 +90,6 @@ test('friends without content', async ({ backend, openPhone }) => {
 
   await openTab(phone, 'Friends');
   await saveScreenshots(phone, 'friends-empty', SIZE_VARIANTS);
-  await pressButton(phone, 'Invite a friend');
-  await page.getByText('Expires on').waitFor();
-  await saveScreenshots(phone, 'friends-invite');
-  await dismissSheet(phone);
 
   await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
   await createFriendship(backend, account, await createPerson(backend, 'Theo', 'fox'), 'pending');

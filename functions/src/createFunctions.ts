@@ -7,6 +7,7 @@ import type { GetDependencies } from './dependencies';
 import { createExportFunctions } from './exports/createExportFunctions';
 import { createFriendFunctions } from './friends/createFriendFunctions';
 import { createGlobeFunctions } from './globe/createGlobeFunctions';
+import { createInvitePageFunctions } from './invitePage/createInvitePageFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createMomentFunctions } from './moments/createMomentFunctions';
 import { createReminderFunctions } from './reminders/createReminderFunctions';
@@ -22,6 +23,7 @@ export function createFunctions(getDependencies: GetDependencies): FunctionDefin
     ...createExportFunctions(getDependencies),
     ...createFriendFunctions(getDependencies),
     ...createGlobeFunctions(getDependencies),
+    ...createInvitePageFunctions(getDependencies),
     ...createMediaFunctions(getDependencies),
     ...createMomentFunctions(getDependencies),
     ...createReminderFunctions(getDependencies),

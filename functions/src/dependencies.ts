@@ -15,10 +15,19 @@ export interface Logger {
   error(message: string, error?: unknown): void;
 }
 
+/** Where the released apps are published, and who signs them. */
+export interface AppListing {
+  appStoreUrl?: string;
+  playStoreUrl?: string;
+  appleTeamId?: string;
+  androidCertificateFingerprints?: string[];
+}
+
 /**
  * The external services that the functions use. Each entry point passes its own implementations.
  */
 export interface Dependencies {
+  appListing: AppListing;
   auth: Auth;
   clock: Clock;
   firestore: Firestore;

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { LINK_PREFIX } from '@fernday/domain';
+import { INVITE_PATH_PREFIX, LINK_PREFIX } from '@fernday/domain';
 import { widgetStrings } from '@fernday/strings';
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 
@@ -84,6 +84,18 @@ it('registers the scheme of the app’s links', () => {
   const [, linkFilter] = application.activity['intent-filter'];
 
   expect(`${linkFilter.data.scheme}://`).toBe(LINK_PREFIX);
+});
+
+it('claims the invite links of the configured host', () => {
+  const [, , inviteFilter] = application.activity['intent-filter'];
+
+  expect(inviteFilter).toMatchObject({
+    autoVerify: 'true',
+    data: { scheme: 'https', host: '${inviteHost}', pathPrefix: INVITE_PATH_PREFIX },
+  });
+  expect(readFileSync('android/app/build.gradle', 'utf8')).toContain(
+    'manifestPlaceholders["inviteHost"]',
+  );
 });
 
 it('opens a link in the running activity', () => {

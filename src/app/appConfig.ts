@@ -2,14 +2,29 @@ import { z } from 'zod';
 
 const requiredTextSchema = z.string().trim().min(1);
 
-const appConfigSchema = z.object({
-  firebase: z.object({
-    apiKey: requiredTextSchema,
-    projectId: requiredTextSchema,
-    appId: requiredTextSchema,
-  }),
-  supportEmail: requiredTextSchema.pipe(z.email()),
-});
+const originSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .overwrite(origin => origin.replace(/\/$/, ''))
+  .regex(/^(https:\/\/[a-z0-9.-]+)?$/);
+
+const appConfigSchema = z
+  .object({
+    firebase: z.object({
+      apiKey: requiredTextSchema,
+      projectId: requiredTextSchema,
+      appId: requiredTextSchema,
+    }),
+    supportEmail: requiredTextSchema.pipe(z.email()),
+    inviteOrigin: originSchema.optional(),
+  })
+  .transform(({ inviteOrigin, ...config }) => ({
+    ...config,
+    // Every project has this host. It serves the invite page, but not the association files.
+    inviteOrigin:
+      inviteOrigin || `https://us-central1-${config.firebase.projectId}.cloudfunctions.net`,
+  }));
 
 export type AppConfig = z.infer<typeof appConfigSchema>;
 

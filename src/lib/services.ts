@@ -38,6 +38,8 @@ export interface AppInfo {
   version: string;
   platform: 'ios' | 'android';
   supportEmail: string;
+  /** The part of an invite link before `/invite/`. */
+  inviteOrigin: string;
 }
 
 /** Everything that needs a phone or a server. Each entry point builds one. */

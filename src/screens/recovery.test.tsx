@@ -46,7 +46,7 @@ async function openSetting(name: RegExp): Promise<void> {
 
 async function searchHandle(handle: string): Promise<void> {
   await openAddFriend();
-  await enterText('Find by username', handle);
+  await enterText('Username or invite code', handle);
   await pressButton('Find');
 }
 
@@ -65,7 +65,7 @@ it.each([
   ['the blocked list', () => openSetting(/^Blocked/), /Name didn’t load/, '@dev'],
   ['a story', openStory, /You’re offline/, /^Ben’s photo/],
   ['a friend’s moment', openFriendMoment, /You’re offline/, 'Sailing'],
-  ['the user’s invite', openAddFriend, /can’t reach Fernday/, 'ABCDE-12345'],
+  ['the user’s invite', openAddFriend, /can’t reach Fernday/, 'ABCDE 12345'],
   ['a handle search', () => searchHandle('cleo'), /can’t reach Fernday/, '@cleo'],
 ])(
   'replaces the offline message of %s after a reconnect',

@@ -53,7 +53,12 @@ export function createTestServices({
 
   const services = {
     ...journalServices,
-    appInfo: { version: '1.0.0', platform: 'ios', supportEmail: 'support@example.com' },
+    appInfo: {
+      version: '1.0.0',
+      platform: 'ios',
+      supportEmail: 'support@example.com',
+      inviteOrigin: 'https://example.com',
+    },
     deviceAuth: {
       getAvailability: jest.fn(async (): Promise<DeviceAuthAvailability> => 'available'),
       authenticateOwner: jest.fn(async (_reason: string) => true),

@@ -6,6 +6,7 @@ export const FIXED_COLORS = {
   /** Darker than `recording`, so that white text on it meets WCAG AA. */
   recordingLabel: '#D92419',
   cameraHighlight: '#FFD60A',
+  qrCode: '#17332A',
 } as const;
 
 /** Icon colours of list rows. Each icon sits on a translucent circle of its own colour. */

@@ -11,7 +11,7 @@ import { createRepositories } from '@/repositories/createRepositories';
 
 import { version } from '../../../package.json';
 import { createEmulatorClients } from '../../emulatorClients';
-import { getEmulatorPorts } from '../../emulators/ports';
+import { getEmulatorPorts, getFunctionsUrl } from '../../emulators/ports';
 import { createSuspendableClock } from '../../suspension';
 import { createCameraView } from '../camera/createCameraView';
 import { createSimulatedCamera } from '../camera/simulatedCamera';
@@ -71,7 +71,12 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
 
   const baseServices: Omit<Services, 'pushGateway'> = {
     ...deviceServices,
-    appInfo: { version, platform: 'ios', supportEmail: 'support@fernday.test' },
+    appInfo: {
+      version,
+      platform: 'ios',
+      supportEmail: 'support@fernday.test',
+      inviteOrigin: getFunctionsUrl(config.portOffset),
+    },
     backgroundScheduler,
     clock: createSuspendableClock(clock, suspension),
     fileSystem,

@@ -22,7 +22,9 @@ export interface Caller extends SignedInCaller {
   user: User;
 }
 
-export function getAnonymousCaller({ rawRequest }: CallableRequest): AnonymousCaller {
+export function getAnonymousCaller({
+  rawRequest,
+}: Pick<CallableRequest, 'rawRequest'>): AnonymousCaller {
   // Google's load balancer appends the peer's IP address to X-Forwarded-For. The client controls
   // the earlier entries.
   const forwardedAddress = String(rawRequest.headers['x-forwarded-for'] ?? '')

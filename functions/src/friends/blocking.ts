@@ -3,12 +3,13 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
-import { excludeFromInvites } from './invites';
+import { deleteCallerInvites } from './invites';
 import { endFriendship, updateRelationship } from './relationship';
 
 /**
  * Adds `userId` to the caller's `blockedUserIds`, and deletes any friendship or pending request
- * between the two users.
+ * between the two users. It also deletes the caller's invites, because the invite page shows their
+ * name without a sign-in, and a second account could accept them.
  */
 export async function blockUser(
   dependencies: Dependencies,
@@ -16,7 +17,7 @@ export async function blockUser(
   caller: Caller,
 ): Promise<void> {
   await updateRelationship(dependencies, caller.userId, userId, async relationship => {
-    await excludeFromInvites(relationship);
+    await deleteCallerInvites(relationship);
     endFriendship(relationship);
     relationship.transaction.update(relationship.caller.ref, {
       blockedUserIds: FieldValue.arrayUnion(userId),

@@ -25,10 +25,10 @@ setUpSharedFixture(backend, async () => {
     untaggedUserIds: ['quinn'],
   });
   await createMoment(backend, { ownerId: 'quinn', visibility: 'friends', taggedUserIds: ['ben'] });
+  await backend.call('blockUser', 'dora', { userId: 'quinn' });
   await backend.call('getOrCreateInvite', 'quinn', {});
   await backend.call('getOrCreateInvite', 'dora', {});
   await backend.call('removeFriend', 'dora', { userId: 'quinn' });
-  await backend.call('blockUser', 'dora', { userId: 'quinn' });
   await backend.call('reportUser', 'dora', { userId: 'quinn', reason: 'spam' });
   await backend.call('reportUser', 'quinn', { userId: 'dora', reason: 'spam' });
   await backend.call('sendFriendRequest', 'quinn', { userId: 'cleo' });

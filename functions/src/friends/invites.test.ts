@@ -1,4 +1,4 @@
-import { DAY_MS, type Invite, MAX_FRIEND_COUNT } from '@fernday/domain';
+import { DAY_MS, getInvitePageUrl, type Invite, MAX_FRIEND_COUNT } from '@fernday/domain';
 import { inviteStrings } from '@fernday/strings';
 
 import { expectRefusal, readCollection } from '../testing/inspection';
@@ -55,7 +55,9 @@ it('makes everyone who accepts it a friend of the inviter', async () => {
 });
 
 it('accepts the whole shared message in place of the code', async () => {
-  await acceptInvite('ben', inviteStrings.formatInviteMessage('Ada', invite.code));
+  const url = getInvitePageUrl('https://example.test', invite.code);
+
+  await acceptInvite('ben', inviteStrings.formatInviteMessage('Ada', url, invite.code));
 
   expect(await readFriendIds(backend, 'ben')).toEqual(['ada']);
 });
@@ -90,6 +92,18 @@ it('refuses a blocked user with invite-not-found', async () => {
   await backend.call('blockUser', 'ada', { userId: 'ben' });
 
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
+});
+
+it('is cancelled for everyone when the inviter blocks someone', async () => {
+  await backend.call('blockUser', 'ada', { userId: 'ben' });
+
+  await expectRefusal(acceptInvite('cleo'), 'invite-not-found');
+});
+
+it('is kept when someone blocks the inviter', async () => {
+  await backend.call('blockUser', 'ben', { userId: 'ada' });
+
+  await expect(acceptInvite('cleo')).resolves.toBeUndefined();
 });
 
 it('refuses a previously blocked user after the unblock', async () => {

@@ -27,7 +27,7 @@ const MIN_REMAINING_TTL_MS = 2 * DAY_MS;
 
 const inviteDocumentSchema = z.object({
   inviterId: z.string(),
-  /** People whom the inviter has removed or blocked since creating the invite. */
+  /** People whom the inviter has removed since creating the invite. */
   excludedUserIds: z.array(z.string()),
   expiresAt: timestampSchema,
 });
@@ -99,18 +99,29 @@ export async function excludeFromInvites({
   }
 }
 
+/** Deletes every invite of the caller. It must precede the other writes of `transaction`. */
+export async function deleteCallerInvites({ transaction, caller }: Relationship): Promise<void> {
+  const { docs } = await transaction.get(queryInvites(caller.ref.firestore, caller.ref.id));
+  docs.forEach(invite => transaction.delete(invite.ref));
+}
+
+/** Returns null when `code` is unknown, revoked or expired. */
+export async function readOpenInvite(
+  { clock, firestore }: Dependencies,
+  code: string,
+): Promise<InviteDocument | null> {
+  const invite = parseSnapshot(inviteDocumentSchema, await firestore.doc(`invites/${code}`).get());
+  return invite && clock.now().getTime() < invite.expiresAt ? invite : null;
+}
+
 export async function findInviter(
   dependencies: Dependencies,
   { code }: CallableRequest<'findInviter'>,
   caller: Caller,
 ): Promise<Person> {
-  const { clock, firestore } = dependencies;
   await consumeRateLimit(dependencies, LOOKUP_LIMIT, { userId: caller.userId });
-  const invite = parseSnapshot(inviteDocumentSchema, await firestore.doc(`invites/${code}`).get());
-  const isValid =
-    invite !== null &&
-    clock.now().getTime() < invite.expiresAt &&
-    !invite.excludedUserIds.includes(caller.userId);
+  const invite = await readOpenInvite(dependencies, code);
+  const isValid = invite !== null && !invite.excludedUserIds.includes(caller.userId);
   const inviter = isValid && (await readVisiblePerson(dependencies, invite.inviterId, caller));
   if (!inviter) {
     throw new AppError('invite-not-found', 'code matches no invite that is valid for the caller');

@@ -25,7 +25,24 @@ it.each(Object.keys(ENVIRONMENT))('names %s when it is missing', name => {
   expect(() => parseConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(`${name} is not set`);
 });
 
+it('ignores an optional variable that is empty', () => {
+  expect(parseConfig({ ...ENVIRONMENT, APP_STORE_URL: '' })).toEqual(ENVIRONMENT);
+});
+
+it('parses a list of certificate fingerprints in either case', () => {
+  const fingerprints = ['ab', '0C'].map(byte => Array(32).fill(byte).join(':'));
+
+  const config = parseConfig({
+    ...ENVIRONMENT,
+    ANDROID_CERTIFICATE_SHA256: fingerprints.join(', '),
+  });
+
+  expect(config.ANDROID_CERTIFICATE_SHA256).toEqual(fingerprints.map(text => text.toUpperCase()));
+});
+
 it.each([
+  ['APP_STORE_URL', 'apps.example.test/fernday', 'must be an https:// URL'],
+  ['APPLE_TEAM_ID', 'Fernday', 'must be 10 capitals or digits'],
   ['EMAIL_FROM', 'Fernday', 'must contain an e-mail address'],
   ['HASH_SECRET', 'short', 'must have at least 32 characters'],
   ['MEDIA_STORE_ENDPOINT', 'http://storage.example.test', 'must be an https:// URL without a path'],

@@ -26,7 +26,35 @@ export const secretSchemas = {
   ),
 };
 
-const configSchema = z.object({ ...parameterSchemas, ...secretSchemas });
+/** Parses an absent or empty variable as undefined. */
+function makeOptional<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | undefined> {
+  return z
+    .string()
+    .trim()
+    .transform(text => text || undefined)
+    .pipe(schema.optional())
+    .optional();
+}
+
+const storeUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https:// URL' });
+const fingerprintSchema = z
+  .string()
+  .regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be 32 hexadecimal bytes, separated by colons');
+
+/** They are not declared as parameters, because deployment would then ask for each. */
+const optionalSchemas = {
+  ANDROID_CERTIFICATE_SHA256: makeOptional(
+    z
+      .string()
+      .transform(text => text.toUpperCase().split(/\s*,\s*/))
+      .pipe(z.array(fingerprintSchema)),
+  ),
+  APP_STORE_URL: makeOptional(storeUrlSchema),
+  APPLE_TEAM_ID: makeOptional(z.string().regex(/^[A-Z0-9]{10}$/, 'must be 10 capitals or digits')),
+  PLAY_STORE_URL: makeOptional(storeUrlSchema),
+};
+
+const configSchema = z.object({ ...parameterSchemas, ...optionalSchemas, ...secretSchemas });
 export type Config = z.infer<typeof configSchema>;
 
 /** Throws an error that names every missing or invalid variable, and contains no value. */

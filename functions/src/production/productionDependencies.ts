@@ -14,6 +14,12 @@ export function createProductionDependencies(config: Config): Dependencies {
   const app = initializeApp();
   const firestore = getFirestore(app);
   return {
+    appListing: {
+      appStoreUrl: config.APP_STORE_URL,
+      playStoreUrl: config.PLAY_STORE_URL,
+      appleTeamId: config.APPLE_TEAM_ID,
+      androidCertificateFingerprints: config.ANDROID_CERTIFICATE_SHA256,
+    },
     auth: getAuth(app),
     clock: systemClock,
     firestore,

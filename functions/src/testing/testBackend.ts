@@ -30,6 +30,7 @@ export function setUpTestBackend() {
   let mediaServer: FakeMediaServer;
 
   const dependencies = {
+    appListing: {},
     auth: getAuth(app),
     clock,
     firestore: getFirestore(app),

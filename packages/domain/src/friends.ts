@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { localDateSchema, timestampSchema } from './dates';
 import { momentIdSchema, userIdSchema } from './ids';
 import { momentSchema } from './moment';
-import { normalizeIdentifier } from './text';
+import { normalizeDigits, normalizeIdentifier } from './text';
 import { handleSchema, type Profile } from './user';
 
 export const MAX_FRIEND_COUNT = 25;
@@ -69,12 +69,25 @@ export function getFriendshipId(userId: string, otherUserId: string): string {
   return [userId, otherUserId].sort().join('_');
 }
 
-/** `input` is an invite code, an invite link, or a message that contains the link. */
+/** A mail service that wraps a link in its own redirect percent-encodes the slash. */
+const LINKED_CODE_REGEX = /invite(?:\/|%2f)([a-z0-9]{5}-?[a-z0-9]{5})/g;
+const LABELED_CODE_REGEX = /\bcode(?: is)?\W{1,4}([a-z0-9]{5}\W{0,2}[a-z0-9]{5})\b/g;
+
+/** Excludes `@` and `_`, so that a handle or an e-mail address does not become a code. */
+const CODE_SEPARATOR_REGEX = /(?![@_])[\s\p{P}]/gu;
+
+/** Takes the last match, because an invite message starts with a name that its owner chose. */
+function findLastCode(text: string, regex: RegExp): string | undefined {
+  return [...text.matchAll(regex)].at(-1)?.[1];
+}
+
+/** `input` is an invite code, an invite link, or a message that contains either. */
 function normalizeInviteCode(input: string): string {
-  const text = normalizeIdentifier(input);
-  const code = /invite\/([a-z0-9-]+)/.exec(text)?.[1] ?? text;
+  const text = normalizeDigits(normalizeIdentifier(input));
+  const code =
+    findLastCode(text, LINKED_CODE_REGEX) ?? findLastCode(text, LABELED_CODE_REGEX) ?? text;
   return code
-    .replace(/[\s\p{P}]/gu, '')
+    .replace(CODE_SEPARATOR_REGEX, '')
     .replace(/o/g, '0')
     .replace(/[il]/g, '1')
     .toUpperCase();

@@ -1,8 +1,9 @@
 import {
   type Activity,
-  getInviteLink,
   INVITE_CODE_LENGTH,
   MAX_FRIEND_COUNT,
+  MAX_HANDLE_LENGTH,
+  MIN_HANDLE_LENGTH,
   type Moment,
   type Profile,
   type UserReportReason,
@@ -27,7 +28,7 @@ export function getShortName(profile: Profile | null | undefined): string {
 /** Splits an invite code into two groups, which are easier to read out and to type. */
 export function formatInviteCode(code: string): string {
   const groupLength = INVITE_CODE_LENGTH / 2;
-  return `${code.slice(0, groupLength)}-${code.slice(groupLength)}`;
+  return `${code.slice(0, groupLength)} ${code.slice(groupLength)}`;
 }
 
 export const friendStrings = {
@@ -91,26 +92,23 @@ export const relationshipStrings = {
 
 export const addFriendStrings = {
   title: 'Add a friend',
-  handleLabel: 'Find by username',
-  handlePlaceholder: 'their_username',
+  searchLabel: 'Username or invite code',
   find: 'Find',
-  formatOwnHandleHint: (handle: string): string => `Friends can find you as @${handle}.`,
+  invalidSearch: `That isn’t a username or a whole invite. A username has ${MIN_HANDLE_LENGTH} to ${MAX_HANDLE_LENGTH} letters, numbers or underscores, and a code has ${INVITE_CODE_LENGTH} letters and numbers.`,
+  noMatch: 'We couldn’t find that username, or a working invite with that code.',
   limitTitle: 'Your friend list is full',
-  enterCode: 'Enter an invite code',
-  codeLabel: 'Code or link',
-  codePlaceholder: 'ABCDE-12345',
-  openInvite: 'Open invite',
 } as const;
 
 export const inviteStrings = {
-  cardTitle: 'Your invite',
+  qrCodeLabel: 'QR code of your invite link',
   formatCodeLabel: (code: string): string => `Invite code ${[...code].join(' ')}`,
-  formatInviteExpiry: (date: string): string => `Expires on ${date}`,
+  formatScanHint: (dayCount: number): string =>
+    `Scan it with any camera. Works for ${formatCount(dayCount, 'day')}.`,
   visibilityNotice:
     'Anyone who accepts it sees the moments you share with friends, earlier ones too.',
   share: 'Share invite link',
-  formatInviteMessage: (name: string, code: string): string =>
-    `${name} would like to share one moment a day with you on Fernday.\n\nOpen ${getInviteLink(code)} or enter the code ${formatInviteCode(code)} under “Add a friend”.`,
+  formatInviteMessage: (name: string, url: string, code: string): string =>
+    `${name} would like to share one moment a day with you on Fernday.\n${url}\n\nOr enter the code ${formatInviteCode(code)} under “Add a friend”.`,
   revoke: 'Cancel this link',
   revokeTitle: 'Cancel this link?',
   revokeBody:
@@ -187,7 +185,7 @@ export const personMenuStrings = {
   block: 'Block',
   formatBlockTitle: (name: string): string => `Block ${name}?`,
   blockBody:
-    'This ends any friendship and tags between you, and they can’t find or add you. They won’t be notified.',
+    'This ends any friendship and tags between you, cancels your invite links, and stops them finding or adding you. They won’t be notified.',
   formatBlockedMessage: (name: string): string => `${name} is blocked`,
   unblock: 'Unblock',
   formatUnblockedMessage: (name: string): string => `${name} is no longer blocked`,

@@ -10,6 +10,7 @@ export * from './friends';
 export * from './globe';
 export * from './history';
 export * from './introduction';
+export * from './invitePage';
 export * from './legal';
 export * from './lock';
 export * from './moment';

@@ -38,7 +38,7 @@ const privacy: LegalDocument = {
     },
     {
       heading: 'Who sees a moment',
-      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Unless you block them, other people on Fernday can see your name, username and avatar, but never your email address.',
+      body: 'Only you, unless you choose otherwise. Friends see everything in the moments you share with them, including earlier ones. When a friend tags you, their friends see your name on that moment. Unless you block them, other people on Fernday can see your name, username and avatar, but never your email address. Anyone with your invite link can see your name.',
     },
     {
       heading: 'The globe',

@@ -1,16 +1,34 @@
-import type { Invite, Person } from '@fernday/domain';
+import { getInvitePageUrl, type Invite, type Person } from '@fernday/domain';
 import { friendRequestStrings, inviteStrings } from '@fernday/strings';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useUser } from '@/hooks/app/useSession';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 
 import { type FriendAction, useFriendAction } from './useFriendActions';
 
 const OWN_INVITE_KEY = ['invite'];
 
-export function useOwnInvite(): UseQueryResult<Invite> {
-  const { friends } = useServices().repositories;
-  return useQuery({ queryKey: OWN_INVITE_KEY, queryFn: () => friends.getOrCreateInvite() });
+export interface OwnInvite extends Invite {
+  url: string;
+}
+
+/** Refetches whenever the screen appears, because the invite can expire or be revoked elsewhere. */
+export function useOwnInvite(): UseQueryResult<OwnInvite> {
+  const { appInfo, repositories } = useServices();
+  const { friendIds, blockedUserIds } = useUser();
+  return useQuery({
+    // The server replaces the invite after a removal or a block, on any of the user's phones.
+    queryKey: [...OWN_INVITE_KEY, friendIds, blockedUserIds],
+    async queryFn() {
+      const invite = await repositories.friends.getOrCreateInvite();
+      return { ...invite, url: getInvitePageUrl(appInfo.inviteOrigin, invite.code) };
+    },
+    enabled: useIsScreenVisible(),
+    staleTime: 0,
+    gcTime: 0,
+  });
 }
 
 export function useRevokeInvites(onSuccess: () => void): FriendAction {
@@ -25,9 +43,12 @@ export function useRevokeInvites(onSuccess: () => void): FriendAction {
   }, onSuccess);
 }
 
-export function useInviter(code: string): UseQueryResult<Person> {
+export function useInviter(code: string | null): UseQueryResult<Person> {
   const { friends } = useServices().repositories;
-  return useQuery({ queryKey: ['inviter', code], queryFn: () => friends.findInviter(code) });
+  return useQuery({
+    queryKey: ['inviter', code],
+    queryFn: code === null ? skipToken : () => friends.findInviter(code),
+  });
 }
 
 export function useAcceptInvite(

@@ -17,6 +17,13 @@ describe('parseLink', () => {
     });
   });
 
+  it.each([
+    'https://invite.example.com/invite/ABCD2345',
+    'https://example.com/invite/ABCD2345/?source=/invite/chat',
+  ])('opens %s like the fernday:// link', url => {
+    expect(parseLink(url)).toEqual(parseLink('fernday://invite/ABCD2345'));
+  });
+
   it('selects the Friends tab', () => {
     expect(parseLink(FRIENDS_LINK)).toEqual({ tabName: 'Friends' });
   });

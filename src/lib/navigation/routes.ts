@@ -26,7 +26,7 @@ export type RootStackParamList = {
   RecapDays: { unit: RecapUnit; localDate: LocalDate };
   /** Plays the moments of `localDates`, oldest first, without the hidden ones. */
   Play: { title: string; localDates: readonly LocalDate[] };
-  AddFriend: undefined;
+  AddFriend: { focusesSearch: boolean } | undefined;
   Invite: { inviteCode: string };
   FriendStory: { userId: string };
   GlobeList: { geohashes: string[] } | undefined;

@@ -1,5 +1,5 @@
 import { MAX_FRIEND_COUNT } from '@fernday/domain';
-import { errorMessages } from '@fernday/strings';
+import { addFriendStrings, errorMessages, inviteStrings } from '@fernday/strings';
 import { screen } from '@testing-library/react-native';
 
 import { buildRequest } from '@/testing/fakeFriendServer';
@@ -13,22 +13,16 @@ async function renderAddFriend(friendIds = ['ben']) {
   return services;
 }
 
-async function findHandle(handle: string): Promise<void> {
-  await enterText('Find by username', handle);
+async function submitSearch(input: string): Promise<void> {
+  await enterText('Username or invite code', input);
   await pressButton('Find');
-}
-
-async function enterInviteCode(code: string): Promise<void> {
-  await pressButton('Enter an invite code');
-  await enterText('Code or link', code);
-  await pressButton('Open invite');
 }
 
 describe('by handle', () => {
   it('normalizes the typed handle before sending a request', async () => {
     const { friendServer } = await renderAddFriend();
 
-    await findHandle(' @Cleo ');
+    await submitSearch(' @Cleo ');
     await pressButton('Add friend: Cleo');
 
     expect(friendServer.getState().requests).toMatchObject([{ addresseeId: 'cleo' }]);
@@ -37,13 +31,12 @@ describe('by handle', () => {
 
   it.each([
     ['nobody', 'user-not-found'],
-    ['cleo smith', 'handle-invalid'],
     ['ben', 'already-friends'],
     ['ada', 'user-is-self'],
   ] as const)('for the handle "%s" shows the %s message', async (handle, reason) => {
     await renderAddFriend();
 
-    await findHandle(handle);
+    await submitSearch(handle);
 
     expect(screen.getByText(errorMessages[reason])).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Add friend/ })).not.toBeOnTheScreen();
@@ -53,7 +46,7 @@ describe('by handle', () => {
     const { network } = await renderAddFriend();
     await runAndSettle(() => network.setOnline(false));
 
-    await findHandle('cleo');
+    await submitSearch('cleo');
 
     expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
     expect(screen.getByDisplayValue('cleo')).toBeOnTheScreen();
@@ -61,9 +54,9 @@ describe('by handle', () => {
 
   it('hides the result when the handle changes', async () => {
     await renderAddFriend();
-    await findHandle('cleo');
+    await submitSearch('cleo');
 
-    await enterText('Find by username', 'cle');
+    await enterText('Username or invite code', 'cle');
 
     expect(screen.queryByText('Cleo')).not.toBeOnTheScreen();
   });
@@ -79,31 +72,74 @@ describe('by handle', () => {
 });
 
 describe('by invite', () => {
-  it('shows a new code after revoking', async () => {
-    await renderAddFriend();
-    expect(screen.getByText('ABCDE-12345')).toBeOnTheScreen();
-
-    await pressButton('Cancel this link');
-    await pressButton('Cancel link');
-
-    expect(screen.getByText('FGHJK-67890')).toBeOnTheScreen();
-  });
-
-  it('opens the invite of a typed code', async () => {
+  it.each([
+    'mnpqr-1oooo',
+    'MNPQR10000',
+    inviteStrings.formatInviteMessage(
+      'Cleo',
+      'https://example.com/invite/MNPQR10000',
+      'MNPQR10000',
+    ),
+  ])('opens the invite of %p', async input => {
     const { friendServer } = await renderAddFriend();
     await runAndSettle(() => friendServer.setState({ inviterIdsByCode: { MNPQR10000: 'cleo' } }));
 
-    await enterInviteCode('mnpqr-1oooo');
+    await submitSearch(input);
 
     expect(screen.getByText('Cleo invited you')).toBeOnTheScreen();
   });
 
-  it('explains an incomplete code', async () => {
+  it('searches for the handle when ten letters match no invite', async () => {
+    const { repositories } = await renderAddFriend();
+    const findUser = jest.spyOn(repositories.friends, 'findUser');
+
+    await submitSearch('Alexandria');
+
+    expect(findUser).toHaveBeenCalledWith('alexandria');
+  });
+
+  it.each([
+    ['MNPQR-10', addFriendStrings.invalidSearch],
+    ['MNPQR 10000', errorMessages['invite-not-found']],
+    ['MNPQR10000', addFriendStrings.noMatch],
+  ])('explains why %p finds nothing', async (input, expectedMessage) => {
     await renderAddFriend();
 
-    await enterInviteCode('MNPQR');
+    await submitSearch(input);
 
-    expect(screen.getByRole('alert')).toHaveTextContent(errorMessages['invite-code-invalid']);
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedMessage);
+  });
+});
+
+describe('the user’s invite', () => {
+  it('is shared as an https link on a line of its own', async () => {
+    const { shareSheet } = await renderAddFriend();
+
+    await pressButton('Share invite link');
+
+    expect(shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('\nhttps://example.com/invite/ABCDE12345\n'),
+    );
+  });
+
+  it('has a new code after revoking', async () => {
+    await renderAddFriend();
+    expect(screen.getByText('ABCDE 12345')).toBeOnTheScreen();
+
+    await pressButton('Cancel this link');
+    await pressButton('Cancel link');
+
+    expect(screen.getByText('FGHJK 67890')).toBeOnTheScreen();
+  });
+
+  it('has a new code on reopening, after the server replaced it', async () => {
+    const { repositories } = await renderAddFriend();
+    await pressButton('Back');
+    await runAndSettle(() => repositories.friends.revokeInvites());
+
+    await pressButton('Add a friend');
+
+    expect(screen.getByText('FGHJK 67890')).toBeOnTheScreen();
   });
 });
 

@@ -1,27 +1,46 @@
 import { MAX_FRIEND_COUNT } from '@fernday/domain';
-import { addFriendStrings, errorMessages, friendStrings, inviteStrings } from '@fernday/strings';
+import { addFriendStrings, errorMessages, inviteStrings } from '@fernday/strings';
+import Share from 'lucide-react-native/icons/share';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { StackScreen } from '@/components/layout/StackScreen';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/app/useSession';
+import { useOwnInvite } from '@/hooks/friends/useInvites';
+import { useSharing } from '@/hooks/media/useSharing';
+import type { RootScreenProps } from '@/lib/navigation/routes';
 
-import { HandleSearch } from './HandleSearch';
-import { InviteOptions } from './InviteOptions';
-import { InvitePanel } from './InvitePanel';
+import { FriendSearch } from './FriendSearch';
+import { InviteCard } from './InviteCard';
 import { SentRequests } from './SentRequests';
 
-export function AddFriendScreen(): ReactNode {
-  const friendCount = useUser().friendIds.length;
+export function AddFriendScreen({ route }: RootScreenProps<'AddFriend'>): ReactNode {
+  const { displayName, friendIds } = useUser();
+  const { shareText } = useSharing();
+  const { data: invite, error, refetch } = useOwnInvite();
+
+  function shareInvite(): void {
+    if (invite) {
+      shareText(inviteStrings.formatInviteMessage(displayName, invite.url, invite.code));
+    }
+  }
+
   return (
     <StackScreen
       title={addFriendStrings.title}
-      overline={friendStrings.formatFriendCount(friendCount)}
+      action={
+        <Button
+          label={inviteStrings.share}
+          icon={Share}
+          isDisabled={!invite}
+          onPress={shareInvite}
+        />
+      }
     >
-      {friendCount >= MAX_FRIEND_COUNT && (
+      {friendIds.length >= MAX_FRIEND_COUNT && (
         <Notice
           icon={Users}
           iconColor="orange"
@@ -29,13 +48,11 @@ export function AddFriendScreen(): ReactNode {
           body={errorMessages['own-friend-limit-reached']}
         />
       )}
-      <HandleSearch />
-      <ListGroup title={inviteStrings.cardTitle}>
-        <View className="py-3.5">
-          <InvitePanel />
-        </View>
-      </ListGroup>
-      <InviteOptions />
+      <FriendSearch autoFocus={route.params?.focusesSearch} />
+      <InviteCard invite={invite} error={error} onRetry={refetch} />
+      <Text variant="caption" tone="muted" className="-mt-1.5 px-4 text-center">
+        {inviteStrings.visibilityNotice}
+      </Text>
       <SentRequests />
     </StackScreen>
   );

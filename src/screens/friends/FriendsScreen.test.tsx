@@ -229,7 +229,7 @@ it('lets a user without friends share an invite', async () => {
   await pressButton('Share invite link');
 
   expect(shareSheet.shareText).toHaveBeenCalledWith(
-    expect.stringMatching(/fernday:\/\/invite\/ABCDE12345 .* ABCDE-12345/),
+    expect.stringContaining('https://example.com/invite/ABCDE12345'),
   );
 });
 

@@ -1,7 +1,7 @@
 import { friendRequestStrings, friendStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -10,12 +10,10 @@ import { CharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
-import { Sheet } from '@/components/ui/Sheet';
 import { usePendingRequests } from '@/hooks/friends/useFriends';
 import { useUnreadMarks } from '@/hooks/friends/useUnreadMarks';
 
 import { AvatarGroup } from './AvatarGroup';
-import { InvitePanel } from './InvitePanel';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { SentRequests } from './SentRequests';
 
@@ -23,7 +21,6 @@ import { SentRequests } from './SentRequests';
 export function InvitePrompt(): ReactNode {
   const navigation = useNavigation();
   const { requesterIds } = usePendingRequests();
-  const [isInviteOpen, setIsInviteOpen] = useState(false);
   // Clears the tab's badge, which a received request sets.
   useUnreadMarks();
   return (
@@ -43,20 +40,17 @@ export function InvitePrompt(): ReactNode {
         title={friendStrings.emptyTitle}
         body={friendStrings.emptyBody}
       >
-        <Button label={friendStrings.invite} icon={Link} onPress={() => setIsInviteOpen(true)} />
+        <Button
+          label={friendStrings.invite}
+          icon={Link}
+          onPress={() => navigation.navigate('AddFriend')}
+        />
         <Button
           label={friendStrings.addByHandle}
           variant="tinted"
-          onPress={() => navigation.navigate('AddFriend')}
+          onPress={() => navigation.navigate('AddFriend', { focusesSearch: true })}
         />
       </EmptyState>
-      <Sheet
-        isOpen={isInviteOpen}
-        title={friendStrings.invite}
-        onClose={() => setIsInviteOpen(false)}
-      >
-        <InvitePanel />
-      </Sheet>
     </ScreenScrollView>
   );
 }

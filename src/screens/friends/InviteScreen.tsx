@@ -50,7 +50,9 @@ function InvalidInvite(): ReactNode {
       <Button
         label={friendStrings.addByHandle}
         variant="tinted"
-        onPress={() => navigation.dispatch(StackActions.popTo('AddFriend'))}
+        onPress={() =>
+          navigation.dispatch(StackActions.popTo('AddFriend', { focusesSearch: true }))
+        }
       />
     </EmptyState>
   );

@@ -49,6 +49,12 @@
                 <category android:name="android.intent.category.BROWSABLE" />
                 <data android:scheme="fernday" />
             </intent-filter>
+            <intent-filter android:autoVerify="true">
+                <action android:name="android.intent.action.VIEW" />
+                <category android:name="android.intent.category.DEFAULT" />
+                <category android:name="android.intent.category.BROWSABLE" />
+                <data android:scheme="https" android:host="${inviteHost}" android:pathPrefix="/invite/" />
+            </intent-filter>
         </activity>
 
         <receiver

@@ -53,6 +53,8 @@ async function createRelationships(backend: TestBackend): Promise<void> {
   await backend.call('sendFriendRequest', USER_ID, { userId: 'dev' });
   await backend.call('reportUser', USER_ID, { userId: 'eli', reason: 'spam' });
   await backend.call('blockUser', USER_ID, { userId: 'eli' });
+  // The block deleted the first invite.
+  await backend.call('getOrCreateInvite', USER_ID, {});
   await backend.call('reportUser', 'fay', { userId: USER_ID, reason: 'spam' });
   await backend.call('blockUser', 'fay', { userId: USER_ID });
 }
