@@ -19,10 +19,10 @@ test('an opened pin shows no name, username or note', async ({
   const phone = await openPhone({ account: await createAccountAt(backend, globeCoordinates) });
   await openGlobe(phone);
 
-  const sheet = await openPin(phone, globeCoordinates);
+  const viewer = await openPin(phone, globeCoordinates);
 
-  await expect(sheet.getByTestId(/^globe\/[^.]+\.jpg$/)).toBeVisible();
-  await expect(sheet.getByText('Calm')).toBeVisible();
+  await expect(viewer.getByTestId(/^globe\/[^.]+\.jpg$/)).toBeVisible();
+  await expect(viewer.getByText('Feeling calm').first()).toBeVisible();
   const html = await phone.page.getByTestId('app').innerHTML();
   expect(
     [owner.displayName, owner.handle, owner.id, note].filter(text => html.includes(text)),

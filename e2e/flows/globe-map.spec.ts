@@ -1,6 +1,7 @@
 import { createPlace } from '@fernday/domain';
 import type { Locator } from '@playwright/test';
 
+import { PHONE_SIZES } from '../../dev/preview/phone/phoneSizes';
 import { createAccount, createMoment, expect, test } from '../support';
 import { getPin, openGlobe } from '../support/globe';
 
@@ -38,6 +39,31 @@ test('the tile map follows a double click and a drag', async ({
     await expect.poll(async () => (await getTipPosition(pin)).x).toBeGreaterThan(x + 20);
     await mouse.up();
     await phone.waitForNetworkIdle();
-    await expect(phone.page.getByRole('dialog')).toBeHidden();
+    await expect(phone.page.getByRole('button', { name: 'Show full screen' })).toBeHidden();
   });
+});
+
+test('the card of the user’s own post leaves its pin in view on a small phone', async ({
+  backend,
+  globeCoordinates,
+  openPhone,
+}) => {
+  const account = await createAccount(backend);
+  await createMoment(backend, account, {
+    visibility: 'globe',
+    place: createPlace(globeCoordinates),
+  });
+  const phone = await openPhone({ account });
+  const pin = getPin(phone, globeCoordinates);
+  const card = phone.page.getByRole('button', { name: 'Show full screen' });
+  await phone.page.setViewportSize(PHONE_SIZES.small);
+  await openGlobe(phone);
+
+  await pin.click();
+
+  await expect(phone.page.getByRole('heading', { name: 'Your moment' })).toBeVisible();
+  await expect(async () => {
+    const { y, height } = (await pin.boundingBox())!;
+    expect(y + height).toBeLessThan((await card.boundingBox())!.y);
+  }).toPass();
 });

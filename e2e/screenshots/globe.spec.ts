@@ -3,7 +3,6 @@ import { DAY_MS } from '@fernday/domain';
 import { generatePosts, storePosts } from '../../dev/seed/globe';
 import {
   captureRetake,
-  dismissSheet,
   openTab,
   type Phone,
   pressBack,
@@ -57,13 +56,30 @@ test('globe with posts, then offline', async ({ phone }) => {
   await saveMapAndListScreenshots(phone, 'offline');
 });
 
-test('pin and report sheets', async ({ phone }) => {
+test('cards and the full-screen viewer', async ({ phone }) => {
+  const { mouse } = phone.page;
   await openLoadedGlobe(phone);
-  await pressButton(phone, /Someone’s video.*38\.7° N/);
-  await saveScreenshots(phone, 'globe-pin-video');
-  await dismissSheet(phone);
   await pressButton(phone, /Someone’s photo.*60\.2° N/);
-  await saveScreenshots(phone, 'globe-pin-photo', SIZE_VARIANTS);
+  await saveScreenshots(phone, 'globe-card-photo', SIZE_VARIANTS);
+
+  await phone.page
+    .getByRole('button', { name: 'Show full screen' })
+    .hover({ position: { x: 320, y: 110 } });
+  await mouse.down();
+  await mouse.move(40, 620, { steps: 12 });
+  await mouse.up();
+  await saveScreenshots(phone, 'globe-card-swiped');
+
+  await pressButton(phone, 'Show as a list');
+  await pressButton(phone, /Someone’s video/);
+  await saveScreenshots(phone, 'globe-viewer-video', SIZE_VARIANTS);
+  await pressButton(phone, 'Show on map');
+  await saveScreenshots(phone, 'globe-card-video');
+});
+
+test('report sheet', async ({ phone }) => {
+  await openLoadedGlobe(phone);
+  await pressButton(phone, /Someone’s photo.*60\.2° N/);
   await pressButton(phone, 'Report');
   await saveScreenshots(phone, 'globe-report-open', SIZE_VARIANTS);
   await phone.page.getByRole('radio', { name: 'Spam or advertising' }).click();
@@ -71,11 +87,6 @@ test('pin and report sheets', async ({ phone }) => {
   await pressButton(phone, 'Report and hide');
   await phone.page.getByRole('alert').waitFor();
   await saveScreenshots(phone, 'globe-report-offline');
-  await pressButton(phone, 'Cancel');
-  await phone.setAirplaneMode(false);
-  await zoomInOnRome(phone);
-  await pressButton(phone, /^2 moments near 41\.9° N/);
-  await saveScreenshots(phone, 'globe-pin-cluster');
 });
 
 test('globe while loading', async ({ phone }) => {

@@ -63,8 +63,9 @@ export function getPin({ page }: Phone, coordinates: Coordinates): Locator {
   return page.getByRole('button', { name });
 }
 
-/** Opens the pin at `coordinates` and returns its sheet. */
+/** Opens the pin at `coordinates` and its card, and returns the full-screen viewer. */
 export async function openPin(phone: Phone, coordinates: Coordinates): Promise<Locator> {
   await getPin(phone, coordinates).click();
+  await phone.page.getByRole('button', { name: 'Show full screen' }).click();
   return phone.page.getByRole('dialog', { name: 'Someone, today' });
 }

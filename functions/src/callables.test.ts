@@ -33,6 +33,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   declineFriendRequest: FRIEND,
   deleteAccount: { confirmation: 'DELETE' },
   findInviter: INVITE,
+  findOwnGlobePost: { localDate: '2027-03-05' },
   findUser: { handle: 'ben' },
   getEmailStatus: {},
   getExportUrl: {},

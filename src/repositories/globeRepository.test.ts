@@ -40,6 +40,19 @@ function subscribeToWorld(repository: GlobeRepository) {
   return observer;
 }
 
+it('listens to an inclusive range of samplingKey within the given cells', async () => {
+  const posts = await Promise.all(
+    [0.1, 0.2, 0.3, 0.4].map(samplingKey => storePost({ samplingKey })),
+  );
+  const rangeQuery = { geohashes: ['u3'], maxCount: 10, samplingKeyRange: { min: 0.2, max: 0.3 } };
+
+  const result = await new Promise((onValue, onError) => {
+    unsubscribe = createRepository().subscribeToPosts(rangeQuery, { onValue, onError });
+  });
+
+  expect(result).toEqual([posts[1], posts[2]]);
+});
+
 describe('listPosts', () => {
   it('pages in samplingKey order', async () => {
     const [third, first, second] = await Promise.all(

@@ -1,4 +1,9 @@
-import { type GlobePost, globePostSchema, type GlobeReportReason } from '@fernday/domain';
+import {
+  type GlobePost,
+  globePostSchema,
+  type GlobeReportReason,
+  type LocalDate,
+} from '@fernday/domain';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 import { z } from 'zod';
@@ -20,6 +25,8 @@ export interface PostQuery {
   geohashes: readonly string[] | null;
   maxCount: number;
   afterSamplingKey?: number;
+  /** Both bounds are inclusive. */
+  samplingKeyRange?: { min: number; max: number };
 }
 
 export interface GlobeRepository {
@@ -28,6 +35,8 @@ export interface GlobeRepository {
   subscribeToPosts(postQuery: PostQuery, observer: Observer<GlobePost[]>): Unsubscribe;
   /** Returns the number of posts in the world, which can be a few minutes old. */
   getPostCount(): Promise<number>;
+  /** Returns the id of the post of the user's moment of `localDate`, or null when it has none. */
+  findOwnPostId(localDate: LocalDate): Promise<string | null>;
   listReportedPostIds(userId: string): Promise<string[]>;
   reportPost(postId: string, reason: GlobeReportReason): Promise<void>;
 }
@@ -35,11 +44,14 @@ export interface GlobeRepository {
 function createOrderedQuery(
   sdk: QuerySdk,
   database: lite.Firestore,
-  { geohashes, afterSamplingKey }: PostQuery,
+  { geohashes, afterSamplingKey, samplingKeyRange: range }: PostQuery,
 ): lite.Query {
   return sdk.query(
     sdk.collection(database, 'globePosts'),
     ...(geohashes ? [sdk.where('geohashPrefixes', 'array-contains-any', geohashes)] : []),
+    ...(range
+      ? [sdk.where('samplingKey', '>=', range.min), sdk.where('samplingKey', '<=', range.max)]
+      : []),
     sdk.orderBy('samplingKey'),
     ...(afterSamplingKey === undefined ? [] : [sdk.startAfter(afterSamplingKey)]),
   );
@@ -64,6 +76,11 @@ export function createGlobeRepository({
     async getPostCount() {
       const stats = await fetchDocument(lite.doc(firestoreLite, 'globeStats/current'), statsSchema);
       return stats?.postCount ?? 0;
+    },
+
+    async findOwnPostId(localDate) {
+      const { postId } = await callFunction(functions, 'findOwnGlobePost', { localDate });
+      return postId;
     },
 
     async listReportedPostIds(userId) {

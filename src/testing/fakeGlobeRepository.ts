@@ -14,6 +14,7 @@ export interface FakeGlobeRepository extends GlobeRepository {
   readonly reports: Map<string, GlobeReportReason>;
   /** Publishes a post with its media. By default posts sort in the order in which they are seeded. */
   seedPost(overrides?: Partial<GlobePost>): GlobePost;
+  setOwnPostId(postId: string): void;
   withdrawPost(postId: string): void;
 }
 
@@ -24,11 +25,18 @@ export function createFakeGlobeRepository(
   const posts = new Map<string, GlobePost>();
   const reports = new Map<string, GlobeReportReason>();
   const emitter = createEmitter<void>();
+  let ownPostId: string | null = null;
 
-  function selectPosts({ geohashes, maxCount, afterSamplingKey = -1 }: PostQuery): GlobePost[] {
+  function selectPosts({
+    geohashes,
+    maxCount,
+    afterSamplingKey = -1,
+    samplingKeyRange: { min, max } = { min: 0, max: Infinity },
+  }: PostQuery): GlobePost[] {
     return [...posts.values()]
       .filter(post => !geohashes || post.geohashPrefixes.some(cell => geohashes.includes(cell)))
       .filter(post => post.samplingKey > afterSamplingKey)
+      .filter(post => post.samplingKey >= min && post.samplingKey <= max)
       .sort((left, right) => left.samplingKey - right.samplingKey)
       .slice(0, maxCount);
   }
@@ -42,6 +50,10 @@ export function createFakeGlobeRepository(
       posts.set(post.id, post);
       emitter.emit();
       return post;
+    },
+
+    setOwnPostId(postId) {
+      ownPostId = postId;
     },
 
     withdrawPost(postId) {
@@ -67,6 +79,11 @@ export function createFakeGlobeRepository(
     async getPostCount() {
       assertOnline(network);
       return posts.size;
+    },
+
+    async findOwnPostId() {
+      assertOnline(network);
+      return ownPostId;
     },
 
     async listReportedPostIds() {

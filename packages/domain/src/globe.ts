@@ -1,7 +1,7 @@
 import { encode } from 'ngeohash';
 import { z } from 'zod';
 
-import { timestampSchema } from './dates';
+import { localDateSchema, timestampSchema } from './dates';
 import { mediaTypeSchema, MOODS, weatherSchema } from './moment';
 import type { Coordinates } from './place';
 
@@ -45,11 +45,14 @@ export const globePostSchema = z.object({
 export type GlobePost = z.infer<typeof globePostSchema> & { id: string };
 
 export const globeRequestSchemas = {
+  findOwnGlobePost: z.strictObject({ localDate: localDateSchema }),
   /** Hides the post for the caller. Idempotent. */
   reportGlobePost: z.strictObject({ postId: z.uuid(), reason: z.enum(GLOBE_REPORT_REASONS) }),
 };
 
 export interface GlobeResponses {
+  /** Null when the caller's moment of `localDate` is not on the globe. */
+  findOwnGlobePost: { postId: string | null };
   reportGlobePost: void;
 }
 

@@ -4,10 +4,12 @@ import {
   type GlobePost,
   type GlobeReportReason,
   type GlobeStatus,
+  HOUR_MS,
+  MINUTE_MS,
+  type Mood,
 } from '@fernday/domain';
 
 import { formatCount } from './common';
-import { formatDuration } from './dates';
 import { mediaTypeNames, moodNames } from './moment';
 
 export const globeErrorMessages = {
@@ -45,10 +47,11 @@ export const globeStrings = {
   loading: 'Finding today’s moments',
   formatPostCount: (count: number): string => `${formatCount(count, 'moment')} today`,
   formatOfflinePostCount: (count: number): string => `Offline · ${formatCount(count, 'moment')}`,
+  ownBadge: 'You',
   showNearest: 'Show the nearest moment',
-  describePost: (post: GlobePost): string =>
+  describePost: (post: GlobePost, isOwn: boolean): string =>
     [
-      `Someone’s ${mediaTypeNames[post.mediaType]}`,
+      `${isOwn ? 'Your' : 'Someone’s'} ${mediaTypeNames[post.mediaType]}`,
       post.mood && moodNames[post.mood].toLowerCase(),
       describePosition(post),
     ]
@@ -70,13 +73,20 @@ export const globeStrings = {
   },
   post: {
     title: 'Someone, today',
+    ownTitle: 'Your moment',
+    ownHint: 'Shown without your name',
+    formatMood: (mood: Mood): string => `Feeling ${moodNames[mood].toLowerCase()}`,
     formatPostExpiry: (remainingMs: number): string =>
-      `Leaves the globe in ${formatDuration(remainingMs)}`,
+      remainingMs < HOUR_MS
+        ? `Here for ${formatCount(Math.max(1, Math.floor(remainingMs / MINUTE_MS)), 'more minute')}`
+        : `Here for ${formatCount(Math.floor(remainingMs / HOUR_MS), 'more hour')}`,
+    showFullScreen: 'Show full screen',
+    showOnMap: 'Show on map',
     formatPagePosition: (index: number, count: number): string => `${index + 1} of ${count}`,
     previous: 'Previous moment',
     next: 'Next moment',
     gone: 'That moment has left the globe.',
-    showArea: 'More from around here',
+    showArea: 'More nearby',
     report: 'Report',
   },
   reportSheet: {

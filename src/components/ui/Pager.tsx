@@ -28,6 +28,8 @@ interface PagerProps {
   maxIndex: number;
   /** Mounts both neighbours ahead of a swipe, which downloads their thumbnails. */
   preloadsNeighbors?: boolean;
+  /** Moves each neighbour this many points closer, so that its edge shows beside the current page. */
+  pageOverlap?: number;
   onChange(index: number): void;
   renderPage(index: number): ReactNode;
 }
@@ -38,10 +40,11 @@ export function Pager({
   minIndex,
   maxIndex,
   preloadsNeighbors = false,
+  pageOverlap = 0,
   onChange,
   renderPage,
 }: PagerProps): ReactNode {
-  const { width } = useSafeAreaFrame();
+  const stride = useSafeAreaFrame().width - pageOverlap;
   const position = useSharedValue(index);
   const [renderedIndex, setRenderedIndex] = useState(index);
   // The page that is sliding in during a drag, or sliding out after a change of `index`.
@@ -67,13 +70,13 @@ export function Pager({
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onUpdate: ({ translationX }) => {
       'worklet';
-      const dragPosition = index - translationX / width;
+      const dragPosition = index - translationX / stride;
       position.set(clamp(dragPosition, previousIndex - MAX_OVERSCROLL, nextIndex + MAX_OVERSCROLL));
       scheduleOnRN(setSecondaryIndex, translationX > 0 ? previousIndex : nextIndex);
     },
     onDeactivate: ({ translationX, velocityX }) => {
       'worklet';
-      const projectedPosition = index - (translationX + velocityX * PROJECTION_SECONDS) / width;
+      const projectedPosition = index - (translationX + velocityX * PROJECTION_SECONDS) / stride;
       const targetIndex = clamp(Math.round(projectedPosition), previousIndex, nextIndex);
       position.set(withSpring(targetIndex, PAGE_SPRING));
       scheduleOnRN(onChange, targetIndex);
@@ -89,6 +92,7 @@ export function Pager({
             index={pageIndex}
             isCurrent={pageIndex === index}
             position={position}
+            stride={stride}
           >
             {renderPage(pageIndex)}
           </Page>
@@ -102,13 +106,14 @@ interface PageProps {
   index: number;
   isCurrent: boolean;
   position: SharedValue<number>;
+  /** The distance between two adjacent pages, in points. */
+  stride: number;
   children: ReactNode;
 }
 
-function Page({ index, isCurrent, position, children }: PageProps): ReactNode {
-  const { width } = useSafeAreaFrame();
+function Page({ index, isCurrent, position, stride, children }: PageProps): ReactNode {
   const animatedStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: (index - position.get()) * width }],
+    transform: [{ translateX: (index - position.get()) * stride }],
   }));
   return (
     <Animated.View

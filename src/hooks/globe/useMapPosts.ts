@@ -12,7 +12,7 @@ import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
 import { useLivePosts } from './useLivePosts';
 import { useReportedPostIds } from './useReports';
 
-interface MapPosts {
+export interface MapPosts {
   posts: GlobePost[];
   /** The number of posts in the world, or null until the first result. */
   totalCount: number | null;
@@ -22,8 +22,11 @@ interface MapPosts {
   retryLoad(): void;
 }
 
-/** Loads a sample of the world and, if that leaves posts out, a denser sample of `viewport`. */
-export function useMapPosts(viewport: Viewport): MapPosts {
+/**
+ * Loads a sample of the world and, if that leaves posts out, a denser sample of `viewport`. The result
+ * also includes `selectedPost`.
+ */
+export function useMapPosts(viewport: Viewport, selectedPost: GlobePost | null): MapPosts {
   const { globe } = useServices().repositories;
   const now = useNow();
   const isScreenVisible = useIsScreenVisible();
@@ -55,8 +58,9 @@ export function useMapPosts(viewport: Viewport): MapPosts {
       return null;
     }
     const viewportPosts = isPartial ? (viewportSample.posts ?? []) : [];
-    return selectVisiblePosts([...viewportPosts, ...worldSample.posts], reports.data, now);
-  }, [isPartial, now, reports.data, viewportSample.posts, worldSample.posts]);
+    const loadedPosts = viewportPosts.concat(worldSample.posts, selectedPost ?? []);
+    return selectVisiblePosts(loadedPosts, reports.data, now);
+  }, [isPartial, now, reports.data, selectedPost, viewportSample.posts, worldSample.posts]);
 
   if (!posts) {
     return { posts: [], totalCount: null, isPartial, error, retryLoad };

@@ -6,6 +6,7 @@ import { useNow } from '@/hooks/device/useClock';
 import { useLoadNextPage } from '@/hooks/queries/useLoadNextPage';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
 
+import { useLivePages } from './useLivePages';
 import { useCachedPosts } from './useLivePosts';
 import { useReportedPostIds } from './useReports';
 
@@ -42,8 +43,9 @@ export function usePostPages(geohashes: readonly string[] | null): PostPages {
     gcTime: 0,
   });
 
+  const livePosts = useLivePages(pages.data?.pages, geohashes);
   // `worldSample` is a prefix of the same ordering, so it is shown while loading and offline.
-  const loadedPosts = pages.data?.pages.flat() ?? (geohashes ? undefined : worldSample);
+  const loadedPosts = livePosts ?? (geohashes ? undefined : worldSample);
 
   function refreshPosts(): void {
     void pages.refetch();

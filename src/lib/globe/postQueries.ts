@@ -8,7 +8,10 @@ import { listViewportBounds, type Viewport } from './viewport';
 /** Firestore's limit on the values of an `array-contains-any` filter. */
 const MAX_GEOHASH_COUNT = 30;
 
-/** Together with the post count and the user's reports, the two samples stay under 300 reads. */
+/** The largest limit that the rules allow. */
+const MAX_QUERY_SIZE = 300;
+
+/** With the post count, the user's reports and the open post, the samples stay under 300 reads. */
 const WORLD_SAMPLE_SIZE = 100;
 const VIEWPORT_SAMPLE_SIZE = 160;
 
@@ -44,4 +47,14 @@ export function getViewportQuery(viewport: Viewport): PostQuery {
  */
 export function listAreaGeohashes(posts: readonly GlobePost[]): string[] {
   return [...new Set(posts.map(getGeohash))].slice(0, MAX_GEOHASH_COUNT);
+}
+
+/** Returns a query for every post from the first to the last of `posts`, which must not be empty. */
+export function getRangeQuery(
+  posts: readonly GlobePost[],
+  geohashes: PostQuery['geohashes'],
+): PostQuery {
+  const keys = posts.map(post => post.samplingKey);
+  const samplingKeyRange = { min: Math.min(...keys), max: Math.max(...keys) };
+  return { geohashes, maxCount: MAX_QUERY_SIZE, samplingKeyRange };
 }

@@ -1,7 +1,7 @@
 import { type Coordinates, DAY_MS, getLocalDate, getSealTime } from '@fernday/domain';
 
 import type { Clock } from '@/platform/clock';
-import type { MapCamera, MapSize } from '@/platform/globeMap';
+import { type MapCamera, type MapSize, MARKER_SIZE } from '@/platform/globeMap';
 
 import { getWorldSize, getWrappedOffset, projectCoordinates, unprojectPoint } from './mercator';
 
@@ -54,4 +54,40 @@ export function getRelativeDistance(viewport: Viewport, coordinates: Coordinates
     (Math.abs(getWrappedOffset(center.x, point.x)) * worldSize) / (viewport.width / 2),
     (Math.abs(point.y - center.y) * worldSize) / (viewport.height / 2),
   );
+}
+
+/** The heights that other views cover at the top and the bottom of the map, in points. */
+export interface MapInsets {
+  top: number;
+  bottom: number;
+}
+
+/** The room for a city's name below the tip of its pin, in points. */
+const LABEL_HEIGHT = 28;
+
+/**
+ * Returns the camera that centres the pin at `coordinates` between `insets`, or null when the whole
+ * pin is already in view there.
+ */
+export function getRevealCamera(
+  { center, zoom, width, height }: Viewport,
+  insets: MapInsets,
+  coordinates: Coordinates,
+): MapCamera | null {
+  const worldSize = getWorldSize(zoom);
+  const centerPoint = projectCoordinates(center);
+  const point = projectCoordinates(coordinates);
+  const offsetX = getWrappedOffset(centerPoint.x, point.x) * worldSize;
+  const offsetY = (point.y - centerPoint.y) * worldSize;
+  const minOffsetY = insets.top + MARKER_SIZE - height / 2;
+  const maxOffsetY = height / 2 - insets.bottom - LABEL_HEIGHT;
+  if (
+    Math.abs(offsetX) <= (width - MARKER_SIZE) / 2 &&
+    offsetY >= minOffsetY &&
+    offsetY <= maxOffsetY
+  ) {
+    return null;
+  }
+  const targetOffsetY = (minOffsetY + maxOffsetY) / 2;
+  return { center: unprojectPoint({ x: point.x, y: point.y - targetOffsetY / worldSize }), zoom };
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@fernday/domain';
+import type { GlobePost, LocalDate } from '@fernday/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -8,7 +8,8 @@ export type TabParamList = {
   Today: undefined;
   Calendar: undefined;
   Friends: undefined;
-  Globe: undefined;
+  /** Opens the card of `post`, which need not be among the posts that the map has loaded. */
+  Globe: { post: GlobePost } | undefined;
 };
 
 export type RootStackParamList = {

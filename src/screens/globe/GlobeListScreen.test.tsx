@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
-import { renderGlobe } from './testing/renderGlobe';
+import { renderGlobe, renderGlobeWithOwnPost } from './testing/renderGlobe';
 
 const BERLIN = { lat: 52.5, lon: 13.4 };
 const TOKYO = { lat: 35.7, lon: 139.7 };
@@ -15,6 +15,12 @@ function fireListEvent(eventName: 'endReached' | 'refresh'): Promise<void> {
 function openFirstPost(): Promise<void> {
   const [firstCard] = screen.getAllByRole('button', { name: /^Someone’s/ });
   return runAndSettle(() => fireEvent.press(firstCard!));
+}
+
+async function showFirstPostOnMap(): Promise<void> {
+  await pressButton('Show as a list');
+  await openFirstPost();
+  await pressButton('Show on map');
 }
 
 describe('the world list', () => {
@@ -40,10 +46,72 @@ describe('the world list', () => {
     expect(screen.getByText('No moments yet today')).toBeOnTheScreen();
   });
 
+  it('drops a withdrawn post', async () => {
+    const { globe, posts } = await renderGlobe([BERLIN, TOKYO]);
+    await pressButton('Show as a list');
+
+    await runAndSettle(() => globe.withdrawPost(posts[0]!.id));
+
+    expect(screen.getAllByRole('button', { name: /^Someone’s/ })).toHaveLength(1);
+  });
+
+  it('does not return a withdrawn post to the map offline', async () => {
+    const { globe, network, posts } = await renderGlobe([BERLIN, TOKYO]);
+    await pressButton('Show as a list');
+    await runAndSettle(() => globe.withdrawPost(posts[0]!.id));
+    await runAndSettle(() => network.setOnline(false));
+
+    await pressButton('Back');
+
+    expect(screen.getByText('Offline · 1 moment')).toBeOnTheScreen();
+  });
+
+  it('pages past 60 posts, and drops a withdrawn post of a later page', async () => {
+    const { globe, posts } = await renderGlobe(Array(130).fill(TOKYO));
+    await pressButton('Show as a list');
+    await fireListEvent('endReached');
+    await fireListEvent('endReached');
+
+    await runAndSettle(() => globe.withdrawPost(posts[125]!.id));
+
+    await openFirstPost();
+    expect(screen.getByText('1 of 129')).toBeOnTheScreen();
+  });
+
+  it('shows a post on the map, also for a second time', async () => {
+    await renderGlobe([TOKYO]);
+    await showFirstPostOnMap();
+    await pressButton('Close');
+
+    await showFirstPostOnMap();
+
+    expect(screen.getByRole('button', { name: 'Show full screen' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /near 35.7° N/ })).toBeOnTheScreen();
+  });
+
+  it('does not reopen that post on a return to the tab', async () => {
+    await renderGlobe([TOKYO]);
+    await showFirstPostOnMap();
+    await pressButton('Close');
+
+    await pressControl('tab', 'Today');
+    await pressControl('tab', 'Globe');
+
+    expect(screen.queryByRole('button', { name: 'Show full screen' })).not.toBeOnTheScreen();
+  });
+
+  it('marks the user’s own post', async () => {
+    await renderGlobeWithOwnPost();
+
+    await pressButton('Show as a list');
+
+    expect(screen.getByText('Your moment')).toBeOnTheScreen();
+  });
+
   it('shows new posts after a pull to refresh', async () => {
     const { globe } = await renderGlobe([BERLIN]);
     await pressButton('Show as a list');
-    globe.seedPost(TOKYO);
+    await runAndSettle(() => globe.seedPost(TOKYO));
 
     await fireListEvent('refresh');
 
@@ -83,8 +151,9 @@ describe('the list of a high-density position', () => {
   it('opens from a single pin when the map holds only a sample', async () => {
     await renderGlobe([BERLIN, ...Array(100).fill(TOKYO)]);
     await pressButton(/near 52.5° N/);
+    await pressButton('Show full screen');
 
-    await pressButton('More from around here');
+    await pressButton('More nearby');
 
     expect(screen.getByRole('heading', { name: 'Around here' })).toBeOnTheScreen();
   });

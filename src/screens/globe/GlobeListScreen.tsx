@@ -1,18 +1,24 @@
 import { globeStrings } from '@fernday/strings';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { useOwnPostId } from '@/hooks/globe/useOwnPostId';
 import { usePostPages } from '@/hooks/globe/usePostPages';
+import { useSelectedPost } from '@/hooks/globe/useSelectedPost';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
 import { PostGrid } from './PostGrid';
 import { PostViewer } from './PostViewer';
+import { useReportSheet } from './useReportSheet';
 
-export function GlobeListScreen({ route }: RootScreenProps<'GlobeList'>): ReactNode {
+export function GlobeListScreen({ navigation, route }: RootScreenProps<'GlobeList'>): ReactNode {
   const geohashes = route.params?.geohashes ?? null;
   const pages = usePostPages(geohashes);
-  const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
+  const ownPostId = useOwnPostId();
+  const [selectedPost, selectPost] = useSelectedPost();
+  const { reportSheet, openReport } = useReportSheet();
   const { areaTitle, worldTitle, overline } = globeStrings.list;
+  const { posts = [] } = pages;
 
   return (
     <StackScreen
@@ -20,12 +26,23 @@ export function GlobeListScreen({ route }: RootScreenProps<'GlobeList'>): ReactN
       overline={overline}
       isScrollable={false}
     >
-      <PostGrid pages={pages} onSelect={setSelectedPostId} />
-      <PostViewer
-        posts={pages.posts ?? []}
-        selectedPostId={selectedPostId}
-        onSelect={setSelectedPostId}
-      />
+      <PostGrid pages={pages} ownPostId={ownPostId} onSelect={selectPost} />
+      {selectedPost && posts.some(({ id }) => id === selectedPost.id) && (
+        <PostViewer
+          selection={{ posts, selectedPost, ownPostId, selectPost }}
+          action={{
+            label: globeStrings.post.showOnMap,
+            onPress: () =>
+              navigation.popTo('Tabs', { screen: 'Globe', params: { post: selectedPost } }),
+          }}
+          onReport={() => {
+            selectPost(null);
+            openReport(selectedPost.id);
+          }}
+          onClose={() => selectPost(null)}
+        />
+      )}
+      {reportSheet}
     </StackScreen>
   );
 }

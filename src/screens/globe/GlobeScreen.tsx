@@ -1,57 +1,64 @@
 import type { GlobePost } from '@fernday/domain';
-import { globeStrings } from '@fernday/strings';
-import { useNavigation } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit/array';
-import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { type RouteProp, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IncrementalMap } from '@/components/map/IncrementalMap';
 import { Gradient } from '@/components/ui/Gradient';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
-import { useMapPosts } from '@/hooks/globe/useMapPosts';
+import { useOwnPostId } from '@/hooks/globe/useOwnPostId';
+import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { createPinIndex, findOffscreenPin, type Pin, selectPins } from '@/lib/globe/pins';
+import type { Pin } from '@/lib/globe/pins';
 import { listAreaGeohashes } from '@/lib/globe/postQueries';
 import { getInitialCamera } from '@/lib/globe/viewport';
-import type { GlobeMapHandle, MapCamera, MapMarker } from '@/platform/globeMap';
+import type { TabParamList } from '@/lib/navigation/routes';
+import { type GlobeMapHandle, MAX_MAP_ZOOM } from '@/platform/globeMap';
 import { MAP_COLORS } from '@/theme/mapColors';
 
+import { buildMarker } from './buildMarker';
 import { MapOverlay } from './MapOverlay';
-import { PinThumbnail } from './PinThumbnail';
-import { PostViewer } from './PostViewer';
+import { PostCarousel } from './PostCarousel';
+import { useGlobeMap } from './useGlobeMap';
+import { useReportSheet } from './useReportSheet';
 
-/** A pin with more posts than this opens the grid screen instead of the paged sheet. */
+/** A pin with more posts than this opens the grid screen instead of the carousel. */
 const MAX_PAGED_POST_COUNT = 8;
 
-export function GlobeScreen(): ReactNode {
+/** The height of the status capsule with its margins, in points. */
+const CAPSULE_HEIGHT = 56;
+
+export function GlobeScreen({ route }: { route: RouteProp<TabParamList, 'Globe'> }): ReactNode {
   const { clock, haptics } = useServices();
   const { journal } = useSession();
   const { colorScheme } = useTheme();
   const navigation = useNavigation();
   const today = useToday();
+  const ownPostId = useOwnPostId();
   const { width, height } = useSafeAreaFrame();
+  const { top } = useSafeAreaInsets();
+  const { topOffset } = useBottomBar();
   const mapRef = useRef<GlobeMapHandle>(null);
   const [initialCamera] = useState(() =>
     getInitialCamera(clock, journal.getEntry(today)?.place ?? null),
   );
-  const [camera, setCamera] = useState(initialCamera);
-  const [pinPostIds, setPinPostIds] = useState<string[]>([]);
-  const [selectedPostId, setSelectedPostId] = useState<string | null>(null);
+  const [carouselHeight, setCarouselHeight] = useState(0);
+  const map = useGlobeMap(mapRef, initialCamera, {
+    top: top + CAPSULE_HEIGHT,
+    bottom: topOffset + carouselHeight,
+  });
+  const { isPartial, selectedPost, selectPost } = map;
+  const { reportSheet, openReport } = useReportSheet(() => selectPost(null));
 
-  const waterColor = MAP_COLORS[colorScheme].water;
-  const viewport = { ...camera, width, height };
-  const { posts, totalCount, isPartial, error, retryLoad } = useMapPosts(viewport);
-  const pinIndex = useMemo(() => createPinIndex(sortBy(posts, ['samplingKey'])), [posts]);
-  const pinPosts = pinPostIds
-    .map(postId => posts.find(({ id }) => id === postId))
-    .filter(post => post !== undefined);
-
-  function moveCamera(target: MapCamera): void {
-    mapRef.current?.animateCamera(target);
-  }
+  const showPost = useEffectEvent((post: GlobePost) => map.openCarousel(post, MAX_MAP_ZOOM));
+  useEffect(() => {
+    if (route.params) {
+      showPost(route.params.post);
+    }
+  }, [route.params]);
 
   function showArea(areaPosts: GlobePost[]): void {
     navigation.navigate('GlobeList', { geohashes: listAreaGeohashes(areaPosts) });
@@ -60,25 +67,24 @@ export function GlobeScreen(): ReactNode {
   function openPin(pin: Pin<GlobePost>): void {
     haptics.playEffect('selection');
     if (pin.expansionZoom !== null) {
-      moveCamera({ center: pin.coordinates, zoom: pin.expansionZoom });
+      selectPost(null);
+      map.moveCamera({ center: pin.coordinates, zoom: pin.expansionZoom });
     } else if (pin.items.length > MAX_PAGED_POST_COUNT) {
       showArea(pin.items);
     } else {
-      setPinPostIds(pin.items.map(({ id }) => id));
-      setSelectedPostId(pin.coverItem.id);
+      map.openCarousel(pin.coverItem);
     }
   }
 
-  const markers = selectPins(pinIndex, viewport).map((pin): MapMarker => ({
-    id: pin.coverItem.id,
-    coordinates: pin.coordinates,
-    accessibilityLabel:
-      pin.items.length > 1
-        ? globeStrings.describeCluster(pin.items.length, pin.coverItem)
-        : globeStrings.describePost(pin.coverItem),
-    content: <PinThumbnail pin={pin} isPartial={isPartial} />,
-    onPress: () => openPin(pin),
-  }));
+  const waterColor = MAP_COLORS[colorScheme].water;
+  const markers = map.pins.map(pin =>
+    buildMarker(pin, {
+      isPartial,
+      ownPostId,
+      selectedPostId: selectedPost?.id,
+      onPress: () => openPin(pin),
+    }),
+  );
 
   return (
     <View className="flex-1" style={{ backgroundColor: waterColor }}>
@@ -88,7 +94,7 @@ export function GlobeScreen(): ReactNode {
         size={{ width, height }}
         initialCamera={initialCamera}
         markers={markers}
-        onCameraChange={setCamera}
+        onCameraChange={map.setCamera}
       />
       {/* Keeps the status bar readable above pins. */}
       <Gradient
@@ -98,19 +104,24 @@ export function GlobeScreen(): ReactNode {
         className="inset-x-0 top-0 h-24"
       />
       <MapOverlay
-        totalCount={totalCount}
-        error={error}
-        camera={camera}
-        offscreenPin={findOffscreenPin(pinIndex, viewport)}
-        onMoveCamera={moveCamera}
-        onRetry={retryLoad}
+        totalCount={map.totalCount}
+        error={map.error}
+        isCarouselOpen={selectedPost !== undefined}
+        camera={map.camera}
+        offscreenPin={map.offscreenPin}
+        onMoveCamera={map.moveCamera}
+        onRetry={map.retryLoad}
       />
-      <PostViewer
-        posts={pinPosts}
-        selectedPostId={selectedPostId}
-        onSelect={setSelectedPostId}
-        onShowArea={isPartial ? () => showArea(pinPosts) : undefined}
-      />
+      {selectedPost && (
+        <PostCarousel
+          selection={{ posts: map.carouselPosts, selectedPost, ownPostId, selectPost }}
+          onHeightChange={setCarouselHeight}
+          onShowArea={isPartial ? () => showArea([selectedPost]) : undefined}
+          onReport={() => openReport(selectedPost.id)}
+          onClose={() => selectPost(null)}
+        />
+      )}
+      {reportSheet}
     </View>
   );
 }

@@ -20,6 +20,8 @@ import { StatusCapsule, TitleCapsule } from './StatusCapsule';
 
 interface MapControlsProps {
   totalCount: number | null;
+  /** The carousel takes the position of the zoom controls and of the error card. */
+  isCarouselOpen: boolean;
   camera: MapCamera;
   /** The nearest pin, when none is in view. */
   offscreenPin: Pin<GlobePost> | null;
@@ -36,9 +38,9 @@ export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps
   const insets = useSafeAreaInsets();
   const { contentPadding } = useBottomBar();
   const isOnline = useIsOnline();
-  const { totalCount } = controlsProps;
+  const { totalCount, isCarouselOpen } = controlsProps;
   // Offline, pins that have already loaded stay usable.
-  const showsError = error !== null && (isOnline || !totalCount);
+  const showsError = error !== null && !isCarouselOpen && (isOnline || !totalCount);
 
   return (
     <View
@@ -69,6 +71,7 @@ export function MapOverlay({ error, onRetry, ...controlsProps }: MapOverlayProps
 
 function MapControls({
   totalCount,
+  isCarouselOpen,
   camera,
   offscreenPin,
   onMoveCamera,
@@ -86,9 +89,11 @@ function MapControls({
           />
         )}
       </View>
-      <View className="mr-1.5 self-end">
-        <ZoomControls zoom={camera.zoom} onChange={zoom => onMoveCamera({ ...camera, zoom })} />
-      </View>
+      {!isCarouselOpen && (
+        <View className="mr-1.5 self-end">
+          <ZoomControls zoom={camera.zoom} onChange={zoom => onMoveCamera({ ...camera, zoom })} />
+        </View>
+      )}
     </>
   );
 }

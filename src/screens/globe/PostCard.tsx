@@ -1,45 +1,88 @@
 import type { GlobePost } from '@fernday/domain';
-import { globeStrings, moodNames } from '@fernday/strings';
+import { commonStrings, globeStrings } from '@fernday/strings';
+import Flag from 'lucide-react-native/icons/flag';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { VideoBadge } from '@/components/moment/VideoBadges';
 import { MoodArt } from '@/components/ui/Artwork';
-import { MediaCapsule } from '@/components/ui/MediaCapsule';
-import { Skeleton } from '@/components/ui/Skeleton';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Touchable } from '@/components/ui/Touchable';
+import { useTheme } from '@/hooks/ui/useTheme';
+import { SHADOWS } from '@/theme/fixedColors';
 
-const CARD_CLASS = 'm-1 aspect-[3/4] overflow-hidden rounded-card bg-muted';
-const SKELETON_CARD_COUNT = 6;
+import { PostCaption } from './PostCaption';
 
-export function PostCard({ post, onPress }: { post: GlobePost; onPress(): void }): ReactNode {
-  const { mood, mediaType } = post;
-  return (
-    <Touchable
-      aria-label={globeStrings.describePost(post)}
-      onPress={() => onPress()}
-      className={CARD_CLASS}
-    >
-      <MediaImage media={post} />
-      {mediaType === 'video' && <VideoBadge size={32} className="absolute right-2 top-2" />}
-      {mood && (
-        <View className="absolute inset-x-2 bottom-2 flex-row">
-          <MediaCapsule leading={<MoodArt mood={mood} size={22} />} label={moodNames[mood]} />
-        </View>
-      )}
-    </Touchable>
-  );
+const CARD_MARGIN = 22;
+const CARD_GAP = 8;
+export const CARD_OVERLAP = 2 * CARD_MARGIN - CARD_GAP;
+
+/** On a shorter screen, a regular card would leave too little of the map. */
+const MIN_HEIGHT_FOR_REGULAR_CARD = 700;
+
+interface PostCardProps {
+  post: GlobePost;
+  isOwn: boolean;
+  onOpen(): void;
+  onReport(): void;
+  onClose(): void;
 }
 
-export function PostCardsSkeleton(): ReactNode {
+/** A post above the tab bar. A tap anywhere but on its two buttons calls `onOpen`. */
+export function PostCard({ post, isOwn, onOpen, onReport, onClose }: PostCardProps): ReactNode {
+  const { colors } = useTheme();
+  const { width, height } = useSafeAreaFrame();
+  const isCompact = height < MIN_HEIGHT_FOR_REGULAR_CARD;
+  const mediaWidth = isCompact ? width * 0.33 : Math.min(width * 0.41, 180);
+
   return (
-    <Skeleton className="flex-row flex-wrap px-3">
-      {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
-        <View key={index} className="w-1/2">
-          <View className={CARD_CLASS} />
+    <View
+      className="my-4 flex-row gap-3 rounded-[28px] bg-card p-2"
+      style={[SHADOWS.control, { marginHorizontal: CARD_MARGIN }]}
+    >
+      <Touchable
+        aria-label={globeStrings.post.showFullScreen}
+        onPress={() => onOpen()}
+        className="absolute inset-0 rounded-[28px] active:bg-muted"
+      />
+      <View
+        className="pointer-events-none overflow-hidden rounded-[20px] bg-muted"
+        style={{ width: mediaWidth, minHeight: (mediaWidth * 4) / 3 }}
+      >
+        <MediaImage media={post} />
+        {post.mediaType === 'video' && <VideoBadge size={32} className="absolute right-2 top-2" />}
+      </View>
+      <View className="flex-1 pb-1.5" style={PASS_THROUGH_STYLE}>
+        <View className="flex-row items-center justify-between" style={PASS_THROUGH_STYLE}>
+          <View className="pointer-events-none">
+            {post.mood && <MoodArt mood={post.mood} size={36} />}
+          </View>
+          <IconButton
+            icon={X}
+            iconColor={colors.mutedForeground}
+            label={commonStrings.close}
+            onPress={onClose}
+          />
         </View>
-      ))}
-    </Skeleton>
+        <View className="pointer-events-none grow pb-2">
+          <PostCaption post={post} isOwn={isOwn} isCompact={isCompact} />
+        </View>
+        {!isOwn && (
+          <Button
+            size="small"
+            variant="neutral"
+            icon={isCompact ? undefined : Flag}
+            label={globeStrings.post.report}
+            onPress={onReport}
+            className="self-start"
+          />
+        )}
+      </View>
+    </View>
   );
 }

@@ -1,3 +1,4 @@
+import type { GlobePost } from '@fernday/domain';
 import { getErrorMessage } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
@@ -11,19 +12,20 @@ import type { PostPages } from '@/hooks/globe/usePostPages';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
 import { GlobeEmptyState } from './GlobeEmptyState';
-import { PostCard, PostCardsSkeleton } from './PostCard';
+import { PostTile, PostTilesSkeleton } from './PostTile';
 
 interface PostGridProps {
   pages: PostPages;
-  onSelect(postId: string): void;
+  ownPostId: string | null;
+  onSelect(post: GlobePost): void;
 }
 
-export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
+export function PostGrid({ pages, ownPostId, onSelect }: PostGridProps): ReactNode {
   const { contentPadding } = useBottomBar();
   const { posts, error, isRefreshing, loadNextPage, refreshPosts, retryLoad } = pages;
 
   if (!posts && !error) {
-    return <PostCardsSkeleton />;
+    return <PostTilesSkeleton />;
   }
   if (!posts?.length) {
     return (
@@ -39,7 +41,9 @@ export function PostGrid({ pages, onSelect }: PostGridProps): ReactNode {
         data={posts}
         numColumns={2}
         keyExtractor={post => post.id}
-        renderItem={({ item }) => <PostCard post={item} onPress={() => onSelect(item.id)} />}
+        renderItem={({ item }) => (
+          <PostTile post={item} isOwn={item.id === ownPostId} onPress={() => onSelect(item)} />
+        )}
         refreshing={isRefreshing}
         onRefresh={refreshPosts}
         onEndReached={loadNextPage}

@@ -1,4 +1,4 @@
-import type { GlobePost } from '@fernday/domain';
+import { createPlace, type GlobePost } from '@fernday/domain';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { pressControl, renderApp } from '@/testing/renderApp';
@@ -13,4 +13,18 @@ export async function renderGlobe(
   const services = await renderApp(testServices);
   await pressControl('tab', 'Globe');
   return { ...services, globe, posts };
+}
+
+/** Opens the Globe tab with one post, which is that of the user's moment of today. */
+export async function renderGlobeWithOwnPost() {
+  const services = createTestServices();
+  const { globe } = services.repositories;
+  const post = globe.seedPost();
+  globe.setOwnPostId(post.id);
+  services.server.seedMoment({
+    visibility: 'globe',
+    globeStatus: 'published',
+    place: createPlace(post),
+  });
+  return renderGlobe([], services);
 }
