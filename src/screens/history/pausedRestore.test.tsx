@@ -1,8 +1,9 @@
 import { AppError, getMomentId, getMomentLink } from '@fernday/domain';
-import { historyStrings } from '@fernday/strings';
+import { historyStrings, playStrings } from '@fernday/strings';
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
+import { neverSettle } from '@/testing/neverSettle';
 import {
   enterText,
   pressButton,
@@ -90,6 +91,18 @@ it('counts only the restored months in the month picker', async () => {
 
   expect(screen.getByLabelText('March 2027, 1 moment')).toBeOnTheScreen();
   expect(screen.getByLabelText('February 2027, not fully restored yet')).toBeOnTheScreen();
+});
+
+it('says that Play has only a part of the month', async () => {
+  const { network, repositories } = await openPausedRestore();
+  jest.spyOn(repositories.moments, 'listMoments').mockImplementation(neverSettle);
+  await runAndSettle(() => network.setOnline(true));
+  await pressButton('Previous month');
+
+  await pressButton('Play');
+
+  expect(screen.getByText('1 of 1 so far')).toBeOnTheScreen();
+  expect(screen.getByText(playStrings.unrestoredNotice)).toBeOnTheScreen();
 });
 
 it('ends the timeline with the unknown days', async () => {
