@@ -4,7 +4,7 @@ const MAX_WORKER_COUNT = 6;
 const MIN_COVERAGE = { statements: 90 };
 
 const ES_MODULE_PACKAGES =
-  'compress-commons|crc32-stream|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|uuid|yocto-queue|zip-stream';
+  'brotli|compress-commons|crc32-stream|d3-array|d3-geo|dfa|fontkit|internmap|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|unicode-properties|unicode-trie|uuid|yocto-queue|zip-stream';
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary';
 const PACKAGES_WITHOUT_WORKLETS =

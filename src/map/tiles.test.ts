@@ -3,9 +3,9 @@ import { getTilePath, listVisibleTiles } from './tiles';
 const SIZE = { width: 390, height: 844 };
 
 it('lists coarse levels first and stops at the last bundled level', () => {
-  const tiles = listVisibleTiles({ x: 0.5, y: 0.5, zoom: 5 }, SIZE);
+  const tiles = listVisibleTiles({ x: 0.5, y: 0.5, zoom: 6 }, SIZE);
 
-  expect([...new Set(tiles.map(tile => tile.zoom))]).toEqual([1, 2, 3, 4]);
+  expect([...new Set(tiles.map(tile => tile.zoom))]).toEqual([1, 2, 3, 4, 5]);
 });
 
 it('lists no row beyond the poles', () => {

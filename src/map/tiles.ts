@@ -3,8 +3,8 @@ import { type MapSize, MIN_MAP_ZOOM } from '@/platform/globeMap';
 
 export const TILE_SIZE_PX = 512;
 
-/** The last bundled level. Beyond it the maps enlarge its tiles. */
-export const MAX_TILE_ZOOM = 4;
+/** The last bundled level. Each further level would double the size of the tiles on disk. */
+export const MAX_TILE_ZOOM = 5;
 
 /** Tiles this close to the screen load before a pan reveals them. */
 const PRELOAD_MARGIN = 128;

@@ -1,4 +1,4 @@
-import { settingsStrings } from '@fernday/strings';
+import { mapStrings, settingsStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import FileText from 'lucide-react-native/icons/file-text';
 import Mail from 'lucide-react-native/icons/mail';
@@ -48,6 +48,9 @@ export function AboutGroup(): ReactNode {
         <Wordmark />
         <Text variant="caption" tone="muted">
           {strings.formatVersion(appInfo.version)}
+        </Text>
+        <Text variant="caption" tone="muted" className="px-4 text-center">
+          {mapStrings.credit}
         </Text>
       </View>
     </>
