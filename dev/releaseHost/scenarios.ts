@@ -15,7 +15,9 @@ import {
   introductionStrings,
   inviteStrings,
   legalStrings,
+  mapStrings,
   momentStrings,
+  placeStrings,
   playStrings,
   profileStrings,
   recapStrings,
@@ -150,6 +152,12 @@ export const SCENARIOS: Record<string, Step[]> = {
     measureStep('Search', pressButton(search.open), formatDay('2027-03-04')),
     measureStep('Search, first key', enterText(search.field, 'c'), 'found'),
     measureStep('Search, two words', enterText(search.field, 'creme sao'), 'found'),
+  ],
+  map: [
+    LAUNCH,
+    OPEN_CALENDAR,
+    measureStep('Map', pressRadio(views.map), placeStrings.formatPlayLabel('Home')),
+    measureStep('Map, zoom in', pressButton(mapStrings.zoomIn), 'more places'),
   ],
   friends: [
     LAUNCH,

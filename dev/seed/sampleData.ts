@@ -13,6 +13,7 @@ import { createFriendship } from './friendships';
 import { seedGlobe } from './globe';
 import { createHistory, generateMomentOptions } from './history';
 import { createMoment, createMoments } from './moments';
+import { getTripOptions, SAM_PLACE_NAMES } from './places';
 import { FRIENDS, NEWCOMER, REQUESTER, SAM, type SamplePerson } from './samplePeople';
 import { hashToInteger } from './sampling';
 import type { SeedBackend } from './seedBackend';
@@ -23,7 +24,11 @@ const STORY_DAY_COUNT = 24;
 
 /** Seeds the accounts of `npm run dev`, dated relative to today in the host's time zone. */
 export async function seedSampleData(backend: SeedBackend): Promise<void> {
-  const sam = await createSampleAccount(backend, SAM, JOURNAL_DAY_COUNT);
+  const sam = await createSampleAccount(
+    backend,
+    { ...SAM, placeNames: SAM_PLACE_NAMES },
+    JOURNAL_DAY_COUNT,
+  );
   await seedJournal(backend, sam);
   await Promise.all(FRIENDS.map(person => createSampleFriend(backend, sam, person)));
 
@@ -35,7 +40,7 @@ export async function seedSampleData(backend: SeedBackend): Promise<void> {
 
 function createSampleAccount(
   backend: SeedBackend,
-  person: SamplePerson,
+  person: SamplePerson & Pick<Account, 'placeNames'>,
   ageInDays: number,
 ): Promise<Account> {
   return createAccount(backend, {
@@ -60,7 +65,7 @@ async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> 
 
   const optionsList = range(1, JOURNAL_DAY_COUNT + 1)
     .filter(hasMoment)
-    .map(daysAgo => generateMomentOptions(owner, daysAgo));
+    .map(daysAgo => ({ ...generateMomentOptions(owner, daysAgo), ...getTripOptions(daysAgo) }));
   await createMoments(backend, owner, optionsList);
 }
 

@@ -44,11 +44,11 @@ test('timeline and search', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-timeline-full', SIZE_VARIANTS);
 
   await pressButton(phone, 'Search and filter');
-  await page.getByRole('textbox', { name: 'Search your notes' }).fill('morning');
+  await page.getByRole('textbox', { name: 'Search your moments' }).fill('morning');
   await page.getByRole('checkbox', { name: 'Calm' }).click();
   await saveScreenshots(phone, 'calendar-search-results', SIZE_VARIANTS);
 
-  await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
+  await page.getByRole('textbox', { name: 'Search your moments' }).fill('zeppelin');
   await saveScreenshots(phone, 'calendar-search-empty');
 });
 
@@ -65,7 +65,7 @@ test('timeline with a long note', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'calendar-timeline-long-text', SIZE_VARIANTS);
 
   await pressButton(phone, 'Search and filter');
-  await phone.page.getByRole('textbox', { name: 'Search your notes' }).fill('lighthouse');
+  await phone.page.getByRole('textbox', { name: 'Search your moments' }).fill('lighthouse');
   await saveScreenshots(phone, 'calendar-search-long-text');
 });
 
@@ -194,7 +194,7 @@ test('paused restore', async ({ backend, consoleProblems, openPhone }) => {
   await page.getByRole('radio', { name: 'Timeline' }).click();
   await saveScreenshots(phone, 'calendar-timeline-unrestored');
   await pressButton(phone, 'Search and filter');
-  await page.getByRole('textbox', { name: 'Search your notes' }).fill('zeppelin');
+  await page.getByRole('textbox', { name: 'Search your moments' }).fill('zeppelin');
   await saveScreenshots(phone, 'calendar-search-unrestored');
   await pressButton(phone, 'Close search');
   await page.getByRole('radio', { name: 'Year' }).click();

@@ -1,6 +1,6 @@
 import type { MonthKey, Mood } from '@fernday/domain';
 
-import { formatCount } from './common';
+import { formatCount, formatList } from './common';
 import { formatLocalDate } from './dates';
 import { moodNames } from './moment';
 
@@ -21,7 +21,7 @@ export const historyStrings = {
     recap: 'This recap is incomplete. You can share it once all its days are on this phone.',
   },
   viewLabel: 'Calendar view',
-  views: { month: 'Month', timeline: 'Timeline', year: 'Year' },
+  views: { month: 'Month', timeline: 'Timeline', year: 'Year', map: 'Map' },
   previous: { week: 'Previous week', month: 'Previous month', year: 'Previous year' },
   next: { week: 'Next week', month: 'Next month', year: 'Next year' },
   noMoment: 'no moment',
@@ -47,14 +47,20 @@ export const historyStrings = {
   search: {
     open: 'Search and filter',
     close: 'Close search',
-    field: 'Search your notes',
+    field: 'Search your moments',
+    placeholder: 'A word, person, place or month',
+    options: 'Filter by type, person, place or year',
+    mediaTypes: { photo: 'Photos', video: 'Videos' },
+    playLabel: 'Play these moments',
+    formatPlayTitle: (query: string): string => (query ? `“${query}”` : 'Search results'),
+    formatPeople: (names: readonly string[]): string => `With ${formatList(names)}`,
     moodFilter: 'Filter by mood',
     formatResultCount: (count: number): string => `${formatCount(count, 'moment')} found`,
     formatPartialResultCount: (count: number): string =>
       `${formatCount(count, 'moment')} found so far`,
     noPartialResultsTitle: 'No matches so far',
     noResultsTitle: 'No moments match',
-    noResultsBody: 'Try another word or mood.',
+    noResultsBody: 'Try fewer words or filters.',
     clear: 'Clear search',
   },
   year: {

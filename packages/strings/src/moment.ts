@@ -73,9 +73,8 @@ export const momentStrings = {
   place: {
     add: 'Add place',
     locating: 'Finding place…',
-    removeTitle: 'Remove the place?',
-    removeBody: 'You can add it again until midnight.',
-    removeGlobeBody: 'The globe needs a place, so this moment will be shared with friends only.',
+    removeBody: 'If you remove it, you can add it again until midnight.',
+    removeGlobeBody: 'The globe needs a place. Without one, only friends see this moment.',
     remove: 'Remove place',
     unavailable: 'We couldn’t find where you are. Please try again.',
   },

@@ -26,12 +26,11 @@ export const placeStrings = {
   formatPlayLabel: (title: string): string => `Play ${title}`,
   listLabel: 'Places',
   listAll: 'All',
-  play: 'Play',
   showOnMap: 'Shows this place on a map',
   restoreNotice: 'Some days aren’t on this phone yet, so places may be missing.',
   empty: {
     title: 'No places yet',
-    body: 'Add a place to today’s moment and it appears on this map, which only you can see.',
+    body: 'Add a place to today’s moment to start a map that only you can see.',
     action: 'Go to Today',
   },
   naming: {

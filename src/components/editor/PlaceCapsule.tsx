@@ -1,21 +1,23 @@
-import type { Moment } from '@fernday/domain';
-import { momentStrings } from '@fernday/strings';
+import type { Moment, Place } from '@fernday/domain';
+import { momentStrings, placeStrings } from '@fernday/strings';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { type ReactNode, useState } from 'react';
 
 import { LocationSheet } from '@/components/offers/LocationSheet';
+import { PlaceSheet } from '@/components/places/PlaceSheet';
+import { Button } from '@/components/ui/Button';
 import { MediaCapsule, MediaCapsuleButton } from '@/components/ui/MediaCapsule';
+import { Text } from '@/components/ui/Text';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useIsLocating, usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
-
-import { RemovableCapsule } from './RemovableCapsule';
+import { usePlaceName } from '@/hooks/places/usePlaceName';
 
 const strings = momentStrings.place;
 
 interface PlaceCapsuleProps {
-  moment: Pick<Moment, 'localDate' | 'place' | 'visibility'>;
+  moment: Moment;
   onRemove(): void;
 }
 
@@ -27,15 +29,7 @@ export function PlaceCapsule({ moment, onRemove }: PlaceCapsuleProps): ReactNode
   const attachPlace = (): void => attachCurrentPlace(moment.localDate);
 
   if (moment.place) {
-    const body = moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody;
-    return (
-      <RemovableCapsule
-        label={moment.place.label}
-        icon={MapPin}
-        confirmation={{ title: strings.removeTitle, body, confirmLabel: strings.remove }}
-        onRemove={onRemove}
-      />
-    );
+    return <AttachedPlaceCapsule moment={moment} place={moment.place} onRemove={onRemove} />;
   }
   return (
     <>
@@ -54,6 +48,43 @@ export function PlaceCapsule({ moment, onRemove }: PlaceCapsuleProps): ReactNode
         onGranted={attachPlace}
         onClose={() => setIsSheetOpen(false)}
       />
+    </>
+  );
+}
+
+function AttachedPlaceCapsule({
+  moment,
+  place,
+  onRemove,
+}: PlaceCapsuleProps & { place: Place }): ReactNode {
+  const placeName = usePlaceName(moment);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <MediaCapsuleButton
+        label={placeName ?? place.label}
+        icon={MapPin}
+        accessibilityHint={placeStrings.showOnMap}
+        onPress={() => setIsSheetOpen(true)}
+        className="shrink"
+      />
+      <PlaceSheet
+        moment={moment}
+        place={place}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <Button
+          variant="destructiveTinted"
+          icon={MapPinOff}
+          label={strings.remove}
+          onPress={onRemove}
+          className="-mt-1.5"
+        />
+        <Text variant="caption" tone="muted" className="-mt-1.5 text-center">
+          {moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody}
+        </Text>
+      </PlaceSheet>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { findNamedPlace } from '@fernday/domain';
 import { getShortName, moodNames, syncStrings, unsavedContentStrings } from '@fernday/strings';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
@@ -11,6 +12,7 @@ import { MoodArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
+import { useUser } from '@/hooks/app/useSession';
 import { useProfiles } from '@/hooks/friends/useProfile';
 import { useSharing } from '@/hooks/media/useSharing';
 import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
@@ -24,9 +26,10 @@ interface UnsavedContentViewProps {
 /** Shows everything in `content`, with the buttons that save, copy or discard it. */
 export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewProps): ReactNode {
   const { localDate, media, rawRecord, taggedUserIds } = content;
-  const { mood, note = null, place } = content.details;
+  const { mood, note = null, place = null } = content.details;
   const { saveMedia, shareText } = useSharing();
   const tagNames = useProfiles(taggedUserIds).map(getShortName);
+  const namedPlace = findNamedPlace(useUser().placeNames, place);
   const copyableText = note ?? rawRecord ?? '';
 
   return (
@@ -44,7 +47,7 @@ export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewPro
       {(mood || place || tagNames.length > 0) && (
         <View className="flex-row flex-wrap gap-x-1.5">
           {mood && <Chip leading={<MoodArt mood={mood} size={24} />} label={moodNames[mood]} />}
-          {place && <Chip icon={MapPin} label={place.label} />}
+          {place && <Chip icon={MapPin} label={namedPlace?.name ?? place.label} />}
           {tagNames.map((name, index) => (
             <Chip key={taggedUserIds[index]} icon={UserRound} label={name} />
           ))}

@@ -8,10 +8,10 @@ import { buildEntries } from './testing/buildEntry';
 import { buildTimelineRows, getRowKey, listLoadedEntries } from './timelineRows';
 
 describe('listLoadedEntries', () => {
-  it('stops at the first month that is not loaded', () => {
+  it('skips a month that is not loaded', () => {
     const march = buildEntries(['2027-03-01']);
 
-    expect(listLoadedEntries([march, undefined, buildEntries(['2027-01-09'])])).toEqual(march);
+    expect(listLoadedEntries([undefined, march])).toEqual(march);
   });
 
   it('lists all 800 moments of three years, newest first, after a fresh install', async () => {

@@ -1,5 +1,5 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
-import { groupBy, takeWhile } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
@@ -7,16 +7,11 @@ export type TimelineRow =
   | { kind: 'heading'; monthKey: MonthKey }
   | { kind: 'entry'; monthKey: MonthKey; entry: JournalEntry };
 
-/**
- * Returns the entries of `months` (newest month first), newest first. It stops at the first month
- * that is not loaded, so that later results only append and the list never shifts.
- */
+/** Returns the entries of the loaded `months` (newest month first), newest first. */
 export function listLoadedEntries(
   months: readonly (readonly JournalEntry[] | undefined)[],
 ): JournalEntry[] {
-  return takeWhile(months, month => month !== undefined).flatMap((month = []) =>
-    [...month].reverse(),
-  );
+  return months.filter(month => month !== undefined).flatMap(month => [...month].reverse());
 }
 
 /** Inserts a heading before the first entry of each month. */

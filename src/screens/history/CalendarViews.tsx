@@ -7,6 +7,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { clampMonthKey } from '@/lib/calendar/calendarDates';
+import { MapView } from '@/screens/places/MapView';
 
 import { CalendarHeader } from './CalendarHeader';
 import { CollapsibleHeader } from './CollapsibleHeader';
@@ -14,7 +15,7 @@ import { MonthView } from './MonthView';
 import { TimelineView } from './TimelineView';
 import { YearView } from './YearView';
 
-const VIEW_NAMES = ['month', 'timeline', 'year'] as const;
+const VIEW_NAMES = ['month', 'timeline', 'year', 'map'] as const;
 type ViewName = (typeof VIEW_NAMES)[number];
 
 const VIEW_SEGMENTS = VIEW_NAMES.map(value => ({ value, label: historyStrings.views[value] }));
@@ -72,6 +73,7 @@ export function CalendarViews({ onOpenSearch }: { onOpenSearch(): void }): React
         {viewName === 'year' && (
           <YearView monthKey={monthKey} onChange={selectMonth} onOpenMonth={openMonth} />
         )}
+        {viewName === 'map' && <MapView />}
       </DeferredMount>
     </>
   );

@@ -1,4 +1,6 @@
-import { formatLocalDate } from '@fernday/strings';
+import { formatLocalDate, historyStrings, mediaTypeNames } from '@fernday/strings';
+import { compact } from 'es-toolkit/array';
+import { upperFirst } from 'es-toolkit/string';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -6,13 +8,31 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
-import { markMatches } from '@/lib/calendar/search';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { type EntryNames, getEntryPlaceName } from '@/lib/search/searchEntries';
+import { markMatches } from '@/lib/search/textMatching';
 
 import { EntryCard } from './EntryCard';
 
+interface SearchResultProps {
+  entry: JournalEntry;
+  names: EntryNames;
+  query: string;
+}
+
+/** Returns what a search can match besides the note and date, such as "Video · Home · With Jo". */
+function formatDetails(entry: JournalEntry, names: EntryNames): string {
+  const people = compact(entry.taggedUserIds.map(userId => names.personNames.get(userId)));
+  return compact([
+    entry.mediaType === 'video' && upperFirst(mediaTypeNames.video),
+    getEntryPlaceName(entry, names),
+    people.length > 0 && historyStrings.search.formatPeople(people),
+  ]).join(' · ');
+}
+
 /** Shows the whole note, so that a match near its end is visible. */
-export function SearchResult({ entry, query }: { entry: JournalEntry; query: string }): ReactNode {
+export function SearchResult({ entry, names, query }: SearchResultProps): ReactNode {
+  const details = formatDetails(entry, names);
   return (
     <EntryCard entry={entry} className="flex-row items-center gap-3 pr-3.5">
       <View className="h-[72px] w-14 self-start overflow-hidden rounded-button bg-muted">
@@ -26,6 +46,11 @@ export function SearchResult({ entry, query }: { entry: JournalEntry; query: str
           {entry.mood && <MoodArt mood={entry.mood} size={24} />}
         </View>
         {entry.note !== null && <HighlightedNote note={entry.note} query={query} />}
+        {details !== '' && (
+          <Text variant="caption" tone="muted">
+            {details}
+          </Text>
+        )}
       </View>
     </EntryCard>
   );

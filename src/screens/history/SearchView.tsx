@@ -1,34 +1,39 @@
-import { historyStrings } from '@fernday/strings';
+import { historyStrings, playStrings } from '@fernday/strings';
 import { useIsFocused } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
+import Play from 'lucide-react-native/icons/play';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
 import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useAllEntries } from '@/hooks/journal/useAllEntries';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
+import { buildTimelineRows, type TimelineRow } from '@/lib/calendar/timelineRows';
 import {
   EMPTY_SEARCH_FILTER,
   isFilterActive,
   searchEntries,
   type SearchFilter,
-} from '@/lib/calendar/search';
-import { buildTimelineRows, type TimelineRow } from '@/lib/calendar/timelineRows';
+} from '@/lib/search/searchEntries';
 
 import { MoodFilter } from './MoodFilter';
+import { SearchOptions } from './SearchOptions';
 import { SearchResult, SearchResultsSkeleton } from './SearchResult';
 import { TimelineList } from './TimelineList';
-import { useTimelineEntries } from './useTimelineEntries';
+import { useEntryNames } from './useEntryNames';
 
 const strings = historyStrings.search;
 
@@ -36,8 +41,14 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const deferredFilter = useDeferredValue(filter);
-  const { entries, isLoading } = useTimelineEntries(Infinity);
-  const results = searchEntries(isLoading ? [] : entries, deferredFilter);
+  const openPlay = useOpenPlay();
+  const entries = useAllEntries();
+  const isLoading = entries === undefined;
+  const names = useEntryNames(entries ?? []);
+  const results = useMemo(
+    () => searchEntries(entries ?? [], deferredFilter, names),
+    [deferredFilter, entries, names],
+  );
   const { isRestoring } = useJournalSummary();
   const formatResultCount = isRestoring
     ? strings.formatPartialResultCount
@@ -52,6 +63,13 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
     listRef.current?.scrollToTop();
   }
 
+  function playResults(): void {
+    openPlay(
+      strings.formatPlayTitle(deferredFilter.query.trim()),
+      results.map(entry => entry.localDate),
+    );
+  }
+
   return (
     <>
       <SearchBar
@@ -62,17 +80,34 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
       <TimelineList
         ref={listRef}
         rows={buildTimelineRows(results)}
-        renderEntry={entry => <SearchResult entry={entry} query={deferredFilter.query} />}
+        renderEntry={entry => (
+          <SearchResult entry={entry} names={names} query={deferredFilter.query} />
+        )}
         ListHeaderComponent={
-          <View className="gap-3 pb-1">
+          <View className="gap-1.5">
             <MoodFilter selectedMoods={filter.moods} onChange={moods => updateFilter({ moods })} />
+            <View className="h-11">
+              <DeferredMount>
+                <SearchOptions filter={filter} names={names} onChange={updateFilter} />
+              </DeferredMount>
+            </View>
             {isRestoring && (
               <RestoreNotice body={historyStrings.restoreNotice.search} className="px-3.5" />
             )}
             {results.length > 0 && resultSummary !== undefined && (
-              <Text variant="overline" tone="muted" className="px-5">
-                {resultSummary}
-              </Text>
+              <View className="flex-row items-center gap-3 pl-5 pr-4">
+                <Text variant="overline" tone="muted" className="flex-1">
+                  {resultSummary}
+                </Text>
+                <Button
+                  size="small"
+                  icon={Play}
+                  isIconFilled
+                  label={playStrings.play}
+                  accessibilityLabel={strings.playLabel}
+                  onPress={playResults}
+                />
+              </View>
             )}
           </View>
         }
@@ -104,7 +139,7 @@ function SearchBar({ query, onChange, onClose }: SearchBarProps): ReactNode {
         <TextField
           label={strings.field}
           isLabelHidden
-          placeholder={strings.field}
+          placeholder={strings.placeholder}
           value={query}
           onChangeText={onChange}
           autoFocus

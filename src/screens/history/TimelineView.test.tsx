@@ -92,7 +92,7 @@ describe('search without a network', () => {
   });
 
   it('finds a note from years ago, ignoring case and accents', async () => {
-    await enterText('Search your notes', 'CAFE');
+    await enterText('Search your moments', 'CAFE');
 
     expect(listRowLabels()).toEqual([expect.stringContaining('Café with Jo')]);
   });
@@ -104,16 +104,16 @@ describe('search without a network', () => {
   });
 
   it('ignores a late layout event from a row that the search has removed', async () => {
-    const { onLayout } = screen.UNSAFE_root.findAll(
-      ({ props }) => props.index > 1 && props.onLayout,
-    )[0]!.props;
-    await enterText('Search your notes', 'river');
+    const { onLayout } = screen
+      .getByTestId('timeline')
+      .findAll(({ props }) => props.index > 1 && props.item?.entry && props.onLayout)[0]!.props;
+    await enterText('Search your moments', 'river');
 
     expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 90 } } })).not.toThrow();
   });
 
   it('offers to clear a search that finds nothing', async () => {
-    await enterText('Search your notes', 'zeppelin');
+    await enterText('Search your moments', 'zeppelin');
 
     await pressButton('Clear search');
 

@@ -117,7 +117,7 @@ it('says that search results are incomplete', async () => {
   await openPausedRestore();
   await pressButton('Search and filter');
 
-  await enterText('Search your notes', 'tide');
+  await enterText('Search your moments', 'tide');
 
   expect(screen.getByText('No matches so far')).toBeOnTheScreen();
   expect(screen.getByText(historyStrings.restoreNotice.search)).toBeOnTheScreen();

@@ -1,10 +1,10 @@
 import type { Moment } from '@fernday/domain';
 import { formatWeather } from '@fernday/strings';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { PlaceChip } from '@/components/places/PlaceChip';
 import { Chip } from '@/components/ui/Chip';
 import { Text } from '@/components/ui/Text';
 
@@ -19,7 +19,7 @@ export function MomentSummary({ moment, audienceChip }: MomentSummaryProps): Rea
     <>
       {moment.note !== null && <Text selectable>{moment.note}</Text>}
       <View className="flex-row flex-wrap gap-x-1.5">
-        {moment.place && <Chip icon={MapPin} label={moment.place.label} />}
+        <PlaceChip moment={moment} />
         {moment.weather && <Chip icon={CloudSun} label={formatWeather(moment.weather)} />}
         {audienceChip}
       </View>

@@ -12,18 +12,20 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/hooks/device/useClock';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
+import { usePlaceName } from '@/hooks/places/usePlaceName';
 import { getDayOfMonth } from '@/lib/calendar/calendarDates';
 
 /** Opens the day. Its height does not depend on the note, so the frame never moves between slides. */
 export function SlideCaption({ moment, title }: { moment: Moment; title: string }): ReactNode {
   const { localDate, mood, note } = moment;
   const openMoment = useOpenMoment();
+  const placeName = usePlaceName(moment);
   const fullDate = formatFullDate(localDate, useToday());
   const monthName = formatLocalDate(localDate, 'monthYear');
   const dateDetail = monthName === title ? formatLocalDate(localDate, 'weekday') : monthName;
   return (
     <Touchable
-      aria-label={compact([fullDate, mood && moodNames[mood], note]).join('. ')}
+      aria-label={compact([fullDate, placeName, mood && moodNames[mood], note]).join('. ')}
       accessibilityHint={playStrings.openDay}
       onPress={() => openMoment(moment)}
       className="flex-row items-center gap-1.5 px-5 py-3.5"
@@ -41,7 +43,7 @@ export function SlideCaption({ moment, title }: { moment: Moment; title: string 
             numberOfLines={1}
             className="shrink"
           >
-            {dateDetail}
+            {compact([dateDetail, placeName]).join(' · ')}
           </Text>
           <Icon icon={ChevronRight} size={14} tone="onMedia" />
         </View>
