@@ -55,7 +55,7 @@ export function buildRecap(
 
 /**
  * Without an included `chosenDate`, prefers the latest photo that the user has already shared. A
- * video comes last, because only its thumbnail can be drawn.
+ * video comes last, because its frame requires downloading the whole file.
  */
 function findLeadEntry(
   entries: readonly JournalEntry[],

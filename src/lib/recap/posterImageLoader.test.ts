@@ -2,6 +2,7 @@ import { AppError } from '@fernday/domain';
 
 import { buildEntries, buildEntry } from '@/lib/calendar/testing/buildEntry';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { getVideoStillKey } from '@/lib/media/mediaCache';
 
 import {
   countFailedImages,
@@ -29,6 +30,10 @@ function setUpLoader(entries: JournalEntry[]) {
   };
 }
 
+function loadOnlyPhoto(key: string) {
+  return key === PHOTO.mediaKey ? Promise.resolve(key) : Promise.reject(OFFLINE_ERROR);
+}
+
 describe('createPosterImageLoader', () => {
   it('uses the full photo for a large tile', async () => {
     const { fetchImages, getImage } = setUpLoader([PHOTO]);
@@ -47,12 +52,12 @@ describe('createPosterImageLoader', () => {
     expect(getImage(PHOTO)).toEqual({ status: 'decoding', uri: PHOTO.thumbKey });
   });
 
-  it('uses the thumbnail of a video', async () => {
+  it('uses a full-size frame of a video for a large tile', async () => {
     const { fetchImages, getImage } = setUpLoader([VIDEO]);
 
     await fetchImages();
 
-    expect(getImage(VIDEO)).toEqual({ status: 'decoding', uri: VIDEO.thumbKey });
+    expect(getImage(VIDEO)).toEqual({ status: 'decoding', uri: getVideoStillKey(VIDEO.mediaKey) });
   });
 
   it('fetches the lead photo and 365 thumbnails for a full year', async () => {
@@ -86,7 +91,7 @@ describe('createPosterImageLoader', () => {
 
   it('fails only the image whose file is unavailable', async () => {
     const { fetchImages, loadUri, loader } = setUpLoader([VIDEO, PHOTO]);
-    loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    loadUri.mockImplementation(loadOnlyPhoto);
 
     await fetchImages();
 
@@ -95,12 +100,12 @@ describe('createPosterImageLoader', () => {
 
   it('fetches only the failed images on a retry', async () => {
     const { fetchImages, loadUri } = setUpLoader([VIDEO, PHOTO]);
-    loadUri.mockRejectedValueOnce(OFFLINE_ERROR);
+    loadUri.mockImplementation(loadOnlyPhoto);
     await fetchImages();
     loadUri.mockClear();
 
     await fetchImages();
 
-    expect(loadUri.mock.calls).toEqual([[VIDEO.thumbKey]]);
+    expect(loadUri.mock.calls).toEqual([[getVideoStillKey(VIDEO.mediaKey)], [VIDEO.thumbKey]]);
   });
 });

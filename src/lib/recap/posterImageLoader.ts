@@ -3,6 +3,8 @@ import { chunk } from 'es-toolkit/array';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { getVideoStillKey } from '@/lib/media/mediaCache';
+
 import type { PosterEntry } from './buildRecap';
 
 /** The keys of a batch share one request for URLs. An abort takes effect between batches. */
@@ -39,13 +41,12 @@ export function createPosterImageLoader(
     store.setState({ [localDate]: image });
   }
 
-  /** A large tile uses the full photo when it is available. */
+  /** A large tile uses the full photo or video frame when it is available. */
   function loadTileUri(entry: PosterEntry): Promise<string> {
     const { mediaType, mediaKey, thumbKey } = entry;
     const isLarge = entry === entries[0] || entries.length <= MAX_FULL_PHOTO_COUNT;
-    return mediaType === 'photo' && isLarge
-      ? loadUri(mediaKey).catch(() => loadUri(thumbKey))
-      : loadUri(thumbKey);
+    const fullSizeKey = mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
+    return isLarge ? loadUri(fullSizeKey).catch(() => loadUri(thumbKey)) : loadUri(thumbKey);
   }
 
   async function fetchImage(entry: PosterEntry, signal: AbortSignal): Promise<void> {
