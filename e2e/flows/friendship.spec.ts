@@ -1,4 +1,25 @@
-import { createAccount, createMoment, expect, openTab, pressBack, test } from '../support';
+import { FRIENDS_LINK, getMomentLink } from '@fernday/domain';
+
+import { PHONE_SIZES } from '../../dev/preview/phone/phoneSizes';
+import {
+  createAccount,
+  createFriendship,
+  createMoment,
+  expect,
+  openTab,
+  type Phone,
+  pressBack,
+  test,
+} from '../support';
+import { createFriendPair } from '../support/friendPair';
+
+function countCachedFiles({ page }: Phone, userId: string): Promise<number> {
+  return page.evaluate(async id => {
+    const { fileSystem } = window.phone.services;
+    const files = await fileSystem.listFiles(`${fileSystem.cacheDirectory}/accounts/${id}/media`);
+    return files.length;
+  }, userId);
+}
 
 test('a friendship grants access from its acceptance to its removal', async ({
   backend,
@@ -39,4 +60,37 @@ test('a friendship grants access from its acceptance to its removal', async ({
     await page.getByRole('button', { name: 'Remove', exact: true }).click();
     await expect(adaPhone.page.getByText('no longer available')).toBeVisible();
   });
+});
+
+test('a sealed moment that turns private leaves an open story and the disk', async ({
+  backend,
+  openPhone,
+}) => {
+  const { ada, ben } = await createFriendPair(backend);
+  const moment = await createMoment(backend, ben, { daysAgo: 5, visibility: 'friends' });
+  const adaPhone = await openPhone({ account: ada });
+  await openTab(adaPhone, 'Friends');
+  await adaPhone.page.getByRole('button', { name: 'Ben’s story' }).click();
+  await expect.poll(() => countCachedFiles(adaPhone, ada.id)).toBe(2);
+
+  const benPhone = await openPhone({ account: ben });
+  await benPhone.openUrl(getMomentLink(moment.id));
+  await benPhone.page.getByRole('button', { name: 'Visible to: Friends' }).click();
+  await benPhone.page.getByRole('radio', { name: 'Only me' }).click();
+
+  await expect(adaPhone.page.getByText('Nothing shared yet')).toBeVisible();
+  await expect.poll(() => countCachedFiles(adaPhone, ada.id)).toBe(0);
+});
+
+test('a request’s link scrolls it into view on a small phone', async ({ backend, openPhone }) => {
+  const { ada } = await createFriendPair(backend);
+  const cleo = await createAccount(backend, { displayName: 'Cleo' });
+  await createFriendship(backend, cleo, ada, 'pending');
+  const { openUrl, page } = await openPhone({ account: ada });
+  await page.setViewportSize(PHONE_SIZES.small);
+
+  await openUrl(FRIENDS_LINK);
+
+  const acceptButton = page.getByRole('button', { name: 'Accept Cleo’s request' });
+  await expect(acceptButton).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,13 @@
 import { MAX_FRIEND_COUNT } from '@fernday/domain';
 
-import { createAccount, createFriendship, openTab, saveScreenshots, test } from '../support';
+import {
+  createAccount,
+  createFriendship,
+  expect,
+  openTab,
+  saveScreenshots,
+  test,
+} from '../support';
 import {
   createFriend,
   createFriends,
@@ -27,7 +34,10 @@ test('friends', async ({ backend, openPhone }) => {
   await createFriendship(backend, await createPerson(backend, 'Noor Haddad'), account, 'pending');
   await shareMoment(backend, theo, 9);
   await shareMoment(backend, jonas, 7, { mediaType: 'video' });
-  await shareMoment(backend, priya, 2, { taggedUserIds: [account.id, jonas.id, stranger.id] });
+  await shareMoment(backend, priya, 2, {
+    note: 'He followed us for ten minutes.',
+    taggedUserIds: [account.id, jonas.id, stranger.id],
+  });
   const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
 
   await openTab(phone, 'Friends');
@@ -36,10 +46,14 @@ test('friends', async ({ backend, openPhone }) => {
 
   await pressButton(phone, 'Accept Noor');
   await saveScreenshots(phone, 'friends-accept', SIZE_VARIANTS);
+  await phone.setAirplaneMode(true);
+  await pressButton(phone, /^Accept$/);
+  await saveScreenshots(phone, 'friends-accept-error');
+  await phone.setAirplaneMode(false);
   await pressButton(phone, 'Not now');
 
   await pressButton(phone, 'Priya Nair’s photo');
-  await saveScreenshots(phone, 'tags-photo');
+  await saveScreenshots(phone, 'friends-moment', SIZE_VARIANTS);
   await pressButton(phone, '3 people tagged');
   await saveScreenshots(phone, 'tags-sheet', SIZE_VARIANTS);
 
@@ -60,7 +74,9 @@ test('friends at the limit, with long names', async ({ backend, openPhone }) => 
   const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
 
   await saveScreenshots(phone, 'tags-long', SIZE_VARIANTS);
-  await pressButton(phone, /^Tag$/);
+  await pressButton(phone, 'Tag friends');
+  await phone.page.getByRole('checkbox', { name: 'Wren' }).click();
+  await expect(phone.page.getByRole('button', { name: 'Done' })).toBeInViewport();
   await saveScreenshots(phone, 'tag-picker-long', SIZE_VARIANTS);
   await pressButton(phone, 'Done');
   await pressButton(phone, `${MAX_FRIEND_COUNT} people tagged`);
@@ -84,7 +100,7 @@ test('friends without content', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   const { page } = phone;
 
-  await pressButton(phone, /^Tag$/);
+  await pressButton(phone, 'Tag friends');
   await saveScreenshots(phone, 'tag-picker-empty');
   await pressButton(phone, 'Done');
 
@@ -110,7 +126,7 @@ test('friends before the first server response', async ({ backend, openPhone }) 
   await phone.page.evaluate(async () => {
     const { storage } = window.phone.services;
     const keys = await storage.getAllKeys();
-    await storage.removeMany(keys.filter(key => /activity|friend-moments|profiles/.test(key)));
+    await storage.removeMany(keys.filter(key => key.endsWith('/queries')));
   });
 
   await phone.restart('fernday://friends');

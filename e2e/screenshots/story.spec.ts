@@ -16,7 +16,9 @@ test('story', async ({ backend, openPhone }) => {
   await createHistory(backend, jonas, 8, { visibility: 'friends' });
   const { mediaKey } = await shareMoment(backend, jonas, 1, {
     note: 'No wind for two hours and nobody minded.',
+    taggedUserIds: [account.id],
   });
+  await createHistory(backend, account, 4, { visibility: 'friends', taggedUserIds: [jonas.id] });
   const phone = await openPhone({ account, permissions: NOTIFICATIONS_DENIED });
   await openTab(phone, 'Friends');
   await phone.page.getByTestId(mediaKey).waitFor();
@@ -30,6 +32,8 @@ test('story', async ({ backend, openPhone }) => {
   await pressButton(phone, 'Jonas’s story');
   await phone.page.getByRole('button', { name: 'Jonas’s photo' }).nth(3).waitFor();
   await saveScreenshots(phone, 'story-full', SIZE_VARIANTS);
+  await phone.page.getByRole('radio', { name: 'Together' }).click();
+  await saveScreenshots(phone, 'story-together');
 
   await pressButton(phone, 'More');
   await saveScreenshots(phone, 'story-menu');
@@ -53,6 +57,8 @@ test('story without moments', async ({ backend, openPhone }) => {
   await pressButton(phone, `${LONG_NAMES[0]}’s story`);
   await phone.page.getByText('Nothing shared yet').waitFor();
   await saveScreenshots(phone, 'story-empty', SIZE_VARIANTS);
+  await phone.page.getByRole('radio', { name: 'Together' }).click();
+  await saveScreenshots(phone, 'story-together-empty');
   await pressBack(phone);
 
   await pressButton(phone, 'Noor Haddad, Wants to be friends');

@@ -5,6 +5,8 @@ import { DeviceEventEmitter, Keyboard } from 'react-native';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { TEST_SIGN_IN_CODE } from '@/testing/fakeAuthRepository';
 import {
+  enterText,
+  getTextInput,
   pressButton,
   pressControl,
   renderApp,
@@ -120,6 +122,34 @@ describe('a moment link', () => {
     await runAndSettle(() => links.openUrl(BEN_LINK));
 
     expect(screen.getByText('From Ben')).toBeOnTheScreen();
+  });
+
+  it('returns to Today over unsaved profile edits, and keeps them', async () => {
+    const services = await renderWithFriendMoments();
+    await pressButton('Settings');
+    await pressButton(/^Edit profile/);
+    await enterText('Name', 'Ada King');
+
+    await openFromHomeScreen(services, BEN_LINK);
+    await pressButton('Back');
+
+    expectSelectedTab('Today');
+    await pressButton('Settings');
+    await pressButton(/^Edit profile/);
+    expect(getTextInput('Name')).toHaveDisplayValue('Ada King');
+  });
+
+  it('closes the sheet of an over-long note, and keeps its text', async () => {
+    const note = 'a'.repeat(281);
+    const { links } = await renderWithMoment();
+    await pressButton('Add a note');
+    await enterText('Note', note);
+
+    await runAndSettle(() => links.openUrl(BEN_LINK));
+    await pressButton('Back');
+
+    await pressButton(/^Edit note/);
+    expect(getTextInput('Note')).toHaveDisplayValue(note);
   });
 
   it('closes a sheet that was open', async () => {

@@ -8,7 +8,8 @@ export function openLinkTarget(
   navigation: NavigationContainerRef<RootStackParamList>,
   { tabName, route }: LinkTarget,
 ): void {
-  navigation.dispatch(StackActions.popTo('Tabs', { screen: tabName }));
+  const params = tabName === 'Friends' && !route ? { shouldRevealRequests: true } : undefined;
+  navigation.dispatch(StackActions.popTo('Tabs', { screen: tabName, params }));
   if (route) {
     navigation.dispatch(StackActions.push(route.name, route.params));
   }

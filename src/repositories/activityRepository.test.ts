@@ -96,3 +96,14 @@ it('marks the remaining items as read when one has been deleted', async () => {
     { readAt: expect.any(Number) },
   ]);
 });
+
+it('reports the latest tags although later posts exist', async () => {
+  await createItem({ id: 'older-tag', kind: 'tagged', createdAt: 1 });
+  await createItem({ id: 'tag', kind: 'tagged', createdAt: 2 });
+  await createItem({ id: 'post', createdAt: 3 });
+  const observer = createRecordingObserver<Activity[]>();
+
+  const unsubscribe = repository.subscribeToTags('ada', 1, observer);
+
+  expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject([{ id: 'tag' }]);
+});

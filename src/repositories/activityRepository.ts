@@ -26,6 +26,8 @@ export interface ActivityRepository {
     maxCount: number,
     observer: Observer<LatestActivity>,
   ): Unsubscribe;
+  /** Reports the latest `maxCount` items of kind `tagged`, newest first. */
+  subscribeToTags(userId: string, maxCount: number, observer: Observer<Activity[]>): Unsubscribe;
   /** Returns the page that follows `lastItem`, or the first page when it is null. */
   listActivity(userId: string, lastItem: Activity | null): Promise<Activity[]>;
   /** Skips items that no longer exist. */
@@ -71,6 +73,17 @@ export function createActivityRepository({
               hasMore: items.length === maxCount,
             }),
         },
+      ),
+
+    subscribeToTags: (userId, maxCount, observer) =>
+      observeQuery(
+        full.query(
+          createOrderedQuery(full, firestore, userId),
+          full.where('kind', '==', 'tagged'),
+          full.limit(maxCount),
+        ),
+        activitySchema,
+        observer,
       ),
 
     listActivity: (userId, lastItem) =>

@@ -58,6 +58,20 @@ describe('today’s moments of 25 friends', () => {
     );
   });
 
+  it('never omits a moment that changes from friends to globe', async () => {
+    const observer = createRecordingObserver<Moment[]>();
+    const onValue = jest.spyOn(observer, 'onValue');
+    unsubscribe = repository.subscribeToTodayMoments(FRIEND_IDS, new Date(), observer);
+    await observer.waitForValue();
+
+    await createDraft('friend-0', { visibility: 'globe' });
+    await observer.waitForValue(
+      moments => moments.filter(moment => moment.visibility === 'globe').length === 2,
+    );
+
+    expect(new Set(onValue.mock.calls.map(([moments]) => moments.length))).toEqual(new Set([2]));
+  });
+
   it('lists none without friends', async () => {
     expect(await repository.listTodayMoments([], new Date())).toEqual([]);
   });
@@ -143,9 +157,36 @@ describe('a story', () => {
     expect(secondPage).toEqual(SHARED_DATES.slice(STORY_PAGE_SIZE));
   });
 
+  it('reports a range without a sealed moment that turns private', async () => {
+    const observer = createRecordingObserver<Moment[]>();
+    const range = { ownerId: 'friend-0', startDate: '2025-05-30', beforeDate: '2025-06-01' };
+    unsubscribe = repository.subscribeToStoryRange(range, observer);
+    expect(await observer.waitForValue()).toHaveLength(2);
+
+    await backend.firestore.doc('moments/friend-0_2025-05-31').update({ visibility: 'private' });
+
+    expect(await observer.waitForValue(moments => moments.length < 2)).toMatchObject([
+      { localDate: '2025-05-30' },
+    ]);
+  });
+
   it('has a full page although it skips a malformed moment', async () => {
     await backend.firestore.doc('moments/friend-0_2025-06-01').update({ thumbHash: 'A' });
 
     expect(await listStoryDates(null)).toEqual(SHARED_DATES.slice(1, STORY_PAGE_SIZE + 1));
   });
+});
+
+it('reports the shared moments of 25 friends that tag the user', async () => {
+  await createDraft('friend-0', { taggedUserIds: ['ada'] });
+  await createDraft('friend-1', { taggedUserIds: ['friend-0'] });
+  await createDraft('friend-2', { taggedUserIds: ['ada'], visibility: 'private' });
+  const observer = createRecordingObserver<Moment[]>();
+
+  unsubscribe = repository.subscribeToTaggedMoments(
+    { friendIds: FRIEND_IDS, taggedUserId: 'ada', maxCount: 10 },
+    observer,
+  );
+
+  expect(await observer.waitForValue()).toMatchObject([{ ownerId: 'friend-0' }]);
 });

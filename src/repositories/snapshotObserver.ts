@@ -1,8 +1,10 @@
 import { AppError } from '@fernday/domain';
 import {
   type DocumentReference,
+  type Firestore,
   type FirestoreError,
   onSnapshot,
+  onSnapshotsInSync,
   type Query,
 } from 'firebase/firestore';
 import type { ZodType } from 'zod';
@@ -51,6 +53,38 @@ export function observeQuery<Value>(
     },
     error => observer.onError(toTerminalError(error)),
   );
+}
+
+/**
+ * Reports the results of all `queries` as one list. It waits until they are in sync, so a document
+ * that moves from one query to another is never missing.
+ */
+export function observeQueries<Value>(
+  firestore: Firestore,
+  queries: Query[],
+  schema: ZodType<Value>,
+  { onValue, onError }: Observer<Value[]>,
+): Unsubscribe {
+  const results = new Map<Query, Value[]>();
+  let hasUnreportedResult = false;
+  const unsubscribes = [
+    ...queries.map(query =>
+      observeQuery(query, schema, {
+        onError,
+        onValue(result) {
+          results.set(query, result);
+          hasUnreportedResult = true;
+        },
+      }),
+    ),
+    onSnapshotsInSync(firestore, () => {
+      if (hasUnreportedResult && results.size === queries.length) {
+        hasUnreportedResult = false;
+        onValue([...results.values()].flat());
+      }
+    }),
+  ];
+  return () => unsubscribes.forEach(unsubscribe => unsubscribe());
 }
 
 /** Reports null for a missing document, and an error for one that does not match `schema`. */

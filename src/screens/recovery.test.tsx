@@ -122,7 +122,7 @@ describe('after a server failure', () => {
       .spyOn(services.repositories.activity, 'listActivity')
       .mockRejectedValueOnce(SERVER_ERROR);
     await renderApp(services);
-    await runAndSettle(() => fireEvent(screen.getByTestId('friends-feed'), 'endReached'));
+    await pressButton('Show earlier activity');
 
     await advanceTime(SECOND_MS);
 

@@ -7,6 +7,7 @@ import {
   STORY_PAGE_SIZE,
   type User,
 } from '@fernday/domain';
+import { difference } from 'es-toolkit/array';
 
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import type { NetworkMonitor } from '@/platform/network';
@@ -14,7 +15,7 @@ import type { Unsubscribe } from '@/platform/subscription';
 import type { ActivityRepository } from '@/repositories/activityRepository';
 import type { FriendRepository } from '@/repositories/friendRepository';
 import type { PushRepository } from '@/repositories/pushRepository';
-import type { SharedMomentRepository } from '@/repositories/sharedMomentRepository';
+import type { SharedMomentRepository, StoryRange } from '@/repositories/sharedMomentRepository';
 import type { Observer } from '@/repositories/snapshotObserver';
 
 import { buildRequest, type FakeFriendServer } from './fakeFriendServer';
@@ -44,6 +45,16 @@ async function callServer<Result>({ network }: FakeBackend, handleCall: () => Re
   return handleCall();
 }
 
+/** Firestore bills one read for a query without results. */
+function fetchDocuments<Document>(backend: FakeBackend, listDocuments: () => Document[]) {
+  return callServer(backend, () => {
+    const documents = listDocuments();
+    backend.server.usage.documentReadCount += Math.max(documents.length, 1);
+    return documents;
+  });
+}
+
+/** `readValue` returns a document or a list of them. Each new or changed one counts as a read. */
 function observeValue<Value>(
   backend: FakeBackend,
   readValue: () => Value,
@@ -51,8 +62,20 @@ function observeValue<Value>(
 ): Unsubscribe {
   const { friendServer, network, server } = backend;
   let isSubscribed = true;
+  let previousDocuments: unknown[] | undefined;
+
+  function readAndCountValue(): Value {
+    const value = readValue();
+    const documents: unknown[] = [value].flat();
+    server.usage.documentReadCount += previousDocuments
+      ? difference(documents, previousDocuments).length
+      : Math.max(documents.length, 1);
+    previousDocuments = documents;
+    return value;
+  }
+
   const reportValue = () =>
-    callServer(backend, readValue).then(
+    callServer(backend, readAndCountValue).then(
       value => isSubscribed && observer.onValue(value),
       error => isSubscribed && observer.onError(error),
     );
@@ -96,7 +119,10 @@ function createFakeFriendRepository(backend: FakeBackend): FriendRepository {
 
   return {
     getProfile: userId =>
-      callServer(backend, () => friendServer.getState().profiles[userId] ?? null),
+      callServer(backend, () => {
+        server.usage.documentReadCount += 1;
+        return friendServer.getState().profiles[userId] ?? null;
+      }),
     isAccountDeleted: userId =>
       callServer(backend, () => !(userId in friendServer.getState().profiles)),
     findUser: handle => callServer(backend, () => getPerson(handle, 'user-not-found')),
@@ -130,9 +156,13 @@ function createFakeSharedMomentRepository(backend: FakeBackend): SharedMomentRep
   const { server } = backend;
 
   const listSharedMoments = (ownerIds: string[]) =>
-    [...server.moments.values()].filter(
-      moment => ownerIds.includes(moment.ownerId) && moment.visibility !== 'private',
-    );
+    [...server.moments.values()]
+      .filter(moment => ownerIds.includes(moment.ownerId) && moment.visibility !== 'private')
+      .sort((first, second) => second.localDate.localeCompare(first.localDate));
+  const listRangeMoments = ({ ownerId, startDate, beforeDate }: StoryRange) =>
+    listSharedMoments([ownerId])
+      .filter(moment => startDate === null || moment.localDate >= startDate)
+      .filter(moment => beforeDate === null || moment.localDate < beforeDate);
   const listTodayMoments = (friendIds: string[], now: Date) =>
     listSharedMoments(friendIds).filter(moment => moment.sealAt > now.getTime());
 
@@ -146,17 +176,25 @@ function createFakeSharedMomentRepository(backend: FakeBackend): SharedMomentRep
 
   return {
     listTodayMoments: (friendIds, now) =>
-      callServer(backend, () => listTodayMoments(friendIds, now)),
+      fetchDocuments(backend, () => listTodayMoments(friendIds, now)),
     subscribeToTodayMoments: (friendIds, now, observer) =>
       observeValue(backend, () => listTodayMoments(friendIds, now), observer),
     subscribeToMoment: (momentId, observer) =>
       observeValue(backend, () => getSharedMoment(momentId), observer),
     listStoryMoments: (ownerId, beforeDate) =>
-      callServer(backend, () =>
-        listSharedMoments([ownerId])
-          .filter(moment => beforeDate === null || moment.localDate < beforeDate)
-          .sort((first, second) => second.localDate.localeCompare(first.localDate))
-          .slice(0, STORY_PAGE_SIZE),
+      fetchDocuments(backend, () =>
+        listRangeMoments({ ownerId, startDate: null, beforeDate }).slice(0, STORY_PAGE_SIZE),
+      ),
+    subscribeToStoryRange: (range, observer) =>
+      observeValue(backend, () => listRangeMoments(range), observer),
+    subscribeToTaggedMoments: ({ friendIds, taggedUserId, maxCount }, observer) =>
+      observeValue(
+        backend,
+        () =>
+          listSharedMoments(friendIds)
+            .filter(moment => moment.taggedUserIds.includes(taggedUserId))
+            .slice(0, maxCount),
+        observer,
       ),
     removeOwnTag: momentId =>
       callServer(backend, () => {
@@ -170,10 +208,7 @@ function createFakeSharedMomentRepository(backend: FakeBackend): SharedMomentRep
 function createFakeActivityRepository(backend: FakeBackend): ActivityRepository {
   const { friendServer, server } = backend;
 
-  function getLatestActivity(maxCount: number) {
-    const { activity } = friendServer.getState();
-    return { items: activity.slice(0, maxCount), hasMore: activity.length >= maxCount };
-  }
+  const listItems = () => friendServer.getState().activity;
 
   function getPage(lastItemId?: string) {
     const { activity } = friendServer.getState();
@@ -182,9 +217,21 @@ function createFakeActivityRepository(backend: FakeBackend): ActivityRepository 
   }
 
   return {
-    subscribeToActivity: (_userId, maxCount, observer) =>
-      observeValue(backend, () => getLatestActivity(maxCount), observer),
-    listActivity: (_userId, lastItem) => callServer(backend, () => getPage(lastItem?.id)),
+    subscribeToActivity: (_userId, maxCount, { onValue, onError }) =>
+      observeValue(backend, () => listItems().slice(0, maxCount), {
+        onValue: items => onValue({ items, hasMore: items.length === maxCount }),
+        onError,
+      }),
+    subscribeToTags: (_userId, maxCount, observer) =>
+      observeValue(
+        backend,
+        () =>
+          listItems()
+            .filter(item => item.kind === 'tagged')
+            .slice(0, maxCount),
+        observer,
+      ),
+    listActivity: (_userId, lastItem) => fetchDocuments(backend, () => getPage(lastItem?.id)),
     markAsRead: activityIds =>
       callServer(backend, () => {
         const readAt = server.clock.now().getTime();

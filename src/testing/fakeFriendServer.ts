@@ -58,3 +58,13 @@ export function buildActivity(overrides: Partial<Activity> = {}): Activity {
     ...overrides,
   };
 }
+
+export function setDisplayName(
+  { friendServer }: { friendServer: FakeFriendServer },
+  userId: string,
+  displayName: string,
+): void {
+  friendServer.setState(({ profiles }) => ({
+    profiles: { ...profiles, [userId]: { ...profiles[userId]!, displayName } },
+  }));
+}

@@ -133,6 +133,12 @@ describe('with a request from ada to ben', () => {
     await expectRefusal(acceptRequest('ben', 'ada'), 'friend-request-not-found');
   });
 
+  it('refuses ben’s decline once the friendship has started', async () => {
+    await acceptRequest('ben', 'ada');
+
+    await expectRefusal(declineRequest('ben', 'ada'), 'already-friends');
+  });
+
   it('refuses ada’s cancellation after ben accepts', async () => {
     await acceptRequest('ben', 'ada');
 

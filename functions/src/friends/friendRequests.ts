@@ -8,6 +8,7 @@ import { REQUEST_LIMIT } from './friendRateLimits';
 import {
   assertCanBecomeFriends,
   hasPendingRequest,
+  type Relationship,
   startFriendship,
   updateRelationship,
   writeFriendship,
@@ -52,12 +53,20 @@ export function acceptFriendRequest(
   });
 }
 
+/** A late decline or cancellation must fail, because `other` can now read the caller's moments. */
+function assertNotAccepted({ friendship, other }: Relationship): void {
+  if (friendship?.status === 'accepted') {
+    throw new AppError('already-friends', `The caller is already a friend of ${other.ref.id}`);
+  }
+}
+
 export function declineFriendRequest(
   dependencies: Dependencies,
   { userId }: CallableRequest<'declineFriendRequest'>,
   caller: Caller,
 ): Promise<void> {
   return updateRelationship(dependencies, caller.userId, userId, relationship => {
+    assertNotAccepted(relationship);
     if (hasPendingRequest(relationship, relationship.other)) {
       const { transaction, friendshipRef } = relationship;
       transaction.update(friendshipRef, { status: 'declined' });
@@ -75,11 +84,7 @@ export function cancelFriendRequest(
   caller: Caller,
 ): Promise<void> {
   return updateRelationship(dependencies, caller.userId, userId, relationship => {
-    // The cancellation must fail, so that the caller learns that `userId` can now read their
-    // moments.
-    if (relationship.friendship?.status === 'accepted') {
-      throw new AppError('already-friends', `User ${userId} has already accepted the request`);
-    }
+    assertNotAccepted(relationship);
     if (hasPendingRequest(relationship, relationship.caller)) {
       relationship.transaction.delete(relationship.friendshipRef);
     }

@@ -22,6 +22,29 @@ beforeEach(async () => {
   await backend.runTriggers();
 });
 
+describe('friendProfilesChangedAt', () => {
+  async function hasChangeTime(userId: string): Promise<boolean> {
+    return (await readDocument(backend, `users/${userId}`))?.friendProfilesChangedAt !== undefined;
+  }
+
+  beforeEach(async () => {
+    await createUser(backend, 'ben', { friendIds: ['ada'] });
+    await createUser(backend, 'cleo');
+  });
+
+  it('is set only for friends after a profile change', async () => {
+    await updateUser({ displayName: 'Ada L' });
+
+    expect([await hasChangeTime('ben'), await hasChangeTime('cleo')]).toEqual([true, false]);
+  });
+
+  it('is not set after a change to a private setting', async () => {
+    await updateUser({ reminderTime: '21:00' });
+
+    expect(await hasChangeTime('ben')).toBe(false);
+  });
+});
+
 describe('profile', () => {
   it('mirrors the public fields', async () => {
     await updateUser({ displayName: 'Ada L', avatarValue: 'frog' });

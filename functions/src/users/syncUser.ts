@@ -3,10 +3,12 @@ import { profileSchema, type User, userSchema } from '@fernday/domain';
 import type { DocumentChange } from '../core/defineTrigger';
 import { parseSnapshot } from '../core/documents';
 import { hasFieldChanged } from '../core/hasFieldChanged';
+import { updateDocuments } from '../core/paging';
 import type { Dependencies } from '../dependencies';
 import { getNextReminderTime, isReminderTime } from '../reminders/reminderSchedule';
 
-const SOURCE_FIELD_NAMES = [...Object.keys(profileSchema.shape), 'reminderTime', 'timeZone'];
+const PROFILE_FIELD_NAMES = Object.keys(profileSchema.shape);
+const SOURCE_FIELD_NAMES = [...PROFILE_FIELD_NAMES, 'reminderTime', 'timeZone'];
 
 /** Writes `profiles/{userId}` and `nextReminderAt` from the stored user, and returns that user. */
 function writeDerivedData(
@@ -34,13 +36,27 @@ function writeDerivedData(
   });
 }
 
+/** Sets `friendProfilesChangedAt` for each friend of the changed user, whose phones listen to it. */
+function invalidateFriendProfiles(
+  { firestore }: Dependencies,
+  { after }: DocumentChange,
+): Promise<void> {
+  return updateDocuments(
+    firestore.collection('users').where('friendIds', 'array-contains', after.id),
+    { friendProfilesChangedAt: after.updateTime },
+  );
+}
+
 /** Updates the data that is derived from `users/{userId}`, and removes a replaced avatar photo. */
 export async function syncUser(dependencies: Dependencies, change: DocumentChange): Promise<void> {
   if (!hasFieldChanged(change, SOURCE_FIELD_NAMES)) {
     return;
   }
-  const { before } = change;
+  const { after, before } = change;
   const user = await writeDerivedData(dependencies, before.id);
+  if (before.exists && after.exists && hasFieldChanged(change, PROFILE_FIELD_NAMES)) {
+    await invalidateFriendProfiles(dependencies, change);
+  }
   if (before.get('avatarKind') === 'photo' && before.get('avatarValue') !== user?.avatarValue) {
     await dependencies.mediaStore.remove(before.get('avatarValue'));
   }

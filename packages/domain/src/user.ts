@@ -76,6 +76,8 @@ export const userSchema = profileSchema.extend({
   /** When the user set or removed the name of each of the most recently changed places. */
   placeNamesChosenAt: choiceTimesSchema,
   friendIds: z.array(z.string()),
+  /** When a friend last changed their profile, so that a phone reads profiles only after a change. */
+  friendProfilesChangedAt: timestampSchema.optional(),
   blockedUserIds: z.array(z.string()),
   isGlobeBanned: z.boolean(),
   /** Sessions with an earlier `auth_time` are refused, except the one that `exemptAuthTime` names. */

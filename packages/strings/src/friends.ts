@@ -9,7 +9,7 @@ import {
   type UserReportReason,
 } from '@fernday/domain';
 
-import { formatCount } from './common';
+import { formatCount, formatList } from './common';
 import { mediaTypeNames, moodNames } from './moment';
 
 const FRIENDSHIP_EFFECT =
@@ -20,9 +20,14 @@ export function getDisplayName(profile: Profile | null | undefined): string {
   return profile?.displayName ?? 'Someone';
 }
 
-/** Returns the first word of the name, for places too narrow for all of it. */
-export function getShortName(profile: Profile | null | undefined): string {
-  return getDisplayName(profile).replace(/ .*/, '');
+/** Names are not unique, so a decision about a person also shows their handle. */
+export function formatNameWithHandle(profile: Profile | null | undefined): string {
+  return profile ? `${profile.displayName} (@${profile.handle})` : getDisplayName(profile);
+}
+
+/** Formats `names` and a number of further people as "Ada, Ben and 2 others". */
+function formatNames(names: string[], otherCount: number): string {
+  return formatList(otherCount > 0 ? [...names, formatCount(otherCount, 'other')] : names);
 }
 
 /** Splits an invite code into two groups, which are easier to read out and to type. */
@@ -34,11 +39,16 @@ export function formatInviteCode(code: string): string {
 export const friendStrings = {
   formatFriendCount: (friendCount: number): string =>
     friendCount === 0 ? 'No friends yet' : formatCount(friendCount, 'friend'),
+  formatSharedCount: (momentCount: number): string => `${momentCount} shared today`,
+  formatCardCaption: (time: string, taggedNames: string[], otherCount: number): string =>
+    taggedNames.length > 0 ? `${time} · with ${formatNames(taggedNames, otherCount)}` : time,
+  /** The user, within a sentence. */
+  you: 'you',
   formatHandle: (handle: string): string => `@${handle}`,
   formatMomentLabel: (name: string, time: string, { mediaType, mood }: Moment): string =>
     `${name}’s ${mediaTypeNames[mediaType]}, ${time}${mood ? `, ${moodNames[mood]}` : ''}`,
-  formatStoryLabel: (name: string, hasMomentToday: boolean): string =>
-    `${name}’s story${hasMomentToday ? ', new today' : ''}`,
+  formatStoryLabel: (name: string, hasUnseenMoment: boolean): string =>
+    `${name}’s story${hasUnseenMoment ? ', new today' : ''}`,
   quietTitle: 'A quiet day so far',
   quietBody: 'Moments your friends share today will appear here.',
   nameUnavailable: 'Name didn’t load',
@@ -50,6 +60,10 @@ export const friendStrings = {
   addByHandle: 'Add by username',
 } as const;
 
+function formatRequestName(profile: Profile | null | undefined): string {
+  return `${getDisplayName(profile)}’s request${profile ? `, @${profile.handle}` : ''}`;
+}
+
 export const friendRequestStrings = {
   add: 'Add friend',
   formatAddLabel: (name: string): string => `Add friend: ${name}`,
@@ -59,12 +73,14 @@ export const friendRequestStrings = {
   received: 'Wants to be friends',
   receivedList: 'Requests',
   accept: 'Accept',
-  formatAcceptLabel: (name: string): string => `Accept ${name}’s request`,
+  formatAcceptLabel: (profile: Profile | null | undefined): string =>
+    `Accept ${formatRequestName(profile)}`,
   formatAcceptTitle: (name: string): string => `Be friends with ${name}?`,
   visibilityNotice: `As friends, you’ll ${FRIENDSHIP_EFFECT}`,
   formatAcceptedMessage: (name: string): string => `You and ${name} are now friends`,
   decline: 'Decline',
-  formatDeclineLabel: (name: string): string => `Decline ${name}’s request`,
+  formatDeclineLabel: (profile: Profile | null | undefined): string =>
+    `Decline ${formatRequestName(profile)}`,
   declined: 'Request declined. They won’t be notified.',
   cancel: 'Cancel request',
   formatCancelLabel: (name: string): string => `Cancel request to ${name}`,
@@ -87,7 +103,7 @@ export const relationshipStrings = {
     title: friendRequestStrings.sent,
     body: 'You’ll see each other’s moments once they accept your request.',
   },
-  none: { title: 'You’re not friends yet', body: friendRequestStrings.visibilityNotice },
+  none: { title: 'You’re not friends', body: friendRequestStrings.visibilityNotice },
 } as const;
 
 export const addFriendStrings = {
@@ -135,6 +151,10 @@ export const activityStrings = {
     `${description}, ${time}${isUnread ? ', new' : ''}`,
   empty: 'Requests, tags and new moments will show up here.',
   unavailable: 'Activity didn’t load.',
+  showEarlier: 'Show earlier activity',
+  /** `otherCount` is null when the number of further people is unknown. */
+  formatGroupedPosts: (names: string[], otherCount: number | null): string =>
+    `${otherCount === null ? formatList([...names, 'others']) : formatNames(names, otherCount)} shared moments`,
   /** Follows the name of the person. */
   actions: {
     request: 'wants to be friends',
@@ -153,7 +173,7 @@ export const activityStrings = {
 type ActivitySubject = Pick<Activity, 'kind' | 'thumbnail'>;
 
 /** Returns the text that follows the name of the person, such as "shared a photo". */
-export function formatActivityAction({ kind, thumbnail }: ActivitySubject): string {
+function formatActivityAction({ kind, thumbnail }: ActivitySubject): string {
   return kind === 'posted' && thumbnail?.mediaType
     ? `shared a ${mediaTypeNames[thumbnail.mediaType]}`
     : activityStrings.actions[kind];
@@ -172,6 +192,24 @@ export const storyStrings = {
   unavailableTitle: 'This account isn’t available',
   unavailableBody: 'Its profile and moments can’t be shown.',
   moreFailed: 'Earlier moments didn’t load.',
+  viewLabel: 'Moments to show',
+  views: { shared: 'Shared', together: 'Together' },
+  togetherEmptyTitle: 'No days together yet',
+  formatTogetherEmptyBody: (name: string): string =>
+    `Tag ${name} in a moment, or get tagged together, and that day will appear here.`,
+  togetherFailed: 'Some days didn’t load.',
+  showEarlier: 'Look for earlier days',
+} as const;
+
+export const friendMomentStrings = {
+  formatPosition: (pageNumber: number, pageCount: number): string =>
+    `Moment ${pageNumber} of ${pageCount}`,
+  formatNextLabel: (name: string): string => `Next: ${name}`,
+  /** `ownerName` is set when the owner's clock differs from the user's. */
+  formatCaptureTime: (day: string, time: string, ownerName: string | null): string =>
+    `${day}, ${time}${ownerName === null ? '' : ` for ${ownerName}`}`,
+  blockedBody: 'You’ve blocked this person, so their moments are hidden.',
+  notFriendsBody: 'You can only see a person’s moments while you’re friends.',
 } as const;
 
 export const personMenuStrings = {

@@ -1,5 +1,6 @@
 import { countGraphemes, type Moment } from '@fernday/domain';
 import { commonStrings, errorMessages, momentStrings, syncStrings } from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
 import { type ReactNode, useRef } from 'react';
 import { Keyboard, type TextInput, View } from 'react-native';
@@ -23,13 +24,15 @@ interface NoteSheetProps {
 }
 
 export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNode {
+  const navigation = useNavigation();
   const inputRef = useRef<TextInput>(null);
   const { text, isTooLong, isSealed, setText, flushText } = useNoteDraft(moment);
-  // Closing would lose the text that is over the limit.
+  // Text over the limit is not saved, so the sheet stays open until it is shortened.
   const canClose = isSealed || !isTooLong;
 
   function closeSheet(): void {
-    if (canClose) {
+    // After a link has opened another screen, the journal keeps that text as unsaved content.
+    if (canClose || !navigation.isFocused()) {
       flushText();
       Keyboard.dismiss();
       onClose();

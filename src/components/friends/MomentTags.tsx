@@ -1,6 +1,6 @@
 import { getMomentId, type Moment } from '@fernday/domain';
-import { commonStrings, getShortName, tagStrings } from '@fernday/strings';
-import UserRound from 'lucide-react-native/icons/user-round';
+import { commonStrings, getDisplayName, tagStrings } from '@fernday/strings';
+import UsersRound from 'lucide-react-native/icons/users-round';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
@@ -18,7 +18,7 @@ const COUNT_CAPSULE_WIDTH = 60;
 
 interface MomentTagsProps {
   moment: Pick<Moment, 'ownerId' | 'localDate' | 'taggedUserIds'>;
-  /** Adds the person badge with the tag count at the end of the row. */
+  /** Adds the person badge with the tag count at the start of the row. */
   hasBadge?: boolean;
 }
 
@@ -46,17 +46,17 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
           onPress={() => setIsSheetOpen(true)}
           className="min-h-11 flex-row items-center gap-1.5"
         >
+          {hasBadge && (
+            <View>
+              <MediaCapsule icon={UsersRound} label={String(tagCount)} />
+            </View>
+          )}
           {taggedUserIds.slice(0, nameCount).map(id => (
             <NameCapsule key={id} userId={id} isSelf={id === userId} />
           ))}
           {tagCount > nameCount && !hasBadge && (
             <View>
               <MediaCapsule label={tagStrings.formatOverflowCount(tagCount - nameCount)} />
-            </View>
-          )}
-          {hasBadge && (
-            <View className="ml-auto">
-              <MediaCapsule icon={UserRound} label={String(tagCount)} />
             </View>
           )}
         </Touchable>
@@ -75,7 +75,7 @@ function NameCapsule({ userId, isSelf }: { userId: string; isSelf: boolean }): R
   const profile = useProfile(userId);
   return (
     <MediaCapsule
-      label={isSelf ? commonStrings.you : getShortName(profile)}
+      label={isSelf ? commonStrings.you : getDisplayName(profile)}
       leading={<Avatar profile={profile} size={22} />}
     />
   );

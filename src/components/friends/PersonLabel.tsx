@@ -11,7 +11,7 @@ export const ROW_AVATAR_SIZE = 44;
 
 interface PersonLabelProps {
   userId: string;
-  /** Rendered instead of the handle. */
+  /** Rendered below the handle. */
   caption?: string;
 }
 
@@ -23,16 +23,20 @@ export function PersonLabel({ userId, caption }: PersonLabelProps): ReactNode {
   return (
     <View className="shrink flex-row items-center gap-3">
       <Avatar profile={profile} size={ROW_AVATAR_SIZE} />
-      <View className="shrink gap-0.5">
+      <View className="shrink">
         <Text weight="semibold" numberOfLines={3}>
           {isSelf ? commonStrings.you : getDisplayName(profile)}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={caption ? 2 : 1}>
-          {caption ??
-            (profile
-              ? friendStrings.formatHandle(profile.handle)
-              : hasProfileFailed && friendStrings.nameUnavailable)}
+        <Text variant="caption" tone="muted">
+          {profile
+            ? friendStrings.formatHandle(profile.handle)
+            : hasProfileFailed && friendStrings.nameUnavailable}
         </Text>
+        {caption !== undefined && (
+          <Text variant="caption" tone="muted">
+            {caption}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -1,5 +1,5 @@
 import { USER_REPORT_REASONS } from '@fernday/domain';
-import { getDisplayName, personMenuStrings as strings } from '@fernday/strings';
+import { formatNameWithHandle, personMenuStrings as strings } from '@fernday/strings';
 import Ban from 'lucide-react-native/icons/ban';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Flag from 'lucide-react-native/icons/flag';
@@ -16,7 +16,7 @@ import { useProfile } from '@/hooks/friends/useProfile';
 
 /** The button and sheets that remove, block or report a person. */
 export function PersonMenu({ userId }: { userId: string }): ReactNode {
-  const name = getDisplayName(useProfile(userId));
+  const name = formatNameWithHandle(useProfile(userId));
   const relationship = useRelationship(userId);
   const [openSheet, setOpenSheet] = useState<'menu' | 'remove' | 'block' | 'report' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);

@@ -1,4 +1,4 @@
-import { getDisplayName } from '@fernday/strings';
+import { friendStrings, getDisplayName } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -30,7 +30,8 @@ export function PersonRow({
   hasStoryLink = true,
 }: PersonRowProps): ReactNode {
   const navigation = useNavigation();
-  const name = getDisplayName(useProfile(userId));
+  const profile = useProfile(userId);
+  const name = getDisplayName(profile);
   const isSelf = useSession().userId === userId;
   const label = <PersonLabel userId={userId} caption={caption} />;
   return (
@@ -40,6 +41,7 @@ export function PersonRow({
       ) : (
         <Touchable
           aria-label={caption ? `${name}, ${caption}` : name}
+          accessibilityHint={profile ? friendStrings.formatHandle(profile.handle) : undefined}
           onPress={() => navigation.navigate('FriendStory', { userId })}
           className={LABEL_CLASS}
         >
@@ -47,7 +49,7 @@ export function PersonRow({
           {!actions && <Icon icon={ChevronRight} size={18} tone="muted" />}
         </Touchable>
       )}
-      {actions && <View className="flex-row gap-1.5 py-2.5">{actions}</View>}
+      {actions && <View className="flex-row items-center gap-1 py-2.5">{actions}</View>}
     </View>
   );
 }

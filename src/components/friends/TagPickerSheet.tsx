@@ -51,14 +51,10 @@ export function TagPickerSheet({ isOpen, moment, onClose }: TagPickerSheetProps)
       isOpen={isOpen}
       onClose={closeSheet}
       title={tagStrings.pickerTitle}
-      titlePosition="hidden"
-    >
-      <View className="-mb-2 flex-row items-center gap-3">
-        <Text variant="heading" role="heading" className="flex-1">
-          {tagStrings.pickerTitle}
-        </Text>
+      headerAction={
         <Button label={commonStrings.done} size="small" variant="tinted" onPress={closeSheet} />
-      </View>
+      }
+    >
       {hasFriends ? (
         <FriendOptions
           taggedUserIds={selectedUserIds ?? moment.taggedUserIds}

@@ -18,8 +18,8 @@ describe('MomentTags', () => {
   }
 
   it.each([
-    [360, 'YouCleoDev3'],
-    [280, 'YouCleo3'],
+    [360, '3YouCleoDev'],
+    [280, '3YouCleo'],
   ])(
     'shows the user first, the names that fit in %d points, and the count',
     async (width, expectedText) => {
@@ -35,13 +35,13 @@ describe('MomentTags', () => {
   it('leaves out a person whom the user has blocked', async () => {
     await renderTaggedMoment(['cleo', 'dev'], ['dev']);
 
-    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('Cleo1');
+    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('1Cleo');
   });
 
   it('leaves out a person whose profile is unavailable', async () => {
     await renderTaggedMoment(['blocker', 'cleo']);
 
-    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('Cleo1');
+    expect(screen.getByRole('button', { name: '1 person tagged' })).toHaveTextContent('1Cleo');
   });
 
   it('removes the user’s tag with one tap', async () => {

@@ -1,4 +1,4 @@
-import { getShortName } from '@fernday/strings';
+import { getDisplayName } from '@fernday/strings';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 
@@ -29,7 +29,7 @@ export function RetainedContentNotice({
   const today = useToday();
   const entry = useJournalEntry(localDate);
   const unsavedContents = useUnsavedContents(localDate);
-  const lostTagNames = useProfiles(content.lostTagUserIds).map(getShortName);
+  const lostTagNames = useProfiles(content.lostTagUserIds).map(getDisplayName);
   const dismissNotices = useDismissNotices();
   if (!entry) {
     return null;

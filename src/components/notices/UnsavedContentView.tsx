@@ -1,5 +1,5 @@
 import { findNamedPlace } from '@fernday/domain';
-import { getShortName, moodNames, syncStrings, unsavedContentStrings } from '@fernday/strings';
+import { getDisplayName, moodNames, syncStrings, unsavedContentStrings } from '@fernday/strings';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -28,7 +28,7 @@ export function UnsavedContentView({ content, onDiscard }: UnsavedContentViewPro
   const { localDate, media, rawRecord, taggedUserIds } = content;
   const { mood, note = null, place = null } = content.details;
   const { saveMedia, shareText } = useSharing();
-  const tagNames = useProfiles(taggedUserIds).map(getShortName);
+  const tagNames = useProfiles(taggedUserIds).map(getDisplayName);
   const namedPlace = findNamedPlace(useUser().placeNames, place);
   const copyableText = note ?? rawRecord ?? '';
 

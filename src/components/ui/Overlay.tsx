@@ -27,7 +27,7 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps): Rea
   const overlayId = useId();
   useBackButton(isOpen, onClose);
   useOverlayRegistration(isOpen);
-  // An earlier toast would cover the overlay's buttons.
+  // An earlier toast would read as a message about the overlay.
   useEffect(() => dismissToast(), [dismissToast]);
   useEffect(
     () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),

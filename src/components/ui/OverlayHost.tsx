@@ -10,12 +10,16 @@ import {
 import { View } from 'react-native';
 
 import { useRequiredContext } from '@/hooks/app/useRequiredContext';
+import { useToast } from '@/hooks/ui/useToast';
 
 const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
 
 /** Renders overlays above `children`, which it hides from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   const [openCount, setOpenCount] = useState(0);
+  const { setToastEdge } = useToast();
+  // At the bottom edge a toast would cover the overlay's buttons.
+  useEffect(() => setToastEdge(openCount > 0 ? 'top' : 'bottom'), [openCount, setToastEdge]);
   return (
     <OverlayCountContext value={setOpenCount}>
       <PortalProvider>

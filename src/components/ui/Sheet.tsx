@@ -1,7 +1,7 @@
 import { commonStrings } from '@fernday/strings';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type Text as NativeText, View } from 'react-native';
 import Animated, {
   Easing,
@@ -13,6 +13,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { useServices } from '@/hooks/app/useServices';
 import { useTimeout } from '@/hooks/ui/useTimeout';
+import { ToastInsetContext } from '@/hooks/ui/useToast';
 
 import { KeyboardSafeView } from './KeyboardSafeView';
 import { Overlay } from './Overlay';
@@ -32,6 +33,8 @@ interface SheetProps {
   title: string;
   /** A hidden title still names the sheet for screen readers. */
   titlePosition?: 'start' | 'center' | 'hidden';
+  /** A button beside the title. Both stay in view while the content scrolls. */
+  headerAction?: ReactNode;
   /** Explanatory text below the title. */
   body?: string;
   /** Set to false when the content scrolls by itself or `onClose` may decline to close. */
@@ -64,6 +67,7 @@ function SheetSurface({
   onOpened,
   title,
   titlePosition = 'start',
+  headerAction,
   body,
   isSwipeEnabled = true,
   children,
@@ -71,6 +75,7 @@ function SheetSurface({
   const insets = useSafeAreaInsets();
   const { screenReader } = useServices();
   const frame = useSafeAreaFrame();
+  const toastInset = useContext(ToastInsetContext);
   const [containerHeight, setContainerHeight] = useState(frame.height);
   const [hasOpened, setHasOpened] = useState(false);
   const titleRef = useRef<NativeText>(null);
@@ -100,6 +105,17 @@ function SheetSurface({
     onOpened?.();
   }
 
+  const heading = titlePosition !== 'hidden' && (
+    <Text
+      ref={titleRef}
+      variant="heading"
+      role="heading"
+      className={clsx(titlePosition === 'center' && 'text-center')}
+    >
+      {title}
+    </Text>
+  );
+
   return (
     <KeyboardSafeView>
       <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
@@ -124,26 +140,28 @@ function SheetSurface({
         handleComponent={SheetHandle}
         enablePanDownToClose={isSwipeEnabled}
         enableContentPanningGesture={isSwipeEnabled}
-        maxDynamicContentSize={containerHeight - insets.top - MIN_TOP_GAP}
+        maxDynamicContentSize={containerHeight - insets.top - toastInset - MIN_TOP_GAP}
         topInset={insets.top}
         onChange={index => index === 0 && handleOpened()}
         onClose={() => isOpen && onClose()}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={headerAction ? [0] : undefined}
+        >
+          {headerAction && (
+            <View>
+              <View className="flex-row items-center gap-3 bg-card px-5 pb-2">
+                <View className="flex-1">{heading}</View>
+                {headerAction}
+              </View>
+            </View>
+          )}
           <View
             className="gap-4 px-5"
             style={{ paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING) }}
           >
-            {titlePosition !== 'hidden' && (
-              <Text
-                ref={titleRef}
-                variant="heading"
-                role="heading"
-                className={clsx(titlePosition === 'center' && 'text-center')}
-              >
-                {title}
-              </Text>
-            )}
+            {!headerAction && heading}
             {body !== undefined && (
               <Text tone="muted" className="-mt-2">
                 {body}

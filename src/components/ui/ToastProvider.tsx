@@ -1,11 +1,18 @@
 import { getErrorMessage } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { useTimeout } from '@/hooks/ui/useTimeout';
-import { type ToastAction, ToastContext, type ToastController } from '@/hooks/ui/useToast';
+import {
+  type ToastAction,
+  ToastContext,
+  type ToastController,
+  type ToastEdge,
+  ToastInsetContext,
+} from '@/hooks/ui/useToast';
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { PASS_THROUGH_STYLE } from './passThroughStyle';
@@ -25,25 +32,40 @@ interface Toast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [edge, setToastEdge] = useState<ToastEdge>('bottom');
+  const [toastHeight, setToastHeight] = useState(0);
+  const insets = useSafeAreaInsets();
+  const { topOffset } = useBottomBar();
   const [controller] = useState<ToastController>(() => ({
     showToast: (message, action) => setToast({ message, action }),
     showErrorToast: error => setToast({ message: getErrorMessage(error) }),
     showProgressToast: message => setToast({ message, isProgress: true }),
     dismissToast: () => setToast(null),
+    setToastEdge,
   }));
 
   useTimeout(toast?.isProgress ? null : toast, TOAST_DURATION_MS, controller.dismissToast);
 
   return (
     <ToastContext value={controller}>
-      {children}
+      <ToastInsetContext value={toast && edge === 'top' ? toastHeight : 0}>
+        {children}
+      </ToastInsetContext>
       {/* Always mounted, because it does not detect a keyboard that opened before it mounted. */}
       <KeyboardAvoidingView
         testID="toast-layer"
         behavior="padding"
-        style={[PASS_THROUGH_STYLE, StyleSheet.absoluteFill, styles.layer]}
+        style={[PASS_THROUGH_STYLE, StyleSheet.absoluteFill, styles.layer, styles[edge]]}
       >
-        {toast && <ToastView key={toast.message} {...toast} onDismiss={controller.dismissToast} />}
+        {toast && (
+          <View
+            onLayout={event => setToastHeight(event.nativeEvent.layout.height)}
+            className="max-w-full pb-4 pt-2"
+            style={[PASS_THROUGH_STYLE, { marginTop: insets.top, marginBottom: topOffset }]}
+          >
+            <ToastView key={toast.message} {...toast} onDismiss={controller.dismissToast} />
+          </View>
+        )}
       </KeyboardAvoidingView>
     </ToastContext>
   );
@@ -55,10 +77,9 @@ function ToastView({
   isProgress,
   onDismiss,
 }: Toast & { onDismiss(): void }): ReactNode {
-  const { contentPadding } = useBottomBar();
   useAnnouncement(message);
   return (
-    <SpringInView initialScale={0.85} style={[styles.toast, { marginBottom: contentPadding }]}>
+    <SpringInView initialScale={0.85} style={styles.toast}>
       <ThemeScope
         colorScheme="dark"
         className="min-h-12 flex-row items-center gap-4 rounded-card bg-raised px-5"
@@ -86,6 +107,8 @@ function ToastView({
 }
 
 const styles = StyleSheet.create({
-  layer: { alignItems: 'center', justifyContent: 'flex-end', paddingHorizontal: 20 },
+  layer: { alignItems: 'center', paddingHorizontal: 20 },
+  top: { justifyContent: 'flex-start' },
+  bottom: { justifyContent: 'flex-end' },
   toast: { ...SHADOWS.floating, borderRadius: 22, maxWidth: '100%' },
 });

@@ -1,21 +1,30 @@
-import type { Activity } from '@fernday/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useSession, useUser } from '@/hooks/app/useSession';
+import { useTimeZone } from '@/hooks/device/useClock';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 import { useToast } from '@/hooks/ui/useToast';
+import { type ActivityGroup, groupActivity } from '@/lib/friends/groupActivity';
 
+import { useActivityItems } from './useActivityItems';
 import { usePendingRequests } from './useFriends';
 import { useUnreadMarks } from './useUnreadMarks';
 
+export interface ActivityFeedRow extends ActivityGroup {
+  type: 'activity';
+  isUnread: boolean;
+  /** True when the next page can add to `items`. */
+  isPartial: boolean;
+}
+
 export type FeedRow =
   | { type: 'request'; key: string; userId: string }
-  | { type: 'activity'; key: string; item: Activity; isUnread: boolean }
+  | ActivityFeedRow
   | { type: 'status'; key: string; status: FeedStatus };
 
-export type FeedStatus = 'loading' | 'failed' | 'empty';
+export type FeedStatus = 'loading' | 'failed' | 'empty' | 'has-more';
 
 interface Feed {
   rows: FeedRow[];
@@ -27,6 +36,7 @@ interface Feed {
 
 /**
  * Returns request rows before activity rows, so that new activity never moves a request off screen.
+ * A page can collapse into one row, so the next one loads on request and not at the end of the list.
  */
 export function useActivityFeed(): Feed {
   const { activity } = useSession().friends;
@@ -35,6 +45,8 @@ export function useActivityFeed(): Feed {
   const { showErrorToast } = useToast();
   const isOnline = useIsOnline();
   const { data, error } = useLiveQuery(activity.query);
+  const items = useActivityItems();
+  const timeZone = useTimeZone();
   const unreadIds = useUnreadMarks();
   const [isNextPageRequested, setIsNextPageRequested] = useState(false);
   // As a query, a failed page is retried like every other. Its items go to `activity.query`.
@@ -52,16 +64,18 @@ export function useActivityFeed(): Feed {
   // RefreshControl stops its spinner unless `refreshing` is true in the very next render.
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  const friendItems = items.filter(
+    item => item.kind !== 'request' && friendIds.includes(item.actorId),
+  );
+  const oldestPostId = data?.items.filter(item => item.kind === 'posted').at(-1)?.id;
   const contentRows = [
     ...requesterIds.map((userId): FeedRow => ({ type: 'request', key: userId, userId })),
-    ...(data?.items ?? [])
-      .filter(item => item.kind !== 'request' && friendIds.includes(item.actorId))
-      .map((item): FeedRow => ({
-        type: 'activity',
-        key: item.id,
-        item,
-        isUnread: unreadIds.has(item.id),
-      })),
+    ...groupActivity(friendItems, timeZone).map((group): FeedRow => ({
+      ...group,
+      type: 'activity',
+      isUnread: group.items.some(item => unreadIds.has(item.id)),
+      isPartial: data?.hasMore === true && group.items.some(item => item.id === oldestPostId),
+    })),
   ];
 
   function getStatus(): FeedStatus | null {
@@ -70,6 +84,9 @@ export function useActivityFeed(): Feed {
     }
     if (isNextPageRequested || data === undefined) {
       return 'loading';
+    }
+    if (data.hasMore) {
+      return 'has-more';
     }
     return contentRows.length === 0 ? 'empty' : null;
   }
@@ -88,11 +105,7 @@ export function useActivityFeed(): Feed {
     rows: status ? [...contentRows, { type: 'status', key: 'status', status }] : contentRows,
     isRefreshing,
     refreshActivity,
-    loadNextPage() {
-      if (data?.hasMore && (status === null || status === 'empty')) {
-        setIsNextPageRequested(true);
-      }
-    },
+    loadNextPage: () => setIsNextPageRequested(true),
     retryLoad: () => (nextPage.isError ? nextPage.refetch() : refreshActivity()),
   };
 }

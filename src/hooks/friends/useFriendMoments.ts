@@ -1,34 +1,23 @@
-import { getMomentId, isSealed, type LocalDate, type Moment, parseMomentId } from '@fernday/domain';
-import {
-  type InfiniteData,
-  useInfiniteQuery,
-  type UseInfiniteQueryResult,
-} from '@tanstack/react-query';
-import { useState } from 'react';
+import { getMomentId, type Moment, parseMomentId } from '@fernday/domain';
+import { partition } from 'es-toolkit/array';
+import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useNow } from '@/hooks/device/useClock';
+import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import { type ListenerStatus, useListener } from '@/hooks/queries/useListener';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
-import { useLoadNextPage } from '@/hooks/queries/useLoadNextPage';
 import { selectTodayMoments } from '@/lib/friends/friendMoments';
-import { getStoryQueryKey } from '@/lib/friends/friendQueryKeys';
 
 interface TodayMoments {
-  /** Newest first. */
+  /** `unseenMoments`, then `seenMoments`. Each is ordered newest first. */
   moments: Moment[];
+  seenMoments: Moment[];
+  unseenMoments: Moment[];
   /** False until the server has answered once on this phone. */
   isLoaded: boolean;
   error: Error | null;
-}
-
-interface Story {
-  /** Newest first. */
-  moments: Moment[];
-  /** Each page holds only the cursor of the next one; its moments are in `friends.moments`. */
-  pages: UseInfiniteQueryResult<InfiniteData<LocalDate | null>>;
-  loadNextPage(): void;
 }
 
 type FriendMomentState =
@@ -37,39 +26,48 @@ type FriendMomentState =
   /** `unavailable` means deleted, private, or not a friend's. */
   | { status: 'loading' | 'unavailable' };
 
-function useCachedMoments(): Moment[] {
+export function useCachedMoments(): Moment[] {
   return useLiveQuery(useSession().friends.moments.query).data ?? [];
 }
 
 export function useTodayMoments(): TodayMoments {
-  const { data: isLoaded = false, error } = useLiveQuery(
-    useSession().friends.moments.isTodayLoaded,
-  );
-  return { moments: selectTodayMoments(useCachedMoments(), useNow()), isLoaded, error };
-}
-
-export function useStory(ownerId: string): Story {
   const { friends } = useSession();
-  const now = useNow();
-  const pages = useInfiniteQuery({
-    queryKey: getStoryQueryKey(ownerId),
-    queryFn: ({ pageParam }) => friends.moments.loadStoryPage(ownerId, pageParam),
-    initialPageParam: null as LocalDate | null,
-    getNextPageParam: nextBeforeDate => nextBeforeDate,
-    // Every visit refetches, because a moment can have turned private since the last one.
-    staleTime: 0,
-  });
-  const oldestLoadedDate = pages.data?.pages.at(-1) ?? '';
-  const moments = useCachedMoments()
-    .filter(moment => moment.ownerId === ownerId)
-    // Today's moment is stored on the phone, so it shows before the first page and offline.
-    .filter(moment => (pages.data ? moment.localDate >= oldestLoadedDate : !isSealed(moment, now)))
-    .sort((first, second) => (first.localDate < second.localDate ? 1 : -1));
-  return { moments, pages, loadNextPage: useLoadNextPage(pages) };
+  const { data: isLoaded = false, error } = useLiveQuery(friends.moments.isTodayLoaded);
+  const seenMediaKeys = useLiveQuery(friends.seenMediaKeys).data;
+  const todayMoments = selectTodayMoments(useCachedMoments(), useNow());
+  // A retake has a new `mediaKey`, so it counts as unseen.
+  const [seenMoments, unseenMoments] = partition(
+    todayMoments,
+    moment => seenMediaKeys?.includes(moment.mediaKey) === true,
+  );
+  return {
+    moments: [...unseenMoments, ...seenMoments],
+    seenMoments,
+    unseenMoments,
+    isLoaded,
+    error,
+  };
 }
 
-/** Listens to a friend's moment. Its cached copy shows until the server answers. */
-export function useFriendMoment(momentId: string): FriendMomentState {
+/** Marks `moment` as seen while its screen is visible. A moment that is not today's is ignored. */
+export function useMarkAsSeen(moment: Moment | undefined): void {
+  const { seenMediaKeys } = useSession().friends;
+  const { seenMoments, unseenMoments } = useTodayMoments();
+  const isScreenVisible = useIsScreenVisible();
+
+  useEffect(() => {
+    if (
+      isScreenVisible &&
+      moment &&
+      unseenMoments.some(({ mediaKey }) => mediaKey === moment.mediaKey)
+    ) {
+      seenMediaKeys.setData([...seenMoments, moment].map(({ mediaKey }) => mediaKey));
+    }
+  }, [isScreenVisible, moment, seenMediaKeys, seenMoments, unseenMoments]);
+}
+
+/** Listens to a friend's moment while `isEnabled` is true. Its cached copy shows until the server answers. */
+export function useFriendMoment(momentId: string, isEnabled: boolean): FriendMomentState {
   const { sharedMoments } = useServices().repositories;
   const { friends } = useSession();
   const isFriend = useUser().friendIds.includes(parseMomentId(momentId).ownerId);
@@ -96,7 +94,7 @@ export function useFriendMoment(momentId: string): FriendMomentState {
         }),
       onValue: serverMoment => friends.moments.setMoment(momentId, serverMoment),
     },
-    isReadable,
+    isEnabled && isReadable,
   );
 
   if (moment) {

@@ -1,4 +1,4 @@
-import type { Person, Profile } from '@fernday/domain';
+import { HOUR_MS, type Person, type Profile } from '@fernday/domain';
 import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { difference, intersection } from 'es-toolkit/array';
 
@@ -6,20 +6,31 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { getProfileQuery } from '@/lib/friends/profiles';
 
+/** `startProfileSync` keeps a friend's profile current, so it never expires. */
+function getMaxAgeMs(userId: string, friendIds: string[], strangerMaxAgeMs = HOUR_MS): number {
+  return friendIds.includes(userId) ? Infinity : strangerMaxAgeMs;
+}
+
 /** Returns null when the account is deleted or has blocked the user, and undefined until loaded. */
 export function useProfile(userId: string): Profile | null | undefined {
   const services = useServices();
   const user = useUser();
   const isSelf = useSession().userId === userId;
-  const { data } = useQuery({ ...getProfileQuery(services, userId), enabled: !isSelf });
+  const { data } = useQuery({
+    ...getProfileQuery(services, userId, getMaxAgeMs(userId, user.friendIds)),
+    enabled: !isSelf,
+  });
   return isSelf ? user : data;
 }
 
 /** Returns the profile of each of `userIds`: null when unavailable, or undefined until it is loaded. */
 export function useProfiles(userIds: string[]): (Profile | null | undefined)[] {
   const services = useServices();
+  const { friendIds } = useUser();
   return useQueries({
-    queries: userIds.map(userId => getProfileQuery(services, userId)),
+    queries: userIds.map(userId =>
+      getProfileQuery(services, userId, getMaxAgeMs(userId, friendIds)),
+    ),
     combine: results => results.map(result => result.data),
   });
 }
@@ -39,6 +50,12 @@ export function useVisibleUserIds(userIds: string[]): string[] {
   });
   const visibleStrangerIds = strangerIds.filter((_, index) => results[index]?.data);
   return intersection(userIds, [...knownIds, ...visibleStrangerIds]);
+}
+
+/** Reads a non-friend's profile again, since the account can be gone. Returns true until it answers. */
+export function useProfileRefresh(userId: string): boolean {
+  const maxAgeMs = getMaxAgeMs(userId, useUser().friendIds, 0);
+  return useQuery(getProfileQuery(useServices(), userId, maxAgeMs)).isFetching;
 }
 
 /** Returns true while the phone has no profile of `userId` and its request has failed. */

@@ -1,8 +1,6 @@
-import { useSession } from '@/hooks/app/useSession';
-import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
+import { useActivityItems } from './useActivityItems';
 
-/** Counts within the loaded pages, so the badge needs no query of its own. */
+/** Counts within the loaded items, so the badge needs no query of its own. */
 export function useUnreadActivityCount(): number {
-  const { data } = useLiveQuery(useSession().friends.activity.query);
-  return data?.items.filter(item => item.readAt === null).length ?? 0;
+  return useActivityItems().filter(item => item.readAt === null).length;
 }

@@ -1,14 +1,17 @@
 import type { Activity } from '@fernday/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { union } from 'es-toolkit/array';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useIsOnline, useIsScreenVisible } from '@/hooks/device/useDeviceState';
-import { useLiveQuery } from '@/hooks/queries/useLiveQuery';
 
-function listUnreadIds(items: Activity[] = []): string[] {
-  return items.filter(item => item.readAt === null).map(item => item.id);
+import { useActivityItems } from './useActivityItems';
+
+/** A repeated request reuses the id of the earlier one, so `createdAt` is part of the key. */
+function getOccurrenceKey({ id, createdAt }: Activity): string {
+  return `${id}/${createdAt}`;
 }
 
 /**
@@ -18,23 +21,31 @@ function listUnreadIds(items: Activity[] = []): string[] {
 export function useUnreadMarks(): Set<string> {
   const { logger } = useServices();
   const { activity } = useSession().friends;
-  const items = useLiveQuery(activity.query).data?.items;
+  const unreadItems = useActivityItems().filter(item => item.readAt === null);
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const isScreenVisible = useIsScreenVisible();
   const [newlyReadIds, setNewlyReadIds] = useState<string[]>([]);
+  const requestedKeysRef = useRef<string[]>([]);
 
   useEffect(() => {
-    // `items` changes after each write, while the writes of the other items are still in flight.
-    const unreadIds = listUnreadIds(items).filter(id => !newlyReadIds.includes(id));
-    if (isOnline && isScreenVisible && unreadIds.length > 0) {
-      setNewlyReadIds(ids => [...ids, ...unreadIds]);
+    if (!isOnline || !isScreenVisible) {
+      requestedKeysRef.current = [];
+      return;
+    }
+    // `unreadItems` changes after each write, while the writes of the other items are still in flight.
+    const newIds = unreadItems
+      .filter(item => !requestedKeysRef.current.includes(getOccurrenceKey(item)))
+      .map(item => item.id);
+    requestedKeysRef.current = unreadItems.map(getOccurrenceKey);
+    if (newIds.length > 0) {
+      setNewlyReadIds(ids => union(ids, newIds));
       activity
-        .markAsRead(unreadIds)
+        .markAsRead(newIds)
         .catch(error => logger.warn('Failed to mark activity as read', error));
     }
-  }, [activity, isOnline, isScreenVisible, items, logger, newlyReadIds]);
+  }, [activity, isOnline, isScreenVisible, logger, unreadItems]);
   useEffect(() => navigation.addListener('blur', () => setNewlyReadIds([])), [navigation]);
 
-  return new Set([...newlyReadIds, ...listUnreadIds(items)]);
+  return new Set([...newlyReadIds, ...unreadItems.map(item => item.id)]);
 }

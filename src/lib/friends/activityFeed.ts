@@ -1,16 +1,21 @@
 import { type Activity, ACTIVITY_PAGE_SIZE } from '@fernday/domain';
 
 import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { LatestActivity } from '@/repositories/activityRepository';
 
-import { ACTIVITY_KEY } from './friendQueryKeys';
+import { ACTIVITY_KEY, LATEST_TAGS_KEY } from './friendQueryKeys';
 import type { FriendAccount, FriendServices } from './friendServices';
+
+const LATEST_TAG_COUNT = 3;
 
 /** The user's activity, newest first. Later pages load on request, and all loaded pages are live. */
 export interface ActivityFeed {
   query: LiveQuery<LatestActivity>;
+  /** A separate query, because one day's posts can fill the first page. */
+  latestTags: LiveQuery<Activity[]>;
   /** Runs the query again and replaces all loaded pages with the first. */
   refreshItems(): Promise<void>;
   loadNextPage(): Promise<void>;
@@ -25,6 +30,7 @@ export function createActivityFeed(
 ): ActivityFeed {
   const repository = services.repositories.activity;
   const query = createLiveQuery<LatestActivity>(queryClient, ACTIVITY_KEY);
+  const latestTags = createLiveQuery<Activity[]>(queryClient, LATEST_TAGS_KEY);
   /** The listener's limit. It covers all loaded items, so that a deleted one leaves any page. */
   let maxCount = ACTIVITY_PAGE_SIZE;
   let isListening = false;
@@ -58,6 +64,7 @@ export function createActivityFeed(
 
   return {
     query,
+    latestTags,
     markAsRead: activityIds => repository.markAsRead(activityIds),
 
     async refreshItems() {
@@ -84,7 +91,14 @@ export function createActivityFeed(
 
     startListening() {
       setListening(true);
-      return () => setListening(false);
+      return combineUnsubscribes([
+        () => setListening(false),
+        startListener<Activity[]>(services, {
+          id: 'friends/tags',
+          subscribe: observer => repository.subscribeToTags(userId, LATEST_TAG_COUNT, observer),
+          onValue: latestTags.setData,
+        }),
+      ]);
     },
   };
 }

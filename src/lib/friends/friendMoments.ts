@@ -5,15 +5,19 @@ import {
   type Moment,
   STORY_PAGE_SIZE,
 } from '@fernday/domain';
+import { differenceBy } from 'es-toolkit/array';
 
 import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 import { createEmitter } from '@/lib/tasks/emitter';
 import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
+import type { StoryRange } from '@/repositories/sharedMomentRepository';
 
 import { FRIEND_MOMENTS_KEY, IS_TODAY_LOADED_KEY } from './friendQueryKeys';
 import type { FriendAccount, FriendServices } from './friendServices';
+import { getSingleDayRange, isInRange } from './storyRange';
+import { removeUnusedFiles } from './withdrawnMedia';
 
 /**
  * The only copy of friends' moments on the phone. Every server result is merged into it and every
@@ -30,6 +34,12 @@ export interface FriendMoments {
   setTodayMoments(moments: Moment[], queryTime: Date): void;
   /** Loads the page before `beforeDate`. Returns the next page's `beforeDate`, or null at the end. */
   loadStoryPage(ownerId: string, beforeDate: LocalDate | null): Promise<LocalDate | null>;
+  /** Keeps the moments in `range` equal to the server's until unsubscribed. */
+  listenToStoryRange(range: StoryRange): Unsubscribe;
+  /** Applies a server result that implies nothing about the moments that it omits. */
+  addMoments(moments: Moment[]): void;
+  /** Removes the cached files in `range` that no loaded moment uses. */
+  removeWithdrawnMedia(range: StoryRange): void;
   removeFormerFriendMoments(): void;
   /** Listens to today's moments until unsubscribed. */
   startListening(): Unsubscribe;
@@ -47,7 +57,6 @@ export function selectTodayMoments(moments: Moment[] | undefined, now: Date): Mo
 }
 
 function mergeResult(cachedMoments: Moment[], { moments, matchesQuery }: ServerResult): Moment[] {
-  // A moment that changes between friends and globe is briefly in `moments` twice.
   const momentsById = new Map(
     [...cachedMoments.filter(moment => !matchesQuery(moment)), ...moments].map(moment => [
       getMomentId(moment.ownerId, moment.localDate),
@@ -57,23 +66,38 @@ function mergeResult(cachedMoments: Moment[], { moments, matchesQuery }: ServerR
   return [...momentsById.values()];
 }
 
+function toRangeResult(range: StoryRange, moments: Moment[]): ServerResult {
+  return { moments, matchesQuery: moment => isInRange(moment, range) };
+}
+
 export function createFriendMoments(
   services: FriendServices,
-  { queryClient, userStore }: FriendAccount,
+  { mediaCache, queryClient, userStore }: FriendAccount,
 ): FriendMoments {
-  const { clock, repositories } = services;
+  const { clock, logger, repositories } = services;
   const query = createLiveQuery<Moment[]>(queryClient, FRIEND_MOMENTS_KEY);
   const isTodayLoaded = createLiveQuery<true>(queryClient, IS_TODAY_LOADED_KEY);
   const resultEmitter = createEmitter<ServerResult>();
 
+  function removeWithdrawnMedia(range: StoryRange): void {
+    removeUnusedFiles(mediaCache, range, query).catch(error =>
+      logger.warn(`Failed to remove the withdrawn media of user ${range.ownerId}`, error),
+    );
+  }
+
   /** Merges `results` in order, and keeps only the moments of current friends. */
   function updateCache(results: ServerResult[]): void {
-    query.setData(
-      results
-        .reduce(mergeResult, query.getData() ?? [])
-        .filter(moment => userStore.getState().friendIds.includes(moment.ownerId))
-        .sort((first, second) => second.capturedAt - first.capturedAt),
-    );
+    const isFriendMoment = (moment: Moment): boolean =>
+      userStore.getState().friendIds.includes(moment.ownerId);
+    const previousMoments = query.getData()?.filter(isFriendMoment) ?? [];
+    const moments = results
+      .reduce(mergeResult, previousMoments)
+      .filter(isFriendMoment)
+      .sort((first, second) => second.capturedAt - first.capturedAt);
+    query.setData(moments);
+    for (const moment of differenceBy(previousMoments, moments, ({ mediaKey }) => mediaKey)) {
+      removeWithdrawnMedia(getSingleDayRange(moment));
+    }
   }
 
   function applyResult(result: ServerResult): void {
@@ -107,6 +131,8 @@ export function createFriendMoments(
     query,
     isTodayLoaded,
     setTodayMoments,
+    removeWithdrawnMedia,
+    addMoments: moments => applyResult({ moments, matchesQuery: () => false }),
     removeFormerFriendMoments: () => updateCache([]),
 
     setMoment: (momentId, moment) =>
@@ -122,14 +148,19 @@ export function createFriendMoments(
       const moments = await repositories.sharedMoments
         .listStoryMoments(ownerId, beforeDate)
         .finally(unsubscribe);
-      const nextBeforeDate = moments[STORY_PAGE_SIZE - 1]?.localDate ?? null;
-      const matchesQuery = (moment: Moment): boolean =>
-        moment.ownerId === ownerId &&
-        (beforeDate === null || moment.localDate < beforeDate) &&
-        (nextBeforeDate === null || moment.localDate >= nextBeforeDate);
-      updateCache([{ moments, matchesQuery }, ...concurrentResults]);
-      return nextBeforeDate;
+      const startDate = moments[STORY_PAGE_SIZE - 1]?.localDate ?? null;
+      const range = { ownerId, startDate, beforeDate };
+      updateCache([toRangeResult(range, moments), ...concurrentResults]);
+      removeWithdrawnMedia(range);
+      return startDate;
     },
+
+    listenToStoryRange: range =>
+      startListener<Moment[]>(services, {
+        id: `friends/story/${range.ownerId}/${range.startDate}`,
+        subscribe: observer => repositories.sharedMoments.subscribeToStoryRange(range, observer),
+        onValue: moments => applyResult(toRangeResult(range, moments)),
+      }),
 
     startListening() {
       let stopListener = listenToFriends(userStore.getState().friendIds);

@@ -1,4 +1,4 @@
-import type { Friendship } from '@fernday/domain';
+import { type Friendship, parseMomentId } from '@fernday/domain';
 
 import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -8,10 +8,12 @@ import type { Unsubscribe } from '@/platform/subscription';
 import { type ActivityFeed, createActivityFeed } from './activityFeed';
 import { startFormerFriendCleanup } from './formerFriendCleanup';
 import { createFriendMoments, type FriendMoments } from './friendMoments';
-import { FRIEND_REQUESTS_KEY } from './friendQueryKeys';
+import { FRIEND_REQUESTS_KEY, SEEN_MEDIA_KEY } from './friendQueryKeys';
 import type { FriendAccount, FriendServices } from './friendServices';
-import { startProfilePrefetch } from './profiles';
+import { startProfileSync } from './profiles';
 import { openStoredQueries } from './storedQueries';
+import { getSingleDayRange } from './storyRange';
+import { subscribeToDeletedPosts } from './withdrawnMedia';
 
 /** The account's stored data about other people. */
 export interface Friends {
@@ -19,6 +21,8 @@ export interface Friends {
   moments: FriendMoments;
   /** The pending requests from and to the user, newest first. */
   requests: LiveQuery<Friendship[]>;
+  /** The `mediaKey` of each moment of today that the user has seen. It never leaves the phone. */
+  seenMediaKeys: LiveQuery<string[]>;
   /** Keeps the data equal to the server's until unsubscribed. */
   startListening(): Unsubscribe;
   /** Ends all writes to storage, including those of requests that are still in flight. */
@@ -40,9 +44,13 @@ export async function openFriends(
     activity,
     moments,
     requests,
+    seenMediaKeys: createLiveQuery<string[]>(queryClient, SEEN_MEDIA_KEY),
     close: combineUnsubscribes([
       closeStoredQueries,
       startFormerFriendCleanup(services, account, moments),
+      subscribeToDeletedPosts(activity.query, momentId =>
+        moments.removeWithdrawnMedia(getSingleDayRange(parseMomentId(momentId))),
+      ),
     ]),
 
     startListening: () =>
@@ -56,7 +64,7 @@ export async function openFriends(
           onValue: requests.setData,
           onError: requests.setError,
         }),
-        startProfilePrefetch(services, account, requests),
+        startProfileSync(services, account, requests),
       ]),
   };
 }

@@ -1,4 +1,6 @@
 import { createTestServices } from '@/testing/createTestServices';
+import { setDisplayName } from '@/testing/fakeFriendServer';
+import { flushPromises } from '@/testing/flushPromises';
 
 import { getProfileQuery } from './profiles';
 import { openTestFriends } from './testing/openTestFriends';
@@ -39,4 +41,36 @@ it('reads an unavailable profile again when that person becomes a friend', async
   const { queryClient } = await openTestFriends(services, ['ben']);
 
   expect(queryClient.getQueryData(queryKey)).toMatchObject({ displayName: 'Ben' });
+});
+
+describe('a friend’s new name', () => {
+  async function openRenamedFriend() {
+    const services = createTestServices();
+    const { queryClient, userStore } = await openTestFriends(services, ['ben']);
+    setDisplayName(services, 'ben', 'Benjamin');
+    const getCachedProfile = () =>
+      queryClient.getQueryData(getProfileQuery(services, 'ben').queryKey);
+    return { ...services, userStore, getCachedProfile };
+  }
+
+  it('is read when the server reports the change', async () => {
+    const { getCachedProfile, userStore } = await openRenamedFriend();
+
+    userStore.setState({ friendProfilesChangedAt: 1 });
+    await flushPromises();
+
+    expect(getCachedProfile()).toMatchObject({ displayName: 'Benjamin' });
+  });
+
+  it('is read after a reconnect when the first read failed', async () => {
+    const { getCachedProfile, network, userStore } = await openRenamedFriend();
+    network.setOnline(false);
+    userStore.setState({ friendProfilesChangedAt: 1 });
+    await flushPromises();
+
+    network.setOnline(true);
+    await flushPromises();
+
+    expect(getCachedProfile()).toMatchObject({ displayName: 'Benjamin' });
+  });
 });

@@ -49,7 +49,10 @@ const DATA_SCHEMAS: Record<string, z.ZodType> = {
   'friend-moments': storedMomentSchema.array(),
   'friend-requests': requestSchema.array(),
   'is-today-loaded': z.literal(true),
+  'latest-tags': activitySchema.array(),
   profiles: profileSchema.nullable(),
+  'profiles-revision': z.number(),
+  'seen-media': z.string().array(),
 };
 
 const storedQuerySchema = z.object({

@@ -16,6 +16,7 @@ export interface CacheDirectory {
   /** Makes `sourcePath` the file of `key`, evicting others if necessary. */
   insertFile(key: string, sourcePath: string): Promise<void>;
   removeByPrefix(keyPrefix: string): Promise<void>;
+  listKeys(keyPrefix: string): Promise<string[]>;
   close(): Promise<void>;
 }
 
@@ -45,6 +46,13 @@ export function createCacheDirectory(
   function removeFile({ name }: FileInfo): Promise<void> {
     usedFileNames.delete(name);
     return fileSystem.removePath(`${directory}/${name}`);
+  }
+
+  async function listFilesByPrefix(keyPrefix: string): Promise<FileInfo[]> {
+    const namePrefix = getFileName(keyPrefix);
+    return (await fileSystem.listFiles(directory)).filter(({ name }) =>
+      name.startsWith(namePrefix),
+    );
   }
 
   /** Evicts files unused since startup, oldest first, then the least recently used. */
@@ -94,12 +102,14 @@ export function createCacheDirectory(
         markAsUsed(key);
       }),
 
+    listKeys: async keyPrefix =>
+      (await listFilesByPrefix(keyPrefix)).map(({ name }) => name.replaceAll('_', '/')),
+
     removeByPrefix: keyPrefix =>
       lock.runExclusive(async () => {
-        const files = await fileSystem.listFiles(directory);
-        const namePrefix = getFileName(keyPrefix);
+        const files = await listFilesByPrefix(keyPrefix);
         totalByteCount = null;
-        await Promise.all(files.filter(({ name }) => name.startsWith(namePrefix)).map(removeFile));
+        await Promise.all(files.map(removeFile));
       }),
   };
 }

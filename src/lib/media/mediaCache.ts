@@ -25,6 +25,8 @@ export interface MediaCache {
   /** Resolves `key` to a file outside the cache. Readers wait while `path` is pending. */
   linkFile(key: string, path: string | Promise<string>): void;
   unlinkFile(key: string): void;
+  /** Lists the cached files. An unfinished download has a suffix after its key. */
+  listKeys(keyPrefix: string): Promise<string[]>;
   /** Removes cached files and aborts their downloads. Does not affect linked files. */
   removeByPrefix(keyPrefix: string): Promise<void>;
   /** Aborts all downloads. Resolves when no further file can be added. */
@@ -102,6 +104,7 @@ export function createMediaCache(
     addFile: (key, path) => storeFile(key, partialPath => fileSystem.copyFile(path, partialPath)),
     linkFile: (key, path) => links.set(key, path),
     unlinkFile: key => links.delete(key),
+    listKeys: directory.listKeys,
 
     getCachedPath(key) {
       const linkedPath = links.get(key);

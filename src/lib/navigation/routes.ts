@@ -7,7 +7,7 @@ import type { RecapUnit } from '@/lib/recap/recapPeriod';
 export type TabParamList = {
   Today: undefined;
   Calendar: undefined;
-  Friends: undefined;
+  Friends: { shouldRevealRequests: boolean } | undefined;
   /** Opens the card of `post`, which need not be among the posts that the map has loaded. */
   Globe: { post: GlobePost } | undefined;
 };
@@ -20,7 +20,8 @@ export type RootStackParamList = {
   ProfileSetup: { userId: string };
   Legal: { documentName: 'terms' | 'privacy' };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-  MomentDetail: { momentId: string };
+  /** A friend's moment pages through `groupMomentIds`, or by default through today's moments. */
+  MomentDetail: { momentId: string; groupMomentIds?: string[] };
   CaptureChoice: { localDate: LocalDate; contentId: string };
   /** Opens on the period of `unit` that contains `localDate`. */
   Recap: { unit: RecapUnit; localDate: LocalDate };

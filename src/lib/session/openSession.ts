@@ -1,9 +1,11 @@
 import type { User } from '@fernday/domain';
+import { createStore } from 'zustand/vanilla';
 
 import { openFriends } from '@/lib/friends/openFriends';
 import { createGlobeConsentStore } from '@/lib/globe/globeConsentStore';
 import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
+import { EMPTY_PROFILE_DRAFT } from '@/lib/profile/profileDraft';
 import { startPushRegistration } from '@/lib/push/deviceToken';
 import { createQueryClient, startQueryRefresh } from '@/lib/queries/queryClient';
 import { createRecapChoicesStore } from '@/lib/recap/recapChoices';
@@ -53,6 +55,7 @@ export async function openSession(
     friends,
     journal,
     mediaCache,
+    profileDraftStore: createStore(() => EMPTY_PROFILE_DRAFT),
     queryClient,
     recapChoicesStore: createRecapChoicesStore(services, userId),
     reminders: startReminders(services, { userId, userStore, journal }),

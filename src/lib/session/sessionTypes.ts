@@ -7,6 +7,7 @@ import type { GlobeConsent } from '@/lib/globe/globeConsentStore';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { ScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
+import type { ProfileDraft } from '@/lib/profile/profileDraft';
 import type { RecapChoices } from '@/lib/recap/recapChoices';
 import type { UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsSync } from '@/lib/settings/userReplica';
@@ -24,6 +25,8 @@ export interface Session {
   friends: Friends;
   journal: Journal;
   mediaCache: MediaCache;
+  /** The edits that a link interrupted, until Edit profile opens again. */
+  profileDraftStore: StoreApi<ProfileDraft>;
   queryClient: QueryClient;
   recapChoicesStore: StoreApi<RecapChoices>;
   reminders: ScheduleUpdates;

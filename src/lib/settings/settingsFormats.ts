@@ -66,6 +66,7 @@ export const USER_FORMAT: RecordFormat<User> = {
     placeNames: z.record(z.string(), z.string()).optional(),
     placeNamesChosenAt: choiceTimesSchema.optional(),
     friendIds: z.array(z.string()),
+    friendProfilesChangedAt: z.number().optional(),
     blockedUserIds: z.array(z.string()),
     isGlobeBanned: z.boolean(),
     createdAt: z.number(),

@@ -97,7 +97,9 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
   }
 
   async function loadProfiles({ friendMoments }: WidgetContent): Promise<void> {
-    const queries = friendMoments.map(({ moment }) => getProfileQuery(services, moment.ownerId));
+    const queries = friendMoments.map(({ moment }) =>
+      getProfileQuery(services, moment.ownerId, Infinity),
+    );
     await Promise.all(queries.map(query => sources.queryClient.prefetchQuery(query)));
     publishIfChanged();
     await Promise.all(listAvatarKeys(getContent(services, sources)).map(loadImage));

@@ -2,6 +2,7 @@ import { activityStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { RetryRow } from '@/components/ui/RetryRow';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
@@ -10,9 +11,11 @@ import type { FeedStatus } from '@/hooks/friends/useActivityFeed';
 export function FeedStatusRow({
   status,
   onRetry,
+  onLoadMore,
 }: {
   status: FeedStatus;
   onRetry(): void;
+  onLoadMore(): void;
 }): ReactNode {
   switch (status) {
     case 'loading':
@@ -24,6 +27,15 @@ export function FeedStatusRow({
       );
     case 'failed':
       return <RetryRow message={activityStrings.unavailable} onRetry={onRetry} />;
+    case 'has-more':
+      return (
+        <Button
+          label={activityStrings.showEarlier}
+          size="small"
+          variant="link"
+          onPress={onLoadMore}
+        />
+      );
     case 'empty':
       return (
         <Text variant="label" weight="regular" tone="muted" className="py-4 text-center">

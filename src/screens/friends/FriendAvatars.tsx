@@ -1,4 +1,4 @@
-import { friendStrings, getDisplayName, getShortName } from '@fernday/strings';
+import { friendStrings, getDisplayName } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { sortBy } from 'es-toolkit/array';
@@ -10,54 +10,61 @@ import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTodayMoments } from '@/hooks/friends/useFriendMoments';
 import { type Friend, useFriends } from '@/hooks/friends/useFriends';
+import { useIncrementalMount } from '@/hooks/ui/useIncrementalMount';
 
-/** All friends. Those with a moment today come first, in the order of their cards, with a ring. */
+const MOUNT_BATCH_SIZE = 7;
+
+const RING_CLASSES = { unseen: 'border-primary', seen: 'border-border', none: 'border-background' };
+type RingState = keyof typeof RING_CLASSES;
+
+/** All friends. Those with a moment today come first, in the order of their cards. */
 export function FriendAvatars(): ReactNode {
   const friends = useFriends();
-  const ownerIds = useTodayMoments().moments.map(moment => moment.ownerId);
+  const { moments, unseenMoments } = useTodayMoments();
+  const ownerIds = moments.map(moment => moment.ownerId);
   const sortedFriends = sortBy(friends, [
     ({ userId }) => (ownerIds.includes(userId) ? ownerIds.indexOf(userId) : ownerIds.length),
   ]);
+  const mountedIds = useIncrementalMount(
+    sortedFriends.map(friend => friend.userId),
+    MOUNT_BATCH_SIZE,
+  );
+
+  function getRingState(userId: string): RingState {
+    if (unseenMoments.some(moment => moment.ownerId === userId)) {
+      return 'unseen';
+    }
+    return ownerIds.includes(userId) ? 'seen' : 'none';
+  }
 
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
-      contentContainerClassName="px-3 pt-3"
+      contentContainerClassName="min-h-[94px] px-2.5 pb-3"
     >
-      {sortedFriends.map(friend => (
-        <FriendAvatar
-          key={friend.userId}
-          friend={friend}
-          hasMomentToday={ownerIds.includes(friend.userId)}
-        />
-      ))}
+      {sortedFriends
+        .filter(friend => mountedIds.has(friend.userId))
+        .map(friend => (
+          <FriendAvatar key={friend.userId} {...friend} ringState={getRingState(friend.userId)} />
+        ))}
     </ScrollView>
   );
 }
 
-interface FriendAvatarProps {
-  friend: Friend;
-  hasMomentToday: boolean;
-}
-
 function FriendAvatar({
-  friend: { userId, profile },
-  hasMomentToday,
-}: FriendAvatarProps): ReactNode {
+  userId,
+  profile,
+  ringState,
+}: Friend & { ringState: RingState }): ReactNode {
   const navigation = useNavigation();
   return (
     <Touchable
-      aria-label={friendStrings.formatStoryLabel(getDisplayName(profile), hasMomentToday)}
+      aria-label={friendStrings.formatStoryLabel(getDisplayName(profile), ringState === 'unseen')}
       onPress={() => navigation.navigate('FriendStory', { userId })}
-      className="w-[68px] items-center gap-1"
+      className="min-w-[68px] max-w-[112px] items-center gap-1"
     >
-      <View
-        className={clsx(
-          'rounded-full border-2 p-0.5',
-          hasMomentToday ? 'border-primary' : 'border-background',
-        )}
-      >
+      <View className={clsx('rounded-full border-2 p-0.5', RING_CLASSES[ringState])}>
         <Avatar profile={profile} size={52} />
       </View>
       <Text
@@ -65,9 +72,9 @@ function FriendAvatar({
         weight="medium"
         numberOfLines={1}
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-        className="min-h-[18px] px-0.5"
+        className="min-h-[18px] px-1"
       >
-        {profile && getShortName(profile)}
+        {profile && getDisplayName(profile)}
       </Text>
     </Touchable>
   );

@@ -15,6 +15,10 @@ import { FeedStatusRow } from './FeedStatusRow';
 import { FriendAvatars } from './FriendAvatars';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { TodayCarousel } from './TodayCarousel';
+import { useRevealRequests } from './useRevealRequests';
+
+/** Leaves room for the heading above the first row, which is the newest request. */
+const REQUEST_SCROLL_TARGET = { index: 0, viewPosition: 0.2 };
 
 export function FriendsFeed(): ReactNode {
   const { colors } = useTheme();
@@ -22,6 +26,7 @@ export function FriendsFeed(): ReactNode {
   const { rows, isRefreshing, refreshActivity, loadNextPage, retryLoad } = useActivityFeed();
   const listRef = useRef<FlashListRef<FeedRow>>(null);
   useScrollToTop(listRef);
+  useRevealRequests(() => void listRef.current?.scrollToIndex(REQUEST_SCROLL_TARGET));
 
   return (
     <FlashList
@@ -34,20 +39,21 @@ export function FriendsFeed(): ReactNode {
         // Together the rows draw one card.
         <View
           className={clsx(
-            'mx-4 border-x border-border bg-card px-3.5',
+            'mx-3 border-x border-border bg-card px-3.5',
             index === 0 && 'rounded-t-card border-t pt-1',
             index === rows.length - 1 && 'rounded-b-card border-b pb-1',
           )}
         >
           {row.type === 'request' && <ReceivedRequestRow key={row.key} userId={row.userId} />}
-          {row.type === 'activity' && <ActivityRow item={row.item} isUnread={row.isUnread} />}
-          {row.type === 'status' && <FeedStatusRow status={row.status} onRetry={retryLoad} />}
+          {row.type === 'activity' && <ActivityRow row={row} />}
+          {row.type === 'status' && (
+            <FeedStatusRow status={row.status} onRetry={retryLoad} onLoadMore={loadNextPage} />
+          )}
         </View>
       )}
       ListHeaderComponent={FeedHeader}
       contentContainerStyle={{ paddingBottom: contentPadding }}
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={loadNextPage}
       refreshControl={
         <RefreshControl
           refreshing={isRefreshing}
@@ -64,8 +70,8 @@ export function FriendsFeed(): ReactNode {
 function FeedHeader(): ReactNode {
   return (
     <>
-      <TodayCarousel />
       <FriendAvatars />
+      <TodayCarousel />
       <Text role="heading" variant="overline" tone="muted" className="px-5 pb-2 pt-4">
         {activityStrings.title}
       </Text>

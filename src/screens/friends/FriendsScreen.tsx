@@ -7,6 +7,7 @@ import { TabScreen } from '@/components/layout/TabScreen';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { IconButton } from '@/components/ui/IconButton';
 import { useUser } from '@/hooks/app/useSession';
+import { useTodayMoments } from '@/hooks/friends/useFriendMoments';
 
 import { FriendsFeed } from './FriendsFeed';
 import { InvitePrompt } from './InvitePrompt';
@@ -14,10 +15,15 @@ import { InvitePrompt } from './InvitePrompt';
 export function FriendsScreen(): ReactNode {
   const navigation = useNavigation();
   const friendCount = useUser().friendIds.length;
+  const sharedCount = useTodayMoments().moments.length;
   return (
     <TabScreen
       title={tabStrings.friends}
-      overline={friendStrings.formatFriendCount(friendCount)}
+      overline={
+        sharedCount > 0
+          ? friendStrings.formatSharedCount(sharedCount)
+          : friendStrings.formatFriendCount(friendCount)
+      }
       headerAction={
         <IconButton
           icon={UserPlus}

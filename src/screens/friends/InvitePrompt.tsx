@@ -1,8 +1,8 @@
 import { friendRequestStrings, friendStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import Link from 'lucide-react-native/icons/link';
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
@@ -16,6 +16,7 @@ import { useUnreadMarks } from '@/hooks/friends/useUnreadMarks';
 import { AvatarGroup } from './AvatarGroup';
 import { ReceivedRequestRow } from './ReceivedRequestRow';
 import { SentRequests } from './SentRequests';
+import { useRevealRequests } from './useRevealRequests';
 
 /** The Friends tab of a user without friends. */
 export function InvitePrompt(): ReactNode {
@@ -23,8 +24,10 @@ export function InvitePrompt(): ReactNode {
   const { requesterIds } = usePendingRequests();
   // Clears the tab's badge, which a received request sets.
   useUnreadMarks();
+  const scrollRef = useRef<ScrollView>(null);
+  useRevealRequests(() => scrollRef.current?.scrollTo({ y: 0 }));
   return (
-    <ScreenScrollView>
+    <ScreenScrollView ref={scrollRef}>
       <View className="gap-4 px-4">
         {requesterIds.length > 0 && (
           <ListGroup title={friendRequestStrings.receivedList}>

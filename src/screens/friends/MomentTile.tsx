@@ -8,6 +8,7 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { VideoBadge, VideoDurationBadge } from '@/components/moment/VideoBadges';
 import { MoodArt } from '@/components/ui/Artwork';
 import { Gradient } from '@/components/ui/Gradient';
+import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useProfile } from '@/hooks/friends/useProfile';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
@@ -18,7 +19,7 @@ const CAPTION_SCRIM_OPACITY = 0.8;
 
 interface MomentTileProps {
   moment: Moment;
-  /** A large tile also loads the full photo, because its thumbnail would look blurred. */
+  /** A large tile shows the note. It also loads the full photo, because its thumbnail would look blurred. */
   size: 'large' | 'small';
   /** The formatted capture time, for the accessibility label. */
   timeLabel: string;
@@ -32,9 +33,11 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
   const ownerName = getDisplayName(useProfile(moment.ownerId));
   const isLarge = size === 'large';
   const photoKey = isLarge && moment.mediaType === 'photo' ? moment.mediaKey : undefined;
+  const note = isLarge ? moment.note : null;
   return (
     <Touchable
       aria-label={friendStrings.formatMomentLabel(ownerName, timeLabel, moment)}
+      accessibilityHint={note ?? undefined}
       onPress={() => openMoment(moment)}
       className={clsx(
         'flex-1 overflow-hidden bg-muted',
@@ -49,7 +52,7 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
         bottomOpacity={CAPTION_SCRIM_OPACITY}
         className="inset-x-0 bottom-0 h-[45%]"
       />
-      <View className={clsx('flex-1 justify-between', isLarge ? 'p-3' : 'p-2')}>
+      <View className={clsx('flex-1 justify-between', isLarge ? 'p-4' : 'p-2')}>
         <View className="flex-row items-center">
           {moment.durationMs !== null &&
             (isLarge ? (
@@ -57,10 +60,18 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
             ) : (
               <VideoBadge size={24} />
             ))}
-          <View className="flex-1" />
-          {moment.mood && <MoodArt mood={moment.mood} size={isLarge ? 32 : 24} />}
         </View>
-        {children}
+        <View className="gap-2">
+          <View className="flex-row items-center gap-1">
+            <View className="flex-1">{children}</View>
+            {moment.mood && <MoodArt mood={moment.mood} size={isLarge ? 32 : 22} />}
+          </View>
+          {note !== null && (
+            <Text tone="onMedia" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {note}
+            </Text>
+          )}
+        </View>
       </View>
     </Touchable>
   );

@@ -1,16 +1,18 @@
-import { commonStrings, friendRequestStrings, getDisplayName } from '@fernday/strings';
-import Check from 'lucide-react-native/icons/check';
+import { commonStrings, formatNameWithHandle, friendRequestStrings } from '@fernday/strings';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 
 import { PersonRow } from '@/components/friends/PersonRow';
+import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { useProfile } from '@/hooks/friends/useProfile';
+import { useTheme } from '@/hooks/ui/useTheme';
 
 export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
-  const name = getDisplayName(useProfile(userId));
+  const { colors } = useTheme();
+  const profile = useProfile(userId);
   const acceptAction = useRelationshipAction('acceptRequest', userId);
   const declineAction = useRelationshipAction('declineRequest', userId);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -21,26 +23,26 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
         caption={friendRequestStrings.received}
         actions={
           <>
-            <IconButton
-              icon={X}
-              label={friendRequestStrings.formatDeclineLabel(name)}
-              variant="neutral"
-              isDisabled={declineAction.isPending}
-              onPress={declineAction.runAction}
-            />
-            <IconButton
-              icon={Check}
-              label={friendRequestStrings.formatAcceptLabel(name)}
-              variant="primary"
+            <Button
+              label={friendRequestStrings.accept}
+              accessibilityLabel={friendRequestStrings.formatAcceptLabel(profile)}
+              size="small"
               isDisabled={declineAction.isPending}
               onPress={() => setIsConfirming(true)}
+            />
+            <IconButton
+              icon={X}
+              iconColor={colors.mutedForeground}
+              label={friendRequestStrings.formatDeclineLabel(profile)}
+              isDisabled={declineAction.isPending}
+              onPress={declineAction.runAction}
             />
           </>
         }
       />
       <ConfirmSheet
         isOpen={isConfirming}
-        title={friendRequestStrings.formatAcceptTitle(name)}
+        title={friendRequestStrings.formatAcceptTitle(formatNameWithHandle(profile))}
         body={friendRequestStrings.visibilityNotice}
         confirmLabel={friendRequestStrings.accept}
         cancelLabel={commonStrings.notNow}

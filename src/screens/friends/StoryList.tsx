@@ -1,4 +1,4 @@
-import { getShortName, storyStrings } from '@fernday/strings';
+import { getDisplayName, storyStrings } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
@@ -9,19 +9,19 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { RetryRow } from '@/components/ui/RetryRow';
-import { useStory } from '@/hooks/friends/useFriendMoments';
+import { useMarkAsSeen } from '@/hooks/friends/useFriendMoments';
 import { useProfile } from '@/hooks/friends/useProfile';
+import { useStory } from '@/hooks/friends/useStory';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 
-import { EarlierTile, NewestTile, StorySkeleton } from './StoryTiles';
-
-const LIST_MARGIN = 12;
+import { EarlierTile, LIST_MARGIN, NewestTile, StorySkeleton } from './StoryTiles';
 
 export function StoryList({ userId }: { userId: string }): ReactNode {
   const { contentPadding } = useBottomBar();
   const { moments, pages, loadNextPage } = useStory(userId);
   const [newestMoment, ...earlierMoments] = moments;
   const isIncomplete = pages.hasNextPage || pages.data === undefined;
+  useMarkAsSeen(newestMoment);
 
   if (!newestMoment) {
     return (
@@ -62,7 +62,7 @@ export function StoryList({ userId }: { userId: string }): ReactNode {
 }
 
 function EmptyStory({ userId }: { userId: string }): ReactNode {
-  const name = getShortName(useProfile(userId));
+  const name = getDisplayName(useProfile(userId));
   return (
     <EmptyState
       art={<BadgedCharacterArt character="marshmallow" icon={Images} />}

@@ -10,6 +10,8 @@ import { getYear } from '@/lib/calendar/calendarDates';
 
 import { MomentTile } from './MomentTile';
 
+export const LIST_MARGIN = 12;
+
 const NEWEST_TILE_CLASS = 'aspect-square p-1';
 const EARLIER_TILE_CLASS = 'aspect-[3/4] p-1';
 
@@ -21,22 +23,9 @@ export function NewestTile({ moment }: { moment: Moment }): ReactNode {
   return (
     <View className={NEWEST_TILE_CLASS}>
       <MomentTile moment={moment} size="large" timeLabel={dateLabel}>
-        <View className="gap-0.5 p-1.5">
-          <Text variant="heading" tone="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
-            {dateLabel}
-          </Text>
-          {moment.note !== null && (
-            <Text
-              variant="label"
-              weight="medium"
-              tone="onMedia"
-              numberOfLines={2}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            >
-              {moment.note}
-            </Text>
-          )}
-        </View>
+        <Text variant="heading" tone="onMedia" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          {dateLabel}
+        </Text>
       </MomentTile>
     </View>
   );

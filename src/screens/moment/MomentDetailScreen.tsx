@@ -7,13 +7,13 @@ import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useSession } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 
-import { FriendMoment } from './FriendMoment';
+import { FriendMoments } from './FriendMoments';
 import { OwnMoments } from './OwnMoments';
 
 export function MomentDetailScreen({ route }: RootScreenProps<'MomentDetail'>): ReactNode {
   const { userId } = useSession();
   const isFocused = useIsFocused();
-  const { momentId } = route.params;
+  const { groupMomentIds, momentId } = route.params;
   const { ownerId, localDate } = parseMomentId(momentId);
   return (
     <ThemeScope key={momentId} colorScheme="dark" className="flex-1 bg-background">
@@ -21,7 +21,7 @@ export function MomentDetailScreen({ route }: RootScreenProps<'MomentDetail'>): 
       {ownerId === userId ? (
         <OwnMoments initialDate={localDate} />
       ) : (
-        <FriendMoment momentId={momentId} />
+        <FriendMoments initialMomentId={momentId} groupMomentIds={groupMomentIds} />
       )}
     </ThemeScope>
   );

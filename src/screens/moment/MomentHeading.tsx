@@ -11,14 +11,21 @@ interface MomentHeadingProps {
   subtitle: string;
   mood: Mood | null;
   leading?: ReactNode;
+  isCompact?: boolean;
 }
 
-export function MomentHeading({ title, subtitle, mood, leading }: MomentHeadingProps): ReactNode {
+export function MomentHeading({
+  title,
+  subtitle,
+  mood,
+  leading,
+  isCompact = false,
+}: MomentHeadingProps): ReactNode {
   return (
     <View className="flex-row items-center gap-3">
       {leading}
       <View className="flex-1">
-        <Text role="heading" variant="heading">
+        <Text role="heading" variant={isCompact ? 'body' : 'heading'} weight="bold">
           {title}
         </Text>
         <Text variant="caption" tone="muted">
@@ -27,7 +34,7 @@ export function MomentHeading({ title, subtitle, mood, leading }: MomentHeadingP
       </View>
       {mood && (
         <View accessible role="img" aria-label={momentStrings.mood.formatChipLabel(mood)}>
-          <MoodArt mood={mood} size={44} />
+          <MoodArt mood={mood} size={isCompact ? 36 : 44} />
         </View>
       )}
     </View>

@@ -23,12 +23,16 @@ export function MomentSkeleton(): ReactNode {
   );
 }
 
-export function MomentUnavailable(): ReactNode {
+export function MomentUnavailable({
+  body = momentStrings.detail.unavailableBody,
+}: {
+  body?: string;
+}): ReactNode {
   return (
     <EmptyState
       art={<BadgedCharacterArt character="ghost" icon={ImageOff} />}
       title={momentStrings.detail.unavailableTitle}
-      body={momentStrings.detail.unavailableBody}
+      body={body}
     />
   );
 }

@@ -17,6 +17,7 @@ import { useSession, useUser } from '@/hooks/app/useSession';
 import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
+import { EMPTY_PROFILE_DRAFT } from '@/lib/profile/profileDraft';
 
 import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
@@ -24,10 +25,12 @@ const formSchema = z.object({ displayName: displayNameSchema });
 
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>): ReactNode {
   const services = useServices();
-  const { userId, updateUser } = useSession();
+  const { profileDraftStore, userId, updateUser } = useSession();
   const user = useUser();
   const { showToast, showErrorToast } = useToast();
-  const [newAvatar, setNewAvatar] = useState<AvatarChoice | null>(null);
+  const [newAvatar, setNewAvatar] = useState<AvatarChoice | null>(
+    profileDraftStore.getState().avatar,
+  );
   // Discard aborts it, which stops a save whose photo is still uploading.
   const [saveController] = useState(() => new AbortController());
   const { signal } = saveController;
@@ -40,6 +43,19 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
   });
   const { dirtyFields } = useFormState({ control: form.control });
   const isNameEdited = dirtyFields.displayName === true;
+
+  useEffect(() => {
+    const { displayName } = profileDraftStore.getState();
+    if (displayName !== null) {
+      form.setValue('displayName', displayName, { shouldDirty: true });
+    }
+    profileDraftStore.setState(EMPTY_PROFILE_DRAFT);
+  }, [form, profileDraftStore]);
+
+  function storeDraft(): void {
+    const displayName = isNameEdited ? form.getValues('displayName') : null;
+    profileDraftStore.setState({ displayName, avatar: newAvatar });
+  }
 
   const saveMutation = useMutation({
     async mutationFn(editedFields: Partial<z.infer<typeof formSchema>>) {
@@ -94,6 +110,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       <UnsavedChangesSheet
         hasChanges={(isNameEdited || newAvatar !== null) && !saveMutation.isSuccess}
         onDiscard={() => saveController.abort()}
+        onInterrupt={storeDraft}
       />
     </StackScreen>
   );

@@ -1,0 +1,78 @@
+import { addLocalDays, type LocalDate, type Moment } from '@fernday/domain';
+import { differenceBy } from 'es-toolkit/array';
+import { useRef, useState } from 'react';
+
+import { useServices } from '@/hooks/app/useServices';
+import { useSession, useUser } from '@/hooks/app/useSession';
+import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { type ListenerStatus, useListener } from '@/hooks/queries/useListener';
+import { getCutoffDate, selectTogetherMoments } from '@/lib/friends/togetherMoments';
+
+const PAGE_SIZE = 60;
+
+interface TaggedResult {
+  moments: Moment[];
+  maxCount: number;
+  cutoffDate: LocalDate | null;
+}
+
+interface TogetherMoments extends ListenerStatus {
+  /** Newest first. */
+  moments: Moment[];
+  isLoading: boolean;
+  hasMore: boolean;
+  loadNextPage(): void;
+}
+
+/** Listens to the latest `maxCount` moments of all friends that tag the user. */
+function useTaggedMoments(maxCount: number): ListenerStatus & { result?: TaggedResult } {
+  const { logger, repositories } = useServices();
+  const { friends, userId } = useSession();
+  const { friendIds } = useUser();
+  const [result, setResult] = useState<TaggedResult>();
+  const previousMomentsRef = useRef<Moment[]>([]);
+
+  /** A moment that left the result is withdrawn or only untagged. Its story page shows which. */
+  function reloadMoment({ ownerId, localDate }: Moment): void {
+    friends.moments
+      .loadStoryPage(ownerId, addLocalDays(localDate, 1))
+      .catch(error => logger.warn(`Failed to reload ${localDate} of user ${ownerId}`, error));
+  }
+
+  const status = useListener<Moment[]>({
+    id: `friends/tagged/${maxCount}/${friendIds.join()}`,
+    subscribe: observer =>
+      repositories.sharedMoments.subscribeToTaggedMoments(
+        { friendIds, taggedUserId: userId, maxCount },
+        observer,
+      ),
+    onValue(moments) {
+      friends.moments.addMoments(moments);
+      differenceBy(previousMomentsRef.current, moments, moment => moment.mediaKey)
+        .filter(moment => friendIds.includes(moment.ownerId))
+        .forEach(reloadMoment);
+      previousMomentsRef.current = moments;
+      setResult({ moments, maxCount, cutoffDate: getCutoffDate(moments, maxCount) });
+    },
+  });
+  return { ...status, result };
+}
+
+/** Returns the moments that show both the user and `friendId`: theirs, the user's, or a common friend's. */
+export function useTogetherMoments(friendId: string): TogetherMoments {
+  const { userId } = useSession();
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const { result, ...status } = useTaggedMoments(maxCount);
+  const months = useJournalMonths(useJournalSummary().monthKeys);
+  const ownMoments = months.filter(entries => entries !== undefined).flat();
+  // `ownMoments` wait for the first result or failure, so that their tiles do not move.
+  const loadedMoments = result || status.error ? [...ownMoments, ...(result?.moments ?? [])] : [];
+  const cutoffDate = result?.cutoffDate ?? null;
+  return {
+    ...status,
+    moments: selectTogetherMoments(loadedMoments, [friendId, userId], cutoffDate),
+    isLoading: result?.maxCount !== maxCount || months.includes(undefined),
+    hasMore: cutoffDate !== null,
+    loadNextPage: () => setMaxCount(maxCount + PAGE_SIZE),
+  };
+}
