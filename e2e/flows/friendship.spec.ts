@@ -94,3 +94,14 @@ test('a request’s link scrolls it into view on a small phone', async ({ backen
   const acceptButton = page.getByRole('button', { name: 'Accept Cleo’s request' });
   await expect(acceptButton).toBeInViewport({ ratio: 1 });
 });
+
+test('a friend’s new name shows on an open Friends tab', async ({ backend, openPhone }) => {
+  const { ada, ben } = await createFriendPair(backend);
+  const phone = await openPhone({ account: ada });
+  await openTab(phone, 'Friends');
+  await phone.page.getByRole('button', { name: 'Ben’s story' }).waitFor();
+
+  await backend.firestore.doc(`users/${ben.id}`).update({ displayName: 'Dr. A B' });
+
+  await expect(phone.page.getByRole('button', { name: 'Dr. A B’s story' })).toBeVisible();
+});

@@ -45,10 +45,10 @@ test('friends', async ({ backend, openPhone }) => {
   await saveScreenshots(phone, 'friends-full', SIZE_VARIANTS);
 
   await pressButton(phone, 'Accept Noor');
-  await saveScreenshots(phone, 'friends-accept', SIZE_VARIANTS);
+  await saveScreenshots(phone, 'friends-accept');
   await phone.setAirplaneMode(true);
   await pressButton(phone, /^Accept$/);
-  await saveScreenshots(phone, 'friends-accept-error');
+  await saveScreenshots(phone, 'friends-accept-error', SIZE_VARIANTS);
   await phone.setAirplaneMode(false);
   await pressButton(phone, 'Not now');
 
@@ -75,9 +75,12 @@ test('friends at the limit, with long names', async ({ backend, openPhone }) => 
 
   await saveScreenshots(phone, 'tags-long', SIZE_VARIANTS);
   await pressButton(phone, 'Tag friends');
-  await phone.page.getByRole('checkbox', { name: 'Wren' }).click();
+  await saveScreenshots(phone, 'tag-picker-long');
+  await phone.page.getByRole('checkbox', { name: 'Bea' }).hover();
+  await phone.page.mouse.wheel(0, 2_000);
+  await expect(phone.page.getByRole('checkbox', { name: 'Wren' })).toBeInViewport();
   await expect(phone.page.getByRole('button', { name: 'Done' })).toBeInViewport();
-  await saveScreenshots(phone, 'tag-picker-long', SIZE_VARIANTS);
+  await saveScreenshots(phone, 'tag-picker-scrolled', SIZE_VARIANTS);
   await pressButton(phone, 'Done');
   await pressButton(phone, `${MAX_FRIEND_COUNT} people tagged`);
   await saveScreenshots(phone, 'tags-sheet-long');

@@ -18,7 +18,7 @@ const COUNT_CAPSULE_WIDTH = 60;
 
 interface MomentTagsProps {
   moment: Pick<Moment, 'ownerId' | 'localDate' | 'taggedUserIds'>;
-  /** Adds the person badge with the tag count at the start of the row. */
+  /** Starts the row with the person badge and the tag count, in place of the avatars. */
   hasBadge?: boolean;
 }
 
@@ -52,7 +52,7 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
             </View>
           )}
           {taggedUserIds.slice(0, nameCount).map(id => (
-            <NameCapsule key={id} userId={id} isSelf={id === userId} />
+            <NameCapsule key={id} userId={id} isSelf={id === userId} hasAvatar={!hasBadge} />
           ))}
           {tagCount > nameCount && !hasBadge && (
             <View>
@@ -71,12 +71,18 @@ export function MomentTags({ moment, hasBadge = false }: MomentTagsProps): React
   );
 }
 
-function NameCapsule({ userId, isSelf }: { userId: string; isSelf: boolean }): ReactNode {
+interface NameCapsuleProps {
+  userId: string;
+  isSelf: boolean;
+  hasAvatar: boolean;
+}
+
+function NameCapsule({ userId, isSelf, hasAvatar }: NameCapsuleProps): ReactNode {
   const profile = useProfile(userId);
   return (
     <MediaCapsule
       label={isSelf ? commonStrings.you : getDisplayName(profile)}
-      leading={<Avatar profile={profile} size={22} />}
+      leading={hasAvatar ? <Avatar profile={profile} size={22} /> : undefined}
     />
   );
 }

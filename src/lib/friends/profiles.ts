@@ -64,13 +64,15 @@ export function startProfileSync(
   async function reloadProfile(friendId: string): Promise<void> {
     const query = getProfileQuery(services, friendId, 0);
     // A request in flight can predate the change.
-    await queryClient.cancelQueries({ queryKey: query.queryKey });
+    if (queryClient.isFetching({ queryKey: query.queryKey }) > 0) {
+      await queryClient.cancelQueries({ queryKey: query.queryKey });
+    }
     await queryClient.fetchQuery(query);
   }
 
   function listTasks(): Task[] {
-    const { friendIds, friendProfilesChangedAt: revision } = userStore.getState();
-    if (revision === undefined || revision === loadedRevision.getData()) {
+    const { friendIds, friendProfilesChangedAt: revision = 0 } = userStore.getState();
+    if (revision === loadedRevision.getData()) {
       return [];
     }
     return [

@@ -161,7 +161,7 @@ describe('the menu', () => {
 
     await pressButton('Add a friend');
 
-    expect(screen.getByText('FGHJK-67890')).toBeOnTheScreen();
+    expect(screen.getByText('FGHJK 67890')).toBeOnTheScreen();
   });
 
   it('removes the friend and hides their moments', async () => {

@@ -1,9 +1,4 @@
-import {
-  ACTIVITY_PAGE_SIZE,
-  AppError,
-  HOUR_MS,
-  MAX_FRIEND_COUNT,
-} from '@fernday/domain';
+import { ACTIVITY_PAGE_SIZE, AppError, HOUR_MS, MAX_FRIEND_COUNT } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
 import { screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';

@@ -15,7 +15,7 @@ import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { FIXED_COLORS } from '@/theme/fixedColors';
 
 /** Darker than `Scrim`, because the caption has no capsule behind it. */
-const CAPTION_SCRIM_OPACITY = 0.8;
+const CAPTION_SCRIM_OPACITY = 0.9;
 
 interface MomentTileProps {
   moment: Moment;
@@ -50,7 +50,7 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
         bottomColor={FIXED_COLORS.black}
         topOpacity={0}
         bottomOpacity={CAPTION_SCRIM_OPACITY}
-        className="inset-x-0 bottom-0 h-[45%]"
+        className="inset-x-0 bottom-0 h-1/2"
       />
       <View className={clsx('flex-1 justify-between', isLarge ? 'p-4' : 'p-2')}>
         <View className="flex-row items-center">

@@ -1,6 +1,7 @@
 import { commonStrings, formatNameWithHandle, friendRequestStrings } from '@fernday/strings';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { PersonRow } from '@/components/friends/PersonRow';
 import { Button } from '@/components/ui/Button';
@@ -30,13 +31,15 @@ export function ReceivedRequestRow({ userId }: { userId: string }): ReactNode {
               isDisabled={declineAction.isPending}
               onPress={() => setIsConfirming(true)}
             />
-            <IconButton
-              icon={X}
-              iconColor={colors.mutedForeground}
-              label={friendRequestStrings.formatDeclineLabel(profile)}
-              isDisabled={declineAction.isPending}
-              onPress={declineAction.runAction}
-            />
+            <View className="-mr-2.5">
+              <IconButton
+                icon={X}
+                iconColor={colors.mutedForeground}
+                label={friendRequestStrings.formatDeclineLabel(profile)}
+                isDisabled={declineAction.isPending}
+                onPress={declineAction.runAction}
+              />
+            </View>
           </>
         }
       />

@@ -104,7 +104,9 @@ function NextButton({ momentId, onPress }: { momentId: string; onPress(): void }
   return (
     <Touchable aria-label={label} onPress={onPress} className="max-w-full">
       <GlassPanel className="h-14 flex-row items-center gap-2 px-3.5">
-        <Avatar profile={profile} size={28} />
+        <View className="hidden min-[360px]:flex">
+          <Avatar profile={profile} size={28} />
+        </View>
         <Text
           weight="semibold"
           numberOfLines={1}
