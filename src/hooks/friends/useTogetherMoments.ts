@@ -4,7 +4,7 @@ import { useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useAllEntries } from '@/hooks/journal/useAllEntries';
 import { type ListenerStatus, useListener } from '@/hooks/queries/useListener';
 import { getCutoffDate, selectTogetherMoments } from '@/lib/friends/togetherMoments';
 
@@ -63,15 +63,15 @@ export function useTogetherMoments(friendId: string): TogetherMoments {
   const { userId } = useSession();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const { result, ...status } = useTaggedMoments(maxCount);
-  const months = useJournalMonths(useJournalSummary().monthKeys);
-  const ownMoments = months.filter(entries => entries !== undefined).flat();
-  // `ownMoments` wait for the first result or failure, so that their tiles do not move.
-  const loadedMoments = result || status.error ? [...ownMoments, ...(result?.moments ?? [])] : [];
+  const ownMoments = useAllEntries();
+  // Both sources appear together, so that no tile moves. A failure shows only `ownMoments`.
+  const loadedMoments =
+    ownMoments && (result || status.error) ? [...ownMoments, ...(result?.moments ?? [])] : [];
   const cutoffDate = result?.cutoffDate ?? null;
   return {
     ...status,
     moments: selectTogetherMoments(loadedMoments, [friendId, userId], cutoffDate),
-    isLoading: result?.maxCount !== maxCount || months.includes(undefined),
+    isLoading: result?.maxCount !== maxCount || ownMoments === undefined,
     hasMore: cutoffDate !== null,
     loadNextPage: () => setMaxCount(maxCount + PAGE_SIZE),
   };
