@@ -104,9 +104,9 @@ describe('search without a network', () => {
   });
 
   it('ignores a late layout event from a row that the search has removed', async () => {
-    const { onLayout } = screen
-      .getByTestId('timeline')
-      .findAll(({ props }) => props.index > 1 && props.item?.entry && props.onLayout)[0]!.props;
+    const { onLayout } = screen.UNSAFE_root.findAll(
+      ({ props }) => props.index > 1 && props.onLayout,
+    ).find(cell => cell.findAllByProps({ testID: 'timeline-row' }).length > 0)!.props;
     await enterText('Search your moments', 'river');
 
     expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 90 } } })).not.toThrow();
