@@ -23,7 +23,7 @@ header img { width: 32px; height: 32px; border-radius: 9px; }
 main, section { display: flex; flex-direction: column; gap: 12px; }
 h1 { font-size: 1.875rem; font-weight: 800; line-height: 1.2; letter-spacing: -0.027em; text-wrap: balance; }
 h2 { font-size: 1.3rem; letter-spacing: -0.02em; }
-p { color: var(--muted-text); }
+p { color: var(--muted-text); text-wrap: balance; }
 hr { margin: 4px 0; border: 0; border-top: 1px solid var(--muted); }
 code {
   font: inherit; font-size: 1.4rem; font-weight: 700; letter-spacing: 0.12em;
@@ -43,7 +43,7 @@ code {
 .expired .invite { padding-bottom: 28px; background: var(--muted); }
 .expired .scenes { filter: grayscale(1); opacity: 0.6; }
 .button {
-  display: grid; place-items: center; min-height: 52px; margin-top: 4px; padding: 8px 12px; border-radius: 16px;
+  display: grid; place-items: center; min-height: 52px; margin-top: 4px; padding: 8px; border-radius: 16px;
   background: var(--primary); color: var(--primary-text); font-weight: 600; text-decoration: none;
 }
 .button:active { opacity: 0.7; }

@@ -82,7 +82,8 @@ export const globeStrings = {
         : `Here for ${formatCount(Math.floor(remainingMs / HOUR_MS), 'more hour')}`,
     showFullScreen: 'Show full screen',
     showOnMap: 'Show on map',
-    formatPagePosition: (index: number, count: number): string => `${index + 1} of ${count}`,
+    formatPagePosition: (index: number, count: number, hasMore: boolean): string =>
+      `${index + 1} of ${count}${hasMore ? '+' : ''}`,
     previous: 'Previous moment',
     next: 'Next moment',
     gone: 'That moment has left the globe.',

@@ -16,6 +16,7 @@ export interface PostPages {
   /** Undefined until there is something to show. */
   posts: GlobePost[] | undefined;
   error: Error | null;
+  hasMorePosts: boolean;
   isLoadingMore: boolean;
   isRefreshing: boolean;
   loadNextPage(): void;
@@ -55,6 +56,7 @@ export function usePostPages(geohashes: readonly string[] | null): PostPages {
   return {
     posts: loadedPosts && reports.data && selectVisiblePosts(loadedPosts, reports.data, now),
     error: pages.error ?? reports.error,
+    hasMorePosts: pages.hasNextPage,
     isLoadingMore: pages.isFetchingNextPage,
     isRefreshing: pages.isRefetching,
     loadNextPage: useLoadNextPage(pages),

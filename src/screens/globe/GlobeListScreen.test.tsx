@@ -78,6 +78,17 @@ describe('the world list', () => {
     expect(screen.getByText('1 of 129')).toBeOnTheScreen();
   });
 
+  it('pages past 60 posts in the full-screen viewer', async () => {
+    await renderGlobe(Array(130).fill(TOKYO));
+    await pressButton('Show as a list');
+    await openFirstPost();
+    await runAndSettle(() => fireEvent(screen.getByTestId('pager'), 'change', 59));
+
+    await pressButton('Next moment');
+
+    expect(screen.getByText('61 of 120+')).toBeOnTheScreen();
+  });
+
   it('shows a post on the map, also for a second time', async () => {
     await renderGlobe([TOKYO]);
     await showFirstPostOnMap();

@@ -1,3 +1,4 @@
+import type { GlobePost } from '@fernday/domain';
 import { globeStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
@@ -11,6 +12,9 @@ import { PostGrid } from './PostGrid';
 import { PostViewer } from './PostViewer';
 import { useReportSheet } from './useReportSheet';
 
+/** The viewer loads the next page when it reaches one of this many last posts. */
+const PRELOAD_POST_COUNT = 5;
+
 export function GlobeListScreen({ navigation, route }: RootScreenProps<'GlobeList'>): ReactNode {
   const geohashes = route.params?.geohashes ?? null;
   const pages = usePostPages(geohashes);
@@ -18,7 +22,14 @@ export function GlobeListScreen({ navigation, route }: RootScreenProps<'GlobeLis
   const [selectedPost, selectPost] = useSelectedPost();
   const { reportSheet, openReport } = useReportSheet();
   const { areaTitle, worldTitle, overline } = globeStrings.list;
-  const { posts = [] } = pages;
+  const { posts = [], hasMorePosts } = pages;
+
+  function viewPost(post: GlobePost): void {
+    selectPost(post);
+    if (posts.slice(-PRELOAD_POST_COUNT).includes(post)) {
+      pages.loadNextPage();
+    }
+  }
 
   return (
     <StackScreen
@@ -26,10 +37,10 @@ export function GlobeListScreen({ navigation, route }: RootScreenProps<'GlobeLis
       overline={overline}
       isScrollable={false}
     >
-      <PostGrid pages={pages} ownPostId={ownPostId} onSelect={selectPost} />
+      <PostGrid pages={pages} ownPostId={ownPostId} onSelect={viewPost} />
       {selectedPost && posts.some(({ id }) => id === selectedPost.id) && (
         <PostViewer
-          selection={{ posts, selectedPost, ownPostId, selectPost }}
+          selection={{ posts, hasMorePosts, selectedPost, ownPostId, selectPost: viewPost }}
           action={{
             label: globeStrings.post.showOnMap,
             onPress: () =>

@@ -114,7 +114,13 @@ export function GlobeScreen({ route }: { route: RouteProp<TabParamList, 'Globe'>
       />
       {selectedPost && (
         <PostCarousel
-          selection={{ posts: map.carouselPosts, selectedPost, ownPostId, selectPost }}
+          selection={{
+            posts: map.carouselPosts,
+            hasMorePosts: map.carouselPosts.length < (map.totalCount ?? 0),
+            selectedPost,
+            ownPostId,
+            selectPost,
+          }}
           onHeightChange={setCarouselHeight}
           onShowArea={isPartial ? () => showArea([selectedPost]) : undefined}
           onReport={() => openReport(selectedPost.id)}

@@ -3,7 +3,7 @@ import { globeStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
+import { COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useNow } from '@/hooks/device/useClock';
 
 const strings = globeStrings.post;
@@ -11,11 +11,18 @@ const strings = globeStrings.post;
 interface PostCaptionProps {
   post: GlobePost;
   isOwn: boolean;
-  isCompact?: boolean;
+  titleVariant?: 'heading' | 'body';
+  /** Applies to the lines below the title. */
+  maxFontScale?: number;
 }
 
 /** Says whose post it is, its mood, and how long it stays on the globe. */
-export function PostCaption({ post, isOwn, isCompact = false }: PostCaptionProps): ReactNode {
+export function PostCaption({
+  post,
+  isOwn,
+  titleVariant = 'heading',
+  maxFontScale = MAX_FONT_SCALE,
+}: PostCaptionProps): ReactNode {
   const now = useNow();
   const lines = [
     isOwn ? strings.ownHint : post.mood && strings.formatMood(post.mood),
@@ -26,14 +33,14 @@ export function PostCaption({ post, isOwn, isCompact = false }: PostCaptionProps
     <View className="shrink gap-0.5">
       <Text
         role="heading"
-        variant={isCompact ? 'body' : 'heading'}
+        variant={titleVariant}
         weight="bold"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {isOwn ? strings.ownTitle : strings.title}
       </Text>
       {lines.map(line => (
-        <Text key={line} variant="caption" tone="muted" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        <Text key={line} variant="caption" tone="muted" maxFontSizeMultiplier={maxFontScale}>
           {line}
         </Text>
       ))}

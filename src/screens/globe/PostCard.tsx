@@ -12,6 +12,7 @@ import { MoodArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import { COMPACT_FONT_SCALE } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { SHADOWS } from '@/theme/fixedColors';
@@ -42,7 +43,7 @@ export function PostCard({ post, isOwn, onOpen, onReport, onClose }: PostCardPro
 
   return (
     <View
-      className="my-4 flex-row gap-3 rounded-[28px] bg-card p-2"
+      className="my-4 flex-row gap-3 rounded-[28px] border border-border bg-card p-[7px]"
       style={[SHADOWS.control, { marginHorizontal: CARD_MARGIN }]}
     >
       <Touchable
@@ -70,7 +71,12 @@ export function PostCard({ post, isOwn, onOpen, onReport, onClose }: PostCardPro
           />
         </View>
         <View className="pointer-events-none grow pb-2">
-          <PostCaption post={post} isOwn={isOwn} isCompact={isCompact} />
+          <PostCaption
+            post={post}
+            isOwn={isOwn}
+            titleVariant={isCompact ? 'body' : 'heading'}
+            maxFontScale={COMPACT_FONT_SCALE}
+          />
         </View>
         {!isOwn && (
           <Button

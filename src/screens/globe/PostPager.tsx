@@ -6,6 +6,7 @@ import { Pager } from '@/components/ui/Pager';
 export interface PostSelection {
   /** The posts in the order of paging. They include `selectedPost`. */
   posts: readonly GlobePost[];
+  hasMorePosts: boolean;
   selectedPost: GlobePost;
   ownPostId: string | null;
   selectPost(post: GlobePost): void;

@@ -12,11 +12,11 @@ import { getSelectedIndex, type PostSelection } from './PostPager';
 
 /** The position of the selected post, between the buttons that are the alternative to a swipe. */
 export function PostStepper({ selection }: { selection: PostSelection }): ReactNode {
-  const { posts, selectPost } = selection;
+  const { posts, hasMorePosts, selectPost } = selection;
   const index = getSelectedIndex(selection);
   const previousPost = posts[index - 1];
   const nextPost = posts[index + 1];
-  const position = globeStrings.post.formatPagePosition(index, posts.length);
+  const position = globeStrings.post.formatPagePosition(index, posts.length, hasMorePosts);
   useAnnouncement(position);
 
   return (
