@@ -15,7 +15,6 @@ import {
   introductionStrings,
   inviteStrings,
   legalStrings,
-  mapStrings,
   momentStrings,
   placeStrings,
   playStrings,
@@ -156,8 +155,8 @@ export const SCENARIOS: Record<string, Step[]> = {
   map: [
     LAUNCH,
     OPEN_CALENDAR,
-    measureStep('Map', pressRadio(views.map), placeStrings.formatPlayLabel('Home')),
-    measureStep('Map, zoom in', pressButton(mapStrings.zoomIn), 'more places'),
+    measureStep('Map', pressRadio(views.map), 'more places'),
+    measureStep('Name a place', pressButton('Home, '), placeStrings.naming.field),
   ],
   friends: [
     LAUNCH,
