@@ -3,6 +3,7 @@ import { SIGN_IN_CODE_RESEND_DELAY_MS, SIGN_IN_CODE_TTL_MS } from '@fernday/doma
 import { createUser } from '../testing/factories';
 import { expectRefusal, readAllDocuments } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
+import { CODE_RETRY_WINDOW_MS } from './consumeCode';
 import { UnconfirmedDeliveryError } from './mailer';
 import { createRequester, createSignInSteps, EMAIL } from './testing/signInSteps';
 
@@ -154,6 +155,42 @@ describe('when the SMTP server is down', () => {
     await failRequest();
 
     await expect(verifyCode(code)).resolves.toBeDefined();
+  });
+});
+
+describe('an attempt during an SMTP exchange that fails', () => {
+  async function failRequestAfter(runAttempt: () => Promise<unknown>): Promise<void> {
+    backend.clock.advanceTime(SIGN_IN_CODE_RESEND_DELAY_MS);
+    jest.spyOn(backend.mailer, 'send').mockImplementationOnce(async () => {
+      await runAttempt();
+      throw new Error('ETIMEDOUT');
+    });
+    await expectRefusal(requestCode(), 'email-not-sent');
+  }
+
+  it('counts its code against the limits', async () => {
+    for (let index = 0; index < 5; index++) {
+      await failRequestAfter(() => verifyCode('000000'));
+    }
+
+    await expectRefusal(requestCode(), 'rate-limited');
+  });
+
+  it('counts against the previous code', async () => {
+    const code = await requestCode();
+
+    await failRequestAfter(() => failAttempts(code, 5));
+
+    await expectRefusal(verifyCode(code), 'code-attempts-exceeded');
+  });
+
+  it('consumes the previous code when it is correct', async () => {
+    const code = await requestCode();
+
+    await failRequestAfter(() => verifyCode(code));
+    backend.clock.advanceTime(CODE_RETRY_WINDOW_MS);
+
+    await expectRefusal(verifyCode(code), 'code-expired');
   });
 });
 

@@ -27,9 +27,13 @@ interface CodeRequest {
   getEmailText(code: string): Omit<Email, 'to'>;
 }
 
-type StoreResult =
-  | { isStored: true; newCode: StoredCode; replacedCode: StoredCode | null }
-  | { isStored: false; currentCode: StoredCode };
+interface CodeReplacement {
+  isStored: true;
+  newCode: StoredCode;
+  replacedCode: StoredCode | null;
+}
+
+type StoreResult = CodeReplacement | { isStored: false; currentCode: StoredCode };
 
 function canResend(storedCode: StoredCode): boolean {
   return !(storedCode.isResend && storedCode.isDeliveryConfirmed && hasAttemptsLeft(storedCode));
@@ -77,8 +81,35 @@ function storeCode(
 }
 
 /**
- * E-mails a code for `challenge`, unless its current code cannot be replaced yet. Only a message
- * that the mail server acknowledges counts against the limits, so an outage locks nobody out.
+ * Restores `replacedCode` with the attempts made since `newCode` was stored, unless `newCode` has
+ * been used or replaced. `isAttempted` is false only when `newCode` received no attempt.
+ */
+function rollBackCode(
+  dependencies: Dependencies,
+  challenge: Challenge,
+  { newCode, replacedCode }: CodeReplacement,
+  now: Date,
+): Promise<{ isAttempted: boolean }> {
+  const codeRef = getCodeRef(dependencies, challenge);
+  return dependencies.firestore.runTransaction(async transaction => {
+    const currentCode = parseUnexpiredCode(await transaction.get(codeRef), now);
+    if (currentCode?.codeHash !== newCode.codeHash || currentCode.isUsed) {
+      return { isAttempted: true };
+    }
+    if (replacedCode) {
+      const failedAttemptCount = replacedCode.failedAttemptCount + currentCode.failedAttemptCount;
+      transaction.set(codeRef, serializeCode({ ...replacedCode, failedAttemptCount }));
+    } else {
+      transaction.delete(codeRef);
+    }
+    return { isAttempted: currentCode.failedAttemptCount > 0 };
+  });
+}
+
+/**
+ * E-mails a code for `challenge`, unless its current code cannot be replaced yet. A failed message
+ * is refunded to the limits, so that an outage locks nobody out. The exception is a code that
+ * received an attempt during the SMTP exchange, because the limits also bound brute-force attempts.
  */
 export async function sendCode(
   dependencies: Dependencies,
@@ -107,13 +138,15 @@ export async function sendCode(
     await mailer.send({ to: email, ...getEmailText(code) });
   } catch (error) {
     logger.error('Failed to send a code', error);
-    await refundQuota();
-    const mayArrive = error instanceof UnconfirmedDeliveryError;
-    if (mayArrive && (await admitUnconfirmedCode(dependencies, email))) {
+    const isUnconfirmed = error instanceof UnconfirmedDeliveryError;
+    if (isUnconfirmed && (await admitUnconfirmedCode(dependencies, email))) {
+      await refundQuota();
       return getStoredStatus(result.newCode, now);
     }
-    const { replacedCode } = result;
-    await (replacedCode ? codeRef.set(serializeCode(replacedCode)) : codeRef.delete());
+    const { isAttempted } = await rollBackCode(dependencies, challenge, result, now);
+    if (!isAttempted) {
+      await refundQuota();
+    }
     throw new AppError('email-not-sent', 'The SMTP server did not accept the message');
   }
   await codeRef.update({ isDeliveryConfirmed: true });
