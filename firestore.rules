@@ -118,7 +118,7 @@ service cloud.firestore {
 
       // A stored value that earlier rules accepted must not block a change to another field.
       function isUnchanged(fieldName) {
-        return request.resource.data.get(fieldName, null) == resource.data.get(fieldName, null);
+        return !(fieldName in request.resource.data.diff(resource.data).affectedKeys());
       }
 
       function hasValidSettings(user) {

@@ -62,6 +62,21 @@ describe('users', () => {
     { hiddenDatesChosenAt: { '2027-03-05': 1 } },
   ])('lets the owner set %j', fields => assertSucceeds(ada.update('users/ada', fields)));
 
+  it('stays within the expression limit when every validated field changes', () =>
+    assertSucceeds(
+      ada.update('users/ada', {
+        displayName: 'Ada L',
+        avatarKind: 'photo',
+        avatarValue: 'avatars/ada/photo-1.jpg',
+        timeZone: 'Asia/Tokyo',
+        reminderTime: '08:00',
+        previousReminderTime: '07:30',
+        recentDeletions: Array(5).fill(TOMBSTONE),
+        placeNames: { '5252_1340': 'Home' },
+        placeNamesChosenAt: { '5252_1340': 1 },
+      }),
+    ));
+
   it('accepts a name of 30 family emoji', () =>
     assertSucceeds(ada.update('users/ada', { displayName: '👨‍👩‍👧‍👦'.repeat(MAX_DISPLAY_NAME_LENGTH) })));
 
@@ -108,6 +123,7 @@ describe('users', () => {
     { timeZone: 'constructor' },
     { reminderTime: '24:00' },
     { previousReminderTime: '24:00' },
+    { previousReminderTime: null },
     { defaultVisibility: 'globe' },
     { hiddenDates: ['yesterday'] },
     { hiddenDates: [20270305] },
