@@ -1,11 +1,13 @@
 import { createMoment, createUser } from '../testing/factories';
 import {
   expectRefusal,
+  listMediaKeys,
   readAllDocuments,
   readCollection,
   readDocument,
 } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
+import { deleteAccount as handleDeleteAccount } from './deleteAccount';
 import { createGlobePost } from './testing/activeAccount';
 
 const backend = setUpTestBackend();
@@ -63,6 +65,16 @@ it('withdraws a globe post before the job runs, even while the media store stall
   await deleteAccount();
 
   expect(await readDocument(backend, postPath)).toBeUndefined();
+});
+
+it('removes globe media after a second call that was authorized before the first', async () => {
+  await createGlobePost(backend, 'ada');
+  await deleteAccount();
+
+  await handleDeleteAccount(backend, null, { userId: 'ada' });
+  await backend.runJob('runDeletionJobs');
+
+  expect(await listMediaKeys(backend)).toEqual([]);
 });
 
 it('deletes the auth user in the job when the first attempt fails', async () => {

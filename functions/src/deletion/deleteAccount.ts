@@ -21,7 +21,12 @@ function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string)
     );
     transaction.delete(firestore.doc(`users/${userId}`));
     transaction.delete(firestore.doc(`profiles/${userId}`));
-    transaction.set(firestore.doc(`deletionJobs/${userId}`), { createdAt: now, nextRunAt: now });
+    // `merge` keeps the `postIds` that a concurrent call has written.
+    transaction.set(
+      firestore.doc(`deletionJobs/${userId}`),
+      { createdAt: now, nextRunAt: now },
+      { merge: true },
+    );
   });
 }
 
