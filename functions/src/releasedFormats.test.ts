@@ -216,6 +216,9 @@ describe('with version 1 data', () => {
     it.each(['moments', 'account'] as const)(
       'keeps every version 1 field of %s.json',
       async name => {
+        // An export omits the profile of a user who blocks its owner, which version 1 included.
+        await backend.call('unblockUser', 'eli', { userId: ownerId });
+
         const archive = await downloadArchive(backend, ownerId);
 
         expect(archive[name]).toMatchObject(expectedArchive[name]);

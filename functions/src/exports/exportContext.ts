@@ -27,6 +27,6 @@ export async function createExportContext(
     userId,
     user,
     now: clock.now(),
-    readPerson: createPersonReader(firestore),
+    readPerson: createPersonReader(dependencies, userId),
   };
 }

@@ -1,15 +1,15 @@
-import { type ExportedPerson, profileSchema, toExportedPerson } from '@fernday/domain';
+import { type ExportedPerson, toExportedPerson } from '@fernday/domain';
 import { memoize } from 'es-toolkit/function';
-import type { Firestore } from 'firebase-admin/firestore';
 
-import { parseSnapshot } from '../core/documents';
+import type { Dependencies } from '../dependencies';
+import { readVisiblePerson } from '../friends/findUser';
 
 export type PersonReader = (userId: string) => Promise<ExportedPerson>;
 
-/** Returns a memoized reader, so that each profile is read once in an export. */
-export function createPersonReader(firestore: Firestore): PersonReader {
+/** Returns a memoized reader of the profiles that `viewerId` may read, for one export. */
+export function createPersonReader(dependencies: Dependencies, viewerId: string): PersonReader {
   return memoize(async (userId: string) => {
-    const snapshot = await firestore.doc(`profiles/${userId}`).get();
-    return toExportedPerson(userId, parseSnapshot(profileSchema, snapshot));
+    const person = await readVisiblePerson(dependencies, userId, { userId: viewerId });
+    return toExportedPerson(userId, person?.profile ?? null);
   });
 }

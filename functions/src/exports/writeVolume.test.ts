@@ -280,4 +280,13 @@ describe('account.json', () => {
 
     expect(account.blockedPeople).toEqual([{ id: 'cleo', handle: null, displayName: null }]);
   });
+
+  it('omits the profile of a person who has blocked the user', async () => {
+    await backend.call('blockUser', 'ben', { userId: 'ada' });
+    await backend.firestore.doc('users/ada').update({ blockedUserIds: ['ben'] });
+
+    const { account } = await downloadArchive(backend, 'ada');
+
+    expect(account.blockedPeople).toEqual([{ id: 'ben', handle: null, displayName: null }]);
+  });
 });

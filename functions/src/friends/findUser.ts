@@ -11,7 +11,7 @@ import { createUserNotFoundError } from './relationship';
 export async function readVisiblePerson(
   { firestore }: Dependencies,
   userId: string,
-  caller: Caller,
+  caller: Pick<Caller, 'userId'>,
 ): Promise<Person | null> {
   const user = await readUser(firestore, userId);
   return user && !user.blockedUserIds.includes(caller.userId)

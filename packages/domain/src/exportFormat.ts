@@ -16,7 +16,7 @@ export const EXPORT_PATHS = {
   unsavedItems: 'unsaved/unsaved.json',
 } as const;
 
-/** `handle` and `displayName` are null when the person's account is deleted. */
+/** `handle` and `displayName` are null when the person's account is deleted or blocks the user. */
 export interface ExportedPerson {
   id: string;
   handle: string | null;
