@@ -24,7 +24,7 @@ async function applyDueChange(
   }
 }
 
-/** Applies each scheduled change whose `dueAt` is at or before `now`, and tells its new address. */
+/** Applies each scheduled change whose `dueAt` is at or before `now`, and e-mails `newEmail`. */
 export function applyDueEmailChanges(dependencies: Dependencies, now: Date): Promise<void> {
   const dueChanges = dependencies.firestore.collection('emailChanges').where('dueAt', '<=', now);
   return processDocuments(dependencies.logger, dueChanges, change =>

@@ -140,7 +140,7 @@ describe('with both codes', () => {
 describe('scheduling', () => {
   beforeEach(() => verifyNewEmail());
 
-  it('tells the current address the date, once', async () => {
+  it('notifies the current address of the date, once', async () => {
     await scheduleChange();
     await scheduleChange();
 
@@ -149,7 +149,7 @@ describe('scheduling', () => {
     ]);
   });
 
-  it('is refused while the current address cannot be told', async () => {
+  it('is refused while the current address cannot be notified', async () => {
     jest.spyOn(backend.mailer, 'send').mockRejectedValueOnce(new Error('ECONNREFUSED'));
 
     await expectRefusal(scheduleChange(), 'email-not-sent');

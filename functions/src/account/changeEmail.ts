@@ -116,7 +116,7 @@ async function sendChangeNotice({ logger, mailer }: Dependencies, notice: Email)
   }
 }
 
-/** Tells the current address, then starts the delay. A repeated call does not restart it. */
+/** Notifies the current address, then starts the delay. A repeated call does not restart it. */
 export async function scheduleEmailChange(
   dependencies: Dependencies,
   { newEmail }: CallableRequest<'scheduleEmailChange'>,

@@ -57,8 +57,12 @@ export async function assertEmailAvailable(
   userId: string,
   email: string,
 ): Promise<void> {
-  const holderId = await findUserId(dependencies, email);
-  if (holderId && holderId !== userId && (await readUser(dependencies.firestore, holderId))) {
+  const existingUserId = await findUserId(dependencies, email);
+  if (
+    existingUserId &&
+    existingUserId !== userId &&
+    (await readUser(dependencies.firestore, existingUserId))
+  ) {
     throw new AppError('email-taken', 'newEmail belongs to another account');
   }
 }
@@ -73,9 +77,9 @@ export async function applyEmailChange(
   newEmail: string,
 ): Promise<void> {
   await assertEmailAvailable(dependencies, userId, newEmail);
-  const holderId = await findUserId(dependencies, newEmail);
-  if (holderId && holderId !== userId) {
-    await deleteAccount(dependencies, null, { userId: holderId });
+  const existingUserId = await findUserId(dependencies, newEmail);
+  if (existingUserId && existingUserId !== userId) {
+    await deleteAccount(dependencies, null, { userId: existingUserId });
   }
   await setSignInEmail(dependencies.auth, userId, newEmail);
   await getEmailChangeRef(dependencies.firestore, userId).delete();

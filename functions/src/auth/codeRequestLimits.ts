@@ -102,7 +102,10 @@ export function reserveCodeQuota(
 }
 
 /** Resolves with true when one more unconfirmed code for `email` may stay valid. */
-export function admitUnconfirmedCode(dependencies: Dependencies, email: string): Promise<boolean> {
+export function tryReserveUnconfirmedCode(
+  dependencies: Dependencies,
+  email: string,
+): Promise<boolean> {
   return reserveToken(dependencies, UNCONFIRMED_BUCKET, getMailbox(email)).then(
     () => true,
     () => false,

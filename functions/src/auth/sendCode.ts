@@ -9,7 +9,7 @@ import {
 } from '@fernday/domain';
 
 import type { Dependencies } from '../dependencies';
-import { admitUnconfirmedCode, reserveCodeQuota } from './codeRequestLimits';
+import { reserveCodeQuota, tryReserveUnconfirmedCode } from './codeRequestLimits';
 import { type Email, UnconfirmedDeliveryError } from './mailer';
 import {
   type Challenge,
@@ -139,7 +139,7 @@ export async function sendCode(
   } catch (error) {
     logger.error('Failed to send a code', error);
     const isUnconfirmed = error instanceof UnconfirmedDeliveryError;
-    if (isUnconfirmed && (await admitUnconfirmedCode(dependencies, email))) {
+    if (isUnconfirmed && (await tryReserveUnconfirmedCode(dependencies, email))) {
       await refundQuota();
       return getStoredStatus(result.newCode, now);
     }

@@ -2,7 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { SignedInCaller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
-import { withdrawFromFriends } from '../friends/deleteFriendData';
+import { deleteVisibleFriendData } from '../friends/deleteFriendData';
 import { deleteAuthUser } from './deleteAuthUser';
 import { deletePosts } from './deletionSteps';
 
@@ -44,6 +44,6 @@ export async function deleteAccount(
   await Promise.all([
     deleteAuthUser(dependencies, userId).catch(logFailure),
     deletePosts(dependencies, userId).catch(logFailure),
-    withdrawFromFriends(dependencies, userId).catch(logFailure),
+    deleteVisibleFriendData(dependencies, userId).catch(logFailure),
   ]);
 }

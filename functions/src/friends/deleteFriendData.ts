@@ -35,7 +35,7 @@ async function anonymizeReports(firestore: Firestore, userId: string): Promise<v
 }
 
 /** Removes `userId` from what other people see: friendships, requests, tags, activity and pushes. */
-export async function withdrawFromFriends(
+export async function deleteVisibleFriendData(
   { firestore }: Dependencies,
   userId: string,
 ): Promise<void> {
@@ -52,7 +52,7 @@ export async function withdrawFromFriends(
 /** Removes `userId` from every friendship, tag, invite, activity item, block and report. */
 export async function deleteFriendData(dependencies: Dependencies, userId: string): Promise<void> {
   const { firestore } = dependencies;
-  await withdrawFromFriends(dependencies, userId);
+  await deleteVisibleFriendData(dependencies, userId);
   await removeUserFromLists(firestore.collection('users'), 'blockedUserIds', userId);
   await removeUserFromLists(firestore.collection('invites'), 'excludedUserIds', userId);
   await removeUserFromMoments(firestore.collection('moments'), 'untaggedUserIds', userId);
