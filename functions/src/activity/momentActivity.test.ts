@@ -174,7 +174,7 @@ describe('push', () => {
     await updateMoment({ visibility: 'private' });
     await updateMoment({ visibility: 'friends' });
 
-    expect(listPushTitles()).toEqual(['Ada kept a moment']);
+    expect(listPushTitles()).toEqual(['Ada shared a photo']);
   });
 
   it('is sent once when the moment is deleted and captured again', async () => {
@@ -184,7 +184,7 @@ describe('push', () => {
 
     await postMoment();
 
-    expect(listPushTitles()).toEqual(['Ada kept a moment']);
+    expect(listPushTitles()).toEqual(['Ada shared a photo']);
   });
 
   it('is sent once for a tag that is toggled', async () => {
@@ -195,7 +195,7 @@ describe('push', () => {
       await updateMoment({ taggedUserIds });
     }
 
-    expect(listPushTitles()).toEqual(['Ada kept a moment', 'Ada tagged you']);
+    expect(listPushTitles()).toEqual(['Ada shared a photo', 'Ada tagged you']);
   });
 
   it('names only the tag when the trigger sees the share and the tag together', async () => {

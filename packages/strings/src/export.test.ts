@@ -1,4 +1,4 @@
-import { exportStrings } from './settings';
+import { exportStrings } from './export';
 
 it.each([
   [1, 900, '1 moment · 0.1 MB'],
