@@ -25,7 +25,7 @@ export interface Step {
 }
 
 /** What survives a restart of the app. */
-export interface DeviceData {
+interface DeviceData {
   storedValues: Record<string, string>;
   byteCountsByPath: Record<string, number>;
 }

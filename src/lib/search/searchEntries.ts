@@ -75,7 +75,7 @@ function getNoteSearchText(entry: JournalEntry): string {
   return searchText;
 }
 
-export function getEntryYear({ localDate }: JournalEntry): string {
+function getEntryYear({ localDate }: JournalEntry): string {
   return localDate.slice(0, 4);
 }
 
