@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
 
@@ -143,6 +143,23 @@ describe('a sealed moment', () => {
     await pressButton('Open settings');
 
     expect(permissions.openSystemSettings).toHaveBeenCalled();
+  });
+});
+
+describe('the status bar scrim', () => {
+  it.each([
+    [0, 0],
+    [200, 1],
+  ])('at scroll offset %d has opacity %d', async (y, expectedOpacity) => {
+    await renderMomentDetail(SEALED_MOMENT);
+
+    await runAndSettle(() =>
+      fireEvent.scroll(screen.getByTestId('full-bleed-scroll-view'), {
+        nativeEvent: { contentOffset: { y } },
+      }),
+    );
+
+    expect(getAnimatedStyle(screen.getByTestId('status-bar-scrim')).opacity).toBe(expectedOpacity);
   });
 });
 

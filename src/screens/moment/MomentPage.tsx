@@ -1,8 +1,9 @@
 import type { Moment } from '@fernday/domain';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FullBleedScrollView } from '@/components/layout/FullBleedScrollView';
 import { StatusCapsules } from '@/components/moment/StatusCapsules';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
@@ -30,7 +31,7 @@ export function MomentPage({
   const { contentPadding } = useBottomBar();
   const height = useMediaHeight(panelKind);
   return (
-    <ScrollView bounces={false} showsVerticalScrollIndicator={false}>
+    <FullBleedScrollView>
       <MomentFrame
         moment={moment}
         isCurrent={isCurrent}
@@ -42,6 +43,6 @@ export function MomentPage({
       <View className="gap-3 px-5 pt-4" style={{ paddingBottom: contentPadding }}>
         {children}
       </View>
-    </ScrollView>
+    </FullBleedScrollView>
   );
 }
