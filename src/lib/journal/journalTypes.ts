@@ -99,6 +99,11 @@ export interface Journal {
    * `note` that is too long or too late becomes unsaved content.
    */
   updateDetails(localDate: LocalDate, details: Partial<MomentDetails>): Promise<void>;
+  /**
+   * Defers the commit of the capture of `localDate`, but not its upload, until `edit` has settled or
+   * the app restarts. Rejects when `edit` does.
+   */
+  deferCommit(localDate: LocalDate, edit: Promise<unknown>): Promise<void>;
   deleteMoment(localDate: LocalDate): Promise<void>;
   /** Replaces the day's capture with that of the unsaved content `id`, which `canBeChosen`. */
   chooseAlternative(localDate: LocalDate, id: string): Promise<void>;

@@ -59,6 +59,7 @@ export async function openJournal(
     loadMonths: replica.loadMonths,
     startListening: replicaSync.startListening,
     retryRestore: replicaSync.retryRestore,
+    deferCommit: engine.deferCommit,
     retrySync: engine.retryDate,
 
     async drainOutbox(timeoutMs) {

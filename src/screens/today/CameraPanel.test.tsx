@@ -1,3 +1,4 @@
+import type { Coordinates } from '@fernday/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -67,8 +68,8 @@ describe('the shutter', () => {
 });
 
 describe('a video that crosses midnight', () => {
-  async function recordAcrossMidnight() {
-    const services = await renderApp();
+  async function recordAcrossMidnight(services = createTestServices()) {
+    await renderApp(services);
     await runAndSettle(() => services.clock.setTime('2027-03-05T22:59:57Z'));
     await fireShutterEvent('longPress');
     await runAndSettle(() => services.clock.advanceTime(6_000));
@@ -86,6 +87,32 @@ describe('a video that crosses midnight', () => {
     const { server } = await recordAcrossMidnight();
 
     expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.place).toMatchObject({ lat: 52.52 });
+  });
+
+  it('keeps a place that arrives after the upload', async () => {
+    const services = createTestServices();
+    let resolvePosition!: (coordinates: Coordinates) => void;
+    services.location.getCoordinates.mockReturnValue(
+      new Promise(resolve => (resolvePosition = resolve)),
+    );
+    const { server } = await recordAcrossMidnight(services);
+
+    await runAndSettle(() => resolvePosition({ lat: 48.14, lon: 11.58 }));
+
+    expect(server.getMoment(TEST_USER_ID, TEST_DATE)?.place).toMatchObject({ lat: 48.14 });
+  });
+
+  it('is committed without a place when the position request times out', async () => {
+    const services = createTestServices();
+    let rejectPosition!: (error: Error) => void;
+    services.location.getCoordinates.mockReturnValue(
+      new Promise((_, reject) => (rejectPosition = reject)),
+    );
+    const { server } = await recordAcrossMidnight(services);
+
+    await runAndSettle(() => rejectPosition(new Error('The position request timed out')));
+
+    expect(server.getMoment(TEST_USER_ID, TEST_DATE)).toMatchObject({ place: null });
   });
 });
 

@@ -70,14 +70,18 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
     }
   }
 
-  function reportSavedCapture({ localDate, capturedAt, timeZone }: Capture): void {
-    const entry = journal.getEntry(localDate);
+  function hasCrossedMidnight({ localDate, timeZone }: Capture): boolean {
+    return localDate < getLocalDate(clock.now(), timeZone);
+  }
+
+  function reportSavedCapture(capture: Capture): void {
+    const entry = journal.getEntry(capture.localDate);
     // A retake that ends after the seal is not the day's capture, and has a notice of its own.
-    if (entry?.capturedAt !== capturedAt) {
+    if (entry?.capturedAt !== capture.capturedAt) {
       return;
     }
     haptics.playEffect('capture-saved');
-    if (localDate < getLocalDate(clock.now(), timeZone)) {
+    if (hasCrossedMidnight(capture)) {
       showToast(todayStrings.savedToYesterday, {
         label: todayStrings.viewMoment,
         onPress: () => openMoment(entry),
@@ -91,9 +95,14 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
     const confirmedVisibility =
       visibility === 'globe' ? await confirmGlobeRetake(capture) : visibility;
     await journal.saveCapture(capture, confirmedVisibility);
-    pendingPlace
-      .then(place => place && attachPlace(capture, place, Boolean(previousEntry)))
-      .catch(showErrorToast);
+    const isRetake = Boolean(previousEntry);
+    const placeEdit = pendingPlace.then(place => place && attachPlace(capture, place, isRetake));
+    if (!isRetake && hasCrossedMidnight(capture)) {
+      // The server accepts the place of a sealed moment only in the commit that creates it.
+      journal.deferCommit(capture.localDate, placeEdit).catch(showErrorToast);
+    } else {
+      placeEdit.catch(showErrorToast);
+    }
     onSaved();
     reportSavedCapture(capture);
   }

@@ -29,6 +29,8 @@ export interface SyncEngine {
   hasPendingSteps(): boolean;
   /** Retries every step. Resolves when none is running or backing off, or after `timeoutMs`. */
   drainOutbox(timeoutMs: number): Promise<void>;
+  /** Defers the commit of the capture of `localDate` until `edit` has settled. */
+  deferCommit(localDate: LocalDate, edit: Promise<unknown>): Promise<void>;
   /** Sends the next write of `localDate` at once, even when an earlier one has failed. */
   retryWrite(localDate: LocalDate): void;
   /** As `retryWrite`, and also repeats a failed compression or upload. */
@@ -59,6 +61,7 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     listTasks,
     isRetryable: reason => RETRYABLE_REASONS.includes(reason),
   });
+  const deferredDates = new Set<LocalDate>();
   let cancelDeadlineTimer: Unsubscribe | undefined;
 
   const isRunning = (taskId: string): boolean => runner.getTaskState(taskId)?.kind === 'running';
@@ -87,6 +90,8 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
           appState.isActive() ||
           mediaProcessor.canCompressVideoInBackground
         );
+      case 'commit-capture':
+        return network.isOnline() && !deferredDates.has(change.localDate);
       case 'remove-unused-media':
         // An aborted upload that is still running could store its key after the removal.
         return network.isOnline() && !change.unusedKeys.some(isRunning);
@@ -144,6 +149,14 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     retryWrite: localDate => runner.retryTasks([getWriteTaskId(localDate)]),
     retryDate: localDate => runner.retryTasks(listTaskIds(outbox.getChange(localDate))),
     subscribe: runner.subscribe,
+
+    async deferCommit(localDate, edit) {
+      deferredDates.add(localDate);
+      await edit.finally(() => {
+        deferredDates.delete(localDate);
+        runner.reconcileTasks();
+      });
+    },
 
     getStatus: change =>
       getSyncStatus(change, replica.getMoment(change.localDate), clock.now(), {
