@@ -184,7 +184,19 @@ describe('captures of earlier days', () => {
     expect(screen.getByText('1 earlier day can no longer upload')).toBeOnTheScreen();
   });
 
-  it('keep that notice dismissed after a restart', async () => {
+  it('can be saved to the photo library once they can no longer upload', async () => {
+    const { clock, fileSystem, photoLibrary } = await captureOffline(1);
+    await runAndSettle(() => clock.advanceTime(2 * DAY_MS));
+    await pressButton('Open 5 March');
+
+    await pressButton('Save photo');
+
+    const [file] = photoLibrary.saveMedia.mock.lastCall!;
+    expect(file.fileName).toBe('fernday-2027-03-05.jpg');
+    expect(fileSystem.files.has(file.path)).toBe(true);
+  });
+
+  it('keep the local-only notice dismissed after a restart', async () => {
     const services = await captureOffline(1);
     await runAndSettle(() => services.clock.advanceTime(2 * DAY_MS));
     await pressButton('Dismiss notice');
