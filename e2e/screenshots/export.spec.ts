@@ -108,7 +108,10 @@ test('job states', async ({ backend, openPhone }) => {
   await expect(phone.page.getByText('42%')).toBeVisible();
   await saveScreenshots(phone, 'export-paused');
 
-  await jobRef.update({ id: 'next-job', volumes: [{ ...volumes[2], missingFileCount: 2 }] });
+  await jobRef.update({
+    id: 'next-job',
+    volumes: [{ ...volumes[2], missingFileCount: 2, missingDates: ['2026-05-17', '2026-08-02'] }],
+  });
   await waitForHeading(phone, 'Your export is ready');
   await saveScreenshots(phone, 'export-missing-files');
 

@@ -59,7 +59,7 @@ describe('media', () => {
     expect(moments.map(moment => moment.isFileMissing)).toEqual([true, false]);
     expect(account.missingFiles).toEqual(['media/2027-03-04.jpg']);
     expect(await readExportJob(backend, 'ada')).toMatchObject({
-      volumes: [{ missingFileCount: 1 }],
+      volumes: [{ missingFileCount: 1, missingDates: ['2027-03-04'] }],
     });
   });
 });

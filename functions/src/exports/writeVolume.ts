@@ -1,4 +1,4 @@
-import type { ExportVolume } from '@fernday/domain';
+import { type ExportVolume, parseMomentId } from '@fernday/domain';
 
 import { type ArchiveManifest, generateArchiveEntries, type VolumeOptions } from './archiveEntries';
 import type { ExportContext } from './exportContext';
@@ -23,12 +23,18 @@ export async function writeVolume(
   const { moments, nextMomentId, unreadableMomentIds } = manifest;
   const first = moments[0]?.localDate;
   const last = moments.at(-1)?.localDate;
+  const missingDates = [
+    ...moments.filter(moment => moment.isFileMissing),
+    ...unreadableMomentIds.map(parseMomentId),
+  ]
+    .map(({ localDate }) => localDate)
+    .sort();
   const volume = {
     fileKey,
     byteCount,
     momentCount: moments.length,
-    missingFileCount:
-      moments.filter(moment => moment.isFileMissing).length + unreadableMomentIds.length,
+    missingFileCount: missingDates.length,
+    missingDates,
     dateRange: first && last ? { first, last } : null,
   };
   return { volume, nextMomentId };

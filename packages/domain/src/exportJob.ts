@@ -18,6 +18,8 @@ const exportVolumeSchema = z.object({
   momentCount: z.number(),
   /** The number of moments whose media is not in the archive. */
   missingFileCount: z.number(),
+  /** The dates of those moments, in order. Absent in format version 1. */
+  missingDates: z.array(localDateSchema).optional(),
   /** Null for a volume without moments, and for one of format version 1. */
   dateRange: z.object({ first: localDateSchema, last: localDateSchema }).nullable().default(null),
 });

@@ -12,3 +12,21 @@ it.each([
     expect(exportStrings.formatSummary(momentCount, byteCount)).toBe(expected);
   },
 );
+
+describe('formatMissingBody', () => {
+  const LOCAL_DATES = ['01', '02', '03', '04', '05', '06', '07'].map(day => `2027-03-${day}`);
+
+  it('lists the dates', () => {
+    expect(exportStrings.formatMissingBody(LOCAL_DATES.slice(0, 2))).toBe(
+      'Missing: 1 Mar 2027 and 2 Mar 2027. Everything else is included.',
+    );
+  });
+
+  it('counts the dates after the fifth', () => {
+    expect(exportStrings.formatMissingBody(LOCAL_DATES)).toContain('5 Mar 2027 and 2 more days.');
+  });
+
+  it('omits the list when localDates is empty', () => {
+    expect(exportStrings.formatMissingBody([])).toBe('Everything else is included.');
+  });
+});

@@ -1,7 +1,9 @@
 import { addLocalDays, BYTES_PER_MB, type LocalDate } from '@fernday/domain';
 
-import { formatCount } from './common';
+import { formatCount, formatList } from './common';
 import { formatLocalDate } from './dates';
+
+const MAX_LISTED_DATE_COUNT = 5;
 
 /** Counts from 1. Null when the export has only one volume. */
 type VolumeNumber = number | null;
@@ -22,6 +24,17 @@ function formatRelativeDate(localDate: LocalDate, today: LocalDate): string {
     [addLocalDays(today, 1)]: 'tomorrow',
   };
   return namesByDate[localDate] ?? `on ${formatLocalDate(localDate, 'dayMonth')}`;
+}
+
+function formatMissingBody(localDates: readonly LocalDate[]): string {
+  const items = localDates
+    .slice(0, MAX_LISTED_DATE_COUNT)
+    .map(localDate => formatLocalDate(localDate, 'dayShortMonthYear'));
+  if (localDates.length > items.length) {
+    items.push(formatCount(localDates.length - items.length, 'more day'));
+  }
+  const dateList = items.length > 0 ? `Missing: ${formatList(items)}. ` : '';
+  return `${dateList}Everything else is included.`;
 }
 
 export const exportStrings = {
@@ -97,7 +110,7 @@ export const exportStrings = {
   share: 'Share',
   saved: 'Saved to your files',
   formatMissingTitle: (count: number): string => `${formatCount(count, 'file')} couldn’t be found`,
-  missingBody: 'Everything else is included, and account.json lists what is missing.',
+  formatMissingBody,
   contents: {
     title: 'What’s inside',
     media: { title: 'Photos and videos', body: 'Even those only on this phone' },

@@ -101,6 +101,12 @@ describe('the job', () => {
     expect(screen.getByText('2 files couldn’t be found')).toBeOnTheScreen();
   });
 
+  it('shows missingDates', async () => {
+    await renderReadyExport({ missingFileCount: 1, missingDates: ['2027-03-04'] });
+
+    expect(screen.getByText(/^Missing: 4 Mar 2027\./)).toBeOnTheScreen();
+  });
+
   it('loads on retry after an error', async () => {
     const services = createTestServices();
     jest

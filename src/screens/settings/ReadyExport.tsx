@@ -35,6 +35,7 @@ export function ReadyExport({
   const hasSeveralVolumes = job.volumes.length > 1;
   const isStopped = state.status === 'idle' || state.status === 'paused';
   const missingFileCount = sumBy(job.volumes, volume => volume.missingFileCount);
+  const missingDates = job.volumes.flatMap(volume => volume.missingDates ?? []);
   const downloadLabel = exportStrings.formatDownloadAction(getVolumeNumber(job, volumeIndex));
 
   function startDownload(index: number): void {
@@ -88,7 +89,7 @@ export function ReadyExport({
           icon={CircleAlert}
           iconColor="orange"
           title={exportStrings.formatMissingTitle(missingFileCount)}
-          body={exportStrings.missingBody}
+          body={exportStrings.formatMissingBody(missingDates)}
         />
       )}
       {hasSeveralVolumes && (
