@@ -91,7 +91,11 @@ export function createTestServices({
       users,
     },
     screenAwake: { setKeepAwakeEnabled: jest.fn() },
-    screenPrivacy: { setSwitcherCoverEnabled: jest.fn(), dismissShareSheet: jest.fn() },
+    screenPrivacy: {
+      setSwitcherCoverEnabled: jest.fn(),
+      dismissShareSheet: jest.fn(),
+      getUptimeMs: jest.fn(() => clock.now().getTime()),
+    },
     screenReader: { focusView: jest.fn() },
     shareSheet: {
       shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),

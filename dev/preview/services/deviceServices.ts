@@ -61,6 +61,7 @@ export function createDeviceServices(
       setSwitcherCoverEnabled: isEnabled =>
         systemUi.setState({ isSwitcherCoverEnabled: isEnabled }),
       dismissShareSheet: () => systemUi.setState({ sharedText: null }),
+      getUptimeMs: () => performance.now() + settings.getState().clockOffsetMs,
     },
     splashScreen: { hide: async () => systemUi.setState({ isSplashVisible: false }) },
   };

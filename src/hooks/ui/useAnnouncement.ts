@@ -1,11 +1,14 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes. iOS has no live regions. */
+import { useIsUnlocked } from '@/hooks/app/useAppLock';
+
+/** Has the screen reader speak each new `message` while the app is unlocked. iOS has no live regions. */
 export function useAnnouncement(message: string | undefined): void {
+  const isUnlocked = useIsUnlocked();
   useEffect(() => {
-    if (message !== undefined) {
+    if (isUnlocked && message !== undefined) {
       AccessibilityInfo.announceForAccessibility(message);
     }
-  }, [message]);
+  }, [isUnlocked, message]);
 }

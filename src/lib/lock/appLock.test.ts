@@ -77,7 +77,6 @@ it.each([
   [1, MINUTE_MS, 'locked'],
   [15, 15 * MINUTE_MS - 1, 'unlocked'],
   [15, 15 * MINUTE_MS, 'locked'],
-  [15, -1, 'locked'],
 ] as const)(
   'with a timeout of %i minutes and %i ms in the background, is %s',
   async (timeoutMinutes, elapsedMs, expected) => {
@@ -88,6 +87,15 @@ it.each([
     expect(phone.getStatus()).toBe(expected);
   },
 );
+
+it('locks although the clock is set back to the time at which the app was left', async () => {
+  const phone = await startUnlockedPhone({ timeoutMinutes: 15 });
+  phone.screenPrivacy.getUptimeMs.mockReturnValueOnce(0).mockReturnValueOnce(15 * MINUTE_MS);
+
+  await phone.leaveAndReturn(0);
+
+  expect(phone.getStatus()).toBe('locked');
+});
 
 it('covers the app in the background, before the timeout has elapsed', async () => {
   const phone = await startUnlockedPhone({ timeoutMinutes: 15 });

@@ -36,18 +36,18 @@ export interface AppLock {
 
 type LockServices = Pick<
   Services,
-  'appState' | 'clock' | 'deviceAuth' | 'logger' | 'screenPrivacy' | 'storage'
+  'appState' | 'deviceAuth' | 'logger' | 'screenPrivacy' | 'storage'
 >;
 
 /** A process with the lock enabled starts locked. */
 export function startAppLock(services: LockServices): AppLock {
-  const { appState, clock, deviceAuth, logger, screenPrivacy } = services;
+  const { appState, deviceAuth, logger, screenPrivacy } = services;
   const store = createStore<LockState>(() => ({
     status: 'loading',
     settings: DEFAULT_LOCK_SETTINGS,
     unlockResult: null,
   }));
-  let coveredAt = 0;
+  let coveredUptimeMs = 0;
   let isPromptOpen = false;
   // A cancelled prompt also makes the app active, which must not open the next prompt.
   let shouldPromptOnActivation = true;
@@ -83,15 +83,15 @@ export function startAppLock(services: LockServices): AppLock {
     // The user can set or remove the passcode before returning.
     store.setState({ unlockResult: null });
     if (settings.isEnabled && status === 'unlocked') {
-      coveredAt = clock.now().getTime();
+      coveredUptimeMs = screenPrivacy.getUptimeMs();
       store.setState({ status: 'covered' });
     }
   }
 
-  /** A negative `elapsedMs` means that the phone's clock was set back. */
+  /** Uses the uptime, because whoever holds the phone can set its clock back. */
   function hasTimeoutElapsed(): boolean {
-    const elapsedMs = clock.now().getTime() - coveredAt;
-    return elapsedMs < 0 || elapsedMs >= store.getState().settings.timeoutMinutes * MINUTE_MS;
+    const elapsedMs = screenPrivacy.getUptimeMs() - coveredUptimeMs;
+    return elapsedMs >= store.getState().settings.timeoutMinutes * MINUTE_MS;
   }
 
   function endCover(): void {

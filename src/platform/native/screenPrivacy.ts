@@ -7,6 +7,8 @@ export const screenPrivacy: ScreenPrivacy = {
   setSwitcherCoverEnabled: isEnabled =>
     NativeModules.ScreenPrivacyModule.setSwitcherCoverEnabled(isEnabled),
 
+  getUptimeMs: () => NativeModules.ScreenPrivacyModule.getUptimeMs(),
+
   dismissShareSheet() {
     // Android closes its share sheet when the user leaves the app.
     if (Platform.OS === 'ios') {
