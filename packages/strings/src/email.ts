@@ -1,5 +1,5 @@
 import { type LocalDate, MINUTE_MS, SIGN_IN_CODE_TTL_MS } from '@fernday/domain';
-import { escape as escapeHtml } from 'es-toolkit/string';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 
 import { formatLocalDate } from './dates';
 

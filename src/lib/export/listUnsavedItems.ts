@@ -1,6 +1,6 @@
 import { type ExportedMoment, formatInstant, type Moment } from '@fernday/domain';
 import { compact, sortBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import isEqual from 'fast-deep-equal';
 
 import type { DayUnsavedContent, JournalEntry } from '@/lib/journal/journalTypes';

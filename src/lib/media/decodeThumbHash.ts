@@ -1,5 +1,5 @@
 import { toByteArray } from 'base64-js';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { thumbHashToDataURL } from 'thumbhash';
 
 /**

@@ -1,5 +1,5 @@
 import type { Moment } from '@fernday/domain';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
 

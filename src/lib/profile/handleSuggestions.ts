@@ -1,5 +1,5 @@
 import { handleSchema, MAX_HANDLE_LENGTH } from '@fernday/domain';
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 /** Replaces a name that has no Latin letter. It is suggested only with a suffix. */
 const FALLBACK_PREFIX = 'friend';

@@ -1,6 +1,8 @@
 import type { User } from '@fernday/domain';
 import { orderBy, union, without } from 'es-toolkit/array';
-import { mapValues, omit, pickBy } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { type QueuedChange, UNKNOWN_CHOICE_TIME, type UserChange } from './settingsFormats';
 

@@ -1,5 +1,5 @@
 import { playStrings } from '@fernday/strings';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import type { ReactNode } from 'react';
 import { type PressableProps, View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import { type ExportedDay, type ExportedPerson, getLocalTime, type Mood } from '@fernday/domain';
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import { formatLocalDate } from '../dates';
 import { moodNames } from '../moment';

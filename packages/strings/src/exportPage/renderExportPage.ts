@@ -1,6 +1,6 @@
 import { type ExportedDay, getMonthKey, type MonthKey } from '@fernday/domain';
 import { groupBy } from 'es-toolkit/array';
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 import { commonStrings, formatCount } from '../common';
 import { formatLocalDate } from '../dates';

@@ -1,5 +1,5 @@
 import { isSealed, type Moment } from '@fernday/domain';
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { applyPendingChange } from './applyPendingChange';
 import type { LocalMedia, PendingChange } from './pendingChangeFormat';

@@ -1,6 +1,6 @@
 import { LATE_UPLOAD_WINDOW_MS, type LocalDate, type MediaKeys } from '@fernday/domain';
 import { compact } from 'es-toolkit/array';
-import { pickBy } from 'es-toolkit/object';
+import { pickBy } from 'es-toolkit/object/pickBy';
 import isEqual from 'fast-deep-equal';
 
 import type { Details, LocalMedia, PendingCapture, PendingChange } from './pendingChangeFormat';

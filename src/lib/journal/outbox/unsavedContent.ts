@@ -1,6 +1,6 @@
 import type { Moment } from '@fernday/domain';
-import { omitBy } from 'es-toolkit/object';
-import { isNil } from 'es-toolkit/predicate';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isNil } from 'es-toolkit/predicate/isNil';
 import { v4 as createUuid } from 'uuid';
 
 import { hasDetails } from './pendingChange';

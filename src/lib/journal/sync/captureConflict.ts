@@ -1,5 +1,6 @@
 import { getErrorReason, type Moment } from '@fernday/domain';
-import { pick, pickBy } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { addAlternative } from '@/lib/journal/outbox/alternatives';
 import { linkLocalMedia } from '@/lib/journal/outbox/localMedia';
