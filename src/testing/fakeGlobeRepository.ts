@@ -9,6 +9,8 @@ import { assertOnline } from './fakeNetwork';
 import type { FakeServer } from './fakeServer';
 import { buildGlobePost } from './globePostFactory';
 
+const SAMPLING_KEY_STEP = 0.001;
+
 export interface FakeGlobeRepository extends GlobeRepository {
   /** The signed-in user's reports, by post id. */
   readonly reports: Map<string, GlobeReportReason>;
@@ -45,7 +47,7 @@ export function createFakeGlobeRepository(
     reports,
 
     seedPost(overrides) {
-      const post = buildGlobePost({ samplingKey: posts.size, ...overrides });
+      const post = buildGlobePost({ samplingKey: posts.size * SAMPLING_KEY_STEP, ...overrides });
       server.media.set(post.mediaKey, 'media').set(post.thumbKey, 'thumbnail');
       posts.set(post.id, post);
       emitter.emit();

@@ -5,7 +5,8 @@ import { useMemo } from 'react';
 import { useServices } from '@/hooks/app/useServices';
 import { useNow } from '@/hooks/device/useClock';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
-import { getViewportQuery, isPartialSample, WORLD_QUERY } from '@/lib/globe/postQueries';
+import { getViewportQuery, WORLD_QUERY } from '@/lib/globe/postQueries';
+import { isPartialSample } from '@/lib/globe/postSample';
 import type { Viewport } from '@/lib/globe/viewport';
 import { selectVisiblePosts } from '@/lib/globe/visiblePosts';
 
@@ -16,7 +17,7 @@ export interface MapPosts {
   posts: GlobePost[];
   /** The number of posts in the world, or null until the first result. */
   totalCount: number | null;
-  /** True when there are more posts than the map loads. */
+  /** True when there can be more posts than the map loads. */
   isPartial: boolean;
   error: Error | null;
   retryLoad(): void;
@@ -32,7 +33,7 @@ export function useMapPosts(viewport: Viewport, selectedPost: GlobePost | null):
   const isScreenVisible = useIsScreenVisible();
   const reports = useReportedPostIds();
   const worldSample = useLivePosts('world', WORLD_QUERY, isScreenVisible);
-  const isPartial = isPartialSample(worldSample.posts ?? []);
+  const isPartial = isPartialSample(WORLD_QUERY, worldSample.posts ?? []);
   const viewportSample = useLivePosts(
     'viewport',
     getViewportQuery(viewport),

@@ -3,6 +3,7 @@ import { bboxes } from 'ngeohash';
 
 import type { PostQuery } from '@/repositories/globeRepository';
 
+import type { SampleQuery } from './postSample';
 import { listViewportBounds, type Viewport } from './viewport';
 
 /** Firestore's limit on the values of an `array-contains-any` filter. */
@@ -15,12 +16,7 @@ const MAX_QUERY_SIZE = 300;
 const WORLD_SAMPLE_SIZE = 100;
 const VIEWPORT_SAMPLE_SIZE = 160;
 
-export const WORLD_QUERY: PostQuery = { geohashes: null, maxCount: WORLD_SAMPLE_SIZE };
-
-/** False while the world query returns every post, in which case moving the map reads nothing. */
-export function isPartialSample(worldPosts: readonly GlobePost[]): boolean {
-  return worldPosts.length >= WORLD_SAMPLE_SIZE;
-}
+export const WORLD_QUERY: SampleQuery = { geohashes: null, maxCount: WORLD_SAMPLE_SIZE };
 
 function listCoveringGeohashes(viewport: Viewport, geohashLength: number): string[] {
   const geohashes = listViewportBounds(viewport).flatMap(({ south, west, north, east }) =>
@@ -30,7 +26,7 @@ function listCoveringGeohashes(viewport: Viewport, geohashLength: number): strin
 }
 
 /** Returns a query over the smallest cells that cover `viewport`. A short pan gives an equal one. */
-export function getViewportQuery(viewport: Viewport): PostQuery {
+export function getViewportQuery(viewport: Viewport): SampleQuery {
   let geohashes: string[] | null = null;
   for (let length = 1; length <= MAX_GEOHASH_LENGTH; length++) {
     const smallerCells = listCoveringGeohashes(viewport, length);

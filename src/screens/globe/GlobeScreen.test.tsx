@@ -158,14 +158,15 @@ describe('the card', () => {
   });
 
   it('reads only the next post for a swipe to another continent', async () => {
-    const { globe } = await renderGlobe([BERLIN, ...Array(100).fill(TOKYO)]);
+    const { globe, posts } = await renderGlobe([BERLIN, ...Array(100).fill(TOKYO)]);
+    const { samplingKey } = posts[1]!;
     await pressButton(BERLIN_PIN_NAME);
     const subscribeToPosts = jest.spyOn(globe, 'subscribeToPosts');
 
     await swipePage(-300);
 
     const queries = subscribeToPosts.mock.calls.map(([query]) => query);
-    expect(queries).toMatchObject([{ samplingKeyRange: { min: 1, max: 1 } }]);
+    expect(queries).toMatchObject([{ samplingKeyRange: { min: samplingKey, max: samplingKey } }]);
   });
 
   it('marks the user’s own post, which cannot be reported', async () => {
