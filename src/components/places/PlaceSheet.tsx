@@ -1,6 +1,6 @@
 import { getPlaceKey, type Moment, type Place } from '@fernday/domain';
 import { placeStrings } from '@fernday/strings';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

@@ -5,7 +5,7 @@ import {
   type Place,
   type PlaceNames,
 } from '@fernday/domain';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -1,5 +1,5 @@
 import deburr from 'es-toolkit/compat/deburr';
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 /** Runs of characters that need more normalization than upper case. */
 const SPECIAL_CHARACTERS_REGEX = /[^A-Za-z0-9 ]+/g;

@@ -1,6 +1,6 @@
 import { formatLocalDate, historyStrings, mediaTypeNames } from '@fernday/strings';
 import { compact } from 'es-toolkit/array';
-import { upperFirst } from 'es-toolkit/string';
+import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
