@@ -130,7 +130,9 @@ export function listMonthDates(monthKey: MonthKey): LocalDate[] {
  * on a day that its month lacks is clamped to that month's last day, so every date has exactly one.
  */
 export function listAnniversaryDates(localDate: LocalDate, monthCount: number): LocalDate[] {
-  return listMonthDates(addMonthsToKey(getMonthKey(localDate), -monthCount)).filter(
-    pastDate => addLocalMonths(pastDate, monthCount) === localDate,
-  );
+  const date = parseLocalDate(localDate);
+  const dayOfMonth = date.getDate();
+  const isLastDay = dayOfMonth === getDaysInMonth(date);
+  const pastDates = listMonthDates(addMonthsToKey(getMonthKey(localDate), -monthCount));
+  return pastDates.slice(dayOfMonth - 1, isLastDay ? undefined : dayOfMonth);
 }

@@ -7,6 +7,7 @@ import {
   TODAY_LINK,
 } from '@fernday/domain';
 import { getReminderText } from '@fernday/strings';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { ScheduledNotification } from '@/lib/notifications/replaceSchedule';
 import type { LocalNotification } from '@/platform/notifications';
@@ -22,10 +23,14 @@ export interface ReminderInputs {
   timeZone: string;
 }
 
+/** Memoized, because every change of the journal asks for the same dates. */
+const listDatesFrom = memoize((firstDate: LocalDate) =>
+  Array.from({ length: REMINDER_DAY_COUNT }, (_, dayIndex) => addLocalDays(firstDate, dayIndex)),
+);
+
 /** Returns the dates for which the phone decides on reminders, starting with today. */
 export function listReminderDates(now: Date, timeZone: string): LocalDate[] {
-  const today = getLocalDate(now, timeZone);
-  return Array.from({ length: REMINDER_DAY_COUNT }, (_, dayIndex) => addLocalDays(today, dayIndex));
+  return listDatesFrom(getLocalDate(now, timeZone));
 }
 
 function createNotification(localDate: LocalDate): LocalNotification {
