@@ -8,6 +8,7 @@ import {
   deleteAccountStrings,
   exportStrings,
   formatFullDate,
+  friendMomentStrings,
   friendStrings,
   globeStrings,
   hiddenDaysStrings,
@@ -52,6 +53,8 @@ const { search, views } = historyStrings;
 const { shutter } = todayStrings.camera;
 const user = buildProfile(0);
 const friendName = buildProfile(1).displayName;
+/** The friends' moments have one capture time, so their document ids decide the order. */
+const firstCardName = buildProfile(17).displayName;
 
 export const LAUNCH: Step = { action: { kind: 'launch' } };
 const GO_BACK: Step = { action: pressButton(commonStrings.back) };
@@ -161,7 +164,22 @@ export const SCENARIOS: Record<string, Step[]> = {
   friends: [
     LAUNCH,
     measureStep('Friends', pressTab(tabStrings.friends), friendName),
-    ...visitScreen('Story', friendStrings.formatStoryLabel(friendName, false), storyStrings.today),
+    ...visitScreen(
+      'A friend’s moment',
+      `${firstCardName}’s photo`,
+      friendMomentStrings.formatNextLabel('Person'),
+    ),
+    measureStep(
+      'Story',
+      pressButton(friendStrings.formatStoryLabel(friendName, false)),
+      storyStrings.today,
+    ),
+    measureStep(
+      'Together',
+      pressRadio(storyStrings.views.together),
+      storyStrings.togetherEmptyTitle,
+    ),
+    GO_BACK,
     ...visitScreen('Add a friend', tabStrings.addFriend, addFriendStrings.limitTitle),
     measureStep(
       'Invite',
@@ -176,10 +194,12 @@ export const SCENARIOS: Record<string, Step[]> = {
       pressTab(tabStrings.globe),
       globeStrings.formatPostCount(GLOBE_POST_COUNT),
     ),
+    ...visitScreen('Globe list', globeStrings.list.openLabel, globeStrings.list.worldTitle),
+    measureStep('Globe card', pressButton('Someone’s photo'), globeStrings.post.title),
     measureStep(
-      'Globe list',
-      pressButton(globeStrings.list.openLabel),
-      globeStrings.list.worldTitle,
+      'Globe viewer',
+      pressButton(globeStrings.post.showFullScreen),
+      globeStrings.post.showArea,
     ),
   ],
   settings: [

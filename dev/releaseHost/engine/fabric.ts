@@ -5,6 +5,15 @@ const SAFE_AREA_INSETS = { top: 24, right: 0, bottom: 24, left: 0 };
 const LIST_CELL_SIZE = 120;
 const EVENT_PRIORITIES = { discrete: 1, continuous: 2, default: 3, idle: 4 };
 
+/** The event that a native view sends once it is mounted, by view name. */
+const MOUNT_EVENTS: Record<string, { name: string; payload: object }> = {
+  RNCSafeAreaProvider: {
+    name: 'topInsetsChange',
+    payload: { insets: SAFE_AREA_INSETS, frame: WINDOW_FRAME },
+  },
+  RNMapsMapView: { name: 'topMapReady', payload: {} },
+};
+
 type Props = Record<string, unknown>;
 type MeasureCallback = (...values: number[]) => void;
 
@@ -44,12 +53,13 @@ function getBounds(node: ViewNode): number[] {
   return [x, y, width, height];
 }
 
-function dispatchLayoutEvent(node: ViewNode): void {
+function dispatchMountEvents(node: ViewNode): void {
   if (node.props.onLayout) {
     handleEvent(node.instanceHandle, 'topLayout', { layout: getFrame(node) });
-  } else {
-    const payload = { insets: SAFE_AREA_INSETS, frame: WINDOW_FRAME };
-    handleEvent(node.instanceHandle, 'topInsetsChange', payload);
+  }
+  const mountEvent = MOUNT_EVENTS[node.viewName];
+  if (mountEvent) {
+    handleEvent(node.instanceHandle, mountEvent.name, mountEvent.payload);
   }
 }
 
@@ -75,7 +85,7 @@ export const nativeFabricUIManager: object = {
   createNode(tag: number, viewName: string, _root: number, props: Props | null, handle: unknown) {
     const node = { tag, viewName, instanceHandle: handle, props: props ?? {}, children: [] };
     nodesByTag.set(tag, node);
-    if (node.props.onLayout || viewName === 'RNCSafeAreaProvider') {
+    if (node.props.onLayout || viewName in MOUNT_EVENTS) {
       nodesAwaitingLayout.push(node);
     }
     return node;
@@ -91,7 +101,7 @@ export const nativeFabricUIManager: object = {
     nodesAwaitingLayout = [];
     rootNodes = nodes;
     if (newNodes.length > 0) {
-      scheduleTask(() => newNodes.forEach(dispatchLayoutEvent));
+      scheduleTask(() => newNodes.forEach(dispatchMountEvents));
     }
   },
   registerEventHandler: (handler: typeof handleEvent) => (handleEvent = handler),

@@ -49,7 +49,9 @@ function listActionTasks(action: Action): (() => void)[] {
       return [() => emitDeviceEvent('url', { url: action.url })];
     case 'press': {
       const control = findControl(action.role, action.label);
-      return [() => dispatchUserEvent(control, 'topClick')];
+      // On iOS, the touch of a marker belongs to the native map, and its view has no click handler.
+      const eventName = control.props.onAccessibilityTap ? 'topAccessibilityTap' : 'topClick';
+      return [() => dispatchUserEvent(control, eventName)];
     }
     case 'enterText': {
       const field = findControl('textbox', action.label);

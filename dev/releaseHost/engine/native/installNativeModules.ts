@@ -6,6 +6,10 @@ import { deviceModules } from './deviceModules';
 import { mediaModules } from './mediaModules';
 import { storageModules } from './storageModules';
 
+function createViewConfig(): object {
+  return { Commands: {}, NativeProps: {}, bubblingEventTypes: {}, directEventTypes: {} };
+}
+
 /** Every native module and view exists. List a module only when the app needs a result from it. */
 export function installNativeModules(): void {
   const modules: Record<string, object> = {
@@ -22,13 +26,9 @@ export function installNativeModules(): void {
     __nativeComponentRegistry__hasComponent: () => true,
     RN$Bridgeless: true,
     RN$registerCallableModule: doNothing,
-    RN$LegacyInterop_UIManager_getConstants: () => ({}),
+    // iOS lists its legacy view managers here, and Android returns each on request.
+    RN$LegacyInterop_UIManager_getConstants: () => ({ AIRMapUrlTile: createViewConfig() }),
     RN$LegacyInterop_UIManager_getDefaultEventTypes: () => ({}),
-    RN$LegacyInterop_UIManager_getConstantsForViewManager: () => ({
-      Commands: {},
-      NativeProps: {},
-      bubblingEventTypes: {},
-      directEventTypes: {},
-    }),
+    RN$LegacyInterop_UIManager_getConstantsForViewManager: createViewConfig,
   });
 }
