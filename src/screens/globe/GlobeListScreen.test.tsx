@@ -150,7 +150,11 @@ describe('the world list', () => {
 
 describe('the list of a high-density position', () => {
   it('pages through the posts of that area only', async () => {
-    await renderGlobe([TOKYO, ...Array(70).fill(BERLIN)]);
+    const berlinPosts = Array.from({ length: 70 }, (_, index) => ({
+      ...BERLIN,
+      samplingKey: index / 70,
+    }));
+    await renderGlobe([TOKYO, ...berlinPosts]);
     await pressButton(/^70 moments near/);
 
     await fireListEvent('endReached');
