@@ -41,7 +41,7 @@ const FIREBASE_IMPORTS = {
   message: 'Only src/repositories/ may import Firebase.',
 };
 const BARREL_IMPORTS = {
-  regex: '^(date-fns|lucide-react-native|es-toolkit(/(compat|function|object|predicate|string))?)$',
+  regex: '^(date-fns|lucide-react-native|es-toolkit(/[a-z]+)?)$',
   allowTypeImports: true,
   message: 'Metro does not tree-shake. Import the single function or icon by its subpath.',
 };

@@ -1,12 +1,16 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-/**
- * The app imports react-hook-form and @hookform/resolvers requires it. By default, Metro would
- * bundle both its ES module build and its CommonJS build.
- */
+/** Metro sees both an `import` and a `require` of each, and by default would bundle two builds. */
+const DUAL_PACKAGES = [
+  '@firebase/component',
+  '@firebase/logger',
+  'react-hook-form',
+  'react-native-permissions',
+];
+
 function resolveRequest(context, moduleName, platform) {
-  const isESMImport = context.isESMImport || moduleName === 'react-hook-form';
+  const isESMImport = context.isESMImport || DUAL_PACKAGES.includes(moduleName);
   return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { Region } from 'react-native-maps';
 
 import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';

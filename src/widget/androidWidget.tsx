@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@fernday/domain';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { NativeModules } from 'react-native';
 import { registerWidgetTaskHandler, requestWidgetUpdate } from 'react-native-android-widget';
 

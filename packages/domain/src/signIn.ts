@@ -12,9 +12,12 @@ export const SIGN_IN_CODE_RESEND_DELAY_MS = 30 * SECOND_MS;
 
 const MAX_EMAIL_LENGTH = 254;
 
+const ATOM_PATTERN = "[\\w!#$%&'*+/=?^`{|}~-]+";
+/** In a regex literal, Babel would expand the `\p` escapes to 19 KB. */
+const DOMAIN_PATTERN = String.raw`((?!-)[\p{L}\p{M}\p{N}-]+\.)+([\p{L}\p{M}]{2,}|xn--[a-z\d-]+)`;
+
 /** Matches dot-separated RFC 5322 atoms, "@", and a domain name in any script. */
-const EMAIL_REGEX =
-  /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@((?!-)[\p{L}\p{M}\p{N}-]+\.)+([\p{L}\p{M}]{2,}|xn--[a-z\d-]+)$/u;
+const EMAIL_REGEX = new RegExp(`^${ATOM_PATTERN}(\\.${ATOM_PATTERN})*@${DOMAIN_PATTERN}$`, 'u');
 
 const EMAIL_ISSUE = { error: 'email-invalid', abort: true };
 

@@ -1,5 +1,5 @@
 import { isWithinTextLimit, MAX_NOTE_LENGTH, type Moment, SECOND_MS } from '@fernday/domain';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { useOverlongNote } from '@/components/notices/useDayContents';

@@ -2,7 +2,7 @@ import type { Moment } from '@fernday/domain';
 import { commonStrings, getDisplayName, tabStrings, tagStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import Check from 'lucide-react-native/icons/check';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';

@@ -1,5 +1,5 @@
 import { formatLocalDate, historyStrings } from '@fernday/strings';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';

@@ -1,5 +1,5 @@
 import { type LocalDate, SECOND_MS } from '@fernday/domain';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
 

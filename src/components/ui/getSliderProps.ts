@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ViewProps } from 'react-native';
 
 const SLIDER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

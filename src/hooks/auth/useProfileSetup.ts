@@ -1,6 +1,6 @@
 import { handleSchema } from '@fernday/domain';
 import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
-import { randomInt } from 'es-toolkit/math';
+import { randomInt } from 'es-toolkit/math/randomInt';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 

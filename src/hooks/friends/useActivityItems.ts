@@ -1,5 +1,5 @@
 import type { Activity } from '@fernday/domain';
-import { unionBy } from 'es-toolkit/array';
+import { unionBy } from 'es-toolkit/array/unionBy';
 
 import { useSession } from '@/hooks/app/useSession';
 import { useLiveQuery } from '@/hooks/queries/useLiveQuery';

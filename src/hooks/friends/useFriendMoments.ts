@@ -1,5 +1,5 @@
 import { getMomentId, type Moment, parseMomentId } from '@fernday/domain';
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';

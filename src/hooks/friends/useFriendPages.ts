@@ -1,5 +1,6 @@
 import { getMomentId, type Moment } from '@fernday/domain';
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 import { useState } from 'react';
 
 import { useTodayMoments } from './useFriendMoments';

@@ -1,6 +1,7 @@
 import { HOUR_MS, type Person, type Profile } from '@fernday/domain';
 import { skipToken, useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { difference, intersection } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession, useUser } from '@/hooks/app/useSession';

@@ -1,5 +1,5 @@
 import { addLocalDays, type LocalDate, type Moment } from '@fernday/domain';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';

@@ -1,6 +1,6 @@
 import type { Activity } from '@fernday/domain';
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { useUser } from '@/hooks/app/useSession';
 import { listMemoryDates, type Memory } from '@/lib/calendar/memories';

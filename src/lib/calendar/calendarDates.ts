@@ -7,7 +7,7 @@ import {
   type MonthKey,
   parseLocalDate,
 } from '@fernday/domain';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;

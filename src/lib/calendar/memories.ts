@@ -4,7 +4,7 @@ import {
   listAnniversaryDates,
   type LocalDate,
 } from '@fernday/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -1,5 +1,5 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -1,5 +1,5 @@
 import { MAX_VIDEO_DURATION_MS, SECOND_MS } from '@fernday/domain';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import type { Services } from '@/lib/services';
 import type { CameraController } from '@/platform/camera';

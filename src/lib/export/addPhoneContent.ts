@@ -17,7 +17,8 @@ import {
   toExportedPerson,
 } from '@fernday/domain';
 import { renderExportPage } from '@fernday/strings';
-import { differenceBy, sortBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
 

@@ -1,5 +1,6 @@
 import { type ExportedMoment, formatInstant, type Moment } from '@fernday/domain';
-import { compact, sortBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { pick } from 'es-toolkit/object/pick';
 import isEqual from 'fast-deep-equal';
 

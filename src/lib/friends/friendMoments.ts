@@ -5,7 +5,7 @@ import {
   type Moment,
   STORY_PAGE_SIZE,
 } from '@fernday/domain';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';

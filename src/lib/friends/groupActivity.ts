@@ -1,5 +1,5 @@
 import { type Activity, getLocalDate } from '@fernday/domain';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 /** The items of one row. */
 export interface ActivityGroup {

@@ -1,5 +1,5 @@
 import { type Friendship, HOUR_MS, type Profile } from '@fernday/domain';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 
 import { createLiveQuery, type LiveQuery } from '@/lib/queries/liveQuery';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';

@@ -1,5 +1,5 @@
 import type { LocalDate, Moment } from '@fernday/domain';
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 /**
  * Returns the `moments` after `afterDate` that each of `userIds` owns or is tagged in, newest first.

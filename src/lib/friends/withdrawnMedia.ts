@@ -1,5 +1,5 @@
 import { type Moment, parseMediaKey } from '@fernday/domain';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import type { LiveQuery } from '@/lib/queries/liveQuery';
 import type { Unsubscribe } from '@/platform/subscription';

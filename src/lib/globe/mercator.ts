@@ -1,5 +1,5 @@
 import type { Coordinates } from '@fernday/domain';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 
 /** The width of the world at zoom 0, and of every tile at its own zoom, in points. */
 export const TILE_SIZE = 256;

@@ -1,5 +1,5 @@
 import type { GlobePost } from '@fernday/domain';
-import { minBy } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import { getWrappedOffset, projectCoordinates } from './mercator';
 

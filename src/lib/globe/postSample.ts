@@ -1,5 +1,5 @@
 import type { GlobePost } from '@fernday/domain';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { Unsubscribe } from '@/platform/subscription';
 import type { GlobeRepository, PostQuery } from '@/repositories/globeRepository';

@@ -1,6 +1,7 @@
 import { getMomentId, getMomentLink, HOUR_MS, MINUTE_MS, TODAY_LINK } from '@fernday/domain';
 import { uploadStrings } from '@fernday/strings';
-import { compact, differenceBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 

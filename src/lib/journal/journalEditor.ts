@@ -6,7 +6,7 @@ import {
   type LocalDate,
   type Moment,
 } from '@fernday/domain';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 
 import { createWriteLock } from '@/lib/tasks/writeLock';
 

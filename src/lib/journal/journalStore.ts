@@ -7,8 +7,10 @@ import {
   type MonthKey,
 } from '@fernday/domain';
 import { replaceEqualDeep } from '@tanstack/react-query';
-import { compact, differenceBy, sortBy } from 'es-toolkit/array';
-import { sum } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { sum } from 'es-toolkit/math/sum';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type {

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { createWriteLock } from '@/lib/tasks/writeLock';
 import type { FileInfo, FileSystem } from '@/platform/fileSystem';

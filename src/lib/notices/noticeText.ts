@@ -1,6 +1,6 @@
 import { getLocalDate, getLocalTime, type LocalDate } from '@fernday/domain';
 import { formatDeadline, formatLocalTime } from '@fernday/strings';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 export interface NoticeText {
   title: string;

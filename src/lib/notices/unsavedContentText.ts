@@ -6,7 +6,8 @@ import {
   pendingDayStrings,
   unsavedContentStrings,
 } from '@fernday/strings';
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { DayUnsavedContent } from '@/lib/journal/journalTypes';
 

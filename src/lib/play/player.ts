@@ -1,5 +1,5 @@
 import type { Moment } from '@fernday/domain';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { MediaCache } from '@/lib/media/mediaCache';

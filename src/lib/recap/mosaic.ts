@@ -1,5 +1,5 @@
-import { minBy } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { minBy } from 'es-toolkit/array/minBy';
+import { range } from 'es-toolkit/math/range';
 
 /** `banner` spans the full width at the top; `corner` is the top left. */
 export type LeadPosition = 'banner' | 'corner' | 'center';

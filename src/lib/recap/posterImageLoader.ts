@@ -1,5 +1,5 @@
 import type { LocalDate } from '@fernday/domain';
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 

@@ -2,7 +2,7 @@ import { type MediaType, type Mood, MOODS } from '@fernday/domain';
 import { formatLocalDate, historyStrings, mediaTypeNames, moodNames } from '@fernday/strings';
 import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 

@@ -1,5 +1,7 @@
 import type { User } from '@fernday/domain';
-import { orderBy, union, without } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import { mapValues } from 'es-toolkit/object/mapValues';
 import { omit } from 'es-toolkit/object/omit';
 import { pickBy } from 'es-toolkit/object/pickBy';

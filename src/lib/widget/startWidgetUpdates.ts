@@ -1,6 +1,6 @@
 import { getLocalDate, MINUTE_MS, type Profile, SECOND_MS } from '@fernday/domain';
 import type { QueryClient } from '@tanstack/react-query';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import isEqual from 'fast-deep-equal';
 
 import { type FriendMoments, selectTodayMoments } from '@/lib/friends/friendMoments';

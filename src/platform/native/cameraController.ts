@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@fernday/domain';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { RefObject } from 'react';
 import type {
   CameraPhotoOutput,

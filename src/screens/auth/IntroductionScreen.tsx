@@ -1,5 +1,5 @@
 import { introductionStrings } from '@fernday/strings';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import Camera from 'lucide-react-native/icons/camera';
 import Lock from 'lucide-react-native/icons/lock';
 import Moon from 'lucide-react-native/icons/moon';

@@ -1,6 +1,6 @@
 import { signInStrings } from '@fernday/strings';
 import { clsx } from 'clsx';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';

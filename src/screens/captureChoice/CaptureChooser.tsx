@@ -1,5 +1,5 @@
 import { captureChoiceStrings } from '@fernday/strings';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import { activityStrings, formatActivity, formatTimeAgo, getDisplayName } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,7 +1,7 @@
 import { friendStrings, getDisplayName } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { Moment } from '@fernday/domain';
 import { formatTimeAgo, friendStrings, getDisplayName } from '@fernday/strings';
-import { intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 

@@ -1,5 +1,5 @@
 import type { GlobePost } from '@fernday/domain';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { type RefObject, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 

@@ -1,5 +1,5 @@
 import { formatLocalDate, historyStrings } from '@fernday/strings';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

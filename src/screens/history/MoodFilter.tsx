@@ -1,7 +1,7 @@
 import { type Mood, MOODS } from '@fernday/domain';
 import { historyStrings, moodNames } from '@fernday/strings';
 import { clsx } from 'clsx';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 

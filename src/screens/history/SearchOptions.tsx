@@ -1,6 +1,7 @@
 import { historyStrings } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
-import { uniq, xor } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { xor } from 'es-toolkit/array/xor';
 import type { LucideIcon } from 'lucide-react-native';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';

@@ -1,5 +1,5 @@
 import { formatLocalDate, historyStrings, mediaTypeNames } from '@fernday/strings';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { upperFirst } from 'es-toolkit/string/upperFirst';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

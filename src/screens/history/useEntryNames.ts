@@ -1,5 +1,6 @@
 import { findNamedPlace, type PlaceNames } from '@fernday/domain';
-import { uniq, uniqBy } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 

@@ -8,7 +8,7 @@ import {
   storyStrings,
 } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
-import { clamp } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';

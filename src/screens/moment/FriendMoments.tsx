@@ -1,7 +1,7 @@
 import { parseMomentId } from '@fernday/domain';
 import { friendMomentStrings, getDisplayName } from '@fernday/strings';
 import { clsx } from 'clsx';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { placeStrings } from '@fernday/strings';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { Moment } from '@fernday/domain';
 import { formatFullDate, formatLocalDate, moodNames, playStrings } from '@fernday/strings';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

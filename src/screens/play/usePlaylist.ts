@@ -1,5 +1,6 @@
 import { getMonthKey, type LocalDate, type Moment } from '@fernday/domain';
-import { difference, uniq } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { useUser } from '@/hooks/app/useSession';
 import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';

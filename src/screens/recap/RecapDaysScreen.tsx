@@ -1,7 +1,7 @@
 import type { LocalDate } from '@fernday/domain';
 import { commonStrings, recapStrings } from '@fernday/strings';
 import { FlashList } from '@shopify/flash-list';
-import { xor } from 'es-toolkit/array';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,6 +1,6 @@
 import type { ReadyExportJob } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import Check from 'lucide-react-native/icons/check';
 import Download from 'lucide-react-native/icons/download';
 import PackageCheck from 'lucide-react-native/icons/package-check';

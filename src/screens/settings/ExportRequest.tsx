@@ -1,6 +1,6 @@
 import type { ExportVolume, ReadyExportJob } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 import Package from 'lucide-react-native/icons/package';

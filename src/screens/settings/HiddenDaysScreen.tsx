@@ -1,6 +1,6 @@
 import type { LocalDate } from '@fernday/domain';
 import { hiddenDaysStrings } from '@fernday/strings';
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type ReactNode, useState } from 'react';
 

@@ -1,6 +1,6 @@
 import type { ReadyExportJob } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { placeStrings, settingsStrings } from '@fernday/strings';
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { playStrings, todayStrings } from '@fernday/strings';
-import { difference } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';

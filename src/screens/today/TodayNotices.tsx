@@ -1,6 +1,7 @@
 import type { LocalDate } from '@fernday/domain';
 import { noticeStrings } from '@fernday/strings';
-import { compact, partition } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { type ReactElement, type ReactNode, useState } from 'react';

@@ -1,5 +1,5 @@
 import { type ExportedDay, getMonthKey, type MonthKey } from '@fernday/domain';
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { escape } from 'es-toolkit/string/escape';
 
 import { commonStrings, formatCount } from '../common';

@@ -1,5 +1,7 @@
 import type { Moment } from '@fernday/domain';
-import { compact, difference, union } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 
 import { omitUnchangedFields } from './pendingChange';
 import type { Details, LocalMedia, PendingChange, RetainedContent } from './pendingChangeFormat';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '@fernday/domain';
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import isEqual from 'fast-deep-equal';
 
 import type { Services } from '@/lib/services';

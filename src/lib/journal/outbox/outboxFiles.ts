@@ -4,7 +4,7 @@ import {
   type MediaKeys,
   type MediaType,
 } from '@fernday/domain';
-import { zip } from 'es-toolkit/array';
+import { zip } from 'es-toolkit/array/zip';
 import { v4 as createUuid } from 'uuid';
 
 import { getAccountDirectory } from '@/lib/storage/accountStorage';

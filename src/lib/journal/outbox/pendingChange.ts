@@ -1,5 +1,5 @@
 import { LATE_UPLOAD_WINDOW_MS, type LocalDate, type MediaKeys } from '@fernday/domain';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { pickBy } from 'es-toolkit/object/pickBy';
 import isEqual from 'fast-deep-equal';
 

@@ -9,8 +9,8 @@ import {
   type Moment,
   type Visibility,
 } from '@fernday/domain';
-import { union } from 'es-toolkit/array';
-import { clamp } from 'es-toolkit/math';
+import { union } from 'es-toolkit/array/union';
+import { clamp } from 'es-toolkit/math/clamp';
 
 import { addAlternative } from './alternatives';
 import { recordLateNote, settleLateEdit } from './lateEdits';

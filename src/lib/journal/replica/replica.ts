@@ -1,5 +1,6 @@
 import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
-import { compact, groupBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
 

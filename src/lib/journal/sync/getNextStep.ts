@@ -1,5 +1,6 @@
 import type { Moment } from '@fernday/domain';
-import { compact, difference } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 
 import { listExpiredMedia, listRetakenMedia } from '@/lib/journal/outbox/alternatives';
 import { hasDetails, listLocalMedia } from '@/lib/journal/outbox/pendingChange';

@@ -1,5 +1,6 @@
 import { DAY_MS, type ErrorReason, type LocalDate } from '@fernday/domain';
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getUploadDeadline } from '@/lib/journal/outbox/pendingChange';
 import type { PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
