@@ -10,7 +10,8 @@ import { useLivePages } from './useLivePages';
 import { useCachedPosts } from './useLivePosts';
 import { useReportedPostIds } from './useReports';
 
-const PAGE_SIZE = 60;
+/** Each page has a listener, whose whole result Firestore processes in one task. */
+const PAGE_SIZE = 40;
 
 export interface PostPages {
   /** Undefined until there is something to show. */

@@ -66,27 +66,27 @@ describe('the world list', () => {
     expect(screen.getByText('Offline · 1 moment')).toBeOnTheScreen();
   });
 
-  it('pages past 60 posts, and drops a withdrawn post of a later page', async () => {
-    const { globe, posts } = await renderGlobe(Array(130).fill(TOKYO));
+  it('loads further pages, and drops a withdrawn post of a later page', async () => {
+    const { globe, posts } = await renderGlobe(Array(90).fill(TOKYO));
     await pressButton('Show as a list');
     await fireListEvent('endReached');
     await fireListEvent('endReached');
 
-    await runAndSettle(() => globe.withdrawPost(posts[125]!.id));
+    await runAndSettle(() => globe.withdrawPost(posts[85]!.id));
 
     await openFirstPost();
-    expect(screen.getByText('1 of 129')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 89')).toBeOnTheScreen();
   });
 
-  it('pages past 60 posts in the full-screen viewer', async () => {
-    await renderGlobe(Array(130).fill(TOKYO));
+  it('loads the next page in the full-screen viewer', async () => {
+    await renderGlobe(Array(90).fill(TOKYO));
     await pressButton('Show as a list');
     await openFirstPost();
-    await runAndSettle(() => fireEvent(screen.getByTestId('pager'), 'change', 59));
+    await runAndSettle(() => fireEvent(screen.getByTestId('pager'), 'change', 39));
 
     await pressButton('Next moment');
 
-    expect(screen.getByText('61 of 120+')).toBeOnTheScreen();
+    expect(screen.getByText('41 of 80+')).toBeOnTheScreen();
   });
 
   it('shows a post on the map, also for a second time', async () => {
