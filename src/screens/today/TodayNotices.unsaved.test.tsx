@@ -38,7 +38,7 @@ describe('a shared moment whose note was erased too late', () => {
     await eraseNoteTooLate();
 
     expect(screen.getByText('Yesterday’s moment is now private')).toBeOnTheScreen();
-    expect(screen.getByText(/kept the old note. Ben is no longer tagged/)).toBeOnTheScreen();
+    expect(screen.getByText(/kept the old note. Ben Okri is no longer tagged/)).toBeOnTheScreen();
   });
 
   it('warns before it is shared again, also after the notice is dismissed', async () => {
