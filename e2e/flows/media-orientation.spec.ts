@@ -1,7 +1,6 @@
 import {
   createAccount,
   createMoment,
-  dismissSheet,
   getCalendarDay,
   holdShutter,
   openTab,
@@ -22,6 +21,7 @@ import {
   createPatternPhoto,
   createPatternVideo,
   expectUprightElement,
+  expectUprightExportedPhoto,
   expectUprightImage,
   expectUprightVideo,
 } from '../support/testPattern';
@@ -69,7 +69,7 @@ const CAPTURES = [
   {
     name: 'a mirrored and rotated front-camera photo',
     mediaSelector: '[data-testid$=".jpg"]:not([data-testid$=".thumb.jpg"]):visible',
-    expectUprightFile: expectUprightImage,
+    expectUprightFile: expectUprightExportedPhoto,
     async captureMedia(phone: Phone) {
       await phone.enqueuePhoto(await createPatternPhoto(7));
       await phone.page.getByRole('button', { name: 'Flip camera' }).click();
@@ -103,12 +103,12 @@ for (const { name, mediaSelector, expectUprightFile, captureMedia } of CAPTURES)
       await phone.openApp();
     });
 
-    await test.step('globe pin and sheet', async () => {
+    await test.step('globe pin and viewer', async () => {
       await openGlobe(phone);
       await expectUprightElement(getPin(phone, globeCoordinates).getByTestId(/^globe\//));
-      const sheet = await openPin(phone, globeCoordinates);
-      await expectUprightElement(sheet.locator(mediaSelector));
-      await dismissSheet(phone);
+      const viewer = await openPin(phone, globeCoordinates);
+      await expectUprightElement(viewer.locator(mediaSelector));
+      await viewer.getByRole('button', { name: 'Close' }).click();
     });
 
     await test.step('calendar thumbnail', async () => {

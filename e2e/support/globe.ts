@@ -67,5 +67,5 @@ export function getPin({ page }: Phone, coordinates: Coordinates): Locator {
 export async function openPin(phone: Phone, coordinates: Coordinates): Promise<Locator> {
   await getPin(phone, coordinates).click();
   await phone.page.getByRole('button', { name: 'Show full screen' }).click();
-  return phone.page.getByRole('dialog', { name: 'Someone, today' });
+  return phone.page.getByRole('dialog', { name: /Someone, today|Your moment/ });
 }

@@ -99,3 +99,10 @@ export async function expectUprightImage(image: Buffer): Promise<void> {
   expect(await readQuadrantColors(image)).toEqual(UPRIGHT_COLORS);
   expect(await sharp(image).metadata()).not.toHaveProperty('exif');
 }
+
+/** An exported `photo` has EXIF for its capture time, which must not rotate it. */
+export async function expectUprightExportedPhoto(photo: Buffer): Promise<void> {
+  expect(await readQuadrantColors(photo)).toEqual(UPRIGHT_COLORS);
+  const { orientation = 1 } = await sharp(photo).metadata();
+  expect(orientation).toBe(1);
+}
