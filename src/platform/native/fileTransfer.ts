@@ -5,7 +5,6 @@ import type { FileTransfer } from '@/platform/fileTransfer';
 import { assertDownloadComplete } from './assertDownloadComplete';
 import { assertFileExists, classifyWriteError, fileSystem } from './fileSystem';
 import { runTransfer } from './runTransfer';
-import { systemClock } from './systemClock';
 
 export const fileTransfer: FileTransfer = {
   async uploadFile(request) {
