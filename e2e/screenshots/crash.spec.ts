@@ -1,4 +1,4 @@
-import { createAccount, createMoment, openTab, saveScreenshots, test } from '../support';
+import { createAccount, createMoment, saveScreenshots, test } from '../support';
 import { SIZE_VARIANTS } from './steps';
 
 test('a screen that fails to render', async ({ backend, consoleProblems, openPhone }) => {
@@ -6,12 +6,13 @@ test('a screen that fails to render', async ({ backend, consoleProblems, openPho
   const account = await createAccount(backend);
   await createMoment(backend, account);
   const phone = await openPhone({ account });
-  await phone.page.evaluate(() => {
+  // One task does both, because any render of Today in between would already fail.
+  await phone.page.getByRole('tab', { name: 'Calendar' }).evaluate((tab: HTMLElement) => {
     window.phone.services.locale.getFirstWeekday = () => {
       throw new Error('The locale is unavailable');
     };
+    tab.click();
   });
-  await openTab(phone, 'Calendar');
   await phone.page.getByRole('button', { name: 'Back to Today' }).waitFor();
   await saveScreenshots(phone, 'crash', SIZE_VARIANTS);
 });
