@@ -37,18 +37,23 @@ import { useEntryNames } from './useEntryNames';
 
 const strings = historyStrings.search;
 
+/** The list lays out all of its rows in one task, so it receives the results a page at a time. */
+const RESULT_PAGE_SIZE = 200;
+
 export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   const listRef = useRef<FlashListRef<TimelineRow>>(null);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
+  const [pageCount, setPageCount] = useState(1);
   const deferredFilter = useDeferredValue(filter);
   const openPlay = useOpenPlay();
-  const entries = useAllEntries();
+  const entries = useDeferredValue(useAllEntries());
   const isLoading = entries === undefined;
   const names = useEntryNames(entries ?? []);
   const results = useMemo(
     () => searchEntries(entries ?? [], deferredFilter, names),
     [deferredFilter, entries, names],
   );
+  const hasMoreResults = results.length > pageCount * RESULT_PAGE_SIZE;
   const { isRestoring } = useJournalSummary();
   const formatResultCount = isRestoring
     ? strings.formatPartialResultCount
@@ -60,6 +65,7 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
 
   function updateFilter(changes: Partial<SearchFilter>): void {
     setFilter({ ...filter, ...changes });
+    setPageCount(1);
     listRef.current?.scrollToTop();
   }
 
@@ -79,7 +85,8 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
       />
       <TimelineList
         ref={listRef}
-        rows={buildTimelineRows(results)}
+        rows={buildTimelineRows(results.slice(0, pageCount * RESULT_PAGE_SIZE))}
+        onEndReached={hasMoreResults ? () => setPageCount(pageCount + 1) : undefined}
         renderEntry={entry => (
           <SearchResult entry={entry} names={names} query={deferredFilter.query} />
         )}

@@ -8,6 +8,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { Icon } from '@/components/ui/Icon';
 import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
@@ -24,7 +25,20 @@ interface DayOptionProps {
   onSelectLead(localDate: LocalDate): void;
 }
 
-export function DayOption({
+/** The list mounts its visible cells in one task, so each reserves its size and is filled later. */
+export function DayOption(props: DayOptionProps): ReactNode {
+  return (
+    <View className="p-1">
+      <View className="aspect-[3/4] rounded-button bg-muted">
+        <DeferredMount>
+          <DayControls {...props} />
+        </DeferredMount>
+      </View>
+    </View>
+  );
+}
+
+function DayControls({
   entry,
   isIncluded,
   isLead,
@@ -35,13 +49,13 @@ export function DayOption({
   const isPrivate = entry.visibility === 'private';
   const shortDate = formatLocalDate(localDate, 'dayShortMonth');
   return (
-    <View className="p-1">
+    <>
       <SelectionTouchable
         role="checkbox"
         aria-checked={isIncluded}
         aria-label={strings.formatDayLabel(shortDate, isPrivate)}
         onPress={() => onToggle(localDate)}
-        className="aspect-[3/4] justify-between overflow-hidden rounded-button bg-muted p-2"
+        className="flex-1 justify-between overflow-hidden rounded-button bg-muted p-2"
       >
         <MediaImage media={entry} />
         {!isIncluded && <View className="absolute inset-0 bg-background/70" />}
@@ -66,7 +80,7 @@ export function DayOption({
           aria-checked={isLead}
           aria-label={strings.formatLeadLabel(shortDate)}
           onPress={() => onSelectLead(localDate)}
-          className="absolute left-1 top-1 p-2"
+          className="absolute left-0 top-0 p-2"
         >
           <View className="h-7 w-7 items-center justify-center rounded-full bg-black/55">
             <Icon
@@ -78,6 +92,6 @@ export function DayOption({
           </View>
         </SelectionTouchable>
       )}
-    </View>
+    </>
   );
 }
