@@ -114,3 +114,20 @@ it.each([
   expect(fileContents).not.toContainEqual(expect.stringContaining('beach'));
   expect(phone.getState().unsavedContents).toEqual([]);
 });
+
+it('keeps the earlier capture when midnight passes while it is being chosen', async () => {
+  const phone = await startPhone();
+  await phone.setOnline(false);
+  await phone.saveCapture('beach');
+  await retakePhoto(phone);
+  const { copyFile } = phone.fileSystem;
+  jest.spyOn(phone.fileSystem, 'copyFile').mockImplementationOnce(async (...paths) => {
+    await phone.setTime(SEAL_TIME);
+    return copyFile(...paths);
+  });
+
+  await phone.journal.chooseAlternative(TEST_DATE, phone.getState().unsavedContents[0]!.id);
+  await phone.setOnline(true);
+
+  expect(phone.getServerMedia()).toBe('beach|2048px');
+});

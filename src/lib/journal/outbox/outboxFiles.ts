@@ -29,7 +29,7 @@ export interface OutboxFiles {
   getPaths(keys: MediaKeys): MediaPaths;
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   copyFile(sourcePath: string, destinationPath: string): Promise<void>;
-  /** Copies each file of `sourceKeys` that exists. */
+  /** Copies each file of `sourceKeys` that exists. A removal requested meanwhile waits for all. */
   copyMedia(sourceKeys: MediaKeys, destinationKeys: MediaKeys): Promise<void>;
   removeMedia(keys: MediaKeys): Promise<void>;
   /** Removes every file that does not belong to `usedMedia`. */
@@ -84,14 +84,16 @@ export function createOutboxFiles(fileSystem: FileSystem, ownerId: string): Outb
       await removePaths((await listPaths()).filter(path => !usedPaths.has(path)));
     },
 
-    async copyMedia(sourceKeys, destinationKeys) {
-      const destinationPaths = Object.values(getPaths(destinationKeys));
-      for (const [sourcePath, path] of zip(Object.values(getPaths(sourceKeys)), destinationPaths)) {
-        if (await fileSystem.getByteCount(sourcePath)) {
-          await copyFile(sourcePath, path);
+    copyMedia: (sourceKeys, destinationKeys) =>
+      lock.runExclusive(async () => {
+        const sourcePaths = Object.values(getPaths(sourceKeys));
+        const destinationPaths = Object.values(getPaths(destinationKeys));
+        for (const [sourcePath, destinationPath] of zip(sourcePaths, destinationPaths)) {
+          if (await fileSystem.getByteCount(sourcePath)) {
+            await fileSystem.copyFile(sourcePath, destinationPath);
+          }
         }
-      }
-    },
+      }),
 
     async findMedia(localDate) {
       const paths = await listPaths();
