@@ -2,7 +2,7 @@
 export const PROJECT_ID = 'demo-fernday';
 export const EMULATOR_HOST = '127.0.0.1';
 
-/** Added to every port, so that two checkouts can run at once. Use a multiple of 300. */
+/** Added to every port, so that two checkouts can run at once. Use a multiple of 400. */
 export function getBasePortOffset(): number {
   return Number(process.env.FERNDAY_PORT_OFFSET ?? 0);
 }
