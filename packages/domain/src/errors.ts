@@ -2,6 +2,7 @@ import { ACCOUNT_ERROR_REASONS } from './account';
 import { EMAIL_CHANGE_ERROR_REASONS } from './emailChange';
 import { FRIEND_ERROR_REASONS } from './friends';
 import { GLOBE_ERROR_REASONS } from './globe';
+import { IMPORT_ERROR_REASONS } from './import';
 import { MEDIA_ERROR_REASONS } from './media';
 import { MOMENT_ERROR_REASONS } from './moment';
 import { PLACE_NAME_ERROR_REASONS } from './placeNames';
@@ -23,6 +24,7 @@ const ERROR_REASONS = [
   ...EMAIL_CHANGE_ERROR_REASONS,
   ...FRIEND_ERROR_REASONS,
   ...GLOBE_ERROR_REASONS,
+  ...IMPORT_ERROR_REASONS,
   ...MEDIA_ERROR_REASONS,
   ...MOMENT_ERROR_REASONS,
   ...PLACE_NAME_ERROR_REASONS,

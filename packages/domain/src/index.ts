@@ -11,6 +11,7 @@ export * from './exportJob';
 export * from './friends';
 export * from './globe';
 export * from './ids';
+export * from './import';
 export * from './links';
 export * from './media';
 export * from './mediaKeys';

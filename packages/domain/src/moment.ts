@@ -19,6 +19,9 @@ export type Visibility = (typeof VISIBILITIES)[number];
 export const mediaTypeSchema = z.enum(['photo', 'video']);
 export type MediaType = z.infer<typeof mediaTypeSchema>;
 
+export const IMPORT_SOURCES = ['photos', 'day-one', 'bereal', 'fernday'] as const;
+export type ImportSource = (typeof IMPORT_SOURCES)[number];
+
 /** The publication status that the server writes to a moment with `globe` visibility. */
 const globeStatusSchema = z.enum(['published', 'invalid-media', 'removed', 'banned']);
 export type GlobeStatus = z.infer<typeof globeStatusSchema>;
@@ -55,6 +58,10 @@ export const momentSchema = z.object({
   /** Users who removed their own tag. The owner cannot tag them again. */
   untaggedUserIds: z.array(z.string()).optional(),
   globeStatus: globeStatusSchema.optional(),
+  /** Present only on an imported moment. */
+  importedFrom: z.enum(IMPORT_SOURCES).optional(),
+  /** The midnight after the import, until which Undo removes the moment. */
+  permanentAt: timestampSchema.optional(),
   capturedAt: timestampSchema,
   sealAt: timestampSchema,
   createdAt: timestampSchema,

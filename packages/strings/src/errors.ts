@@ -10,6 +10,7 @@ import {
 
 import { friendErrorMessages } from './friends';
 import { globeErrorMessages } from './globe';
+import { importErrorMessages } from './importErrors';
 import { placeErrorMessages } from './places';
 import { accountErrorMessages } from './settings';
 
@@ -56,6 +57,7 @@ export const errorMessages: Record<ErrorReason, string> = {
   ...accountErrorMessages,
   ...friendErrorMessages,
   ...globeErrorMessages,
+  ...importErrorMessages,
   ...placeErrorMessages,
 };
 

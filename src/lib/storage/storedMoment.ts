@@ -33,6 +33,8 @@ export const storedMomentSchema = z.object({
   taggedUserIds: z.array(z.string()),
   untaggedUserIds: z.array(z.string()).optional(),
   globeStatus: z.enum(['published', 'invalid-media', 'removed', 'banned']).optional(),
+  importedFrom: z.enum(['photos', 'day-one', 'bereal', 'fernday']).optional(),
+  permanentAt: z.number().optional(),
   capturedAt: z.number(),
   sealAt: z.number(),
   createdAt: z.number(),
