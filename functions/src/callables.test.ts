@@ -81,7 +81,7 @@ async function expectRefusalsWithoutChange(
 ): Promise<void> {
   const initialState = await readBackendState();
   for (const request of requests) {
-    const call = backend.call(name, userId, request as CallableRequest<CallableName>);
+    const call = backend.invokeCallable(name, userId, request as CallableRequest<CallableName>);
     await expect(call).rejects.toMatchObject({ details: { reason } });
   }
   expect(await readBackendState()).toEqual(initialState);
@@ -132,7 +132,7 @@ it.each(SIGNED_IN_NAMES)('%s refuses a signed-out caller', name =>
 );
 
 it.each(SIGNED_IN_NAMES)('%s refuses a deleted account whose token is still valid', async name => {
-  await backend.call('deleteAccount', 'ada', VALID_REQUESTS.deleteAccount);
+  await backend.invokeCallable('deleteAccount', 'ada', VALID_REQUESTS.deleteAccount);
 
   await expectRefusalsWithoutChange(name, 'ada', 'account-deleted');
 });

@@ -79,19 +79,22 @@ describe('with version 1 data', () => {
   });
 
   it('finds the owner by handle', async () => {
-    const person = await backend.call('findUser', 'gus', { handle: ownerId });
+    const person = await backend.invokeCallable('findUser', 'gus', { handle: ownerId });
 
     expect(person.userId).toBe(ownerId);
   });
 
   it('finds the owner by invite code', async () => {
-    const inviter = await backend.call('findInviter', 'gus', { code: inviteCode });
+    const inviter = await backend.invokeCallable('findInviter', 'gus', { code: inviteCode });
 
     expect(inviter.userId).toBe(ownerId);
   });
 
   it('refuses a friend request from a blocked user', () =>
-    expectRefusal(backend.call('sendFriendRequest', 'eli', { userId: ownerId }), 'user-not-found'));
+    expectRefusal(
+      backend.invokeCallable('sendFriendRequest', 'eli', { userId: ownerId }),
+      'user-not-found',
+    ));
 
   it('signs a URL for each moment, avatar and globe key of the owner', async () => {
     const [post] = await readCollection(backend, 'globePosts');
@@ -100,7 +103,10 @@ describe('with version 1 data', () => {
       documents[`users/${ownerId}`]!.avatarValue,
     ];
 
-    const { urls } = await backend.call('getMediaUrls', ownerId, { keys, ttlMs: MEDIA_URL_TTL_MS });
+    const { urls } = await backend.invokeCallable('getMediaUrls', ownerId, {
+      keys,
+      ttlMs: MEDIA_URL_TTL_MS,
+    });
 
     expect(urls).toEqual(keys.map(key => expect.stringContaining(key)));
   });
@@ -113,7 +119,7 @@ describe('with version 1 data', () => {
     await backend.runJob('sealMoments');
     await backend.runTriggers();
 
-    const { urls } = await backend.call('getMediaUrls', VERSION_1.friendId, {
+    const { urls } = await backend.invokeCallable('getMediaUrls', VERSION_1.friendId, {
       keys,
       ttlMs: MEDIA_URL_TTL_MS,
     });
@@ -122,7 +128,7 @@ describe('with version 1 data', () => {
   });
 
   it('sends a push to a stored device token', async () => {
-    await backend.call('sendFriendRequest', 'gus', { userId: ownerId });
+    await backend.invokeCallable('sendFriendRequest', 'gus', { userId: ownerId });
     await backend.runTriggers();
 
     const tokenPaths = backend.pushSender.sentPushes.map(({ token }) => `deviceTokens/${token}`);
@@ -163,7 +169,7 @@ describe('with version 1 data', () => {
   it('removes all data of the owner when the account is deleted', async () => {
     const { postId } = documents[`globePostOwners/${ownerId}_2027-01-09`]!;
 
-    await backend.call('deleteAccount', ownerId, { confirmation: 'DELETE' });
+    await backend.invokeCallable('deleteAccount', ownerId, { confirmation: 'DELETE' });
     backend.clock.advanceTime(2 * HOUR_MS);
     await backend.runJob('runDeletionJobs');
     await backend.runTriggers();
@@ -217,7 +223,7 @@ describe('with version 1 data', () => {
       'keeps every version 1 field of %s.json',
       async name => {
         // An export omits the profile of a user who blocks its owner, which version 1 included.
-        await backend.call('unblockUser', 'eli', { userId: ownerId });
+        await backend.invokeCallable('unblockUser', 'eli', { userId: ownerId });
 
         const archive = await downloadArchive(backend, ownerId);
 

@@ -88,7 +88,9 @@ describe('deleteAccount', () => {
 
     const momentRef = doc(createClients('ben').firestore, 'moments', id);
     await expect(getDocFromServer(momentRef)).rejects.toMatchObject({ code: 'permission-denied' });
-    expect(await backend.call('getMediaUrls', 'ben', { keys: [mediaKey], ttlMs: 1_000 })).toEqual({
+    expect(
+      await backend.invokeCallable('getMediaUrls', 'ben', { keys: [mediaKey], ttlMs: 1_000 }),
+    ).toEqual({
       urls: [null],
     });
   });

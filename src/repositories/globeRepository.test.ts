@@ -148,7 +148,7 @@ describe('getPostCount', () => {
 describe('reports', () => {
   it('lists a report on the reporter’s other phone, without their reports of people', async () => {
     const { post } = await backend.publishMoment();
-    await backend.call('reportUser', 'sven', { userId: 'tara', reason: 'spam' });
+    await backend.invokeCallable('reportUser', 'sven', { userId: 'tara', reason: 'spam' });
 
     await createRepository().reportPost(post.id, 'spam');
 

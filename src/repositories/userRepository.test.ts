@@ -99,7 +99,7 @@ describe('after another session has revoked this one', () => {
   const expectedError = { reason: 'session-revoked' };
 
   beforeEach(() =>
-    backend.call('revokeOtherSessions', 'ada', { deviceToken: null }, { authTime: 1 }),
+    backend.invokeCallable('revokeOtherSessions', 'ada', { deviceToken: null }, { authTime: 1 }),
   );
 
   it('does not report an update as denied, which would discard it', () =>

@@ -19,28 +19,28 @@ async function signIn(email: string): Promise<string> {
 }
 
 async function requestChangeCode(recipient: 'new' | 'current', newEmail = NEW_EMAIL) {
-  await backend.call('requestEmailChangeCode', 'ada', { newEmail, recipient });
+  await backend.invokeCallable('requestEmailChangeCode', 'ada', { newEmail, recipient });
   return readLatestCode();
 }
 
 async function verifyNewEmail(newEmail = NEW_EMAIL): Promise<void> {
   const code = await requestChangeCode('new', newEmail);
-  await backend.call('verifyNewEmail', 'ada', { newEmail, code });
+  await backend.invokeCallable('verifyNewEmail', 'ada', { newEmail, code });
 }
 
 function confirmChange(code: string, newEmail = NEW_EMAIL) {
-  return backend.call('confirmEmailChange', 'ada', { newEmail, code });
+  return backend.invokeCallable('confirmEmailChange', 'ada', { newEmail, code });
 }
 
 function scheduleChange(session = {}) {
-  return backend.call('scheduleEmailChange', 'ada', { newEmail: NEW_EMAIL }, session);
+  return backend.invokeCallable('scheduleEmailChange', 'ada', { newEmail: NEW_EMAIL }, session);
 }
 
 async function readStatusAfter(durationMs: number, session = {}) {
   backend.clock.advanceTime(durationMs);
   await backend.runJob('deleteExpiredDocuments');
   await backend.runJob('applyDueEmailChanges');
-  return backend.call('getEmailStatus', 'ada', {}, session);
+  return backend.invokeCallable('getEmailStatus', 'ada', {}, session);
 }
 
 const UNCHANGED_STATUS = { email: OLD_EMAIL, scheduledChange: null };
@@ -59,7 +59,7 @@ describe('an address that has an account', () => {
     const code = getIncorrectCode(await requestChangeCode('new', newEmail));
 
     await expectRefusal(
-      backend.call('verifyNewEmail', 'ada', { newEmail, code }),
+      backend.invokeCallable('verifyNewEmail', 'ada', { newEmail, code }),
       'code-incorrect',
     );
   });
@@ -192,19 +192,24 @@ describe('a scheduled change', () => {
   });
 
   it('can be cancelled by another session', async () => {
-    await backend.call('cancelEmailChange', 'ada', {}, OTHER_SESSION);
+    await backend.invokeCallable('cancelEmailChange', 'ada', {}, OTHER_SESSION);
 
     expect(await readStatusAfter(7 * DAY_MS)).toEqual(UNCHANGED_STATUS);
   });
 
   it('is cancelled when its session is revoked', async () => {
-    await backend.call('revokeOtherSessions', 'ada', { deviceToken: null }, OTHER_SESSION);
+    await backend.invokeCallable(
+      'revokeOtherSessions',
+      'ada',
+      { deviceToken: null },
+      OTHER_SESSION,
+    );
 
     expect(await readStatusAfter(7 * DAY_MS, OTHER_SESSION)).toEqual(UNCHANGED_STATUS);
   });
 
   it('applies when its session revokes the others', async () => {
-    await backend.call('revokeOtherSessions', 'ada', { deviceToken: null });
+    await backend.invokeCallable('revokeOtherSessions', 'ada', { deviceToken: null });
 
     expect((await readStatusAfter(7 * DAY_MS)).email).toBe(NEW_EMAIL);
   });
@@ -224,7 +229,7 @@ describe('a scheduled change', () => {
   });
 
   it('is deleted with the account', async () => {
-    await backend.call('deleteAccount', 'ada', { confirmation: 'DELETE' });
+    await backend.invokeCallable('deleteAccount', 'ada', { confirmation: 'DELETE' });
     await backend.runJob('runDeletionJobs');
 
     expect(await readCollection(backend, 'emailChanges')).toEqual([]);

@@ -11,7 +11,7 @@ const REVOCATION_TIME = TEST_START_TIME.getTime() / SECOND_MS;
 const CALLER_AUTH_TIME = REVOCATION_TIME - 100;
 
 function callWithAuthTime(authTime: number) {
-  return backend.call('getServerTime', 'ada', {}, { authTime });
+  return backend.invokeCallable('getServerTime', 'ada', {}, { authTime });
 }
 
 beforeEach(async () => {
@@ -19,7 +19,12 @@ beforeEach(async () => {
   await createDeviceToken(backend, 'ada', 'lost');
   const deviceToken = await createDeviceToken(backend, 'ada');
   backend.clock.advanceTime(SECOND_MS / 2);
-  await backend.call('revokeOtherSessions', 'ada', { deviceToken }, { authTime: CALLER_AUTH_TIME });
+  await backend.invokeCallable(
+    'revokeOtherSessions',
+    'ada',
+    { deviceToken },
+    { authTime: CALLER_AUTH_TIME },
+  );
 });
 
 it('keeps the calling session', () =>

@@ -24,7 +24,7 @@ async function createAccounts(): Promise<void> {
 describe('a request from ada to ben', () => {
   beforeEach(async () => {
     await createAccounts();
-    await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
+    await backend.invokeCallable('sendFriendRequest', 'ada', { userId: 'ben' });
     await backend.runTriggers();
   });
 
@@ -44,7 +44,7 @@ describe('a request from ada to ben', () => {
   });
 
   it('becomes an item for ada once accepted', async () => {
-    await backend.call('acceptFriendRequest', 'ben', { userId: 'ada' });
+    await backend.invokeCallable('acceptFriendRequest', 'ben', { userId: 'ada' });
     await backend.runTriggers();
 
     expect(await readCollection(backend, 'activity')).toMatchObject([
@@ -53,7 +53,7 @@ describe('a request from ada to ben', () => {
   });
 
   async function callAndRunTriggers(name: FriendshipCallable, callerId: string, userId: string) {
-    await backend.call(name, callerId, { userId });
+    await backend.invokeCallable(name, callerId, { userId });
     await backend.runTriggers();
   }
 
@@ -95,7 +95,7 @@ describe('a request from ada to ben', () => {
     ['declineFriendRequest', 'ben', 'ada'],
     ['cancelFriendRequest', 'ada', 'ben'],
   ] as const)('is deleted without another push after %s', async (name, callerId, userId) => {
-    await backend.call(name, callerId, { userId });
+    await backend.invokeCallable(name, callerId, { userId });
     await backend.runTriggers();
 
     expect(await readCollection(backend, 'activity')).toEqual([]);
@@ -105,7 +105,7 @@ describe('a request from ada to ben', () => {
 
 it('creates no item for a request whose sender was deleted before the trigger ran', async () => {
   await createAccounts();
-  await backend.call('sendFriendRequest', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('sendFriendRequest', 'ada', { userId: 'ben' });
   await backend.firestore.doc('users/ada').delete();
 
   await backend.runTriggers();
@@ -115,7 +115,7 @@ it('creates no item for a request whose sender was deleted before the trigger ra
 
 describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
   async function endFriendship() {
-    await backend.call(callableName, 'ada', { userId: 'ben' });
+    await backend.invokeCallable(callableName, 'ada', { userId: 'ben' });
     return backend.runTriggers();
   }
 
@@ -138,7 +138,7 @@ describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
   });
 
   it('ends the friendship for both before any trigger runs', async () => {
-    await backend.call(callableName, 'ada', { userId: 'ben' });
+    await backend.invokeCallable(callableName, 'ada', { userId: 'ben' });
 
     expect(await readFriendIds(backend, 'ada')).toEqual(['cleo']);
     expect(await readFriendIds(backend, 'ben')).toEqual([]);
@@ -170,9 +170,12 @@ describe.each(['removeFriend', 'blockUser'] as const)('%s', callableName => {
 
   it('does not change a new friendship when the earlier events are redelivered', async () => {
     const changes = await endFriendship();
-    await backend.call('unblockUser', 'ada', { userId: 'ben' });
+    await backend.invokeCallable('unblockUser', 'ada', { userId: 'ben' });
     await createFriendship(backend, 'ada', 'ben');
-    await backend.call('setTags', 'ada', { localDate: '2027-03-05', taggedUserIds: ['ben'] });
+    await backend.invokeCallable('setTags', 'ada', {
+      localDate: '2027-03-05',
+      taggedUserIds: ['ben'],
+    });
     await backend.runTriggers();
     const expectedDocuments = await readAllDocuments(backend);
 

@@ -29,8 +29,12 @@ it('stores no code, e-mail address or IP address', async () => {
 it('returns the same response whether or not an account exists', async () => {
   await createUser(backend, 'ada');
 
-  const knownReply = await backend.call('requestCode', null, { email: 'ada@example.test' });
-  const unknownReply = await backend.call('requestCode', null, { email: 'nobody@example.test' });
+  const knownReply = await backend.invokeCallable('requestCode', null, {
+    email: 'ada@example.test',
+  });
+  const unknownReply = await backend.invokeCallable('requestCode', null, {
+    email: 'nobody@example.test',
+  });
 
   expect(knownReply).toEqual(unknownReply);
 });

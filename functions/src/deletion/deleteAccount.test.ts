@@ -13,7 +13,7 @@ import { createGlobePost } from './testing/activeAccount';
 const backend = setUpTestBackend();
 
 const deleteAccount = (confirmation = 'DELETE') =>
-  backend.call('deleteAccount', 'ada', { confirmation });
+  backend.invokeCallable('deleteAccount', 'ada', { confirmation });
 
 beforeEach(() => createUser(backend, 'ada', { friendIds: ['ben'] }));
 
@@ -40,7 +40,7 @@ it('ends every session by deleting the auth user', async () => {
 it('refuses calls with a token that has not expired yet', async () => {
   await deleteAccount();
 
-  await expectRefusal(backend.call('requestExport', 'ada', {}), 'account-deleted');
+  await expectRefusal(backend.invokeCallable('requestExport', 'ada', {}), 'account-deleted');
 });
 
 it('deletes the profile before the job runs', async () => {
@@ -98,7 +98,7 @@ it.each(['friendships', 'activity'])(
   'removes its request from %s before the job runs',
   async name => {
     await createUser(backend, 'cleo');
-    await backend.call('sendFriendRequest', 'ada', { userId: 'cleo' });
+    await backend.invokeCallable('sendFriendRequest', 'ada', { userId: 'cleo' });
     await backend.runTriggers();
 
     await deleteAccount();

@@ -21,7 +21,7 @@ const backend = setUpTestBackend();
 const JOB_PATH = `deletionJobs/${USER_ID}`;
 
 const deleteAccount = (userId = USER_ID) =>
-  backend.call('deleteAccount', userId, { confirmation: 'DELETE' });
+  backend.invokeCallable('deleteAccount', userId, { confirmation: 'DELETE' });
 
 async function runJobs(): Promise<void> {
   await backend.runJob('runDeletionJobs');
@@ -169,7 +169,7 @@ describe('an account with one moment', () => {
 
     await runJobs();
 
-    expect(await backend.call('checkHandle', 'ben', { handle: USER_ID })).toEqual({
+    expect(await backend.invokeCallable('checkHandle', 'ben', { handle: USER_ID })).toEqual({
       isAvailable: true,
     });
   });

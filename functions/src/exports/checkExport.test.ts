@@ -7,7 +7,7 @@ import { runExport } from './testing/exportActions';
 const backend = setUpTestBackend();
 const { firestore } = backend;
 
-const checkExport = () => backend.call('checkExport', 'ada', {});
+const checkExport = () => backend.invokeCallable('checkExport', 'ada', {});
 
 beforeEach(async () => {
   await createUser(backend, 'ada');

@@ -9,8 +9,8 @@ import { downloadArchive, downloadVolume, readExportJob, runExport } from './tes
 
 const backend = setUpTestBackend();
 
-const requestExport = () => backend.call('requestExport', 'ada', {});
-const getExportUrl = (userId = 'ada') => backend.call('getExportUrl', userId, {});
+const requestExport = () => backend.invokeCallable('requestExport', 'ada', {});
+const getExportUrl = (userId = 'ada') => backend.invokeCallable('getExportUrl', userId, {});
 const listArchiveKeys = () => listMediaKeys(backend, 'exports/');
 
 /** Runs `action` once, while the next export is reading its first media file. */
@@ -154,7 +154,7 @@ describe('runExportJob', () => {
   it('keeps no archive of an account that is deleted while it runs', async () => {
     await requestExport();
     runDuringExport(async () => {
-      await backend.call('deleteAccount', 'ada', { confirmation: 'DELETE' });
+      await backend.invokeCallable('deleteAccount', 'ada', { confirmation: 'DELETE' });
       await backend.runJob('runDeletionJobs');
     });
 
@@ -183,7 +183,10 @@ describe('getExportUrl', () => {
     await runExport(backend, 'ben');
     const { fileKey } = (await runExport(backend, 'ada')).volumes[0]!;
 
-    await expectRefusal(backend.call('getExportUrl', 'ben', { fileKey }), 'export-unavailable');
+    await expectRefusal(
+      backend.invokeCallable('getExportUrl', 'ben', { fileKey }),
+      'export-unavailable',
+    );
   });
 
   it('refuses after 24 hours', async () => {

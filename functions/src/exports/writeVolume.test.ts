@@ -265,7 +265,7 @@ describe('account.json', () => {
 
   it('lists the tags that friends gave the user', async () => {
     const { localDate } = await createMoment(backend, { ownerId: 'ben', visibility: 'friends' });
-    await backend.call('setTags', 'ben', { localDate, taggedUserIds: ['ada'] });
+    await backend.invokeCallable('setTags', 'ben', { localDate, taggedUserIds: ['ada'] });
     await backend.runTriggers();
 
     const { account } = await downloadArchive(backend, 'ada');
@@ -282,7 +282,7 @@ describe('account.json', () => {
   });
 
   it('omits the profile of a person who has blocked the user', async () => {
-    await backend.call('blockUser', 'ben', { userId: 'ada' });
+    await backend.invokeCallable('blockUser', 'ben', { userId: 'ada' });
     await backend.firestore.doc('users/ada').update({ blockedUserIds: ['ben'] });
 
     const { account } = await downloadArchive(backend, 'ada');

@@ -19,7 +19,7 @@ interface Viewer {
 
 async function endFriendship(name: 'removeFriend' | 'blockUser', callerId: string, userId: string) {
   await createFriendship(backend, 'viewer', 'owner');
-  await backend.call(name, callerId, { userId });
+  await backend.invokeCallable(name, callerId, { userId });
 }
 
 const VIEWERS: Viewer[] = [
@@ -33,13 +33,15 @@ const VIEWERS: Viewer[] = [
   {
     name: 'a pending requester',
     userId: 'viewer',
-    createRelationship: () => backend.call('sendFriendRequest', 'viewer', { userId: 'owner' }),
+    createRelationship: () =>
+      backend.invokeCallable('sendFriendRequest', 'viewer', { userId: 'owner' }),
     readableVisibilities: [],
   },
   {
     name: 'a pending addressee',
     userId: 'viewer',
-    createRelationship: () => backend.call('sendFriendRequest', 'owner', { userId: 'viewer' }),
+    createRelationship: () =>
+      backend.invokeCallable('sendFriendRequest', 'owner', { userId: 'viewer' }),
     readableVisibilities: [],
   },
   {
@@ -86,7 +88,7 @@ async function checkAccess(userId: string | null, moment: Moment & { id: string 
     client.list('moments', ...filters).then(result => !result.empty, catchRefusal);
   const canSignUrl = (key: string) =>
     backend
-      .call('getMediaUrls', userId, { keys: [key], ttlMs: MEDIA_URL_TTL_MS })
+      .invokeCallable('getMediaUrls', userId, { keys: [key], ttlMs: MEDIA_URL_TTL_MS })
       .then(({ urls }) => urls[0] !== null, catchRefusal);
 
   return {

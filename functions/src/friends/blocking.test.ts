@@ -4,9 +4,9 @@ import { createFriendship, createUsers, readFriendIds } from './testing/friendFa
 
 const backend = setUpTestBackend();
 
-const blockBen = () => backend.call('blockUser', 'ada', { userId: 'ben' });
+const blockBen = () => backend.invokeCallable('blockUser', 'ada', { userId: 'ben' });
 const sendRequest = (callerId: string, userId: string) =>
-  backend.call('sendFriendRequest', callerId, { userId });
+  backend.invokeCallable('sendFriendRequest', callerId, { userId });
 
 beforeEach(() => createUsers(backend, 'ada', 'ben'));
 
@@ -34,7 +34,7 @@ it('refuses the blocker’s own request with user-blocked', async () => {
 it('does not let the blocked user remove the block', async () => {
   await blockBen();
 
-  await backend.call('unblockUser', 'ben', { userId: 'ada' });
+  await backend.invokeCallable('unblockUser', 'ben', { userId: 'ada' });
 
   await expectRefusal(sendRequest('ben', 'ada'), 'user-not-found');
 });
@@ -42,7 +42,7 @@ it('does not let the blocked user remove the block', async () => {
 it('allows requests again after an unblock', async () => {
   await blockBen();
 
-  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('unblockUser', 'ada', { userId: 'ben' });
 
   expect(await sendRequest('ben', 'ada')).toEqual({ status: 'pending' });
 });
@@ -51,7 +51,7 @@ it('does not restore the friendship after an unblock', async () => {
   await createFriendship(backend, 'ada', 'ben');
   await blockBen();
 
-  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('unblockUser', 'ada', { userId: 'ben' });
 
   expect(await readFriendIds(backend, 'ben')).toEqual([]);
 });

@@ -25,13 +25,13 @@ setUpSharedFixture(backend, async () => {
     untaggedUserIds: ['quinn'],
   });
   await createMoment(backend, { ownerId: 'quinn', visibility: 'friends', taggedUserIds: ['ben'] });
-  await backend.call('blockUser', 'dora', { userId: 'quinn' });
-  await backend.call('getOrCreateInvite', 'quinn', {});
-  await backend.call('getOrCreateInvite', 'dora', {});
-  await backend.call('removeFriend', 'dora', { userId: 'quinn' });
-  await backend.call('reportUser', 'dora', { userId: 'quinn', reason: 'spam' });
-  await backend.call('reportUser', 'quinn', { userId: 'dora', reason: 'spam' });
-  await backend.call('sendFriendRequest', 'quinn', { userId: 'cleo' });
+  await backend.invokeCallable('blockUser', 'dora', { userId: 'quinn' });
+  await backend.invokeCallable('getOrCreateInvite', 'quinn', {});
+  await backend.invokeCallable('getOrCreateInvite', 'dora', {});
+  await backend.invokeCallable('removeFriend', 'dora', { userId: 'quinn' });
+  await backend.invokeCallable('reportUser', 'dora', { userId: 'quinn', reason: 'spam' });
+  await backend.invokeCallable('reportUser', 'quinn', { userId: 'dora', reason: 'spam' });
+  await backend.invokeCallable('sendFriendRequest', 'quinn', { userId: 'cleo' });
   await backend.runTriggers();
 
   await deleteFriendData(backend, 'quinn');

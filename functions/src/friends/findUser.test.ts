@@ -8,36 +8,45 @@ const backend = setUpTestBackend();
 beforeEach(() => createUsers(backend, 'ada', 'ben'));
 
 it('returns the public profile and nothing else', async () => {
-  expect(await backend.call('findUser', 'ada', { handle: 'ben' })).toEqual({
+  expect(await backend.invokeCallable('findUser', 'ada', { handle: 'ben' })).toEqual({
     userId: 'ben',
     profile: { handle: 'ben', displayName: 'ben', avatarKind: 'character', avatarValue: 'bear' },
   });
 });
 
 it('normalizes whitespace, case and a leading @ in the handle', async () => {
-  const person = await backend.call('findUser', 'ada', { handle: ' @Ben ' });
+  const person = await backend.invokeCallable('findUser', 'ada', { handle: ' @Ben ' });
 
   expect(person.userId).toBe('ben');
 });
 
 it('refuses an unknown handle', async () => {
-  await expectRefusal(backend.call('findUser', 'ada', { handle: 'nobody' }), 'user-not-found');
+  await expectRefusal(
+    backend.invokeCallable('findUser', 'ada', { handle: 'nobody' }),
+    'user-not-found',
+  );
 });
 
 it('treats a user who blocked the caller as unknown', async () => {
-  await backend.call('blockUser', 'ben', { userId: 'ada' });
+  await backend.invokeCallable('blockUser', 'ben', { userId: 'ada' });
 
-  await expectRefusal(backend.call('findUser', 'ada', { handle: 'ben' }), 'user-not-found');
+  await expectRefusal(
+    backend.invokeCallable('findUser', 'ada', { handle: 'ben' }),
+    'user-not-found',
+  );
 });
 
 it('treats a deleted account as unknown while its handle is still reserved', async () => {
   await backend.firestore.doc('users/ben').delete();
 
-  await expectRefusal(backend.call('findUser', 'ada', { handle: 'ben' }), 'user-not-found');
+  await expectRefusal(
+    backend.invokeCallable('findUser', 'ada', { handle: 'ben' }),
+    'user-not-found',
+  );
 });
 
 it('is rate limited', async () => {
   await exhaustRateLimit(backend, LOOKUP_LIMIT, 'ada');
 
-  await expectRefusal(backend.call('findUser', 'ada', { handle: 'ben' }), 'rate-limited');
+  await expectRefusal(backend.invokeCallable('findUser', 'ada', { handle: 'ben' }), 'rate-limited');
 });

@@ -15,13 +15,13 @@ import {
 const backend = setUpTestBackend();
 
 const sendRequest = (callerId: string, userId: string) =>
-  backend.call('sendFriendRequest', callerId, { userId });
+  backend.invokeCallable('sendFriendRequest', callerId, { userId });
 const acceptRequest = (callerId: string, userId: string) =>
-  backend.call('acceptFriendRequest', callerId, { userId });
+  backend.invokeCallable('acceptFriendRequest', callerId, { userId });
 const declineRequest = (callerId: string, userId: string) =>
-  backend.call('declineFriendRequest', callerId, { userId });
+  backend.invokeCallable('declineFriendRequest', callerId, { userId });
 const cancelRequest = (callerId: string, userId: string) =>
-  backend.call('cancelFriendRequest', callerId, { userId });
+  backend.invokeCallable('cancelFriendRequest', callerId, { userId });
 const readFriendships = () => readCollection(backend, 'friendships');
 
 beforeEach(() => createUsers(backend, 'ada', 'ben', 'cleo'));

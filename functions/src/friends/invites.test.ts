@@ -15,19 +15,19 @@ const backend = setUpTestBackend();
 let invite: Invite;
 
 const acceptInvite = (userId: string, code = invite.code) =>
-  backend.call('acceptInvite', userId, { code });
+  backend.invokeCallable('acceptInvite', userId, { code });
 
 beforeEach(async () => {
   await createUsers(backend, 'ada', 'ben', 'cleo');
-  invite = await backend.call('getOrCreateInvite', 'ada', {});
+  invite = await backend.invokeCallable('getOrCreateInvite', 'ada', {});
 });
 
 it('returns the same invite again', async () => {
-  expect(await backend.call('getOrCreateInvite', 'ada', {})).toEqual(invite);
+  expect(await backend.invokeCallable('getOrCreateInvite', 'ada', {})).toEqual(invite);
 });
 
 it('gives each user a different code', async () => {
-  const otherInvite = await backend.call('getOrCreateInvite', 'ben', {});
+  const otherInvite = await backend.invokeCallable('getOrCreateInvite', 'ben', {});
 
   expect(otherInvite.code).not.toBe(invite.code);
 });
@@ -35,13 +35,13 @@ it('gives each user a different code', async () => {
 it('creates a new invite when the current one is about to expire', async () => {
   backend.clock.setTime(invite.expiresAt - DAY_MS);
 
-  const nextInvite = await backend.call('getOrCreateInvite', 'ada', {});
+  const nextInvite = await backend.invokeCallable('getOrCreateInvite', 'ada', {});
 
   expect(nextInvite.expiresAt).toBe(backend.clock.now().getTime() + 7 * DAY_MS);
 });
 
 it('returns the inviter without starting a friendship', async () => {
-  const inviter = await backend.call('findInviter', 'ben', { code: invite.code });
+  const inviter = await backend.invokeCallable('findInviter', 'ben', { code: invite.code });
 
   expect(inviter.userId).toBe('ada');
   expect(await readCollection(backend, 'friendships')).toEqual([]);
@@ -75,13 +75,13 @@ it('refuses an expired invite', async () => {
 });
 
 it('refuses a revoked invite', async () => {
-  await backend.call('revokeInvites', 'ada', {});
+  await backend.invokeCallable('revokeInvites', 'ada', {});
 
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
 });
 
 it('keeps an invite when another user revokes theirs', async () => {
-  await backend.call('revokeInvites', 'cleo', {});
+  await backend.invokeCallable('revokeInvites', 'cleo', {});
 
   await expect(acceptInvite('ben')).resolves.toBeUndefined();
 });
@@ -89,28 +89,28 @@ it('keeps an invite when another user revokes theirs', async () => {
 it('refuses the inviter', () => expectRefusal(acceptInvite('ada'), 'user-is-self'));
 
 it('refuses a blocked user with invite-not-found', async () => {
-  await backend.call('blockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('blockUser', 'ada', { userId: 'ben' });
 
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
 });
 
 it('is cancelled for everyone when the inviter blocks someone', async () => {
-  await backend.call('blockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('blockUser', 'ada', { userId: 'ben' });
 
   await expectRefusal(acceptInvite('cleo'), 'invite-not-found');
 });
 
 it('is kept when someone blocks the inviter', async () => {
-  await backend.call('blockUser', 'ben', { userId: 'ada' });
+  await backend.invokeCallable('blockUser', 'ben', { userId: 'ada' });
 
   await expect(acceptInvite('cleo')).resolves.toBeUndefined();
 });
 
 it('refuses a previously blocked user after the unblock', async () => {
   await acceptInvite('ben');
-  await backend.call('blockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('blockUser', 'ada', { userId: 'ben' });
 
-  await backend.call('unblockUser', 'ada', { userId: 'ben' });
+  await backend.invokeCallable('unblockUser', 'ada', { userId: 'ben' });
 
   await expectRefusal(acceptInvite('ben'), 'invite-not-found');
 });
@@ -118,7 +118,7 @@ it('refuses a previously blocked user after the unblock', async () => {
 describe('after the inviter removes a friend', () => {
   beforeEach(async () => {
     await acceptInvite('ben');
-    await backend.call('removeFriend', 'ada', { userId: 'ben' });
+    await backend.invokeCallable('removeFriend', 'ada', { userId: 'ben' });
   });
 
   it('refuses the removed user', () => expectRefusal(acceptInvite('ben'), 'invite-not-found'));
@@ -126,7 +126,7 @@ describe('after the inviter removes a friend', () => {
   it('accepts other users', () => expect(acceptInvite('cleo')).resolves.toBeUndefined());
 
   it('lets the removed user accept an invite that is shared afterwards', async () => {
-    const { code } = await backend.call('getOrCreateInvite', 'ada', {});
+    const { code } = await backend.invokeCallable('getOrCreateInvite', 'ada', {});
 
     await acceptInvite('ben', code);
 
@@ -149,13 +149,16 @@ it('is rate limited, so that codes cannot be guessed', async () => {
 it('limits the number of new invites', async () => {
   await exhaustRateLimit(backend, INVITE_LIMIT, 'ben');
 
-  await expectRefusal(backend.call('getOrCreateInvite', 'ben', {}), 'rate-limited');
+  await expectRefusal(backend.invokeCallable('getOrCreateInvite', 'ben', {}), 'rate-limited');
 });
 
 it.each(['removeFriend', 'blockUser'] as const)(
   'is not changed by %s with an unknown userId',
   async name => {
-    await expectRefusal(backend.call(name, 'ada', { userId: 'nobody' }), 'user-not-found');
+    await expectRefusal(
+      backend.invokeCallable(name, 'ada', { userId: 'nobody' }),
+      'user-not-found',
+    );
 
     expect(await readCollection(backend, 'invites')).toMatchObject([{ excludedUserIds: [] }]);
   },

@@ -4,7 +4,7 @@ import { OWNER_ID, setUpGlobeBackend, type StoredMoment } from './testing/globeB
 const backend = setUpGlobeBackend();
 
 const findOwnPost = (userId: string, { localDate }: StoredMoment) =>
-  backend.call('findOwnGlobePost', userId, { localDate });
+  backend.invokeCallable('findOwnGlobePost', userId, { localDate });
 
 it('returns the id of the post to its owner', async () => {
   const { moment, post } = await backend.publishMoment();

@@ -9,12 +9,12 @@ import { OWNER_ID, setUpGlobeBackend, STRANGER_IDS } from './testing/globeBacken
 
 const backend = setUpGlobeBackend();
 
-beforeEach(() => backend.establishStrangers());
+beforeEach(() => backend.addStrangerHistory());
 
 it('records the reporter and the reason', async () => {
   const { post } = await backend.publishMoment();
 
-  await backend.call('reportGlobePost', 'sven', { postId: post.id, reason: 'hate' });
+  await backend.invokeCallable('reportGlobePost', 'sven', { postId: post.id, reason: 'hate' });
 
   expect(await readCollection(backend, 'reports')).toMatchObject([
     { kind: 'globe-post', reporterId: 'sven', globePostId: post.id, reason: 'hate' },
@@ -67,7 +67,7 @@ it('keeps a report without its reporter when their account is deleted', async ()
   const { post } = await backend.publishMoment();
   await backend.reportPost(post, ['sven']);
 
-  await backend.call('deleteAccount', 'sven', { confirmation: 'DELETE' });
+  await backend.invokeCallable('deleteAccount', 'sven', { confirmation: 'DELETE' });
   await backend.runJob('runDeletionJobs');
 
   expect(await readCollection(backend, 'reports')).toMatchObject([
@@ -86,7 +86,7 @@ it('refuses the owner’s report of their own post', async () => {
 });
 
 it.each([
-  ['are under seven days old', () => backend.establishStrangers({ ageMs: 7 * DAY_MS - 1 })],
+  ['are under seven days old', () => backend.addStrangerHistory({ ageMs: 7 * DAY_MS - 1 })],
   [
     'include one with two sealed moments',
     () => backend.firestore.doc('moments/sven_2027-03-03').update({ state: 'draft' }),
@@ -97,7 +97,7 @@ it.each([
   ],
   [
     'include one that the owner blocked',
-    () => backend.call('blockUser', OWNER_ID, { userId: 'sven' }),
+    () => backend.invokeCallable('blockUser', OWNER_ID, { userId: 'sven' }),
   ],
 ])('stores the reports but keeps the post when the accounts %s', async (_name, changeAccounts) => {
   await changeAccounts();

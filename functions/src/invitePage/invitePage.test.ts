@@ -47,7 +47,7 @@ beforeEach(async () => {
   appListing = APP_LISTING;
   await createUsers(backend, INVITER_ID, 'ben');
   await setDisplayName('Dr. A B');
-  invite = await backend.call('getOrCreateInvite', INVITER_ID, {});
+  invite = await backend.invokeCallable('getOrCreateInvite', INVITER_ID, {});
 });
 
 describe('an open invite', () => {
@@ -107,8 +107,8 @@ describe('an open invite', () => {
 
 it.each([
   ['its expiry', () => backend.clock.setTime(invite.expiresAt)],
-  ['a revocation', () => backend.call('revokeInvites', INVITER_ID, {})],
-  ['a block', () => backend.call('blockUser', INVITER_ID, { userId: 'ben' })],
+  ['a revocation', () => backend.invokeCallable('revokeInvites', INVITER_ID, {})],
+  ['a block', () => backend.invokeCallable('blockUser', INVITER_ID, { userId: 'ben' })],
   ['the deletion of the inviter', () => backend.firestore.doc(`users/${INVITER_ID}`).delete()],
 ])('serves the expired page after %s', async (_cause, endInvite) => {
   await endInvite();

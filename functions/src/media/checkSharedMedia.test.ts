@@ -9,7 +9,7 @@ const backend = setUpGlobeBackend();
 
 async function canReadMedia(key: string, userId = 'sven'): Promise<boolean> {
   await backend.runTriggers();
-  const { urls } = await backend.call('getMediaUrls', userId, {
+  const { urls } = await backend.invokeCallable('getMediaUrls', userId, {
     keys: [key],
     ttlMs: MEDIA_URL_TTL_MS,
   });

@@ -9,7 +9,7 @@ const backend = setUpTestBackend();
 const PHOTO_KEY = 'moments/ada/2027-03-05/capture.jpg';
 
 function createUploadUrl(userId: string, key: string, byteCount = 1) {
-  return backend.call('createUploadUrls', userId, { files: [{ key, byteCount }] });
+  return backend.invokeCallable('createUploadUrls', userId, { files: [{ key, byteCount }] });
 }
 
 beforeEach(() => createUser(backend, 'ada'));
@@ -42,7 +42,7 @@ it.each([
 it('limits the number of files an hour', async () => {
   const files = Array(MAX_MEDIA_KEYS_PER_REQUEST).fill({ key: PHOTO_KEY, byteCount: 1 });
   for (let index = 0; index < 3; index++) {
-    await backend.call('createUploadUrls', 'ada', { files });
+    await backend.invokeCallable('createUploadUrls', 'ada', { files });
   }
 
   await expectRefusal(createUploadUrl('ada', PHOTO_KEY), 'rate-limited');
@@ -56,7 +56,7 @@ describe('after 496 MB in a day', () => {
       key: getVideoKey(index),
       byteCount: MAX_MEDIA_BYTES,
     }));
-    return backend.call('createUploadUrls', 'ada', { files });
+    return backend.invokeCallable('createUploadUrls', 'ada', { files });
   });
 
   it('refuses another 8 MB', () =>
@@ -86,7 +86,7 @@ it('refuses the 21st avatar of a day', async () => {
     key: `avatars/sam/${index}.jpg`,
     byteCount: 1,
   }));
-  await backend.call('createUploadUrls', 'sam', { files });
+  await backend.invokeCallable('createUploadUrls', 'sam', { files });
 
   await expectRefusal(createUploadUrl('sam', 'avatars/sam/last.jpg'), 'upload-limit-reached');
 });

@@ -6,7 +6,8 @@ import { setUpTestBackend } from '../testing/testBackend';
 const backend = setUpTestBackend();
 
 async function getUrls(userId: string, keys: string[]): Promise<(string | null)[]> {
-  return (await backend.call('getMediaUrls', userId, { keys, ttlMs: MEDIA_URL_TTL_MS })).urls;
+  return (await backend.invokeCallable('getMediaUrls', userId, { keys, ttlMs: MEDIA_URL_TTL_MS }))
+    .urls;
 }
 
 async function canReadMedia(userId: string, key: string): Promise<boolean> {
@@ -74,7 +75,7 @@ describe('avatar', () => {
   it('is refused to a user whom its owner has blocked', async () => {
     await backend.firestore.doc('users/owner').update({ avatarKind: 'photo', avatarValue: key });
 
-    await backend.call('blockUser', 'owner', { userId: 'stranger' });
+    await backend.invokeCallable('blockUser', 'owner', { userId: 'stranger' });
 
     expect(await canReadMedia('stranger', key)).toBe(false);
   });

@@ -7,7 +7,7 @@ const SUPERSEDED_KEY = 'moments/ada/2027-03-05/superseded.jpg';
 const AVATAR_KEY = 'avatars/ada/photo.jpg';
 
 function removeMedia(userId: string, key: string): Promise<void> {
-  return backend.call('removeMedia', userId, { keys: [key] });
+  return backend.invokeCallable('removeMedia', userId, { keys: [key] });
 }
 
 beforeEach(async () => {

@@ -22,7 +22,7 @@ beforeEach(async () => {
 it('removes only the caller’s tag, also from a sealed moment', async () => {
   const { id } = await createTaggedMoment('2026-03-05');
 
-  await backend.call('removeOwnTag', 'ben', { momentId: id });
+  await backend.invokeCallable('removeOwnTag', 'ben', { momentId: id });
 
   expect(await readMoment(backend.firestore, id)).toMatchObject({
     state: 'sealed',
@@ -32,9 +32,9 @@ it('removes only the caller’s tag, also from a sealed moment', async () => {
 
 it('cannot be undone by the owner', async () => {
   const { id, localDate } = await createTaggedMoment('2027-03-05');
-  await backend.call('removeOwnTag', 'ben', { momentId: id });
+  await backend.invokeCallable('removeOwnTag', 'ben', { momentId: id });
 
-  const response = await backend.call('setTags', 'ada', {
+  const response = await backend.invokeCallable('setTags', 'ada', {
     localDate,
     taggedUserIds: ['ben', 'cleo'],
   });
@@ -45,13 +45,13 @@ it('cannot be undone by the owner', async () => {
 it('changes nothing for a caller who is not tagged', async () => {
   const { id, ...moment } = await createTaggedMoment('2027-03-05');
 
-  await backend.call('removeOwnTag', 'stranger', { momentId: id });
+  await backend.invokeCallable('removeOwnTag', 'stranger', { momentId: id });
 
   expect(await readMoment(backend.firestore, id)).toEqual(moment);
 });
 
 it('does not reveal that a moment is missing', async () => {
-  const call = backend.call('removeOwnTag', 'stranger', { momentId: 'ada_2027-03-05' });
+  const call = backend.invokeCallable('removeOwnTag', 'stranger', { momentId: 'ada_2027-03-05' });
 
   await expect(call).resolves.toBeUndefined();
 });

@@ -12,7 +12,8 @@ function createSharedMoment(fields: Partial<Moment> = {}) {
 }
 
 async function setTags({ localDate }: Moment, taggedUserIds: string[], callerId = 'ada') {
-  return (await backend.call('setTags', callerId, { localDate, taggedUserIds })).taggedUserIds;
+  return (await backend.invokeCallable('setTags', callerId, { localDate, taggedUserIds }))
+    .taggedUserIds;
 }
 
 beforeEach(async () => {

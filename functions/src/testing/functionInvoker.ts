@@ -33,5 +33,5 @@ export function createFunctionInvoker(definitions: FunctionDefinitions) {
     await definition.run({ scheduleTime: new Date().toISOString() });
   }
 
-  return { call: invokeCallable, runJob };
+  return { invokeCallable, runJob };
 }

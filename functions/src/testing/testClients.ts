@@ -23,7 +23,7 @@ function createCallableServer(backend: TestBackend): Server {
     const [, userId, name] = String(request.url).split('/');
     const { data } = (await json(request)) as { data: CallableRequest<CallableName> };
     try {
-      const result = await backend.call(name as CallableName, userId || null, data);
+      const result = await backend.invokeCallable(name as CallableName, userId || null, data);
       response.end(JSON.stringify({ result: result ?? null }));
     } catch (cause) {
       const error = cause instanceof HttpsError ? cause : new HttpsError('internal', String(cause));

@@ -6,7 +6,7 @@ import { setUpTestBackend } from '../testing/testBackend';
 const backend = setUpTestBackend();
 
 function changeHandle(handle: string, userId = 'ada') {
-  return backend.call('changeHandle', userId, { handle });
+  return backend.invokeCallable('changeHandle', userId, { handle });
 }
 
 beforeEach(() => createUserDocuments(backend, { ada: {}, ben: {} }));
@@ -14,7 +14,7 @@ beforeEach(() => createUserDocuments(backend, { ada: {}, ben: {} }));
 it('makes the user findable by the normalized new handle', async () => {
   await changeHandle(' @Ada_Lane');
 
-  const person = await backend.call('findUser', 'ben', { handle: 'ada_lane' });
+  const person = await backend.invokeCallable('findUser', 'ben', { handle: 'ada_lane' });
 
   expect(person).toMatchObject({ userId: 'ada', profile: { handle: 'ada_lane' } });
 });

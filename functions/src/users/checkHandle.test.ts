@@ -5,7 +5,7 @@ import { setUpTestBackend } from '../testing/testBackend';
 const backend = setUpTestBackend();
 
 async function isHandleAvailable(userId: string, handle: string): Promise<boolean> {
-  return (await backend.call('checkHandle', userId, { handle })).isAvailable;
+  return (await backend.invokeCallable('checkHandle', userId, { handle })).isAvailable;
 }
 
 beforeEach(() => createUser(backend, 'ada'));

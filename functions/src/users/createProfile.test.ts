@@ -16,7 +16,7 @@ const PROFILE = {
 } as const;
 
 function createProfile(userId: string, fields: Partial<CallableRequest<'createProfile'>> = {}) {
-  return backend.call('createProfile', userId, {
+  return backend.invokeCallable('createProfile', userId, {
     ...PROFILE,
     timeZone: 'Europe/Berlin',
     ...fields,

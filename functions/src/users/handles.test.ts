@@ -5,12 +5,14 @@ import { setUpTestBackend } from '../testing/testBackend';
 const backend = setUpTestBackend();
 
 it.each(['fernday', 'fernday_team', 'support', '_admin'])('reports %p as taken', async handle => {
-  expect(await backend.call('checkHandle', 'ada', { handle })).toEqual({ isAvailable: false });
+  expect(await backend.invokeCallable('checkHandle', 'ada', { handle })).toEqual({
+    isAvailable: false,
+  });
 });
 
 it('refuses a profile with a reserved handle', () =>
   expectRefusal(
-    backend.call('createProfile', 'ada', {
+    backend.invokeCallable('createProfile', 'ada', {
       handle: 'admin',
       displayName: 'Ada',
       avatarKind: 'character',
@@ -23,7 +25,7 @@ it('refuses a profile with a reserved handle', () =>
 it('finds a user who already has a reserved handle', async () => {
   await createUserDocuments(backend, { ada: { handle: 'support' }, ben: {} });
 
-  const person = await backend.call('findUser', 'ben', { handle: 'support' });
+  const person = await backend.invokeCallable('findUser', 'ben', { handle: 'support' });
 
   expect(person.userId).toBe('ada');
 });

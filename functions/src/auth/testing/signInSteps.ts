@@ -21,7 +21,7 @@ export function createSignInSteps(backend: TestBackend) {
   }
 
   function callRequestCode(email = EMAIL, { challengeId, ipAddress } = OWNER) {
-    return backend.call('requestCode', null, { email, challengeId }, { ipAddress });
+    return backend.invokeCallable('requestCode', null, { email, challengeId }, { ipAddress });
   }
 
   /** Requests a code and returns it as it appears in the e-mail. */
@@ -32,7 +32,11 @@ export function createSignInSteps(backend: TestBackend) {
 
   /** Verifies `code` and returns the user id in the resulting custom token. */
   async function verifyCode(code: string, email = EMAIL, { challengeId } = OWNER): Promise<string> {
-    const { customToken } = await backend.call('verifyCode', null, { email, challengeId, code });
+    const { customToken } = await backend.invokeCallable('verifyCode', null, {
+      email,
+      challengeId,
+      code,
+    });
     const [, payload = ''] = customToken.split('.');
     return JSON.parse(Buffer.from(payload, 'base64url').toString()).uid;
   }

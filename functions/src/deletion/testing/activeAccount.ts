@@ -42,29 +42,32 @@ export async function createOtherAccounts(backend: TestBackend): Promise<void> {
   await createFriendship(backend, 'ben', 'cleo');
   await createMoment(backend, { ownerId: 'cleo', visibility: 'friends' });
   await createGlobePost(backend, 'ben');
-  await backend.call('setTags', 'ben', { localDate: LOCAL_DATE, taggedUserIds: ['cleo'] });
+  await backend.invokeCallable('setTags', 'ben', {
+    localDate: LOCAL_DATE,
+    taggedUserIds: ['cleo'],
+  });
   await backend.runTriggers();
 }
 
 async function createRelationships(backend: TestBackend): Promise<void> {
   await createFriendship(backend, USER_ID, 'ben');
-  const { code } = await backend.call('getOrCreateInvite', USER_ID, {});
-  await backend.call('acceptInvite', 'cleo', { code });
-  await backend.call('sendFriendRequest', USER_ID, { userId: 'dev' });
-  await backend.call('reportUser', USER_ID, { userId: 'eli', reason: 'spam' });
-  await backend.call('blockUser', USER_ID, { userId: 'eli' });
+  const { code } = await backend.invokeCallable('getOrCreateInvite', USER_ID, {});
+  await backend.invokeCallable('acceptInvite', 'cleo', { code });
+  await backend.invokeCallable('sendFriendRequest', USER_ID, { userId: 'dev' });
+  await backend.invokeCallable('reportUser', USER_ID, { userId: 'eli', reason: 'spam' });
+  await backend.invokeCallable('blockUser', USER_ID, { userId: 'eli' });
   // The block deleted the first invite.
-  await backend.call('getOrCreateInvite', USER_ID, {});
-  await backend.call('reportUser', 'fay', { userId: USER_ID, reason: 'spam' });
-  await backend.call('blockUser', 'fay', { userId: USER_ID });
+  await backend.invokeCallable('getOrCreateInvite', USER_ID, {});
+  await backend.invokeCallable('reportUser', 'fay', { userId: USER_ID, reason: 'spam' });
+  await backend.invokeCallable('blockUser', 'fay', { userId: USER_ID });
 }
 
 async function createTags(backend: TestBackend): Promise<void> {
   const localDate = LOCAL_DATE;
-  await backend.call('setTags', USER_ID, { localDate, taggedUserIds: ['ben'] });
-  await backend.call('setTags', 'ben', { localDate, taggedUserIds: ['cleo', USER_ID] });
-  await backend.call('setTags', 'cleo', { localDate, taggedUserIds: [USER_ID] });
-  await backend.call('removeOwnTag', USER_ID, { momentId: `cleo_${localDate}` });
+  await backend.invokeCallable('setTags', USER_ID, { localDate, taggedUserIds: ['ben'] });
+  await backend.invokeCallable('setTags', 'ben', { localDate, taggedUserIds: ['cleo', USER_ID] });
+  await backend.invokeCallable('setTags', 'cleo', { localDate, taggedUserIds: [USER_ID] });
+  await backend.invokeCallable('removeOwnTag', USER_ID, { momentId: `cleo_${localDate}` });
 }
 
 /** Creates `USER_ID` and uses every feature with the other accounts. Returns the id of its post. */
@@ -78,19 +81,21 @@ export async function createActiveAccount(backend: TestBackend): Promise<string>
     placeNames: { '5252_1340': 'Home' },
   });
   await createMedia(backend, avatarKey);
-  await backend.call('createUploadUrls', USER_ID, { files: [{ key: avatarKey, byteCount: 1 }] });
+  await backend.invokeCallable('createUploadUrls', USER_ID, {
+    files: [{ key: avatarKey, byteCount: 1 }],
+  });
   await createDeviceToken(backend, USER_ID);
   await createRelationships(backend);
   await createMoment(backend, { ownerId: USER_ID, localDate: '2026-03-05', mediaType: 'video' });
 
   const postId = await createGlobePost(backend, USER_ID);
   const otherPostId = (await readDocument(backend, `globePostOwners/ben_${LOCAL_DATE}`))?.postId;
-  await backend.call('reportGlobePost', 'eli', { postId, reason: 'spam' });
-  await backend.call('reportGlobePost', USER_ID, { postId: otherPostId, reason: 'spam' });
+  await backend.invokeCallable('reportGlobePost', 'eli', { postId, reason: 'spam' });
+  await backend.invokeCallable('reportGlobePost', USER_ID, { postId: otherPostId, reason: 'spam' });
 
   await createTags(backend);
-  await backend.call('requestCode', null, { email: `${USER_ID}@example.test` });
-  await backend.call('requestExport', USER_ID, {});
+  await backend.invokeCallable('requestCode', null, { email: `${USER_ID}@example.test` });
+  await backend.invokeCallable('requestExport', USER_ID, {});
   await backend.runTriggers();
   return postId;
 }

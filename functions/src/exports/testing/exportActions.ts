@@ -11,7 +11,7 @@ export async function readExportJob(backend: TestBackend, userId: string): Promi
 
 /** Requests an export and delivers only its event. */
 export async function runExport(backend: TestBackend, userId: string): Promise<ExportJob> {
-  await backend.call('requestExport', userId, {});
+  await backend.invokeCallable('requestExport', userId, {});
   const changes = await backend.takeChanges();
   await backend.deliverChanges(changes.filter(({ after }) => after.ref.parent.id === 'exportJobs'));
   return readExportJob(backend, userId);
@@ -26,7 +26,7 @@ export function unpackArchive(bytes: Uint8Array) {
 
 /** Downloads a volume, by default the first, through its signed URL, and unpacks it. */
 export async function downloadVolume(backend: TestBackend, userId: string, fileKey?: string) {
-  const { url } = await backend.call('getExportUrl', userId, { fileKey });
+  const { url } = await backend.invokeCallable('getExportUrl', userId, { fileKey });
   return unpackArchive(new Uint8Array(await (await fetch(url)).arrayBuffer()));
 }
 

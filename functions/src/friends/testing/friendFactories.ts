@@ -14,8 +14,8 @@ export async function createFriendship(
   requesterId: string,
   addresseeId: string,
 ): Promise<void> {
-  await backend.call('sendFriendRequest', requesterId, { userId: addresseeId });
-  await backend.call('acceptFriendRequest', addresseeId, { userId: requesterId });
+  await backend.invokeCallable('sendFriendRequest', requesterId, { userId: addresseeId });
+  await backend.invokeCallable('acceptFriendRequest', addresseeId, { userId: requesterId });
 }
 
 export async function setFriendCount(

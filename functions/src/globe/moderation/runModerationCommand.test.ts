@@ -18,7 +18,7 @@ async function readReports() {
 
 describe('reports', () => {
   it('lists posts with their owner and reasons, the most reported first', async () => {
-    await backend.establishStrangers();
+    await backend.addStrangerHistory();
     const { post: livePost } = await backend.publishMoment({ ownerId: 'uma' });
     const { post: removedPost } = await backend.publishMoment();
     await backend.reportPost(livePost, ['sven']);
@@ -75,7 +75,7 @@ describe('reports', () => {
   });
 
   it('lists reported people', async () => {
-    await backend.call('reportUser', 'sven', { userId: 'tara', reason: 'spam' });
+    await backend.invokeCallable('reportUser', 'sven', { userId: 'tara', reason: 'spam' });
 
     expect((await readReports()).people).toEqual([
       {
@@ -91,7 +91,7 @@ describe('reports', () => {
 
 describe('restore', () => {
   async function createRestoredPost() {
-    await backend.establishStrangers();
+    await backend.addStrangerHistory();
     const { moment, post } = await backend.publishMoment();
     await runCommand('remove', post.id);
     await backend.runTriggers();
@@ -101,7 +101,7 @@ describe('restore', () => {
   }
 
   it('publishes a post that reports removed, with its media', async () => {
-    await backend.establishStrangers();
+    await backend.addStrangerHistory();
     const { post } = await backend.publishMoment();
     await backend.reportPost(post, STRANGER_IDS);
     await backend.runTriggers();

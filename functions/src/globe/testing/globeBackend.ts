@@ -91,7 +91,7 @@ export function setUpGlobeBackend() {
     },
 
     /** Gives each of `STRANGER_IDS` an account of the age `ageMs`, with three sealed moments. */
-    async establishStrangers({ ageMs = 7 * DAY_MS } = {}): Promise<void> {
+    async addStrangerHistory({ ageMs = 7 * DAY_MS } = {}): Promise<void> {
       const createdAt = new Date(backend.clock.now().getTime() - ageMs);
       const localDates = ['2027-03-01', '2027-03-02', '2027-03-03'];
       for (const ownerId of STRANGER_IDS) {
@@ -105,13 +105,13 @@ export function setUpGlobeBackend() {
 
     async reportPost({ id: postId }: Pick<GlobePost, 'id'>, reporterIds: string[]): Promise<void> {
       for (const reporterId of reporterIds) {
-        await backend.call('reportGlobePost', reporterId, { postId, reason: 'spam' });
+        await backend.invokeCallable('reportGlobePost', reporterId, { postId, reason: 'spam' });
       }
     },
 
     async getStrangerUrls({ mediaKey, thumbKey }: MediaKeys): Promise<(string | null)[]> {
       const request = { keys: [mediaKey, thumbKey], ttlMs: MEDIA_URL_TTL_MS };
-      return (await backend.call('getMediaUrls', 'sven', request)).urls;
+      return (await backend.invokeCallable('getMediaUrls', 'sven', request)).urls;
     },
   };
 }

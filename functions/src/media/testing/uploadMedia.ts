@@ -8,7 +8,7 @@ export async function uploadMedia(
 ): Promise<void> {
   const body = Buffer.from(key);
   const files = [{ key, byteCount: body.length }];
-  const { uploads } = await backend.call('createUploadUrls', userId, { files });
+  const { uploads } = await backend.invokeCallable('createUploadUrls', userId, { files });
   for (const { url, headers } of uploads) {
     expect((await fetch(url, { method: 'PUT', headers, body })).status).toBe(200);
   }
