@@ -124,10 +124,12 @@ export const editProfileStrings = {
   formatHandleHint: (handle: string): string => `Friends find you as @${handle}.`,
   saved: 'Profile saved',
   savedOffline: 'Saved on this phone. Friends see it once you connect.',
-  discardTitle: 'Discard your changes?',
-  discardBody: 'Your profile will stay as it was.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
+  discard: {
+    title: 'Discard your changes?',
+    body: 'Your profile will stay as it was.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
 } as const;
 
 export const hiddenDaysStrings = {

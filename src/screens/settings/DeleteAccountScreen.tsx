@@ -9,6 +9,7 @@ import { useController, useForm } from 'react-hook-form';
 
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -16,8 +17,6 @@ import { useDeleteAccount } from '@/hooks/account/useDeleteAccount';
 import { useOwnerAuthentication } from '@/hooks/account/useOwnerAuthentication';
 import { useUser } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
-
-import { InfoRow } from './InfoRow';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {
   const { control, handleSubmit } = useForm({

@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { UnsavedChangesSheet } from '@/components/layout/UnsavedChangesSheet';
 import { AvatarPicker } from '@/components/profile/AvatarPicker';
 import { NameField } from '@/components/profile/NameField';
 import { Button } from '@/components/ui/Button';
@@ -18,8 +19,6 @@ import { useToast } from '@/hooks/ui/useToast';
 import type { RootScreenProps } from '@/lib/navigation/routes';
 import { type AvatarChoice, uploadAvatar } from '@/lib/profile/avatarChoice';
 import { EMPTY_PROFILE_DRAFT } from '@/lib/profile/profileDraft';
-
-import { UnsavedChangesSheet } from './UnsavedChangesSheet';
 
 const formSchema = z.object({ displayName: displayNameSchema });
 
@@ -108,6 +107,7 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
         </FormProvider>
       </View>
       <UnsavedChangesSheet
+        strings={editProfileStrings.discard}
         hasChanges={(isNameEdited || newAvatar !== null) && !saveMutation.isSuccess}
         onDiscard={() => saveController.abort()}
         onInterrupt={storeDraft}

@@ -4,11 +4,11 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
 
 import { AppearanceRow } from './AppearanceRow';
-import { InfoRow } from './InfoRow';
 import { LocationRow } from './LocationRow';
 import { ReminderTimeRow } from './ReminderTimeRow';
 import { useReminderSetting } from './useReminderSetting';

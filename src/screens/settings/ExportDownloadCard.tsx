@@ -8,11 +8,11 @@ import Pause from 'lucide-react-native/icons/pause';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { JobCard } from '@/components/jobs/JobCard';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import type { ExportDownload } from '@/hooks/account/useExportDownload';
 import { getVolumeNumber } from '@/lib/export/downloadExport';
 
-import { ExportCard } from './ExportCard';
 import { useExportTimes } from './useExportTimes';
 
 interface ExportDownloadCardProps {
@@ -31,7 +31,7 @@ export function ExportDownloadCard(props: ExportDownloadCardProps): ReactNode {
   }
   if (state.status === 'downloaded') {
     return (
-      <ExportCard
+      <JobCard
         icon={Check}
         title={exportStrings.formatDownloadedTitle(volumeNumber)}
         body={exportStrings.downloadedBody}
@@ -50,11 +50,11 @@ export function ExportDownloadCard(props: ExportDownloadCardProps): ReactNode {
     isPaused ? exportStrings.pausedHint : activeHint,
   ];
   return (
-    <ExportCard icon={isPaused ? Pause : Download} title={title} body={lines.join('\n')}>
+    <JobCard icon={isPaused ? Pause : Download} title={title} body={lines.join('\n')}>
       <View className="mb-1 mt-3 self-stretch">
         <ProgressBar label={title} fraction={state.fraction} />
       </View>
-    </ExportCard>
+    </JobCard>
   );
 }
 
@@ -70,7 +70,7 @@ function SummaryCard({ job, download, isCurrent }: ExportDownloadCardProps): Rea
     exportStrings.formatExportExpiry(expiryTime),
   ];
   return (
-    <ExportCard
+    <JobCard
       icon={PackageCheck}
       title={isSaved ? exportStrings.allSavedTitle : title}
       body={lines.join('\n')}

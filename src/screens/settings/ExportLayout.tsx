@@ -6,9 +6,8 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
-
-import { InfoRow } from './InfoRow';
 
 interface ExportLayoutProps {
   action?: ReactNode;

@@ -8,10 +8,10 @@ import PackageOpen from 'lucide-react-native/icons/package-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 
+import { JobCard } from '@/components/jobs/JobCard';
 import { Button } from '@/components/ui/Button';
 import { Notice, NoticeLink } from '@/components/ui/Notice';
 
-import { ExportCard } from './ExportCard';
 import { ExportLayout } from './ExportLayout';
 import { useExportTimes } from './useExportTimes';
 
@@ -49,7 +49,7 @@ export function ExportRequest({
     <ExportLayout
       action={<Button label={action} isLoading={isQueued || isRequesting} onPress={onRequest} />}
     >
-      <ExportCard
+      <JobCard
         icon={STATUS_ICONS[status]}
         title={title}
         body={isQueued && packedCount > 0 ? exportStrings.formatPackingProgress(packedCount) : body}

@@ -2,13 +2,13 @@ import { getAvailableExport, getExportStatus } from '@fernday/domain';
 import { exportStrings } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 
+import { JobCardSkeleton } from '@/components/jobs/JobCard';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { ErrorState } from '@/components/ui/ErrorState';
 import { useExportJob, useRequestExport } from '@/hooks/account/useExportJob';
 import { useIsExportCurrent } from '@/hooks/account/useIsExportCurrent';
 import { useNow } from '@/hooks/device/useClock';
 
-import { ExportCardSkeleton } from './ExportCard';
 import { ExportLayout } from './ExportLayout';
 import { ExportRequest } from './ExportRequest';
 import { ReadyExport } from './ReadyExport';
@@ -66,7 +66,7 @@ function PendingExport({ error, onRetry }: { error: unknown; onRetry(): void }):
     </StackScreen>
   ) : (
     <ExportLayout>
-      <ExportCardSkeleton />
+      <JobCardSkeleton />
     </ExportLayout>
   );
 }

@@ -7,11 +7,10 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import type { VolumeProgress } from '@/lib/export/downloadProgress';
-
-import { InfoRow } from './InfoRow';
 
 interface ExportVolumeListProps {
   volumes: ExportVolume[];

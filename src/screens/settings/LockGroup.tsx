@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
 import { RadioCard } from '@/components/ui/RadioCard';
@@ -15,8 +16,6 @@ import { useAppLock } from '@/hooks/app/useAppLock';
 import { useDeviceAuthAvailability } from '@/hooks/device/useDeviceAuthAvailability';
 import { useToast } from '@/hooks/ui/useToast';
 import { LOCK_TIMEOUTS_MINUTES, type LockSettings } from '@/lib/lock/lockSettings';
-
-import { InfoRow } from './InfoRow';
 
 const strings = lockStrings.settings;
 

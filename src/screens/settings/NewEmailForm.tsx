@@ -7,10 +7,9 @@ import { EmailField } from '@/components/auth/EmailField';
 import { LabeledEmail } from '@/components/auth/LabeledEmail';
 import { StackScreen } from '@/components/layout/StackScreen';
 import { Button } from '@/components/ui/Button';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { useEmailForm } from '@/hooks/auth/useEmailForm';
-
-import { InfoRow } from './InfoRow';
 
 const strings = accountStrings.email;
 

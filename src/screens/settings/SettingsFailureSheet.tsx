@@ -6,13 +6,12 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSession } from '@/hooks/app/useSession';
 import { useToast } from '@/hooks/ui/useToast';
 import { SETTING_NAMES, type UserChange } from '@/lib/settings/settingsFormats';
 import type { SettingsStatus } from '@/lib/settings/userReplica';
-
-import { InfoRow } from './InfoRow';
 
 const strings = settingsStrings.failure;
 

@@ -13,13 +13,13 @@ import { useStore } from 'zustand';
 
 import { VISIBILITY_ICONS } from '@/components/moment/momentIcons';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSession, useSessionManager } from '@/hooks/app/useSession';
 import { useJournalValue } from '@/hooks/journal/useJournal';
 import { useToast } from '@/hooks/ui/useToast';
 import type { BadgeColor } from '@/theme/fixedColors';
 
-import { InfoRow } from './InfoRow';
 import { listSignOutWarnings, type SignOutWarningKind } from './signOutWarnings';
 
 const strings = settingsStrings.signOut;

@@ -1,10 +1,10 @@
-import { editProfileStrings } from '@fernday/strings';
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 
 interface UnsavedChangesSheetProps {
+  strings: { title: string; body: string; confirmLabel: string; cancelLabel: string };
   hasChanges: boolean;
   onDiscard(): void;
   /** Called when a link closes the screen, which asks no question. It must keep the changes. */
@@ -13,6 +13,7 @@ interface UnsavedChangesSheetProps {
 
 /** Asks before the screen is left, by any button or gesture, while `hasChanges` is true. */
 export function UnsavedChangesSheet({
+  strings,
   hasChanges,
   onDiscard,
   onInterrupt,
@@ -39,10 +40,7 @@ export function UnsavedChangesSheet({
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
-      title={editProfileStrings.discardTitle}
-      body={editProfileStrings.discardBody}
-      confirmLabel={editProfileStrings.discard}
-      cancelLabel={editProfileStrings.keepEditing}
+      {...strings}
       isDestructive
       onConfirm={discardChanges}
       onClose={() => setBlockedAction(null)}

@@ -14,7 +14,7 @@ import { RecentMomentsArt } from './RecentMomentsArt';
 const CONTENT_CLASS = 'items-center px-5 pb-5';
 const BADGE_CLASS = '-mt-7 h-14 w-14 items-center justify-center rounded-full border-4 border-card';
 
-interface ExportCardProps {
+interface JobCardProps {
   icon: LucideIcon;
   title: string;
   body: string;
@@ -22,8 +22,8 @@ interface ExportCardProps {
   children?: ReactNode;
 }
 
-/** Shows the state of the export, and announces each change of it to a screen reader. */
-export function ExportCard({ icon, title, body, isError, children }: ExportCardProps): ReactNode {
+/** Shows the state of an export or import, and announces each change of it to a screen reader. */
+export function JobCard({ icon, title, body, isError, children }: JobCardProps): ReactNode {
   useAnnouncement(title);
   return (
     <Card>
@@ -44,7 +44,7 @@ export function ExportCard({ icon, title, body, isError, children }: ExportCardP
   );
 }
 
-export function ExportCardSkeleton(): ReactNode {
+export function JobCardSkeleton(): ReactNode {
   return (
     <Card>
       <RecentMomentsArt />

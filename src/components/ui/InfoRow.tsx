@@ -2,9 +2,10 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
 import type { BadgeColor } from '@/theme/fixedColors';
+
+import { IconBadge } from './IconBadge';
+import { Text } from './Text';
 
 interface InfoRowProps {
   icon: LucideIcon;
