@@ -1,6 +1,6 @@
 import { projectCoordinates } from '@/lib/globe/mercator';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from '@/map/tiles';
-import { MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM } from '@/platform/worldMap';
 
 import { layOutLabels } from './layOutLabels';
 import { outlineText } from './outlineText';

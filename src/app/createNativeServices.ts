@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 
 import { createInboxPushGateway } from '@/lib/push/createInboxPushGateway';
 import type { AppInfo, Services } from '@/lib/services';
-import { GlobeMap } from '@/map/GlobeMap';
+import { WorldMap } from '@/map/WorldMap';
 import { createAppStateMonitor } from '@/platform/native/appStateMonitor';
 import { backgroundScheduler } from '@/platform/native/backgroundScheduler';
 import { CameraView } from '@/platform/native/CameraView';
@@ -76,7 +76,7 @@ export function createNativeServices(
     zipArchive,
     CameraView,
     GlassView,
-    GlobeMap,
+    WorldMap,
     TimePicker,
     VideoPlayer,
   };

@@ -8,7 +8,7 @@ import type { DeviceAuth } from '@/platform/deviceAuth';
 import type { FileSystem } from '@/platform/fileSystem';
 import type { FileTransfer } from '@/platform/fileTransfer';
 import type { GlassViewProps } from '@/platform/glassView';
-import type { GlobeMapProps } from '@/platform/globeMap';
+import type { WorldMapProps } from '@/platform/worldMap';
 import type { Haptics } from '@/platform/haptics';
 import type { ImagePicker } from '@/platform/imagePicker';
 import type { Links } from '@/platform/links';
@@ -75,7 +75,7 @@ export interface Services {
   zipArchive: ZipArchive;
   CameraView: ComponentType<CameraViewProps>;
   GlassView: ComponentType<GlassViewProps>;
-  GlobeMap: ComponentType<GlobeMapProps>;
+  WorldMap: ComponentType<WorldMapProps>;
   TimePicker: ComponentType<TimePickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -4,7 +4,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';
-import type { MapSize } from '@/platform/globeMap';
+import type { MapSize } from '@/platform/worldMap';
 
 import { getTileId, getTilePath, listVisibleTiles, type Tile } from './tiles';
 import type { AnimatedCamera } from './useAnimatedCamera';

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { getWorldSize, getWrappedOffset, projectCoordinates } from '@/lib/globe/mercator';
-import { type MapMarker, type MapSize, MARKER_SIZE } from '@/platform/globeMap';
+import { type MapMarker, type MapSize, MARKER_SIZE } from '@/platform/worldMap';
 
 import type { AnimatedCamera } from './useAnimatedCamera';
 

@@ -3,7 +3,7 @@ import { Image } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { type MapCamera, type MapMarker, MARKER_SIZE, MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { type MapCamera, type MapMarker, MARKER_SIZE, MAX_MAP_ZOOM } from '@/platform/worldMap';
 import { runAndSettle } from '@/testing/renderApp';
 
 import { createTileMap } from './createTileMap';

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getWrappedOffset, projectCoordinates } from '@/lib/globe/mercator';
-import { type GlobeMapProps, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { type WorldMapProps, MOVE_DURATION_MS } from '@/platform/worldMap';
 
 import { TileLayer } from './TileLayer';
 import { TileMapMarker } from './TileMapMarker';
@@ -11,8 +11,8 @@ import { useAnimatedCamera } from './useAnimatedCamera';
 import { useMapGesture } from './useMapGesture';
 
 /** Creates a map that needs no map SDK. `tilesUri` is the location of assets/map-tiles. */
-export function createTileMap(tilesUri: string): ComponentType<GlobeMapProps> {
-  return function GlobeMap(props) {
+export function createTileMap(tilesUri: string): ComponentType<WorldMapProps> {
+  return function WorldMap(props) {
     return <TileMap tilesUri={tilesUri} {...props} />;
   };
 }
@@ -25,7 +25,7 @@ function TileMap({
   initialCamera,
   markers,
   onCameraChange,
-}: GlobeMapProps & { tilesUri: string }): ReactNode {
+}: WorldMapProps & { tilesUri: string }): ReactNode {
   const camera = useAnimatedCamera({ initialCamera, size, onCameraChange });
   const gesture = useMapGesture(camera, size);
 

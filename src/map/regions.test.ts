@@ -1,4 +1,4 @@
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/worldMap';
 
 import { convertToCamera, convertToRegion } from './regions';
 

@@ -2,7 +2,7 @@ import { clamp } from 'es-toolkit/math/clamp';
 import type { Region } from 'react-native-maps';
 
 import { getWorldSize, TILE_SIZE } from '@/lib/globe/mercator';
-import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { type MapCamera, type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/worldMap';
 
 /** MapKit can abort on a span near 180°. `MIN_MAP_ZOOM` spans 155° on the widest iPhone. */
 const MAX_LONGITUDE_DELTA = 155;

@@ -1,5 +1,5 @@
 import { getWorldSize, type WorldCamera } from '@/lib/globe/mercator';
-import { type MapSize, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { type MapSize, MIN_MAP_ZOOM } from '@/platform/worldMap';
 
 export const TILE_SIZE_PX = 512;
 

@@ -13,7 +13,7 @@ import {
   unprojectPoint,
   type WorldCamera,
 } from '@/lib/globe/mercator';
-import type { GlobeMapProps, MapSize } from '@/platform/globeMap';
+import type { WorldMapProps, MapSize } from '@/platform/worldMap';
 
 /** The tile map's camera, which moves on the UI thread. Its functions are worklets. */
 export interface AnimatedCamera {
@@ -37,7 +37,7 @@ export function useAnimatedCamera({
   initialCamera,
   size,
   onCameraChange,
-}: Pick<GlobeMapProps, 'initialCamera' | 'size' | 'onCameraChange'>): AnimatedCamera {
+}: Pick<WorldMapProps, 'initialCamera' | 'size' | 'onCameraChange'>): AnimatedCamera {
   const initialPoint = projectCoordinates(initialCamera.center);
   const x = useSharedValue(initialPoint.x);
   const y = useSharedValue(clamp(initialPoint.y, ...getVerticalRange(initialCamera.zoom, size)));

@@ -8,7 +8,7 @@ import {
 import { clamp } from 'react-native-reanimated';
 
 import { getWorldSize, type WorldCamera } from '@/lib/globe/mercator';
-import { type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { type MapSize, MAX_MAP_ZOOM, MIN_MAP_ZOOM, MOVE_DURATION_MS } from '@/platform/worldMap';
 
 import { type AnimatedCamera, getVerticalRange } from './useAnimatedCamera';
 

@@ -17,7 +17,7 @@ export function createFakeViews(camera: CameraController) {
   return {
     CameraView,
     GlassView: jest.fn(({ children }: GlassViewProps) => <View>{children}</View>),
-    GlobeMap: createTileMap('/map-tiles'),
+    WorldMap: createTileMap('/map-tiles'),
     TimePicker: ({ accessibilityLabel, value, onChange }: TimePickerProps) => (
       <TextInput aria-label={accessibilityLabel} value={value} onChangeText={onChange} />
     ),

@@ -97,7 +97,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     zipArchive: createZipArchive(fileSystem),
     CameraView: createCameraView(camera),
     GlassView,
-    GlobeMap: createTileMap('/map-tiles'),
+    WorldMap: createTileMap('/map-tiles'),
     TimePicker,
     VideoPlayer,
   };

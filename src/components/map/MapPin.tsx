@@ -8,7 +8,7 @@ import { MediaImage } from '@/components/moment/MediaImage';
 import { Icon } from '@/components/ui/Icon';
 import { SpringInView } from '@/components/ui/SpringInView';
 import { Text } from '@/components/ui/Text';
-import { MARKER_SIZE } from '@/platform/globeMap';
+import { MARKER_SIZE } from '@/platform/worldMap';
 import { SHADOWS } from '@/theme/fixedColors';
 
 const styles = StyleSheet.create({

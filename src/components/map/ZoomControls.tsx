@@ -6,7 +6,7 @@ import { View } from 'react-native';
 
 import { GlassPanel } from '@/components/ui/GlassPanel';
 import { IconButton } from '@/components/ui/IconButton';
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/worldMap';
 
 interface ZoomControlsProps {
   zoom: number;

@@ -14,7 +14,7 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { usePlaceName } from '@/hooks/places/usePlaceName';
 import { useTheme } from '@/hooks/ui/useTheme';
-import { MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM } from '@/platform/worldMap';
 
 import { PlaceNameSheet } from './PlaceNameSheet';
 
@@ -83,7 +83,7 @@ export function PlaceSheet({
 
 /** Ignores touches, so that a drag on it moves the sheet. */
 function PlaceMap({ moment, place }: PlaceMapProps): ReactNode {
-  const { GlobeMap } = useServices();
+  const { WorldMap } = useServices();
   const { colorScheme } = useTheme();
   const size = { width: useSafeAreaFrame().width - 2 * SHEET_PADDING, height: MAP_HEIGHT };
   return (
@@ -94,7 +94,7 @@ function PlaceMap({ moment, place }: PlaceMapProps): ReactNode {
       style={size}
     >
       <View className="pointer-events-none flex-1">
-        <GlobeMap
+        <WorldMap
           key={place.label}
           ref={null}
           colorScheme={colorScheme}

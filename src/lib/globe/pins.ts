@@ -1,7 +1,7 @@
 import type { Coordinates } from '@fernday/domain';
 import Supercluster from 'supercluster';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/worldMap';
 
 import { TILE_SIZE } from './mercator';
 import { getRelativeDistance, type Viewport } from './viewport';

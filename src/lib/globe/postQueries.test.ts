@@ -1,7 +1,7 @@
 import { getGeohashPrefixes } from '@fernday/domain';
 import fc from 'fast-check';
 
-import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM, MIN_MAP_ZOOM } from '@/platform/worldMap';
 import { buildGlobePost } from '@/testing/globePostFactory';
 
 import { getWorldSize, projectCoordinates, unprojectPoint } from './mercator';

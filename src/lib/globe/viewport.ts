@@ -1,7 +1,7 @@
 import { type Coordinates, DAY_MS, getLocalDate, getSealTime } from '@fernday/domain';
 
 import type { Clock } from '@/platform/clock';
-import { type MapCamera, type MapSize, MARKER_SIZE } from '@/platform/globeMap';
+import { type MapCamera, type MapSize, MARKER_SIZE } from '@/platform/worldMap';
 
 import { getWorldSize, getWrappedOffset, projectCoordinates, unprojectPoint } from './mercator';
 

@@ -1,5 +1,5 @@
 import { getRelativeDistance } from '@/lib/globe/viewport';
-import { MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { MAX_MAP_ZOOM } from '@/platform/worldMap';
 
 import { fitCamera } from './fitCamera';
 

@@ -7,7 +7,7 @@ import {
   TILE_SIZE,
   unprojectPoint,
 } from '@/lib/globe/mercator';
-import { type MapCamera, type MapSize, MARKER_SIZE, MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { type MapCamera, type MapSize, MARKER_SIZE, MAX_MAP_ZOOM } from '@/platform/worldMap';
 
 /** The lowest zoom whose tiles name cities. */
 const MIN_FIT_ZOOM = 3;

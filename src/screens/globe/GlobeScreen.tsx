@@ -16,7 +16,7 @@ import type { Pin } from '@/lib/globe/pins';
 import { listAreaGeohashes } from '@/lib/globe/postQueries';
 import { getInitialCamera } from '@/lib/globe/viewport';
 import type { TabParamList } from '@/lib/navigation/routes';
-import { type GlobeMapHandle, MAX_MAP_ZOOM } from '@/platform/globeMap';
+import { type WorldMapHandle, MAX_MAP_ZOOM } from '@/platform/worldMap';
 import { MAP_COLORS } from '@/theme/mapColors';
 
 import { buildMarker } from './buildMarker';
@@ -41,7 +41,7 @@ export function GlobeScreen({ route }: { route: RouteProp<TabParamList, 'Globe'>
   const { width, height } = useSafeAreaFrame();
   const { top } = useSafeAreaInsets();
   const { topOffset } = useBottomBar();
-  const mapRef = useRef<GlobeMapHandle>(null);
+  const mapRef = useRef<WorldMapHandle>(null);
   const [initialCamera] = useState(() =>
     getInitialCamera(clock, journal.getEntry(today)?.place ?? null),
   );

@@ -12,7 +12,7 @@ import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { useIsOnline } from '@/hooks/device/useDeviceState';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import type { Pin } from '@/lib/globe/pins';
-import type { MapCamera } from '@/platform/globeMap';
+import type { MapCamera } from '@/platform/worldMap';
 import { SHADOWS } from '@/theme/fixedColors';
 
 import { GlobeEmptyState } from './GlobeEmptyState';

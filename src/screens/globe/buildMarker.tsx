@@ -3,7 +3,7 @@ import { globeStrings } from '@fernday/strings';
 
 import { MapPin } from '@/components/map/MapPin';
 import type { Pin } from '@/lib/globe/pins';
-import type { MapMarker } from '@/platform/globeMap';
+import type { MapMarker } from '@/platform/worldMap';
 
 const MAX_BADGE_COUNT = 99;
 

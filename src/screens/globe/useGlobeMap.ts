@@ -8,7 +8,7 @@ import { useSelectedPost } from '@/hooks/globe/useSelectedPost';
 import { createPinIndex, findOffscreenPin, findPin, type Pin, selectPins } from '@/lib/globe/pins';
 import { chainNearestPosts } from '@/lib/globe/postOrder';
 import { getRevealCamera, type MapInsets } from '@/lib/globe/viewport';
-import type { GlobeMapHandle, MapCamera } from '@/platform/globeMap';
+import type { WorldMapHandle, MapCamera } from '@/platform/worldMap';
 
 /** What a carousel keeps from the time at which it opened. */
 interface Carousel {
@@ -34,7 +34,7 @@ interface GlobeMapState extends Omit<MapPosts, 'posts'> {
 
 /** Holds the map's camera, pins and selection, and keeps the selected pin clear of `insets`. */
 export function useGlobeMap(
-  mapRef: RefObject<GlobeMapHandle | null>,
+  mapRef: RefObject<WorldMapHandle | null>,
   initialCamera: MapCamera,
   insets: MapInsets,
 ): GlobeMapState {

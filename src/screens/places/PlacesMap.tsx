@@ -14,7 +14,7 @@ import { createPinIndex, findPin, type Pin, selectPins } from '@/lib/globe/pins'
 import { getRelativeDistance } from '@/lib/globe/viewport';
 import { fitCamera } from '@/lib/places/fitCamera';
 import { getPlaceTitle, type JournalPlace } from '@/lib/places/journalPlaces';
-import type { GlobeMapHandle, MapMarker } from '@/platform/globeMap';
+import type { WorldMapHandle, MapMarker } from '@/platform/worldMap';
 
 import { PlaceCard } from './PlaceCard';
 import { PlaceList } from './PlaceList';
@@ -33,7 +33,7 @@ export function PlacesMap({ places, mainPlace }: PlacesMapProps): ReactNode {
   const { haptics } = useServices();
   const { colorScheme } = useTheme();
   const { hiddenDates } = useUser();
-  const mapRef = useRef<GlobeMapHandle>(null);
+  const mapRef = useRef<WorldMapHandle>(null);
   const [size, setSize] = useState(useEstimatedMapSize());
   const [initialCamera] = useState(() => fitCamera(mainPlace, places, size));
   const [camera, setCamera] = useState(initialCamera);

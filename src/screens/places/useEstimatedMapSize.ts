@@ -1,6 +1,6 @@
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import type { MapSize } from '@/platform/globeMap';
+import type { MapSize } from '@/platform/worldMap';
 
 export const MIN_MAP_HEIGHT = 200;
 

@@ -4,7 +4,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type GlobeMapProps, MARKER_SIZE, MOVE_DURATION_MS } from '@/platform/globeMap';
+import { type WorldMapProps, MARKER_SIZE, MOVE_DURATION_MS } from '@/platform/worldMap';
 
 import { convertToCamera, convertToRegion, MAX_LIBRARY_ZOOM } from './regions';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';
@@ -13,14 +13,14 @@ import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';
 const MARKER_CENTER_OFFSET = { x: 0, y: -MARKER_SIZE / 2 };
 
 /** MapKit with the bundled tiles in place of Apple's map. */
-export function GlobeMap({
+export function WorldMap({
   ref,
   colorScheme,
   size,
   initialCamera,
   markers,
   onCameraChange,
-}: GlobeMapProps): ReactNode {
+}: WorldMapProps): ReactNode {
   const moveDurationMs = useReducedMotion() ? 0 : MOVE_DURATION_MS;
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => convertToRegion(initialCamera, size));

@@ -29,13 +29,13 @@ export interface MapMarker {
   onPress(): void;
 }
 
-export interface GlobeMapHandle {
+export interface WorldMapHandle {
   animateCamera(camera: MapCamera): void;
 }
 
 /** A map of the bundled tiles that fills its parent. */
-export interface GlobeMapProps {
-  ref: Ref<GlobeMapHandle>;
+export interface WorldMapProps {
+  ref: Ref<WorldMapHandle>;
   colorScheme: 'light' | 'dark';
   size: MapSize;
   initialCamera: MapCamera;
