@@ -8,7 +8,6 @@ import type { DeviceAuth } from '@/platform/deviceAuth';
 import type { FileSystem } from '@/platform/fileSystem';
 import type { FileTransfer } from '@/platform/fileTransfer';
 import type { GlassViewProps } from '@/platform/glassView';
-import type { WorldMapProps } from '@/platform/worldMap';
 import type { Haptics } from '@/platform/haptics';
 import type { ImagePicker } from '@/platform/imagePicker';
 import type { Links } from '@/platform/links';
@@ -31,6 +30,7 @@ import type { TimePickerProps } from '@/platform/timePicker';
 import type { VideoPlayerProps } from '@/platform/videoPlayer';
 import type { ViewCapture } from '@/platform/viewCapture';
 import type { HomeScreenWidget } from '@/platform/widget';
+import type { WorldMapProps } from '@/platform/worldMap';
 import type { ZipArchive } from '@/platform/zipArchive';
 import type { Repositories } from '@/repositories/createRepositories';
 

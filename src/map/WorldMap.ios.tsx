@@ -4,7 +4,7 @@ import ReactNativeBlobUtil from 'react-native-blob-util';
 import MapView, { Marker, UrlTile } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { type WorldMapProps, MARKER_SIZE, MOVE_DURATION_MS } from '@/platform/worldMap';
+import { MARKER_SIZE, MOVE_DURATION_MS, type WorldMapProps } from '@/platform/worldMap';
 
 import { convertToCamera, convertToRegion, MAX_LIBRARY_ZOOM } from './regions';
 import { MAX_TILE_ZOOM, TILE_SIZE_PX } from './tiles';

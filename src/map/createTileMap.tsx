@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
 import { getWrappedOffset, projectCoordinates } from '@/lib/globe/mercator';
-import { type WorldMapProps, MOVE_DURATION_MS } from '@/platform/worldMap';
+import { MOVE_DURATION_MS, type WorldMapProps } from '@/platform/worldMap';
 
 import { TileLayer } from './TileLayer';
 import { TileMapMarker } from './TileMapMarker';

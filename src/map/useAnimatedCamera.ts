@@ -13,7 +13,7 @@ import {
   unprojectPoint,
   type WorldCamera,
 } from '@/lib/globe/mercator';
-import type { WorldMapProps, MapSize } from '@/platform/worldMap';
+import type { MapSize, WorldMapProps } from '@/platform/worldMap';
 
 /** The tile map's camera, which moves on the UI thread. Its functions are worklets. */
 export interface AnimatedCamera {

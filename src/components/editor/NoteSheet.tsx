@@ -45,7 +45,7 @@ export function NoteSheet({ moment, isOpen, onClose }: NoteSheetProps): ReactNod
       onClose={closeSheet}
       onOpened={() => inputRef.current?.focus()}
       title={strings.label}
-      titlePosition="hidden"
+      isTitleHidden
       isSwipeEnabled={false}
     >
       <View className="-mb-1 flex-row items-center gap-3">

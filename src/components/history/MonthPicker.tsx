@@ -42,7 +42,7 @@ export function MonthPicker({ monthKey, onSelect, children }: MonthPickerProps):
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={historyStrings.month.pickerTitle}
-        titlePosition="hidden"
+        isTitleHidden
       >
         <MonthOptions selectedKey={monthKey} onSelect={selectMonth} />
       </Sheet>

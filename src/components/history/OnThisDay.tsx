@@ -76,8 +76,7 @@ function MemoryCard({ memory: { age, entry }, width, height }: MemoryCardProps):
         photoKey={entry.mediaType === 'photo' ? entry.mediaKey : undefined}
       />
       <Gradient
-        topColor={FIXED_COLORS.black}
-        bottomColor={FIXED_COLORS.black}
+        color={FIXED_COLORS.black}
         topOpacity={0}
         bottomOpacity={0.85}
         className="inset-x-0 bottom-0 h-1/2"

@@ -16,12 +16,7 @@ export function BottomFade({ actionHeight }: { actionHeight?: number }): ReactNo
       style={{ height: contentPadding }}
     >
       <View className="-mb-px flex-1">
-        <Gradient
-          topColor={background}
-          bottomColor={background}
-          topOpacity={0}
-          className="inset-0"
-        />
+        <Gradient color={background} topOpacity={0} className="inset-0" />
       </View>
       <View className="bg-background" style={{ height: opaqueHeight }} />
     </View>

@@ -9,21 +9,19 @@ import Animated, {
 
 import { FADE_DURATION_MS } from '@/theme/motion';
 
-/** Fades from `initialOpacity` to opaque, starting `delayMs` after `isVisible` becomes true. */
+/** Fades in, starting `delayMs` after `isVisible` becomes true. */
 export function FadeInView({
   isVisible,
-  initialOpacity = 0,
   delayMs = 0,
   style,
   children,
 }: {
   isVisible: boolean;
-  initialOpacity?: number;
   delayMs?: number;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }): ReactNode {
-  const opacity = useSharedValue(initialOpacity);
+  const opacity = useSharedValue(0);
   useEffect(() => {
     if (isVisible) {
       opacity.set(withDelay(delayMs, withTiming(1, { duration: FADE_DURATION_MS })));

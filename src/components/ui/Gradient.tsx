@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 interface GradientProps {
-  topColor: string;
-  bottomColor: string;
+  color: string;
   topOpacity?: number;
   bottomOpacity?: number;
   /** Positions the gradient, which is absolute, in its parent. */
@@ -13,8 +12,7 @@ interface GradientProps {
 }
 
 export function Gradient({
-  topColor,
-  bottomColor,
+  color,
   topOpacity = 1,
   bottomOpacity = 1,
   className,
@@ -25,8 +23,8 @@ export function Gradient({
       <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={topColor} stopOpacity={topOpacity} />
-            <Stop offset="1" stopColor={bottomColor} stopOpacity={bottomOpacity} />
+            <Stop offset="0" stopColor={color} stopOpacity={topOpacity} />
+            <Stop offset="1" stopColor={color} stopOpacity={bottomOpacity} />
           </LinearGradient>
         </Defs>
         <Rect width="1" height="1" fill={`url(#${gradientId})`} />

@@ -12,8 +12,7 @@ export function Scrim({ edge }: { edge: 'top' | 'bottom' }): ReactNode {
   const isTop = edge === 'top';
   return (
     <Gradient
-      topColor={FIXED_COLORS.black}
-      bottomColor={FIXED_COLORS.black}
+      color={FIXED_COLORS.black}
       topOpacity={isTop ? TOP_OPACITY : 0}
       bottomOpacity={isTop ? 0 : BOTTOM_OPACITY}
       className={isTop ? 'inset-x-0 top-0 h-1/4' : 'inset-x-0 bottom-0 h-2/5'}

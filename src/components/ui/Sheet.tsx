@@ -1,6 +1,5 @@
 import { commonStrings } from '@fernday/strings';
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { clsx } from 'clsx';
 import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { Pressable, StyleSheet, type Text as NativeText, View } from 'react-native';
 import Animated, {
@@ -32,7 +31,7 @@ interface SheetProps {
   onOpened?(): void;
   title: string;
   /** A hidden title still names the sheet for screen readers. */
-  titlePosition?: 'start' | 'center' | 'hidden';
+  isTitleHidden?: boolean;
   /** A button beside the title. Both stay in view while the content scrolls. */
   headerAction?: ReactNode;
   /** Explanatory text below the title. */
@@ -66,7 +65,7 @@ function SheetSurface({
   onClose,
   onOpened,
   title,
-  titlePosition = 'start',
+  isTitleHidden = false,
   headerAction,
   body,
   isSwipeEnabled = true,
@@ -105,13 +104,8 @@ function SheetSurface({
     onOpened?.();
   }
 
-  const heading = titlePosition !== 'hidden' && (
-    <Text
-      ref={titleRef}
-      variant="heading"
-      role="heading"
-      className={clsx(titlePosition === 'center' && 'text-center')}
-    >
+  const heading = !isTitleHidden && (
+    <Text ref={titleRef} variant="heading" role="heading">
       {title}
     </Text>
   );

@@ -8,12 +8,6 @@ import { PALETTES } from '@/theme/palettes';
 export function AccentGradient(): ReactNode {
   const color = PALETTES[useTheme().accent].dark.primary;
   return (
-    <Gradient
-      topColor={color}
-      bottomColor={color}
-      topOpacity={0.34}
-      bottomOpacity={0}
-      className="inset-x-0 top-0 h-3/5"
-    />
+    <Gradient color={color} topOpacity={0.34} bottomOpacity={0} className="inset-x-0 top-0 h-3/5" />
   );
 }

@@ -42,9 +42,8 @@ export function InviteCard({ invite, error, onRetry }: InviteCardProps): ReactNo
   return (
     <View className="grow items-center justify-center overflow-hidden rounded-media bg-accent p-4">
       <Gradient
-        topColor={colors.primary}
+        color={colors.primary}
         topOpacity={0.16}
-        bottomColor={colors.primary}
         bottomOpacity={0}
         className="inset-x-0 top-0 h-1/2"
       />

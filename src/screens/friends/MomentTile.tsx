@@ -46,8 +46,7 @@ export function MomentTile({ moment, size, timeLabel, children }: MomentTileProp
     >
       <MediaImage media={moment} photoKey={photoKey} />
       <Gradient
-        topColor={FIXED_COLORS.black}
-        bottomColor={FIXED_COLORS.black}
+        color={FIXED_COLORS.black}
         topOpacity={0}
         bottomOpacity={CAPTION_SCRIM_OPACITY}
         className="inset-x-0 bottom-0 h-1/2"

@@ -16,7 +16,7 @@ import type { Pin } from '@/lib/globe/pins';
 import { listAreaGeohashes } from '@/lib/globe/postQueries';
 import { getInitialCamera } from '@/lib/globe/viewport';
 import type { TabParamList } from '@/lib/navigation/routes';
-import { type WorldMapHandle, MAX_MAP_ZOOM } from '@/platform/worldMap';
+import { MAX_MAP_ZOOM, type WorldMapHandle } from '@/platform/worldMap';
 import { MAP_COLORS } from '@/theme/mapColors';
 
 import { buildMarker } from './buildMarker';
@@ -97,12 +97,7 @@ export function GlobeScreen({ route }: { route: RouteProp<TabParamList, 'Globe'>
         onCameraChange={map.setCamera}
       />
       {/* Keeps the status bar readable above pins. */}
-      <Gradient
-        topColor={waterColor}
-        bottomColor={waterColor}
-        bottomOpacity={0}
-        className="inset-x-0 top-0 h-24"
-      />
+      <Gradient color={waterColor} bottomOpacity={0} className="inset-x-0 top-0 h-24" />
       <MapOverlay
         totalCount={map.totalCount}
         error={map.error}

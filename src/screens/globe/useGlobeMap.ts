@@ -8,7 +8,7 @@ import { useSelectedPost } from '@/hooks/globe/useSelectedPost';
 import { createPinIndex, findOffscreenPin, findPin, type Pin, selectPins } from '@/lib/globe/pins';
 import { chainNearestPosts } from '@/lib/globe/postOrder';
 import { getRevealCamera, type MapInsets } from '@/lib/globe/viewport';
-import type { WorldMapHandle, MapCamera } from '@/platform/worldMap';
+import type { MapCamera, WorldMapHandle } from '@/platform/worldMap';
 
 /** What a carousel keeps from the time at which it opened. */
 interface Carousel {

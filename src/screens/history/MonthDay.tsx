@@ -71,8 +71,7 @@ function FilledDay({ entry, label, isToday }: FilledDayProps): ReactNode {
       <View className="flex-1 overflow-hidden rounded-cell bg-muted p-px">
         <MediaImage media={entry} />
         <Gradient
-          topColor={FIXED_COLORS.black}
-          bottomColor={FIXED_COLORS.black}
+          color={FIXED_COLORS.black}
           topOpacity={0.65}
           bottomOpacity={0}
           className="inset-x-0 top-0 h-10"

@@ -14,8 +14,8 @@ import { type PanelKind, useMediaHeight } from './useMediaHeight';
 interface MomentPageProps {
   moment: Moment;
   syncStatus?: SyncStatus;
-  isCurrent?: boolean;
-  panelKind?: PanelKind;
+  isCurrent: boolean;
+  panelKind: PanelKind;
   children: ReactNode;
 }
 
@@ -23,8 +23,8 @@ interface MomentPageProps {
 export function MomentPage({
   moment,
   syncStatus,
-  isCurrent = true,
-  panelKind = 'summary',
+  isCurrent,
+  panelKind,
   children,
 }: MomentPageProps): ReactNode {
   const insets = useSafeAreaInsets();

@@ -14,7 +14,7 @@ import { createPinIndex, findPin, type Pin, selectPins } from '@/lib/globe/pins'
 import { getRelativeDistance } from '@/lib/globe/viewport';
 import { fitCamera } from '@/lib/places/fitCamera';
 import { getPlaceTitle, type JournalPlace } from '@/lib/places/journalPlaces';
-import type { WorldMapHandle, MapMarker } from '@/platform/worldMap';
+import type { MapMarker, WorldMapHandle } from '@/platform/worldMap';
 
 import { PlaceCard } from './PlaceCard';
 import { PlaceList } from './PlaceList';

@@ -23,8 +23,7 @@ export function PosterTitle({ period, layout, colors }: PosterTitleProps): React
     <View className="absolute inset-x-0 justify-center" style={layout.titleFrame}>
       {layout.isTitleOverLead && (
         <Gradient
-          topColor={colors.background}
-          bottomColor={colors.background}
+          color={colors.background}
           topOpacity={0}
           bottomOpacity={SCRIM_OPACITY}
           className="inset-x-0 bottom-0 h-24"
