@@ -10,6 +10,7 @@ import { CameraView } from '@/platform/native/CameraView';
 import { consoleLogger } from '@/platform/native/consoleLogger';
 import { createPermissions } from '@/platform/native/createPermissions';
 import { deviceAuth } from '@/platform/native/deviceAuth';
+import { documentPicker } from '@/platform/native/documentPicker';
 import { fileSystem } from '@/platform/native/fileSystem';
 import { fileTransfer } from '@/platform/native/fileTransfer';
 import { GlassView } from '@/platform/native/GlassView';
@@ -51,6 +52,7 @@ export function createNativeServices(
     backgroundScheduler,
     clock: systemClock,
     deviceAuth,
+    documentPicker,
     fileSystem,
     fileTransfer,
     haptics,

@@ -5,6 +5,7 @@ import type { BackgroundScheduler } from '@/platform/backgroundScheduler';
 import type { CameraViewProps } from '@/platform/camera';
 import type { Clock } from '@/platform/clock';
 import type { DeviceAuth } from '@/platform/deviceAuth';
+import type { DocumentPicker } from '@/platform/documentPicker';
 import type { FileSystem } from '@/platform/fileSystem';
 import type { FileTransfer } from '@/platform/fileTransfer';
 import type { GlassViewProps } from '@/platform/glassView';
@@ -49,6 +50,7 @@ export interface Services {
   backgroundScheduler: BackgroundScheduler;
   clock: Clock;
   deviceAuth: DeviceAuth;
+  documentPicker: DocumentPicker;
   fileSystem: FileSystem;
   fileTransfer: FileTransfer;
   haptics: Haptics;

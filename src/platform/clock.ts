@@ -6,4 +6,6 @@ export interface Clock {
   getTimeZone(): string;
   /** Calls `callback` once, after `delayMs` on this clock. The result cancels the timer. */
   setTimer(callback: () => void, delayMs: number): Unsubscribe;
+  /** Resolves in a later task, so that long work lets input and rendering run in between. */
+  yieldToEventLoop(): Promise<void>;
 }

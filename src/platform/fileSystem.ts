@@ -18,11 +18,14 @@ export interface FileSystem {
   getUri(path: string): string;
   /** Returns null when there is no file at `path`. */
   getByteCount(path: string): Promise<number | null>;
+  getFreeByteCount(): Promise<number>;
   /** Lists the files directly in `directory`; a missing directory has none. */
   listFiles(directory: string): Promise<FileInfo[]>;
   readText(path: string): Promise<string>;
   writeText(path: string, text: string): Promise<void>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes when the file ends first. */
+  readByteRange(path: string, offset: number, byteCount: number): Promise<Uint8Array>;
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Appends `sourcePath` to `destinationPath`, which need not exist. A failure can remove it. */
   appendFile(sourcePath: string, destinationPath: string): Promise<void>;

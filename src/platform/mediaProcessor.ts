@@ -4,10 +4,13 @@ interface PixelBuffer {
   rgba: Uint8Array;
 }
 
-/** The size of the stored frames, which a player may rotate. */
+/** `width` and `height` are those of the stored frames, which a player may rotate. */
 export interface VideoMetadata {
   width: number;
   height: number;
+  durationMs: number;
+  /** ISO 8601, with the UTC offset of the recording where the file has one, and otherwise `Z`. */
+  creationTime: string | null;
 }
 
 /** A method that returns a path has written a new temporary file, which the caller owns. */

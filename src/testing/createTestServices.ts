@@ -17,6 +17,7 @@ import { createFakeGlobeRepository } from './fakeGlobeRepository';
 import { createFakeJournalServices } from './fakeJournalServices';
 import { createFakeLinks } from './fakeLinks';
 import { createFakePermissions, type PermissionStatuses } from './fakePermissions';
+import { createFakeDocumentPicker, createFakeImagePicker } from './fakePickers';
 import { buildUser, createFakeUserRepository } from './fakeUserRepository';
 import { createFakeZipArchive } from './fakeZipArchive';
 import { TEST_USER_ID } from './momentFactory';
@@ -63,12 +64,9 @@ export function createTestServices({
       getAvailability: jest.fn(async (): Promise<DeviceAuthAvailability> => 'available'),
       authenticateOwner: jest.fn(async (_reason: string) => true),
     },
+    documentPicker: createFakeDocumentPicker(fileSystem),
     haptics: { playEffect: jest.fn() },
-    imagePicker: {
-      pickPhoto: jest.fn(async (): Promise<string | null> =>
-        fileSystem.createTemporaryFile('portrait', 'jpg'),
-      ),
-    },
+    imagePicker: createFakeImagePicker(fileSystem),
     links: createFakeLinks(initialUrl),
     locale: {
       getFirstWeekday: jest.fn(() => 1),

@@ -30,6 +30,7 @@ export function createFakeClock(isoTime: string, initialTimeZone: string): FakeC
   return {
     now: () => new Date(nowMs),
     getTimeZone: () => timeZone,
+    yieldToEventLoop: async () => {},
     setTime,
     advanceTime: durationMs => setTime(nowMs + durationMs),
 

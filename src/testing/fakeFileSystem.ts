@@ -1,3 +1,5 @@
+import { BYTES_PER_GB } from '@fernday/domain';
+
 import type { FileSystem } from '@/platform/fileSystem';
 
 /** Every file holds text, and has one byte for each character. */
@@ -6,6 +8,10 @@ export interface FakeFileSystem extends FileSystem {
   readonly files: Map<string, string>;
   /** Writes a file in /tmp, as a camera or an encoder does, and returns its path. */
   createTemporaryFile(content: string, extension?: string): string;
+}
+
+function toBytes(content: string): Uint8Array {
+  return Uint8Array.from(content, character => character.charCodeAt(0));
 }
 
 export function createFakeFileSystem(): FakeFileSystem {
@@ -31,9 +37,12 @@ export function createFakeFileSystem(): FakeFileSystem {
     cacheDirectory: '/cache',
     getUri: path => `file://${path}`,
     getByteCount: async path => files.get(path)?.length ?? null,
+    getFreeByteCount: async () => 64 * BYTES_PER_GB,
     readText: async path => readFile(path),
     writeText: async (path, text) => writeFile(path, text),
-    readBytes: async path => Uint8Array.from(readFile(path), character => character.charCodeAt(0)),
+    readBytes: async path => toBytes(readFile(path)),
+    readByteRange: async (path, offset, byteCount) =>
+      toBytes(readFile(path).slice(offset, offset + byteCount)),
     writeBytes: async (path, bytes) =>
       writeFile(path, Array.from(bytes, byte => String.fromCharCode(byte)).join('')),
     appendFile: async (sourcePath, destinationPath) =>

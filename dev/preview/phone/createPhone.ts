@@ -19,10 +19,10 @@ import type { PreviewConfig } from '../previewConfig';
 import { createBackgroundScheduler } from '../services/backgroundScheduler';
 import { createMovableClock } from '../services/clock';
 import { createDeviceServices } from '../services/deviceServices';
+import { createDocumentPicker, createImagePicker } from '../services/filePickers';
 import { openFileSystem } from '../services/fileSystem';
 import { createFileTransfer } from '../services/fileTransfer';
 import { GlassView } from '../services/GlassView';
-import { createImagePicker } from '../services/imagePicker';
 import { createLinks } from '../services/links';
 import { createMediaProcessor } from '../services/mediaProcessor';
 import { createNotifications } from '../services/notifications';
@@ -81,6 +81,7 @@ export async function createPhone(config: PreviewConfig): Promise<PhoneControlle
     clock: createSuspendableClock(clock, suspension),
     fileSystem,
     fileTransfer,
+    documentPicker: createDocumentPicker(fileSystem),
     haptics: { playEffect() {} },
     imagePicker: createImagePicker(fileSystem),
     links: createLinks(device, linkTaps),

@@ -14,6 +14,8 @@ export function createMovableClock({ settings }: Pick<Device, 'settings'>): Cloc
 
     getTimeZone: () => settings.getState().timeZone,
 
+    yieldToEventLoop: () => new Promise(resolve => setTimeout(resolve, 0)),
+
     setTimer(callback, delayMs) {
       const dueTimeMs = getTimeMs() + delayMs;
       const unsubscribe = settings.subscribe(scheduleTimeout);

@@ -1,4 +1,4 @@
-import { AppError } from '@fernday/domain';
+import { AppError, BYTES_PER_GB } from '@fernday/domain';
 import { type DBSchema, openDB } from 'idb';
 
 import type { FileSystem } from '@/platform/fileSystem';
@@ -7,6 +7,8 @@ import type { Device } from '../phone/device';
 
 /** Fails to load in an image or a video, as the URI of a missing file does on a phone. */
 const EMPTY_FILE_URL = 'data:,';
+
+const FREE_BYTE_COUNT = 64 * BYTES_PER_GB;
 
 interface StoredFile {
   path: string;
@@ -83,6 +85,8 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
 
     getByteCount: async path => (await database.get('files', path))?.blob.size ?? null,
 
+    getFreeByteCount: async () => (settings.getState().isStorageFull ? 0 : FREE_BYTE_COUNT),
+
     async listFiles(directory) {
       const files = await listFilesRecursively(directory);
       return files
@@ -99,6 +103,11 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
     writeText: (path, text) => writeBlob(path, new Blob([text])),
 
     readBytes: async path => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
+
+    async readByteRange(path, offset, byteCount) {
+      const blob = await readBlob(path);
+      return new Uint8Array(await blob.slice(offset, offset + byteCount).arrayBuffer());
+    },
 
     writeBytes: (path, bytes) => writeBlob(path, new Blob([new Uint8Array(bytes)])),
 

@@ -1,9 +1,11 @@
+import { SECOND_MS } from '@fernday/domain';
 import {
   BlobSource,
   Conversion,
   Input,
   type InputVideoTrack,
   MP4,
+  QTFF,
   VideoSampleSink,
 } from 'mediabunny';
 
@@ -30,7 +32,7 @@ export function createMediaProcessor(fileSystem: BlobFileSystem): MediaProcessor
 
   async function openVideoTrack(path: string): Promise<InputVideoTrack> {
     const source = new BlobSource(await fileSystem.readBlob(path));
-    const track = await new Input({ source, formats: [MP4] }).getPrimaryVideoTrack();
+    const track = await new Input({ source, formats: [MP4, QTFF] }).getPrimaryVideoTrack();
     if (!track) {
       throw new Error(`The file at path "${path}" has no video track`);
     }
@@ -52,7 +54,15 @@ export function createMediaProcessor(fileSystem: BlobFileSystem): MediaProcessor
       return { width, height, rgba: new Uint8Array(data.buffer) };
     },
 
-    getVideoMetadata: async path => getDisplaySize(await openVideoTrack(path)),
+    async getVideoMetadata(path) {
+      const track = await openVideoTrack(path);
+      const { date } = await track.input.getMetadataTags();
+      return {
+        ...(await getDisplaySize(track)),
+        durationMs: Math.round((await track.computeDuration()) * SECOND_MS),
+        creationTime: date?.toISOString() ?? null,
+      };
+    },
 
     async compressVideo(path, { maxLongEdgePx }) {
       const track = await openVideoTrack(path);

@@ -1,4 +1,6 @@
+import { readInteger } from './bytes';
 import { formatUtcOffset, getWallClockTime } from './dates';
+import { FIELD_LENGTH, INLINE_VALUE_LENGTH, readExifOrientation, TAGS } from './exifFields';
 
 const START_OF_IMAGE = 0xffd8;
 const APP0 = 0xffe0;
@@ -10,16 +12,7 @@ const SEGMENT_HEADER_LENGTH = 4;
 
 /** Big-endian byte order, the TIFF magic number, and the offset of the first directory. */
 const TIFF_HEADER = [0x4d, 0x4d, 0, 42, 0, 0, 0, 8];
-const FIELD_LENGTH = 12;
-const INLINE_VALUE_LENGTH = 4;
 const TYPES = { ascii: 2, short: 3, long: 4, undefined: 7 };
-const TAGS = {
-  orientation: 0x0112,
-  exifDirectory: 0x8769,
-  exifVersion: 0x9000,
-  dateTimeOriginal: 0x9003,
-  offsetTimeOriginal: 0x9011,
-};
 const UPRIGHT_ORIENTATION = 1;
 
 interface Segment {
@@ -33,20 +26,6 @@ interface Field {
   type: number;
   count: number;
   bytes: number[];
-}
-
-/** Reads an unsigned integer. Bytes beyond the end of `bytes` are skipped, so it never throws. */
-function readInteger(
-  bytes: Uint8Array,
-  offset: number,
-  length: number,
-  isLittleEndian = false,
-): number {
-  const digits = Array.from(bytes.subarray(offset, offset + length));
-  return (isLittleEndian ? digits.reverse() : digits).reduce(
-    (value, digit) => value * 256 + digit,
-    0,
-  );
 }
 
 function encodeInteger(value: number, length: 2 | 4): number[] {
@@ -80,18 +59,14 @@ function isExifSegment(jpeg: Uint8Array, { marker, start }: Segment): boolean {
   );
 }
 
-function readOrientation(jpeg: Uint8Array, { start, end }: Segment): number {
-  const tiff = jpeg.subarray(start + SEGMENT_HEADER_LENGTH + EXIF_IDENTIFIER.length, end);
-  const isLittleEndian = tiff[0] !== TIFF_HEADER[0];
-  const directoryOffset = readInteger(tiff, 4, 4, isLittleEndian);
-  const fieldCount = readInteger(tiff, directoryOffset, 2, isLittleEndian);
-  for (let index = 0; index < fieldCount; index++) {
-    const fieldOffset = directoryOffset + 2 + index * FIELD_LENGTH;
-    if (readInteger(tiff, fieldOffset, 2, isLittleEndian) === TAGS.orientation) {
-      return readInteger(tiff, fieldOffset + FIELD_LENGTH - INLINE_VALUE_LENGTH, 2, isLittleEndian);
-    }
-  }
-  return UPRIGHT_ORIENTATION;
+function getTiffData(jpeg: Uint8Array, { start, end }: Segment): Uint8Array {
+  return jpeg.subarray(start + SEGMENT_HEADER_LENGTH + EXIF_IDENTIFIER.length, end);
+}
+
+/** Returns the TIFF data of the EXIF segment. `jpeg` can be just the start of a file. */
+export function findJpegExif(jpeg: Uint8Array): Uint8Array | null {
+  const exifSegment = listSegments(jpeg).find(segment => isExifSegment(jpeg, segment));
+  return exifSegment ? getTiffData(jpeg, exifSegment) : null;
 }
 
 /** A directory is a field count, the fields, and the offset of the next directory. */
@@ -154,7 +129,8 @@ export function addCaptureTime(jpeg: Uint8Array, capturedAt: Date, timeZone: str
   }
   const segments = listSegments(jpeg);
   const oldSegment = segments.find(segment => isExifSegment(jpeg, segment));
-  const orientation = oldSegment ? readOrientation(jpeg, oldSegment) : UPRIGHT_ORIENTATION;
+  const orientation =
+    (oldSegment && readExifOrientation(getTiffData(jpeg, oldSegment))) ?? UPRIGHT_ORIENTATION;
   const newSegment = encodeExifSegment(capturedAt, timeZone, orientation);
 
   // JFIF requires its APP0 segment to stay first.

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './bytes';
 export * from './byteUnits';
 export * from './callables';
 export * from './dates';
@@ -6,6 +7,7 @@ export * from './durations';
 export * from './emailChange';
 export * from './errors';
 export * from './exif';
+export { type ExifCapture, readExifCapture } from './exifFields';
 export * from './exportFormat';
 export * from './exportJob';
 export * from './friends';

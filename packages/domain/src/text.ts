@@ -1,4 +1,4 @@
-import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { countGraphemes, splitGraphemes } from 'unicode-segmenter/grapheme';
 
 export { countGraphemes };
 
@@ -10,6 +10,24 @@ export function isWithinTextLimit(text: string, maxGraphemeCount: number): boole
     text.length <= maxGraphemeCount * MAX_UTF16_UNITS_PER_GRAPHEME &&
     countGraphemes(text) <= maxGraphemeCount
   );
+}
+
+/** Returns the longest prefix of whole graphemes that satisfies `isWithinTextLimit`. */
+export function truncateText(text: string, maxGraphemeCount: number): string {
+  if (text.length <= maxGraphemeCount) {
+    return text;
+  }
+  const maxLength = maxGraphemeCount * MAX_UTF16_UNITS_PER_GRAPHEME;
+  let graphemeCount = 0;
+  let length = 0;
+  for (const grapheme of splitGraphemes(text)) {
+    if (graphemeCount === maxGraphemeCount || length + grapheme.length > maxLength) {
+      break;
+    }
+    graphemeCount += 1;
+    length += grapheme.length;
+  }
+  return text.slice(0, length);
 }
 
 /**
@@ -48,10 +66,13 @@ const DIRECTION_OVERRIDE_REGEX = /[\u202A-\u202E\u2066-\u2069]/g;
 /** Captures a surrogate pair, and matches a lone surrogate without capturing it. */
 const SURROGATE_REGEX = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF]/g;
 
+export function removeLoneSurrogates(text: string): string {
+  return text.replace(SURROGATE_REGEX, '$1');
+}
+
 /** Returns `text` as one line of well-formed Unicode that cannot reverse the text around it. */
 export function normalizeLine(text: string): string {
-  return text
-    .replace(SURROGATE_REGEX, '$1')
+  return removeLoneSurrogates(text)
     .replace(DIRECTION_OVERRIDE_REGEX, '')
     .normalize('NFC')
     .replace(/[\s\p{Cc}]+/gu, ' ')

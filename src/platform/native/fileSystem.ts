@@ -12,10 +12,14 @@ const { fs } = BlobUtil;
 /** No library has an error code for a full disk, so a failure below this much space counts as one. */
 const MIN_FREE_BYTES = 50_000_000;
 
+async function getFreeByteCount(): Promise<number> {
+  const diskUsage = await fs.df();
+  return Number(diskUsage.free ?? diskUsage.internal_free);
+}
+
 /** Returns the error of a failed write, with the reason `storage-full` when the disk is full. */
 export async function classifyWriteError(error: unknown): Promise<unknown> {
-  const diskUsage = await fs.df();
-  const freeByteCount = Number(diskUsage.free ?? diskUsage.internal_free);
+  const freeByteCount = await getFreeByteCount();
   return freeByteCount < MIN_FREE_BYTES
     ? new AppError('storage-full', `A write failed with ${freeByteCount} bytes free: ${error}`)
     : error;
@@ -75,6 +79,8 @@ export const fileSystem: FileSystem = {
 
   getByteCount: async path => ((await fs.exists(path)) ? (await fs.stat(path)).size : null),
 
+  getFreeByteCount,
+
   async listFiles(directory) {
     const entries = (await fs.isDir(directory)) ? await fs.lstat(directory) : [];
     // Unlike stat, lstat returns its numbers as strings.
@@ -92,6 +98,21 @@ export const fileSystem: FileSystem = {
   writeText: (path, text) => replacePath(path, () => fs.writeFile(path, text, 'utf8')),
 
   readBytes: async path => toByteArray(await fs.readFile(path, 'base64')),
+
+  // The library reads a range only into another file.
+  async readByteRange(path, offset, byteCount) {
+    // On iOS, slice requests a negative length for an offset beyond the end of the file.
+    if (offset >= (await fs.stat(path)).size) {
+      return new Uint8Array();
+    }
+    const slicePath = `${fs.dirs.CacheDir}/${createUuid()}.part`;
+    try {
+      await replacePath(slicePath, () => fs.slice(path, slicePath, offset, offset + byteCount));
+      return await fileSystem.readBytes(slicePath);
+    } finally {
+      await removePath(slicePath);
+    }
+  },
 
   writeBytes: (path, bytes) =>
     replacePath(path, () => fs.writeFile(path, fromByteArray(bytes), 'base64')),

@@ -14,6 +14,7 @@ import type { MediaProcessor } from '@/platform/mediaProcessor';
 import { createPhotoProcessor } from './createPhotoProcessor';
 import { toFilePath, toFileUri } from './filePaths';
 import { assertFileExists, fileSystem, writeTemporaryFile } from './fileSystem';
+import { getVideoCreationTime } from './getVideoCreationTime';
 
 /** On iOS, getVideoMetaData never settles for a file without a video track. */
 const VIDEO_METADATA_TIMEOUT_MS = 10 * SECOND_MS;
@@ -34,11 +35,16 @@ export const mediaProcessor: MediaProcessor = {
 
   async getVideoMetadata(path) {
     await assertFileExists(path);
-    const { width, height } = await pTimeout(getVideoMetaData(toFileUri(path)), {
+    const metadata = await pTimeout(getVideoMetaData(toFileUri(path)), {
       milliseconds: VIDEO_METADATA_TIMEOUT_MS,
       message: new AppError('media-invalid', `The file at "${path}" has no readable video track`),
     });
-    return { width, height };
+    return {
+      width: metadata.width,
+      height: metadata.height,
+      durationMs: Math.round(metadata.duration * SECOND_MS),
+      creationTime: getVideoCreationTime(metadata),
+    };
   },
 
   async compressVideo(path, { maxLongEdgePx }) {

@@ -14,10 +14,14 @@ export interface MediaLocation {
 export interface Candidate {
   source: ImportSource;
   location: MediaLocation;
+  /** The library's name for a picked photo or video. */
+  originalName?: string;
   /** The type of the file at `location`. */
   fileType: MediaType;
   /** The type of the moment. A video over 10 s becomes a photo. */
   mediaType: MediaType;
+  /** True when `location` is the source's own still of a video over 10 s. */
+  replacesLongClip?: boolean;
   /** Epoch milliseconds. */
   capturedAt: number;
   timeZone: string;
@@ -30,6 +34,8 @@ export interface Candidate {
   /** Rounded as a place is. */
   coordinates: Coordinates | null;
 }
+
+export type NoteText = Pick<Candidate, 'note' | 'isNoteShortened'>;
 
 export interface SourceDay {
   localDate: LocalDate;
@@ -52,6 +58,8 @@ export interface SkippedEntry {
   path: string;
   localDate: LocalDate | null;
   reason: SkipReason;
+  /** The entry's text, which becomes the note of a candidate of `localDate` that has none. */
+  text?: NoteText & Pick<Candidate, 'capturedAt'>;
 }
 
 export interface SourceContents {
