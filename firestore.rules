@@ -336,6 +336,10 @@ service cloud.firestore {
       allow get: if isCaller(userId);
     }
 
+    match /imports/{userId} {
+      allow get: if isCaller(userId);
+    }
+
     match /pushMessages/{messageId} {
       allow read: if isCaller(resource.data.userId);
     }

@@ -49,6 +49,8 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
 
     exists: async key => objects.findObject(key) !== null,
 
+    getByteCount: async key => objects.findObject(key)?.byteCount ?? null,
+
     remove: key => rm(objects.getPath(key), { force: true }),
 
     async *listPages(prefix, { pageSize = DEFAULT_PAGE_SIZE } = {}) {

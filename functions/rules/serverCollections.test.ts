@@ -14,13 +14,14 @@ const DOCUMENT = {
   taggedUserId: 'ben',
 };
 
-const OWNER_COLLECTIONS = ['activity', 'exportJobs', 'pushMessages', 'reports'];
+const OWNER_COLLECTIONS = ['activity', 'exportJobs', 'imports', 'pushMessages', 'reports'];
 const TWO_PARTY_COLLECTIONS = ['friendships', 'tags'];
 const SHARED_COLLECTIONS = ['globePosts', 'globeStats', 'profiles'];
 const SERVER_ONLY_COLLECTIONS = [
   'deletionJobs',
   'globePostOwners',
   'handles',
+  'importSweeps',
   'invites',
   'mediaSweeps',
   'notificationLogs',

@@ -1,6 +1,7 @@
 import type { CallableName, CallableRequest } from '@fernday/domain';
 
 import { MAX_REQUEST_BYTE_COUNT } from './core/defineCallable';
+import { buildImportedDays, buildSigningRequest } from './imports/testing/importRequests';
 import { createMoment, createUserDocuments } from './testing/factories';
 import { listMediaKeys, readAllDocuments } from './testing/inspection';
 import { setUpTestBackend } from './testing/testBackend';
@@ -22,6 +23,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   changeHandle: { handle: 'sam' },
   checkHandle: { handle: 'sam' },
   confirmEmailChange: { ...EMAIL_CHANGE, code: '123456' },
+  createImportUploadUrls: buildSigningRequest(buildImportedDays(1)),
   createProfile: {
     displayName: 'Sam',
     handle: 'sam',
@@ -40,6 +42,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   getMediaUrls: { keys: [MEDIA_KEY], ttlMs: 1_000 },
   getOrCreateInvite: {},
   getServerTime: {},
+  importDays: { days: buildImportedDays(1), undoCount: 0 },
   removeFriend: FRIEND,
   removeMedia: { keys: [MEDIA_KEY] },
   removeOwnTag: { momentId: 'ben_2027-03-05' },
@@ -54,6 +57,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   sendFriendRequest: FRIEND,
   setTags: { localDate: '2027-03-05', taggedUserIds: ['ben'] },
   unblockUser: FRIEND,
+  undoImport: {},
   verifyCode: { email: 'sam@example.test', code: '123456' },
   verifyNewEmail: { ...EMAIL_CHANGE, code: '123456' },
 };

@@ -7,6 +7,7 @@ import type { GetDependencies } from './dependencies';
 import { createExportFunctions } from './exports/createExportFunctions';
 import { createFriendFunctions } from './friends/createFriendFunctions';
 import { createGlobeFunctions } from './globe/createGlobeFunctions';
+import { createImportFunctions } from './imports/createImportFunctions';
 import { createInvitePageFunctions } from './invitePage/createInvitePageFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createMomentFunctions } from './moments/createMomentFunctions';
@@ -23,6 +24,7 @@ export function createFunctions(getDependencies: GetDependencies): FunctionDefin
     ...createExportFunctions(getDependencies),
     ...createFriendFunctions(getDependencies),
     ...createGlobeFunctions(getDependencies),
+    ...createImportFunctions(getDependencies),
     ...createInvitePageFunctions(getDependencies),
     ...createMediaFunctions(getDependencies),
     ...createMomentFunctions(getDependencies),

@@ -4,6 +4,7 @@ import { WriteBatch } from 'firebase-admin/firestore';
 
 import type { DocumentChange } from './core/defineTrigger';
 import { createActiveAccount, createOtherAccounts } from './deletion/testing/activeAccount';
+import { SWEEP_LEASE_MS } from './imports/importSweeps';
 import { storePushMessages } from './push/testing/storePushMessages';
 import { listMediaKeys, readAllDocuments, readCollection } from './testing/inspection';
 import { setUpSharedFixture } from './testing/sharedFixture';
@@ -12,7 +13,7 @@ import { setUpTestBackend } from './testing/testBackend';
 const backend = setUpTestBackend();
 
 const TEMPORARY_PATH_PATTERN =
-  /^(exports|globe|globePosts|invites|mediaSweeps|notificationLogs|pushMessages|rateLimits)\//;
+  /^(exports|globe|globePosts|importSweeps|invites|mediaSweeps|notificationLogs|pushMessages|rateLimits)\//;
 
 let changes: DocumentChange[];
 
@@ -99,7 +100,8 @@ describe('all jobs, ten days later', () => {
   });
 
   it('keep the media of every moment', async () => {
-    const expectedKeys = await listMediaKeys(backend, 'moments/');
+    const moments = await readCollection(backend, 'moments');
+    const expectedKeys = moments.flatMap(moment => [moment.mediaKey, moment.thumbKey]);
 
     await runAllJobs();
 
@@ -128,6 +130,8 @@ describe('all jobs, ten days later', () => {
       await restoreFixture();
       backend.clock.advanceTime(10 * DAY_MS);
       await runAllJobs();
+      backend.clock.advanceTime(SWEEP_LEASE_MS);
+      await runAllJobs();
       expectedState = await readComparableState();
       await backend.resetState();
     });
@@ -136,6 +140,7 @@ describe('all jobs, ten days later', () => {
       'at write %d reach the state of an uninterrupted run',
       async writeCount => {
         await runInterruptedJobs(writeCount);
+        backend.clock.advanceTime(SWEEP_LEASE_MS);
 
         await runAllJobs();
 

@@ -8,6 +8,7 @@ import { createEmailRepository, type EmailRepository } from './emailRepository';
 import type { FirebaseClients } from './firebaseClients';
 import { createFriendRepository, type FriendRepository } from './friendRepository';
 import { createGlobeRepository, type GlobeRepository } from './globeRepository';
+import { createImportRepository, type ImportRepository } from './importRepository';
 import { createMediaStore, type MediaStore } from './mediaStore';
 import { createMomentRepository, type MomentRepository } from './momentRepository';
 import { createPushRepository, type PushRepository } from './pushRepository';
@@ -25,6 +26,7 @@ export interface Repositories {
   email: EmailRepository;
   friends: FriendRepository;
   globe: GlobeRepository;
+  imports: ImportRepository;
   media: MediaStore;
   moments: MomentRepository;
   push: PushRepository;
@@ -43,6 +45,7 @@ export function createRepositories(
     email: createEmailRepository(clients),
     friends: createFriendRepository(clients),
     globe: createGlobeRepository(clients),
+    imports: createImportRepository(clients, device),
     media: createMediaStore(clients, device),
     moments: createMomentRepository(clients),
     push: createPushRepository(clients),

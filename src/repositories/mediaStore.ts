@@ -1,9 +1,4 @@
-import {
-  AppError,
-  getHttpErrorReason,
-  MAX_MEDIA_KEYS_PER_REQUEST,
-  type SignedUpload,
-} from '@fernday/domain';
+import { AppError, MAX_MEDIA_KEYS_PER_REQUEST, type SignedUpload } from '@fernday/domain';
 import DataLoader from 'dataloader';
 
 import type { FileSystem } from '@/platform/fileSystem';
@@ -11,6 +6,7 @@ import type { FileTransfer } from '@/platform/fileTransfer';
 
 import { callFunction } from './callFunction';
 import type { FirebaseClients } from './firebaseClients';
+import { requireByteCount, sendSignedUpload } from './signedUpload';
 
 export interface MediaStore {
   /** Uploads the file at `path`. Keys are immutable, so an existing key counts as uploaded. */
@@ -23,9 +19,6 @@ export interface MediaStore {
   /** Removes `key` unless a moment or profile refers to it. */
   remove(key: string): Promise<void>;
 }
-
-/** 412 answers the signed `If-None-Match: *` when an earlier attempt already stored the key. */
-const UPLOADED_STATUSES = [200, 201, 204, 412];
 
 /** The images of one screen ask for URLs over several ticks, as each finishes its disk lookup. */
 const BATCH_WINDOW_MS = 20;
@@ -69,19 +62,8 @@ export function createMediaStore(
 
   return {
     async put(key, path, signal) {
-      // The native uploader sends an empty body for a missing file instead of failing.
-      const byteCount = await fileSystem.getByteCount(path);
-      if (!byteCount) {
-        throw new AppError('media-missing', `The file at path "${path}" is missing or empty`);
-      }
-      const upload = await signUpload(key, byteCount);
-      const { status } = await fileTransfer.uploadFile({ ...upload, path, signal });
-      if (!UPLOADED_STATUSES.includes(status)) {
-        throw new AppError(
-          getHttpErrorReason(status),
-          `Uploading key "${key}" returned status ${status}`,
-        );
-      }
+      const upload = await signUpload(key, await requireByteCount(fileSystem, path));
+      await sendSignedUpload(fileTransfer, upload, path, signal);
     },
 
     async getUrl(key, ttlMs) {

@@ -4,7 +4,14 @@ import { type DocumentData, type DocumentSnapshot, serverTimestamp } from 'fireb
 import { z } from 'zod';
 
 type ServerField =
-  'state' | 'taggedUserIds' | 'untaggedUserIds' | 'globeStatus' | 'createdAt' | 'updatedAt';
+  | 'state'
+  | 'taggedUserIds'
+  | 'untaggedUserIds'
+  | 'globeStatus'
+  | 'importedFrom'
+  | 'permanentAt'
+  | 'createdAt'
+  | 'updatedAt';
 
 type NewMoment = Omit<Moment, ServerField | 'visibilityChosenAt'>;
 

@@ -14,6 +14,7 @@ import { createFakeEmailRepository } from './fakeEmailRepository';
 import { createFakeFriendRepositories } from './fakeFriendRepositories';
 import { createFakeFriendServer } from './fakeFriendServer';
 import { createFakeGlobeRepository } from './fakeGlobeRepository';
+import { createFakeImportRepository } from './fakeImportRepository';
 import { createFakeJournalServices } from './fakeJournalServices';
 import { createFakeLinks } from './fakeLinks';
 import { createFakePermissions, type PermissionStatuses } from './fakePermissions';
@@ -86,6 +87,9 @@ export function createTestServices({
       auth,
       email: createFakeEmailRepository(clock, network),
       globe: createFakeGlobeRepository(server, network),
+      imports: createFakeImportRepository(server, { fileSystem, network }, () =>
+        users.getUser(TEST_USER_ID),
+      ),
       users,
     },
     screenAwake: { setKeepAwakeEnabled: jest.fn() },

@@ -5,6 +5,7 @@ import { createFakeAppState } from './fakeAppState';
 import { createFakeBackgroundScheduler } from './fakeBackgroundScheduler';
 import { createFakeClock, type FakeClock } from './fakeClock';
 import { createFakeFileSystem } from './fakeFileSystem';
+import { createFakeImportRepository } from './fakeImportRepository';
 import { createFakeMediaProcessor } from './fakeMediaProcessor';
 import { createFakeFileTransfer, createFakeMediaStore } from './fakeMediaStore';
 import { createFakeMomentRepository } from './fakeMomentRepository';
@@ -12,6 +13,7 @@ import { createConnection, createFakeNetwork } from './fakeNetwork';
 import { createFakeNotifications } from './fakeNotifications';
 import { createFakeServer, type FakeServer } from './fakeServer';
 import { createFakeStorage } from './fakeStorage';
+import { buildUser } from './fakeUserRepository';
 import { TEST_TIME, TEST_TIME_ZONE } from './momentFactory';
 
 export type FakeJournalServices = ReturnType<typeof createFakeJournalServices>;
@@ -43,6 +45,7 @@ export function createFakeJournalServices(
     notifications: createFakeNotifications(),
     storage: createFakeStorage(),
     repositories: {
+      imports: createFakeImportRepository(server, { fileSystem, network: connection }, buildUser),
       media: createFakeMediaStore(server, { fileSystem, network: connection }),
       moments: createFakeMomentRepository(server, connection),
     },

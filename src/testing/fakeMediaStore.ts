@@ -8,9 +8,9 @@ import type { FakeFileSystem } from './fakeFileSystem';
 import { assertOnline } from './fakeNetwork';
 import type { FakeServer } from './fakeServer';
 
-const URL_PREFIX = 'https://media.example.test/';
+export const URL_PREFIX = 'https://media.example.test/';
 
-interface FakeDevice {
+export interface FakeDevice {
   fileSystem: FakeFileSystem;
   network: NetworkMonitor;
 }

@@ -146,7 +146,8 @@ function assertCanSetTags(moment: Moment | null, userIds: string[], now: Date): 
   if (userIds.length === 0) {
     return;
   }
-  const acceptsFirstTags = moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
+  const acceptsFirstTags =
+    !moment.importedFrom && moment.createdAt >= moment.sealAt && moment.taggedUserIds.length === 0;
   if (isSealed(moment, now) && !acceptsFirstTags) {
     throw new AppError('moment-sealed', 'The moment is sealed');
   }

@@ -28,13 +28,20 @@ export function authorizeWrite(
   if (write.kind === 'create' && !before) {
     const times = { createdAt: now.getTime(), updatedAt: now.getTime() };
     const after: Moment = { ...write.fields, ...times, state: 'draft', taggedUserIds: [] };
-    if (isValidMoment(after, now) && hasValidDate(momentId, after, now)) {
+    if (
+      hasValidContent(after) &&
+      hasValidVisibility(after, now) &&
+      hasValidDate(momentId, after, now)
+    ) {
       return after;
     }
   }
   if (write.kind === 'update' && before) {
     const after = { ...before, ...write.fields };
-    if (isValidMoment(after, now) && (!isSealed(before, now) || hasSameContent(before, after))) {
+    const isValidChange = isSealed(before, now)
+      ? hasSameContent(before, after)
+      : hasValidContent(after);
+    if (isValidChange && hasValidVisibility(after, now)) {
       return after;
     }
   }
@@ -53,7 +60,7 @@ function hasSameContent(before: Moment, after: Moment): boolean {
   return isEqual({ ...before, ...maskedFields }, { ...after, ...maskedFields });
 }
 
-function isValidMoment(moment: Moment, now: Date): boolean {
+function hasValidContent(moment: Moment): boolean {
   const { ownerId, localDate, mediaType, durationMs, note } = moment;
   return (
     (mediaType === 'video'
@@ -63,9 +70,12 @@ function isValidMoment(moment: Moment, now: Date): boolean {
       key.startsWith(`moments/${ownerId}/${localDate}/`),
     ) &&
     moment.capturedAt < moment.sealAt &&
-    (note?.length ?? 0) <= MAX_NOTE_UTF16_LENGTH &&
-    (moment.visibility !== 'globe' || (moment.place !== null && !isSealed(moment, now)))
+    (note?.length ?? 0) <= MAX_NOTE_UTF16_LENGTH
   );
+}
+
+function hasValidVisibility(moment: Moment, now: Date): boolean {
+  return moment.visibility !== 'globe' || (moment.place !== null && !isSealed(moment, now));
 }
 
 function hasValidDate(

@@ -45,11 +45,9 @@ function listMomentEvents(momentId: string, moment: Moment, friendIds: string[])
   ];
 }
 
-/**
- * Only a moment inside this window creates activity items, so sharing an old one notifies nobody.
- */
-function isWithinLateUploadWindow(moment: Moment, now: Date): boolean {
-  return now.getTime() <= moment.sealAt + LATE_UPLOAD_WINDOW_MS;
+/** Sharing an imported moment, or one after its upload window, notifies nobody. */
+function canCreateActivity(moment: Moment, now: Date): boolean {
+  return !moment.importedFrom && now.getTime() <= moment.sealAt + LATE_UPLOAD_WINDOW_MS;
 }
 
 /**
@@ -78,9 +76,7 @@ export async function reconcileMoment(
       canCreate(kind, existingKinds) {
         const isFirstShare = isNewlyShared && !existingKinds.includes('posted');
         return (
-          isShared &&
-          isWithinLateUploadWindow(moment, clock.now()) &&
-          (kind === 'tagged' || isFirstShare)
+          isShared && canCreateActivity(moment, clock.now()) && (kind === 'tagged' || isFirstShare)
         );
       },
     });

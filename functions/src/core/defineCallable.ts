@@ -30,14 +30,15 @@ type DefineCallable<CallerType> = <Name extends CallableName>(
     request: CallableRequest<Name>,
     caller: CallerType,
   ) => Promise<CallableResponse<Name>>,
+  options?: { maxRequestByteCount: number },
 ) => CallableDefinition;
 
-function assertRequestSize({ rawRequest }: Call): void {
+function assertRequestSize({ rawRequest }: Call, maxByteCount = MAX_REQUEST_BYTE_COUNT): void {
   const byteCount = rawRequest.rawBody.length;
-  if (byteCount > MAX_REQUEST_BYTE_COUNT) {
+  if (byteCount > maxByteCount) {
     throw new AppError(
       'invalid-request',
-      `The request body must be at most ${MAX_REQUEST_BYTE_COUNT} bytes, received ${byteCount}`,
+      `The request body must be at most ${maxByteCount} bytes, received ${byteCount}`,
     );
   }
 }
@@ -57,9 +58,9 @@ function parseRequest<Name extends CallableName>(name: Name, data: unknown): Cal
 function createCallableFactory<CallerType>(
   getCaller: (call: Call, firestore: Firestore) => CallerType | Promise<CallerType>,
 ): DefineCallable<CallerType> {
-  return (getDependencies, name, handleRequest) => {
+  return (getDependencies, name, handleRequest, options) => {
     async function handleCall(call: Call): Promise<unknown> {
-      assertRequestSize(call);
+      assertRequestSize(call, options?.maxRequestByteCount);
       const dependencies = getDependencies();
       const caller = await getCaller(call, dependencies.firestore);
       return handleRequest(dependencies, parseRequest(name, call.data), caller);

@@ -15,6 +15,8 @@ const OWNED_COLLECTION_NAMES = [
   'emailChanges',
   'exportJobs',
   'handles',
+  'imports',
+  'importSweeps',
   'mediaSweeps',
   'pushMessages',
   'rateLimits',

@@ -7,16 +7,22 @@ import type { Dependencies } from '../dependencies';
 
 const MIN_ACCOUNT_AGE_MS = 7 * DAY_MS;
 const MIN_SEALED_MOMENT_COUNT = 3;
+/** The rules accept a `sealAt` up to 26 hours ahead, and the seal job can be late. */
+const MAX_DRAFT_COUNT = 3;
 const TRUSTED_REPORT_LIMIT: RateLimit = { name: 'trusted-report', maxCount: 5, windowMs: DAY_MS };
 
+/** Imported moments do not count, because one call creates many. They are always the oldest. */
 async function hasSealedMoments(firestore: Firestore, userId: string): Promise<boolean> {
-  // Results are ordered by id, which ends with `localDate`, so these are the oldest moments.
   const { docs } = await firestore
     .collection('moments')
     .where('ownerId', '==', userId)
-    .limit(MIN_SEALED_MOMENT_COUNT)
+    .orderBy('localDate', 'desc')
+    .limit(MAX_DRAFT_COUNT + MIN_SEALED_MOMENT_COUNT)
     .get();
-  return docs.filter(moment => moment.get('state') === 'sealed').length === MIN_SEALED_MOMENT_COUNT;
+  const sealedCaptures = docs.filter(
+    moment => moment.get('state') === 'sealed' && !moment.get('importedFrom'),
+  );
+  return sealedCaptures.length >= MIN_SEALED_MOMENT_COUNT;
 }
 
 /**

@@ -6,6 +6,7 @@ import {
   HOUR_MS,
   LATE_UPLOAD_WINDOW_MS,
   type LocalDate,
+  MAX_PREVIEW_IMAGE_BYTES,
   MINUTE_MS,
   parseLocalDate,
 } from '@fernday/domain';
@@ -19,9 +20,6 @@ import { consumeUploadQuota, type UploadFile } from './uploadQuota';
 
 const UPLOAD_URL_TTL_MS = 15 * MINUTE_MS;
 const UPLOAD_LIMIT: RateLimit = { name: 'uploads', maxCount: 300, windowMs: HOUR_MS };
-
-/** The size limit of thumbnails and avatars, which other users' clients download automatically. */
-const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;
 
 /** The bounds of firestore.rules for creating a moment, relative to the start of its date in UTC. */
 const EARLIEST_COMMIT_OFFSET_MS = -16 * HOUR_MS;

@@ -32,6 +32,8 @@ export interface MediaStore {
   /** Resolves with null when `key` does not exist. It may hold the whole object in memory. */
   getStream(key: string): Promise<Readable | null>;
   exists(key: string): Promise<boolean>;
+  /** Resolves with null when `key` does not exist. */
+  getByteCount(key: string): Promise<number | null>;
   /** Succeeds when `key` does not exist. */
   remove(key: string): Promise<void>;
   /** Yields non-empty pages in key order. Objects may be removed during the iteration. */

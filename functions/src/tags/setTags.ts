@@ -25,11 +25,12 @@ const taggableMomentSchema = momentSchema.extend({ hasBeenTagged: z.boolean().de
 type TaggableMoment = z.infer<typeof taggableMomentSchema>;
 
 /**
- * Returns whether a sealed `moment` still accepts one `setTags` call: it was created near or after
+ * Returns whether a sealed `moment` still accepts one `setTags` call: it was uploaded near or after
  * `sealAt`, so its tags can still be in the client's queue.
  */
 function isAwaitingFirstTags(moment: TaggableMoment, now: Date): boolean {
   return (
+    !moment.importedFrom &&
     !moment.hasBeenTagged &&
     moment.createdAt >= moment.sealAt - LATE_ARRIVAL_MARGIN_MS &&
     now.getTime() < moment.createdAt + LATE_UPLOAD_WINDOW_MS

@@ -1,4 +1,4 @@
-import { profileSchema, type User, userSchema } from '@fernday/domain';
+import { getJoinDate, profileSchema, type User, userSchema } from '@fernday/domain';
 
 import type { DocumentChange } from '../core/defineTrigger';
 import { parseSnapshot } from '../core/documents';
@@ -36,6 +36,17 @@ function writeDerivedData(
   });
 }
 
+/** Stores the join date that an account of release 1 had before its `timeZone` changed. */
+function storeJoinDate({ firestore }: Dependencies, { before }: DocumentChange): Promise<void> {
+  const userRef = firestore.doc(before.ref.path);
+  return firestore.runTransaction(async transaction => {
+    const user = parseSnapshot(userSchema, await transaction.get(userRef));
+    if (user && !user.joinDate) {
+      transaction.update(userRef, { joinDate: getJoinDate(userSchema.parse(before.data())) });
+    }
+  });
+}
+
 /** Sets `friendProfilesChangedAt` for each friend of the changed user, whose phones listen to it. */
 function invalidateFriendProfiles(
   { firestore }: Dependencies,
@@ -53,8 +64,12 @@ export async function syncUser(dependencies: Dependencies, change: DocumentChang
     return;
   }
   const { after, before } = change;
+  const isUpdate = before.exists && after.exists;
+  if (isUpdate && !after.get('joinDate') && hasFieldChanged(change, ['timeZone'])) {
+    await storeJoinDate(dependencies, change);
+  }
   const user = await writeDerivedData(dependencies, before.id);
-  if (before.exists && after.exists && hasFieldChanged(change, PROFILE_FIELD_NAMES)) {
+  if (isUpdate && hasFieldChanged(change, PROFILE_FIELD_NAMES)) {
     await invalidateFriendProfiles(dependencies, change);
   }
   if (before.get('avatarKind') === 'photo' && before.get('avatarValue') !== user?.avatarValue) {

@@ -5,6 +5,7 @@ import { emailChangeRequestSchemas, type EmailChangeResponses } from './emailCha
 import { exportRequestSchemas, type ExportResponses } from './exportJob';
 import { friendRequestSchemas, type FriendResponses } from './friends';
 import { globeRequestSchemas, type GlobeResponses } from './globe';
+import { importRequestSchemas, type ImportResponses } from './import';
 import { mediaRequestSchemas, type MediaResponses } from './media';
 import { momentRequestSchemas, type MomentResponses } from './moment';
 import { signInRequestSchemas, type SignInResponses } from './signIn';
@@ -17,6 +18,7 @@ export const callableRequestSchemas = {
   ...emailChangeRequestSchemas,
   ...friendRequestSchemas,
   ...globeRequestSchemas,
+  ...importRequestSchemas,
   ...mediaRequestSchemas,
   ...momentRequestSchemas,
   ...signInRequestSchemas,
@@ -30,6 +32,7 @@ type Responses = AccountResponses &
   EmailChangeResponses &
   FriendResponses &
   GlobeResponses &
+  ImportResponses &
   MediaResponses &
   MomentResponses &
   SignInResponses &

@@ -1,6 +1,12 @@
 import { getMomentId } from './ids';
 import { MEDIA_FILE_EXTENSIONS } from './mediaKeys';
-import { getEffectiveVisibility, isSealed, type Moment, type Weather } from './moment';
+import {
+  getEffectiveVisibility,
+  type ImportSource,
+  isSealed,
+  type Moment,
+  type Weather,
+} from './moment';
 import { findNamedPlace, type PlaceNames } from './placeNames';
 import type { Profile } from './user';
 
@@ -44,6 +50,7 @@ export interface ExportedMoment extends Pick<
   placeName: string | null;
   tags: ExportedPerson[];
   source: 'server' | 'phone';
+  importedFrom: ImportSource | null;
   capturedAt: string;
   sealAt: string;
   createdAt: string;
@@ -101,6 +108,7 @@ export function toExportedMoment(
     visibility: getEffectiveVisibility(moment, now),
     state: isSealed(moment, now) ? 'sealed' : 'draft',
     source,
+    importedFrom: moment.importedFrom ?? null,
     capturedAt: formatInstant(moment.capturedAt),
     sealAt: formatInstant(moment.sealAt),
     createdAt: formatInstant(moment.createdAt),

@@ -8,8 +8,13 @@ import {
   timestampSchema,
   timeZoneSchema,
 } from './dates';
-import { MAX_MEDIA_BYTES, MAX_VIDEO_DURATION_MS, type SignedUpload } from './media';
-import { IMPORT_SOURCES, MAX_NOTE_LENGTH, mediaTypeSchema, MOODS } from './moment';
+import {
+  MAX_MEDIA_BYTES,
+  MAX_PREVIEW_IMAGE_BYTES,
+  MAX_VIDEO_DURATION_MS,
+  type SignedUpload,
+} from './media';
+import { IMPORT_SOURCES, MAX_NOTE_LENGTH, mediaTypeSchema, type Moment, MOODS } from './moment';
 import { isWithinTextLimit } from './text';
 import type { User } from './user';
 
@@ -41,7 +46,7 @@ const dayMediaShape = {
 const importUploadSchema = z.strictObject({
   ...dayMediaShape,
   mediaByteCount: z.int().min(1).max(MAX_MEDIA_BYTES, 'media-too-large'),
-  thumbnailByteCount: z.int().min(1).max(MAX_MEDIA_BYTES, 'media-too-large'),
+  thumbnailByteCount: z.int().min(1).max(MAX_PREVIEW_IMAGE_BYTES, 'media-too-large'),
 });
 
 const importedDaySchema = z.strictObject({
@@ -76,7 +81,7 @@ export const importRequestSchemas = {
 
 export interface ImportResponses {
   createImportUploadUrls: {
-    /** In the order of `days`; null for a date that has a moment or is not before the join date. */
+    /** In the order of `days`; null for a date that has a moment, is out of range or is repeated. */
     uploads: ({ media: SignedUpload; thumbnail: SignedUpload } | null)[];
     /** The length of the record's `undoTimes`. */
     undoCount: number;
@@ -105,8 +110,22 @@ export const IMPORT_ERROR_REASONS = [
 ] as const;
 
 /** Returns the date on which `user` created the account. Only earlier dates can be imported. */
-export function getJoinDate(user: Pick<User, 'createdAt' | 'timeZone'>): LocalDate {
-  return getLocalDate(new Date(user.createdAt), user.timeZone);
+export function getJoinDate(user: Pick<User, 'createdAt' | 'joinDate' | 'timeZone'>): LocalDate {
+  const { createdAt, joinDate, timeZone } = user;
+  // The rules accept a `timeZone` that this runtime does not know.
+  return joinDate ?? getLocalDate(new Date(createdAt), timeZoneSchema.catch('UTC').parse(timeZone));
+}
+
+/** Returns whether one of `undoTimes` has removed `moment`, whose document can still exist. */
+export function isUndone(
+  moment: Pick<Moment, 'createdAt' | 'permanentAt'>,
+  undoTimes: readonly number[],
+): boolean {
+  const { createdAt, permanentAt } = moment;
+  return (
+    permanentAt !== undefined &&
+    undoTimes.some(undoTime => undoTime >= createdAt && undoTime < permanentAt)
+  );
 }
 
 /** Returns the number of imported days that Undo would remove at `now`. */

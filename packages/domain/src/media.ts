@@ -11,6 +11,8 @@ export const AVATAR_MAX_LONG_EDGE_PX = 512;
 export const VIDEO_MAX_SHORT_EDGE_PX = 720;
 export const MAX_VIDEO_DURATION_MS = 10 * SECOND_MS;
 export const MAX_MEDIA_BYTES = 8_000_000;
+/** The size limit of thumbnails and avatars, which other users' clients download automatically. */
+export const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;
 export const MEDIA_URL_TTL_MS = 5 * MINUTE_MS;
 export const MAX_MEDIA_KEYS_PER_REQUEST = 100;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timestampSchema, timeZoneSchema } from './dates';
+import { localDateSchema, timestampSchema, timeZoneSchema } from './dates';
 import { parseMediaKey } from './mediaKeys';
 import {
   hasVisibleCharacter,
@@ -83,6 +83,8 @@ export const userSchema = profileSchema.extend({
   /** Sessions with an earlier `auth_time` are refused, except the one that `exemptAuthTime` names. */
   sessionsRevokedAt: timestampSchema.optional(),
   exemptAuthTime: z.number().optional(),
+  /** The local date of `createdAt`. An account of release 1 gains it when `timeZone` changes. */
+  joinDate: localDateSchema.optional(),
   createdAt: timestampSchema,
 });
 export type User = z.infer<typeof userSchema>;

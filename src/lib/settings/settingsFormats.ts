@@ -69,6 +69,7 @@ export const USER_FORMAT: RecordFormat<User> = {
     friendProfilesChangedAt: z.number().optional(),
     blockedUserIds: z.array(z.string()),
     isGlobeBanned: z.boolean(),
+    joinDate: z.iso.date().optional(),
     createdAt: z.number(),
   }),
   migrations: [],

@@ -2,6 +2,8 @@ import { getAvatarKey, type Moment } from '@fernday/domain';
 
 import { createFriendship, createUsers } from '../../friends/testing/friendFactories';
 import { createTaggedPhoto } from '../../globe/testing/mediaFixtures';
+import { buildImportedDay } from '../../imports/testing/importRequests';
+import { createImportSteps } from '../../imports/testing/importSteps';
 import { storePushMessages } from '../../push/testing/storePushMessages';
 import { createDeviceToken, createMedia, createMoment, createUser } from '../../testing/factories';
 import { listMediaKeys, readAllDocuments, readDocument } from '../../testing/inspection';
@@ -70,6 +72,15 @@ async function createTags(backend: TestBackend): Promise<void> {
   await backend.invokeCallable('removeOwnTag', USER_ID, { momentId: `cleo_${localDate}` });
 }
 
+/** Leaves an undone day, an imported day and an uncommitted upload. */
+async function createImports(backend: TestBackend): Promise<void> {
+  const { importDays, undoImport, uploadDays } = createImportSteps(backend, USER_ID);
+  await importDays([buildImportedDay('2020-01-01')]);
+  await undoImport();
+  await importDays([buildImportedDay('2020-01-02')]);
+  await uploadDays([buildImportedDay('2020-01-03')]);
+}
+
 /** Creates `USER_ID` and uses every feature with the other accounts. Returns the id of its post. */
 export async function createActiveAccount(backend: TestBackend): Promise<string> {
   const avatarKey = getAvatarKey(USER_ID, 'portrait');
@@ -94,6 +105,7 @@ export async function createActiveAccount(backend: TestBackend): Promise<string>
   await backend.invokeCallable('reportGlobePost', USER_ID, { postId: otherPostId, reason: 'spam' });
 
   await createTags(backend);
+  await createImports(backend);
   await backend.invokeCallable('requestCode', null, { email: `${USER_ID}@example.test` });
   await backend.invokeCallable('requestExport', USER_ID, {});
   await backend.runTriggers();

@@ -68,6 +68,11 @@ export function createS3MediaStore(config: S3Config, retryPolicy?: RetryPolicy):
 
     exists: async key => (await client.sendIfExists({ method: 'HEAD', key })) !== null,
 
+    async getByteCount(key) {
+      const response = await client.sendIfExists({ method: 'HEAD', key });
+      return response && Number(response.headers.get('content-length'));
+    },
+
     async remove(key) {
       await client.sendIfExists({ method: 'DELETE', key });
     },

@@ -48,11 +48,13 @@ export function testMediaStoreContract(store: MediaStore): void {
       await putObject('photo.jpg');
 
       expect(await store.exists(key)).toBe(true);
+      expect(await store.getByteCount(key)).toBe(CONTENT.length);
       expect(await readObject(store, key)).toEqual(CONTENT);
     });
 
     it('reports a missing key', async () => {
       expect(await store.exists(key)).toBe(false);
+      expect(await store.getByteCount(key)).toBeNull();
       expect(await readObject(store, key)).toBeNull();
     });
 

@@ -146,6 +146,10 @@ export function createScheduledServices(
     mediaProcessor: interceptMethods(services.mediaProcessor, scheduleCall),
     notifications: interceptMethods(services.notifications, scheduleCall),
     storage: interceptMethods(services.storage, scheduleCall),
-    repositories: { media: interceptMethods(repositories.media, scheduleRequest), moments },
+    repositories: {
+      ...repositories,
+      media: interceptMethods(repositories.media, scheduleRequest),
+      moments,
+    },
   };
 }
