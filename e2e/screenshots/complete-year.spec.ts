@@ -9,7 +9,7 @@ import { pressButton, waitForPoster } from './steps';
 
 /** Creates an account with a moment on each of the 366 days of 2024. */
 async function createCompleteAccount(backend: SeedBackend): Promise<Account> {
-  const account = await createAccount(backend);
+  const account = await createAccount(backend, { createdAt: 0 });
   const optionsList = Array.from({ length: 366 }, (_, index) => ({
     ...generateMomentOptions(account, index),
     localDate: addLocalDays('2024-01-01', index),

@@ -29,7 +29,13 @@ export const historyStrings = {
   captureToday: 'Capture today',
   emptyTitle: 'Your first moment starts today',
   emptyBody: 'Take one photo or video a day and watch this calendar fill in.',
-  formatDayTotal: (dayCount: number): string => `of ${formatCount(dayCount, 'day')}`,
+  /** Follows the number `entryCount`. `dayCount` is null for a period before the user joined. */
+  formatDayTotal(entryCount: number, dayCount: number | null): string {
+    if (dayCount === null) {
+      return entryCount === 1 ? 'day' : 'days';
+    }
+    return `of ${formatCount(dayCount, 'day')}`;
+  },
   month: {
     formatMonthLabel: (monthKey: MonthKey, momentCount: number): string =>
       `${formatLocalDate(`${monthKey}-01`, 'monthYear')}, ${formatCount(momentCount, 'moment')}`,

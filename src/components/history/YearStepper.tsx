@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
-import { useMonthRange } from '@/hooks/journal/useMonthRange';
-import { getYear } from '@/lib/calendar/calendarDates';
+import { useAdjacentYears } from '@/hooks/journal/useAdjacentYears';
 
 import { PeriodStepper } from './PeriodStepper';
 import { PeriodTitle } from './PeriodTitle';
@@ -14,15 +13,15 @@ interface YearStepperProps {
   onChange(year: number): void;
 }
 
-/** Steps through the years of the user's history. */
+/** Steps through the years of the user's history, and skips the empty ones. */
 export function YearStepper({ year, caption, onChange }: YearStepperProps): ReactNode {
-  const { firstMonthKey, lastMonthKey } = useMonthRange();
+  const { previousYear, nextYear } = useAdjacentYears(year);
   return (
     <PeriodStepper
       unit="year"
-      hasPrevious={year > getYear(firstMonthKey)}
-      hasNext={year < getYear(lastMonthKey)}
-      onStep={offset => onChange(year + offset)}
+      hasPrevious={previousYear !== undefined}
+      hasNext={nextYear !== undefined}
+      onStep={offset => onChange((offset < 0 ? previousYear : nextYear) ?? year)}
     >
       <View className="shrink flex-row flex-wrap items-baseline gap-x-2.5">
         <PeriodTitle title={String(year)} />

@@ -5,13 +5,15 @@ import { getMonthStart } from '@/lib/calendar/calendarDates';
 import type { HistoryBounds } from '@/lib/calendar/emptyDayStatus';
 import type { JournalState } from '@/lib/journal/journalTypes';
 
+import { useJoinDate } from './useJoinDate';
 import { useJournalValue } from './useJournal';
 
 export function useHistoryBounds(): HistoryBounds {
   const today = useToday();
+  const joinDate = useJoinDate();
   const firstEntryDate = useJournalValue(selectFirstEntryDate) ?? today;
   const restoreCursor = useJournalValue(state => state.summary.restoreCursor);
-  return { firstEntryDate, today, restoreCursor };
+  return { firstEntryDate, joinDate, today, restoreCursor };
 }
 
 /** Returns the start of the first month until that month is loaded. */

@@ -8,9 +8,9 @@ import { useJournalEntries } from './useJournal';
 
 /** Returns today's memories, oldest first. An edit of another date causes no render. */
 export function useMemories(): Memory[] {
-  const { firstEntryDate, today } = useHistoryBounds();
+  const bounds = useHistoryBounds();
   const { hiddenDates } = useUser();
-  const memoryDates = listMemoryDates(today, firstEntryDate, hiddenDates);
+  const memoryDates = listMemoryDates(bounds, hiddenDates);
   const entries = useJournalEntries(memoryDates.map(({ localDate }) => localDate));
   return compact(
     memoryDates.map(({ age }, index) => {

@@ -3,6 +3,7 @@ import { listMonthDates } from '@fernday/domain';
 import {
   buildMonthGrid,
   clampMonthKey,
+  getAdjacentYears,
   getMonthIndex,
   getMonthRange,
   isMonthInRange,
@@ -87,5 +88,12 @@ describe('a range from November 2026 to March 2027', () => {
     ['2027-04', '2027-03'],
   ])('clamps %s to %s', (monthKey, expectedKey) => {
     expect(clampMonthKey(monthKey, range)).toBe(expectedKey);
+  });
+});
+
+it('skips the years without a moment, but not the current one', () => {
+  expect(getAdjacentYears(2011, ['1998-07', '2011-02'], '2027-03-05')).toEqual({
+    previousYear: 1998,
+    nextYear: 2027,
   });
 });

@@ -76,6 +76,27 @@ export function getMonthRange(monthKeys: readonly MonthKey[], today: LocalDate):
   };
 }
 
+export interface AdjacentYears {
+  previousYear: number | undefined;
+  nextYear: number | undefined;
+}
+
+/**
+ * Returns the nearest years to `year` that have a moment or contain `today`, because an imported
+ * photo can be decades before the next one.
+ */
+export function getAdjacentYears(
+  year: number,
+  monthKeys: readonly MonthKey[],
+  today: LocalDate,
+): AdjacentYears {
+  const years = [...monthKeys, getMonthKey(today)].sort().map(getYear);
+  return {
+    previousYear: years.findLast(otherYear => otherYear < year),
+    nextYear: years.find(otherYear => otherYear > year),
+  };
+}
+
 export function isMonthInRange(monthKey: MonthKey, range: MonthRange): boolean {
   return monthKey >= range.firstMonthKey && monthKey <= range.lastMonthKey;
 }

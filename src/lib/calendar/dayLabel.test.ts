@@ -16,7 +16,12 @@ describe('formatDayLabel', () => {
 });
 
 describe('formatEmptyDayLabel', () => {
-  const bounds = { firstEntryDate: '2027-03-02', today: TODAY, restoreCursor: null };
+  const bounds = {
+    firstEntryDate: '2027-03-02',
+    joinDate: '2027-03-02',
+    today: TODAY,
+    restoreCursor: null,
+  };
 
   it.each([
     ['2027-03-01', 'Monday 1 March'],

@@ -5,17 +5,19 @@ import { isDateRestored } from './isDateRestored';
 export interface HistoryBounds {
   /** The date of the earliest moment on the phone, or `today` when there is none. */
   firstEntryDate: LocalDate;
+  /** A moment before this date is imported, and a day before it cannot have been missed. */
+  joinDate: LocalDate;
   today: LocalDate;
   restoreCursor: LocalDate | null;
 }
 
-/** `unknown` is not restored yet. `outside` is before the earliest moment or after today. */
+/** `unknown` is not restored yet. `outside` is before `firstEntryDate` or `joinDate`, or after today. */
 export type EmptyDayStatus = 'missed' | 'outside' | 'today' | 'unknown';
 
 /** Classifies a date that has no entry. */
 export function getEmptyDayStatus(
   localDate: LocalDate,
-  { firstEntryDate, today, restoreCursor }: HistoryBounds,
+  { firstEntryDate, joinDate, today, restoreCursor }: HistoryBounds,
 ): EmptyDayStatus {
   if (localDate > today) {
     return 'outside';
@@ -26,5 +28,5 @@ export function getEmptyDayStatus(
   if (localDate === today) {
     return 'today';
   }
-  return localDate < firstEntryDate ? 'outside' : 'missed';
+  return localDate < firstEntryDate || localDate < joinDate ? 'outside' : 'missed';
 }

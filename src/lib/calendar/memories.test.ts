@@ -1,7 +1,11 @@
 import { listMemoryDates } from './memories';
 
-function listMemories(today: string, firstEntryDate: string, hiddenDates: string[] = []) {
-  return listMemoryDates(today, firstEntryDate, hiddenDates).map(
+function listMemories(
+  today: string,
+  firstEntryDate: string,
+  { joinDate = firstEntryDate, hiddenDates = [] as string[] } = {},
+) {
+  return listMemoryDates({ firstEntryDate, joinDate, today }, hiddenDates).map(
     ({ age, localDate }) => `${age.count} ${age.unit}: ${localDate}`,
   );
 }
@@ -34,5 +38,12 @@ it('returns nothing when the first entry is in a later year', () => {
 });
 
 it('excludes a hidden date', () => {
-  expect(listMemories('2027-03-05', '2027-01-01', ['2027-02-05'])).toEqual([]);
+  expect(listMemories('2027-03-05', '2027-01-01', { hiddenDates: ['2027-02-05'] })).toEqual([]);
+});
+
+it('still returns a week ago for a new user who has imported older days', () => {
+  expect(listMemories('2027-03-05', '2026-12-01', { joinDate: '2027-02-20' })).toEqual([
+    '1 month: 2027-02-05',
+    '1 week: 2027-02-26',
+  ]);
 });

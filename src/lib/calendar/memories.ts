@@ -9,6 +9,7 @@ import { range } from 'es-toolkit/math/range';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { DAYS_PER_WEEK, getYear, MONTHS_PER_YEAR } from './calendarDates';
+import type { HistoryBounds } from './emptyDayStatus';
 
 interface MemoryAge {
   unit: 'week' | 'month' | 'year';
@@ -27,19 +28,23 @@ export interface Memory {
 
 /**
  * Returns the dates whose moments are memories on `today`, oldest first: every earlier year, a
- * month ago and, while `firstEntryDate` is less than a month ago, a week ago.
+ * month ago and, while `firstEntryDate` or `joinDate` is less than a month ago, a week ago.
  */
 export function listMemoryDates(
-  today: LocalDate,
-  firstEntryDate: LocalDate,
+  { firstEntryDate, joinDate, today }: Omit<HistoryBounds, 'restoreCursor'>,
   hiddenDates: readonly LocalDate[],
 ): MemoryDate[] {
   const yearCounts = range(getYear(today) - getYear(firstEntryDate), 0, -1);
-  const isUnderOneMonthOld = today < addLocalMonths(firstEntryDate, 1);
+  const isUnderOneMonthOld = [firstEntryDate, joinDate].some(
+    date => today < addLocalMonths(date, 1),
+  );
   const ages: MemoryAge[] = [
     ...yearCounts.map<MemoryAge>(count => ({ unit: 'year', count })),
-    { unit: isUnderOneMonthOld ? 'week' : 'month', count: 1 },
+    { unit: 'month', count: 1 },
   ];
+  if (isUnderOneMonthOld) {
+    ages.push({ unit: 'week', count: 1 });
+  }
   return ages
     .flatMap(age => listDatesOfAge(today, age).map(localDate => ({ age, localDate })))
     .filter(({ localDate }) => localDate >= firstEntryDate && !hiddenDates.includes(localDate));

@@ -3,7 +3,12 @@ import { listMonthDates } from '@fernday/domain';
 import { getPeriodStatistics } from './periodStatistics';
 import { buildEntries, buildEntry } from './testing/buildEntry';
 
-const BOUNDS = { firstEntryDate: '2026-06-09', today: '2027-03-16', restoreCursor: null };
+const BOUNDS = {
+  firstEntryDate: '2026-06-09',
+  joinDate: '2026-06-09',
+  today: '2027-03-16',
+  restoreCursor: null,
+};
 const MARCH = listMonthDates('2027-03');
 
 it('counts the days of the current period up to today', () => {
@@ -33,4 +38,16 @@ it('lists the moods that occur, most frequent first', () => {
     { mood: 'tired', count: 2 },
     { mood: 'happy', count: 1 },
   ]);
+});
+
+it('counts a date before joinDate only when it has an entry', () => {
+  const bounds = { ...BOUNDS, joinDate: '2027-03-15' };
+
+  expect(getPeriodStatistics(MARCH, buildEntries(['2027-03-02']), bounds).elapsedDayCount).toBe(3);
+});
+
+it('has no elapsedDayCount for a period that ended before joinDate', () => {
+  const bounds = { ...BOUNDS, joinDate: '2027-03-01' };
+
+  expect(getPeriodStatistics(listMonthDates('2027-02'), [], bounds).elapsedDayCount).toBeNull();
 });

@@ -6,8 +6,11 @@ import type { HistoryBounds } from './emptyDayStatus';
 
 export interface PeriodStatistics {
   entryCount: number;
-  /** The days of the period from the user's earliest moment to today. */
-  elapsedDayCount: number;
+  /**
+   * The days of the period that have a moment or on which the user could have taken one. Null when
+   * the period ended before `joinDate`.
+   */
+  elapsedDayCount: number | null;
   /** The moods that occur, most frequent first. */
   moodCounts: { mood: Mood; count: number }[];
 }
@@ -16,11 +19,13 @@ export interface PeriodStatistics {
 export function getPeriodStatistics(
   localDates: readonly LocalDate[],
   entries: readonly JournalEntry[],
-  { firstEntryDate, today }: HistoryBounds,
+  { firstEntryDate, joinDate, today }: HistoryBounds,
 ): PeriodStatistics {
   // After travel westward the latest entry can be dated after today.
   const latestEntryDate = entries.at(-1)?.localDate ?? today;
-  const elapsedDates = localDates
+  const datesSinceJoining = localDates.filter(localDate => localDate >= joinDate);
+  const importedCount = entries.filter(entry => entry.localDate < joinDate).length;
+  const elapsedDates = datesSinceJoining
     .filter(localDate => localDate >= firstEntryDate)
     .filter(localDate => localDate <= today || localDate <= latestEntryDate);
   const moodCounts = MOODS.map(mood => ({
@@ -29,7 +34,7 @@ export function getPeriodStatistics(
   }));
   return {
     entryCount: entries.length,
-    elapsedDayCount: elapsedDates.length,
+    elapsedDayCount: datesSinceJoining.length === 0 ? null : importedCount + elapsedDates.length,
     moodCounts: moodCounts
       .filter(({ count }) => count > 0)
       .sort((first, second) => second.count - first.count),

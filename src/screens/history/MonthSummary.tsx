@@ -26,7 +26,7 @@ export function MonthSummary({ monthKey, entries, bounds }: MonthSummaryProps): 
     entries,
     bounds,
   );
-  const caption = historyStrings.formatDayTotal(elapsedDayCount);
+  const caption = historyStrings.formatDayTotal(entryCount, elapsedDayCount);
   return (
     <Card className="mx-3.5 gap-2.5 p-3">
       <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1">

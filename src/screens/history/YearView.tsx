@@ -8,6 +8,7 @@ import { YearStepper } from '@/components/history/YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { useAdjacentYears } from '@/hooks/journal/useAdjacentYears';
 import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
 import { useJournalMonths } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
@@ -38,14 +39,18 @@ export function YearView({ monthKey, onChange, onOpenMonth }: YearViewProps): Re
   const monthRange = useMonthRange();
   const [mode, setMode] = useState<YearMode>('photos');
   const year = getYear(monthKey);
+  const { previousYear, nextYear } = useAdjacentYears(year);
+  const yearsByPageIndex = { [year - 1]: previousYear, [year + 1]: nextYear };
+  const getPageYear = (pageIndex: number): number => yearsByPageIndex[pageIndex] ?? pageIndex;
   const isRestored = useIsDateRestored(`${year}-01-01`);
   const statistics = useYearStatistics(year);
   const totals = isRestored ? statistics : undefined;
   const caption =
-    totals && `${totals.entryCount} ${historyStrings.formatDayTotal(totals.elapsedDayCount)}`;
+    totals &&
+    `${totals.entryCount} ${historyStrings.formatDayTotal(totals.entryCount, totals.elapsedDayCount)}`;
 
-  function selectYear(nextYear: number): void {
-    const sameMonthKey = addMonthsToKey(monthKey, (nextYear - year) * MONTHS_PER_YEAR);
+  function selectYear(selectedYear: number): void {
+    const sameMonthKey = addMonthsToKey(monthKey, (selectedYear - year) * MONTHS_PER_YEAR);
     onChange(clampMonthKey(sameMonthKey, monthRange));
   }
 
@@ -61,10 +66,12 @@ export function YearView({ monthKey, onChange, onOpenMonth }: YearViewProps): Re
         // A remount spreads the change of all 365 cells over several tasks.
         key={mode}
         index={year}
-        minIndex={getYear(monthRange.firstMonthKey)}
-        maxIndex={getYear(monthRange.lastMonthKey)}
-        onChange={selectYear}
-        renderPage={pageYear => <YearPage year={pageYear} mode={mode} onOpenMonth={onOpenMonth} />}
+        minIndex={previousYear === undefined ? year : year - 1}
+        maxIndex={nextYear === undefined ? year : year + 1}
+        onChange={pageIndex => selectYear(getPageYear(pageIndex))}
+        renderPage={pageIndex => (
+          <YearPage year={getPageYear(pageIndex)} mode={mode} onOpenMonth={onOpenMonth} />
+        )}
       />
       <View className="gap-2 px-4 pt-2">
         {mode === 'moods' && totals && <MoodCounts moodCounts={totals.moodCounts} />}

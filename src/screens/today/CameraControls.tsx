@@ -15,6 +15,7 @@ import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Scrim } from '@/components/ui/Scrim';
 import { Text } from '@/components/ui/Text';
 import { useElapsedSeconds, useNow, useTimeZone, useToday } from '@/hooks/device/useClock';
+import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
 import { useJournalValue } from '@/hooks/journal/useJournal';
 import type { Shutter } from '@/lib/capture/shutter';
 import type { JournalState } from '@/lib/journal/journalTypes';
@@ -55,7 +56,8 @@ export function CameraControls({
   const state = useStore(shutter.stateStore);
   const isIdle = state.phase === 'idle';
   const isRecording = state.phase === 'recording';
-  const isShutterLearned = useJournalValue(selectIsShutterLearned);
+  const hasRecordedVideo = useJournalValue(selectHasRecordedVideo);
+  const isShutterLearned = useCapturedEntryCount() >= HINTED_ENTRY_COUNT || hasRecordedVideo;
   const shutterHint = isRecording ? strings.recordingHint : strings.hint;
   const isSilent = isRecording && !isAudioEnabled;
   return (
@@ -110,10 +112,9 @@ export function CameraControls({
   );
 }
 
-function selectIsShutterLearned({ months, summary }: JournalState): boolean {
-  return (
-    summary.entryCount >= HINTED_ENTRY_COUNT ||
-    Object.values(months).some(entries => entries?.some(entry => entry.mediaType === 'video'))
+function selectHasRecordedVideo({ months }: JournalState): boolean {
+  return Object.values(months).some(entries =>
+    entries?.some(entry => entry.mediaType === 'video' && !entry.importedFrom),
   );
 }
 

@@ -57,6 +57,17 @@ describe('the shutter', () => {
     expect(screen.queryByText(/hold for video/)).toBeNull();
   });
 
+  it('keeps the hint after three imported videos', async () => {
+    const services = createTestServices();
+    for (const localDate of ['1998-07-14', '2027-03-03', '2027-03-04']) {
+      services.server.seedMoment({ localDate, mediaType: 'video', importedFrom: 'photos' });
+    }
+
+    await renderApp(services);
+
+    expect(screen.getByText(/hold for video/)).toBeOnTheScreen();
+  });
+
   it('says so when the camera fails', async () => {
     const { camera } = await renderApp();
     camera.takePhoto.mockRejectedValue(new Error('The session is not running'));

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
-import { useJournalValue } from '@/hooks/journal/useJournal';
+import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
 import { useMemories } from '@/hooks/journal/useMemories';
 
 import { useOffer } from './useOffer';
@@ -17,7 +17,7 @@ const MAX_HINTED_ENTRY_COUNT = 7;
 export function ScrollHint({ onPress }: { onPress(): void }): ReactNode {
   const memories = useMemories();
   const { offer } = useOffer();
-  const isNewJournal = useJournalValue(state => state.summary.entryCount <= MAX_HINTED_ENTRY_COUNT);
+  const isNewJournal = useCapturedEntryCount() <= MAX_HINTED_ENTRY_COUNT;
   const [firstMemory] = memories;
   if (!firstMemory) {
     return (

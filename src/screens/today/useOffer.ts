@@ -10,7 +10,7 @@ import type { ComponentType } from 'react';
 import { WidgetSheet } from '@/components/offers/WidgetSheet';
 import { useUser } from '@/hooks/app/useSession';
 import { usePermission } from '@/hooks/device/usePermission';
-import { useJournalValue } from '@/hooks/journal/useJournal';
+import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
 import { usePreference } from '@/hooks/settings/usePreferences';
 import type { PermissionStatus } from '@/platform/permissions';
 
@@ -35,11 +35,11 @@ interface CurrentOffer {
 
 export function useOffer(): CurrentOffer {
   const offers = useOffers();
-  const hasEntries = useJournalValue(state => state.summary.entryCount > 0);
+  const hasCaptured = useCapturedEntryCount() > 0;
   const [dismissedIds = [], setDismissedIds] = usePreference('dismissedOfferIds');
   return {
     offer: offers.find(
-      ({ id, isApplicable }) => hasEntries && isApplicable && !dismissedIds.includes(id),
+      ({ id, isApplicable }) => hasCaptured && isApplicable && !dismissedIds.includes(id),
     ),
     dismissOffer: id => setDismissedIds([...dismissedIds, id]),
   };

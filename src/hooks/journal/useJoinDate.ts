@@ -1,0 +1,8 @@
+import { getJoinDate, type LocalDate } from '@fernday/domain';
+
+import { useUser } from '@/hooks/app/useSession';
+
+export function useJoinDate(): LocalDate {
+  const { createdAt, timeZone } = useUser();
+  return getJoinDate({ createdAt, timeZone });
+}
