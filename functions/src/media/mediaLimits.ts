@@ -3,11 +3,9 @@ import {
   MAX_VIDEO_DURATION_MS,
   PHOTO_MAX_LONG_EDGE_PX,
   SECOND_MS,
+  VIDEO_DURATION_TOLERANCE_MS,
   VIDEO_MAX_SHORT_EDGE_PX,
 } from '@fernday/domain';
-
-/** A native recorder can exceed `MAX_VIDEO_DURATION_MS` by a few frames. */
-const DURATION_TOLERANCE_MS = SECOND_MS;
 
 /** Allows an aspect ratio of 8:3 at `VIDEO_MAX_SHORT_EDGE_PX`, wider than that of a phone's camera. */
 const VIDEO_MAX_LONG_EDGE_PX = 1_920;
@@ -44,5 +42,5 @@ export async function assertVideoLimits(video: Buffer): Promise<void> {
     throw new TypeError('video ends before its last frame');
   }
   const durationMs = (await input.computeDuration()) * SECOND_MS;
-  assertAtMost('durationMs', durationMs, MAX_VIDEO_DURATION_MS + DURATION_TOLERANCE_MS);
+  assertAtMost('durationMs', durationMs, MAX_VIDEO_DURATION_MS + VIDEO_DURATION_TOLERANCE_MS);
 }

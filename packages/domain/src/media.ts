@@ -10,6 +10,8 @@ export const THUMBNAIL_JPEG_QUALITY = 70;
 export const AVATAR_MAX_LONG_EDGE_PX = 512;
 export const VIDEO_MAX_SHORT_EDGE_PX = 720;
 export const MAX_VIDEO_DURATION_MS = 10 * SECOND_MS;
+/** A native recorder can exceed `MAX_VIDEO_DURATION_MS` by a few frames. */
+export const VIDEO_DURATION_TOLERANCE_MS = SECOND_MS;
 export const MAX_MEDIA_BYTES = 8_000_000;
 /** The size limit of thumbnails and avatars, which other users' clients download automatically. */
 export const MAX_PREVIEW_IMAGE_BYTES = 1_000_000;

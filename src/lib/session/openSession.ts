@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { openFriends } from '@/lib/friends/openFriends';
 import { createGlobeConsentStore } from '@/lib/globe/globeConsentStore';
+import { startImporter } from '@/lib/import/startImporter';
 import { openJournal } from '@/lib/journal/openJournal';
 import { createMediaCache } from '@/lib/media/mediaCache';
 import { EMPTY_PROFILE_DRAFT } from '@/lib/profile/profileDraft';
@@ -46,6 +47,7 @@ export async function openSession(
   const { userStore, updateUser, setServerUser } = userReplica;
   const queryClient = createQueryClient();
   const friends = await openFriends(services, { userId, userStore, mediaCache, queryClient });
+  const importer = startImporter({ services, userId, userStore, journal, mediaCache });
   const session: Session = {
     userId,
     userStore,
@@ -53,6 +55,7 @@ export async function openSession(
     settingsSync: userReplica,
     globeConsentStore: createGlobeConsentStore(services, userId),
     friends,
+    importer,
     journal,
     mediaCache,
     profileDraftStore: createStore(() => EMPTY_PROFILE_DRAFT),
@@ -94,6 +97,7 @@ export async function openSession(
       stopTasks();
       friends.close();
       queryClient.clear();
+      await importer.stop();
       await Promise.all([session.reminders.stop(), journal.close(), userReplica.close()]);
       await mediaCache.close();
     },

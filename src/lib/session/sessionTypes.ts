@@ -4,6 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 
 import type { Friends } from '@/lib/friends/openFriends';
 import type { GlobeConsent } from '@/lib/globe/globeConsentStore';
+import type { Importer } from '@/lib/import/importTypes';
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { ScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
@@ -23,6 +24,7 @@ export interface Session {
   settingsSync: SettingsSync;
   globeConsentStore: StoreApi<GlobeConsent>;
   friends: Friends;
+  importer: Importer;
   journal: Journal;
   mediaCache: MediaCache;
   /** The edits that a link interrupted, until Edit profile opens again. */

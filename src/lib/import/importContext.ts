@@ -1,0 +1,66 @@
+import type { User } from '@fernday/domain';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { Journal } from '@/lib/journal/journalTypes';
+import type { MediaCache } from '@/lib/media/mediaCache';
+import type { Services } from '@/lib/services';
+import { getAccountDirectory } from '@/lib/storage/accountStorage';
+import type { Repositories } from '@/repositories/createRepositories';
+
+type DeviceServices = Pick<
+  Services,
+  | 'appState'
+  | 'clock'
+  | 'documentPicker'
+  | 'fileSystem'
+  | 'imagePicker'
+  | 'logger'
+  | 'mediaProcessor'
+  | 'network'
+  | 'storage'
+  | 'zipArchive'
+>;
+
+export interface ImportContext {
+  services: DeviceServices & { repositories: Pick<Repositories, 'imports'> };
+  userId: string;
+  userStore: StoreApi<User>;
+  journal: Pick<Journal, 'loadMonths' | 'store'>;
+  mediaCache: Pick<MediaCache, 'addFile'>;
+}
+
+export interface ImportDirectories {
+  /** The archives or photos that the user picked. */
+  picked: string;
+  previews: string;
+  /** The reviewed days, one file for each request. */
+  batches: string;
+  /** The compressed files of the current batch. */
+  prepared: string;
+  /** The archive entries that are being converted. */
+  extracted: string;
+}
+
+function getRootDirectory({ services, userId }: ImportContext): string {
+  return `${getAccountDirectory(services.fileSystem, userId, 'outbox')}/import`;
+}
+
+/** The paths include `importId`, because an aborted import can still be removing its own files. */
+export function getImportDirectories(context: ImportContext, importId: string): ImportDirectories {
+  const directory = `${getRootDirectory(context)}/${importId}`;
+  return {
+    picked: `${directory}/picked`,
+    previews: `${directory}/previews`,
+    batches: `${directory}/batches`,
+    prepared: `${directory}/prepared`,
+    extracted: `${directory}/extracted`,
+  };
+}
+
+/** Removes the files of every import. Never rejects: the next session removes what is left. */
+export function removeImportFiles(context: ImportContext): Promise<void> {
+  const { fileSystem, logger } = context.services;
+  return fileSystem
+    .removePath(getRootDirectory(context))
+    .catch(error => logger.warn('Removing the files of an import failed', error));
+}
