@@ -1,5 +1,8 @@
 import type { AppConfig } from '@/app/appConfig';
 
+/** The text of each file of an archive, by path. A media file has none. */
+export type ArchiveTexts = Record<string, string | null>;
+
 /** A `label` matches the start of a control's accessible name. */
 export type Action =
   | { kind: 'launch' }
@@ -12,6 +15,8 @@ export type Action =
       documentId: string;
       fields: FirestoreFields | null;
     }
+  // Sets the archive that the document picker returns.
+  | { kind: 'setArchive'; texts: ArchiveTexts }
   | { kind: 'openLink'; url: string }
   | { kind: 'press'; role: string; label: string }
   | { kind: 'enterText'; label: string; text: string };
@@ -22,6 +27,8 @@ export interface Step {
   expectedText?: string;
   /** The benchmark reports only the steps that have a name. */
   name?: string;
+  /** The virtual time until the next step, if it is not `STEP_DURATION_MS`. */
+  durationMs?: number;
 }
 
 /** What survives a restart of the app. */
@@ -74,6 +81,10 @@ export interface RunResult {
   errors: string[];
   device: DeviceData;
   writtenDocumentPaths: string[];
+  /** The callable of each call, in order. */
+  callableNames: string[];
+  /** The real time of each named step's tasks. */
+  durationsMsByStepName: Record<string, number>;
   /** What the app reported to the system after a background run. */
   isBackgroundRunComplete?: boolean;
   /** For each call of `markTaskBoundary`, the step to which the preceding work counts, if any. */

@@ -28,15 +28,9 @@ import {
   todayStrings,
 } from '@fernday/strings';
 
+import { encodeFields } from './encodeFields';
 import type { Action, Step } from './runTypes';
-import {
-  buildMoment,
-  buildProfile,
-  encodeFields,
-  GLOBE_POST_COUNT,
-  TODAY,
-  USER_ID,
-} from './sampleAccount';
+import { buildMoment, buildProfile, GLOBE_POST_COUNT, TODAY, USER_ID } from './sampleAccount';
 
 const pressButton = (label: string): Action => ({ kind: 'press', role: 'button', label });
 const pressRadio = (label: string): Action => ({ kind: 'press', role: 'radio', label });

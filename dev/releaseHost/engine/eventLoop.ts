@@ -17,6 +17,7 @@ interface Timer {
 
 /** Ignores its delay on both engines, and drains the microtask queue after the callback. */
 const scheduleEngineTask = setTimeout;
+const getRealTime = Date.now;
 
 const tasks: Task[] = [];
 const timers = new Map<number, Timer>();
@@ -83,6 +84,19 @@ function advanceToNextTimer(): void {
 /** Runs tasks and timers until `isFinished` returns true. */
 export function startEventLoop(isFinished: () => boolean): void {
   let previousStepName: string | null = null;
+  let previousStartTime = 0;
+
+  function recordPreviousTask(): void {
+    const { durationsMsByStepName: durationsMs, taskStepNames } = result;
+    const time = getRealTime();
+    if (previousStepName !== null) {
+      durationsMs[previousStepName] =
+        (durationsMs[previousStepName] ?? 0) + time - previousStartTime;
+    }
+    previousStartTime = time;
+    taskStepNames.push(previousStepName);
+    engine.markTaskBoundary();
+  }
 
   function runNextTask(): void {
     if (isFinished()) {
@@ -94,8 +108,7 @@ export function startEventLoop(isFinished: () => boolean): void {
     const task = tasks.shift();
     const taskStepName = task?.isCounted ? stepName : null;
     if (previousStepName !== null || taskStepName !== null) {
-      result.taskStepNames.push(previousStepName);
-      engine.markTaskBoundary();
+      recordPreviousTask();
     }
     previousStepName = taskStepName;
     scheduleEngineTask(runNextTask);

@@ -33,6 +33,8 @@ export const result: RunResult = {
   errors: [],
   device: parameters.device,
   writtenDocumentPaths: [],
+  callableNames: [],
+  durationsMsByStepName: {},
   taskStepNames: [],
 };
 

@@ -12,6 +12,7 @@ import {
 import { dispatchUserEvent, nativeFabricUIManager } from './fabric';
 import { setDocument } from './firebase/documents';
 import { defineGlobals, emitDeviceEvent, engine, parameters, recordError, result } from './globals';
+import { setArchive } from './native/archiveModules';
 import { installNativeModules } from './native/installNativeModules';
 import { nativeRuntimeScheduler } from './reactScheduler';
 import { assertTextIsVisible, findControl } from './viewQueries';
@@ -45,6 +46,8 @@ function listActionTasks(action: Action): (() => void)[] {
       return [initializeAllModules];
     case 'setDocument':
       return [() => setDocument(action.collectionId, action.documentId, action.fields)];
+    case 'setArchive':
+      return [() => setArchive(action.texts)];
     case 'openLink':
       return [() => emitDeviceEvent('url', { url: action.url })];
     case 'press': {
@@ -62,10 +65,10 @@ function listActionTasks(action: Action): (() => void)[] {
 
 const waitForUncountedTask = (): Promise<void> => new Promise(scheduleUncountedTask);
 
-async function runStep({ action, expectedText, name }: Step): Promise<void> {
+async function runStep({ action, durationMs, expectedText, name }: Step): Promise<void> {
   listActionTasks(action).forEach(scheduleTask);
   setStepName(name ?? null);
-  await new Promise<void>(resolve => startTimer(resolve, STEP_DURATION_MS));
+  await new Promise<void>(resolve => startTimer(resolve, durationMs ?? STEP_DURATION_MS));
   await waitForUncountedTask();
   if (expectedText !== undefined) {
     assertTextIsVisible(expectedText);

@@ -35,6 +35,10 @@ export function setDocument(
   }
 }
 
+export function getDocumentName(path: string): string {
+  return NAME_PREFIX + path;
+}
+
 function parseName(name: string): { collectionId: string; documentId: string } {
   const [collectionId = '', documentId = ''] = name.slice(NAME_PREFIX.length).split('/');
   return { collectionId, documentId };
@@ -58,7 +62,7 @@ export function getDocuments(names: string[]): FirestoreDocument[] {
 export function runQuery(query: StructuredQuery): FirestoreDocument[] {
   const [{ collectionId }] = query.from;
   const documentIds = selectDocumentIds(getCollection(collectionId), query);
-  return getDocuments(documentIds.map(id => `${NAME_PREFIX}${collectionId}/${id}`));
+  return getDocuments(documentIds.map(id => getDocumentName(`${collectionId}/${id}`)));
 }
 
 export function isInCollection({ name }: FirestoreDocument, collectionId: string): boolean {

@@ -1,7 +1,8 @@
 import type { CallableName, CallableRequest, CallableResponse } from '@fernday/domain';
 
-import { parameters } from '../globals';
+import { parameters, result } from '../globals';
 import { applyWrite, createVersion, getDocuments, runQuery, type Write } from './documents';
+import { importDays, undoImport } from './importCallables';
 import {
   handleChannelRequest,
   type HttpRequest,
@@ -12,6 +13,7 @@ import type { StructuredQuery } from './queries';
 
 const TOKEN_LIFETIME_SECONDS = 3_600;
 const MEDIA_ORIGIN = 'https://media.invalid';
+const SIGNED_UPLOAD = { url: `${MEDIA_ORIGIN}/upload`, headers: {} };
 
 const { userId } = parameters.server;
 
@@ -31,9 +33,13 @@ const CALLABLES: {
   checkHandle: () => ({ isAvailable: true }),
   getServerTime: () => ({ timeMs: Date.now() }),
   getMediaUrls: ({ keys }) => ({ urls: keys.map(key => `${MEDIA_ORIGIN}/${key}`) }),
-  createUploadUrls: ({ files }) => ({
-    uploads: files.map(({ key }) => ({ url: `${MEDIA_ORIGIN}/${key}`, headers: {} })),
+  createUploadUrls: ({ files }) => ({ uploads: files.map(() => SIGNED_UPLOAD) }),
+  createImportUploadUrls: ({ days }) => ({
+    uploads: days.map(() => ({ media: SIGNED_UPLOAD, thumbnail: SIGNED_UPLOAD })),
+    undoCount: 0,
   }),
+  importDays,
+  undoImport,
   removeMedia: () => {},
   getOrCreateInvite: () => ({ code: 'ABCDE12345', expiresAt: Date.parse('2100-01-01') }),
   findInviter: () => ({
@@ -67,6 +73,7 @@ const REST_METHODS: Record<string, (request: never) => unknown> = {
 function createResponse(methodName: string, body: string): unknown {
   const callable: ((request: never) => unknown) | undefined = CALLABLES[methodName as CallableName];
   if (callable) {
+    result.callableNames.push(methodName);
     return { result: callable(JSON.parse(body).data as never) ?? null };
   }
   const restMethod = REST_METHODS[methodName];

@@ -1,5 +1,6 @@
 import { defineGlobals } from '../globals';
 import { animationModules } from './animationModules';
+import { archiveModules } from './archiveModules';
 import { coreModules } from './coreModules';
 import { createModule, doNothing } from './createStub';
 import { deviceModules } from './deviceModules';
@@ -14,6 +15,7 @@ function createViewConfig(): object {
 export function installNativeModules(): void {
   const modules: Record<string, object> = {
     ...animationModules,
+    ...archiveModules,
     ...coreModules,
     ...deviceModules,
     ...mediaModules,

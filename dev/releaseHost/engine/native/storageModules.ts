@@ -1,9 +1,9 @@
-import { resolveInTask, scheduleTask, startTimer } from '../eventLoop';
+import { resolveInTask, scheduleTask, scheduleUncountedTask, startTimer } from '../eventLoop';
 import { parameters } from '../globals';
 import { NETWORK_LATENCY_MS } from './coreModules';
 import { createModule, exportConstants } from './createStub';
 
-/** Files have a size but no content. */
+/** Media files have a size but no content. */
 const FILE_BYTE_COUNT = 20_000;
 const FREE_BYTE_COUNT = 1e10;
 
@@ -11,9 +11,28 @@ type Callback = (...values: unknown[]) => void;
 
 const { storedValues, byteCountsByPath } = parameters.device;
 
-export function createFile(path: string): string {
-  byteCountsByPath[path] = FILE_BYTE_COUNT;
+const textsByPath = new Map<string, string>();
+
+export function getFileByteCount(text?: string | null): number {
+  return text?.length ?? FILE_BYTE_COUNT;
+}
+
+export function createFile(path: string, text?: string | null): string {
+  byteCountsByPath[path] = getFileByteCount(text);
+  if (text) {
+    textsByPath.set(path, text);
+  }
   return path;
+}
+
+function removeFile(path: string): void {
+  delete byteCountsByPath[path];
+  textsByPath.delete(path);
+}
+
+/** Every directory exists, and only files have an extension. */
+function isDirectory(path: string): boolean {
+  return !/\.\w+$/.test(path);
 }
 
 /** Returns the keys of `record` that start with `prefix`, without it. */
@@ -61,11 +80,8 @@ const keychain = createModule({
 const blobUtil = createModule({
   ...exportConstants({ DocumentDir: '/documents', CacheDir: '/cache' }),
   df: (callback: Callback) => invokeInTask(callback, null, { free: FREE_BYTE_COUNT }),
-  exists(path: string, callback: Callback) {
-    // Every directory exists, and only files have an extension.
-    const isDirectory = !/\.\w+$/.test(path);
-    invokeInTask(callback, isDirectory || path in byteCountsByPath, isDirectory);
-  },
+  exists: (path: string, callback: Callback) =>
+    invokeInTask(callback, isDirectory(path) || path in byteCountsByPath, isDirectory(path)),
   stat: (path: string, callback: Callback) =>
     invokeInTask(callback, null, { size: byteCountsByPath[path], lastModified: 0 }),
   lstat(directory: string, callback: Callback) {
@@ -77,15 +93,24 @@ const blobUtil = createModule({
     }));
     invokeInTask(callback, null, entries);
   },
-  writeFile: (path: string) => resolveInTask(createFile(path)),
+  readFile: (path: string) => resolveInTask(textsByPath.get(path)),
+  writeFile: (path: string, encoding: string, data: string) =>
+    resolveInTask(createFile(path, encoding === 'utf8' ? data : null)),
   cp: (_sourcePath: string, path: string, callback: Callback) =>
     invokeInTask(callback, null, createFile(path)),
   mv(sourcePath: string, path: string, callback: Callback) {
-    delete byteCountsByPath[sourcePath];
-    invokeInTask(callback, null, createFile(path));
+    invokeInTask(callback, null, createFile(path, textsByPath.get(sourcePath)));
+    removeFile(sourcePath);
   },
   unlink(path: string, callback: Callback) {
-    delete byteCountsByPath[path];
+    removeFile(path);
+    if (isDirectory(path)) {
+      scheduleUncountedTask(() =>
+        listKeySuffixes(byteCountsByPath, `${path}/`).forEach(name =>
+          removeFile(`${path}/${name}`),
+        ),
+      );
+    }
     invokeInTask(callback, null);
   },
   /** Uploads, or downloads to `path`. The callback is the seventh argument. */
