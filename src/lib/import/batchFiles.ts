@@ -66,6 +66,7 @@ export async function writeBatches(
     batchIndex: 0,
     batchProgress: {},
     totalDayCount: includedDays.length,
+    lastDate: includedDays[0]?.localDate ?? null,
     savedDayCount: 0,
     refusedDayCount: 0,
     unreadableDates: [],

@@ -26,6 +26,10 @@ export interface ImportProgress {
   unreadableDates: readonly LocalDate[];
   /** From 0 to 1. Includes the days that are compressed or uploaded, but not saved yet. */
   fraction: number;
+  /** The newest of the job's dates. */
+  lastDate: LocalDate | null;
+  /** The length of the record's `undoTimes` when the job first reached the server, or null. */
+  undoCount: number | null;
 }
 
 /** `outbox`: the user's own pending changes are sent first. */
@@ -56,6 +60,8 @@ export interface Importer {
    * the earlier state. So does a failure, which rejects with an `AppError`.
    */
   addFiles(pickerKind: PickerKind): Promise<void>;
+  /** Ends a running `addFiles` and restores the earlier state, so a review keeps its choices. */
+  cancelReading(): void;
   /** Chooses the candidate at `candidateIndex`, or skips `localDate` when it is null. */
   chooseCandidate(localDate: LocalDate, candidateIndex: number | null): void;
   /** Resolves with the URI of a thumbnail. Abort `signal` when it is no longer on screen. */

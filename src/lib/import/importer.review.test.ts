@@ -173,3 +173,15 @@ describe('a preview', () => {
     expect(await loadPreviews()).toMatchObject([{ status: 'rejected' }, { status: 'fulfilled' }]);
   });
 });
+
+it('keeps the review and its choices when reading more files is cancelled', async () => {
+  await phone.addDays(listSampleDays(1));
+  phone.importer.chooseCandidate('2025-01-01', null);
+  const expectedReview = phone.getReview();
+
+  const reading = phone.addDays(listSampleDays(3));
+  phone.importer.cancelReading();
+  await reading;
+
+  expect(phone.getReview()).toBe(expectedReview);
+});

@@ -31,6 +31,8 @@ const jobSchema = z.object({
   /** By date, for the days of the current batch that have been started. */
   batchProgress: z.record(z.string(), dayProgressSchema),
   totalDayCount: z.number(),
+  /** Null when every day was skipped. */
+  lastDate: z.string().nullable(),
   /** The next three fields cover the batches before `batchIndex`. */
   savedDayCount: z.number(),
   refusedDayCount: z.number(),

@@ -17,9 +17,18 @@ export function isJobFinished(job: ImportJob): boolean {
 }
 
 export function getJobProgress(job: ImportJob): ImportProgress {
-  const { totalDayCount, savedDayCount, refusedDayCount, unreadableDates } = job;
+  const { totalDayCount, savedDayCount, refusedDayCount, unreadableDates, lastDate, undoCount } =
+    job;
   const finishedCount = savedDayCount + refusedDayCount + unreadableDates.length;
   const partialCount = sumBy(Object.values(job.batchProgress), day => STAGE_FRACTIONS[day.stage]);
   const fraction = isJobFinished(job) ? 1 : (finishedCount + partialCount) / totalDayCount;
-  return { totalDayCount, savedDayCount, refusedDayCount, unreadableDates, fraction };
+  return {
+    totalDayCount,
+    savedDayCount,
+    refusedDayCount,
+    unreadableDates,
+    fraction,
+    lastDate,
+    undoCount,
+  };
 }

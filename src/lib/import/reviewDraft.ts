@@ -6,12 +6,13 @@ import type { Importer, ImportReview, ImportState } from './importTypes';
 import { createPreviewLoader } from './previewLoader';
 import { readPickedFiles } from './readPickedFiles';
 import { mergeContents } from './sources/mergeContents';
+import { assertNotAborted } from './sources/readContext';
 import type { SourceContents } from './sources/sourceTypes';
 
 /** An import before it starts. Only its picked files are stored, so it ends with the process. */
 export interface ReviewDraft extends Pick<
   Importer,
-  'addFiles' | 'chooseCandidate' | 'loadPreview'
+  'addFiles' | 'cancelReading' | 'chooseCandidate' | 'loadPreview'
 > {
   importId: string;
   /** Aborts reading and previews. `onChange` is not called afterwards. */
@@ -24,42 +25,56 @@ export function createReviewDraft(
 ): ReviewDraft {
   const importId = createUuid();
   const controller = new AbortController();
-  const { signal } = controller;
+  let readController: AbortController | null = null;
   let contents: SourceContents | null = null;
   let review: ImportReview | null = null;
 
-  function publishState(state: ImportState): void {
+  function publishState(state: ImportState, signal: AbortSignal): void {
     if (!signal.aborted) {
       onChange(state);
     }
   }
 
-  const onProgress = (fraction: number | null): void =>
-    publishState({ status: 'reading', fraction });
-  const publishReview = (): void =>
-    publishState(review ? { status: 'reviewing', review } : { status: 'idle' });
+  const publishReview = (signal = controller.signal): void =>
+    publishState(review ? { status: 'reviewing', review } : { status: 'idle' }, signal);
 
   return {
     importId,
-    loadPreview: createPreviewLoader(context, importId, signal),
-    stop: () => controller.abort(),
+    loadPreview: createPreviewLoader(context, importId, controller.signal),
+
+    stop() {
+      controller.abort();
+      readController?.abort();
+    },
 
     async addFiles(pickerKind) {
+      readController = new AbortController();
+      const { signal } = readController;
+      const onProgress = (fraction: number | null): void =>
+        publishState({ status: 'reading', fraction }, signal);
       onProgress(null);
       try {
         const options = { importId, signal, onProgress };
         const newContents = await readPickedFiles(context, pickerKind, options);
         if (newContents) {
-          contents = contents ? mergeContents(contents, newContents) : newContents;
-          review = await buildReview(context, contents, review?.choices ?? {});
+          const nextContents = contents ? mergeContents(contents, newContents) : newContents;
+          const nextReview = await buildReview(context, nextContents, review?.choices ?? {});
+          assertNotAborted(signal);
+          contents = nextContents;
+          review = nextReview;
         }
       } catch (error) {
         if (!signal.aborted) {
           throw error;
         }
       } finally {
-        publishReview();
+        publishReview(signal);
       }
+    },
+
+    cancelReading() {
+      readController?.abort();
+      publishReview();
     },
 
     chooseCandidate(localDate, candidateIndex) {

@@ -69,6 +69,7 @@ export function startImporter(context: ImportContext): ImporterHandle {
     closeImport,
     pauseImport: () => setPaused(true),
     resumeImport: () => setPaused(false),
+    cancelReading: () => draft?.cancelReading(),
     chooseCandidate: (localDate, index) => draft?.chooseCandidate(localDate, index),
     loadPreview: (candidate, signal) => getDraft().loadPreview(candidate, signal),
 
