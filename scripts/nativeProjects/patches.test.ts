@@ -39,6 +39,32 @@ describe('react-native-compressor on iOS', () => {
   it('finishes an input after a failed write', () => {
     expect(source).toMatch(/if error \{[^}]+input\.markAsFinished\(\)/);
   });
+
+  it('returns an empty result for an undecodable image instead of raising an exception', () => {
+    const imageSource = readInstalledFile(
+      'react-native-compressor/ios/Image/ImageCompressor.swift',
+    );
+
+    const [handler] = /func autoCompressHandler.+?return ""/s.exec(imageSource) ?? [];
+
+    expect(handler).not.toContain('raise()');
+  });
+});
+
+describe('react-native-image-picker', () => {
+  it('copies a picked file once on Android', () => {
+    const source = readInstalledFile(
+      'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
+    );
+
+    expect(source.match(/[=] getAppSpecificStorageUri/g)).toHaveLength(1);
+  });
+
+  it('returns the name that a photo has in the iOS library', () => {
+    const source = readInstalledFile('react-native-image-picker/ios/ImagePickerManager.mm');
+
+    expect(source).toContain('mappedAsset[@"fileName"] = url.lastPathComponent');
+  });
 });
 
 describe('react-native-video', () => {

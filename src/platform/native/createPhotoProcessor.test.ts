@@ -27,7 +27,8 @@ const { resizePhoto } = createPhotoProcessor({
       .autoOrient()
       .resize(maxWidth, maxHeight, { fit: 'inside' })
       .keepExif()
-      .toBuffer();
+      .toBuffer()
+      .catch(() => Buffer.alloc(0));
     return returnableOutputType === 'base64' ? jpeg.toString('base64') : uri;
   },
   async loadImage(path) {
@@ -65,4 +66,10 @@ it('leaves no intermediate file', async () => {
   const outputPath = await resizePhoto(path, OPTIONS);
 
   expect([...fileSystem.files.keys()]).toEqual([path, outputPath]);
+});
+
+it('rejects an image that cannot be decoded', async () => {
+  const path = writeJpeg(Buffer.from('not an image'));
+
+  await expect(resizePhoto(path, OPTIONS)).rejects.toMatchObject({ reason: 'media-invalid' });
 });

@@ -1,3 +1,4 @@
+import { AppError } from '@fernday/domain';
 import type { Image as ImageCompressor } from 'react-native-compressor';
 import type { Image } from 'react-native-nitro-image';
 
@@ -39,6 +40,9 @@ export function createPhotoProcessor(
       // With "uri", the unrotated input is returned whenever it is smaller than the output.
       returnableOutputType: 'base64',
     });
+    if (base64 === '') {
+      throw new AppError('media-invalid', `The image at path "${path}" cannot be decoded`);
+    }
     const intermediatePath = await libraries.writeTemporaryFile(base64, 'jpg');
     try {
       return await convertImage(await libraries.loadImage(intermediatePath));

@@ -10,7 +10,7 @@ import { getParentDirectory, toFileUri } from './filePaths';
 const { fs } = BlobUtil;
 
 /** No library has an error code for a full disk, so a failure below this much space counts as one. */
-const MIN_FREE_BYTES = 50_000_000;
+export const MIN_FREE_BYTES = 50_000_000;
 
 async function getFreeByteCount(): Promise<number> {
   const diskUsage = await fs.df();

@@ -9,6 +9,6 @@ export function getVideoCreationTime(metadata: Record<string, unknown>): string 
   const isoTime = String(metadata.creationDate ?? metadata.creationTime)
     .replace(COMPACT_TIME_REGEX, '$1-$2-$3T$4:$5:$6')
     .replace(COMPACT_OFFSET_REGEX, '$1:$2');
-  // A file without a time has the zero of its container, which is in 1904.
-  return Date.parse(isoTime) > 0 ? isoTime : null;
+  // A file without a time has only a year, or the zero of its container, which is in 1904.
+  return isoTime.includes('T') && Date.parse(isoTime) > 0 ? isoTime : null;
 }

@@ -9,19 +9,26 @@ import type { ImagePicker } from '@/platform/imagePicker';
 import type { PickedFile } from '@/platform/pickedFile';
 
 import { toFilePath } from './filePaths';
-import { classifyWriteError } from './fileSystem';
+import { fileSystem, MIN_FREE_BYTES, writeTemporaryFile } from './fileSystem';
+
+/** An item that could not be loaded, such as one in iCloud while offline, becomes an empty file. */
+async function toPickedFile({ uri, fileName = '' }: Asset): Promise<PickedFile> {
+  return { path: uri ? toFilePath(uri) : await writeTemporaryFile('', 'jpg'), name: fileName };
+}
 
 async function pickFiles(options: ImageLibraryOptions): Promise<PickedFile[]> {
   // The library resolves on failure and on cancellation too.
-  const { assets = [], errorCode, errorMessage } = await launchImageLibrary(options);
-  if (errorCode) {
-    throw await classifyWriteError(
-      new AppError('media-invalid', `Image picker error "${errorCode}": ${errorMessage}`),
-    );
+  const { assets = [], didCancel, errorCode, errorMessage } = await launchImageLibrary(options);
+  const files = await Promise.all(assets.map(toPickedFile));
+  // The library ignores a failed write, so on a full disk any copy can be incomplete.
+  if (!didCancel && (await fileSystem.getFreeByteCount()) < MIN_FREE_BYTES) {
+    await Promise.all(files.map(({ path }) => fileSystem.removePath(path)));
+    throw new AppError('storage-full', `There is no space for ${files.length} picked files`);
   }
-  return assets
-    .filter((asset): asset is Asset & { uri: string } => asset.uri !== undefined)
-    .map(({ uri, fileName }) => ({ path: toFilePath(uri), name: fileName ?? '' }));
+  if (errorCode) {
+    throw new AppError('media-invalid', `Image picker error "${errorCode}": ${errorMessage}`);
+  }
+  return files;
 }
 
 export const imagePicker: ImagePicker = {
