@@ -17,12 +17,18 @@ import {
 } from './manifests';
 import { createNormalizedNote } from './noteText';
 import { flatMapEntries, getStepContext, type ReadContext } from './readContext';
-import { createArchiveItem, type EntryDetails, skipEntry, type SourceItem } from './sourceItems';
+import {
+  createArchiveItem,
+  createCandidate,
+  type EntryDetails,
+  skipEntry,
+  type SourceItem,
+} from './sourceItems';
 import type { MediaLocation, SkippedEntry } from './sourceTypes';
 
 export const BEREAL_PATHS = { memories: 'memories.json', posts: 'posts.json', user: 'user.json' };
 
-const IGNORED_DIRECTORY_REGEX = /\/(profile|realmoji)\/$/;
+const IGNORED_DIRECTORY_REGEX = /(\/profile|\/realmoji|conversations\/[^/]+)\/$/;
 
 const mediaSchema = allowInvalid(
   z.object({ path: z.string(), mediaType: allowInvalid(z.string()) }),
@@ -125,26 +131,26 @@ function convertPost(
     return media ? filesByName.get(getMediaName(media))?.location : undefined;
   }
 
-  function convertMedia(media: Media, placeholder: Media | null): SourceItem {
+  function convertMedia(media: Media, placeholder: Media | null): SourceItem[] {
     const { path, mediaType } = media;
-    const location = findLocation(media);
+    const fileType = mediaType === 'video' || getExtension(path) === '.mp4' ? 'video' : 'photo';
     const stillLocation = findLocation(placeholder);
-    const isVideo = mediaType === 'video' || getExtension(path) === '.mp4';
-    return isVideo && location
-      ? createArchiveItem(details, { path, location, fileType: 'video', stillLocation })
-      : createArchiveItem(details, {
-          path,
-          location: location ?? stillLocation,
-          fileType: 'photo',
-        });
+    const item = createArchiveItem(details, {
+      path,
+      location: findLocation(media),
+      fileType,
+      stillLocation,
+    });
+    return 'reason' in item && stillLocation
+      ? [item, createCandidate(details, stillLocation, 'photo')]
+      : [item];
   }
 
-  const mainItem = post.primary
+  const mainItems = post.primary
     ? convertMedia(post.primary, post.primaryPlaceholder)
-    : skipEntry(details, post.manifestPath, 'no-media');
-  return post.secondary
-    ? [mainItem, convertMedia(post.secondary, post.secondaryPlaceholder)]
-    : [mainItem];
+    : [skipEntry(details, post.manifestPath, 'no-media')];
+  const selfieItems = post.secondary ? convertMedia(post.secondary, post.secondaryPlaceholder) : [];
+  return [...mainItems, ...selfieItems];
 }
 
 export async function readBeRealItems(

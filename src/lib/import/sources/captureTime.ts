@@ -18,8 +18,11 @@ export type CaptureTime = Pick<EntryDetails, 'localDate' | 'capturedAt' | 'timeZ
 const DEFAULT_TIME = '12:00:00';
 const UTC_OFFSET_REGEX = /[+-]\d\d:\d\d$/;
 
-/** Matches `2024-01-31` with any one separator. */
-const YEAR_FIRST_REGEX = /(?<!\d)((?:19|20)\d\d)([-_. ])(\d\d?)\2(\d\d?)(?!\d)/g;
+/** Matches `2024-01-31` with any one separator, but not the year and time of `01-02-2024-10-15`. */
+const YEAR_FIRST_REGEX =
+  /(?<!\d|(?:^|\D)\d\d?[-_. ]\d\d?[-_. ])((?:19|20)\d\d)([-_. ])(\d\d?)\2(\d\d?)(?!\d)/g;
+/** Matches the Chinese, Japanese and Korean form, `2024年1月31日`. */
+const EAST_ASIAN_REGEX = /(\d{4})[年년] ?(\d\d?)[月월] ?(\d\d?)[日일]/g;
 /** Matches `20240131`, alone or before a time, but not inside a longer number or a hash. */
 const COMPACT_REGEX =
   /(?<=^|[^a-z\d]|IMG|VID)((?:19|20)\d\d)(\d\d)(\d\d)(?=(?:T?\d{6}(?:\d{3})?)?(?![a-z\d]))(?!_\d{10})/gi;
@@ -27,7 +30,7 @@ const COMPACT_REGEX =
 const YEAR_LAST_REGEX = /(?<!\d[-_.]?)(\d\d?)([-_.])(\d\d?)\2((?:19|20)\d\d)(?!\d)/g;
 /** Matches the time after a date: `_101500`, `-10-15-00`, ` 10:15:00` or ` at 9.15.00 PM`. */
 const TIME_REGEX =
-  /^[-_ a-zà]{0,8}([01]\d|2[0-3]|\d(?=\D))([-_.:]?)([0-5]\d)\2([0-5]\d)(?:\s?([ap])\.?m\b)?/i;
+  /^[-_ a-zàå]{0,8}([01]\d|2[0-3]|\d(?=\D))([-_.:]?)([0-5]\d)\2([0-5]\d)(?:\s?([ap])\.?\s?m\b)?/i;
 
 interface DateMatch {
   localDate: LocalDate;
@@ -96,6 +99,7 @@ function listDateMatches(name: string): DateMatch[] {
 
   return [
     ...matchDates(YEAR_FIRST_REGEX, [1, 3, 4]),
+    ...matchDates(EAST_ASIAN_REGEX, [1, 2, 3]),
     ...matchDates(COMPACT_REGEX, [1, 2, 3]),
     ...matchDates(YEAR_LAST_REGEX, [4, 3, 1]),
     ...matchDates(YEAR_LAST_REGEX, [4, 1, 3]),
@@ -104,7 +108,7 @@ function listDateMatches(name: string): DateMatch[] {
 
 /** Returns null unless `name` can be read as exactly one date. */
 export function parseFileNameTime(name: string, phoneTimeZone: string): CaptureTime | null {
-  const matches = listDateMatches(normalizeDigits(name));
+  const matches = listDateMatches(normalizeDigits(name.normalize('NFC')));
   const [match, otherMatch] = uniqBy(matches, ({ localDate }) => localDate);
   if (!match || otherMatch) {
     return null;

@@ -73,7 +73,7 @@ async function extractIntactEntries(
 /**
  * Returns a path for each of `locations`: the picked file itself in `directory`, a new file in
  * `outputDirectory` for an entry, or null for a corrupt entry. Rejects with the reason
- * `import-file-missing` or `storage-full`.
+ * `import-file-missing` or `storage-full`. Locations of the same entry share one file.
  */
 export async function extractMedia(
   { fileSystem, zipArchive }: ExtractionServices,

@@ -39,7 +39,10 @@ const momentSchema = z.object({
 });
 
 export function isFerndayManifest({ name, json }: Manifest): boolean {
-  return name === EXPORT_PATHS.moments && isEntryList(json, 'localDate');
+  return (
+    (name === EXPORT_PATHS.moments && isEntryList(json, 'localDate')) ||
+    (name === EXPORT_PATHS.account && getField(json, 'formatVersion') !== undefined)
+  );
 }
 
 function assertSupportedVersion({ json }: Manifest): void {

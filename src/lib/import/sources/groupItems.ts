@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit/array/partition';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { flatMapChunks, type ReadContext } from './readContext';
-import { createSourceDay, getSkipIdentity } from './sourceDay';
+import { applyDayTexts, createSourceDay, getSkipIdentity } from './sourceDay';
 import { type DatedCandidate, skipCandidate, type SourceItem } from './sourceItems';
 import type { SkippedEntry, SourceContents } from './sourceTypes';
 
@@ -30,8 +30,9 @@ function groupDayItems(localDate: LocalDate, items: SourceItem[]): SourceContent
 
   if (candidates.length === 0) {
     // A day without any photo is listed once, whatever its number of entries.
-    const dayEntries = textEntries.slice(0, 1).map(entry => ({ ...entry, text: texts[0] }));
-    return { days: [], skippedEntries: failedEntries.length > 0 ? failedEntries : dayEntries };
+    const dayEntries = failedEntries.length > 0 ? failedEntries : textEntries.slice(0, 1);
+    const text = texts[0] && applyDayTexts(texts[0], texts);
+    return { days: [], skippedEntries: dayEntries.map(entry => ({ ...entry, text })) };
   }
   if (localDate < MIN_IMPORT_DATE) {
     const earlyEntries = datedCandidates.map(item => skipCandidate(item, 'too-early'));

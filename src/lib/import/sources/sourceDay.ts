@@ -3,7 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getBaseName } from './fileNames';
 import { getCandidatePath } from './sourceItems';
-import type { Candidate, NoteText, SkippedEntry, SourceDay } from './sourceTypes';
+import type { Candidate, EntryText, SkippedEntry, SourceDay } from './sourceTypes';
 
 /** Ignores `location.fileName`, because each pick of a file makes a copy with a new name. */
 export function getMediaIdentity(candidate: Candidate): string {
@@ -14,19 +14,24 @@ export function getSkipIdentity({ localDate, reason, path }: SkippedEntry): stri
   return `${localDate}/${reason}/${path}`;
 }
 
-/** Gives a candidate without a note the first of `texts`, which are all those of `localDate`. */
+/** Gives `entry` the first of `dayTexts` if it has no note, and records whether any is left out. */
+export function applyDayTexts<Entry extends EntryText>(entry: Entry, dayTexts: EntryText[]): Entry {
+  const texts = dayTexts.filter(text => text.note);
+  const { note, isNoteShortened } = entry.note ? entry : (texts[0] ?? entry);
+  const hasOmittedText =
+    entry.hasOmittedText || texts.some(text => text.hasOmittedText || text.note !== note);
+  return { ...entry, note, isNoteShortened, hasOmittedText };
+}
+
 export function createSourceDay(
   localDate: LocalDate,
   candidates: Candidate[],
-  texts: NoteText[],
+  dayTexts: EntryText[],
 ): SourceDay {
-  const dayTexts = texts.filter(text => text.note);
   return {
     localDate,
-    candidates: uniqBy(candidates, getMediaIdentity).map(candidate => {
-      const { note, isNoteShortened } = candidate.note ? candidate : (dayTexts[0] ?? candidate);
-      const hasOmittedText = candidate.hasOmittedText || dayTexts.some(text => text.note !== note);
-      return { ...candidate, note, isNoteShortened, hasOmittedText };
-    }),
+    candidates: uniqBy(candidates, getMediaIdentity).map(candidate =>
+      applyDayTexts(candidate, dayTexts),
+    ),
   };
 }

@@ -5,6 +5,7 @@ import {
   MAX_VIDEO_DURATION_MS,
   type MediaType,
 } from '@fernday/domain';
+import { pick } from 'es-toolkit/object/pick';
 
 import type { Candidate, MediaLocation, NoteText, SkippedEntry, SkipReason } from './sourceTypes';
 
@@ -72,7 +73,7 @@ export function skipEntry(
   path: string,
   reason: SkipReason,
 ): SkippedEntry {
-  return { path, localDate, reason, text: text && { ...text, capturedAt } };
+  return { path, localDate, reason, text: text && { ...text, capturedAt, hasOmittedText: false } };
 }
 
 /** A photo or video that a manifest lists. */
@@ -111,5 +112,8 @@ export function skipCandidate(
   { localDate, candidate }: DatedCandidate,
   reason: SkipReason,
 ): SkippedEntry {
-  return { path: getCandidatePath(candidate), localDate, reason };
+  const text = candidate.note
+    ? pick(candidate, ['note', 'isNoteShortened', 'capturedAt', 'hasOmittedText'])
+    : undefined;
+  return { path: getCandidatePath(candidate), localDate, reason, text };
 }

@@ -36,6 +36,7 @@ export interface Candidate {
 }
 
 export type NoteText = Pick<Candidate, 'note' | 'isNoteShortened'>;
+export type EntryText = NoteText & Pick<Candidate, 'capturedAt' | 'hasOmittedText'>;
 
 export interface SourceDay {
   localDate: LocalDate;
@@ -59,7 +60,7 @@ export interface SkippedEntry {
   localDate: LocalDate | null;
   reason: SkipReason;
   /** The entry's text, which becomes the note of a candidate of `localDate` that has none. */
-  text?: NoteText & Pick<Candidate, 'capturedAt'>;
+  text?: EntryText;
 }
 
 export interface SourceContents {
