@@ -144,7 +144,7 @@ describe('when the SMTP server is down', () => {
     await expectRefusal(requestCode(), 'email-not-sent');
   }
 
-  it('sends a code at once after more failures than the limits allow codes', async () => {
+  it('sends a code at once after more failures than the mailbox has codes', async () => {
     for (let index = 0; index < 11; index++) {
       await failRequest();
     }
@@ -173,7 +173,7 @@ describe('an attempt during an SMTP exchange that fails', () => {
   }
 
   it('counts its code against the limits', async () => {
-    for (let index = 0; index < 5; index++) {
+    for (let index = 0; index < 6; index++) {
       await failRequestAfter(() => verifyCode('000000'));
     }
 

@@ -108,8 +108,8 @@ function rollBackCode(
 
 /**
  * E-mails a code for `challenge`, unless its current code cannot be replaced yet. A failed message
- * is refunded to the limits, so that an outage locks nobody out. The exception is a code that
- * received an attempt during the SMTP exchange, because the limits also bound brute-force attempts.
+ * has its quota refunded, so that an outage locks nobody out. The exception is a code that received
+ * an attempt during the SMTP exchange, because the quota also limits guesses.
  */
 export async function sendCode(
   dependencies: Dependencies,
