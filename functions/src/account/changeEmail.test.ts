@@ -1,11 +1,11 @@
 import { DAY_MS, SECOND_MS } from '@fernday/domain';
 
-import { RecipientRefusedError } from '../auth/mailer';
+import { UnknownRecipientError } from '../auth/mailer';
 import { createSignInSteps, getIncorrectCode } from '../auth/testing/signInSteps';
 import { createUser, createUserDocuments } from '../testing/factories';
 import { expectRefusal, readCollection } from '../testing/inspection';
 import { setUpTestBackend } from '../testing/testBackend';
-import { VERIFIED_EMAIL_TTL_MS } from './changeEmail';
+import { NOTICE_LIMIT, VERIFIED_EMAIL_TTL_MS } from './changeEmail';
 
 const backend = setUpTestBackend();
 const { readLatestCode, requestCode, verifyCode } = createSignInSteps(backend);
@@ -103,7 +103,7 @@ describe('with both codes', () => {
     expect(await signIn(OLD_EMAIL)).not.toBe('ada');
   });
 
-  it('accepts a retry, which proves nothing and gets no token', async () => {
+  it('accepts a retry without issuing a second token', async () => {
     await confirmChange(code);
 
     expect(await confirmChange(code)).toEqual({ customToken: null });
@@ -155,8 +155,17 @@ describe('scheduling', () => {
     await expectRefusal(scheduleChange(), 'email-not-sent');
   });
 
+  it('is rate limited after ten failed notices', async () => {
+    jest.spyOn(backend.mailer, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
+    for (let index = 0; index < NOTICE_LIMIT.maxCount; index++) {
+      await expectRefusal(scheduleChange(), 'email-not-sent');
+    }
+
+    await expectRefusal(scheduleChange(), 'rate-limited');
+  });
+
   it('succeeds when the current mailbox no longer exists', async () => {
-    jest.spyOn(backend.mailer, 'send').mockRejectedValueOnce(new RecipientRefusedError());
+    jest.spyOn(backend.mailer, 'send').mockRejectedValueOnce(new UnknownRecipientError());
 
     expect((await scheduleChange()).scheduledChange).toMatchObject({ newEmail: NEW_EMAIL });
   });

@@ -18,10 +18,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { readSignInEmail } from '../auth/authUsers';
 import { consumeCode } from '../auth/consumeCode';
-import { type Email, RecipientRefusedError } from '../auth/mailer';
+import { type Email, UnknownRecipientError } from '../auth/mailer';
 import { sendCode } from '../auth/sendCode';
 import type { Caller } from '../core/callers';
 import { getEmailChangeRef } from '../core/documents';
+import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 import {
   applyEmailChange,
@@ -31,6 +32,13 @@ import {
 } from './emailChanges';
 
 export const VERIFIED_EMAIL_TTL_MS = HOUR_MS;
+
+/** Counts failed notices too. */
+export const NOTICE_LIMIT: RateLimit = {
+  name: 'email-change-notices',
+  maxCount: 10,
+  windowMs: HOUR_MS,
+};
 
 /** Binds a code to one session and one `newEmail`. It is not a UUID, so `verifyCode` refuses it. */
 function getChallengeId({ userId, authTime }: Caller, newEmail: string): string {
@@ -104,12 +112,12 @@ export async function confirmEmailChange(
   return { customToken: await auth.createCustomToken(caller.userId) };
 }
 
-/** Accepts a permanent refusal of the recipient, because a lost mailbox may no longer exist. */
+/** Rejects with `email-not-sent`, unless `notice` is sent or its recipient no longer exists. */
 async function sendChangeNotice({ logger, mailer }: Dependencies, notice: Email): Promise<void> {
   try {
     await mailer.send(notice);
   } catch (error) {
-    if (!(error instanceof RecipientRefusedError)) {
+    if (!(error instanceof UnknownRecipientError)) {
       logger.error('Failed to send the notice of an address change', error);
       throw new AppError('email-not-sent', 'The SMTP server did not accept the message');
     }
@@ -126,6 +134,7 @@ export async function scheduleEmailChange(
   const { user, userId } = caller;
   const change = await requireVerifiedChange(dependencies, caller, newEmail);
   if (change.dueAt === undefined) {
+    await consumeRateLimit(dependencies, NOTICE_LIMIT, { userId });
     const dueAt = new Date(clock.now().getTime() + EMAIL_CHANGE_DELAY_DAYS * DAY_MS);
     await sendChangeNotice(dependencies, {
       to: await readSignInEmail(auth, userId),

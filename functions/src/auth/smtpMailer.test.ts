@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
-import { type Email, RecipientRefusedError, UnconfirmedDeliveryError } from './mailer';
+import { type Email, UnknownRecipientError, UnconfirmedDeliveryError } from './mailer';
 import { createSmtpMailer } from './smtpMailer';
 
 const EMAIL: Email = {
@@ -39,7 +39,7 @@ async function startServer(options: SMTPServerOptions = {}) {
     },
     ...options,
   });
-  // A client that gives up closes its socket, which the server reports as an error.
+  // A client that times out closes its socket, which the server reports as an error.
   server.on('error', () => {});
   const listener = server.listen(0, '127.0.0.1');
   await once(listener, 'listening');
@@ -107,8 +107,8 @@ describe('TLS', () => {
   });
 });
 
-describe('a definite failure', () => {
-  it('is a refused password', async () => {
+describe('a definite failure, as opposed to an unconfirmed delivery', () => {
+  it('is reported for a refused password', async () => {
     const { sendEmail } = await startServer({
       onAuth: (_auth, _session, callback) => callback(new Error('Invalid password')),
     });
@@ -116,14 +116,14 @@ describe('a definite failure', () => {
     expectDefiniteFailure(await sendEmail(), 'EAUTH');
   });
 
-  it('is a refused message', async () => {
+  it('is reported for a refused message', async () => {
     const { acknowledgeMessage, sendEmail } = await startServer();
     acknowledgeMessage.mockImplementation(callback => callback(new Error('Mailbox is full')));
 
     expectDefiniteFailure(await sendEmail(), 'EMESSAGE');
   });
 
-  it.each(['onConnect', 'onRcptTo'])('is a stall in %s', async handlerName => {
+  it.each(['onConnect', 'onRcptTo'])('is reported for a stall in %s', async handlerName => {
     const { sendEmail } = await startServer({ [handlerName]: () => {} });
 
     expectDefiniteFailure(await sendEmail({ timeoutMs: STALL_TIMEOUT_MS }), 'ETIMEDOUT');
@@ -140,17 +140,30 @@ it('reports a message that is not acknowledged in time as unconfirmed', async ()
   expect(error).toBeInstanceOf(UnconfirmedDeliveryError);
 });
 
-it.each([
-  [550, true],
-  [451, false],
-])(
-  'reports a recipient refused with %d as permanently refused: %p',
-  async (responseCode, isPermanent) => {
-    const refusal = Object.assign(new Error('Mailbox unavailable'), { responseCode });
+describe('a refused recipient', () => {
+  async function sendRefusedEmail(responseCode: number, message: string): Promise<unknown> {
+    const refusal = Object.assign(new Error(message), { responseCode });
     const { sendEmail } = await startServer({
       onRcptTo: (_address, _session, callback) => callback(refusal),
     });
+    return sendEmail();
+  }
 
-    expect((await sendEmail()) instanceof RecipientRefusedError).toBe(isPermanent);
-  },
-);
+  it.each([
+    [550, '5.1.1 User unknown'],
+    [556, '5.1.10 Domain does not accept mail'],
+  ])('is reported as unknown after the reply %d %s', async (responseCode, message) => {
+    expect(await sendRefusedEmail(responseCode, message)).toBeInstanceOf(UnknownRecipientError);
+  });
+
+  it.each([
+    [550, '5.7.1 Relaying denied'],
+    [550, '5.4.5 Daily sending quota exceeded'],
+    [552, '5.2.2 Mailbox full'],
+    [553, '5.1.8 Sender address rejected'],
+    [550, 'Mailbox unavailable'],
+    [450, '4.1.1 Address not verified yet'],
+  ])('is an ordinary failure after the reply %d %s', async (responseCode, message) => {
+    expectDefiniteFailure(await sendRefusedEmail(responseCode, message), 'EENVELOPE');
+  });
+});

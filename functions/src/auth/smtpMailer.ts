@@ -1,11 +1,16 @@
 import { SECOND_MS } from '@fernday/domain';
 
-import { type Mailer, RecipientRefusedError, UnconfirmedDeliveryError } from './mailer';
+import { type Mailer, UnknownRecipientError, UnconfirmedDeliveryError } from './mailer';
 
 /** Lower than the app's callable timeout of 30 s, so that the app receives an SMTP failure. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;
 
-const MIN_PERMANENT_FAILURE_CODE = 500;
+/**
+ * Matches a reply whose enhanced status code (RFC 3463 and 7505) means an unknown mailbox (5.1.1), an
+ * unknown domain (5.1.2), a moved mailbox (5.1.6) or a domain without mail (5.1.10). The reply code
+ * alone is ambiguous: servers also use 550 for policy and quota refusals.
+ */
+const UNKNOWN_RECIPIENT_REGEX = /^5\d\d[ -]5\.1\.(1|2|6|10)\b/;
 
 export interface SmtpConfig {
   /** A nodemailer connection URL, such as `smtps://user:password@mail.example.com`. */
@@ -16,21 +21,21 @@ export interface SmtpConfig {
   timeoutMs?: number;
 }
 
-/** A rejection of nodemailer. `responseCode` is set when the server has answered `command`. */
+/** A rejection of nodemailer. `response` is the server's reply to `command`, if it sent one. */
 interface SmtpError {
   command?: string;
-  responseCode?: number;
+  response?: string;
 }
 
 function toMailerError(error: SmtpError, isMessageTransmitted: boolean): unknown {
-  const { command, responseCode } = error;
-  if (responseCode === undefined) {
+  const { command, response } = error;
+  if (response === undefined) {
     return isMessageTransmitted
       ? new UnconfirmedDeliveryError(`The SMTP server did not answer the message: ${error}`)
       : error;
   }
-  return command === 'RCPT TO' && responseCode >= MIN_PERMANENT_FAILURE_CODE
-    ? new RecipientRefusedError(String(error))
+  return command === 'RCPT TO' && UNKNOWN_RECIPIENT_REGEX.test(response)
+    ? new UnknownRecipientError(String(error))
     : error;
 }
 
