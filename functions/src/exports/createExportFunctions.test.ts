@@ -52,14 +52,22 @@ describe('requestExport', () => {
     expect(await runExport(backend, 'ada')).toMatchObject({ status: 'ready' });
   });
 
-  it('does not count failed jobs against the daily limit', async () => {
-    const putStream = jest.spyOn(backend.mediaStore, 'putStream');
-    for (let index = 0; index < 10; index++) {
-      putStream.mockRejectedValueOnce(new Error('Unavailable'));
-      await runExport(backend, 'ada');
-    }
+  describe('after a failed job and ten failed retries', () => {
+    beforeEach(async () => {
+      const putStream = jest.spyOn(backend.mediaStore, 'putStream');
+      for (let index = 0; index < 11; index++) {
+        putStream.mockRejectedValueOnce(new Error('Unavailable'));
+        await runExport(backend, 'ada');
+      }
+    });
 
-    expect(await runExport(backend, 'ada')).toMatchObject({ status: 'ready' });
+    it('refuses another retry', () => expectRefusal(requestExport(), 'rate-limited'));
+
+    it('accepts a retry an hour later', async () => {
+      backend.clock.advanceTime(HOUR_MS);
+
+      expect(await runExport(backend, 'ada')).toMatchObject({ status: 'ready' });
+    });
   });
 
   it('keeps the earlier archive available when its replacement fails', async () => {

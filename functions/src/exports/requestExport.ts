@@ -1,6 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, exportJobSchema, getAvailableExport, getExportStatus } from '@fernday/domain';
+import {
+  DAY_MS,
+  exportJobSchema,
+  getAvailableExport,
+  getExportStatus,
+  HOUR_MS,
+} from '@fernday/domain';
 
 import type { Caller } from '../core/callers';
 import { parseSnapshot } from '../core/documents';
@@ -8,6 +14,8 @@ import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
 
 const EXPORT_RATE_LIMIT: RateLimit = { name: 'export', maxCount: 10, windowMs: DAY_MS };
+/** Applies after a failed job, so that an outage does not use up the exports of a day. */
+const RETRY_RATE_LIMIT: RateLimit = { name: 'export-retry', maxCount: 10, windowMs: HOUR_MS };
 
 export async function requestExport(
   dependencies: Dependencies,
@@ -18,10 +26,10 @@ export async function requestExport(
   const now = clock.now();
   const jobRef = firestore.doc(`exportJobs/${userId}`);
 
-  // Neither a duplicate request nor the retry of a failed job consumes `EXPORT_RATE_LIMIT`.
   const latestJob = parseSnapshot(exportJobSchema, await jobRef.get());
-  if (getExportStatus(latestJob, now) !== 'queued' && latestJob?.status !== 'failed') {
-    await consumeRateLimit(dependencies, EXPORT_RATE_LIMIT, { userId });
+  if (getExportStatus(latestJob, now) !== 'queued') {
+    const limit = latestJob?.status === 'failed' ? RETRY_RATE_LIMIT : EXPORT_RATE_LIMIT;
+    await consumeRateLimit(dependencies, limit, { userId });
   }
   await firestore.runTransaction(async transaction => {
     const job = parseSnapshot(exportJobSchema, await transaction.get(jobRef));
