@@ -2,9 +2,8 @@ import { randomInt, randomUUID } from 'node:crypto';
 
 import type { User } from '@fernday/domain';
 
-import { createAuthUser } from '../../functions/src/auth/authUsers';
 import { buildUser } from '../../functions/src/testing/documentBuilders';
-import { createUserDocuments } from '../../functions/src/testing/factories';
+import { createAuthUser, createUserDocuments } from '../../functions/src/testing/factories';
 import type { SeedBackend } from './seedBackend';
 
 const MAX_HANDLE_PREFIX_LENGTH = 12;
@@ -32,7 +31,7 @@ export async function createAccount(
   backend: SeedBackend,
   { id = randomUUID(), displayName = 'Sam', ...fields }: AccountFields = {},
 ): Promise<Account> {
-  const { auth, clock } = backend;
+  const { clock } = backend;
   const user = buildUser(id, clock.now(), {
     displayName,
     handle: createUniqueHandle(displayName),
@@ -41,7 +40,7 @@ export async function createAccount(
   });
   const email = getTestEmail(user.handle);
 
-  await createAuthUser(auth, id, email);
+  await createAuthUser(backend, id, email);
   await createUserDocuments(backend, { [id]: user });
   return { ...user, id, email };
 }

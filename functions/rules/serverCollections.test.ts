@@ -27,6 +27,7 @@ const SERVER_ONLY_COLLECTIONS = [
   'notificationLogs',
   'rateLimits',
   'signInCodes',
+  'signInEmails',
   'emailChanges',
 ];
 

@@ -34,7 +34,9 @@ import { setUpTestBackend } from './testing/testBackend';
 
 const backend = setUpTestBackend();
 
+const { requestCode, verifyCode } = createSignInSteps(backend);
 const { ownerId, inviteCode, signInCode } = VERSION_1;
+const ownerEmail = `${ownerId}@example.test`;
 const documents = readVersion1Documents();
 
 function listPaths(prefix: string): string[] {
@@ -73,9 +75,32 @@ describe('with version 1 data', () => {
   beforeEach(() => loadVersion1(backend));
 
   it('signs the owner in to the same account with a stored code', async () => {
-    const { verifyCode } = createSignInSteps(backend);
+    expect(await verifyCode(signInCode, ownerEmail, {})).toBe(ownerId);
+  });
 
-    expect(await verifyCode(signInCode, `${ownerId}@example.test`, {})).toBe(ownerId);
+  it('reports the address of a signed-in owner', async () => {
+    expect((await backend.invokeCallable('getEmailStatus', ownerId, {})).email).toBe(ownerEmail);
+  });
+
+  it('signs the owner in after a revoked session has deleted the auth user', async () => {
+    await backend.invokeCallable('revokeOtherSessions', ownerId, { deviceToken: null });
+    await backend.auth.deleteUser(ownerId);
+
+    expect(await verifyCode(await requestCode(ownerEmail), ownerEmail)).toBe(ownerId);
+  });
+
+  it('does not sign in to a deleted account whose auth user still exists', async () => {
+    jest.spyOn(backend.auth, 'deleteUser').mockRejectedValueOnce(new Error('Unavailable'));
+    await backend.invokeCallable('deleteAccount', ownerId, { confirmation: 'DELETE' });
+
+    expect(await verifyCode(await requestCode(ownerEmail), ownerEmail)).not.toBe(ownerId);
+  });
+
+  it('does not sign an address in to an account that set it on its own auth user', async () => {
+    const email = 'sam@example.test';
+    await backend.auth.updateUser(ownerId, { email });
+
+    expect(await verifyCode(await requestCode(email), email)).not.toBe(ownerId);
   });
 
   it('finds the owner by handle', async () => {

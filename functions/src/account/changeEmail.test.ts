@@ -90,10 +90,10 @@ describe('with both codes', () => {
     });
   });
 
-  it('updates the claim', async () => {
+  it('changes the email of the auth user, which invalidates its refresh tokens', async () => {
     await confirmChange(code);
 
-    expect((await backend.auth.getUser('ada')).customClaims).toEqual({ signInEmail: NEW_EMAIL });
+    expect((await backend.auth.getUser('ada')).email).toBe(NEW_EMAIL);
   });
 
   it('signs only the new address in to the account', async () => {
@@ -125,15 +125,15 @@ describe('with both codes', () => {
     expect(await signIn(OLD_EMAIL)).toBe('ada');
   });
 
-  it('makes the new address work when the last write of the claim fails', async () => {
-    const setClaims = backend.auth.setCustomUserClaims.bind(backend.auth);
-    jest
-      .spyOn(backend.auth, 'setCustomUserClaims')
-      .mockImplementationOnce(setClaims)
-      .mockRejectedValueOnce(new Error('Unavailable'));
+  it('keeps the old address working when only the auth user was updated', async () => {
+    const updateUser = backend.auth.updateUser.bind(backend.auth);
+    jest.spyOn(backend.auth, 'updateUser').mockImplementationOnce(async (...args) => {
+      await updateUser(...args);
+      throw new Error('Unavailable');
+    });
     await expect(confirmChange(code)).rejects.toThrow('Unavailable');
 
-    expect(await signIn(NEW_EMAIL)).toBe('ada');
+    expect(await signIn(OLD_EMAIL)).toBe('ada');
   });
 });
 

@@ -16,7 +16,7 @@ import {
 } from '@fernday/strings';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { readSignInEmail } from '../auth/authUsers';
+import { readSignInEmail } from '../auth/signInEmails';
 import { consumeCode } from '../auth/consumeCode';
 import { type Email, UnknownRecipientError } from '../auth/mailer';
 import { sendCode } from '../auth/sendCode';
@@ -61,7 +61,7 @@ export async function requestEmailChangeCode(
 ): Promise<CodeStatus> {
   const { network, userId } = caller;
   const challengeId = getChallengeId(caller, newEmail);
-  const currentEmail = await readSignInEmail(dependencies.auth, userId);
+  const currentEmail = await readSignInEmail(dependencies, userId);
   if (newEmail === currentEmail) {
     throw new AppError('email-unchanged', 'newEmail is the current address');
   }
@@ -101,15 +101,14 @@ export async function confirmEmailChange(
   { newEmail, code }: CallableRequest<'confirmEmailChange'>,
   caller: Caller,
 ): Promise<CallableResponse<'confirmEmailChange'>> {
-  const { auth } = dependencies;
-  const email = await readSignInEmail(auth, caller.userId);
+  const email = await readSignInEmail(dependencies, caller.userId);
   if (email === newEmail) {
     return { customToken: null };
   }
   await requireVerifiedChange(dependencies, caller, newEmail);
   await consumeCode(dependencies, { email, challengeId: getChallengeId(caller, newEmail) }, code);
   await applyEmailChange(dependencies, caller.userId, newEmail);
-  return { customToken: await auth.createCustomToken(caller.userId) };
+  return { customToken: await dependencies.auth.createCustomToken(caller.userId) };
 }
 
 /** Rejects with `email-not-sent`, unless `notice` is sent or its recipient no longer exists. */
@@ -130,14 +129,14 @@ export async function scheduleEmailChange(
   { newEmail }: CallableRequest<'scheduleEmailChange'>,
   caller: Caller,
 ): Promise<EmailStatus> {
-  const { auth, clock, firestore } = dependencies;
+  const { clock, firestore } = dependencies;
   const { user, userId } = caller;
   const change = await requireVerifiedChange(dependencies, caller, newEmail);
   if (change.dueAt === undefined) {
     await consumeRateLimit(dependencies, NOTICE_LIMIT, { userId });
     const dueAt = new Date(clock.now().getTime() + EMAIL_CHANGE_DELAY_DAYS * DAY_MS);
     await sendChangeNotice(dependencies, {
-      to: await readSignInEmail(auth, userId),
+      to: await readSignInEmail(dependencies, userId),
       ...getScheduledChangeText(newEmail, getLocalDate(dueAt, user.timeZone)),
     });
     // `update` fails when a sign-in has cancelled the change meanwhile.

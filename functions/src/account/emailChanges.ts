@@ -1,7 +1,7 @@
 import { AppError, type EmailStatus, timestampSchema } from '@fernday/domain';
 import { z } from 'zod';
 
-import { findUserId, readSignInEmail, setSignInEmail } from '../auth/authUsers';
+import { findUserId, readSignInEmail, setSignInEmail } from '../auth/signInEmails';
 import type { SignedInCaller } from '../core/callers';
 import { getEmailChangeRef, parseSnapshot, readUser } from '../core/documents';
 import { deleteAccount } from '../deletion/deleteAccount';
@@ -44,7 +44,7 @@ export async function readEmailStatus(
   userId: string,
 ): Promise<EmailStatus> {
   const [email, change] = await Promise.all([
-    readSignInEmail(dependencies.auth, userId),
+    readSignInEmail(dependencies, userId),
     readEmailChange(dependencies, userId),
   ]);
   const scheduledChange = change?.dueAt ? { newEmail: change.newEmail, dueAt: change.dueAt } : null;
@@ -81,6 +81,6 @@ export async function applyEmailChange(
   if (existingUserId && existingUserId !== userId) {
     await deleteAccount(dependencies, null, { userId: existingUserId });
   }
-  await setSignInEmail(dependencies.auth, userId, newEmail);
+  await setSignInEmail(dependencies, userId, newEmail);
   await getEmailChangeRef(dependencies.firestore, userId).delete();
 }

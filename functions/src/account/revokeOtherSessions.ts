@@ -1,5 +1,6 @@
 import { type CallableRequest, SECOND_MS } from '@fernday/domain';
 
+import { migrateSignInEmail } from '../auth/signInEmails';
 import type { Caller } from '../core/callers';
 import { getEmailChangeRef } from '../core/documents';
 import type { Dependencies } from '../dependencies';
@@ -9,14 +10,15 @@ import type { Dependencies } from '../dependencies';
  * change of those sessions. The calling session is exempted by its `auth_time` instead of being
  * replaced, so a lost response cannot sign it out, and no session can obtain a newer `auth_time`.
  */
-export function revokeOtherSessions(
-  { clock, firestore }: Dependencies,
+export async function revokeOtherSessions(
+  dependencies: Dependencies,
   { deviceToken }: CallableRequest<'revokeOtherSessions'>,
   { authTime, userId }: Caller,
 ): Promise<void> {
+  const { clock, firestore } = dependencies;
   // `auth_time` has whole seconds, and a sign-in later in the current second must stay valid.
   const sessionsRevokedAt = new Date(Math.floor(clock.now().getTime() / SECOND_MS) * SECOND_MS);
-  return firestore.runTransaction(async transaction => {
+  await firestore.runTransaction(async transaction => {
     const [devices, emailChange] = await Promise.all([
       transaction.get(firestore.collection('deviceTokens').where('userId', '==', userId)),
       transaction.get(getEmailChangeRef(firestore, userId)),
@@ -32,4 +34,8 @@ export function revokeOtherSessions(
       transaction.delete(emailChange.ref);
     }
   });
+
+  // The revoked sessions keep their refresh tokens, since Authentication can only revoke all of them.
+  // So the account must no longer depend on its auth user, which they can change or delete.
+  await migrateSignInEmail(dependencies, { uid: userId });
 }

@@ -9,7 +9,7 @@ import {
 } from '../core/rateLimits';
 import { reserveToken, type TokenBucket } from '../core/tokenBucket';
 import type { Dependencies } from '../dependencies';
-import { findUserId } from './authUsers';
+import { findUserId } from './signInEmails';
 
 function createDailyBucket(name: string, capacity: number): TokenBucket {
   return { name, capacity, refillIntervalMs: DAY_MS / capacity };

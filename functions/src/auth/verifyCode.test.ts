@@ -37,15 +37,47 @@ describe('account', () => {
     expect(await verifyCode(await requestCode(typedEmail), typedEmail)).toBe(userId);
   });
 
+  it('is created for an address that contains a slash', async () => {
+    const email = 'sam/lee@example.test';
+
+    await expect(verifyCode(await requestCode(email), email)).resolves.toBeDefined();
+  });
+
+  it('is created once when a retry overlaps the first sign-in', async () => {
+    const createAuthUser = backend.auth.createUser.bind(backend.auth);
+    jest.spyOn(backend.auth, 'createUser').mockImplementationOnce(async properties => {
+      const authUser = await createAuthUser(properties);
+      await verifyCode(code);
+      return authUser;
+    });
+
+    await verifyCode(code);
+
+    expect((await backend.auth.listUsers()).users).toHaveLength(1);
+  });
+
+  it.each([
+    ['deleted', () => backend.auth.deleteUser('sam')],
+    ['changed', () => backend.auth.updateUser('sam', { email: 'eve@example.test' })],
+  ])('has its auth user restored after a client has %s it', async (_action, changeAuthUser) => {
+    await createUser(backend, 'sam');
+    await changeAuthUser();
+
+    const userId = await verifyCode(code);
+
+    expect(await backend.auth.getUser(userId)).toMatchObject({ uid: 'sam', email: EMAIL });
+  });
+
   it('is separate for a sub-address', async () => {
     const email = 'sam+diary@example.test';
 
     expect(await verifyCode(await requestCode(email), email)).not.toBe(await verifyCode(code));
   });
 
-  it('is new when the previous one is being deleted', async () => {
+  it('is new when the previous one is deleted and its auth user still exists', async () => {
     await createUser(backend, 'sam');
-    await backend.firestore.doc('deletionJobs/sam').set({});
+    jest.spyOn(backend.auth, 'deleteUser').mockRejectedValueOnce(new Error('Unavailable'));
+    await backend.invokeCallable('deleteAccount', 'sam', { confirmation: 'DELETE' });
 
     expect(await verifyCode(code)).not.toBe('sam');
   });

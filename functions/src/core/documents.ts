@@ -1,5 +1,10 @@
 import { type Moment, momentSchema, type User, userSchema } from '@fernday/domain';
-import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  DocumentSnapshot,
+  Firestore,
+  Query,
+} from 'firebase-admin/firestore';
 import type { ZodType } from 'zod';
 
 /** Returns null when the document does not exist. Throws when it does not match `schema`. */
@@ -30,4 +35,13 @@ export async function isAccountDeleted(firestore: Firestore, userId: string): Pr
 /** Deleting this document cancels the unfinished address change of `userId`. */
 export function getEmailChangeRef(firestore: Firestore, userId: string): DocumentReference {
   return firestore.doc(`emailChanges/${userId}`);
+}
+
+/** The id is percent-encoded, because `email` can contain a slash. */
+export function getSignInEmailRef(firestore: Firestore, email: string): DocumentReference {
+  return firestore.doc(`signInEmails/${encodeURIComponent(email)}`);
+}
+
+export function querySignInEmail(firestore: Firestore, userId: string): Query {
+  return firestore.collection('signInEmails').where('userId', '==', userId);
 }

@@ -1,14 +1,16 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import type { SignedInCaller } from '../core/callers';
+import { querySignInEmail } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 import { deleteVisibleFriendData } from '../friends/deleteFriendData';
 import { deleteAuthUser } from './deleteAuthUser';
 import { deletePosts } from './deletionSteps';
 
 /**
- * Revokes all access in one transaction. The rules deny writes by `userId` once `users/{userId}` is
- * deleted, and deny reads by a friend once `userId` is removed from their `friendIds`.
+ * Revokes all access and releases the e-mail address, in one transaction. The rules deny writes by
+ * `userId` once `users/{userId}` is deleted, and deny reads by a friend once `userId` is removed from
+ * their `friendIds`.
  */
 function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string): Promise<void> {
   const now = clock.now();
@@ -16,6 +18,9 @@ function revokeAccountAccess({ clock, firestore }: Dependencies, userId: string)
     const friends = await transaction.get(
       firestore.collection('users').where('friendIds', 'array-contains', userId),
     );
+    const signInEmails = await transaction.get(querySignInEmail(firestore, userId));
+
+    signInEmails.forEach(signInEmail => transaction.delete(signInEmail.ref));
     friends.forEach(friend =>
       transaction.update(friend.ref, { friendIds: FieldValue.arrayRemove(userId) }),
     );

@@ -2,7 +2,7 @@ import { FirebaseAuthError } from 'firebase-admin/auth';
 
 import type { Dependencies } from '../dependencies';
 
-/** Invalidates every refresh token of `userId` and releases its e-mail address. Idempotent. */
+/** Invalidates every refresh token of `userId`. Idempotent. */
 export async function deleteAuthUser({ auth }: Dependencies, userId: string): Promise<void> {
   try {
     await auth.deleteUser(userId);

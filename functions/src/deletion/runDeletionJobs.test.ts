@@ -76,6 +76,7 @@ describe('an account that used every feature', () => {
       'pushMessages',
       'rateLimits',
       'reports',
+      'signInEmails',
       'tags',
       'users',
     ]);

@@ -6,7 +6,7 @@ import {
   type User,
 } from '@fernday/domain';
 
-import { createAuthUser } from '../auth/authUsers';
+import { getSignInEmailRef } from '../core/documents';
 import type { Dependencies } from '../dependencies';
 import { buildMoment, buildUser, type MomentFields, toDocumentData } from './documentBuilders';
 
@@ -26,6 +26,18 @@ export async function createUserDocuments(
   await batch.commit();
 }
 
+/** Creates the auth user `userId`, and makes `email` sign in to it. */
+export async function createAuthUser(
+  { auth, firestore }: Dependencies,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await Promise.all([
+    auth.createUser({ uid: userId, email, emailVerified: true }),
+    getSignInEmailRef(firestore, email).set({ userId, email }),
+  ]);
+}
+
 /** Creates the documents of a user and its auth user, `{userId}@example.test`. */
 export async function createUser(
   dependencies: Dependencies,
@@ -33,7 +45,7 @@ export async function createUser(
   fields: Partial<User> = {},
 ): Promise<void> {
   await Promise.all([
-    createAuthUser(dependencies.auth, userId, `${userId}@example.test`),
+    createAuthUser(dependencies, userId, `${userId}@example.test`),
     createUserDocuments(dependencies, { [userId]: fields }),
   ]);
 }
