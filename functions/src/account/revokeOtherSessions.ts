@@ -33,6 +33,8 @@ export async function revokeOtherSessions(
     if (emailChange.get('authTime') !== authTime) {
       transaction.delete(emailChange.ref);
     }
+    // A signed URL cannot be revoked, so `removeDeletedExport` removes the files that it refers to.
+    transaction.delete(firestore.doc(`exportJobs/${userId}`));
   });
 
   // The revoked sessions keep their refresh tokens, since Authentication can only revoke all of them.

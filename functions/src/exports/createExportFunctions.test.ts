@@ -216,6 +216,32 @@ describe('getExportUrl', () => {
   });
 });
 
+describe('signing out other phones', () => {
+  const revokeOtherSessions = () =>
+    backend.invokeCallable('revokeOtherSessions', 'ada', { deviceToken: null });
+
+  it('invalidates a URL that was signed earlier', async () => {
+    await requestExport();
+    await backend.runTriggers();
+    const { url } = await getExportUrl();
+
+    await revokeOtherSessions();
+    await backend.runTriggers();
+
+    expect((await fetch(url)).status).toBe(404);
+  });
+
+  it('keeps no archive when a newer export is running', async () => {
+    await runExport(backend, 'ada');
+    await requestExport();
+    runDuringExport(revokeOtherSessions);
+
+    await backend.runTriggers();
+
+    expect(await listArchiveKeys()).toEqual([]);
+  });
+});
+
 describe('removeExpiredExports', () => {
   it('keeps an archive while its link is valid', async () => {
     await runExport(backend, 'ada');

@@ -6,6 +6,7 @@ import type { RuntimeOptions } from '../core/runtimeOptions';
 import type { GetDependencies } from '../dependencies';
 import { checkExport } from './checkExport';
 import { getExportUrl } from './getExportUrl';
+import { removeDeletedExport } from './removeDeletedExport';
 import { removeExpiredExports } from './removeExpiredExports';
 import { requestExport } from './requestExport';
 import { runExportJob } from './runExportJob';
@@ -22,6 +23,7 @@ export function createExportFunctions(getDependencies: GetDependencies): Functio
     checkExport: defineCallable(getDependencies, 'checkExport', checkExport),
     getExportUrl: defineCallable(getDependencies, 'getExportUrl', getExportUrl),
     runExportJob: defineTrigger(getDependencies, 'exportJobs', runExportJob, EXPORT_RUNTIME),
+    removeDeletedExport: defineTrigger(getDependencies, 'exportJobs', removeDeletedExport),
     removeExpiredExports: defineJob(getDependencies, '*/30 * * * *', removeExpiredExports),
   };
 }

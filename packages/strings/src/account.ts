@@ -66,7 +66,7 @@ export const accountStrings = {
   otherPhones: {
     row: 'Sign out other phones',
     title: 'Sign out other phones?',
-    body: 'This phone stays signed in. The others lose access now, and close your journal when they next connect. Moments they haven’t sent stay on them until you sign in there again.',
+    body: 'This phone stays signed in. The others lose access now, and close your journal when they next connect. Moments they haven’t sent stay on them until you sign in there again. An export you haven’t downloaded is removed.',
     confirm: 'Sign them out',
     done: 'Your other phones are signed out',
   },
