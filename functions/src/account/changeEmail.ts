@@ -16,10 +16,10 @@ import {
 } from '@fernday/strings';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { readSignInEmail } from '../auth/signInEmails';
 import { consumeCode } from '../auth/consumeCode';
 import { type Email, UnknownRecipientError } from '../auth/mailer';
 import { sendCode } from '../auth/sendCode';
+import { readSignInEmail } from '../auth/signInEmails';
 import type { Caller } from '../core/callers';
 import { getEmailChangeRef } from '../core/documents';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';

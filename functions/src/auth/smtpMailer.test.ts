@@ -5,7 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import PostalMime from 'postal-mime';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
-import { type Email, UnknownRecipientError, UnconfirmedDeliveryError } from './mailer';
+import { type Email, UnconfirmedDeliveryError, UnknownRecipientError } from './mailer';
 import { createSmtpMailer } from './smtpMailer';
 
 const EMAIL: Email = {

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@fernday/domain';
 
-import { type Mailer, UnknownRecipientError, UnconfirmedDeliveryError } from './mailer';
+import { type Mailer, UnconfirmedDeliveryError, UnknownRecipientError } from './mailer';
 
 /** Lower than the app's callable timeout of 30 s, so that the app receives an SMTP failure. */
 const DEFAULT_TIMEOUT_MS = 8 * SECOND_MS;

@@ -4,8 +4,8 @@ import type { AnonymousCaller } from '../core/callers';
 import { getEmailChangeRef } from '../core/documents';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
-import { findOrCreateUserId } from './signInEmails';
 import { consumeCode } from './consumeCode';
+import { findOrCreateUserId } from './signInEmails';
 
 const NETWORK_LIMIT: RateLimit = { name: 'attempts-per-ip', maxCount: 150, windowMs: HOUR_MS };
 
