@@ -6,19 +6,15 @@ import {
   createMoment,
   expect,
   openExport,
-  type Phone,
   pressBack,
   readSharedFile,
   saveScreenshots,
   test,
+  waitForHeading,
 } from '../support';
 import { openExportPage } from '../support/exportArchive';
 import { OUTPUT_DIRECTORY } from '../support/screenshots';
 import { pressButton, SIZE_VARIANTS } from './steps';
-
-function waitForHeading({ page }: Phone, name: string): Promise<void> {
-  return expect(page.getByRole('heading', { name })).toBeVisible();
-}
 
 test('request and download', async ({ backend, openPhone }) => {
   const account = await createAccount(backend);

@@ -92,6 +92,7 @@ test('draft and its sheets', async ({ backend, openPhone }) => {
   await waitUntilSaved(phone);
   await saveScreenshots(phone, 'today-draft', SIZE_VARIANTS);
 
+  await pressButton(phone, 'Don’t suggest this again');
   await pressButton(phone, 'See how to add the widget');
   await saveSheetScreenshots(phone, 'today-widget-offer');
   await pressButton(phone, 'editable until midnight');

@@ -23,6 +23,10 @@ export async function openExport({ page }: Phone): Promise<void> {
   await page.getByRole('button', { name: 'Export everything' }).click();
 }
 
+export function waitForHeading({ page }: Phone, name: string): Promise<void> {
+  return page.getByRole('heading', { name }).waitFor();
+}
+
 export function pressBack({ page }: Phone): Promise<void> {
   return page.getByRole('button', { name: 'Back', exact: true }).click();
 }

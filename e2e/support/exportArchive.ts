@@ -18,6 +18,7 @@ import { readMedia } from './backendActions';
 import type { Phone } from './phone';
 
 interface ExportArchive {
+  zip: Buffer;
   /** File contents by path. */
   files: Record<string, Buffer>;
   moments: ExportedMoment[];
@@ -32,7 +33,7 @@ export async function createAndSaveExport(phone: Phone): Promise<ExportArchive> 
   const zip = await readSharedFile(phone, 'Save');
 
   const files = mapValues(unzipSync(zip), bytes => Buffer.from(bytes));
-  return { files, moments: JSON.parse(String(files['moments.json'])) };
+  return { zip, files, moments: JSON.parse(String(files['moments.json'])) };
 }
 
 /** Like `createAndSaveExport`, starting on Today. */

@@ -15,6 +15,7 @@ import { AddFriendScreen } from '@/screens/friends/AddFriendScreen';
 import { FriendStoryScreen } from '@/screens/friends/FriendStoryScreen';
 import { InviteScreen } from '@/screens/friends/InviteScreen';
 import { GlobeListScreen } from '@/screens/globe/GlobeListScreen';
+import { ImportScreen } from '@/screens/import/ImportScreen';
 import { MomentDetailScreen } from '@/screens/moment/MomentDetailScreen';
 import { PlayScreen } from '@/screens/play/PlayScreen';
 import { RecapDaysScreen } from '@/screens/recap/RecapDaysScreen';
@@ -94,6 +95,7 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
           <Stack.Screen name="ChangeHandle" getComponent={() => ChangeHandleScreen} />
           <Stack.Screen name="HiddenDays" getComponent={() => HiddenDaysScreen} />
           <Stack.Screen name="BlockedPeople" getComponent={() => BlockedPeopleScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="Export" getComponent={() => ExportScreen} />
           <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
         </>

@@ -1,9 +1,13 @@
 /** On Hermes, `toLocaleString` would create a formatter for each call. */
 const COUNT_FORMAT = new Intl.NumberFormat('en');
 
+export function formatNumber(value: number): string {
+  return COUNT_FORMAT.format(value);
+}
+
 /** Formats a count with its noun, such as "1 moment" or "1,204 moments". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Formats `items` as "photo, note and mood". */

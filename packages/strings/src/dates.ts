@@ -18,6 +18,8 @@ const DAY_FIRST_PATTERNS = {
   weekdayDayMonth: 'EEEE d MMMM',
   /** Saturday 23 October 2027 */
   weekdayDayMonthYear: 'EEEE d MMMM yyyy',
+  /** 23 October 2027 */
+  dayMonthYear: 'd MMMM yyyy',
   /** 23 October */
   dayMonth: 'd MMMM',
   /** 23 Oct */
@@ -41,6 +43,7 @@ const MONTH_FIRST_PATTERNS: Record<DateStyle, string> = {
   weekdayDayShortMonth: 'EEEE, MMM d',
   weekdayDayMonth: 'EEEE, MMMM d',
   weekdayDayMonthYear: 'EEEE, MMMM d, yyyy',
+  dayMonthYear: 'MMMM d, yyyy',
   dayMonth: 'MMMM d',
   dayShortMonth: 'MMM d',
   dayShortMonthYear: 'MMM d, yyyy',

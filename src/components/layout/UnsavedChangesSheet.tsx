@@ -8,7 +8,7 @@ interface UnsavedChangesSheetProps {
   hasChanges: boolean;
   onDiscard(): void;
   /** Called when a link closes the screen, which asks no question. It must keep the changes. */
-  onInterrupt(): void;
+  onInterrupt?(): void;
 }
 
 /** Asks before the screen is left, by any button or gesture, while `hasChanges` is true. */
@@ -23,7 +23,7 @@ export function UnsavedChangesSheet({
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     // `openLinkTarget` pops to the tabs.
     if (action.type === 'POP_TO') {
-      onInterrupt();
+      onInterrupt?.();
       navigation.dispatch(action);
     } else {
       setBlockedAction(action);

@@ -1,5 +1,11 @@
 import type { Moment } from '@fernday/domain';
-import { commonStrings, formatSyncStatus, momentStrings } from '@fernday/strings';
+import {
+  commonStrings,
+  formatSyncStatus,
+  importedMomentStrings,
+  momentStrings,
+} from '@fernday/strings';
+import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
@@ -11,7 +17,7 @@ import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSession } from '@/hooks/app/useSession';
-import { useIsSealed } from '@/hooks/device/useClock';
+import { useIsSealed, useIsUndoable } from '@/hooks/device/useClock';
 import type { SyncStatus } from '@/lib/journal/journalTypes';
 
 import { SYNC_STATUS_ICONS } from './momentIcons';
@@ -25,10 +31,16 @@ interface StatusCapsulesProps {
 
 /** Shows whether `moment` is saved and sealed. A press explains sealing. */
 export function StatusCapsules({ moment, syncStatus }: StatusCapsulesProps): ReactNode {
+  const navigation = useNavigation();
   const isSealed = useIsSealed(moment);
+  const isUndoable = useIsUndoable(moment);
   const isOwn = useSession().userId === moment.ownerId;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const explanation = isSealed ? strings.sealed : strings.draft;
+  const isPermanent = isSealed && !isUndoable;
+  const { draft, sealed, friendBody } = moment.importedFrom
+    ? importedMomentStrings.sealing
+    : strings;
+  const explanation = isPermanent ? sealed : draft;
   const capsuleProps = { maxLineCount: 2, onPress: () => setIsSheetOpen(true) };
   const isSavedDraft = !isSealed && syncStatus?.kind === 'saved';
 
@@ -37,7 +49,7 @@ export function StatusCapsules({ moment, syncStatus }: StatusCapsulesProps): Rea
       {(isSealed || !syncStatus) && (
         <MediaCapsuleButton
           {...capsuleProps}
-          icon={isSealed ? Lock : LockOpen}
+          icon={isPermanent ? Lock : LockOpen}
           label={explanation.status}
         />
       )}
@@ -51,10 +63,18 @@ export function StatusCapsules({ moment, syncStatus }: StatusCapsulesProps): Rea
       <Sheet
         isOpen={isSheetOpen}
         title={explanation.title}
-        body={isOwn ? explanation.body : strings.friendBody}
+        body={isOwn ? explanation.body : friendBody}
         onClose={() => setIsSheetOpen(false)}
       >
         <Button label={commonStrings.done} variant="tinted" onPress={() => setIsSheetOpen(false)} />
+        {isOwn && isUndoable && (
+          <Button
+            label={importedMomentStrings.openUndo}
+            variant="link"
+            className="-mt-3"
+            onPress={() => navigation.navigate('Import')}
+          />
+        )}
       </Sheet>
     </View>
   );

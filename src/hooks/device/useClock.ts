@@ -45,6 +45,11 @@ export function useIsSealed(moment: Pick<Moment, 'state' | 'sealAt'>): boolean {
   return useClockValue(clock => isSealed(moment, clock.now()));
 }
 
+/** Returns true for an imported moment until its `permanentAt`. */
+export function useIsUndoable({ permanentAt }: Pick<Moment, 'permanentAt'>): boolean {
+  return useClockValue(clock => permanentAt !== undefined && clock.now().getTime() < permanentAt);
+}
+
 export function useEffectiveVisibility(moment: Moment): Visibility {
   return useClockValue(clock => getEffectiveVisibility(moment, clock.now()));
 }

@@ -1,4 +1,4 @@
-import type { GlobePost, LocalDate } from '@fernday/domain';
+import type { GlobePost, LocalDate, MonthKey } from '@fernday/domain';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -6,7 +6,7 @@ import type { RecapUnit } from '@/lib/recap/recapPeriod';
 
 export type TabParamList = {
   Today: undefined;
-  Calendar: undefined;
+  Calendar: { monthKey: MonthKey } | undefined;
   Friends: { shouldRevealRequests: boolean } | undefined;
   /** Opens the card of `post`, which need not be among the posts that the map has loaded. */
   Globe: { post: GlobePost } | undefined;
@@ -38,6 +38,7 @@ export type RootStackParamList = {
   ChangeHandle: undefined;
   HiddenDays: undefined;
   BlockedPeople: undefined;
+  Import: undefined;
   Export: undefined;
   DeleteAccount: undefined;
 };

@@ -1,5 +1,6 @@
 import { getMonthKey, type MonthKey } from '@fernday/domain';
 import { historyStrings } from '@fernday/strings';
+import { type RouteProp, useRoute } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { DeferredMount } from '@/components/ui/DeferredMount';
@@ -7,6 +8,7 @@ import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useToday } from '@/hooks/device/useClock';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { clampMonthKey } from '@/lib/calendar/calendarDates';
+import type { TabParamList } from '@/lib/navigation/routes';
 import { MapView } from '@/screens/places/MapView';
 
 import { CalendarHeader } from './CalendarHeader';
@@ -43,6 +45,13 @@ export function CalendarViews({ onOpenSearch }: { onOpenSearch(): void }): React
   function openMonth(nextKey: MonthKey): void {
     selectMonth(nextKey);
     selectView('month');
+  }
+
+  const { params } = useRoute<RouteProp<TabParamList, 'Calendar'>>();
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
+    openMonth(params.monthKey);
   }
 
   return (

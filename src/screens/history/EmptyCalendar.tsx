@@ -1,7 +1,8 @@
 import { getMonthKey } from '@fernday/domain';
-import { historyStrings } from '@fernday/strings';
+import { historyStrings, importStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -52,6 +53,12 @@ function FirstMomentPrompt(): ReactNode {
         label={historyStrings.captureToday}
         icon={Camera}
         onPress={() => navigation.navigate('Tabs', { screen: 'Today' })}
+      />
+      <Button
+        label={importStrings.title}
+        icon={CalendarPlus}
+        variant="tinted"
+        onPress={() => navigation.navigate('Import')}
       />
     </EmptyState>
   );

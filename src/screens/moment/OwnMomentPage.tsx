@@ -1,5 +1,5 @@
 import type { LocalDate, Moment } from '@fernday/domain';
-import { formatFullDate } from '@fernday/strings';
+import { formatFullDate, importedMomentStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -68,7 +68,11 @@ function EntryPage({
     >
       <MomentHeading
         title={formatFullDate(entry.localDate, today)}
-        subtitle={captureTime}
+        subtitle={
+          entry.importedFrom
+            ? importedMomentStrings.formatSubtitle(captureTime, entry.importedFrom)
+            : captureTime
+        }
         mood={isSealed ? entry.mood : null}
       />
       <HiddenDayLabel localDate={entry.localDate} />

@@ -22,6 +22,7 @@ import { AboutGroup } from './AboutGroup';
 import { AccountGroup } from './AccountGroup';
 import { DefaultVisibilityRow } from './DefaultVisibilityRow';
 import { EveryDayGroup } from './EveryDayGroup';
+import { ImportRow } from './ImportRow';
 import { LockGroup } from './LockGroup';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
@@ -56,6 +57,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
       <LockGroup />
       <AccountGroup />
       <ListGroup title={settingsStrings.groups.data}>
+        <ImportRow />
         <ListRow
           icon={Download}
           iconColor="green"

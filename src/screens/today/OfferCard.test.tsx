@@ -9,8 +9,10 @@ const NEW_PHONE = {
 } as const;
 const DISMISS_LABEL = 'Don’t suggest this again';
 
-it('offers nothing before the first moment', async () => {
+it('offers nothing but the import before the first moment', async () => {
   await renderApp(createTestServices(NEW_PHONE));
+
+  await pressButton(DISMISS_LABEL);
 
   expect(screen.queryByRole('button', { name: DISMISS_LABEL })).toBeNull();
 });
@@ -48,7 +50,7 @@ it('gives today’s moment a place when location is allowed', async () => {
 });
 
 it('opens the screen that adds a friend', async () => {
-  await renderWithMoment();
+  await renderWithMoment({}, { user: { createdAt: 0 } });
 
   await pressButton(/Add your first friend/);
 

@@ -8,6 +8,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 
+import { ImportNotice } from '@/components/import/ImportNotice';
 import { CaptureChoiceNotice } from '@/components/notices/CaptureChoiceNotice';
 import { PendingDayNotice } from '@/components/notices/PendingDayNotice';
 import { RetainedContentNotice } from '@/components/notices/RetainedContentNotice';
@@ -18,6 +19,7 @@ import { NoticeLink } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useSession } from '@/hooks/app/useSession';
+import { useHasImport } from '@/hooks/import/useHasImport';
 import { useJournalValue } from '@/hooks/journal/useJournal';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import {
@@ -69,6 +71,7 @@ function useNotices(): ReactElement[] {
   const retainedContents = useJournalValue(useShallow(selectRetainedNotices));
   const unsavedContents = useJournalValue(useShallow(selectUnsavedNotices));
   const days = useDelayedDays().filter(day => formatPendingDayNotice(day, timeContext) !== null);
+  const hasImport = useHasImport();
   const { today } = timeContext;
 
   const [localOnlyDays, sendableDays] = partition(
@@ -108,5 +111,6 @@ function useNotices(): ReactElement[] {
     )),
     ...unsavedContents.map(content => <UnsavedContentNotice key={content.id} content={content} />),
     undismissedDays.length > 0 && <LocalOnlyDaysNotice key="local-only" days={undismissedDays} />,
+    hasImport && <ImportNotice key="import" />,
   ]);
 }

@@ -1,7 +1,8 @@
-import { offerStrings } from '@fernday/strings';
+import { importStrings, offerStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -10,6 +11,7 @@ import type { ComponentType } from 'react';
 import { WidgetSheet } from '@/components/offers/WidgetSheet';
 import { useUser } from '@/hooks/app/useSession';
 import { usePermission } from '@/hooks/device/usePermission';
+import { useIsImportSuggested } from '@/hooks/import/useIsImportSuggested';
 import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
 import { usePreference } from '@/hooks/settings/usePreferences';
 import type { PermissionStatus } from '@/platform/permissions';
@@ -23,12 +25,14 @@ export interface Offer {
   icon: LucideIcon;
   strings: { title: string; action: string; hint: string };
   isApplicable: boolean;
+  /** By default an offer waits for the first captured moment. */
+  isShownBeforeCapture?: boolean;
   Sheet?: ComponentType<OfferSheetProps>;
   onAccept?(): void;
 }
 
 interface CurrentOffer {
-  /** The first applicable offer that is not dismissed. There is none before the first moment. */
+  /** The first applicable offer that is not dismissed. */
   offer: Offer | undefined;
   dismissOffer(id: string): void;
 }
@@ -39,7 +43,8 @@ export function useOffer(): CurrentOffer {
   const [dismissedIds = [], setDismissedIds] = usePreference('dismissedOfferIds');
   return {
     offer: offers.find(
-      ({ id, isApplicable }) => hasCaptured && isApplicable && !dismissedIds.includes(id),
+      ({ id, isApplicable, isShownBeforeCapture }) =>
+        (hasCaptured || isShownBeforeCapture) && isApplicable && !dismissedIds.includes(id),
     ),
     dismissOffer: id => setDismissedIds([...dismissedIds, id]),
   };
@@ -49,6 +54,7 @@ export function useOffer(): CurrentOffer {
 function useOffers(): Offer[] {
   const navigation = useNavigation();
   const { friendIds } = useUser();
+  const isImportSuggested = useIsImportSuggested();
   const locationStatus = usePermission('location').status;
   const notificationStatus = usePermission('notifications').status;
   if (!locationStatus || !notificationStatus) {
@@ -68,6 +74,14 @@ function useOffers(): Offer[] {
       strings: offerStrings.place,
       isApplicable: isUnanswered(locationStatus),
       Sheet: PlaceOfferSheet,
+    },
+    {
+      id: 'import',
+      icon: CalendarPlus,
+      strings: importStrings.offer,
+      isApplicable: isImportSuggested,
+      isShownBeforeCapture: true,
+      onAccept: () => navigation.navigate('Import'),
     },
     {
       id: 'friend',

@@ -1,0 +1,19 @@
+import { useStore } from 'zustand';
+
+import { useSession } from '@/hooks/app/useSession';
+import type { ImportState } from '@/lib/import/importTypes';
+
+import { useImportRecord } from './useImportRecord';
+
+/**
+ * Returns the state of this phone's import. A paused or finished job sends no request that an Undo
+ * could fail, so this listens to the server's record, but only while a job has reached the server.
+ */
+export function useImportState(): ImportState {
+  const state = useStore(useSession().importer.store);
+  const progress = 'progress' in state ? state.progress : null;
+  const undoCount = progress?.undoCount ?? null;
+  const { record } = useImportRecord(undoCount !== null);
+  const isUndone = undoCount !== null && (record?.undoTimes.length ?? 0) > undoCount;
+  return progress && isUndone ? { status: 'failed', reason: 'import-undone', progress } : state;
+}

@@ -1,0 +1,81 @@
+import { type ErrorReason, getMonthKey, isErrorReason } from '@fernday/domain';
+import { commonStrings, importJobStrings } from '@fernday/strings';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { useImportActions } from '@/hooks/import/useImportActions';
+import type { JobState } from '@/lib/import/importTypes';
+
+/** After these failures the same job can never continue. */
+const UNRECOVERABLE_REASONS: ErrorReason[] = ['import-file-missing', 'import-undone'];
+
+const strings = importJobStrings;
+
+export function MainJobAction({ state }: { state: JobState }): ReactNode {
+  const navigation = useNavigation();
+  const { pauseImport, resumeImport, closeImport } = useImportActions();
+
+  function openCalendar(): void {
+    const { lastDate } = state.progress;
+    const params = lastDate ? { monthKey: getMonthKey(lastDate) } : undefined;
+    navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar', params }));
+  }
+
+  switch (state.status) {
+    case 'running':
+    case 'waiting':
+      return <Button label={strings.pause} icon={Pause} variant="tinted" onPress={pauseImport} />;
+    case 'paused':
+      return <Button label={strings.resume} icon={Play} onPress={resumeImport} />;
+    case 'failed':
+      return UNRECOVERABLE_REASONS.includes(state.reason) ? (
+        <Button label={strings.restart} onPress={closeImport} />
+      ) : (
+        <Button label={commonStrings.retry} onPress={resumeImport} />
+      );
+    case 'finished':
+      return state.progress.savedDayCount === 0 ? (
+        <Button label={strings.restart} onPress={closeImport} />
+      ) : (
+        <Button label={strings.openCalendar} icon={CalendarDays} onPress={openCalendar} />
+      );
+  }
+}
+
+export function SecondaryJobActions({ state }: { state: JobState }): ReactNode {
+  const { resumeImport, closeImport } = useImportActions();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { action: stopLabel, ...stopText } = strings.stop;
+  if (state.status === 'finished') {
+    return (
+      state.progress.savedDayCount > 0 && (
+        <Button label={strings.importMore} variant="link" onPress={closeImport} />
+      )
+    );
+  }
+  return (
+    <>
+      {state.status === 'waiting' && isErrorReason(state.reason) && (
+        <Button label={strings.retryNow} variant="link" size="medium" onPress={resumeImport} />
+      )}
+      <Button
+        label={stopLabel}
+        variant="plain"
+        size="medium"
+        onPress={() => setIsSheetOpen(true)}
+      />
+      <ConfirmSheet
+        isOpen={isSheetOpen}
+        {...stopText}
+        isDestructive
+        onConfirm={closeImport}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    </>
+  );
+}
