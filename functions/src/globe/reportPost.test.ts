@@ -92,6 +92,10 @@ it.each([
     () => backend.firestore.doc('moments/sven_2027-03-03').update({ state: 'draft' }),
   ],
   [
+    'include one whose third moment is imported',
+    () => backend.firestore.doc('moments/sven_2027-03-03').update({ importedFrom: 'photos' }),
+  ],
+  [
     'include a banned one',
     () => backend.firestore.doc('users/sven').update({ isGlobeBanned: true }),
   ],

@@ -46,6 +46,12 @@ it('schedules the first reminder for 20:00 local time', async () => {
   expect(user?.nextReminderAt.toDate()).toEqual(new Date('2027-03-05T19:00Z'));
 });
 
+it('stores the join date in the user’s time zone', async () => {
+  await createProfile('sam', { timeZone: 'Pacific/Auckland' });
+
+  expect(await readDocument(backend, 'users/sam')).toMatchObject({ joinDate: '2027-03-06' });
+});
+
 describe('handle', () => {
   it('is refused when another user has it', async () => {
     await createProfile('sam');

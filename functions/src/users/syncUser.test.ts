@@ -104,6 +104,22 @@ describe('nextReminderAt', () => {
   });
 });
 
+describe('joinDate of an account without one', () => {
+  it('is stored for the previous zone when timeZone changes', async () => {
+    await updateUser({ timeZone: 'Pacific/Auckland' });
+
+    expect(await readDocument(backend, 'users/ada')).toMatchObject({ joinDate: '2027-03-05' });
+  });
+
+  it('is kept by a second change', async () => {
+    await updateUser({ timeZone: 'Pacific/Auckland' });
+
+    await updateUser({ timeZone: 'Pacific/Kiritimati' });
+
+    expect(await readDocument(backend, 'users/ada')).toMatchObject({ joinDate: '2027-03-05' });
+  });
+});
+
 describe('avatar photo', () => {
   async function setAvatarPhoto(key: string): Promise<void> {
     await createMedia(backend, key);

@@ -16,7 +16,7 @@ const terms: LegalDocument = {
     },
     {
       heading: 'A moment is sealed at midnight',
-      body: 'After that, it can’t be edited or deleted on its own. You can still make it private, leave it out of On this day and recaps, or delete your whole account.',
+      body: 'After that, it can’t be edited or deleted on its own. You can still make it private, leave it out of On this day and recaps, or delete your whole account. Past days that you bring in can’t be edited, and you can undo them until the next midnight.',
     },
     {
       heading: 'Share with care',
@@ -34,7 +34,7 @@ const privacy: LegalDocument = {
   sections: [
     {
       heading: 'What we keep',
-      body: 'Your email address, name, username, avatar, time zone, settings and your names for places. Your moments, with their mood, note, tags and place. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
+      body: 'Your email address, name, username, avatar, time zone, settings and your names for places. Your moments, with their mood, note, tags and place, and where the ones you bring in came from. The files you bring them in from are read on your phone, and only the days you choose are sent to us. Your friends, activity, blocks and reports, and an identifier for each phone you use.',
     },
     {
       heading: 'Who sees a moment',
@@ -46,7 +46,7 @@ const privacy: LegalDocument = {
     },
     {
       heading: 'Location',
-      body: 'If you allow it, your position is read when you take a photo or video or add a place, and rounded to about 1 km before it is stored. You can remove it until midnight.',
+      body: 'If you allow it, your position is read when you take a photo or video or add a place, and rounded to about 1 km before it is stored. You can remove it until midnight. A past day that you bring in keeps its own place, rounded in the same way.',
     },
     {
       heading: 'Where it is stored',
