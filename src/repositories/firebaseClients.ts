@@ -7,7 +7,7 @@ import { type Functions, getFunctions } from 'firebase/functions';
 /** The query builders that both Firestore SDKs have, for a query that is both fetched and observed. */
 export type QuerySdk = Pick<
   typeof lite,
-  'collection' | 'documentId' | 'orderBy' | 'query' | 'startAfter' | 'where'
+  'collection' | 'documentId' | 'orderBy' | 'query' | 'startAfter' | 'Timestamp' | 'where'
 >;
 
 /** A reference, query or field value works only with the Firestore SDK that created it. */

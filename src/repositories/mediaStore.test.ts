@@ -1,23 +1,19 @@
 import { getLocalDate, listMonthDates, MEDIA_URL_TTL_MS } from '@fernday/domain';
 
-import type { FileTransfer } from '@/platform/fileTransfer';
 import { createFakeFileSystem } from '@/testing/fakeFileSystem';
 
 import { createMoment, createUser } from '../../functions/src/testing/factories';
 import { setUpTestBackend } from '../../functions/src/testing/testBackend';
 import { setUpTestClients } from '../../functions/src/testing/testClients';
 import { createMediaStore, type MediaStore } from './mediaStore';
+import { createFetchFileTransfer } from './testing/fetchFileTransfer';
 
 const KEY = `moments/ada/${getLocalDate(new Date(), 'UTC')}/capture.jpg`;
 
 const backend = setUpTestBackend();
 const { createClients } = setUpTestClients(backend);
 const fileSystem = createFakeFileSystem();
-const fileTransfer: FileTransfer = {
-  uploadFile: async ({ url, headers, path }) =>
-    fetch(url, { method: 'PUT', headers, body: await fileSystem.readText(path) }),
-  downloadFile: ({ url }) => fetch(url),
-};
+const fileTransfer = createFetchFileTransfer(fileSystem);
 let store: MediaStore;
 
 async function fetchText(url: string) {

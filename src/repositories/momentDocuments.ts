@@ -1,7 +1,13 @@
 import { type Moment, momentSchema } from '@fernday/domain';
-import { Timestamp } from 'firebase/firestore';
-import { type DocumentData, type DocumentSnapshot, serverTimestamp } from 'firebase/firestore/lite';
+import {
+  type DocumentData,
+  type DocumentSnapshot,
+  serverTimestamp,
+  type Timestamp,
+} from 'firebase/firestore/lite';
 import { z } from 'zod';
+
+import type { QuerySdk } from './firebaseClients';
 
 type ServerField =
   | 'state'
@@ -37,9 +43,9 @@ export function parseTombstones(userSnapshot: DocumentSnapshot): Tombstone[] {
  * Inverts `Timestamp.toMillis` at Firestore's microsecond precision. `Timestamp.fromMillis` can
  * round down, which would make a cursor match the documents that it has already passed.
  */
-export function toExactTimestamp(timeMs: number): Timestamp {
+export function toExactTimestamp(sdk: QuerySdk, timeMs: number): Timestamp {
   const microseconds = Math.round(timeMs * 1e3);
-  return new Timestamp(Math.floor(microseconds / 1e6), (microseconds % 1e6) * 1e3);
+  return new sdk.Timestamp(Math.floor(microseconds / 1e6), (microseconds % 1e6) * 1e3);
 }
 
 export function toDocumentData(fields: Partial<Moment>): DocumentData {

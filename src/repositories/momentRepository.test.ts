@@ -4,6 +4,7 @@ import { buildMoment } from '@/testing/momentFactory';
 
 import { getMiddayTimeZone } from '../../dev/seed/accounts';
 import type { MomentUpdate, MomentWrite } from './momentDocuments';
+import type { LatestUpdates } from './momentRepository';
 import { createRecordingObserver } from './testing/createRecordingObserver';
 import { setUpEmulatorServer, setUpFakeServer } from './testing/momentServers';
 
@@ -12,6 +13,7 @@ const timeZone = getMiddayTimeZone(new Date());
 const getDate = (dayOffset: number) => addLocalDays(getLocalDate(new Date(), timeZone), dayOffset);
 const [TODAY, YESTERDAY] = [getDate(0), getDate(-1)];
 const PLACE = createPlace({ lat: 52.52, lon: 13.4 });
+const UPDATE_FILTER = { ownerId: 'ada', updatedAfter: 0, maxCount: 2 };
 const DENIAL = { reason: 'permission-denied' };
 
 describe.each([
@@ -179,13 +181,28 @@ describe.each([
       await createMoment(YESTERDAY);
       const cursor = await getLastUpdateTime('ada');
       await createMoment(TODAY);
-      const observer = createRecordingObserver<Moment[]>();
+      const observer = createRecordingObserver<LatestUpdates>();
 
-      const unsubscribe = subscribeToUpdates('ada', cursor, observer);
+      const unsubscribe = subscribeToUpdates({ ...UPDATE_FILTER, updatedAfter: cursor }, observer);
 
-      expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject([
-        { localDate: TODAY },
-      ]);
+      expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject({
+        moments: [{ localDate: TODAY }],
+        completeAfter: cursor,
+      });
+    });
+
+    it('reports only the latest maxCount updates, and the time after which none is missing', async () => {
+      await createMoment(TODAY);
+      await createMoment(getDate(-2));
+      await createMoment(YESTERDAY);
+      const observer = createRecordingObserver<LatestUpdates>();
+
+      const unsubscribe = server.getRepository().subscribeToUpdates(UPDATE_FILTER, observer);
+
+      expect(await observer.waitForValue().finally(unsubscribe)).toMatchObject({
+        moments: [{ localDate: YESTERDAY }, { localDate: getDate(-2) }],
+        completeAfter: (await readDate(getDate(-2))).moment?.updatedAt,
+      });
     });
 
     it('reports a deleted draft as null', async () => {

@@ -1,4 +1,10 @@
-import { type LocalDate, type Moment, momentSchema, parseMomentId } from '@fernday/domain';
+import {
+  getMomentId,
+  type LocalDate,
+  type Moment,
+  momentSchema,
+  parseMomentId,
+} from '@fernday/domain';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
 
@@ -22,6 +28,19 @@ interface MomentPage {
   nextBeforeDate: LocalDate | null;
 }
 
+/** Selects up to `maxCount` moments of `ownerId` whose `updatedAt` exceeds `updatedAfter`. */
+export interface UpdateFilter {
+  ownerId: string;
+  updatedAfter: number;
+  maxCount: number;
+}
+
+export interface LatestUpdates {
+  moments: Moment[];
+  /** `moments` has every update after this time. `maxCount` can have cut off others. */
+  completeAfter: number;
+}
+
 /** The signed-in user's own moments. Every result comes from the server, never from a cache. */
 export interface MomentRepository {
   /** Reads the moment and commits the write that `createPlan` derives from it, atomically. */
@@ -39,13 +58,18 @@ export interface MomentRepository {
   getLastUpdateTime(ownerId: string): Promise<number>;
   /** Returns up to `pageSize` moments dated before `beforeDate`, newest first. */
   listMoments(ownerId: string, beforeDate: LocalDate, pageSize: number): Promise<MomentPage>;
-  /** Reports the moments whose `updatedAt` exceeds `updatedAfter`. Does not report deletions. */
-  subscribeToUpdates(
-    ownerId: string,
-    updatedAfter: number,
-    observer: Observer<Moment[]>,
-  ): Unsubscribe;
+  /** Returns the earliest updates, ordered by `updatedAt` and then by date, from after `lastMoment`. */
+  listUpdates(filter: UpdateFilter, lastMoment?: Moment): Promise<Moment[]>;
+  /** Reports the latest updates. Does not report deletions. */
+  subscribeToUpdates(filter: UpdateFilter, observer: Observer<LatestUpdates>): Unsubscribe;
   subscribeToMoment(momentId: string, observer: Observer<Moment | null>): Unsubscribe;
+}
+
+/** Keeps the `updatedAt` of a malformed moment, because it counts towards the limit of a query. */
+const updateSchema = momentSchema.or(momentSchema.pick({ updatedAt: true }));
+
+function startAfterUpdate({ ownerId, localDate, updatedAt }: Moment): lite.QueryConstraint {
+  return lite.startAfter(toExactTimestamp(lite, updatedAt), getMomentId(ownerId, localDate));
 }
 
 export function createMomentRepository({
@@ -98,15 +122,35 @@ export function createMomentRepository({
       return { moments, nextBeforeDate: moments[pageSize - 1]?.localDate ?? null };
     },
 
-    subscribeToUpdates: (ownerId, updatedAfter, observer) =>
+    listUpdates({ ownerId, updatedAfter, maxCount }, lastMoment) {
+      const orderedQuery = createOwnerQuery(
+        ownerId,
+        lite.where('updatedAt', '>', toExactTimestamp(lite, updatedAfter)),
+        lite.orderBy('updatedAt'),
+        lite.orderBy(lite.documentId()),
+        ...(lastMoment ? [startAfterUpdate(lastMoment)] : []),
+      );
+      return fetchPage(orderedQuery, momentSchema, maxCount);
+    },
+
+    subscribeToUpdates: ({ ownerId, updatedAfter, maxCount }, { onValue, onError }) =>
       observeQuery(
         full.query(
           full.collection(firestore, 'moments'),
           full.where('ownerId', '==', ownerId),
-          full.where('updatedAt', '>', toExactTimestamp(updatedAfter)),
+          full.where('updatedAt', '>', toExactTimestamp(full, updatedAfter)),
+          full.orderBy('updatedAt', 'desc'),
+          full.limit(maxCount),
         ),
-        momentSchema,
-        observer,
+        updateSchema,
+        {
+          onError,
+          onValue: updates =>
+            onValue({
+              moments: updates.filter(update => 'localDate' in update),
+              completeAfter: updates[maxCount - 1]?.updatedAt ?? updatedAfter,
+            }),
+        },
       ),
 
     subscribeToMoment: (momentId, observer) =>

@@ -41,8 +41,8 @@ function assertValidRequest(schema: ZodType, request: unknown): void {
   }
 }
 
-function signUpload(key: string): SignedUpload {
-  return { url: URL_PREFIX + key, headers: {} };
+function signUpload(key: string, byteCount: number): SignedUpload {
+  return { url: URL_PREFIX + key, headers: { 'content-length': String(byteCount) } };
 }
 
 /** One phone's connection to the import of `TEST_USER_ID`, with the real server's pure functions. */
@@ -78,14 +78,25 @@ export function createFakeImportRepository(
       assertWithinImportLimit(getLedger(), byteCount);
       const uploads = days.map(day =>
         newDays.includes(day)
-          ? { media: signUpload(day.mediaKey), thumbnail: signUpload(day.thumbKey) }
+          ? {
+              media: signUpload(day.mediaKey, day.mediaByteCount),
+              thumbnail: signUpload(day.thumbKey, day.thumbnailByteCount),
+            }
           : null,
       );
       return { uploads, undoCount: getLedger().undoTimes.length };
     },
 
-    uploadFile: ({ url }, path, signal) =>
-      mediaStore.put(url.slice(URL_PREFIX.length), path, signal),
+    async uploadFile({ url, headers }, path, signal) {
+      const byteCount = await device.fileSystem.getByteCount(path);
+      if (byteCount && String(byteCount) !== headers['content-length']) {
+        throw new AppError(
+          'unreachable',
+          `The file at path "${path}" does not have the signed size`,
+        );
+      }
+      await mediaStore.put(url.slice(URL_PREFIX.length), path, signal);
+    },
 
     async importDays(request) {
       assertOnline(network);

@@ -1,9 +1,10 @@
 import { AppError, isSealed, type Moment } from '@fernday/domain';
+import { difference } from 'es-toolkit/array/difference';
 
 import type { NetworkMonitor } from '@/platform/network';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { MomentWrite } from '@/repositories/momentDocuments';
-import type { MomentRepository } from '@/repositories/momentRepository';
+import type { MomentRepository, UpdateFilter } from '@/repositories/momentRepository';
 
 import { authorizeWrite } from './fakeMomentRules';
 import { assertOnline } from './fakeNetwork';
@@ -17,6 +18,12 @@ export function createFakeMomentRepository(
   function listOwnMoments(ownerId: string): Moment[] {
     assertOnline(network);
     return [...server.moments.values()].filter(moment => moment.ownerId === ownerId);
+  }
+
+  function listAllUpdates({ ownerId, updatedAfter }: UpdateFilter): Moment[] {
+    return listOwnMoments(ownerId)
+      .filter(({ updatedAt }) => updatedAt > updatedAfter)
+      .sort(compareUpdates);
   }
 
   /** Firestore bills one read for a query without results. */
@@ -114,15 +121,26 @@ export function createFakeMomentRepository(
       return { moments: countReads(moments.slice(0, pageSize)), nextBeforeDate };
     },
 
-    subscribeToUpdates(ownerId, updatedAfter, observer) {
-      let lastUpdateTime = updatedAfter;
+    async listUpdates(filter, lastMoment) {
+      const moments = listAllUpdates(filter).filter(
+        moment => !lastMoment || compareUpdates(moment, lastMoment) > 0,
+      );
+      return countReads(moments.slice(0, filter.maxCount));
+    },
+
+    subscribeToUpdates(filter, observer) {
+      const { updatedAfter, maxCount } = filter;
+      let lastMoments: Moment[] = [];
       return subscribeToServer(() => {
-        const moments = listOwnMoments(ownerId).filter(
-          ({ updatedAt }) => updatedAt > lastUpdateTime,
-        );
-        if (moments.length > 0) {
-          lastUpdateTime = Math.max(...moments.map(moment => moment.updatedAt));
-          observer.onValue(countReads(moments));
+        const moments = listAllUpdates(filter).reverse().slice(0, maxCount);
+        const changedMoments = difference(moments, lastMoments);
+        lastMoments = moments;
+        if (changedMoments.length > 0) {
+          countReads(changedMoments);
+          observer.onValue({
+            moments,
+            completeAfter: moments[maxCount - 1]?.updatedAt ?? updatedAfter,
+          });
         }
       });
     },
@@ -137,6 +155,10 @@ export function createFakeMomentRepository(
       });
     },
   };
+}
+
+function compareUpdates(first: Moment, second: Moment): number {
+  return first.updatedAt - second.updatedAt || first.localDate.localeCompare(second.localDate);
 }
 
 function assertCanSetTags(moment: Moment | null, userIds: string[], now: Date): asserts moment {

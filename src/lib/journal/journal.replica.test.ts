@@ -185,7 +185,7 @@ describe('an open journal', () => {
     const services = createFakeJournalServices();
     jest
       .spyOn(services.repositories.moments, 'subscribeToUpdates')
-      .mockImplementationOnce((_ownerId, _updatedAfter, observer) => {
+      .mockImplementationOnce((_filter, observer) => {
         observer.onError(new AppError('unknown', 'The listener failed'));
         return () => {};
       });

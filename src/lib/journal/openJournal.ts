@@ -1,4 +1,5 @@
 import { getLocalDate, getMonthKey } from '@fernday/domain';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { Services } from '@/lib/services';
@@ -37,15 +38,19 @@ export async function openJournal(
   ]);
   changes.flatMap(listLocalMedia).forEach(media => linkLocalMedia(context, media));
 
-  function evictReplacedMedia({ before, after }: MomentChange): void {
-    if (before && before.mediaKey !== after?.mediaKey) {
-      Promise.all([before.mediaKey, before.thumbKey].map(mediaCache.removeByPrefix)).catch(error =>
-        logger.warn(`Evicting mediaKey "${before.mediaKey}" failed`, error),
-      );
+  function evictReplacedMedia(momentChanges: MomentChange[]): void {
+    const replacedMoments = momentChanges
+      .filter(({ before, after }) => before?.mediaKey !== after?.mediaKey)
+      .map(({ before }) => before);
+    const keys = compact(replacedMoments).flatMap(moment => [moment.mediaKey, moment.thumbKey]);
+    if (keys.length > 0) {
+      mediaCache
+        .removeKeys(keys)
+        .catch(error => logger.warn('Evicting replaced media failed', error));
     }
   }
 
-  replica.subscribe(momentChanges => momentChanges.forEach(evictReplacedMedia));
+  replica.subscribe(evictReplacedMedia);
   const engine = startSyncEngine(context);
   const replicaSync = createReplicaSync(services, userId, replica);
   const store = createJournalStore(context, engine, replicaSync);

@@ -16,6 +16,7 @@ export interface CacheDirectory {
   /** Makes `sourcePath` the file of `key`, evicting others if necessary. */
   insertFile(key: string, sourcePath: string): Promise<void>;
   removeByPrefix(keyPrefix: string): Promise<void>;
+  removeKeys(keys: string[]): Promise<void>;
   listKeys(keyPrefix: string): Promise<string[]>;
   close(): Promise<void>;
 }
@@ -48,11 +49,12 @@ export function createCacheDirectory(
     return fileSystem.removePath(`${directory}/${name}`);
   }
 
-  async function listFilesByPrefix(keyPrefix: string): Promise<FileInfo[]> {
-    const namePrefix = getFileName(keyPrefix);
-    return (await fileSystem.listFiles(directory)).filter(({ name }) =>
-      name.startsWith(namePrefix),
-    );
+  function removeFiles(isMatch: (fileName: string) => boolean): Promise<void> {
+    return lock.runExclusive(async () => {
+      const files = await fileSystem.listFiles(directory);
+      totalByteCount = null;
+      await Promise.all(files.filter(({ name }) => isMatch(name)).map(removeFile));
+    });
   }
 
   /** Evicts files unused since startup, oldest first, then the least recently used. */
@@ -102,14 +104,21 @@ export function createCacheDirectory(
         markAsUsed(key);
       }),
 
-    listKeys: async keyPrefix =>
-      (await listFilesByPrefix(keyPrefix)).map(({ name }) => name.replaceAll('_', '/')),
+    async listKeys(keyPrefix) {
+      const namePrefix = getFileName(keyPrefix);
+      return (await fileSystem.listFiles(directory))
+        .filter(({ name }) => name.startsWith(namePrefix))
+        .map(({ name }) => name.replaceAll('_', '/'));
+    },
 
-    removeByPrefix: keyPrefix =>
-      lock.runExclusive(async () => {
-        const files = await listFilesByPrefix(keyPrefix);
-        totalByteCount = null;
-        await Promise.all(files.map(removeFile));
-      }),
+    removeByPrefix(keyPrefix) {
+      const namePrefix = getFileName(keyPrefix);
+      return removeFiles(fileName => fileName.startsWith(namePrefix));
+    },
+
+    removeKeys(keys) {
+      const fileNames = new Set(keys.map(getFileName));
+      return removeFiles(fileName => fileNames.has(fileName));
+    },
   };
 }

@@ -176,6 +176,17 @@ describe('removal', () => {
     expect(cache.getCachedPath(KEY)).toBeUndefined();
   });
 
+  it('by key includes the still of a video, and keeps other keys', async () => {
+    const { cache, fileSystem, server } = setUpCache();
+    const { mediaKey } = server.seedMoment({ mediaType: 'video' });
+    await cache.getPath(getVideoStillKey(mediaKey));
+    const keptPath = await cache.getPath(KEY);
+
+    await cache.removeKeys([mediaKey]);
+
+    expect([...fileSystem.files.keys()]).toEqual([keptPath]);
+  });
+
   it('over the size cap takes the least recently used files', async () => {
     const { cache, fileSystem } = setUpCache(3 * CONTENT.length);
 

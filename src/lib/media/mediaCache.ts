@@ -29,6 +29,8 @@ export interface MediaCache {
   listKeys(keyPrefix: string): Promise<string[]>;
   /** Removes cached files and aborts their downloads. Does not affect linked files. */
   removeByPrefix(keyPrefix: string): Promise<void>;
+  /** As `removeByPrefix`, for `keys` and their stills. It lists the directory only once. */
+  removeKeys(keys: string[]): Promise<void>;
   /** Aborts all downloads. Resolves when no further file can be added. */
   close(): Promise<void>;
 }
@@ -117,6 +119,12 @@ export function createMediaCache(
     removeByPrefix(keyPrefix) {
       abortLoads(keyPrefix);
       return directory.removeByPrefix(keyPrefix);
+    },
+
+    removeKeys(keys) {
+      const cacheKeys = [...keys, ...keys.map(getVideoStillKey)];
+      cacheKeys.forEach(key => loads.get(key)?.controller.abort());
+      return directory.removeKeys(cacheKeys);
     },
 
     close() {

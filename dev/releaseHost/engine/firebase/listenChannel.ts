@@ -82,14 +82,19 @@ function isInTarget(document: FirestoreDocument, target: Target): boolean {
   return isInCollection(document, from[0].collectionId) && createPredicate(where)(document.fields);
 }
 
+/** Returns those of `documents` that match `target` and are within its limit. */
+function selectDocuments(documents: FirestoreDocument[], target: Target): FirestoreDocument[] {
+  const matches = documents.filter(document => isInTarget(document, target));
+  return 'query' in target && matches.length > 0
+    ? runQuery(target.query.structuredQuery).filter(({ name }) =>
+        matches.some(match => match.name === name),
+      )
+    : matches;
+}
+
 /** Sends `documents` to the listeners that they match. No document ever leaves a result. */
 export function notifyListeners(documents: FirestoreDocument[]): void {
-  targets.forEach(target =>
-    enqueueDocuments(
-      target.targetId,
-      documents.filter(document => isInTarget(document, target)),
-    ),
-  );
+  targets.forEach(target => enqueueDocuments(target.targetId, selectDocuments(documents, target)));
   if (pendingMessages.length > 0) {
     enqueueTargetChange('NO_CHANGE', []);
     flushMessages();

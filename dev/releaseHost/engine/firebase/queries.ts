@@ -14,12 +14,18 @@ export interface StructuredQuery {
   from: [{ collectionId: string }];
   where?: Filter;
   orderBy: [{ field: { fieldPath: string }; direction: 'ASCENDING' | 'DESCENDING' }];
-  startAt?: { values: [FirestoreValue] };
+  startAt?: { values: [FirestoreValue, { referenceValue: string }?] };
   limit?: number;
 }
 
 type Scalar = string | number;
 type Comparison = (values: Scalar[], operands: Scalar[]) => boolean;
+
+/** A cursor without `id` is equal to every document with its `sortKey`. */
+interface Position {
+  sortKey: Scalar;
+  id?: string;
+}
 
 function toScalar(value: FirestoreValue = {}): Scalar {
   return value.timestampValue === undefined
@@ -59,20 +65,30 @@ export function createPredicate(filter: Filter = {}): (fields: FirestoreFields) 
   return fields => compareValues(toScalars(fields[field.fieldPath]), operands);
 }
 
-/** Orders by the first field of `orderBy` only, and treats a cursor as `startAfter`. */
+function compareScalars(first: Scalar, second: Scalar): number {
+  return Number(first > second) - Number(first < second);
+}
+
+/** Orders by the first field of `orderBy` and then by id, and treats a cursor as `startAfter`. */
 export function selectDocumentIds(
   collection: Record<string, FirestoreFields>,
   { where, orderBy: [{ field, direction }], startAt, limit }: StructuredQuery,
 ): string[] {
   const isMatch = createPredicate(where);
   const sign = direction === 'DESCENDING' ? -1 : 1;
-  const compareKeys = (first: Scalar, second: Scalar): number =>
-    sign * (Number(first > second) - Number(first < second));
+  const comparePositions = (
+    first: Required<Position>,
+    { sortKey, id = first.id }: Position,
+  ): number => sign * (compareScalars(first.sortKey, sortKey) || compareScalars(first.id, id));
+  const cursor = startAt && {
+    sortKey: toScalar(startAt.values[0]),
+    id: startAt.values[1]?.referenceValue.split('/').at(-1),
+  };
   return Object.entries(collection)
     .filter(([, fields]) => isMatch(fields))
     .map(([id, fields]) => ({ id, sortKey: toScalar(fields[field.fieldPath]) }))
-    .filter(({ sortKey }) => !startAt || compareKeys(sortKey, toScalar(startAt.values[0])) > 0)
-    .sort((first, second) => compareKeys(first.sortKey, second.sortKey))
+    .filter(position => !cursor || comparePositions(position, cursor) > 0)
+    .sort(comparePositions)
     .slice(0, limit)
     .map(({ id }) => id);
 }

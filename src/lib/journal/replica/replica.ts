@@ -1,5 +1,6 @@
-import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import { getMonthKey, isUndone, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
 import { compact } from 'es-toolkit/array/compact';
+import { difference } from 'es-toolkit/array/difference';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import isEqual from 'fast-deep-equal';
 import { z } from 'zod';
@@ -35,7 +36,10 @@ export interface MomentChange {
   after: Moment | null;
 }
 
-/** The phone's copy of the server's moments, one record a month. It holds only what the server sent. */
+/**
+ * The phone's copy of the server's moments, one record a month. It holds only what the server sent,
+ * and treats an undone moment that arrives late as deleted.
+ */
 export interface Replica {
   getIndex(): ReplicaIndex;
   /** Returns the moments of each loaded month, oldest first. */
@@ -52,6 +56,8 @@ export interface Replica {
     localDate: LocalDate,
     update: (storedMoment: Moment | null) => Moment | null,
   ): Promise<void>;
+  /** Removes the undone moments of `monthKeys`, and those months from `undoneMonthKeys`. */
+  removeUndoneMoments(monthKeys: readonly MonthKey[]): Promise<void>;
   /** Also calls `listener`, with no changes, when a month is loaded or the index changes. */
   subscribe(listener: (changes: MomentChange[]) => void): Unsubscribe;
   close(): Promise<void>;
@@ -118,8 +124,16 @@ export async function openReplica(
     }
   }
 
+  function omitUndoneMoment(change: MomentChange): MomentChange {
+    return change.after && isUndone(change.after, index.undoTimes)
+      ? { ...change, after: null }
+      : change;
+  }
+
   async function commitChanges(changes: MomentChange[], nextIndex: ReplicaIndex): Promise<void> {
-    const effectiveChanges = changes.filter(({ before, after }) => !isEqual(before, after));
+    const effectiveChanges = changes
+      .map(omitUndoneMoment)
+      .filter(({ before, after }) => !isEqual(before, after));
     if (effectiveChanges.length === 0 && isEqual(nextIndex, index)) {
       return;
     }
@@ -157,6 +171,19 @@ export async function openReplica(
         await loadMonths([getMonthKey(localDate)]);
         const before = getMoment(localDate);
         await commitChanges([{ localDate, before, after: update(before) }], index);
+      }),
+
+    removeUndoneMoments: monthKeys =>
+      lock.runExclusive(async () => {
+        await loadMonths(monthKeys);
+        const changes = monthKeys
+          .flatMap(monthKey => months.get(monthKey) ?? [])
+          .filter(moment => isUndone(moment, index.undoTimes))
+          .map(before => ({ localDate: before.localDate, before, after: null }));
+        // A corrupt month loads as empty, and has no change that would correct its count.
+        monthKeys.forEach(monthKey => dirtyMonthKeys.add(monthKey));
+        const undoneMonthKeys = difference(index.undoneMonthKeys, monthKeys);
+        await commitChanges(changes, { ...index, undoneMonthKeys });
       }),
   };
 }

@@ -1,4 +1,4 @@
-import { getMomentId, type LocalDate, type Moment } from '@fernday/domain';
+import { getMomentId, type ImportRecord, type LocalDate, type Moment } from '@fernday/domain';
 
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -8,9 +8,11 @@ import type { Unsubscribe } from '@/platform/subscription';
 import type { Repositories } from '@/repositories/createRepositories';
 
 import type { Replica } from './replica';
+import { addUndoTimes } from './replicaIndex';
+import { createUpdateTaskLister } from './updateTasks';
 
 interface ReplicaServices extends Pick<Services, 'appState' | 'clock' | 'logger' | 'network'> {
-  repositories: Pick<Repositories, 'moments'>;
+  repositories: Pick<Repositories, 'imports' | 'moments'>;
 }
 
 export interface ReplicaSync {
@@ -29,6 +31,9 @@ export interface ReplicaSync {
 const RESTORE_PAGE_SIZE = 100;
 const RESTORE_TASK_ID = 'replica/restore';
 
+/** The number of months that one task of an undo loads and rewrites. */
+const UNDO_MONTH_COUNT = 3;
+
 /** Keeps `replica` equal to the server: restores it on a new phone, then follows every change. */
 export function createReplicaSync(
   services: ReplicaServices,
@@ -36,6 +41,12 @@ export function createReplicaSync(
   replica: Replica,
 ): ReplicaSync {
   const repository = services.repositories.moments;
+  const listUpdateTasks = createUpdateTaskLister({
+    repository,
+    userId,
+    replica,
+    onTasksChange: () => runner.reconcileTasks(),
+  });
   let isListening = false;
 
   /**
@@ -55,23 +66,8 @@ export function createReplicaSync(
     );
   }
 
-  function storeUpdates(moments: Moment[]): Promise<void> {
-    return replica.mergeMoments(moments, index => ({
-      ...index,
-      updateCursor: Math.max(index.updateCursor ?? 0, ...moments.map(moment => moment.updatedAt)),
-    }));
-  }
-
   function storeDraft(localDate: LocalDate, moment: Moment | null): Promise<void> {
     return moment ? replica.mergeMoments([moment]) : replica.updateMoment(localDate, () => null);
-  }
-
-  function createUpdatesTask(updateCursor: number): Task {
-    return createListenerTask<Moment[]>({
-      id: 'replica/updates',
-      subscribe: observer => repository.subscribeToUpdates(userId, updateCursor, observer),
-      onValue: storeUpdates,
-    });
   }
 
   function createDraftTask(localDate: LocalDate): Task {
@@ -82,19 +78,42 @@ export function createReplicaSync(
     });
   }
 
-  function listTasks(): Task[] {
-    const { draftDates, restoreCursor, updateCursor } = replica.getIndex();
-    if (!isListening || !services.network.isOnline()) {
-      return [];
-    }
+  /** One record reports the undo of any number of days, which `updateCursor` cannot detect. */
+  function createImportRecordTask(): Task {
+    return createListenerTask<ImportRecord | null>({
+      id: 'replica/import-record',
+      subscribe: observer => services.repositories.imports.subscribeToRecord(userId, observer),
+      onValue: record =>
+        replica.mergeMoments([], index => addUndoTimes(index, record?.undoTimes ?? [])),
+    });
+  }
+
+  function listUndoTasks(): Task[] {
+    const monthKeys = replica.getIndex().undoneMonthKeys.slice(-UNDO_MONTH_COUNT);
+    return monthKeys.length > 0
+      ? [{ id: 'replica/undo', run: () => replica.removeUndoneMoments(monthKeys) }]
+      : [];
+  }
+
+  function listNetworkTasks(): Task[] {
+    const { draftDates, permanentTimesByMonth, restoreCursor, updateCursor } = replica.getIndex();
     if (updateCursor === null) {
       return [{ id: RESTORE_TASK_ID, run: initializeUpdateCursor }];
     }
+    const hasImportedMoments = Object.keys(permanentTimesByMonth).length > 0;
     return [
       ...(restoreCursor ? [{ id: RESTORE_TASK_ID, run: () => restorePage(restoreCursor) }] : []),
-      createUpdatesTask(updateCursor),
+      ...listUpdateTasks(updateCursor),
       ...draftDates.map(createDraftTask),
+      ...(hasImportedMoments ? [createImportRecordTask()] : []),
     ];
+  }
+
+  function listTasks(): Task[] {
+    if (!isListening) {
+      return [];
+    }
+    return [...listUndoTasks(), ...(services.network.isOnline() ? listNetworkTasks() : [])];
   }
 
   const runner = createTaskRunner(services, { listTasks, isRetryable: () => true });

@@ -9,7 +9,7 @@ export interface SyncServices extends Pick<
   Services,
   'appState' | 'clock' | 'fileSystem' | 'logger' | 'mediaProcessor' | 'network'
 > {
-  repositories: Pick<Repositories, 'media' | 'moments'>;
+  repositories: Pick<Repositories, 'imports' | 'media' | 'moments'>;
 }
 
 /** The services and the open stores of one account. */

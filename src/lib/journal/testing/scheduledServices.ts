@@ -122,10 +122,9 @@ export function createScheduledServices(
       });
     },
 
-    subscribeToUpdates: (ownerId, updatedAfter, observer) =>
+    subscribeToUpdates: (filter, observer) =>
       scheduleEvents(
-        scheduledObserver =>
-          repositories.moments.subscribeToUpdates(ownerId, updatedAfter, scheduledObserver),
+        scheduledObserver => repositories.moments.subscribeToUpdates(filter, scheduledObserver),
         observer,
       ),
 

@@ -42,12 +42,12 @@ export function recordKnownMoments(
       return moment;
     },
 
-    subscribeToUpdates: (ownerId, updatedAfter, { onValue, onError }) =>
-      repository.subscribeToUpdates(ownerId, updatedAfter, {
+    subscribeToUpdates: (filter, { onValue, onError }) =>
+      repository.subscribeToUpdates(filter, {
         onError,
-        onValue(moments) {
-          moments.forEach(recordVersion);
-          onValue(moments);
+        onValue(updates) {
+          updates.moments.forEach(recordVersion);
+          onValue(updates);
         },
       }),
 
