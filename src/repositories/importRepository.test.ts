@@ -33,7 +33,11 @@ describe.each([
     phone = createPhone({ isOnline: true });
   });
 
-  async function uploadDays(days: ImportedDay[], content = FILE_CONTENT, byteCount = content.length) {
+  async function uploadDays(
+    days: ImportedDay[],
+    content = FILE_CONTENT,
+    byteCount = content.length,
+  ) {
     const request = buildSigningRequest(days, byteCount);
     const { uploads, undoCount } = await phone.imports.createUploadUrls(request);
     const path = phone.fileSystem.createTemporaryFile(content);
@@ -87,7 +91,7 @@ describe.each([
     });
 
     it('rejects a file that does not have the signed size', () =>
- expect(uploadDays(DAYS, FILE_CONTENT, 1)).rejects.toMatchObject({ reason: 'unreachable' }));
+      expect(uploadDays(DAYS, FILE_CONTENT, 1)).rejects.toMatchObject({ reason: 'unreachable' }));
 
     it('rejects an empty file', () =>
       expect(uploadDays(DAYS, '', 1)).rejects.toMatchObject({ reason: 'media-missing' }));

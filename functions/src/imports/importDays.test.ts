@@ -5,8 +5,9 @@ import {
   MAX_NOTE_LENGTH,
 } from '@fernday/domain';
 
+import { downloadArchive } from '../exports/testing/exportActions';
 import { injectConcurrentCall } from '../testing/concurrentCall';
-import { createDeviceToken, createMoment } from '../testing/factories';
+import { createDeviceToken, createMoment, createUser } from '../testing/factories';
 import { expectRefusal, readAllDocuments, readCollection } from '../testing/inspection';
 import { JOIN_DATE, MIDNIGHT, setUpImportBackend, YESTERDAY } from './testing/importBackend';
 import { buildImportedDay, buildImportedDays, DAY_BYTE_COUNT } from './testing/importRequests';
@@ -50,6 +51,15 @@ describe('an imported moment', () => {
       createdAt: backend.clock.now().getTime(),
       updatedAt: expect.any(Number),
     });
+  });
+
+  it('has its source in an export', async () => {
+    await createUser(backend, 'ada');
+    await backend.importDays([buildImportedDay(DATE, { source: 'bereal' })]);
+
+    const { moments } = await downloadArchive(backend, 'ada');
+
+    expect(moments).toMatchObject([{ importedFrom: 'bereal' }]);
   });
 
   it('ends in the user’s zone when its date has not ended in the zone of its source', async () => {
