@@ -38,7 +38,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   findOwnGlobePost: { localDate: '2027-03-05' },
   findUser: { handle: 'ben' },
   getEmailStatus: {},
-  getExportUrl: {},
+  getExportUrl: { fileKey: 'exports/ada/volume.zip' },
   getMediaUrls: { keys: [MEDIA_KEY], ttlMs: 1_000 },
   getOrCreateInvite: {},
   getServerTime: {},

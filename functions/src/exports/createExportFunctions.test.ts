@@ -10,7 +10,8 @@ import { downloadArchive, downloadVolume, readExportJob, runExport } from './tes
 const backend = setUpTestBackend();
 
 const requestExport = () => backend.invokeCallable('requestExport', 'ada', {});
-const getExportUrl = (userId = 'ada') => backend.invokeCallable('getExportUrl', userId, {});
+const getExportUrl = (fileKey: string, userId = 'ada') =>
+  backend.invokeCallable('getExportUrl', userId, { fileKey });
 const listArchiveKeys = () => listMediaKeys(backend, 'exports/');
 
 /** Runs `action` once, while the next export is reading its first media file. */
@@ -71,12 +72,12 @@ describe('requestExport', () => {
   });
 
   it('keeps the earlier archive available when its replacement fails', async () => {
-    await runExport(backend, 'ada');
+    const { volumes } = await runExport(backend, 'ada');
     jest.spyOn(backend.mediaStore, 'putStream').mockRejectedValue(new Error('Unavailable'));
 
     await runExport(backend, 'ada');
 
-    expect((await downloadVolume(backend, 'ada')).moments).toHaveLength(1);
+    expect((await downloadVolume(backend, 'ada', volumes[0]!.fileKey)).moments).toHaveLength(1);
   });
 
   it('refuses an eleventh export in one day', async () => {
@@ -173,41 +174,34 @@ describe('runExportJob', () => {
 });
 
 describe('getExportUrl', () => {
-  it('refuses while the job is queued', async () => {
-    await requestExport();
+  let fileKey: string;
 
-    await expectRefusal(getExportUrl(), 'export-unavailable');
+  beforeEach(async () => {
+    ({ fileKey } = (await runExport(backend, 'ada')).volumes[0]!);
   });
 
-  it('refuses another user', async () => {
-    await createUser(backend, 'ben');
-    await runExport(backend, 'ada');
+  it('refuses a volume of a job that is still queued', async () => {
+    await backend.firestore.doc('exportJobs/ada').update({ status: 'queued' });
 
-    await expectRefusal(getExportUrl('ben'), 'export-unavailable');
+    await expectRefusal(getExportUrl(fileKey), 'export-unavailable');
   });
 
-  it("refuses the fileKey of another user's volume", async () => {
+  it("refuses another user's volume", async () => {
     await createUser(backend, 'ben');
     await runExport(backend, 'ben');
-    const { fileKey } = (await runExport(backend, 'ada')).volumes[0]!;
 
-    await expectRefusal(
-      backend.invokeCallable('getExportUrl', 'ben', { fileKey }),
-      'export-unavailable',
-    );
+    await expectRefusal(getExportUrl(fileKey, 'ben'), 'export-unavailable');
   });
 
   it('refuses after 24 hours', async () => {
-    await runExport(backend, 'ada');
     backend.clock.advanceTime(EXPORT_TTL_MS);
 
-    await expectRefusal(getExportUrl(), 'export-unavailable');
+    await expectRefusal(getExportUrl(fileKey), 'export-unavailable');
   });
 
   it('signs a URL that expires with the job', async () => {
-    await runExport(backend, 'ada');
     backend.clock.advanceTime(EXPORT_TTL_MS - HOUR_MS);
-    const { url } = await getExportUrl();
+    const { url } = await getExportUrl(fileKey);
     expect((await fetch(url)).status).toBe(200);
 
     backend.clock.advanceTime(HOUR_MS);
@@ -221,9 +215,9 @@ describe('signing out other phones', () => {
     backend.invokeCallable('revokeOtherSessions', 'ada', { deviceToken: null });
 
   it('invalidates a URL that was signed earlier', async () => {
-    await requestExport();
+    const { volumes } = await runExport(backend, 'ada');
     await backend.runTriggers();
-    const { url } = await getExportUrl();
+    const { url } = await getExportUrl(volumes[0]!.fileKey);
 
     await revokeOtherSessions();
     await backend.runTriggers();
@@ -252,9 +246,8 @@ describe('removeExpiredExports', () => {
     expect(await listArchiveKeys()).toHaveLength(1);
   });
 
-  it('removes expired archives, replaced ones included, and no other media', async () => {
+  it('removes an expired archive and no other media', async () => {
     const momentKeys = await listMediaKeys(backend);
-    await runExport(backend, 'ada');
     await runExport(backend, 'ada');
     backend.clock.advanceTime(EXPORT_TTL_MS + HOUR_MS);
 

@@ -11,7 +11,7 @@ export async function getExportUrl(
 ): Promise<CallableResponse<'getExportUrl'>> {
   const { clock, mediaStore } = dependencies;
   const job = await readAvailableExport(dependencies, userId);
-  const volume = fileKey ? job?.volumes.find(other => other.fileKey === fileKey) : job?.volumes[0];
+  const volume = job?.volumes.find(candidate => candidate.fileKey === fileKey);
   if (!job || !volume) {
     throw new AppError('export-unavailable', 'No ready, unexpired export has a volume for fileKey');
   }

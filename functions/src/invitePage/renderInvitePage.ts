@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { getInviteLink } from '@fernday/domain';
-import { formatInviteCode, invitePageStrings as strings } from '@fernday/strings';
+import { commonStrings, formatInviteCode, invitePageStrings as strings } from '@fernday/strings';
 import { escape as escapeHtml } from 'es-toolkit/string';
 
 import type { AppListing } from '../dependencies';
@@ -70,7 +70,7 @@ export function renderInvitePage(page: InvitePage, appListing: AppListing): stri
   <style>${STYLESHEET}</style>
 </head>
 <body class="${page.state}">
-  <header><img src="${getImageUrl('app-icon')}" alt="">${strings.appName}</header>
+  <header><img src="${getImageUrl('app-icon')}" alt="">${commonStrings.appName}</header>
   <main>
     <section class="invite">
       <div class="scenes">

@@ -1,7 +1,7 @@
 export interface PushPayload {
   /** A notification replaces an earlier one with the same id, so a repeated send is harmless. */
   id: string;
-  channel: 'reminders' | 'friends' | 'uploads';
+  channel: 'reminders' | 'friends';
   title: string;
   body: string;
   /** The `fernday://` URL that a tap opens. */

@@ -89,14 +89,14 @@ export const exportRequestSchemas = {
   /** Queues an export, unless one is already queued. */
   requestExport: z.strictObject({}),
   checkExport: z.strictObject({}),
-  /** `fileKey` selects a volume of the available export, by default the first. */
-  getExportUrl: z.strictObject({ fileKey: z.string().optional() }),
+  /** `fileKey` selects a volume of the available export. */
+  getExportUrl: z.strictObject({ fileKey: z.string().max(256) }),
 };
 
 export interface ExportResponses {
   requestExport: void;
   /** `isCurrent` is true when the account has not changed since the available export began. */
   checkExport: { isCurrent: boolean };
-  /** Valid until the job's `expiresAt`. */
+  /** Valid until the job's `expiresAt`, unless the export is replaced or deleted earlier. */
   getExportUrl: { url: string };
 }

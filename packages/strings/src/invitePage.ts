@@ -1,5 +1,4 @@
 export const invitePageStrings = {
-  appName: 'Fernday',
   open: {
     formatTitle: (name: string): string => `${name} invited you to Fernday`,
     body: 'See one moment from each other’s day. You choose what they see.',

@@ -24,14 +24,14 @@ export function unpackArchive(bytes: Uint8Array) {
   return { files, moments, account, bytes: Buffer.from(bytes) };
 }
 
-/** Downloads a volume, by default the first, through its signed URL, and unpacks it. */
-export async function downloadVolume(backend: TestBackend, userId: string, fileKey?: string) {
+/** Downloads a volume through its signed URL, and unpacks it. */
+export async function downloadVolume(backend: TestBackend, userId: string, fileKey: string) {
   const { url } = await backend.invokeCallable('getExportUrl', userId, { fileKey });
   return unpackArchive(new Uint8Array(await (await fetch(url)).arrayBuffer()));
 }
 
 /** Runs an export that has one volume, and downloads it. */
 export async function downloadArchive(backend: TestBackend, userId: string) {
-  await runExport(backend, userId);
-  return downloadVolume(backend, userId);
+  const { volumes } = await runExport(backend, userId);
+  return downloadVolume(backend, userId, volumes[0]!.fileKey);
 }
