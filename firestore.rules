@@ -87,7 +87,7 @@ service cloud.firestore {
           : hasRandomId(user.avatarValue, 'avatars/' + userId + '/', '[.]jpg');
       }
 
-      // Also excludes direction overrides.
+      // Denies control characters, line and paragraph separators, and direction overrides.
       function isSingleLine(text) {
         return text.matches('[^\\p{Cc}\\x{2028}-\\x{202E}\\x{2066}-\\x{2069}]*');
       }

@@ -55,7 +55,8 @@ export function recordNotifications(
       // The users whose id is part of `refId`.
       partyIds: isFriendship ? [first.actorId, first.userId] : [first.actorId],
       recipientIds: FieldValue.arrayUnion(...Object.keys(timesByUserId)),
-      // The actor's own entries are cleared, so that the answer to a new request notifies them.
+      // Clears the entries of `actorId`, so that an `accepted` entry from an earlier friendship does
+      // not suppress the acceptance of their new request.
       notifiedAt: { ...timesByUserId, [first.actorId]: FieldValue.delete() },
       expiresAt: new Date(now.getTime() + ENTRY_TTL_MS),
     },

@@ -25,7 +25,10 @@ function getActivityId({ userId, kind, refId }: ActivityEvent): string {
   return `${userId}_${kind}_${refId}`;
 }
 
-/** Leaves one of `events` for a user who is tagged as the moment is shared. */
+/**
+ * Filters `events` so that "Share and tag" sends each user one push: their `tagged` event replaces their
+ * `posted` event, or is dropped when `posted` was sent within `SHARE_AND_TAG_WINDOW_MS`.
+ */
 function mergeShareAndTag(
   events: ActivityEvent[],
   log: NotificationLog,
@@ -72,14 +75,14 @@ export async function reconcileActivity(
   const now = clock.now();
   const expiresAt = new Date(now.getTime() + ACTIVITY_TTL_MS);
   for (const event of newEvents) {
-    // An item that returns keeps its position in the feed, and does not count as unread again.
+    // A recreated item keeps its position in the feed, and does not count as unread again.
     const notifiedAt = log.getNotificationTime(event.userId, event.kind);
     const item = { ...event, readAt: notifiedAt, createdAt: notifiedAt ?? now, expiresAt };
     transaction.set(activity.doc(getActivityId(event)), item);
   }
-  const firstEvents = newEvents.filter(
+  const unnotifiedEvents = newEvents.filter(
     ({ userId, kind }) => !log.getNotificationTime(userId, kind),
   );
-  recordNotifications(dependencies, transaction, refId, firstEvents);
-  return mergeShareAndTag(firstEvents, log, now);
+  recordNotifications(dependencies, transaction, refId, unnotifiedEvents);
+  return mergeShareAndTag(unnotifiedEvents, log, now);
 }

@@ -115,7 +115,7 @@ describe.each([NETWORK_HOURLY_LIMIT, NETWORK_DAILY_LIMIT])('with one code left o
     await requestCode('ada@example.test', requester);
   });
 
-  it('refuses a second code, regardless of client entries in X-Forwarded-For', async () => {
+  it('refuses a code after the last, whatever the client adds to X-Forwarded-For', async () => {
     await requestCodeFrom(IP_ADDRESS);
 
     await expectRefusal(requestCodeFrom(`192.0.2.1, ${IP_ADDRESS}`), 'rate-limited');

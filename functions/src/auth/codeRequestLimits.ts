@@ -74,7 +74,7 @@ function getMailbox(email: string): string {
 const skipRefund: Refund = async () => {};
 
 /** Runs `reservations` in order. When one rejects, the earlier ones are refunded. */
-async function reserveAll(reservations: (() => Promise<Refund>)[]): Promise<Refund> {
+async function reserveQuotas(reservations: (() => Promise<Refund>)[]): Promise<Refund> {
   const refunds: Refund[] = [];
   async function refundAll(): Promise<void> {
     await Promise.all(refunds.map(refundQuota => refundQuota()));
@@ -103,7 +103,7 @@ async function reserveMailboxQuota(
       throw error;
     }
     const addressBlock = getAddressBlock(network);
-    return reserveAll([
+    return reserveQuotas([
       () => reserveToken(dependencies, FALLBACK_NETWORK_BUCKET, `${mailbox} ${network}`),
       () => reserveToken(dependencies, FALLBACK_BLOCK_BUCKET, `${mailbox} ${addressBlock}`),
       () => reserveToken(dependencies, FALLBACK_BUCKET, mailbox),
@@ -131,7 +131,7 @@ export function reserveCodeQuota(
   email: string,
   network: string,
 ): Promise<Refund> {
-  return reserveAll([
+  return reserveQuotas([
     () => reserveRateLimit(dependencies, NETWORK_HOURLY_LIMIT, { address: network }),
     () => reserveRateLimit(dependencies, NETWORK_DAILY_LIMIT, { address: network }),
     () => reserveMailboxQuota(dependencies, getMailbox(email), network),

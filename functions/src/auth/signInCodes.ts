@@ -30,6 +30,7 @@ const storedCodeSchema = codeSchema.extend({
 });
 export type StoredCode = z.infer<typeof storedCodeSchema>;
 
+/** The default `challengeId` gives the document id under which release 1 stored its codes. */
 export function getCodeRef(
   { firestore, secret }: Dependencies,
   { email, challengeId = 'email' }: Challenge,

@@ -61,7 +61,7 @@ it('withdraws a globe post before the job runs, even while the media store stall
   expect(await readDocument(backend, postPath)).toBeUndefined();
 });
 
-it('removes globe media after a second call that was authorized before the first', async () => {
+it('removes globe media when a second, concurrent call writes the job again', async () => {
   await createGlobePost(backend, 'ada');
   await deleteAccount();
 

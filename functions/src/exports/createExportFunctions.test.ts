@@ -14,11 +14,11 @@ const getExportUrl = (fileKey: string, userId = 'ada') =>
   backend.invokeCallable('getExportUrl', userId, { fileKey });
 const listArchiveKeys = () => listMediaKeys(backend, 'exports/');
 
-/** Runs `action` once, while the next export is reading its first media file. */
-function runDuringExport(action: () => Promise<unknown>): void {
+/** Calls `runAction` once, while the next export is reading its first media file. */
+function runDuringExport(runAction: () => Promise<unknown>): void {
   const { getStream } = backend.mediaStore;
   jest.spyOn(backend.mediaStore, 'getStream').mockImplementationOnce(async key => {
-    await action();
+    await runAction();
     return getStream(key);
   });
 }

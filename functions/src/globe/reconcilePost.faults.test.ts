@@ -4,11 +4,11 @@ import { OWNER_ID, setUpGlobeBackend } from './testing/globeBackend';
 const backend = setUpGlobeBackend();
 const STORE_ERROR = new Error('The media store is down');
 
-/** Runs `action` after the trigger has read the moment and before it publishes the copy. */
-function runDuringCopy(action: () => Promise<unknown>): void {
+/** Calls `runAction` after the trigger has read the moment and before it publishes the copy. */
+function runDuringCopy(runAction: () => Promise<unknown>): void {
   const { put } = backend.mediaStore;
   jest.spyOn(backend.mediaStore, 'put').mockImplementationOnce(async (...args) => {
-    await action();
+    await runAction();
     await put(...args);
   });
 }

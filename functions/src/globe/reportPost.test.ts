@@ -113,7 +113,7 @@ it.each([
   expect(await backend.listPosts()).toEqual([post]);
 });
 
-it('counts five reports of an account a day', async () => {
+it('counts only five reports of an account a day towards removal', async () => {
   const ownerIds = ['ana', 'bea', 'cal', 'dan', 'eda', 'flo'];
   await createUsers(backend, ...ownerIds);
 

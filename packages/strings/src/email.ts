@@ -3,9 +3,9 @@ import { escape as escapeHtml } from 'es-toolkit/string/escape';
 
 import { formatLocalDate } from './dates';
 
-const VALIDITY = `It works once, for the next ${SIGN_IN_CODE_TTL_MS / MINUTE_MS} minutes.`;
-const REASSURANCE = 'If you didn’t ask for it, you can ignore this email.';
-const SIGN_OUT_ADVICE = 'choose “Sign out other phones” in Settings.';
+const EXPIRY_TEXT = `It works once, for the next ${SIGN_IN_CODE_TTL_MS / MINUTE_MS} minutes.`;
+const UNREQUESTED_CODE_TEXT = 'If you didn’t ask for it, you can ignore this email.';
+const SIGN_OUT_TEXT = 'choose “Sign out other phones” in Settings.';
 
 interface EmailContent {
   subject: string;
@@ -46,7 +46,7 @@ export function getSignInEmailText(code: string): EmailText {
     subject: `${code} is your Fernday code`,
     body: 'Enter this code in Fernday to sign in.',
     code,
-    footer: `${VALIDITY} ${REASSURANCE}`,
+    footer: `${EXPIRY_TEXT} ${UNREQUESTED_CODE_TEXT}`,
   });
 }
 
@@ -55,7 +55,7 @@ export function getNewEmailCodeText(code: string): EmailText {
     subject: `${code} confirms your new Fernday email`,
     body: 'Enter this code in Fernday to use this address for your journal.',
     code,
-    footer: `${VALIDITY} ${REASSURANCE}`,
+    footer: `${EXPIRY_TEXT} ${UNREQUESTED_CODE_TEXT}`,
   });
 }
 
@@ -65,7 +65,7 @@ export function getCurrentEmailCodeText(code: string, newEmail: string): EmailTe
     subject: `${code} is your code to change your Fernday email`,
     body: `Enter this code in Fernday to move your journal to ${newEmail}.`,
     code,
-    footer: `${VALIDITY} If this wasn’t you, give it to nobody. Sign in to Fernday and ${SIGN_OUT_ADVICE}`,
+    footer: `${EXPIRY_TEXT} If this wasn’t you, give it to nobody. Sign in to Fernday and ${SIGN_OUT_TEXT}`,
   });
 }
 
@@ -73,7 +73,7 @@ export function getScheduledChangeText(newEmail: string, dueDate: LocalDate): Em
   return renderEmail({
     subject: 'Your Fernday email is about to change',
     body: `A phone that is signed in to your journal asked to move it to ${newEmail}. That happens on ${formatLocalDate(dueDate, 'weekdayDayMonth')}. To cancel it, sign in to Fernday with this address before then, or cancel it in Settings.`,
-    footer: `If this wasn’t you, also ${SIGN_OUT_ADVICE}`,
+    footer: `If this wasn’t you, also ${SIGN_OUT_TEXT}`,
   });
 }
 

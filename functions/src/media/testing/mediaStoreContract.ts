@@ -16,11 +16,11 @@ async function sendUpload({ url, headers }: SignedUpload, body = CONTENT): Promi
   return response.status;
 }
 
-/** Runs `sign` with the system time set an hour back, which yields an expired signature. */
-async function createExpiredSignature<Result>(sign: () => Promise<Result>): Promise<Result> {
+/** Calls `signUrl` with the system time set an hour back, which yields an expired signature. */
+async function createExpiredSignature<Result>(signUrl: () => Promise<Result>): Promise<Result> {
   jest.useFakeTimers({ now: Date.now() - HOUR_MS, doNotFake: ['nextTick', 'queueMicrotask'] });
   try {
-    return await sign();
+    return await signUrl();
   } finally {
     jest.useRealTimers();
   }

@@ -21,9 +21,13 @@ it.each([
   ['a range on one indexed field', moments.where('durationMs', '>', 0), true],
   ['a range on an exempted field', moments.where('sealAt', '>', new Date()), false],
   ['an order that a composite index has', ownMoments.orderBy('localDate', 'desc'), true],
-  ['the opposite order', ownMoments.orderBy('localDate'), false],
+  ['the reverse of a composite index’s order', ownMoments.orderBy('localDate'), false],
   ['a filter and a range on two fields', ownMoments.where('durationMs', '>', 0), false],
-  ['a count of the same', ownMoments.where('durationMs', '>', 0).count(), false],
+  [
+    'a count with a filter and a range on two fields',
+    ownMoments.where('durationMs', '>', 0).count(),
+    false,
+  ],
   ['a collection group', backend.firestore.collectionGroup('moments').orderBy('mood'), false],
 ])('checks a query of the Admin SDK with %s', async (_name, query, expected) => {
   await query.get();
@@ -31,7 +35,7 @@ it.each([
   expect(takeResults()).toEqual([expected]);
 });
 
-it('checks a query in a transaction', async () => {
+it('detects a missing index in a transaction', async () => {
   await backend.firestore.runTransaction(transaction =>
     transaction.get(ownMoments.orderBy('mood')),
   );
@@ -39,7 +43,7 @@ it('checks a query in a transaction', async () => {
   expect(takeResults()).toEqual([false]);
 });
 
-it('checks a read of the app', async () => {
+it('detects a missing index in a read of the app', async () => {
   const collection = lite.collection(createClients('ada').firestoreLite, 'moments');
 
   await lite.getDocs(
@@ -49,7 +53,7 @@ it('checks a read of the app', async () => {
   expect(takeResults()).toEqual([false]);
 });
 
-it('checks a listener of the app', async () => {
+it('detects a missing index in a listener of the app', async () => {
   const collection = full.collection(createClients('ada').firestore, 'moments');
   const query = full.query(collection, full.where('ownerId', '==', 'ada'), full.orderBy('mood'));
 

@@ -1,5 +1,5 @@
 import { type ExportedDay, type ExportedPerson, getLocalTime, type Mood } from '@fernday/domain';
-import { escape } from 'es-toolkit/string/escape';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 
 import { formatLocalDate } from '../dates';
 import { moodNames } from '../moment';
@@ -27,7 +27,7 @@ function renderMedia({ file, isFileMissing, localDate, mediaType }: ExportedDay)
   if (isFileMissing) {
     return `<p class="missing">This ${mediaType} couldn’t be found</p>`;
   }
-  const url = escape(file);
+  const url = escapeHtml(file);
   const date = formatLocalDate(localDate, 'weekdayDayMonthYear');
   // The time fragment makes Safari show the first frame.
   return mediaType === 'video'
@@ -42,13 +42,13 @@ function renderMood(mood: Mood): string {
 }
 
 function renderPeople(people: ExportedPerson[]): string {
-  const names = people.map(person => `<bdi>${escape(person.displayName ?? 'someone')}</bdi>`);
+  const names = people.map(person => `<bdi>${escapeHtml(person.displayName ?? 'someone')}</bdi>`);
   return `<p class="caption">With ${names.join(', ')}</p>`;
 }
 
 function renderPlace(label: string, name: string | null): string {
-  const prefix = name ? `<bdi>${escape(name)}</bdi> · ` : '';
-  return `<p class="caption">${prefix}${escape(label)}</p>`;
+  const prefix = name ? `<bdi>${escapeHtml(name)}</bdi> · ` : '';
+  return `<p class="caption">${prefix}${escapeHtml(label)}</p>`;
 }
 
 export function renderDay(
@@ -59,7 +59,7 @@ export function renderDay(
   const time = capturedAt === null ? '' : getLocalTime(new Date(capturedAt), timeZone);
   const details = [
     mood && renderMood(mood),
-    note && `<p class="note" dir="auto">${escape(note)}</p>`,
+    note && `<p class="note" dir="auto">${escapeHtml(note)}</p>`,
     tags.length > 0 && renderPeople(tags),
     place && renderPlace(place.label, placeName),
   ];

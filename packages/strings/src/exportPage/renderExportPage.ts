@@ -1,6 +1,6 @@
 import { type ExportedDay, getMonthKey, type MonthKey } from '@fernday/domain';
 import { groupBy } from 'es-toolkit/array/groupBy';
-import { escape } from 'es-toolkit/string/escape';
+import { escape as escapeHtml } from 'es-toolkit/string/escape';
 
 import { commonStrings, formatCount } from '../common';
 import { formatLocalDate } from '../dates';
@@ -65,7 +65,7 @@ function renderUnsavedItems(items: ExportedDay[]): string {
 /** Returns the index.html of an export. It has no script, and loads only the archive's own media. */
 export function renderExportPage(content: ExportPageContent): string {
   const { account, moments, unsavedItems = [] } = content;
-  const name = escape(account.profile.displayName);
+  const name = escapeHtml(account.profile.displayName);
   const momentsByMonth = groupBy(moments, moment => getMonthKey(moment.localDate));
   const monthKeys = Object.keys(momentsByMonth);
   const [prefix, suffix] = commonStrings.wordmark;
