@@ -1,7 +1,6 @@
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import type { Dependencies, GetDependencies } from '../dependencies';
-import type { RuntimeOptions } from './runtimeOptions';
 
 const JOB_TIMEOUT_SECONDS = 540;
 
@@ -15,10 +14,9 @@ export function defineJob(
   getDependencies: GetDependencies,
   schedule: string,
   runJob: (dependencies: Dependencies, now: Date) => Promise<void>,
-  options: RuntimeOptions = {},
 ): JobDefinition {
   const job = onSchedule(
-    { timeoutSeconds: JOB_TIMEOUT_SECONDS, ...options, schedule, timeZone: 'UTC' },
+    { timeoutSeconds: JOB_TIMEOUT_SECONDS, schedule, timeZone: 'UTC' },
     () => {
       const dependencies = getDependencies();
       return runJob(dependencies, dependencies.clock.now());
