@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listLoadedEntries } from '@/lib/calendar/timelineRows';
+import { listLoadedEntries } from '@/lib/calendar/listLoadedEntries';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import { useJournalMonths, useJournalSummary } from './useJournal';

@@ -2,15 +2,14 @@ import { addMonthsToKey, type MonthKey } from '@fernday/domain';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MonthPicker } from '@/components/history/MonthPicker';
-import { PeriodStepper } from '@/components/history/PeriodStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { getMonthIndex } from '@/lib/calendar/calendarDates';
 
 import { MonthPage } from './MonthPage';
-import { MonthTitle } from './MonthTitle';
+import { MonthPicker } from './MonthPicker';
+import { PeriodStepper } from './PeriodStepper';
 
 interface MonthViewProps {
   monthKey: MonthKey;
@@ -30,9 +29,7 @@ export function MonthView({ monthKey, onChange }: MonthViewProps): ReactNode {
           hasNext={monthKey < lastMonthKey}
           onStep={offset => onChange(addMonthsToKey(monthKey, offset))}
         >
-          <MonthPicker monthKey={monthKey} onSelect={onChange}>
-            <MonthTitle monthKey={monthKey} />
-          </MonthPicker>
+          <MonthPicker monthKey={monthKey} onSelect={onChange} />
         </PeriodStepper>
       </View>
       <Pager

@@ -21,7 +21,7 @@ import { useJournalSummary } from '@/hooks/journal/useJournal';
 import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
-import { buildTimelineRows, type TimelineRow } from '@/lib/calendar/timelineRows';
+import { buildResultRows, type ResultRow } from '@/lib/search/resultRows';
 import {
   EMPTY_SEARCH_FILTER,
   isFilterActive,
@@ -32,7 +32,7 @@ import {
 import { MoodFilter } from './MoodFilter';
 import { SearchOptions } from './SearchOptions';
 import { SearchResult, SearchResultsSkeleton } from './SearchResult';
-import { TimelineList } from './TimelineList';
+import { SearchResultList } from './SearchResultList';
 import { useEntryNames } from './useEntryNames';
 
 const strings = historyStrings.search;
@@ -41,7 +41,7 @@ const strings = historyStrings.search;
 const RESULT_PAGE_SIZE = 200;
 
 export function SearchView({ onClose }: { onClose(): void }): ReactNode {
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
+  const listRef = useRef<FlashListRef<ResultRow>>(null);
   const [filter, setFilter] = useState(EMPTY_SEARCH_FILTER);
   const [pageCount, setPageCount] = useState(1);
   const deferredFilter = useDeferredValue(filter);
@@ -83,9 +83,9 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
         onChange={query => updateFilter({ query })}
         onClose={onClose}
       />
-      <TimelineList
+      <SearchResultList
         ref={listRef}
-        rows={buildTimelineRows(results.slice(0, pageCount * RESULT_PAGE_SIZE))}
+        rows={buildResultRows(results.slice(0, pageCount * RESULT_PAGE_SIZE))}
         onEndReached={hasMoreResults ? () => setPageCount(pageCount + 1) : undefined}
         renderEntry={entry => (
           <SearchResult entry={entry} names={names} query={deferredFilter.query} />

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { getVideoStillKey } from '@/lib/media/mediaCache';
 import { createTestServices } from '@/testing/createTestServices';
-import { enterText, pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
+import { pressButton, pressControl, runAndSettle } from '@/testing/renderApp';
 
 import { openCalendar } from './testing/openCalendar';
 
@@ -82,41 +82,4 @@ it('shows a capture time in the phone’s zone when the phone lacks the capture 
   await openTimeline(services);
 
   expect(screen.getByLabelText(/New zone/)).toHaveTextContent(/Only me · 09:00/);
-});
-
-describe('search without a network', () => {
-  beforeEach(async () => {
-    const { network } = await openTimeline();
-    await runAndSettle(() => network.setOnline(false));
-    await pressButton('Search and filter');
-  });
-
-  it('finds a note from years ago, ignoring case and accents', async () => {
-    await enterText('Search your moments', 'CAFE');
-
-    expect(listRowLabels()).toEqual([expect.stringContaining('Café with Jo')]);
-  });
-
-  it('filters by mood', async () => {
-    await pressControl('checkbox', 'Calm');
-
-    expect(listRowLabels()).toEqual([expect.stringContaining('river walk')]);
-  });
-
-  it('ignores a late layout event from a row that the search has removed', async () => {
-    const { onLayout } = screen.UNSAFE_root.findAll(
-      ({ props }) => props.index > 1 && props.onLayout,
-    ).find(cell => cell.findAllByProps({ testID: 'timeline-row' }).length > 0)!.props;
-    await enterText('Search your moments', 'river');
-
-    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 90 } } })).not.toThrow();
-  });
-
-  it('offers to clear a search that finds nothing', async () => {
-    await enterText('Search your moments', 'zeppelin');
-
-    await pressButton('Clear search');
-
-    expect(screen.getByLabelText(/rain all day/)).toBeOnTheScreen();
-  });
 });

@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
-import { YearStepper } from '@/components/history/YearStepper';
+import { YearStepper } from './YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';

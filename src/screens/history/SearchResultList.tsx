@@ -3,27 +3,31 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
-import { getRowKey, type TimelineRow } from '@/lib/calendar/timelineRows';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { getRowKey, type ResultRow } from '@/lib/search/resultRows';
 
 import { MonthTitle } from './MonthTitle';
 
-interface TimelineListProps extends Omit<FlashListProps<TimelineRow>, 'data' | 'renderItem'> {
-  ref?: Ref<FlashListRef<TimelineRow>>;
-  rows: readonly TimelineRow[];
+interface SearchResultListProps extends Omit<FlashListProps<ResultRow>, 'data' | 'renderItem'> {
+  ref?: Ref<FlashListRef<ResultRow>>;
+  rows: readonly ResultRow[];
   renderEntry(entry: JournalEntry): ReactNode;
 }
 
-export function TimelineList({ rows, renderEntry, ...props }: TimelineListProps): ReactNode {
+export function SearchResultList({
+  rows,
+  renderEntry,
+  ...props
+}: SearchResultListProps): ReactNode {
   const { contentPadding } = useBottomBar();
 
-  function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
+  function renderRow({ item: row }: { item: ResultRow }): ReactElement {
     return row.kind === 'heading' ? (
       <View className="px-5 pb-2.5 pt-2">
         <MonthTitle monthKey={row.monthKey} />
       </View>
     ) : (
-      <View testID="timeline-row" className="px-3.5 pb-3">
+      <View testID="search-result" className="px-3.5 pb-3">
         {renderEntry(row.entry)}
       </View>
     );
@@ -31,7 +35,6 @@ export function TimelineList({ rows, renderEntry, ...props }: TimelineListProps)
 
   return (
     <FlashList
-      testID="timeline"
       data={rows}
       renderItem={renderRow}
       keyExtractor={getRowKey}

@@ -9,16 +9,15 @@ import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/hooks/app/useServices';
 
 import { MonthOptions } from './MonthOptions';
+import { MonthTitle } from './MonthTitle';
 
 interface MonthPickerProps {
   monthKey: MonthKey;
   onSelect(monthKey: MonthKey): void;
-  /** The title that the button shows. */
-  children: ReactNode;
 }
 
 /** A title that opens a sheet for jumping to any month of the user's history. */
-export function MonthPicker({ monthKey, onSelect, children }: MonthPickerProps): ReactNode {
+export function MonthPicker({ monthKey, onSelect }: MonthPickerProps): ReactNode {
   const { haptics } = useServices();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -35,7 +34,7 @@ export function MonthPicker({ monthKey, onSelect, children }: MonthPickerProps):
         onPress={() => setIsOpen(true)}
         className="min-h-11 shrink flex-row items-center gap-1"
       >
-        {children}
+        <MonthTitle monthKey={monthKey} />
         <Icon icon={ChevronDown} size={16} tone="muted" />
       </Touchable>
       <Sheet

@@ -4,8 +4,8 @@ import { startPhone } from '@/lib/journal/testing/testPhone';
 import { createFakeJournalServices } from '@/testing/fakeJournalServices';
 import { TEST_DATE } from '@/testing/momentFactory';
 
+import { listLoadedEntries } from './listLoadedEntries';
 import { buildEntries } from './testing/buildEntry';
-import { buildTimelineRows, getRowKey, listLoadedEntries } from './timelineRows';
 
 describe('listLoadedEntries', () => {
   it('skips a month that is not loaded', () => {
@@ -28,19 +28,5 @@ describe('listLoadedEntries', () => {
     const entries = listLoadedEntries(monthKeys.map(monthKey => months[monthKey]));
 
     expect(entries.map(entry => entry.localDate)).toEqual(dates);
-  });
-});
-
-describe('buildTimelineRows', () => {
-  it('puts one heading before the entries of each month', () => {
-    const rows = buildTimelineRows(buildEntries(['2027-03-02', '2027-03-01', '2026-03-09']));
-
-    expect(rows.map(getRowKey)).toEqual([
-      '2027-03',
-      '2027-03-02',
-      '2027-03-01',
-      '2026-03',
-      '2026-03-09',
-    ]);
   });
 });

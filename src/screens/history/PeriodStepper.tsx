@@ -8,7 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useServices } from '@/hooks/app/useServices';
 
 interface PeriodStepperProps {
-  unit: 'week' | 'month' | 'year';
+  unit: 'month' | 'year';
   hasPrevious: boolean;
   hasNext: boolean;
   onStep(offset: -1 | 1): void;
