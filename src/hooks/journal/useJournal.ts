@@ -57,3 +57,9 @@ export function useLoadedEntries(monthKeys: readonly MonthKey[]): JournalEntry[]
     .filter(entries => entries !== undefined)
     .flat();
 }
+
+/** Returns the entries of `monthKeys` as one list, or undefined until every month is loaded. */
+export function useCompleteEntries(monthKeys: readonly MonthKey[]): JournalEntry[] | undefined {
+  const months = useJournalMonths(monthKeys);
+  return months.every(entries => entries !== undefined) ? months.flat() : undefined;
+}

@@ -1,7 +1,7 @@
 import { getMonthKey } from '@fernday/domain';
 
 import { useUser } from '@/hooks/app/useSession';
-import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useCompleteEntries } from '@/hooks/journal/useJournal';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { buildRecap, listRecapCandidates, type Recap } from '@/lib/recap/buildRecap';
@@ -17,12 +17,11 @@ interface RecapContent {
 
 export function useRecap(period: RecapPeriod, daySelection: DaySelection): RecapContent {
   const { hiddenDates } = useUser();
-  const months = useJournalMonths([...new Set(period.dates.map(getMonthKey))]);
+  const entries = useCompleteEntries([...new Set(period.dates.map(getMonthKey))]);
   const isRestored = useIsDateRestored(period.startDate);
-  if (!isRestored || months.includes(undefined)) {
+  if (!isRestored || !entries) {
     return { recap: undefined, candidates: [] };
   }
-  const entries = months.filter(month => month !== undefined).flat();
   const candidates = listRecapCandidates(period, entries, hiddenDates);
   return { recap: buildRecap(period, candidates, daySelection), candidates };
 }

@@ -15,6 +15,12 @@ export interface PeriodStatistics {
   moodCounts: { mood: Mood; count: number }[];
 }
 
+export function countMoods(entries: readonly JournalEntry[]): PeriodStatistics['moodCounts'] {
+  return MOODS.map(mood => ({ mood, count: entries.filter(entry => entry.mood === mood).length }))
+    .filter(({ count }) => count > 0)
+    .sort((first, second) => second.count - first.count);
+}
+
 /** `entries` are the entries of `localDates`, oldest first. */
 export function getPeriodStatistics(
   localDates: readonly LocalDate[],
@@ -28,15 +34,9 @@ export function getPeriodStatistics(
   const elapsedDates = datesSinceJoining
     .filter(localDate => localDate >= firstEntryDate)
     .filter(localDate => localDate <= today || localDate <= latestEntryDate);
-  const moodCounts = MOODS.map(mood => ({
-    mood,
-    count: entries.filter(entry => entry.mood === mood).length,
-  }));
   return {
     entryCount: entries.length,
     elapsedDayCount: datesSinceJoining.length === 0 ? null : importedCount + elapsedDates.length,
-    moodCounts: moodCounts
-      .filter(({ count }) => count > 0)
-      .sort((first, second) => second.count - first.count),
+    moodCounts: countMoods(entries),
   };
 }

@@ -1,3 +1,4 @@
+import type { Moment } from '@fernday/domain';
 import { v4 as createUuid } from 'uuid';
 
 import type { Services } from '@/lib/services';
@@ -12,6 +13,14 @@ const STILL_SUFFIX = '.still.jpg';
 /** Returns the cache's key for the first frame of a video at full size. The server has no such file. */
 export function getVideoStillKey(videoKey: string): string {
   return videoKey + STILL_SUFFIX;
+}
+
+/** Returns the key of the full-size photo, or of the video's first frame. */
+export function getFullImageKey({
+  mediaKey,
+  mediaType,
+}: Pick<Moment, 'mediaKey' | 'mediaType'>): string {
+  return mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
 }
 
 /** Resolves media keys to files on the phone. Caches by key, because signed URLs change. */

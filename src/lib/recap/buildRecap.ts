@@ -1,5 +1,6 @@
-import { type LocalDate, type Mood, MOODS } from '@fernday/domain';
+import { type LocalDate, type Mood } from '@fernday/domain';
 
+import { countMoods } from '@/lib/calendar/periodStatistics';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 
 import type { DaySelection } from './recapChoices';
@@ -49,7 +50,9 @@ export function buildRecap(
     entries: leadEntry ? [leadEntry, ...entries.filter(entry => entry !== leadEntry)] : [],
     videoCount: entries.filter(entry => entry.mediaType === 'video').length,
     privateCount: entries.filter(entry => entry.visibility === 'private').length,
-    topMoods: listTopMoods(entries),
+    topMoods: countMoods(entries)
+      .slice(0, MAX_TOP_MOOD_COUNT)
+      .map(({ mood }) => mood),
   };
 }
 
@@ -68,12 +71,4 @@ function findLeadEntry(
     photos.at(-1) ??
     entries.at(-1)
   );
-}
-
-function listTopMoods(entries: readonly JournalEntry[]): Mood[] {
-  return MOODS.map(mood => ({ mood, count: entries.filter(entry => entry.mood === mood).length }))
-    .filter(({ count }) => count > 0)
-    .sort((first, second) => second.count - first.count)
-    .slice(0, MAX_TOP_MOOD_COUNT)
-    .map(({ mood }) => mood);
 }

@@ -3,7 +3,7 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { v4 as createUuid } from 'uuid';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getVideoStillKey } from '@/lib/media/mediaCache';
+import { getFullImageKey } from '@/lib/media/mediaCache';
 
 import type { PosterEntry } from './buildRecap';
 
@@ -43,10 +43,10 @@ export function createPosterImageLoader(
 
   /** A large tile uses the full photo or video frame when it is available. */
   function loadTileUri(entry: PosterEntry): Promise<string> {
-    const { mediaType, mediaKey, thumbKey } = entry;
     const isLarge = entry === entries[0] || entries.length <= MAX_FULL_PHOTO_COUNT;
-    const fullSizeKey = mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
-    return isLarge ? loadUri(fullSizeKey).catch(() => loadUri(thumbKey)) : loadUri(thumbKey);
+    return isLarge
+      ? loadUri(getFullImageKey(entry)).catch(() => loadUri(entry.thumbKey))
+      : loadUri(entry.thumbKey);
   }
 
   async function fetchImage(entry: PosterEntry, signal: AbortSignal): Promise<void> {

@@ -8,24 +8,23 @@ import { VideoDurationBadge } from '@/components/moment/VideoBadges';
 import { MediaCapsule } from '@/components/ui/MediaCapsule';
 import { useTimeout } from '@/hooks/ui/useTimeout';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
-import { getVideoStillKey } from '@/lib/media/mediaCache';
+import { getFullImageKey } from '@/lib/media/mediaCache';
 
 /** A row that unmounts within this time, as in a fast scroll, downloads only its thumbnail. */
 const FULL_SIZE_DELAY_MS = 300;
 
 /** The whole picture. Its ThumbHash fills the rest of the frame when it is not 3:4. */
 export function TimelineImage({ entry }: { entry: JournalEntry }): ReactNode {
-  const { durationMs, mediaKey, mediaType, syncStatus, thumbHash } = entry;
+  const { durationMs, syncStatus, thumbHash } = entry;
   const [isThumbnailOnly, setIsThumbnailOnly] = useState(true);
   useTimeout(isThumbnailOnly, FULL_SIZE_DELAY_MS, () => setIsThumbnailOnly(false));
-  const photoKey = mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
 
   return (
     <View className="aspect-[3/4] overflow-hidden rounded-button bg-muted">
       {thumbHash !== '' && <ThumbHashImage thumbHash={thumbHash} />}
       <MediaImage
         media={entry}
-        photoKey={isThumbnailOnly ? undefined : photoKey}
+        photoKey={isThumbnailOnly ? undefined : getFullImageKey(entry)}
         resizeMode="contain"
       />
       <View className="flex-row gap-2 p-2.5">

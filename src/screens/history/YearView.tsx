@@ -4,13 +4,12 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { RestoreNotice } from '@/components/history/RestoreNotice';
-import { YearStepper } from './YearStepper';
 import { ScreenScrollView } from '@/components/layout/ScreenScrollView';
 import { Pager } from '@/components/ui/Pager';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { useAdjacentYears } from '@/hooks/journal/useAdjacentYears';
 import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
-import { useJournalMonths } from '@/hooks/journal/useJournal';
+import { useCompleteEntries } from '@/hooks/journal/useJournal';
 import { useMonthRange } from '@/hooks/journal/useMonthRange';
 import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import {
@@ -25,6 +24,7 @@ import { MoodCounts } from './MoodCounts';
 import { PeriodActions } from './PeriodActions';
 import { YEAR_MODES, type YearMode } from './YearDay';
 import { YearPage } from './YearPage';
+import { YearStepper } from './YearStepper';
 
 const MODE_SEGMENTS = YEAR_MODES.map(value => ({ value, label: historyStrings.year.modes[value] }));
 
@@ -98,9 +98,6 @@ export function YearView({ monthKey, onChange, onOpenMonth }: YearViewProps): Re
 function useYearStatistics(year: number): PeriodStatistics | undefined {
   const bounds = useHistoryBounds();
   const monthKeys = listYearMonthKeys(year);
-  const months = useJournalMonths(monthKeys);
-  const entries = months.filter(month => month !== undefined).flat();
-  return months.includes(undefined)
-    ? undefined
-    : getPeriodStatistics(monthKeys.flatMap(listMonthDates), entries, bounds);
+  const entries = useCompleteEntries(monthKeys);
+  return entries && getPeriodStatistics(monthKeys.flatMap(listMonthDates), entries, bounds);
 }

@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit/array/difference';
 import { uniq } from 'es-toolkit/array/uniq';
 
 import { useUser } from '@/hooks/app/useSession';
-import { useJournalMonths, useJournalSummary } from '@/hooks/journal/useJournal';
+import { useCompleteEntries, useJournalSummary } from '@/hooks/journal/useJournal';
 import { isDateRestored } from '@/lib/calendar/isDateRestored';
 
 export interface Playlist {
@@ -17,13 +17,11 @@ export interface Playlist {
 export function usePlaylist(localDates: readonly LocalDate[]): Playlist {
   const { hiddenDates } = useUser();
   const { restoreCursor } = useJournalSummary();
-  const months = useJournalMonths(uniq(localDates.map(getMonthKey)).sort());
+  const entries = useCompleteEntries(uniq(localDates.map(getMonthKey)).sort());
   const includedDates = new Set(difference(localDates, hiddenDates));
-  const isLoading = months.includes(undefined);
-  const entries = isLoading ? [] : months.filter(month => month !== undefined).flat();
   return {
-    moments: entries.filter(entry => includedDates.has(entry.localDate)),
-    isLoading,
+    moments: entries?.filter(entry => includedDates.has(entry.localDate)) ?? [],
+    isLoading: entries === undefined,
     isRestored: localDates.every(localDate => isDateRestored(localDate, restoreCursor)),
   };
 }
