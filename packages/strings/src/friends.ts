@@ -226,7 +226,6 @@ export const personMenuStrings = {
     'This ends any friendship and tags between you, cancels your invite links, and stops them finding or adding you. They won’t be notified.',
   formatBlockedMessage: (name: string): string => `${name} is blocked`,
   unblock: 'Unblock',
-  formatUnblockedMessage: (name: string): string => `${name} is no longer blocked`,
   report: 'Report',
   formatReportTitle: (name: string): string => `Report ${name}`,
   reportBody: 'What’s wrong? They won’t know who reported them.',

@@ -26,7 +26,7 @@ const MESSAGE_FORMATTERS = {
   cancelRequest: () => friendRequestStrings.cancelled,
   removeFriend: personMenuStrings.formatRemovedMessage,
   blockUser: personMenuStrings.formatBlockedMessage,
-  unblockUser: personMenuStrings.formatUnblockedMessage,
+  unblockUser: () => blockedPeopleStrings.unblocked,
 };
 
 /** Runs a server call and shows a toast: the text that `callServer` resolves with, or its failure. */
@@ -76,17 +76,6 @@ export function useSendRequest(userId: string): FriendAction {
       ? friendRequestStrings.formatAcceptedMessage(name)
       : friendRequestStrings.formatSentMessage(name);
   });
-}
-
-/** Unblocks `userId`. The toast omits the name, because the profile may not be loaded. */
-export function useUnblockUser(userId: string, onSettled: () => void): FriendAction {
-  const { friends } = useServices().repositories;
-  return useFriendAction(() =>
-    friends
-      .unblockUser(userId)
-      .finally(onSettled)
-      .then(() => blockedPeopleStrings.unblocked),
-  );
 }
 
 export function useRemoveOwnTag(momentId: string, onSuccess: () => void): FriendAction {

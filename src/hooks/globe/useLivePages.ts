@@ -1,8 +1,9 @@
 import type { GlobePost } from '@fernday/domain';
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useSubscriptions } from '@/hooks/queries/useSubscriptions';
 import { getRangeQuery } from '@/lib/globe/postQueries';
 import { startListener } from '@/lib/tasks/listener';
 import type { Unsubscribe } from '@/platform/subscription';
@@ -30,9 +31,8 @@ export function useLivePages(
   const services = useServices();
   const queryClient = useQueryClient();
   const [updates, setUpdates] = useState<PostUpdates>({});
-  const [unsubscribesByPage] = useState(() => new Map<Page, Unsubscribe>());
 
-  const startPageListener = useEffectEvent((page: Page) => {
+  function startPageListener(page: Page): Unsubscribe {
     const rangeQuery = getRangeQuery(page, geohashes);
     return startListener<GlobePost[]>(services, {
       id: `globePosts/${JSON.stringify(rangeQuery)}`,
@@ -47,27 +47,9 @@ export function useLivePages(
         updateCachedPosts(queryClient, cachedPosts => applyUpdates(cachedPosts, pageUpdates));
       },
     });
-  });
+  }
 
-  useEffect(() => {
-    for (const [page, unsubscribe] of unsubscribesByPage) {
-      if (!pages?.includes(page)) {
-        unsubscribe();
-        unsubscribesByPage.delete(page);
-      }
-    }
-    pages
-      ?.filter(page => page.length > 0 && !unsubscribesByPage.has(page))
-      .forEach(page => unsubscribesByPage.set(page, startPageListener(page)));
-  }, [pages, unsubscribesByPage]);
-
-  useEffect(
-    () => () => {
-      unsubscribesByPage.forEach(unsubscribe => unsubscribe());
-      unsubscribesByPage.clear();
-    },
-    [unsubscribesByPage],
-  );
+  useSubscriptions(pages?.filter(page => page.length > 0) ?? [], startPageListener);
 
   return pages && applyUpdates(pages.flat(), updates);
 }

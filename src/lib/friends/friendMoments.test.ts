@@ -116,7 +116,8 @@ it('keeps the moments of other pages when a story page loads again', async () =>
     shareMoment('ben', { localDate: addLocalDays(TEST_DATE, -dayCount) });
   }
   const { moments } = await openTestFriends(services);
-  await moments.loadStoryPage('ben', await moments.loadStoryPage('ben', null));
+  const { startDate } = await moments.loadStoryPage('ben', null);
+  await moments.loadStoryPage('ben', startDate);
 
   await moments.loadStoryPage('ben', null);
 

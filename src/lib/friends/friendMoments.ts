@@ -32,8 +32,8 @@ export interface FriendMoments {
   setMoment(momentId: string, moment: Moment | null): void;
   /** Applies the server's result for the moments that seal after `queryTime`. */
   setTodayMoments(moments: Moment[], queryTime: Date): void;
-  /** Loads the page before `beforeDate`. Returns the next page's `beforeDate`, or null at the end. */
-  loadStoryPage(ownerId: string, beforeDate: LocalDate | null): Promise<LocalDate | null>;
+  /** Loads the page before `beforeDate`, and returns its range. The last one has no `startDate`. */
+  loadStoryPage(ownerId: string, beforeDate: LocalDate | null): Promise<StoryRange>;
   /** Keeps the moments in `range` equal to the server's until unsubscribed. */
   listenToStoryRange(range: StoryRange): Unsubscribe;
   /** Applies a server result that implies nothing about the moments that it omits. */
@@ -152,7 +152,7 @@ export function createFriendMoments(
       const range = { ownerId, startDate, beforeDate };
       updateCache([toRangeResult(range, moments), ...concurrentResults]);
       removeWithdrawnMedia(range);
-      return startDate;
+      return range;
     },
 
     listenToStoryRange: range =>

@@ -1,4 +1,4 @@
-import { isSealed, type Moment } from '@fernday/domain';
+import { type Moment } from '@fernday/domain';
 import {
   type Persister,
   persistQueryClientRestore,
@@ -15,6 +15,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { selectTodayMoments } from './friendMoments';
 import { FRIEND_MOMENTS_KEY, PROFILES_KEY, STORED_KEY_PREFIX } from './friendQueryKeys';
 import type { FriendServices } from './friendServices';
 import { readStoredQueries, type StoredQuery, writeStoredQueries } from './storedQueryFormat';
@@ -26,7 +27,7 @@ const MAX_STORED_PROFILE_COUNT = 200;
 /** Of the friends' moments only today's are stored, so that browsing a story adds nothing. */
 function toStoredQuery({ queryKey, state }: DehydratedQuery, now: Date): StoredQuery {
   const data = isEqual(queryKey, FRIEND_MOMENTS_KEY)
-    ? (state.data as Moment[]).filter(moment => !isSealed(moment, now))
+    ? selectTodayMoments(state.data as Moment[], now)
     : state.data;
   return { queryKey, data, updatedAt: state.dataUpdatedAt };
 }

@@ -34,6 +34,7 @@ it('keeps the person, and says why, when the unblock fails', async () => {
 
   await pressButton('Unblock Ben');
   await pressButton('Unblock');
+  await pressButton('Cancel');
 
   expect(screen.getByRole('alert')).toHaveTextContent(errorMessages.unreachable);
   expect(screen.getByText('Ben')).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/app/useSession';
-import { useUnblockUser } from '@/hooks/friends/useFriendActions';
+import { useRelationshipAction } from '@/hooks/friends/useFriendActions';
 import { useProfile } from '@/hooks/friends/useProfile';
 
 export function BlockedPeopleScreen(): ReactNode {
@@ -48,7 +48,7 @@ export function BlockedPeopleScreen(): ReactNode {
 function UnblockButton({ userId }: { userId: string }): ReactNode {
   const profile = useProfile(userId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const unblockAction = useUnblockUser(userId, () => setIsSheetOpen(false));
+  const unblockAction = useRelationshipAction('unblockUser', userId, () => setIsSheetOpen(false));
   return (
     <>
       <Button
