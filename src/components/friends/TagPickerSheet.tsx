@@ -23,7 +23,7 @@ interface TagPickerSheetProps {
   moment: Pick<Moment, 'taggedUserIds' | 'untaggedUserIds'>;
   /**
    * Called for Done and for a dismissal, so that closing the sheet loses nothing. `taggedUserIds` is
-   * null when the user ticked nothing.
+   * null when the user toggled no checkbox.
    */
   onClose(taggedUserIds: string[] | null): void;
 }
@@ -37,7 +37,7 @@ export function TagPickerSheet({ isOpen, moment, onClose }: TagPickerSheetProps)
     onClose(selectedUserIds);
   }
 
-  // The selection is reset on opening, so that the ticks stay while the sheet slides out.
+  // The selection is reset on opening, so that it stays displayed while the sheet slides out.
   const [wasOpen, setWasOpen] = useState(isOpen);
   if (isOpen !== wasOpen) {
     setWasOpen(isOpen);

@@ -25,13 +25,13 @@ export function useFriendSearch(): FriendSearch {
   const terms = submittedInput === null ? null : parseFriendSearch(submittedInput);
   const { inviteCode = null, handle = null } = terms ?? {};
   const inviterQuery = useInviter(inviteCode);
-  const isInviteRuledOut =
+  const shouldSearchHandle =
     inviteCode === null || getErrorReason(inviterQuery.error) === 'invite-not-found';
-  const searchedHandle = isInviteRuledOut ? handle : null;
+  const searchedHandle = shouldSearchHandle ? handle : null;
   const personQuery = usePersonSearch(searchedHandle);
   const { error, isFetching, refetch } = searchedHandle === null ? inviterQuery : personQuery;
 
-  function describeFailure(): string | undefined {
+  function formatSearchError(): string | undefined {
     if (submittedInput !== null && terms === null) {
       return addFriendStrings.invalidSearch;
     }
@@ -44,7 +44,7 @@ export function useFriendSearch(): FriendSearch {
   return {
     foundInviteCode: inviterQuery.isSuccess ? inviteCode : null,
     foundUserId: personQuery.isSuccess ? personQuery.data.userId : null,
-    errorMessage: describeFailure(),
+    errorMessage: formatSearchError(),
     isSearching: isFetching,
     startSearch: input =>
       terms && input === submittedInput ? void refetch() : setSubmittedInput(input),

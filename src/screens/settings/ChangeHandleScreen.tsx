@@ -19,7 +19,7 @@ const strings = accountStrings.handle;
 export function ChangeHandleScreen({ navigation }: RootScreenProps<'ChangeHandle'>): ReactNode {
   const user = useUser();
   const { showToast, showErrorToast } = useToast();
-  const handleChange = useChangeHandle();
+  const changeMutation = useChangeHandle();
   const form = useForm({
     resolver: zodResolver(userRequestSchemas.changeHandle),
     defaultValues: { handle: user.handle },
@@ -45,7 +45,7 @@ export function ChangeHandleScreen({ navigation }: RootScreenProps<'ChangeHandle
   const submitForm = form.handleSubmit(({ handle }) =>
     handle === user.handle
       ? navigation.goBack()
-      : handleChange.mutateAsync(handle).then(handleSuccess, handleError),
+      : changeMutation.mutateAsync(handle).then(handleSuccess, handleError),
   );
 
   return (
@@ -55,7 +55,7 @@ export function ChangeHandleScreen({ navigation }: RootScreenProps<'ChangeHandle
         <Button
           label={commonStrings.save}
           isDisabled={!isDirty}
-          isLoading={handleChange.isPending}
+          isLoading={changeMutation.isPending}
           onPress={submitForm}
         />
       }

@@ -44,7 +44,7 @@ export function ExportRequest({
 }: ExportRequestProps): ReactNode {
   const { title, body, action } = exportStrings.states[status];
   const isQueued = status === 'queued';
-  const packedCount = sumBy(storedVolumes, volume => volume.momentCount);
+  const archivedMomentCount = sumBy(storedVolumes, volume => volume.momentCount);
   return (
     <ExportLayout
       action={<Button label={action} isLoading={isQueued || isRequesting} onPress={onRequest} />}
@@ -52,7 +52,11 @@ export function ExportRequest({
       <JobCard
         icon={STATUS_ICONS[status]}
         title={title}
-        body={isQueued && packedCount > 0 ? exportStrings.formatPackingProgress(packedCount) : body}
+        body={
+          isQueued && archivedMomentCount > 0
+            ? exportStrings.formatPackingProgress(archivedMomentCount)
+            : body
+        }
         isError={status === 'failed'}
       />
       {earlierJob && !isQueued && (

@@ -20,7 +20,7 @@ export function ExportScreen(): ReactNode {
   // An export that the user has opened or begun to download stays on screen, even when outdated.
   const [chosenJobId, setChosenJobId] = useState<string | null>(null);
   const status = getExportStatus(job ?? null, now);
-  const currencyQuery = useIsExportCurrent(status === 'ready' ? job?.id : undefined);
+  const isCurrentQuery = useIsExportCurrent(status === 'ready' ? job?.id : undefined);
 
   // Without the listener, a queued job would show as being prepared after it has finished.
   if (job === undefined || (error && job?.status === 'queued')) {
@@ -28,7 +28,7 @@ export function ExportScreen(): ReactNode {
   }
 
   const availableJob = getAvailableExport(job, now);
-  const isCurrent = currencyQuery.data === true;
+  const isCurrent = isCurrentQuery.data === true;
   if (availableJob && (isCurrent || availableJob.id === chosenJobId)) {
     return (
       <ReadyExport
@@ -43,8 +43,8 @@ export function ExportScreen(): ReactNode {
       />
     );
   }
-  if (status === 'ready' && currencyQuery.data === undefined) {
-    return <PendingExport error={currencyQuery.error} onRetry={currencyQuery.refetch} />;
+  if (status === 'ready' && isCurrentQuery.data === undefined) {
+    return <PendingExport error={isCurrentQuery.error} onRetry={isCurrentQuery.refetch} />;
   }
   return (
     <ExportRequest
