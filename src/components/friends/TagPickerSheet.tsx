@@ -1,5 +1,11 @@
 import type { Moment } from '@fernday/domain';
-import { commonStrings, getDisplayName, tabStrings, tagStrings } from '@fernday/strings';
+import {
+  commonStrings,
+  friendStrings,
+  getDisplayName,
+  tabStrings,
+  tagStrings,
+} from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import { clsx } from 'clsx';
 import { xor } from 'es-toolkit/array/xor';
@@ -111,12 +117,13 @@ interface FriendOptionProps {
 
 function FriendOption({ friend, isTagged, hasRemovedTag, onToggle }: FriendOptionProps): ReactNode {
   const caption = hasRemovedTag ? tagStrings.removedOwnTag : undefined;
+  const handle = friend.profile ? friendStrings.formatHandle(friend.profile.handle) : undefined;
   return (
     <SelectionTouchable
       role="checkbox"
       aria-checked={isTagged}
       aria-label={getDisplayName(friend.profile)}
-      accessibilityHint={caption}
+      accessibilityHint={caption ?? handle}
       disabled={hasRemovedTag}
       onPress={onToggle}
       className="flex-row items-center justify-between gap-3 py-2"

@@ -89,7 +89,7 @@ describe('TagPickerSheet', () => {
     return services;
   }
 
-  it('adds and removes tags', async () => {
+  it('replaces the tags with the selection', async () => {
     const { server } = await renderPicker({ taggedUserIds: ['ben'] });
 
     await pressControl('checkbox', 'Cleo');
@@ -128,6 +128,12 @@ describe('TagPickerSheet', () => {
     await pressControl('checkbox', 'Cleo');
 
     expect(screen.getByRole('checkbox', { name: 'Cleo' })).toBeChecked();
+  });
+
+  it('gives a screen reader each friend’s handle, since names can be equal', async () => {
+    await renderPicker({});
+
+    expect(screen.getByRole('checkbox', { name: 'Ben' })).toHaveProp('accessibilityHint', '@ben');
   });
 
   it('disables a friend who removed their own tag', async () => {

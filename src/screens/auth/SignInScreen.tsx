@@ -1,6 +1,7 @@
 import { signInStrings } from '@fernday/strings';
 import { type ReactNode, useRef } from 'react';
 import { Keyboard, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { KeyboardSafeView } from '@/components/ui/KeyboardSafeView';
@@ -14,12 +15,13 @@ import { SignInHero } from './SignInHero';
 
 export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
 
   /** The form is at the end of the page, so this keeps its button above the keyboard. */
   function scrollToForm(): void {
     if (Keyboard.isVisible()) {
-      scrollViewRef.current?.scrollToEnd();
+      scrollViewRef.current?.scrollToEnd({ animated: !isMotionReduced });
     }
   }
 

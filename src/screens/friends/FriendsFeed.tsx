@@ -18,7 +18,7 @@ import { TodayCarousel } from './TodayCarousel';
 import { useRevealRequests } from './useRevealRequests';
 
 /** Leaves room for the heading above the first row, which is the newest request. */
-const REQUEST_SCROLL_TARGET = { index: 0, viewPosition: 0.2 };
+const REQUEST_SCROLL_TARGET = { index: 0, viewPosition: 0.2, animated: false };
 
 export function FriendsFeed(): ReactNode {
   const { colors } = useTheme();

@@ -25,7 +25,7 @@ export function InvitePrompt(): ReactNode {
   // Clears the tab's badge, which a received request sets.
   useUnreadMarks();
   const scrollRef = useRef<ScrollView>(null);
-  useRevealRequests(() => scrollRef.current?.scrollTo({ y: 0 }));
+  useRevealRequests(() => scrollRef.current?.scrollTo({ y: 0, animated: false }));
   return (
     <ScreenScrollView ref={scrollRef}>
       <View className="gap-4 px-4">

@@ -66,7 +66,7 @@ describe('the world list', () => {
     expect(screen.getByText('Offline · 1 moment')).toBeOnTheScreen();
   });
 
-  it('loads further pages, and drops a withdrawn post of a later page', async () => {
+  it('drops a withdrawn post of a later page', async () => {
     const { globe, posts } = await renderGlobe(Array(90).fill(TOKYO));
     await pressButton('Show as a list');
     await fireListEvent('endReached');

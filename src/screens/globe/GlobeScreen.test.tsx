@@ -137,13 +137,20 @@ describe('the full-screen viewer', () => {
 });
 
 describe('the card', () => {
-  it('shows the mood and the remaining time, and leaves its pin on screen', async () => {
+  it('shows the mood and the remaining time', async () => {
     await renderGlobe([{ ...BERLIN, mood: 'calm' }]);
 
     await pressButton(BERLIN_PIN_NAME);
 
     expect(screen.getByText('Feeling calm')).toBeOnTheScreen();
     expect(screen.getByText('Here for 11 more hours')).toBeOnTheScreen();
+  });
+
+  it('leaves its pin on screen', async () => {
+    await renderGlobe([{ ...BERLIN, mood: 'calm' }]);
+
+    await pressButton(BERLIN_PIN_NAME);
+
     expect(queryBerlinPin()).toBeOnTheScreen();
   });
 

@@ -66,7 +66,7 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
   function updateFilter(changes: Partial<SearchFilter>): void {
     setFilter({ ...filter, ...changes });
     setPageCount(1);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   function playResults(): void {

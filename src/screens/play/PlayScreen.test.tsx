@@ -1,5 +1,6 @@
+import { neverSettle } from '@/testing/neverSettle';
 import { type Moment, SECOND_MS } from '@fernday/domain';
-import { playStrings } from '@fernday/strings';
+import { commonStrings, playStrings } from '@fernday/strings';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -88,20 +89,39 @@ it('keeps the screen awake until it is closed', async () => {
   expect(screenAwake.setKeepAwakeEnabled).toHaveBeenLastCalledWith(false);
 });
 
-it('does not advance in the background or under the lock', async () => {
+it('does not advance in the background', async () => {
+  const { appState, clock } = await playMonth();
+
+  await runAndSettle(() => appState.setActive(false));
+  await runAndSettle(() => clock.advanceTime(600 * SECOND_MS));
+  await runAndSettle(() => appState.setActive(true));
+
+  expectPosition('1 of 3');
+});
+
+it('does not advance under the lock', async () => {
   const services = createTestServices();
   const { appState, clock, deviceAuth } = services;
   await writeLockSettings(services, { ...DEFAULT_LOCK_SETTINGS, isEnabled: true });
   await playMonth(services);
   deviceAuth.authenticateOwner.mockResolvedValueOnce(false);
+  await runAndSettle(() => appState.setActive(false));
+  await runAndSettle(() => appState.setActive(true));
 
-  for (const isActive of [false, true]) {
-    await runAndSettle(() => appState.setActive(isActive));
-    await runAndSettle(() => clock.advanceTime(600 * SECOND_MS));
-  }
+  await runAndSettle(() => clock.advanceTime(600 * SECOND_MS));
   await pressButton('Unlock');
 
   expectPosition('1 of 3');
+});
+
+it('shows a spinner while a download is slow', async () => {
+  const services = createTestServices();
+  jest.spyOn(services.fileTransfer, 'downloadFile').mockImplementation(neverSettle);
+  await playMonth(services);
+
+  await runAndSettle();
+
+  expect(screen.getByLabelText(commonStrings.loading)).toBeOnTheScreen();
 });
 
 it('offers a retry when no moment can be downloaded', async () => {

@@ -2,6 +2,7 @@ import type { LocalDate } from '@fernday/domain';
 import { formatLocalDate, tabStrings } from '@fernday/strings';
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
@@ -45,12 +46,16 @@ export function TodayScreen(): ReactNode {
 
   // The cards are below the fold, so they mount after the first frame.
   const areCardsMounted = useDeferredValue(true, false);
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const momentHeightRef = useRef(0);
   const scrollHint = areCardsMounted && !isRetaking && (
     <ScrollHint
       onPress={() =>
-        scrollViewRef.current?.scrollTo({ y: noticesHeight + momentHeightRef.current })
+        scrollViewRef.current?.scrollTo({
+          y: noticesHeight + momentHeightRef.current,
+          animated: !isMotionReduced,
+        })
       }
     />
   );
