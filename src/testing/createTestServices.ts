@@ -3,7 +3,7 @@ import type { View } from 'react-native';
 
 import type { Services } from '@/lib/services';
 import type { DeviceAuthAvailability } from '@/platform/deviceAuth';
-import type { SharedFile, ShareResult } from '@/platform/shareSheet';
+import type { SaveResult, SharedFile, ShareResult } from '@/platform/shareSheet';
 import type { WidgetSnapshot } from '@/platform/widget';
 
 import { createFakePushGateway } from '../../dev/fakePush';
@@ -77,7 +77,7 @@ export function createTestServices({
     location: { getCoordinates: jest.fn(async () => ({ lat: 52.520008, lon: 13.404954 })) },
     permissions: createFakePermissions(permissions),
     photoLibrary: {
-      saveMedia: jest.fn(async (_file: SharedFile): Promise<ShareResult | 'denied'> => 'completed'),
+      saveMedia: jest.fn(async (_file: SharedFile): Promise<SaveResult | 'denied'> => 'completed'),
     },
     pushGateway: createFakePushGateway(auth.getUserId),
     repositories: {
@@ -102,7 +102,7 @@ export function createTestServices({
     shareSheet: {
       shareText: jest.fn(async (_text: string): Promise<ShareResult> => 'completed'),
       shareFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
-      saveFile: jest.fn(async (_file: SharedFile): Promise<ShareResult> => 'completed'),
+      saveFile: jest.fn(async (_file: SharedFile): Promise<SaveResult> => 'completed'),
       removeTemporaryFiles: jest.fn(async () => {}),
     },
     splashScreen: { hide: jest.fn(async () => {}) },

@@ -15,7 +15,7 @@ export const photoLibrary: PhotoLibrary = {
       return isSaved ? 'completed' : 'denied';
     }
     if (Platform.Version < SCOPED_STORAGE_API_LEVEL) {
-      return shareSheet.shareFile(file);
+      return shareSheet.saveFile(file);
     }
     const descriptor = {
       name: fileName,

@@ -45,10 +45,15 @@ export const shareSheet: ShareSheet = {
 
   shareFile: async file => openShareSheet(await prepareFile(file)),
 
-  saveFile: async file =>
-    Platform.OS === 'android' && Platform.Version >= SCOPED_STORAGE_API_LEVEL
-      ? saveToDownloads(file)
-      : openShareSheet({ ...(await prepareFile(file)), saveToFiles: true }),
+  async saveFile(file) {
+    if (Platform.OS !== 'android') {
+      return openShareSheet({ ...(await prepareFile(file)), saveToFiles: true });
+    }
+    if (Platform.Version >= SCOPED_STORAGE_API_LEVEL) {
+      return saveToDownloads(file);
+    }
+    return (await shareSheet.shareFile(file)) === 'completed' ? 'shared' : 'dismissed';
+  },
 
   removeTemporaryFiles: () => fileSystem.removePath(SHARE_DIRECTORY),
 };

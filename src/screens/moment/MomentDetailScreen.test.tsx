@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { getAnimatedStyle } from 'react-native-reanimated';
 
 import { TEST_USER_ID } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, pressControl, runAndSettle, swipePage } from '@/testing/renderApp';
 import { renderMomentDetail } from '@/testing/renderMoment';
 
@@ -123,7 +124,7 @@ describe('a sealed moment', () => {
 
   it('saves once when Save is pressed again during the save', async () => {
     const { photoLibrary } = await renderMomentDetail(SEALED_MOMENT);
-    photoLibrary.saveMedia.mockReturnValue(new Promise(() => {}));
+    photoLibrary.saveMedia.mockImplementation(neverSettle);
     await pressButton('More');
     await pressButton('Save photo');
 
@@ -132,6 +133,16 @@ describe('a sealed moment', () => {
 
     expect(screen.getByText('Saving to your photos…')).toBeOnTheScreen();
     expect(photoLibrary.saveMedia).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not report a save when the phone could only share the file', async () => {
+    const { photoLibrary } = await renderMomentDetail(SEALED_MOMENT);
+    photoLibrary.saveMedia.mockResolvedValue('shared');
+
+    await pressButton('More');
+    await pressButton('Save photo');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('offers the system settings when the photo library is denied', async () => {

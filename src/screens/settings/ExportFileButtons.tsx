@@ -27,6 +27,8 @@ export function ExportFileButtons({ file, onComplete }: ExportFileButtonsProps):
     onSuccess: result => {
       if (result === 'completed') {
         showToast(exportStrings.saved);
+      }
+      if (result !== 'dismissed') {
         onComplete?.();
       }
     },
