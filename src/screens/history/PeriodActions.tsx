@@ -10,6 +10,7 @@ import { Button } from '@/components/ui/Button';
 import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
 import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
+import { getMonthStart } from '@/lib/calendar/calendarDates';
 import { formatPeriodName, getLastElapsedDate, getRecapPeriod } from '@/lib/recap/recapPeriod';
 
 interface PeriodActionsProps {
@@ -27,7 +28,7 @@ export function PeriodActions({ unit, monthKey, hasEntries }: PeriodActionsProps
   const localDate = getLastElapsedDate(monthKey, useToday());
 
   function playPeriod(): void {
-    const period = getRecapPeriod(unit, localDate, firstWeekday);
+    const period = getRecapPeriod(unit, getMonthStart(monthKey), firstWeekday);
     openPlay(formatPeriodName(period), period.dates);
   }
 

@@ -1,4 +1,3 @@
-import { neverSettle } from '@/testing/neverSettle';
 import { type Moment, SECOND_MS } from '@fernday/domain';
 import { commonStrings, playStrings } from '@fernday/strings';
 import { fireEvent, screen } from '@testing-library/react-native';
@@ -6,6 +5,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { DEFAULT_LOCK_SETTINGS, writeLockSettings } from '@/lib/lock/lockSettings';
 import { createTestServices } from '@/testing/createTestServices';
+import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
 
 const MOMENTS: Partial<Moment>[] = [
@@ -71,6 +71,20 @@ it('opens the day from its date, mood and note', async () => {
   await pressButton('Monday 1 March. Calm. First crocus');
 
   expect(screen.getByRole('heading', { name: /1 March/ })).toBeOnTheScreen();
+});
+
+it('plays next month’s moment after travel west across the date line', async () => {
+  const services = createTestServices();
+  services.clock.setTime('2027-03-31T20:00:00Z');
+  services.clock.setTimeZone('Pacific/Honolulu');
+  services.server.seedMoment({ localDate: '2027-04-01', timeZone: 'Pacific/Auckland' });
+  await renderApp(services);
+  await pressControl('tab', 'Calendar');
+  await pressButton('Next month');
+
+  await pressButton('Play');
+
+  expect(screen.getByRole('adjustable', { name: 'April 2027' })).toBeOnTheScreen();
 });
 
 it('leaves out a hidden day', async () => {
