@@ -3,7 +3,11 @@ import { createStore } from 'zustand/vanilla';
 
 import type { AppStateMonitor, AppStatus } from '@/platform/appState';
 
-/** Emitted by MainActivity.kt. */
+/**
+ * Emitted by MainActivity.kt, also behind a full-screen picker that the app has opened. That must
+ * count as `background` for the lock: a stopped activity is not told when the user leaves the picker
+ * open, so anyone could later return to the app through it.
+ */
 const ACTIVITY_STOPPED_EVENT = 'ActivityStopped';
 
 function convertToStatus(state: AppStateStatus): AppStatus {

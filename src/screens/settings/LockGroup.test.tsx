@@ -12,7 +12,7 @@ import {
   runAndSettle,
 } from '@/testing/renderApp';
 
-import { renderSettings } from './testing/renderSettings';
+import { getServerUser, renderSettings } from './testing/renderSettings';
 
 const queryLockScreen = () => screen.queryByRole('heading', { name: 'Fernday is locked' });
 
@@ -40,6 +40,25 @@ it('stays on when the prompt for switching it off is cancelled', async () => {
   await pressControl('switch', 'Lock Fernday');
 
   expect(screen.getByRole('switch', { name: 'Lock Fernday' })).toBeChecked();
+});
+
+it('keeps the result of a picker behind which the app has locked', async () => {
+  const services = await renderSettings();
+  const { appState, deviceAuth, fileSystem, imagePicker } = services;
+  await pressControl('switch', 'Lock Fernday');
+  await pressButton(/^Edit profile/);
+  deviceAuth.authenticateOwner.mockResolvedValueOnce(false);
+  imagePicker.pickPhoto.mockImplementation(async () => {
+    appState.setActive(false);
+    appState.setActive(true);
+    return fileSystem.createTemporaryFile('portrait');
+  });
+
+  await pressControl('radio', 'Choose a photo');
+  await pressButton('Unlock');
+  await pressButton('Save');
+
+  expect(getServerUser(services).avatarKind).toBe('photo');
 });
 
 describe('a locked app', () => {
