@@ -2,7 +2,7 @@ import { BYTES_PER_GB, MAX_IMPORTED_BYTES } from '@fernday/domain';
 
 export const importErrorMessages = {
   'import-limit-reached': `An account can bring in up to ${MAX_IMPORTED_BYTES / BYTES_PER_GB} GB, and yours has reached that.`,
-  'import-undone': 'This import was undone on another phone.',
+  'import-undone': 'This import has been undone.',
   'import-file-missing': 'The file you chose is no longer on this phone. Choose it again.',
   'archive-not-zip': 'That isn’t a ZIP file. Choose the ZIP that the other app gave you.',
   'archive-truncated': 'That ZIP file is incomplete. Download or export it again.',

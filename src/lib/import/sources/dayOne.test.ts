@@ -33,6 +33,15 @@ describe('dates', () => {
     expect(listDates(await readFiles(files))).toEqual(['2025-06-10']);
   });
 
+  it.each(['2025-06-10 10:00:00Z', '2025-06-10T12:00:00+0200'])(
+    'reads the instant %s',
+    async creationDate => {
+      const [candidate] = listCandidates(await readFiles(buildEntries({ creationDate })));
+
+      expect(candidate.capturedAt).toBe(Date.parse('2025-06-10T10:00:00Z'));
+    },
+  );
+
   it('ignores the date of a photo', async () => {
     const files = buildEntries({ photos: [{ md5: 'hash0', date: '2025-05-01T10:00:00Z' }] });
 

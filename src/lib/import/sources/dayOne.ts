@@ -13,10 +13,13 @@ import {
   type Manifest,
   skipInvalidEntry,
 } from './manifests';
-import { flatMapEntries, getStepContext, type ReadContext } from './readContext';
+import { flatMapChunks, flatMapEntries, getStepContext, type ReadContext } from './readContext';
 import { createArchiveItem, type EntryDetails, skipEntry, type SourceItem } from './sourceItems';
 
 const MEDIA_DIRECTORIES: Record<MediaType, string> = { photo: 'photos/', video: 'videos/' };
+
+/** The Markdown of a long entry takes a twentieth of a task's budget on Hermes. */
+const CONVERSIONS_PER_TASK = 10;
 
 const attachmentSchema = z.object({
   identifier: allowInvalid(z.string()),
@@ -133,9 +136,15 @@ export async function readDayOneItems(
       return { rawEntry, entry };
     },
   );
-  return flatMapEntries(getStepContext(context, 2, 3), parsedEntries, ({ rawEntry, entry }) =>
-    entry
-      ? convertEntry(entry, rawEntry.manifest, mediaIndex, context.timeZone)
-      : [skipInvalidEntry(rawEntry)],
+  return flatMapChunks(
+    getStepContext(context, 2, 3),
+    parsedEntries,
+    CONVERSIONS_PER_TASK,
+    chunkEntries =>
+      chunkEntries.flatMap(({ rawEntry, entry }) =>
+        entry
+          ? convertEntry(entry, rawEntry.manifest, mediaIndex, context.timeZone)
+          : [skipInvalidEntry(rawEntry)],
+      ),
   );
 }

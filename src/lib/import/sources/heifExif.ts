@@ -2,20 +2,30 @@ import { readInteger, readLatin1 } from '@fernday/domain';
 
 /** A box of ISO 14496-12 starts with its length and its type. */
 const BOX_HEADER_LENGTH = 8;
+export const MAX_BOX_HEADER_LENGTH = 16;
 /** The payload of every box that is read here starts with a version and flags. */
 const VERSION_AND_FLAGS_LENGTH = 4;
+
+/** A length of 1 means that a 64-bit length follows the type. The end of `bytes` gives a length of 0. */
+export function readBoxHeader(bytes: Uint8Array, offset: number): { type: string; length: number } {
+  const length = readInteger(bytes, offset, 4);
+  return {
+    type: readLatin1(bytes, offset + 4, 4),
+    length: length === 1 ? readInteger(bytes, offset + BOX_HEADER_LENGTH, 8) : length,
+  };
+}
 
 /** Lists the payloads of the consecutive boxes in `bytes` that have `type`. */
 function listBoxes(bytes: Uint8Array, type: string): Uint8Array[] {
   const payloads: Uint8Array[] = [];
   let offset = 0;
-  let length = readInteger(bytes, offset, 4);
-  while (length >= BOX_HEADER_LENGTH) {
-    if (readLatin1(bytes, offset + 4, 4) === type) {
-      payloads.push(bytes.subarray(offset + BOX_HEADER_LENGTH, offset + length));
+  let box = readBoxHeader(bytes, offset);
+  while (box.length >= BOX_HEADER_LENGTH) {
+    if (box.type === type) {
+      payloads.push(bytes.subarray(offset + BOX_HEADER_LENGTH, offset + box.length));
     }
-    offset += length;
-    length = readInteger(bytes, offset, 4);
+    offset += box.length;
+    box = readBoxHeader(bytes, offset);
   }
   return payloads;
 }
@@ -68,10 +78,9 @@ function findItemOffset(itemLocations: Uint8Array, itemId: number): number | nul
   return null;
 }
 
-/** Returns the file offset of the EXIF item of the HEIC or AVIF image that starts with `header`. */
-export function findHeifExifOffset(header: Uint8Array): number | null {
-  const [meta] = listBoxes(header, 'meta');
-  const children = meta?.subarray(VERSION_AND_FLAGS_LENGTH) ?? new Uint8Array();
+/** Returns the file offset of the EXIF item that the `metaBox` of a HEIC or AVIF image lists. */
+export function findExifItemOffset(metaBox: Uint8Array): number | null {
+  const children = metaBox.subarray(BOX_HEADER_LENGTH + VERSION_AND_FLAGS_LENGTH);
   const [itemInfo] = listBoxes(children, 'iinf');
   const [itemLocations] = listBoxes(children, 'iloc');
   const itemId = itemInfo ? findExifItemId(itemInfo) : null;

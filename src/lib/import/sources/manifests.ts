@@ -21,8 +21,12 @@ export interface RawEntry {
   value: unknown;
 }
 
-/** Parses an ISO 8601 instant to epoch milliseconds. */
-export const instantSchema = z.iso.datetime({ offset: true }).transform(Date.parse);
+/** Parses an ISO 8601 instant, also with a space for `T` or an offset such as `+0100`, to epoch ms. */
+export const instantSchema = z
+  .string()
+  .transform(text => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(z.iso.datetime({ offset: true }))
+  .transform(Date.parse);
 
 /** Returns a schema for a detail whose absence or invalid value must not cost its entry. */
 export function allowInvalid<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {

@@ -5,8 +5,8 @@ import type { FileSystem } from '@/platform/fileSystem';
 import type { MediaProcessor } from '@/platform/mediaProcessor';
 import type { ZipArchive } from '@/platform/zipArchive';
 
-/** Keeps a task that validates entries, or converts their dates and text, short on Hermes. */
-const ENTRIES_PER_TASK = 20;
+/** Keeps a task that validates entries, or converts their dates, short on Hermes. */
+const ENTRIES_PER_TASK = 40;
 
 export interface ReaderServices {
   clock: Pick<Clock, 'yieldToEventLoop'>;

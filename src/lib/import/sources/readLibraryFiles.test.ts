@@ -74,6 +74,18 @@ describe('photos', () => {
     },
   );
 
+  it('reads a HEIF file whose metadata box follows a large image', async () => {
+    const photo = await buildPhoto(DATE_TIME, {}, 'avif');
+    const metaBox = photo.slice(photo.indexOf('meta') - 4, photo.indexOf('mdat') - 4);
+    const largeBox = '\0\x10\0\0free'.padEnd(0x10_00_00);
+
+    const contents = await readLibrary({
+      'IMG_0001.heic': photo.replace('meta', 'free') + largeBox + metaBox,
+    });
+
+    expect(listDates(contents)).toEqual(['2024-01-31']);
+  });
+
   it('prefers EXIF to the file name', async () => {
     expect(listDates(await readLibrary({ '2020-05-05.jpg': await buildPhoto(DATE_TIME) }))).toEqual(
       ['2024-01-31'],

@@ -16,7 +16,8 @@ import { createCandidate, getClipMediaType, type SourceItem } from './sourceItem
 import type { SourceContents } from './sourceTypes';
 
 const VIDEO_EXTENSIONS = ['.3gp', '.3gpp', '.m4v', '.mkv', '.mov', '.mp4', '.webm'];
-const CONCURRENT_FILE_COUNT = 4;
+/** Decoding the first block of a photo from base64 takes a quarter of a task's budget on Hermes. */
+const CONCURRENT_FILE_COUNT = 2;
 
 interface LibraryMetadata {
   fileType: MediaType;

@@ -7,11 +7,11 @@ import {
   readLatin1,
 } from '@fernday/domain';
 
-import { findHeifExifOffset } from './heifExif';
+import { findExifItemOffset, MAX_BOX_HEADER_LENGTH, readBoxHeader } from './heifExif';
 import type { ReaderServices } from './readContext';
 
-/** Twice the longest EXIF segment of a JPEG. Bytes reach JavaScript as base64, which is slow. */
-const BLOCK_LENGTH = 131_072;
+/** The longest EXIF segment of a JPEG. Bytes reach JavaScript as base64, which is slow. */
+const BLOCK_LENGTH = 65_536;
 const SIGNATURE_LENGTH = 12;
 /** In PNG and WebP, a chunk starts with its type and its length. */
 const CHUNK_HEADER_LENGTH = 8;
@@ -63,9 +63,23 @@ async function findWebpExif({ readRange }: Image): Promise<Uint8Array | null> {
   return null;
 }
 
-async function findHeifExif({ header, readRange }: Image): Promise<Uint8Array | null> {
-  const offset = findHeifExifOffset(header);
-  return offset === null ? null : readRange(offset, BLOCK_LENGTH);
+/** The `meta` box precedes the image data in Apple's files, and follows it in Samsung's. */
+async function findHeifExif({ readRange }: Image): Promise<Uint8Array | null> {
+  let offset = 0;
+  for (let index = 0; index < MAX_CHUNK_COUNT; index++) {
+    const { type, length } = readBoxHeader(await readRange(offset, MAX_BOX_HEADER_LENGTH), 0);
+    if (length === 0) {
+      break;
+    }
+    if (type === 'meta') {
+      const exifOffset = findExifItemOffset(
+        await readRange(offset, Math.min(length, BLOCK_LENGTH)),
+      );
+      return exifOffset === null ? null : readRange(exifOffset, BLOCK_LENGTH);
+    }
+    offset += length;
+  }
+  return null;
 }
 
 /** The iOS picker names HEIC and WebP files `.jpg`, so only the content tells the format. */
