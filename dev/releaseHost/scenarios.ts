@@ -13,6 +13,9 @@ import {
   globeStrings,
   hiddenDaysStrings,
   historyStrings,
+  importJobStrings,
+  importReviewStrings,
+  importStrings,
   introductionStrings,
   inviteStrings,
   legalStrings,
@@ -30,7 +33,14 @@ import {
 
 import { encodeFields } from './encodeFields';
 import type { Action, Step } from './runTypes';
-import { buildMoment, buildProfile, GLOBE_POST_COUNT, TODAY, USER_ID } from './sampleAccount';
+import {
+  buildArchiveTexts,
+  buildMoment,
+  buildProfile,
+  GLOBE_POST_COUNT,
+  TODAY,
+  USER_ID,
+} from './sampleAccount';
 
 const pressButton = (label: string): Action => ({ kind: 'press', role: 'button', label });
 const pressRadio = (label: string): Action => ({ kind: 'press', role: 'radio', label });
@@ -52,7 +62,7 @@ const firstCardName = buildProfile(17).displayName;
 
 export const LAUNCH: Step = { action: { kind: 'launch' } };
 const GO_BACK: Step = { action: pressButton(commonStrings.back) };
-const OPEN_CALENDAR: Step = { action: pressTab(tabStrings.calendar) };
+export const OPEN_CALENDAR: Step = { action: pressTab(tabStrings.calendar) };
 const DELETE_PROFILE: Step = {
   action: { kind: 'setDocument', collectionId: 'users', documentId: USER_ID, fields: null },
 };
@@ -88,6 +98,28 @@ export const SIGN_IN_STEPS = [
   measureStep('Sign-in code', pressButton(signInStrings.sendCode), signInStrings.code.title),
   RESTORE,
 ];
+
+export const START_IMPORT = measureStep(
+  'Import, saving',
+  pressButton(importReviewStrings.confirm.action),
+  importJobStrings.running.title,
+);
+
+/** Leads from a launch to the confirmation of an import of `dayCount` days. */
+export function listImportReviewSteps(dayCount: number): Step[] {
+  const { confirm, day, formatStartLabel, formatTitle } = importReviewStrings;
+  const sourceLabel = importStrings.sources['day-one'].title;
+  return [
+    LAUNCH,
+    { action: { kind: 'setArchive', texts: buildArchiveTexts(dayCount) } },
+    { action: pressButton(tabStrings.settings) },
+    measureStep('Import', pressButton(importStrings.title), sourceLabel),
+    measureStep('Import, reading', pressButton(sourceLabel), formatTitle(dayCount)),
+    measureStep('Import, a day', pressButton('1 March 2017'), day.skip),
+    { action: pressButton(commonStrings.done) },
+    measureStep('Import, confirming', pressButton(formatStartLabel(dayCount)), confirm.action),
+  ];
+}
 
 /** Each starts from a new installation. */
 export const FIRST_LAUNCH_SCENARIOS: Record<string, Step[]> = {
@@ -196,6 +228,7 @@ export const SCENARIOS: Record<string, Step[]> = {
       globeStrings.post.showArea,
     ),
   ],
+  import: [...listImportReviewSteps(2_000), START_IMPORT],
   settings: [
     LAUNCH,
     measureStep('Settings', pressButton(tabStrings.settings), settingsStrings.reminder.toggle),
