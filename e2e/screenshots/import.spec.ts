@@ -97,10 +97,16 @@ test('entries, sources and refusals', async ({ backend, openPhone }) => {
   await phone.setAirplaneMode(true);
   await saveScreenshots(phone, 'import-sources-offline');
 
+  // Reading would end too soon for a screenshot, so it stalls once it shows some progress.
   await phone.page.evaluate(() => {
-    window.phone.services.clock.yieldToEventLoop = () => new Promise(() => {});
+    const selector = '[aria-valuenow]:not([aria-valuenow="0"])';
+    window.phone.services.clock.yieldToEventLoop = () =>
+      new Promise(resolve => setTimeout(() => document.querySelector(selector) ?? resolve(), 100));
   });
-  await chooseDays(phone, [{ localDate: '2025-02-01' }]);
+  await chooseDays(
+    phone,
+    range(500).map(index => ({ localDate: addLocalDays('2020-01-01', index) })),
+  );
   await waitForHeading(phone, 'Looking for your days');
   await saveScreenshots(phone, 'import-reading');
 });
@@ -160,7 +166,7 @@ test('an unfinished job', async ({ backend, consoleProblems, openPhone }) => {
   await pressButton(phone, 'Already have daily photos?');
   await chooseDays(phone, await buildDays(40));
   await startImport(phone);
-  await page.getByText('83%').waitFor();
+  await page.locator('[aria-valuenow="83"]').waitFor();
   await saveScreenshots(phone, 'import-running', SIZE_VARIANTS);
 
   await pressBack(phone);
@@ -173,9 +179,9 @@ test('an unfinished job', async ({ backend, consoleProblems, openPhone }) => {
   await saveScreenshots(phone, 'import-stop');
   await dismissSheet(phone);
 
-  await failUploadRequests(phone, 'import-limit-reached');
+  await failUploadRequests(phone, 'storage-full');
   await pressButton(phone, 'Resume');
-  await waitForHeading(phone, 'The import has stopped');
+  await waitForHeading(phone, 'The import can’t carry on');
   await saveScreenshots(phone, 'import-failed');
 
   await failUploadRequests(phone, 'server-error');
@@ -218,6 +224,11 @@ test('a finished job and its days', async ({ backend, consoleProblems, openPhone
   await saveScreenshots(phone, 'import-undo');
   await dismissSheet(phone);
 
+  await phone.setTime(new Date(Date.now() + DAY_MS));
+  await page.getByText('These days are now permanent').waitFor();
+  await saveScreenshots(phone, 'import-permanent');
+  await phone.setTime(new Date());
+
   await pressButton(phone, 'Open calendar');
   await saveScreenshots(phone, 'import-calendar');
   await pressButton(phone, 'Friday 14 February 2025');
@@ -225,18 +236,13 @@ test('a finished job and its days', async ({ backend, consoleProblems, openPhone
   await pressButton(phone, 'Permanent at midnight');
   await saveScreenshots(phone, 'import-moment-sealing');
   await pressButton(phone, 'Go to Undo');
+  await page.getByText('You can undo 21 days').waitFor();
+  await saveScreenshots(phone, 'import-sources-undo');
 
-  await phone.setTime(new Date(Date.now() + DAY_MS));
-  await page.getByText('These days are now permanent').waitFor();
-  await saveScreenshots(phone, 'import-permanent');
-  await phone.setTime(new Date());
-
-  const secondPhone = await openPhone({ account });
-  await openImport(secondPhone);
-  await secondPhone.page.getByText('You can undo 21 days').waitFor();
-  await saveScreenshots(secondPhone, 'import-sources-undo');
-  await pressButton(secondPhone, 'Undo import');
-  await pressButton(secondPhone, 'Remove 21 days');
+  await chooseDays(phone, [{ ...days[0], localDate: '2025-01-09' }]);
+  await startImport(phone);
+  await waitForHeading(phone, '1 day brought in');
+  await page.evaluate(() => window.phone.services.repositories.imports.undoImport());
   await waitForHeading(phone, 'This import was undone');
   await saveScreenshots(phone, 'import-undone');
 });

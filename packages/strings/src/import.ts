@@ -55,7 +55,7 @@ export const importStrings = {
   reading: {
     openingTitle: 'Opening your files',
     title: 'Looking for your days',
-    body: 'A large export can take a few minutes. Nothing is saved until you’ve checked the days.',
+    body: 'A large export can take a few minutes. Nothing is saved until you say so.',
   },
 } as const;
 

@@ -11,7 +11,7 @@ interface StatusText {
 const WAIT_TEXTS: Partial<Record<'outbox' | 'offline' | 'background' | ErrorReason, StatusText>> = {
   outbox: {
     title: 'Saving your own moment first',
-    body: 'The import carries on as soon as that’s done.',
+    body: 'The import carries on right after.',
   },
   offline: {
     title: 'Waiting for a connection',
@@ -40,14 +40,14 @@ const WAIT_TEXTS: Partial<Record<'outbox' | 'offline' | 'background' | ErrorReas
 };
 
 export const importJobStrings = {
-  running: { title: 'Bringing in your days', body: 'You can use the rest of Fernday meanwhile.' },
+  running: { title: 'Bringing in your days', body: 'You can leave this screen meanwhile.' },
   paused: { title: 'Import paused', body: 'It stays paused until you resume it.' },
   getWaitText: (reason: keyof typeof WAIT_TEXTS): StatusText =>
     WAIT_TEXTS[reason] ?? {
       title: 'Something went wrong',
       body: 'The import keeps trying by itself.',
     },
-  failedTitle: 'The import has stopped',
+  failedTitle: 'The import can’t carry on',
   undone: {
     title: 'This import was undone',
     body: 'Its days have been removed, except any that were already permanent.',
@@ -57,10 +57,12 @@ export const importJobStrings = {
       ? { title: 'No days were brought in', body: 'Your journal is as it was.' }
       : {
           title: `${formatDayCount(savedDayCount)} brought in`,
-          body: `${savedDayCount === 1 ? 'It' : 'They'} arrived in your calendar as “Only me”.`,
+          body: `${savedDayCount === 1 ? 'It' : 'They'} arrived as “Only me”.`,
         },
   formatProgress: (savedDayCount: number, totalDayCount: number): string =>
-    `${formatNumber(savedDayCount)} of ${formatDayCount(totalDayCount)} saved`,
+    savedDayCount === 0
+      ? `${formatDayCount(totalDayCount)} to bring in`
+      : `${formatNumber(savedDayCount)} of ${formatDayCount(totalDayCount)} saved`,
   formatPercentage: (fraction: number): string => `${Math.floor(fraction * 100)}%`,
   keepOpen: {
     title: 'It runs while Fernday is open',
@@ -91,6 +93,7 @@ export const importJobStrings = {
     open: 'Open import',
     reviewTitle: 'Your past days are ready to check',
     reviewBody: 'Nothing has been brought in yet.',
+    undoneRowValue: 'Undone',
     rowValues: {
       loading: undefined,
       idle: undefined,
@@ -99,7 +102,7 @@ export const importJobStrings = {
       running: 'Running',
       paused: 'Paused',
       waiting: 'Waiting',
-      failed: 'Stopped',
+      failed: 'Interrupted',
       finished: 'Finished',
     },
   },

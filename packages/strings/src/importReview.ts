@@ -40,7 +40,7 @@ export const importReviewStrings = {
   add: { title: 'Add more', library: 'Add photos', archives: 'Add another ZIP file' },
   empty: {
     title: 'No days to bring in',
-    skippedBody: 'Everything you chose is left out. Here’s why.',
+    skippedBody: 'Here’s why everything is left out.',
     emptyBody: 'What you chose has no entries or photos in it.',
     action: 'Choose something else',
   },

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 
 import { Notice, NoticeLink } from '@/components/ui/Notice';
 import { useImportActions } from '@/hooks/import/useImportActions';
-import { useImportState } from '@/hooks/import/useImportState';
+import { isImportUndone, useImportState } from '@/hooks/import/useImportState';
 import type { ImportState } from '@/lib/import/importTypes';
 
 import { getJobText } from './getJobText';
@@ -17,12 +17,11 @@ export function ImportNotice(): ReactNode {
   const navigation = useNavigation();
   const { closeImport } = useImportActions();
   const state = useImportState();
-  const hasFailed = state.status === 'failed';
-  const hasEnded = state.status === 'finished' || (hasFailed && state.reason === 'import-undone');
+  const hasEnded = state.status === 'finished' || isImportUndone(state);
   return (
     <Notice
       icon={CalendarPlus}
-      iconColor={hasFailed ? 'orange' : 'green'}
+      iconColor={state.status === 'failed' ? 'orange' : 'green'}
       {...getNoticeText(state)}
       onDismiss={hasEnded ? closeImport : undefined}
     >

@@ -17,3 +17,7 @@ export function useImportState(): ImportState {
   const isUndone = undoCount !== null && (record?.undoTimes.length ?? 0) > undoCount;
   return progress && isUndone ? { status: 'failed', reason: 'import-undone', progress } : state;
 }
+
+export function isImportUndone(state: ImportState): boolean {
+  return state.status === 'failed' && state.reason === 'import-undone';
+}

@@ -13,6 +13,9 @@ import { DaySheet } from './DaySheet';
 import { buildGridRows, type GridRow } from './gridRows';
 import { getChosenCandidate } from './reviewSummary';
 
+const DRAW_DISTANCE = 100;
+const MAX_POOLED_ROW_COUNT = 2;
+
 interface DayGridProps extends Pick<ImportReview, 'days' | 'choices'> {
   /** Shown above the first month. */
   notice: ReactNode;
@@ -65,6 +68,9 @@ export function DayGrid({ days, choices, notice }: DayGridProps): ReactNode {
         renderItem={renderRow}
         keyExtractor={row => row.key}
         getItemType={row => row.kind}
+        // A mounted row requests its previews, also while it is off screen.
+        drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={MAX_POOLED_ROW_COUNT}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View className="gap-3 px-4">

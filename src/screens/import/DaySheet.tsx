@@ -4,6 +4,7 @@ import { compact } from 'es-toolkit/array/compact';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { SelectionTouchable } from '@/components/ui/SelectionTouchable';
@@ -16,6 +17,8 @@ import type { Candidate, SourceDay } from '@/lib/import/sources/sourceTypes';
 
 import { CandidateImage } from './CandidateImage';
 import { getChosenCandidate, listDayChanges, type SummaryKind } from './reviewSummary';
+
+const PREVIEW_HEIGHT_FRACTION = 0.3;
 
 const strings = importReviewStrings.day;
 const REMARKS: Partial<Record<SummaryKind, string>> = strings.remarks;
@@ -30,6 +33,7 @@ interface DaySheetProps {
 /** Shows what `day` would be saved as, and lets the user choose another photo or skip it. */
 export function DaySheet({ isOpen, day, choices, onClose }: DaySheetProps): ReactNode {
   const { importer } = useSession();
+  const previewHeight = useSafeAreaFrame().height * PREVIEW_HEIGHT_FRACTION;
   const { localDate, candidates } = day;
   const chosenCandidate = getChosenCandidate(day, choices);
   const visibleCandidate = chosenCandidate ?? candidates[0];
@@ -44,9 +48,15 @@ export function DaySheet({ isOpen, day, choices, onClose }: DaySheetProps): Reac
     <Sheet
       isOpen={isOpen}
       title={formatLocalDate(localDate, 'weekdayDayMonthYear')}
+      headerAction={
+        <Button label={commonStrings.done} variant="tinted" size="small" onPress={onClose} />
+      }
       onClose={onClose}
     >
-      <View className="h-64 w-48 self-center overflow-hidden rounded-card bg-muted">
+      <View
+        className="aspect-[3/4] self-center overflow-hidden rounded-card bg-muted"
+        style={{ height: previewHeight }}
+      >
         {visibleCandidate && <CandidateImage candidate={visibleCandidate} />}
       </View>
       {candidates.length > 1 && (
@@ -57,14 +67,11 @@ export function DaySheet({ isOpen, day, choices, onClose }: DaySheetProps): Reac
         />
       )}
       {visibleCandidate && <CandidateDetails candidate={visibleCandidate} remarks={remarks} />}
-      <View className="gap-1">
-        <Button label={commonStrings.done} onPress={onClose} />
-        <Button
-          label={chosenCandidate ? strings.skip : strings.include}
-          variant="link"
-          onPress={toggleDay}
-        />
-      </View>
+      <Button
+        label={chosenCandidate ? strings.skip : strings.include}
+        variant="neutral"
+        onPress={toggleDay}
+      />
     </Sheet>
   );
 }

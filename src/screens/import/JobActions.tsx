@@ -11,10 +11,14 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useImportActions } from '@/hooks/import/useImportActions';
 import type { JobState } from '@/lib/import/importTypes';
 
-/** After these failures the same job can never continue. */
-const UNRECOVERABLE_REASONS: ErrorReason[] = ['import-file-missing', 'import-undone'];
-
 const strings = importJobStrings;
+
+/** After these failures no retry can succeed, so the main button closes the job. */
+const CLOSE_LABELS: Partial<Record<ErrorReason, string>> = {
+  'import-file-missing': strings.restart,
+  'import-limit-reached': commonStrings.done,
+  'import-undone': commonStrings.done,
+};
 
 export function MainJobAction({ state }: { state: JobState }): ReactNode {
   const navigation = useNavigation();
@@ -24,6 +28,7 @@ export function MainJobAction({ state }: { state: JobState }): ReactNode {
     const { lastDate } = state.progress;
     const params = lastDate ? { monthKey: getMonthKey(lastDate) } : undefined;
     navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Calendar', params }));
+    closeImport();
   }
 
   switch (state.status) {
@@ -32,12 +37,14 @@ export function MainJobAction({ state }: { state: JobState }): ReactNode {
       return <Button label={strings.pause} icon={Pause} variant="tinted" onPress={pauseImport} />;
     case 'paused':
       return <Button label={strings.resume} icon={Play} onPress={resumeImport} />;
-    case 'failed':
-      return UNRECOVERABLE_REASONS.includes(state.reason) ? (
-        <Button label={strings.restart} onPress={closeImport} />
+    case 'failed': {
+      const closeLabel = CLOSE_LABELS[state.reason];
+      return closeLabel ? (
+        <Button label={closeLabel} onPress={closeImport} />
       ) : (
         <Button label={commonStrings.retry} onPress={resumeImport} />
       );
+    }
     case 'finished':
       return state.progress.savedDayCount === 0 ? (
         <Button label={strings.restart} onPress={closeImport} />

@@ -18,6 +18,7 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
 import { useKeepAwake } from '@/hooks/device/useKeepAwake';
+import { isImportUndone } from '@/hooks/import/useImportState';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import type { ImportProgress, JobState } from '@/lib/import/importTypes';
 
@@ -42,10 +43,9 @@ export function JobView({ state }: { state: JobState }): ReactNode {
   const { status, progress } = state;
   useKeepAwake(useIsScreenVisible() && status === 'running');
   const text = getJobText(state);
-  const isUndone = status === 'failed' && state.reason === 'import-undone';
   return (
     <StackScreen title={importStrings.title} action={<MainJobAction state={state} />}>
-      {isUndone ? (
+      {isImportUndone(state) ? (
         <JobCard icon={Undo2} {...text} />
       ) : (
         <>
@@ -74,12 +74,9 @@ function JobProgress({ progress }: { progress: ImportProgress }): ReactNode {
   return (
     <View className="mt-4 gap-2 self-stretch">
       <ProgressBar label={label} fraction={fraction} />
-      <View aria-hidden className="flex-row justify-between gap-3">
-        <Text variant="label" weight="regular" tone="muted" className="shrink">
-          {label}
-        </Text>
-        <Text variant="label">{strings.formatPercentage(fraction)}</Text>
-      </View>
+      <Text aria-hidden variant="label" className="text-center">
+        {label}
+      </Text>
     </View>
   );
 }

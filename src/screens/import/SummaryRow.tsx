@@ -50,7 +50,7 @@ interface SummaryRowProps {
 
 export function SummaryRow({ icon, label, isCompact, onPress }: SummaryRowProps): ReactNode {
   return (
-    <Touchable onPress={() => onPress()} className="min-h-11 flex-row items-center gap-2.5 py-1">
+    <Touchable onPress={() => onPress()} className="min-h-11 flex-row items-center gap-2.5 py-2">
       <Icon icon={icon} size={17} tone="accent" />
       <Text
         variant="label"

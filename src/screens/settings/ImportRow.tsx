@@ -4,17 +4,19 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { useImportState } from '@/hooks/import/useImportState';
+import { isImportUndone, useImportState } from '@/hooks/import/useImportState';
+
+const strings = importJobStrings.entry;
 
 export function ImportRow(): ReactNode {
   const navigation = useNavigation();
-  const { status } = useImportState();
+  const state = useImportState();
   return (
     <ListRow
       icon={CalendarPlus}
       iconColor="blue"
       label={importStrings.title}
-      value={importJobStrings.entry.rowValues[status]}
+      value={isImportUndone(state) ? strings.undoneRowValue : strings.rowValues[state.status]}
       onPress={() => navigation.navigate('Import')}
     />
   );
