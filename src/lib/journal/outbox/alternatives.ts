@@ -1,9 +1,19 @@
-import { isSealed, type Moment } from '@fernday/domain';
+import { isSealed, MINUTE_MS, type Moment } from '@fernday/domain';
 import { pick } from 'es-toolkit/object/pick';
 
 import { applyPendingChange } from './applyPendingChange';
-import type { LocalMedia, PendingChange } from './pendingChangeFormat';
+import type { LocalMedia, PendingCapture, PendingChange } from './pendingChangeFormat';
 import { addUnsavedContent } from './unsavedContent';
+
+const DOWNLOAD_SEAL_MARGIN_MS = 10 * MINUTE_MS;
+
+/**
+ * Returns the time until which the commit of `capture` waits for the download of the capture that it
+ * replaces. The server signs no URL for that one after the commit.
+ */
+export function getDownloadDeadline(capture: PendingCapture): number {
+  return capture.sealAt - DOWNLOAD_SEAL_MARGIN_MS;
+}
 
 /** Keeps `media`, the files of the capture of `moment`, for the user to choose until the seal. */
 export function addAlternative(

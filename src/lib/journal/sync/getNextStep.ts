@@ -2,7 +2,11 @@ import type { Moment } from '@fernday/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { difference } from 'es-toolkit/array/difference';
 
-import { listExpiredMedia, listRetakenMedia } from '@/lib/journal/outbox/alternatives';
+import {
+  getDownloadDeadline,
+  listExpiredMedia,
+  listRetakenMedia,
+} from '@/lib/journal/outbox/alternatives';
 import { hasDetails, listLocalMedia } from '@/lib/journal/outbox/pendingChange';
 import type {
   LocalMedia,
@@ -66,8 +70,9 @@ export function listMediaSteps(
   storedMoment: Moment | null,
   now: Date,
 ): SyncStep[] {
-  const captureStep = change.capture && getCaptureStep(change, change.capture, storedMoment, now);
-  return compact([
+  const { capture } = change;
+  const captureStep = capture && getCaptureStep(change, capture, storedMoment, now);
+  return compact<SyncStep | false | null | undefined>([
     // Retaken media is processed only if the user chooses it, so that it cannot delay the retake.
     ...difference(listLocalMedia(change), listRetakenMedia(change)).map(getProcessingStep),
     ...listExpiredMedia(change, storedMoment, now).map<SyncStep>(media => ({
@@ -75,6 +80,7 @@ export function listMediaSteps(
       media,
     })),
     captureStep?.kind === 'upload-media' && captureStep,
+    capture?.isAlternativeMissing && { kind: 'download-retaken-media', capture },
   ]);
 }
 
@@ -93,10 +99,9 @@ function getCaptureStep(
     case 'upload-required':
       return getProcessingStep(media) ?? { kind: 'upload-media', media };
     default:
-      return {
-        kind: capture.isAlternativeMissing ? 'download-retaken-media' : 'commit-capture',
-        capture,
-      };
+      return capture.isAlternativeMissing && now.getTime() < getDownloadDeadline(capture)
+        ? null
+        : { kind: 'commit-capture', capture };
   }
 }
 

@@ -2,6 +2,7 @@ import { DAY_MS, type ErrorReason, type LocalDate } from '@fernday/domain';
 import { compact } from 'es-toolkit/array/compact';
 import { uniqBy } from 'es-toolkit/array/uniqBy';
 
+import { getDownloadDeadline } from '@/lib/journal/outbox/alternatives';
 import { getUploadDeadline } from '@/lib/journal/outbox/pendingChange';
 import type { PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -46,7 +47,8 @@ function getTaskId(step: SyncStep, { localDate }: PendingChange): string {
   if ('media' in step) {
     return step.media.mediaKey;
   }
-  return step.kind === 'remove-unused-media' ? `cleanup/${localDate}` : getWriteTaskId(localDate);
+  const isWrite = step.kind !== 'download-retaken-media' && step.kind !== 'remove-unused-media';
+  return isWrite ? getWriteTaskId(localDate) : `${step.kind}/${localDate}`;
 }
 
 function getWriteTaskId(localDate: LocalDate): string {
@@ -112,13 +114,14 @@ export function startSyncEngine(context: SyncContext): SyncEngine {
     );
   }
 
-  /** Reconciles at the next seal or upload deadline, where the time alone changes a status. */
+  /** Reconciles at the next seal or deadline, where the time alone changes a step or a status. */
   function resetDeadlineTimer(): void {
     const deadlines = outbox
       .listChanges()
       .flatMap(({ capture, localDate }) => [
         replica.getMoment(localDate)?.sealAt,
         capture?.sealAt,
+        capture && getDownloadDeadline(capture),
         capture && getUploadDeadline(capture),
       ]);
     const delaysMs = compact(deadlines)
