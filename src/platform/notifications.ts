@@ -8,6 +8,8 @@ export interface LocalNotification {
   body: string;
   /** The `fernday://` URL that a tap opens. */
   url: string;
+  /** Android removes the notification this long after its delivery. iOS has no such timeout. */
+  displayDurationMs?: number;
 }
 
 export interface Notifications {

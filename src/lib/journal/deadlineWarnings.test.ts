@@ -63,6 +63,7 @@ describe('an offline change to a saved moment', () => {
       {
         body: 'Connect before midnight to keep this change.',
         deliveryTime: new Date(SEAL_TIME - 2 * HOUR_MS),
+        displayDurationMs: 2 * HOUR_MS,
       },
     ]);
   });
@@ -76,6 +77,18 @@ describe('an offline change to a saved moment', () => {
     expect([...phone.notifications.scheduled.values()]).toMatchObject([
       { deliveryTime: new Date(SEAL_TIME - HOUR_MS / 2) },
     ]);
+  });
+
+  it('removes the delivered warning at midnight', async () => {
+    const phone = await startOfflinePhoneWithDraft();
+    await phone.updateDetails({ mood: 'calm' });
+    const { displayed, scheduled } = phone.notifications;
+    scheduled.forEach(warning => displayed.set(warning.id, warning));
+    scheduled.clear();
+
+    await phone.setTime(SEAL_TIME);
+
+    expect(displayed.size).toBe(0);
   });
 
   it('does not warn when it is only a visibility, which has no deadline', async () => {

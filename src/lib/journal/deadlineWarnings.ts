@@ -10,6 +10,7 @@ import { type ScheduleUpdates, startScheduleUpdates } from '@/lib/notifications/
 import type { Services } from '@/lib/services';
 
 import type { JournalState, PendingDay } from './journalTypes';
+import type { SyncEngine } from './sync/startSyncEngine';
 
 const WARNING_ID_PREFIX = 'upload-';
 
@@ -26,56 +27,67 @@ function getWarningId({ localDate }: PendingDay): string {
   return WARNING_ID_PREFIX + localDate;
 }
 
+function getWarningText(kind: PendingDay['kind']): { title: string; body: string } {
+  if (kind === 'new-moment') {
+    return uploadStrings.formatUploadWarning(UPLOAD_WARNING_LEAD_HOURS);
+  }
+  return kind === 'deletion' ? uploadStrings.deletionWarning : uploadStrings.editWarning;
+}
+
 function createWarning(userId: string, day: PendingDay, now: Date): ScheduledNotification | null {
   const { localDate, kind, deadline } = day;
   if (deadline === null) {
     return null;
   }
-  const id = getWarningId(day);
-  if (kind === 'new-moment') {
-    const text = uploadStrings.formatUploadWarning(UPLOAD_WARNING_LEAD_HOURS);
-    const url = getMomentLink(getMomentId(userId, localDate));
-    const deliveryTime = new Date(deadline - UPLOAD_WARNING_LEAD_HOURS * HOUR_MS);
-    return { notification: { ...text, id, channel: 'uploads', url }, deliveryTime };
+  const isUpload = kind === 'new-moment';
+  const leadMs = isUpload
+    ? UPLOAD_WARNING_LEAD_HOURS * HOUR_MS
+    : SEAL_WARNING_LEADS_MS.find(candidateMs => deadline - candidateMs > now.getTime());
+  if (leadMs === undefined) {
+    return null;
   }
-  const text = kind === 'deletion' ? uploadStrings.deletionWarning : uploadStrings.editWarning;
-  const deliveryTime = SEAL_WARNING_LEADS_MS.map(leadMs => new Date(deadline - leadMs)).find(
-    time => time > now,
-  );
-  return deliveryTime
-    ? { notification: { ...text, id, channel: 'uploads', url: TODAY_LINK }, deliveryTime }
-    : null;
+  return {
+    notification: {
+      ...getWarningText(kind),
+      id: getWarningId(day),
+      channel: 'uploads',
+      url: isUpload ? getMomentLink(getMomentId(userId, localDate)) : TODAY_LINK,
+      displayDurationMs: leadMs,
+    },
+    deliveryTime: new Date(deadline - leadMs),
+  };
 }
 
-/** Keeps one notification scheduled for each pending day of `store`, ahead of its deadline. */
+/**
+ * Keeps one notification scheduled for each pending day of `store`, ahead of its deadline, and removes
+ * it when the day settles or the deadline passes. `engine` notifies of both.
+ */
 export function startDeadlineWarnings(
   services: Pick<Services, 'clock' | 'logger' | 'notifications'>,
   userId: string,
   store: StoreApi<JournalState>,
+  engine: SyncEngine,
 ): ScheduleUpdates {
   const { clock, notifications } = services;
   let scheduledWarnings: ScheduledNotification[] | null = null;
   let warnedDays = store.getState().pendingDays;
 
   async function reconcileWarnings(): Promise<void> {
-    const { pendingDays } = store.getState();
-    const warnings = compact(pendingDays.map(day => createWarning(userId, day, clock.now())));
-    const settledDays = differenceBy(warnedDays, pendingDays, day => day.localDate);
-    if (settledDays.length === 0 && isEqual(warnings, scheduledWarnings)) {
+    const now = clock.now();
+    const daysBeforeDeadline = store
+      .getState()
+      .pendingDays.filter(({ deadline }) => deadline !== null && deadline > now.getTime());
+    const warnings = compact(daysBeforeDeadline.map(day => createWarning(userId, day, now)));
+    const obsoleteDays = differenceBy(warnedDays, daysBeforeDeadline, day => day.localDate);
+    if (obsoleteDays.length === 0 && isEqual(warnings, scheduledWarnings)) {
       return;
     }
     // A warning that has been delivered is no longer scheduled, but is still displayed.
-    await notifications.cancelNotifications(settledDays.map(getWarningId));
+    await notifications.cancelNotifications(obsoleteDays.map(getWarningId));
     await replaceSchedule(services, WARNING_ID_PREFIX, warnings);
     scheduledWarnings = warnings;
-    warnedDays = pendingDays;
+    warnedDays = daysBeforeDeadline;
   }
 
-  return startScheduleUpdates(services, 'deadline warnings', reconcileWarnings, updateSchedule =>
-    store.subscribe(({ pendingDays }, previousState) => {
-      if (pendingDays !== previousState.pendingDays) {
-        updateSchedule();
-      }
-    }),
-  );
+  return startScheduleUpdates(services, 'deadline warnings', reconcileWarnings, engine.subscribe);
 }

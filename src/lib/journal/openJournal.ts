@@ -54,7 +54,7 @@ export async function openJournal(
   const engine = startSyncEngine(context);
   const replicaSync = createReplicaSync(services, userId, replica);
   const store = createJournalStore(context, engine, replicaSync);
-  const warnings = startDeadlineWarnings(services, userId, store);
+  const warnings = startDeadlineWarnings(services, userId, store, engine);
   const editor = createJournalEditor(context, engine);
 
   return {

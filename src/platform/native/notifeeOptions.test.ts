@@ -33,3 +33,12 @@ it.each(['android', 'ios'] as const)('plays the system sound on %s', platform =>
 it('gives an Android channel the system sound', () => {
   expect(buildNotifeeChannel('reminders').sound).toBe('default');
 });
+
+it('has Android remove a notification after displayDurationMs', () => {
+  const { android } = buildNotifeeNotification(
+    { ...notification, displayDurationMs: 60_000 },
+    'android',
+  );
+
+  expect(android?.timeoutAfter).toBe(60_000);
+});

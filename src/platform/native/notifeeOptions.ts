@@ -17,7 +17,7 @@ export function buildNotifeeChannel(channel: LocalNotification['channel']): Andr
 }
 
 export function buildNotifeeNotification(
-  { id, channel, title, body, url }: LocalNotification,
+  { id, channel, title, body, url, displayDurationMs }: LocalNotification,
   platform: PlatformOSType,
 ): Notification {
   return {
@@ -32,6 +32,7 @@ export function buildNotifeeNotification(
       sound: SYSTEM_SOUND,
       // Without pressAction, a tap does not open the app.
       pressAction: { id: 'default' },
+      ...(displayDurationMs !== undefined && { timeoutAfter: displayDurationMs }),
     },
     ios: { sound: SYSTEM_SOUND },
   };
