@@ -85,6 +85,19 @@ describe('two phones that edit one moment', () => {
     expect(onlinePhone.getServerMoment()?.note).toBeNull();
   });
 
+  it('keep the last autosave of a note that is typed after the deletion has arrived', async () => {
+    const { onlinePhone, offlinePhone } = await startPhones('private');
+    await offlinePhone.deleteMoment();
+    await offlinePhone.setOnline(true);
+
+    await onlinePhone.updateDetails({ note: 'Low' });
+    await onlinePhone.updateDetails({ note: 'Low tide' });
+
+    expect(onlinePhone.getState().unsavedContents).toMatchObject([
+      { reason: 'moment-deleted', details: { note: 'Low tide' } },
+    ]);
+  });
+
   it('keep a note whose moment the other phone has deleted', async () => {
     const { onlinePhone, offlinePhone } = await startPhones('private');
     await offlinePhone.updateDetails({ note: 'Low tide', mood: 'calm' });

@@ -26,6 +26,7 @@ import {
 } from './outbox/recordEdits';
 import {
   dismissNotices,
+  recordOrphanedNote,
   removeAlternativeCopy,
   removeUnsavedContent,
 } from './outbox/unsavedContent';
@@ -126,9 +127,12 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
 
     updateDetails: (localDate, details) =>
       runEdit(localDate, async (moment, now) => {
+        const { note } = details;
         // A location fix or an autosave can arrive after its moment has been deleted.
         if (moment) {
           await storeEdit(localDate, change => recordDetails(change, moment, now, details));
+        } else if (note !== undefined) {
+          await storeEdit(localDate, change => recordOrphanedNote(change, note));
         }
       }),
 

@@ -61,6 +61,16 @@ export function settleOrphanedEdits(change: PendingChange): PendingChange {
   );
 }
 
+/** Keeps a `note` that was typed after another phone deleted its moment, in place of its last autosave. */
+export function recordOrphanedNote(change: PendingChange, note: string | null): PendingChange {
+  const id = `orphaned-note/${change.localDate}`;
+  return addUnsavedContent(removeUnsavedContent(change, id), {
+    id,
+    reason: 'moment-deleted',
+    details: { note },
+  });
+}
+
 /** Hides every current notice of `change`. The content that they describe remains. */
 export function dismissNotices(change: PendingChange, isLocalOnly: boolean): PendingChange {
   const dismissal = { isNoticeDismissed: true };
