@@ -7,17 +7,14 @@ export function isUnconfirmedDeletion({ kind, deadline, audienceStatus }: Pendin
   return kind === 'deletion' && (deadline !== null || audienceStatus.kind === 'narrowing');
 }
 
-/** Resolves when the deletion of `localDate` is no longer pending, with whether the date is empty. */
-export function waitForDeletion(
-  { store, getEntry }: Journal,
-  localDate: LocalDate,
-): Promise<boolean> {
+/** Resolves when the deletion of `localDate` is no longer pending. */
+export function waitForDeletion({ store }: Journal, localDate: LocalDate): Promise<void> {
   return new Promise(resolve => {
     function checkDeletion(): void {
       const day = store.getState().pendingDays.find(other => other.localDate === localDate);
       if (!day || !isUnconfirmedDeletion(day)) {
         unsubscribe();
-        resolve(getEntry(localDate) === null);
+        resolve();
       }
     }
 

@@ -37,12 +37,17 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
   function deleteMoment(): void {
     setOpenSheet(null);
     journal.deleteMoment(entry.localDate).then(async () => {
-      if (isHidden) {
-        updateUser({ kind: 'hidden-date', localDate: entry.localDate, isHidden: false });
-      }
       navigation.goBack();
-      if (await waitForDeletion(journal, entry.localDate)) {
+      await waitForDeletion(journal, entry.localDate);
+      if (journal.getEntry(entry.localDate) === null) {
         showToast(momentStrings.delete.done);
+      }
+      // A moment whose deletion came too late returns, and must stay hidden.
+      const isRetained = journal.store
+        .getState()
+        .retainedContents.some(({ localDate }) => localDate === entry.localDate);
+      if (isHidden && !isRetained) {
+        updateUser({ kind: 'hidden-date', localDate: entry.localDate, isHidden: false });
       }
     }, showErrorToast);
   }
@@ -82,7 +87,7 @@ export function MomentMenu({ entry }: { entry: JournalEntry }): ReactNode {
         onClose={() => setOpenSheet(null)}
       />
       <ConfirmSheet
-        isOpen={openSheet === 'delete'}
+        isOpen={openSheet === 'delete' && !isSealed}
         title={momentStrings.delete.title}
         body={momentStrings.delete.body}
         confirmLabel={momentStrings.delete.confirm}
