@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
+import { getMediaQueryKey } from '@/lib/media/mediaCache';
 
 interface MediaUri {
   /** A local file URI, or undefined while loading and after a failure. */
@@ -24,7 +25,7 @@ export function useMediaUri(mediaKey: string | null): MediaUri {
     isError,
     refetch,
   } = useQuery({
-    queryKey: ['media', mediaKey],
+    queryKey: getMediaQueryKey(mediaKey),
     queryFn: mediaKey === null ? skipToken : () => mediaCache.getPath(mediaKey),
     initialData: () => (mediaKey === null ? undefined : mediaCache.getCachedPath(mediaKey)),
     // The file can be evicted, so every mount checks the disk again.

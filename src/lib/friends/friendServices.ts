@@ -23,6 +23,6 @@ export interface FriendServices extends Pick<
 export interface FriendAccount {
   userId: string;
   userStore: StoreApi<User>;
-  mediaCache: Pick<MediaCache, 'listKeys' | 'removeByPrefix'>;
+  mediaCache: Pick<MediaCache, 'removeByPrefix' | 'removeMatchingFiles'>;
   queryClient: QueryClient;
 }

@@ -11,6 +11,7 @@ import { createFriendMoments, type FriendMoments } from './friendMoments';
 import { FRIEND_REQUESTS_KEY, SEEN_MEDIA_KEY } from './friendQueryKeys';
 import type { FriendAccount, FriendServices } from './friendServices';
 import { startProfileSync } from './profiles';
+import { startSealedMediaCleanup } from './sealedMediaCleanup';
 import { openStoredQueries } from './storedQueries';
 import { getSingleDayRange } from './storyRange';
 import { subscribeToDeletedPosts } from './withdrawnMedia';
@@ -48,6 +49,7 @@ export async function openFriends(
     close: combineUnsubscribes([
       closeStoredQueries,
       startFormerFriendCleanup(services, account, moments),
+      startSealedMediaCleanup(services, account, moments, activity),
       subscribeToDeletedPosts(activity.query, momentId =>
         moments.removeWithdrawnMedia(getSingleDayRange(parseMomentId(momentId))),
       ),

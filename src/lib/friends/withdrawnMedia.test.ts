@@ -1,9 +1,12 @@
 import { ACTIVITY_PAGE_SIZE, getMomentMediaKeys, type Moment } from '@fernday/domain';
 import { range } from 'es-toolkit/math';
 
+import { getMediaQueryKey } from '@/lib/media/mediaCache';
+import { createLiveQuery } from '@/lib/queries/liveQuery';
 import { createTestServices, type TestServices } from '@/testing/createTestServices';
 import { buildActivity } from '@/testing/fakeFriendServer';
 import { flushPromises } from '@/testing/flushPromises';
+import { TEST_USER_ID } from '@/testing/momentFactory';
 
 import { openTestFriends } from './testing/openTestFriends';
 
@@ -99,5 +102,45 @@ describe('the files of a sealed moment', () => {
     services.friendServer.setState({ activity: [...newItems, SEALED_DAY_POST] });
 
     expect(await countFiles()).toBe(2);
+  });
+});
+
+describe('leaving the app', () => {
+  it('removes the files of a sealed moment', async () => {
+    await openWithCachedMoment(SEALED_DAY);
+
+    services.appState.setActive(false);
+
+    expect(await countFiles()).toBe(0);
+  });
+
+  it.each([
+    ['today’s moment', {}],
+    ['the user’s own sealed moment', { ...SEALED_DAY, ownerId: TEST_USER_ID }],
+  ])('keeps the files of %s', async (_title, fields) => {
+    await openWithCachedMoment(fields);
+
+    services.appState.setActive(false);
+
+    expect(await countFiles()).toBe(2);
+  });
+
+  it('keeps the thumbnail of an activity item', async () => {
+    const { moment } = await openWithCachedMoment(SEALED_DAY);
+    services.friendServer.setState({ activity: [{ ...SEALED_DAY_POST, thumbnail: moment }] });
+    await flushPromises();
+
+    services.appState.setActive(false);
+
+    expect(await countFiles()).toBe(1);
+  });
+
+  it('keeps a file that a mounted view shows', async () => {
+    const { moment, queryClient } = await openWithCachedMoment(SEALED_DAY);
+    createLiveQuery(queryClient, getMediaQueryKey(moment.mediaKey));
+
+    services.appState.setActive(false);
+
+    expect(await countFiles()).toBe(1);
   });
 });

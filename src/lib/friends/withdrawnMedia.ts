@@ -13,20 +13,19 @@ import { isInRange } from './storyRange';
  * Removes the cached files in `range` that none of `sharedMoments` uses. It reads the directory, so it
  * also finds the files of sealed moments, which are not stored, from an earlier session.
  */
-export async function removeUnusedFiles(
+export function removeUnusedFiles(
   mediaCache: FriendAccount['mediaCache'],
   range: StoryRange,
   sharedMoments: LiveQuery<Moment[]>,
 ): Promise<void> {
-  const cachedKeys = await mediaCache.listKeys(`moments/${range.ownerId}/`);
-  const usedKeys = new Set(
-    sharedMoments.getData()?.flatMap(moment => [moment.mediaKey, moment.thumbKey]),
-  );
-  const unusedKeys = cachedKeys.filter(key => {
-    const parsedKey = parseMediaKey(key);
-    return parsedKey?.kind === 'moment' && isInRange(parsedKey, range) && !usedKeys.has(key);
+  const isUsed = (key: string): boolean =>
+    (sharedMoments.getData() ?? []).some(
+      moment => key === moment.mediaKey || key === moment.thumbKey,
+    );
+  return mediaCache.removeMatchingFiles(key => {
+    const parsedKey = key.startsWith(`moments/${range.ownerId}/`) ? parseMediaKey(key) : null;
+    return parsedKey?.kind === 'moment' && isInRange(parsedKey, range) && !isUsed(key);
   });
-  await Promise.all(unusedKeys.map(mediaCache.removeByPrefix));
 }
 
 /**

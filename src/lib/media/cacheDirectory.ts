@@ -15,15 +15,17 @@ export interface CacheDirectory {
   hasFile(key: string): Promise<boolean>;
   /** Makes `sourcePath` the file of `key`, evicting others if necessary. */
   insertFile(key: string, sourcePath: string): Promise<void>;
-  removeByPrefix(keyPrefix: string): Promise<void>;
-  removeKeys(keys: string[]): Promise<void>;
-  listKeys(keyPrefix: string): Promise<string[]>;
+  removeMatchingFiles(matchesKey: (key: string) => boolean): Promise<void>;
   close(): Promise<void>;
 }
 
 /** Media keys contain no "_", so distinct keys get distinct names. */
 function getFileName(key: string): string {
   return key.replaceAll('/', '_');
+}
+
+function getKey({ name }: FileInfo): string {
+  return name.replaceAll('_', '/');
 }
 
 export function createCacheDirectory(
@@ -47,14 +49,6 @@ export function createCacheDirectory(
   function removeFile({ name }: FileInfo): Promise<void> {
     usedFileNames.delete(name);
     return fileSystem.removePath(`${directory}/${name}`);
-  }
-
-  function removeFiles(isMatch: (fileName: string) => boolean): Promise<void> {
-    return lock.runExclusive(async () => {
-      const files = await fileSystem.listFiles(directory);
-      totalByteCount = null;
-      await Promise.all(files.filter(({ name }) => isMatch(name)).map(removeFile));
-    });
   }
 
   /** Evicts files unused since startup, oldest first, then the least recently used. */
@@ -104,21 +98,11 @@ export function createCacheDirectory(
         markAsUsed(key);
       }),
 
-    async listKeys(keyPrefix) {
-      const namePrefix = getFileName(keyPrefix);
-      return (await fileSystem.listFiles(directory))
-        .filter(({ name }) => name.startsWith(namePrefix))
-        .map(({ name }) => name.replaceAll('_', '/'));
-    },
-
-    removeByPrefix(keyPrefix) {
-      const namePrefix = getFileName(keyPrefix);
-      return removeFiles(fileName => fileName.startsWith(namePrefix));
-    },
-
-    removeKeys(keys) {
-      const fileNames = new Set(keys.map(getFileName));
-      return removeFiles(fileName => fileNames.has(fileName));
-    },
+    removeMatchingFiles: matchesKey =>
+      lock.runExclusive(async () => {
+        const files = await fileSystem.listFiles(directory);
+        totalByteCount = null;
+        await Promise.all(files.filter(file => matchesKey(getKey(file))).map(removeFile));
+      }),
   };
 }

@@ -1,4 +1,5 @@
 import type { Moment } from '@fernday/domain';
+import type { QueryKey } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
 
 import type { Services } from '@/lib/services';
@@ -23,6 +24,11 @@ export function getFullImageKey({
   return mediaType === 'photo' ? mediaKey : getVideoStillKey(mediaKey);
 }
 
+/** The query of `mediaKey` exists only while a mounted view shows that media. */
+export function getMediaQueryKey(mediaKey: string | null): QueryKey {
+  return ['media', mediaKey];
+}
+
 /** Resolves media keys to files on the phone. Caches by key, because signed URLs change. */
 export interface MediaCache {
   /** Returns the path of a key that has been resolved before, for a first render without a flash. */
@@ -34,9 +40,11 @@ export interface MediaCache {
   /** Resolves `key` to a file outside the cache. Readers wait while `path` is pending. */
   linkFile(key: string, path: string | Promise<string>): void;
   unlinkFile(key: string): void;
-  /** Lists the cached files. An unfinished download has a suffix after its key. */
-  listKeys(keyPrefix: string): Promise<string[]>;
-  /** Removes cached files and aborts their downloads. Does not affect linked files. */
+  /**
+   * Removes cached files and aborts their downloads. Does not affect linked files. An unfinished
+   * download has a suffix after its key.
+   */
+  removeMatchingFiles(matchesKey: (key: string) => boolean): Promise<void>;
   removeByPrefix(keyPrefix: string): Promise<void>;
   /** As `removeByPrefix`, for `keys` and their stills. It lists the directory only once. */
   removeKeys(keys: string[]): Promise<void>;
@@ -102,12 +110,17 @@ export function createMediaCache(
     return links.get(key) ?? loads.get(key)?.path ?? startLoad(key);
   }
 
-  function abortLoads(keyPrefix: string): void {
+  function abortLoads(matchesKey: (key: string) => boolean): void {
     for (const [key, { controller }] of loads) {
-      if (key.startsWith(keyPrefix)) {
+      if (matchesKey(key)) {
         controller.abort();
       }
     }
+  }
+
+  function removeMatchingFiles(matchesKey: (key: string) => boolean): Promise<void> {
+    abortLoads(matchesKey);
+    return directory.removeMatchingFiles(matchesKey);
   }
 
   return {
@@ -115,7 +128,8 @@ export function createMediaCache(
     addFile: (key, path) => storeFile(key, partialPath => fileSystem.copyFile(path, partialPath)),
     linkFile: (key, path) => links.set(key, path),
     unlinkFile: key => links.delete(key),
-    listKeys: directory.listKeys,
+    removeMatchingFiles,
+    removeByPrefix: keyPrefix => removeMatchingFiles(key => key.startsWith(keyPrefix)),
 
     getCachedPath(key) {
       const linkedPath = links.get(key);
@@ -125,20 +139,14 @@ export function createMediaCache(
       return directory.isFileKnown(key) ? directory.getFilePath(key) : undefined;
     },
 
-    removeByPrefix(keyPrefix) {
-      abortLoads(keyPrefix);
-      return directory.removeByPrefix(keyPrefix);
-    },
-
     removeKeys(keys) {
-      const cacheKeys = [...keys, ...keys.map(getVideoStillKey)];
-      cacheKeys.forEach(key => loads.get(key)?.controller.abort());
-      return directory.removeKeys(cacheKeys);
+      const cacheKeys = new Set([...keys, ...keys.map(getVideoStillKey)]);
+      return removeMatchingFiles(key => cacheKeys.has(key));
     },
 
     close() {
       isClosed = true;
-      abortLoads('');
+      abortLoads(() => true);
       return directory.close();
     },
   };
