@@ -191,7 +191,7 @@ service cloud.firestore {
       function getContentFieldNames() {
         return [
           'mediaType', 'durationMs', 'mediaKey', 'thumbKey', 'thumbHash', 'capturedAt',
-          'mood', 'note', 'weather', 'place', 'visibility', 'updatedAt'
+          'mood', 'note', 'weather', 'place', 'wasPlaceRemoved', 'visibility', 'updatedAt'
         ];
       }
 
@@ -238,7 +238,8 @@ service cloud.firestore {
           && moment.mood in [null, 'happy', 'calm', 'loved', 'tired', 'sad', 'stressed']
           && (moment.note == null || isText(moment.note, 280 * 15))
           && (moment.weather == null || isWeather(moment.weather))
-          && (moment.place == null || isPlace(moment.place));
+          && (moment.place == null || isPlace(moment.place))
+          && moment.get('wasPlaceRemoved', false) is bool;
       }
 
       function hasValidVisibility(moment) {

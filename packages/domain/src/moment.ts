@@ -47,6 +47,8 @@ export const momentSchema = z.object({
   note: z.string().nullable(),
   weather: weatherSchema.nullable(),
   place: placeSchema.nullable(),
+  /** Set once the owner has removed a `place`. A retake then leaves a null `place` unchanged. */
+  wasPlaceRemoved: z.boolean().optional(),
   visibility: z.enum(VISIBILITIES),
   /**
    * When the owner last chose `visibility`. A client does not apply a wider visibility that was

@@ -2,6 +2,7 @@ import { AppError, createPlace, MINUTE_MS } from '@fernday/domain';
 
 import { flushPromises } from '@/testing/flushPromises';
 import { TEST_DATE } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 
 import {
   restartPhone,
@@ -74,6 +75,42 @@ it('downloads an earlier capture that is not on the phone before replacing it', 
 
   expect(phone.getServerMedia()).toContain('sunset');
   expect(await phone.readUnsavedMedia()).toEqual([expect.stringContaining('beach')]);
+});
+
+describe('while the download of the earlier capture stalls', () => {
+  async function retakeWithStalledDownload() {
+    const phone = await startSecondPhone(await startPhoneWithDraft('friends'));
+    jest.spyOn(phone.fileTransfer, 'downloadFile').mockImplementation(neverSettle);
+    await phone.advanceTime(MINUTE_MS);
+    await phone.saveCapture('sunset', 'friends');
+    return phone;
+  }
+
+  it('commits the retake ten minutes before midnight', async () => {
+    const phone = await retakeWithStalledDownload();
+
+    await phone.setTime(SEAL_TIME - 10 * MINUTE_MS);
+
+    expect(phone.getServerMedia()).toContain('sunset');
+  });
+
+  it('sends a narrowing', async () => {
+    const phone = await retakeWithStalledDownload();
+
+    await phone.updateDetails({ visibility: 'private' });
+
+    expect(phone.getServerMoment()?.visibility).toBe('private');
+  });
+});
+
+it('records on the server that the place of an unsent capture was removed', async () => {
+  const phone = await startOfflinePhoneWithCapture();
+  await phone.updateDetails({ place: BERLIN });
+  await phone.updateDetails({ place: null });
+
+  await phone.setOnline(true);
+
+  expect(phone.getServerMoment()).toMatchObject({ place: null, wasPlaceRemoved: true });
 });
 
 it('offers only the previous capture after two retakes', async () => {

@@ -27,6 +27,7 @@ export const storedMomentSchema = z.object({
   localDate: z.iso.date(),
   timeZone: z.string(),
   durationMs: z.number().nullable(),
+  wasPlaceRemoved: z.boolean().optional(),
   visibility: storedVisibilitySchema,
   visibilityChosenAt: z.number().optional(),
   state: z.enum(['draft', 'sealed']),

@@ -1,4 +1,4 @@
-import { getLocalDate, type Place, type Visibility } from '@fernday/domain';
+import { getLocalDate, MINUTE_MS, type Moment, type Place, type Visibility } from '@fernday/domain';
 import { todayStrings } from '@fernday/strings';
 import { useEffect, useState } from 'react';
 
@@ -9,12 +9,18 @@ import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { useToast } from '@/hooks/ui/useToast';
 import type { SaveCapture } from '@/lib/capture/shutter';
 import type { Capture } from '@/lib/journal/journalTypes';
+import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
+
+/** The time that an unconfirmed retake of a globe moment is given for its upload. */
+const CONFIRMATION_SEAL_MARGIN_MS = MINUTE_MS;
 
 type PendingPlace = Promise<Place | null>;
 
 /** A retake of a globe moment whose visibility the user has not confirmed yet. */
 interface GlobeRetake {
   capture: Capture;
+  /** The time at which the confirmation ends unanswered, in epoch milliseconds. */
+  deadline: number;
   resolveVisibility(visibility: Visibility): void;
 }
 
@@ -36,6 +42,10 @@ interface CaptureSaving {
   saveFailure: SaveFailure | null;
 }
 
+function isPlaceRemoved({ place, wasPlaceRemoved = false }: Moment): boolean {
+  return place === null && wasPlaceRemoved;
+}
+
 export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   const { appState, clock, haptics } = useServices();
   const { journal, userStore } = useSession();
@@ -45,27 +55,43 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   const [globeRetake, setGlobeRetake] = useState<GlobeRetake | null>(null);
   const [saveFailure, setSaveFailure] = useState<SaveFailure | null>(null);
 
-  // An app state change selects `friends`, so the capture is saved before the process can be
-  // killed.
-  useEffect(
-    () => appState.subscribe(() => globeRetake?.resolveVisibility('friends')),
-    [appState, globeRetake],
-  );
+  // Without an answer the capture is saved for friends, before the process can be killed or the
+  // moment seals.
+  useEffect(() => {
+    if (globeRetake) {
+      const selectFriends = (): void => globeRetake.resolveVisibility('friends');
+      return combineUnsubscribes([
+        appState.subscribe(selectFriends),
+        clock.setTimer(selectFriends, globeRetake.deadline - clock.now().getTime()),
+      ]);
+    }
+  }, [appState, clock, globeRetake]);
 
-  function confirmGlobeRetake(capture: Capture): Promise<Visibility> {
-    if (!appState.isActive()) {
+  function confirmGlobeRetake(capture: Capture, sealAt: number): Promise<Visibility> {
+    const deadline = sealAt - CONFIRMATION_SEAL_MARGIN_MS;
+    if (!appState.isActive() || clock.now().getTime() >= deadline) {
       return Promise.resolve('friends');
     }
     const choice = new Promise<Visibility>(resolve =>
-      setGlobeRetake({ capture, resolveVisibility: resolve }),
+      setGlobeRetake({ capture, deadline, resolveVisibility: resolve }),
     );
     return choice.finally(() => setGlobeRetake(null));
   }
 
-  /** A retake replaces only a place that the moment still has, while it is still the capture. */
-  async function attachPlace(capture: Capture, place: Place, isRetake: boolean): Promise<void> {
+  async function chooseVisibility(capture: Capture): Promise<Visibility> {
     const entry = journal.getEntry(capture.localDate);
-    if (!isRetake || (entry?.place && entry.capturedAt === capture.capturedAt)) {
+    const globeChoice =
+      entry?.visibility === 'globe' ? await confirmGlobeRetake(capture, entry.sealAt) : 'friends';
+    // The entry is read again, because another phone can narrow it during the confirmation.
+    const visibility =
+      journal.getEntry(capture.localDate)?.visibility ?? userStore.getState().defaultVisibility;
+    return visibility === 'globe' ? globeChoice : visibility;
+  }
+
+  /** Does nothing when `capture` has been replaced, or the place removed, since the shutter press. */
+  async function attachPlace(capture: Capture, place: Place): Promise<void> {
+    const entry = journal.getEntry(capture.localDate);
+    if (entry?.capturedAt === capture.capturedAt && !isPlaceRemoved(entry)) {
       await journal.updateDetails(capture.localDate, { place });
     }
   }
@@ -90,13 +116,10 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
   }
 
   async function storeCapture(capture: Capture, pendingPlace: PendingPlace): Promise<void> {
-    const previousEntry = journal.getEntry(capture.localDate);
-    const visibility = previousEntry?.visibility ?? userStore.getState().defaultVisibility;
-    const confirmedVisibility =
-      visibility === 'globe' ? await confirmGlobeRetake(capture) : visibility;
-    await journal.saveCapture(capture, confirmedVisibility);
-    const isRetake = Boolean(previousEntry);
-    const placeEdit = pendingPlace.then(place => place && attachPlace(capture, place, isRetake));
+    const visibility = await chooseVisibility(capture);
+    const isRetake = Boolean(journal.getEntry(capture.localDate));
+    await journal.saveCapture(capture, visibility);
+    const placeEdit = pendingPlace.then(place => place && attachPlace(capture, place));
     if (!isRetake && hasCrossedMidnight(capture)) {
       // The server accepts the place of a sealed moment only in the commit that creates it.
       journal.deferCommit(capture.localDate, placeEdit).catch(showErrorToast);
@@ -123,7 +146,7 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
     const entry = journal.getEntry(getLocalDate(clock.now(), clock.getTimeZone()));
     // A location failure is ignored; the editor can add the place later.
     const pendingPlace =
-      entry?.place === null ? Promise.resolve(null) : findCurrentPlace().catch(() => null);
+      entry && isPlaceRemoved(entry) ? Promise.resolve(null) : findCurrentPlace().catch(() => null);
     return capture => saveCapture(capture, pendingPlace);
   }
 

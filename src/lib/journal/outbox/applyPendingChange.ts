@@ -1,7 +1,7 @@
 import type { Moment } from '@fernday/domain';
 
 import { EMPTY_DETAILS } from './pendingChange';
-import type { PendingCapture, PendingChange } from './pendingChangeFormat';
+import type { Details, PendingCapture, PendingChange } from './pendingChangeFormat';
 import { getCaptureVisibility, getNarrowingFields, getWideningFields } from './visibility';
 
 type MediaFields = Pick<
@@ -12,6 +12,13 @@ type MediaFields = Pick<
 export function getMediaFields({ media, durationMs, capturedAt }: PendingCapture): MediaFields {
   const { mediaType, mediaKey, thumbKey, thumbHash } = media;
   return { mediaType, mediaKey, thumbKey, thumbHash, durationMs, capturedAt };
+}
+
+/** Returns the fields that `details` sets on a moment. */
+export function getDetailFields(
+  details: Partial<Details>,
+): Partial<Details> & Pick<Moment, 'wasPlaceRemoved'> {
+  return details.place === null ? { ...details, wasPlaceRemoved: true } : details;
 }
 
 /** Returns the moment that the user sees: `storedMoment` as it will be once `change` is synced. */
@@ -30,7 +37,7 @@ export function applyPendingChange(
   return (
     moment && {
       ...moment,
-      ...change.details,
+      ...getDetailFields(change.details),
       taggedUserIds: change.taggedUserIds ?? moment.taggedUserIds,
     }
   );

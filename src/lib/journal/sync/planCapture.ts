@@ -1,6 +1,6 @@
 import { isSealed, type Moment } from '@fernday/domain';
 
-import { getMediaFields } from '@/lib/journal/outbox/applyPendingChange';
+import { getDetailFields, getMediaFields } from '@/lib/journal/outbox/applyPendingChange';
 import { isFutureCapture } from '@/lib/journal/outbox/futureCapture';
 import { EMPTY_DETAILS, getUploadDeadline } from '@/lib/journal/outbox/pendingChange';
 import type { PendingCapture, PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
@@ -57,7 +57,7 @@ export function planCapture(
       : { outcome: 'superseded', write: null };
   }
   const visibility = getCaptureVisibility(capture, moment);
-  const update = { ...change.details, ...getMediaFields(capture), visibility };
+  const update = { ...getDetailFields(change.details), ...getMediaFields(capture), visibility };
   return planCommit(capture, planUpdate(moment, update, now));
 }
 
@@ -86,7 +86,7 @@ function planCreation(
   }
   const fields = {
     ...EMPTY_DETAILS,
-    ...change.details,
+    ...getDetailFields(change.details),
     ...getMediaFields(capture),
     ownerId: change.ownerId,
     localDate: change.localDate,

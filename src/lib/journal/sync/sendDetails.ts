@@ -1,6 +1,7 @@
 import { isSealed, type Moment } from '@fernday/domain';
 import isEqual from 'fast-deep-equal';
 
+import { getDetailFields } from '@/lib/journal/outbox/applyPendingChange';
 import { listRetainedParts, settleLateEdit } from '@/lib/journal/outbox/lateEdits';
 import { hasMediaChange, omitUnchangedFields } from '@/lib/journal/outbox/pendingChange';
 import type { PendingChange } from '@/lib/journal/outbox/pendingChangeFormat';
@@ -23,7 +24,8 @@ export function planDetails(
   }
   const wideningFields = getWideningFields(widening, moment);
   if (!isSealed(moment, now)) {
-    return { isSealed: false, write: planUpdate(moment, { ...details, ...wideningFields }, now) };
+    const update = { ...getDetailFields(details), ...wideningFields };
+    return { isSealed: false, write: planUpdate(moment, update, now) };
   }
   const hasRetainedParts = listRetainedParts(moment, { details }).length > 0;
   return {
