@@ -1,7 +1,9 @@
+import type { NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import type { RootStackParamList } from '@/lib/navigation/routes';
 import type { SessionState } from '@/lib/session/sessionTypes';
 import { IntroductionScreen } from '@/screens/auth/IntroductionScreen';
@@ -33,6 +35,15 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
+function renderLayout({ children, state }: { children: ReactNode; state: NavigationState }): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard contentKey={state.routes.map(route => route.key).join()} />
+    </>
+  );
+}
+
 /**
  * No screen uses a native modal presentation, which would cover sheets and toasts on iOS. With
  * `getComponent` and Metro's inline requires, a screen's modules load when it first opens.
@@ -42,6 +53,7 @@ export function RootStack({ sessionState }: { sessionState: SessionState }): Rea
   const isMotionReduced = useReducedMotion();
   return (
     <Stack.Navigator
+      layout={renderLayout}
       screenOptions={{ headerShown: false, animation: isMotionReduced ? 'fade' : 'default' }}
     >
       {status === 'signed-out' && (

@@ -26,7 +26,7 @@ export function Overlay({ isOpen, label, onClose, children }: OverlayProps): Rea
   const { dismissToast } = useToast();
   const overlayId = useId();
   useBackButton(isOpen, onClose);
-  useOverlayRegistration(isOpen);
+  useOverlayRegistration(overlayId, isOpen);
   // An earlier toast would read as a message about the overlay.
   useEffect(() => dismissToast(), [dismissToast]);
   useEffect(

@@ -12,31 +12,35 @@ import { View } from 'react-native';
 import { useRequiredContext } from '@/hooks/app/useRequiredContext';
 import { useToast } from '@/hooks/ui/useToast';
 
-const OverlayCountContext = createContext<Dispatch<SetStateAction<number>> | null>(null);
+import { DoubleTapGuard } from './DoubleTapGuard';
+
+const OverlayIdsContext = createContext<Dispatch<SetStateAction<string[]>> | null>(null);
 
 /** Renders overlays above `children`, which it hides from screen readers while one is open. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  const [openCount, setOpenCount] = useState(0);
+  const [openIds, setOpenIds] = useState<string[]>([]);
+  const hasOpenOverlay = openIds.length > 0;
   const { setToastEdge } = useToast();
   // At the bottom edge a toast would cover the overlay's buttons.
-  useEffect(() => setToastEdge(openCount > 0 ? 'top' : 'bottom'), [openCount, setToastEdge]);
+  useEffect(() => setToastEdge(hasOpenOverlay ? 'top' : 'bottom'), [hasOpenOverlay, setToastEdge]);
   return (
-    <OverlayCountContext value={setOpenCount}>
+    <OverlayIdsContext value={setOpenIds}>
       <PortalProvider>
-        <View aria-hidden={openCount > 0} collapsable={false} className="flex-1">
+        <View aria-hidden={hasOpenOverlay} collapsable={false} className="flex-1">
           {children}
         </View>
       </PortalProvider>
-    </OverlayCountContext>
+      <DoubleTapGuard contentKey={openIds.join()} />
+    </OverlayIdsContext>
   );
 }
 
-export function useOverlayRegistration(isOpen: boolean): void {
-  const setOpenCount = useRequiredContext(OverlayCountContext, 'OverlayCountContext');
+export function useOverlayRegistration(overlayId: string, isOpen: boolean): void {
+  const setOpenIds = useRequiredContext(OverlayIdsContext, 'OverlayIdsContext');
   useEffect(() => {
     if (isOpen) {
-      setOpenCount(count => count + 1);
-      return () => setOpenCount(count => count - 1);
+      setOpenIds(ids => [...ids, overlayId]);
+      return () => setOpenIds(ids => ids.filter(id => id !== overlayId));
     }
-  }, [isOpen, setOpenCount]);
+  }, [isOpen, overlayId, setOpenIds]);
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -48,6 +49,7 @@ export function OfferCard(): ReactNode {
           >
             <Icon icon={X} tone="muted" />
           </Touchable>
+          <DoubleTapGuard contentKey={offer.id} />
         </Card>
       )}
       {acceptedOffer?.Sheet && (

@@ -14,6 +14,7 @@ import { PendingDayNotice } from '@/components/notices/PendingDayNotice';
 import { RetainedContentNotice } from '@/components/notices/RetainedContentNotice';
 import { useDelayedDays } from '@/components/notices/useDelayedDays';
 import { useTimeContext } from '@/components/notices/useTimeContext';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Icon } from '@/components/ui/Icon';
 import { NoticeLink } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
@@ -57,6 +58,7 @@ export function TodayNotices(): ReactNode {
             <Icon icon={isExpanded ? ChevronUp : ChevronDown} size={16} tone="accent" />
           </Touchable>
         )}
+        <DoubleTapGuard contentKey={otherNotices.length} />
       </View>
     )
   );

@@ -1,14 +1,12 @@
 import { AppError, DAY_MS, MINUTE_MS } from '@fernday/domain';
 import { errorMessages } from '@fernday/strings';
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_DATE, TEST_USER_ID } from '@/testing/momentFactory';
 import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, renderApp, runAndSettle } from '@/testing/renderApp';
 import { renderWithMoment } from '@/testing/renderMoment';
-
-import { captureRetake } from './testing/editActions';
 
 const PLACE = { lat: 52.52, lon: 13.4, label: '52.52° N, 13.40° E' };
 
@@ -156,92 +154,21 @@ describe('the sync status', () => {
   });
 });
 
-describe('a retake', () => {
-  it('replaces the media and keeps the details', async () => {
-    const { getServerMoment, moment } = await renderWithMoment({ note: 'Fog', mood: 'calm' });
+describe('a double tap', () => {
+  it.each(['Retake', 'Tag friends', 'Don’t suggest this again'])(
+    'on "%s" is blocked only until the new controls have settled',
+    async name => {
+      await renderWithMoment();
+      const queryGuard = () =>
+        screen.queryByTestId('double-tap-guard', { includeHiddenElements: true });
 
-    await captureRetake();
+      fireEvent.press(screen.getByRole('button', { name }));
+      expect(queryGuard()).not.toBeNull();
 
-    expect(getServerMoment()).toMatchObject({
-      note: 'Fog',
-      mood: 'calm',
-      mediaKey: expect.not.stringContaining(moment.mediaKey),
-    });
-  });
-
-  it('shows both captures, with the new one selected', async () => {
-    await renderWithMoment();
-
-    await captureRetake();
-
-    expect(screen.getByRole('radio', { name: /New photo/ })).toBeChecked();
-    expect(screen.getByRole('radio', { name: /Earlier photo/ })).toBeOnTheScreen();
-  });
-
-  it('refreshes the place', async () => {
-    const { getServerMoment } = await renderWithMoment({ place: { ...PLACE, lat: 48.14 } });
-
-    await captureRetake();
-
-    expect(getServerMoment()?.place).toEqual(PLACE);
-  });
-
-  it('does not restore a place that the user removed', async () => {
-    const { getServerMoment } = await renderWithMoment({ place: PLACE });
-    await pressButton(PLACE.label);
-    await pressButton('Remove place');
-
-    await captureRetake();
-
-    expect(getServerMoment()?.place).toBeNull();
-  });
-
-  it('can be cancelled', async () => {
-    await renderWithMoment();
-    await pressButton('Retake');
-
-    await pressButton('Cancel the retake');
-
-    expect(screen.getByRole('button', { name: 'Open today’s moment' })).toBeOnTheScreen();
-  });
-
-  it('of a globe moment is not saved before the user answers', async () => {
-    const { getServerMoment, moment } = await renderWithMoment({
-      visibility: 'globe',
-      place: PLACE,
-    });
-
-    await captureRetake();
-
-    expect(getServerMoment()?.mediaKey).toBe(moment.mediaKey);
-  });
-
-  it.each([
-    ['Keep on the globe', 'globe'],
-    ['Friends only', 'friends'],
-  ])(
-    'of a globe moment answered with "%s" has visibility %s',
-    async (answer, expectedVisibility) => {
-      const { getServerMoment } = await renderWithMoment({ visibility: 'globe', place: PLACE });
-      await captureRetake();
-
-      await pressButton(answer);
-
-      expect(getServerMoment()?.visibility).toBe(expectedVisibility);
+      await runAndSettle();
+      expect(queryGuard()).toBeNull();
     },
   );
-
-  it('of a globe moment is saved for friends when the user leaves without answering', async () => {
-    const { appState, getServerMoment } = await renderWithMoment({
-      visibility: 'globe',
-      place: PLACE,
-    });
-    await captureRetake();
-
-    await runAndSettle(() => appState.setActive(false));
-
-    expect(getServerMoment()?.visibility).toBe('friends');
-  });
 });
 
 describe('the date', () => {

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { OnThisDay } from '@/components/history/OnThisDay';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/device/useClock';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
@@ -113,6 +114,7 @@ export function TodayScreen(): ReactNode {
         )}
       </ScrollView>
       {noteSheet}
+      <DoubleTapGuard contentKey={visibleEntry ? 'moment' : 'camera'} />
     </TabScreen>
   );
 }
