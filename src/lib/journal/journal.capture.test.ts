@@ -211,9 +211,9 @@ describe('a full disk', () => {
     const retake = phone.createCapture('dunes');
     jest.spyOn(phone.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 
-    const save = phone.journal.saveCapture(retake, 'private');
+    const pendingSave = phone.journal.saveCapture(retake, 'private');
 
-    await expect(save).rejects.toMatchObject({ reason: 'storage-full' });
+    await expect(pendingSave).rejects.toMatchObject({ reason: 'storage-full' });
     expect(await phone.readMedia(phone.getEntry()?.mediaKey)).toBe('beach|2048px');
     expect(phone.fileSystem.files.get(retake.path)).toBe('dunes');
   });

@@ -186,14 +186,16 @@ describe('a first capture that is earlier than the one on the server', () => {
   it('keeps its files when it is superseded while an edit of it is being stored', async () => {
     const phone = await captureEarlier();
     const { setItem } = phone.storage;
-    const spy = jest.spyOn(phone.storage, 'setItem').mockImplementation(async (key, record) => {
-      if (record.includes('superseded')) {
-        spy.mockRestore();
-        void phone.updateDetails({ mood: 'calm' });
-        await flushPromises();
-      }
-      return setItem(key, record);
-    });
+    const setItemSpy = jest
+      .spyOn(phone.storage, 'setItem')
+      .mockImplementation(async (key, record) => {
+        if (record.includes('superseded')) {
+          setItemSpy.mockRestore();
+          void phone.updateDetails({ mood: 'calm' });
+          await flushPromises();
+        }
+        return setItem(key, record);
+      });
 
     await phone.setOnline(true);
     await flushPromises();

@@ -107,10 +107,10 @@ describe('an upload that fails halfway, followed by an offline restart', () => {
 });
 
 describe('a refusal', () => {
-  const refusal = new AppError('media-too-large', 'The thumbnail is too large');
+  const tooLargeError = new AppError('media-too-large', 'The thumbnail is too large');
 
   it('keeps the capture and its reason while later days upload', async () => {
-    const phone = await startPhoneWithFailedUpload(refusal);
+    const phone = await startPhoneWithFailedUpload(tooLargeError);
     await phone.advanceTime(DAY_MS);
 
     await phone.saveCapture('dunes');
@@ -131,7 +131,7 @@ describe('a refusal', () => {
   });
 
   it('is retried by retrySync', async () => {
-    const phone = await startPhoneWithFailedUpload(refusal);
+    const phone = await startPhoneWithFailedUpload(tooLargeError);
 
     await phone.retrySync();
 
@@ -146,7 +146,7 @@ describe('a refusal', () => {
 
   it('returns to the copy on the server when the user discards a retake', async () => {
     const phone = await startPhoneWithDraft();
-    jest.spyOn(phone.repositories.media, 'put').mockRejectedValueOnce(refusal);
+    jest.spyOn(phone.repositories.media, 'put').mockRejectedValueOnce(tooLargeError);
     await phone.saveCapture('dunes');
 
     await phone.discardChanges();

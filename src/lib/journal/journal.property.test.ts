@@ -48,13 +48,13 @@ function expectReportedAudienceToCoverServer({ audienceReports }: SimulationResu
 }
 
 function expectNoLostCapture({ server, captures, finalSnapshots }: SimulationResult) {
-  const keptCaptures = [
+  const storedCaptures = [
     ...[...server.moments.values()].map(moment => moment.capturedAt),
     ...finalSnapshots.flatMap(snapshot => snapshot.unsavedCaptures),
   ];
   for (const [capturedAt, { isSaved, isDiscarded }] of captures) {
     if (isSaved && !isDiscarded) {
-      expect(keptCaptures).toContain(capturedAt);
+      expect(storedCaptures).toContain(capturedAt);
     }
   }
 }

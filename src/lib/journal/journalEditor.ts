@@ -31,7 +31,7 @@ import {
   removeUnsavedContent,
 } from './outbox/unsavedContent';
 import { raiseMaxServerVisibility } from './outbox/visibility';
-import { retainRetakenMedia } from './sync/retakenMedia';
+import { prepareRetakenMedia } from './sync/retakenMedia';
 import type { SyncEngine } from './sync/startSyncEngine';
 import type { SyncContext } from './sync/syncContext';
 
@@ -106,8 +106,10 @@ export function createJournalEditor(context: SyncContext, engine: SyncEngine): J
     saveCapture: (capture, visibility) =>
       runEdit(capture.localDate, async (moment, now) => {
         const { localDate, mediaType } = capture;
-        const isRetained = moment && !isSealed(moment, now) && !hasUnusableMedia(localDate);
-        const retakenMedia = isRetained ? await retainRetakenMedia(context, moment) : undefined;
+        const needsAlternative = moment && !isSealed(moment, now) && !hasUnusableMedia(localDate);
+        const retakenMedia = needsAlternative
+          ? await prepareRetakenMedia(context, moment)
+          : undefined;
         const keys = files.createKeys(localDate, mediaType);
         const media: LocalMedia = { ...keys, mediaType, thumbHash: '', stage: 'captured' };
         const { originalPath } = files.getPaths(media);

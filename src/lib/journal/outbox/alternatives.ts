@@ -2,7 +2,7 @@ import { isSealed, MINUTE_MS, type Moment } from '@fernday/domain';
 import { pick } from 'es-toolkit/object/pick';
 
 import { applyPendingChange } from './applyPendingChange';
-import type { LocalMedia, PendingCapture, PendingChange } from './pendingChangeFormat';
+import type { Alternative, LocalMedia, PendingCapture, PendingChange } from './pendingChangeFormat';
 import { addUnsavedContent } from './unsavedContent';
 
 const DOWNLOAD_SEAL_MARGIN_MS = 10 * MINUTE_MS;
@@ -19,7 +19,7 @@ export function getDownloadDeadline(capture: PendingCapture): number {
 export function addAlternative(
   change: PendingChange,
   reason: 'retaken' | 'superseded',
-  moment: Moment,
+  moment: Pick<Moment, keyof Alternative>,
   media: LocalMedia | null,
 ): PendingChange {
   const alternative = {

@@ -60,10 +60,6 @@ export function createOutboxFiles(fileSystem: FileSystem, ownerId: string): Outb
     return (await fileSystem.listFiles(directory)).map(({ name }) => `${directory}/${name}`);
   }
 
-  function copyFile(sourcePath: string, destinationPath: string): Promise<void> {
-    return lock.runExclusive(() => fileSystem.copyFile(sourcePath, destinationPath));
-  }
-
   function removePaths(paths: string[]): Promise<void> {
     return lock.runExclusive(async () => {
       await Promise.all(paths.map(path => fileSystem.removePath(path)));
@@ -76,7 +72,7 @@ export function createOutboxFiles(fileSystem: FileSystem, ownerId: string): Outb
     getPaths,
     close: lock.close,
     moveFile: (...paths) => lock.runExclusive(() => fileSystem.moveFile(...paths)),
-    copyFile,
+    copyFile: (...paths) => lock.runExclusive(() => fileSystem.copyFile(...paths)),
     removeMedia: keys => removePaths(Object.values(getPaths(keys))),
 
     async removeOtherFiles(usedMedia) {

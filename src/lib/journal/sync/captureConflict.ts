@@ -1,5 +1,4 @@
 import { getErrorReason, type Moment } from '@fernday/domain';
-import { pick } from 'es-toolkit/object/pick';
 import { pickBy } from 'es-toolkit/object/pickBy';
 
 import { addAlternative } from '@/lib/journal/outbox/alternatives';
@@ -63,15 +62,17 @@ export function settleEarlierCapture(
   moment: Moment | null,
   now: Date,
 ): PendingChange {
-  const nextChange = addUnsavedContent(clearCapture(change), {
-    reason: 'superseded',
-    media: capture.media,
-    alternative: {
-      ...pick(capture, ['capturedAt', 'durationMs', 'visibility', 'visibilityChosenAt']),
-      place: change.details.place ?? null,
-      taggedUserIds: change.taggedUserIds ?? [],
-    },
-  });
+  const earlierMoment = {
+    ...capture,
+    place: change.details.place ?? null,
+    taggedUserIds: change.taggedUserIds ?? [],
+  };
+  const nextChange = addAlternative(
+    clearCapture(change),
+    'superseded',
+    earlierMoment,
+    capture.media,
+  );
   if (!moment) {
     return settleOrphanedEdits(nextChange);
   }

@@ -72,7 +72,7 @@ export function listMediaSteps(
 ): SyncStep[] {
   const { capture } = change;
   const captureStep = capture && getCaptureStep(change, capture, storedMoment, now);
-  return compact<SyncStep | false | null | undefined>([
+  return compact([
     // Retaken media is processed only if the user chooses it, so that it cannot delay the retake.
     ...difference(listLocalMedia(change), listRetakenMedia(change)).map(getProcessingStep),
     ...listExpiredMedia(change, storedMoment, now).map<SyncStep>(media => ({
@@ -80,7 +80,7 @@ export function listMediaSteps(
       media,
     })),
     captureStep?.kind === 'upload-media' && captureStep,
-    capture?.isAlternativeMissing && { kind: 'download-retaken-media', capture },
+    capture?.isAlternativeMissing && { kind: 'download-retaken-media' as const, capture },
   ]);
 }
 

@@ -13,7 +13,7 @@ import type { SyncContext } from './syncContext';
  * Returns the files of `moment` as outbox media, or null when they are not on the phone. Never
  * rejects or waits for the network, because the retake of `moment` is not stored yet.
  */
-export async function retainRetakenMedia(
+export async function prepareRetakenMedia(
   context: SyncContext,
   moment: Moment,
 ): Promise<LocalMedia | null> {

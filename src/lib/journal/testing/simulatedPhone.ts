@@ -105,10 +105,10 @@ export async function startSimulatedPhone(
       const day = entry ?? pendingDays.find(({ localDate }) => localDate === moment.localDate);
       const status = day?.audienceStatus;
       if (status) {
-        const shownVisibility = entry?.visibility ?? 'private';
+        const displayedVisibility = entry?.visibility ?? 'private';
         reports.push({
           reportedVisibility:
-            status.kind === 'narrowing' ? status.serverVisibility : shownVisibility,
+            status.kind === 'narrowing' ? status.serverVisibility : displayedVisibility,
           knownVisibility: getEffectiveVisibility(moment, clock.now()),
         });
       }
