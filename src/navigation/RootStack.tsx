@@ -35,7 +35,13 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-function renderLayout({ children, state }: { children: ReactNode; state: NavigationState }): ReactElement {
+function renderLayout({
+  children,
+  state,
+}: {
+  children: ReactNode;
+  state: NavigationState;
+}): ReactElement {
   return (
     <>
       {children}

@@ -1,8 +1,10 @@
 import { getErrorMessage } from '@fernday/strings';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useServices } from '@/hooks/app/useServices';
+import { useIsAppVisible } from '@/hooks/device/useDeviceState';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { useTimeout } from '@/hooks/ui/useTimeout';
@@ -44,7 +46,19 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
     setToastEdge,
   }));
 
-  useTimeout(toast?.isProgress ? null : toast, TOAST_DURATION_MS, controller.dismissToast);
+  // A toast that arrives in the background or under the lock waits until the user can see it. One
+  // that they have seen would be outdated on their return.
+  const { appState } = useServices();
+  const isAppVisible = useIsAppVisible();
+  useTimeout(
+    isAppVisible && !toast?.isProgress && toast,
+    TOAST_DURATION_MS,
+    controller.dismissToast,
+  );
+  useEffect(
+    () => appState.subscribeToStatus(status => status === 'background' && setToast(null)),
+    [appState],
+  );
 
   return (
     <ToastContext value={controller}>

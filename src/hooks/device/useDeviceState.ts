@@ -9,11 +9,17 @@ export function useIsOnline(): boolean {
   return useSyncExternalStore(network.subscribe, network.isOnline);
 }
 
-/** True while the calling screen is on top and the app is unlocked and in the foreground. */
-export function useIsScreenVisible(): boolean {
+/** True while the app is unlocked and in the foreground. */
+export function useIsAppVisible(): boolean {
   const { appState } = useServices();
   const isAppActive = useSyncExternalStore(appState.subscribe, appState.isActive);
-  const isFocused = useIsFocused();
   const isUnlocked = useIsUnlocked();
-  return isAppActive && isFocused && isUnlocked;
+  return isAppActive && isUnlocked;
+}
+
+/** True while the calling screen is on top and the app is visible. */
+export function useIsScreenVisible(): boolean {
+  const isAppVisible = useIsAppVisible();
+  const isFocused = useIsFocused();
+  return isAppVisible && isFocused;
 }

@@ -1,8 +1,8 @@
-import { AppError } from '@fernday/domain';
+import { AppError, MINUTE_MS } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 
 import { TEST_USER_ID } from '@/testing/momentFactory';
-import { enterText, pressButton } from '@/testing/renderApp';
+import { enterText, pressButton, runAndSettle } from '@/testing/renderApp';
 
 import {
   listAccountKeys,
@@ -57,6 +57,17 @@ it('returns to sign-in after the deletion', async () => {
   await pressButton('Delete forever');
 
   expect(screen.getByRole('button', { name: 'Send me a code' })).toBeOnTheScreen();
+});
+
+it('confirms a deletion that completed in the background when the user returns', async () => {
+  const { appState, repositories } = await renderSettings();
+  await runAndSettle(() => appState.setActive(false));
+  await runAndSettle(() => repositories.users.setUser(TEST_USER_ID, null));
+  await runAndSettle(() => jest.advanceTimersByTime(MINUTE_MS));
+
+  await runAndSettle(() => appState.setActive(true));
+
+  expect(screen.getByText('Your account has been deleted')).toBeOnTheScreen();
 });
 
 it('confirms the deletion although its reply is lost', async () => {
