@@ -44,11 +44,13 @@ export function PlaceNameSheet({ place, isOpen, onClose }: PlaceNameSheetProps):
     resolver: zodResolver(placeNameFormSchema),
   });
 
+  /** Closes the sheet first, because a stored name moves the Remove button under a second tap. */
   function saveName(name: string | null): Promise<void> {
-    return updateUser({ kind: 'place-name', placeKey, name }).then(() => {
-      setKeepsAdjacentName(false);
-      onClose();
-    }, showErrorToast);
+    onClose();
+    return updateUser({ kind: 'place-name', placeKey, name }).then(
+      () => setKeepsAdjacentName(false),
+      showErrorToast,
+    );
   }
 
   const submitName = handleSubmit(({ name }) =>

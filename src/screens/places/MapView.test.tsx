@@ -4,6 +4,7 @@ import { range } from 'es-toolkit/math';
 
 import { createTestServices } from '@/testing/createTestServices';
 import { TEST_USER_ID } from '@/testing/momentFactory';
+import { neverSettle } from '@/testing/neverSettle';
 import { enterText, pressButton, pressControl, renderApp, runAndSettle } from '@/testing/renderApp';
 
 const HOME = createPlace({ lat: 52.52, lon: 13.4 });
@@ -96,6 +97,16 @@ it('removes a name', async () => {
   await pressButton('Remove name');
 
   expect(getServerNames()).toEqual({});
+});
+
+it('closes the name sheet without waiting for storage', async () => {
+  const { storage } = await openMap({}, [HOME]);
+  await pressButton(/Name this place/);
+  jest.spyOn(storage, 'setItem').mockImplementation(neverSettle);
+
+  await saveName('Home');
+
+  expect(screen.queryByRole('button', { name: 'Save' })).toBeNull();
 });
 
 it('refuses a name beyond MAX_PLACE_NAME_COUNT', async () => {
