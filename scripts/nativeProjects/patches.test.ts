@@ -52,12 +52,18 @@ describe('react-native-compressor on iOS', () => {
 });
 
 describe('react-native-image-picker', () => {
-  it('copies a picked file once on Android', () => {
+  it('makes no unreported copy of a picked photo on Android', () => {
     const source = readInstalledFile(
       'react-native-image-picker/android/src/main/java/com/imagepicker/Utils.java',
     );
 
-    expect(source.match(/[=] getAppSpecificStorageUri/g)).toHaveLength(1);
+    expect(source).not.toContain('uri = getAppSpecificStorageUri');
+  });
+
+  it('names its iOS copies with the prefix by which they are removed', () => {
+    const source = readInstalledFile('react-native-image-picker/ios/ImagePickerManager.mm');
+
+    expect(source).toContain('fileName = [@"rn_image_picker_lib_temp_" stringByAppendingString:');
   });
 
   it('returns the name that a photo has in the iOS library', () => {

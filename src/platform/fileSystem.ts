@@ -33,4 +33,6 @@ export interface FileSystem {
   moveFile(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file or a directory tree. A missing `path` is not an error. */
   removePath(path: string): Promise<void>;
+  /** Keeps `directory`, which need not exist yet, out of the phone's backups until it is removed. */
+  excludeFromBackups(directory: string): Promise<void>;
 }

@@ -8,14 +8,21 @@ export interface FakeFileSystem extends FileSystem {
   readonly files: Map<string, string>;
   /** Writes a file in /tmp, as a camera or an encoder does, and returns its path. */
   createTemporaryFile(content: string, extension?: string): string;
+  /** Lists the files that a backup of the phone would contain. */
+  listBackupPaths(): string[];
 }
 
 function toBytes(content: string): Uint8Array {
   return Uint8Array.from(content, character => character.charCodeAt(0));
 }
 
+function isWithinPath(path: string, ancestorPath: string): boolean {
+  return path === ancestorPath || path.startsWith(`${ancestorPath}/`);
+}
+
 export function createFakeFileSystem(): FakeFileSystem {
   const files = new Map<string, string>();
+  const backupExclusions = new Set<string>();
   let temporaryFileCount = 0;
 
   function readFile(path: string): string {
@@ -67,9 +74,19 @@ export function createFakeFileSystem(): FakeFileSystem {
 
     async removePath(path) {
       [...files.keys()]
-        .filter(filePath => filePath === path || filePath.startsWith(`${path}/`))
+        .filter(filePath => isWithinPath(filePath, path))
         .forEach(filePath => files.delete(filePath));
+      [...backupExclusions]
+        .filter(directory => isWithinPath(directory, path))
+        .forEach(directory => backupExclusions.delete(directory));
     },
+
+    excludeFromBackups: async directory => void backupExclusions.add(directory),
+
+    listBackupPaths: () =>
+      [...files.keys()]
+        .filter(path => isWithinPath(path, '/documents'))
+        .filter(path => ![...backupExclusions].some(directory => isWithinPath(path, directory))),
 
     createTemporaryFile(content, extension = 'jpg') {
       temporaryFileCount += 1;

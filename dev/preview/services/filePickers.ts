@@ -4,6 +4,8 @@ import type { PickedFile } from '@/platform/pickedFile';
 
 import type { BlobFileSystem } from './fileSystem';
 
+const OUTPUT_DIRECTORY = '/tmp/picked';
+
 async function pickFiles(
   fileSystem: BlobFileSystem,
   attributes: { accept?: string; multiple?: boolean },
@@ -15,10 +17,12 @@ async function pickFiles(
     input.click();
   });
   return Promise.all(
-    Array.from(input.files ?? [], async file => ({
-      path: await fileSystem.writeTemporaryFile(file, file.name.replace(/^.*\./, '')),
-      name: file.name,
-    })),
+    Array.from(input.files ?? [], async file => {
+      const extension = file.name.replace(/^.*\./, '');
+      const path = `${OUTPUT_DIRECTORY}/${crypto.randomUUID()}.${extension}`;
+      await fileSystem.writeBlob(path, file);
+      return { path, name: file.name };
+    }),
   );
 }
 
@@ -31,9 +35,14 @@ export function createImagePicker(fileSystem: BlobFileSystem): ImagePicker {
     },
 
     pickMedia: () => pickFiles(fileSystem, { accept: 'image/*,video/*', multiple: true }),
+
+    removeTemporaryFiles: () => fileSystem.removePath(OUTPUT_DIRECTORY),
   };
 }
 
 export function createDocumentPicker(fileSystem: BlobFileSystem): DocumentPicker {
-  return { pickArchives: () => pickFiles(fileSystem, { multiple: true }) };
+  return {
+    pickArchives: () => pickFiles(fileSystem, { multiple: true }),
+    removeTemporaryFiles: () => fileSystem.removePath(OUTPUT_DIRECTORY),
+  };
 }

@@ -128,5 +128,7 @@ export async function openFileSystem({ settings }: Device): Promise<BlobFileSyst
       await database.delete('files', path);
       await database.delete('files', getDirectoryRange(path));
     },
+
+    async excludeFromBackups() {},
   };
 }

@@ -1,5 +1,6 @@
 import { AVATAR_CHARACTERS, type AvatarCharacter } from '@fernday/domain';
 import { profileStrings } from '@fernday/strings';
+import { useMutation } from '@tanstack/react-query';
 import { clsx } from 'clsx';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactNode } from 'react';
@@ -28,6 +29,11 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode 
   const services = useServices();
   const { showErrorToast } = useToast();
   const optionSize = Math.floor(useSafeAreaFrame().width * OPTION_WIDTH_FRACTION);
+  const { mutate: pickPhoto, isPending: isPicking } = useMutation({
+    mutationFn: () => pickAvatarPhoto(services),
+    onSuccess: photo => photo && onChange(photo),
+    onError: error => showErrorToast(error),
+  });
 
   function selectCharacter(character: AvatarCharacter): void {
     services.haptics.playEffect('selection');
@@ -35,7 +41,10 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactNode 
   }
 
   function selectPhoto(): void {
-    pickAvatarPhoto(services).then(photo => photo && onChange(photo), showErrorToast);
+    // Picks are queued, so a second tap would reopen the picker after the first has closed.
+    if (!isPicking) {
+      pickPhoto();
+    }
   }
 
   return (

@@ -30,6 +30,8 @@ export interface ImportContext {
 }
 
 export interface ImportDirectories {
+  /** The parent of the other directories. */
+  root: string;
   /** The archives or photos that the user picked. */
   picked: string;
   previews: string;
@@ -49,6 +51,7 @@ function getRootDirectory({ services, userId }: ImportContext): string {
 export function getImportDirectories(context: ImportContext, importId: string): ImportDirectories {
   const directory = `${getRootDirectory(context)}/${importId}`;
   return {
+    root: directory,
     picked: `${directory}/picked`,
     previews: `${directory}/previews`,
     batches: `${directory}/batches`,
@@ -63,4 +66,14 @@ export function removeImportFiles(context: ImportContext): Promise<void> {
   return fileSystem
     .removePath(getRootDirectory(context))
     .catch(error => logger.warn('Removing the files of an import failed', error));
+}
+
+/** Removes the copies that the pickers still hold. Never rejects. */
+export async function removePickerFiles({ services }: ImportContext): Promise<void> {
+  const { documentPicker, imagePicker, logger } = services;
+  try {
+    await Promise.all([documentPicker.removeTemporaryFiles(), imagePicker.removeTemporaryFiles()]);
+  } catch (error) {
+    logger.warn('Removing the temporary files of the pickers failed', error);
+  }
 }

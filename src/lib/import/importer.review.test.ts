@@ -115,6 +115,24 @@ describe('the picked files', () => {
     expect(phone.listImportPaths()).toEqual([]);
   });
 
+  it('are in no backup, nor are their previews', async () => {
+    await phone.addDays(listSampleDays(1));
+    await loadPreviews();
+
+    expect(phone.listImportPaths()).toHaveLength(2);
+    expect(phone.fileSystem.listBackupPaths()).toEqual([]);
+  });
+
+  it('are removed by the next start when the app ends while a picker copies them', async () => {
+    phone.documentPicker.queueFiles({ 'export.zip': 'archive' });
+    phone.imagePicker.queueFiles({ 'beach.jpg': 'beach' });
+    await Promise.all([phone.documentPicker.pickArchives(), phone.imagePicker.pickMedia()]);
+
+    phone = await restartImportPhone(phone);
+
+    expect(phone.listImportPaths()).toEqual([]);
+  });
+
   it('are removed by the next start when the app ends during the review', async () => {
     await phone.addDays(listSampleDays(1));
 

@@ -59,18 +59,20 @@ export async function readPickedFiles(
   const { clock, documentPicker, fileSystem, imagePicker } = services;
   const isLibrary = pickerKind === 'library';
   const temporaryFiles = await (isLibrary
-    ? imagePicker.pickMedia()
-    : documentPicker.pickArchives());
+    ? imagePicker.pickMedia(signal)
+    : documentPicker.pickArchives(signal));
   if (temporaryFiles.length === 0) {
     return null;
   }
 
-  const pickedDirectory = getImportDirectories(context, importId).picked;
+  const directories = getImportDirectories(context, importId);
   const files: PickedFile[] = [];
   try {
+    // The files can be gigabytes, and contain whole journals and exact coordinates.
+    await fileSystem.excludeFromBackups(directories.root);
     for (const file of temporaryFiles) {
       assertNotAborted(signal);
-      const path = `${pickedDirectory}/${createUuid()}${getExtension(file.path)}`;
+      const path = `${directories.picked}/${createUuid()}${getExtension(file.path)}`;
       await fileSystem.moveFile(file.path, path);
       files.push({ ...file, path });
     }

@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createWriteLock } from '@/lib/tasks/writeLock';
 
 import { writeBatches } from './batchFiles';
-import { type ImportContext, removeImportFiles } from './importContext';
+import { type ImportContext, removeImportFiles, removePickerFiles } from './importContext';
 import type { Importer, ImportState } from './importTypes';
 import { type JobRunner, readJob, removeJob, startJobRunner, writeJob } from './jobRunner';
 import { createReviewDraft, type ReviewDraft } from './reviewDraft';
@@ -40,8 +40,8 @@ export function startImporter(context: ImportContext): ImporterHandle {
     if (job) {
       jobRunner = startJobRunner(context, job, setState);
     } else {
-      // A process that ended during a review has left its picked files.
-      await removeImportFiles(context);
+      // A process that ended during a pick or a review has left its files.
+      await Promise.all([removePickerFiles(context), removeImportFiles(context)]);
       setState({ status: 'idle' });
     }
   }

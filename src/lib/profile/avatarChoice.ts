@@ -26,12 +26,15 @@ export async function pickAvatarPhoto({
   if (originalPath === null) {
     return null;
   }
-  const path = await mediaProcessor.resizePhoto(originalPath, {
-    maxLongEdgePx: AVATAR_MAX_LONG_EDGE_PX,
-    quality: PHOTO_JPEG_QUALITY,
-  });
-  await fileSystem.removePath(originalPath);
-  return { avatarKind: 'picked-photo', path };
+  try {
+    const path = await mediaProcessor.resizePhoto(originalPath, {
+      maxLongEdgePx: AVATAR_MAX_LONG_EDGE_PX,
+      quality: PHOTO_JPEG_QUALITY,
+    });
+    return { avatarKind: 'picked-photo', path };
+  } finally {
+    await fileSystem.removePath(originalPath);
+  }
 }
 
 /** Returns the profile fields for `choice`, uploading it first when it is a new photo. */

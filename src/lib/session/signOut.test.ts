@@ -53,6 +53,18 @@ describe('signOut', () => {
     expect(restartedPhone.getStatus()).toBe('signed-out');
   });
 
+  it('removes the temporary files of the pickers', async () => {
+    const { manager, services } = await startSession();
+    const { documentPicker, fileSystem, imagePicker } = services;
+    documentPicker.queueFiles({ 'export.zip': 'archive' });
+    imagePicker.queueFiles({ 'beach.jpg': 'beach' });
+    await Promise.all([documentPicker.pickArchives(), imagePicker.pickMedia()]);
+
+    await manager.signOut();
+
+    expect(fileSystem.files.size).toBe(0);
+  });
+
   it('does not affect a later sign-in after a restart', async () => {
     const phone = await startSession();
     await phone.manager.signOut();

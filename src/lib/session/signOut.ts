@@ -46,7 +46,7 @@ export async function clearAccountData(
   services: Services,
   { userId, scopes }: SignOutRequest,
 ): Promise<void> {
-  const { logger, notifications, shareSheet, widget } = services;
+  const { documentPicker, imagePicker, logger, notifications, shareSheet, widget } = services;
   const logFailure = (error: unknown): void =>
     logger.error(`Failed to clear data of user ${userId}`, error);
 
@@ -55,6 +55,8 @@ export async function clearAccountData(
     widget.publishSnapshot(EMPTY_SNAPSHOT),
     notifications.cancelAllNotifications(),
     shareSheet.removeTemporaryFiles(),
+    documentPicker.removeTemporaryFiles(),
+    imagePicker.removeTemporaryFiles(),
     ...scopes.map(scope => clearAccountStorage(services, userId, scope)),
   ];
   await Promise.all(steps.map(step => step.catch(logFailure)));

@@ -1,13 +1,12 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick } from '@react-native-documents/picker';
+import { errorCodes, isErrorWithCode, pick } from '@react-native-documents/picker';
 
 import { createDocumentPicker } from './createDocumentPicker';
-import { classifyWriteError, fileSystem } from './fileSystem';
+import { copyContentUri, fileSystem, listTemporaryPaths } from './fileSystem';
 
 export const documentPicker = createDocumentPicker({
-  async pickDocuments() {
+  async pickDocuments(options) {
     try {
-      // Providers give a ZIP file various MIME types, so a type filter would disable valid files.
-      return await pick({ allowMultiSelection: true });
+      return await pick(options);
     } catch (error) {
       if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
         return [];
@@ -15,7 +14,7 @@ export const documentPicker = createDocumentPicker({
       throw error;
     }
   },
-  keepLocalCopy,
-  classifyWriteError,
+  copyContentUri,
+  listTemporaryPaths,
   fileSystem,
 });

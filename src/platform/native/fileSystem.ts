@@ -1,5 +1,6 @@
 import { AppError } from '@fernday/domain';
 import { fromByteArray, toByteArray } from 'base64-js';
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { v4 as createUuid } from 'uuid';
 
@@ -10,18 +11,21 @@ import { getParentDirectory, toFileUri } from './filePaths';
 const { fs } = BlobUtil;
 
 /** No library has an error code for a full disk, so a failure below this much space counts as one. */
-export const MIN_FREE_BYTES = 50_000_000;
+const MIN_FREE_BYTES = 50_000_000;
 
 async function getFreeByteCount(): Promise<number> {
   const diskUsage = await fs.df();
   return Number(diskUsage.free ?? diskUsage.internal_free);
 }
 
+export async function isStorageFull(): Promise<boolean> {
+  return (await getFreeByteCount()) < MIN_FREE_BYTES;
+}
+
 /** Returns the error of a failed write, with the reason `storage-full` when the disk is full. */
 export async function classifyWriteError(error: unknown): Promise<unknown> {
-  const freeByteCount = await getFreeByteCount();
-  return freeByteCount < MIN_FREE_BYTES
-    ? new AppError('storage-full', `A write failed with ${freeByteCount} bytes free: ${error}`)
+  return (await isStorageFull())
+    ? new AppError('storage-full', `A write failed below ${MIN_FREE_BYTES} free bytes: ${error}`)
     : error;
 }
 
@@ -69,6 +73,19 @@ export async function writeTemporaryFile(base64: string, extension: string): Pro
   const path = `${fs.dirs.CacheDir}/${createUuid()}.${extension}`;
   await replacePath(path, () => fs.writeFile(path, base64, 'base64'));
   return path;
+}
+
+/** Copies the content at an Android `content:` URI. A failure can leave a partial file. */
+export function copyContentUri(uri: string, destinationPath: string): Promise<void> {
+  return replacePath(destinationPath, () => fs.cp(uri, destinationPath));
+}
+
+/** Lists the files and directories in the system's temporary directory, which libraries share. */
+export async function listTemporaryPaths(): Promise<string[]> {
+  const directory =
+    Platform.OS === 'ios' ? `${getParentDirectory(fs.dirs.DocumentDir)}/tmp` : fs.dirs.CacheDir;
+  const names = await fs.ls(directory);
+  return names.map(name => `${directory}/${name}`);
 }
 
 export const fileSystem: FileSystem = {
@@ -148,4 +165,12 @@ export const fileSystem: FileSystem = {
   },
 
   removePath,
+
+  // On Android the manifest excludes every file.
+  async excludeFromBackups(directory) {
+    if (Platform.OS === 'ios') {
+      await createDirectory(directory);
+      await BlobUtil.ios.excludeFromBackupKey(directory);
+    }
+  },
 };

@@ -13,8 +13,6 @@ export function setArchive(texts: ArchiveTexts): void {
 export const archiveModules = {
   RNDocumentPicker: createModule({
     pick: createAsyncMethod([{ uri: 'content://export', name: 'export.zip', size: 1 }]),
-    keepLocalCopy: () =>
-      resolveInTask([{ status: 'success', localUri: `file://${createFile('/cache/copy/1.zip')}` }]),
   }),
   RNZipArchive: createModule({
     listContents: () =>

@@ -93,6 +93,8 @@ const blobUtil = createModule({
     }));
     invokeInTask(callback, null, entries);
   },
+  /** Lists only the temporary directory, in which no picker has left a file. */
+  ls: () => resolveInTask([]),
   readFile: (path: string) => resolveInTask(textsByPath.get(path)),
   writeFile: (path: string, encoding: string, data: string) =>
     resolveInTask(createFile(path, encoding === 'utf8' ? data : null)),
