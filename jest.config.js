@@ -7,25 +7,28 @@ const ES_MODULE_PACKAGES =
   'brotli|compress-commons|crc32-stream|d3-array|d3-geo|dfa|fontkit|internmap|is-stream|kdbush|p-limit|p-timeout|plist|supercluster|thumbhash|unicode-properties|unicode-trie|uuid|yocto-queue|zip-stream';
 const REACT_NATIVE_PACKAGES =
   '@?react-native[^/]*|@react-navigation|@gorhom|@shopify|nativewind|lucide-react-native|react-error-boundary';
-const PACKAGES_WITHOUT_WORKLETS =
-  '@react-navigation|@shopify|lucide-react-native|nativewind|react-native-(css-interop|screens|svg)';
-const FLOW_PACKAGES = 'react-native|@react-native/virtualized-lists';
+const WORKLET_PACKAGES = '@gorhom|react-native-(gesture-handler|reanimated|worklets)';
 
-const swcTransformer = [
-  '@swc/jest',
-  { jsc: { target: 'es2022', baseUrl: __dirname, paths: { '@/*': ['./src/*'] } } },
-];
+const REACT_TRANSFORMER = './jest/reactTransformer.js';
+const PATH_ALIASES = { baseUrl: __dirname, paths: { '@/*': ['./src/*'] } };
+const FLOW_PARSER = { syntax: 'flow', all: true, components: true, enums: true, jsx: true };
+const JSX_PARSER = { syntax: 'ecmascript', jsx: true };
 
-/** Replaces Babel, which is much slower, for libraries that need none of its plugins. */
-function createLibraryTransformer(parser) {
+function getReactSwcOptions(compilerOptions) {
   const react = { runtime: 'automatic', importSource: 'react-native-css-interop' };
   const transform = { react, useDefineForClassFields: false };
-  return ['@swc/jest', { jsc: { target: 'es2022', parser: { ...parser, jsx: true }, transform } }];
+  return {
+    jsc: { target: 'es2022', transform, ...compilerOptions },
+    // A module loads on its first use, as with Metro's inline requires.
+    module: { lazy: { patterns: ['.'] } },
+  };
 }
 
+const sharedLibraries = { runtime: './jest/runtime.js', testEnvironment: './jest/environment.js' };
+
 const nodeProject = {
-  testEnvironment: 'node',
-  transform: { '\\.(ts|m?js)$': swcTransformer },
+  ...sharedLibraries,
+  transform: { '\\.(ts|m?js)$': ['@swc/jest', { jsc: { target: 'es2022', ...PATH_ALIASES } }] },
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES})/)`],
 };
 
@@ -51,11 +54,15 @@ module.exports = {
       testPathIgnorePatterns: ['<rootDir>/src/repositories/'],
     },
     {
+      ...sharedLibraries,
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       roots: ['src'],
       testRegex: '\\.test\\.tsx$',
-      fakeTimers: { enableGlobally: true },
+      testEnvironmentOptions: {
+        customExportConditions: ['require', 'react-native'],
+        hasPermanentFakeTimers: true,
+      },
       resolver: './jest/resolver.js',
       globalSetup: './jest/compileStyles.js',
       // UTCDateMini must extend the real Date: the Date of the fake timers cannot be subclassed.
@@ -64,16 +71,16 @@ module.exports = {
       // Coverage merges only between projects that use the same transformer for a file.
       coveragePathIgnorePatterns: ['<rootDir>/src/'],
       transform: {
-        [`node_modules/(${FLOW_PACKAGES})/.+\\.js$`]: createLibraryTransformer({
-          syntax: 'flow',
-          all: true,
-          components: true,
-          enums: true,
-        }),
-        [`node_modules/(${PACKAGES_WITHOUT_WORKLETS})/.+\\.m?js$`]: createLibraryTransformer({
-          syntax: 'ecmascript',
-        }),
-        '/packages/\\w+/src/.+\\.ts$': swcTransformer,
+        [`node_modules/(${WORKLET_PACKAGES})/.+\\.(js|tsx?)$`]: [
+          REACT_TRANSFORMER,
+          getReactSwcOptions(),
+        ],
+        'node_modules/@?react-native/.+\\.js$': [
+          '@swc/jest',
+          getReactSwcOptions({ parser: FLOW_PARSER }),
+        ],
+        'node_modules/.+\\.m?js$': ['@swc/jest', getReactSwcOptions({ parser: JSX_PARSER })],
+        '^.+\\.(js|ts|tsx)$': [REACT_TRANSFORMER, getReactSwcOptions(PATH_ALIASES)],
       },
       transformIgnorePatterns: [
         `node_modules/(?!(${REACT_NATIVE_PACKAGES}|${ES_MODULE_PACKAGES})/)`,

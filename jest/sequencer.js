@@ -3,7 +3,7 @@ const { partition } = require('es-toolkit/array');
 
 /**
  * Orders one screen test first, then the Node tests, then the other screen tests. The first one
- * fills the transform cache; otherwise each worker would transform all of React Native.
+ * fills the transform cache; otherwise each worker would transform the same modules.
  */
 module.exports = class Sequencer extends DefaultSequencer {
   sort(tests) {

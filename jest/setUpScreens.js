@@ -6,8 +6,12 @@ const { injectData } = require('react-native-css-interop/dist/runtime/native/sty
 require('react-native-css-interop/dist/runtime/components');
 injectData(require('../.cache/native-styles.json'));
 
-// React records a stack trace for each element, which is slow at Jest's limit of 100 frames.
-Error.stackTraceLimit = 10;
+// The library loads once per worker, so its own hooks would apply to the first test file only.
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanupAsync } = require('@testing-library/react-native');
+
+/** Long enough for the frames that React and Reanimated have requested and expect to run. */
+const FINAL_FRAMES_DURATION_MS = 100;
 
 // A warning from React or a library fails the test that caused it.
 const CONSOLE_METHOD_NAMES = ['warn', 'error'];
@@ -29,4 +33,11 @@ afterEach(() => {
   if (unexpectedMessage !== undefined) {
     throw new Error(`Unexpected console output: ${unexpectedMessage}`);
   }
+});
+
+afterEach(async () => {
+  await cleanupAsync();
+  await jest.advanceTimersByTimeAsync(FINAL_FRAMES_DURATION_MS);
+  // The fake clock scans every pending timer for each one that it runs.
+  jest.clearAllTimers();
 });

@@ -1,7 +1,7 @@
 import { EMULATOR_HOST, getEmulatorPorts } from './ports';
 
-/** Turns off Java's optimising compiler, which costs more CPU time than it saves in a test run. */
-export const SHORT_RUN_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1' };
+/** Java's optimizing compiler and concurrent collector cost more CPU time than they save in a test run. */
+export const SHORT_RUN_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
 
 /**
  * Configures the Admin SDK of this process and its children to use only the emulators at

@@ -7,6 +7,9 @@ import { startEmulators } from './startEmulators';
 
 const PORT_OFFSET = getBasePortOffset() + 100;
 
+/** Makes garbage collections rarer, since rendering allocates many short-lived objects. */
+const YOUNG_GENERATION_FLAG = '--max-semi-space-size=64';
+
 /** Runs the Jest project "backend" against new emulators. Arguments are passed on to Jest. */
 async function runBackendTests(jestArguments: string[]): Promise<number> {
   Object.assign(process.env, SHORT_RUN_ENVIRONMENT);
@@ -18,7 +21,7 @@ async function runBackendTests(jestArguments: string[]): Promise<number> {
     applyEmulatorEnvironment(PORT_OFFSET);
     const jest = spawn(
       process.execPath,
-      [require.resolve('jest/bin/jest'), ...jestArguments, '--selectProjects', 'backend'],
+      [YOUNG_GENERATION_FLAG, require.resolve('jest/bin/jest'), ...jestArguments, '--selectProjects', 'backend'],
       { stdio: 'inherit' },
     );
     const [exitCode] = await once(jest, 'exit');

@@ -17,7 +17,7 @@ function recordRequest(json: string): void {
   }
 }
 
-/** Call it before `firebase/firestore` is imported. */
+/** Records until the test file ends. Call it before `firebase/firestore` is imported. */
 export function startQueryRecording(): void {
   setLogFunction(message => {
     const json = ADMIN_REQUEST_PATTERN.exec(message)?.[1];
@@ -33,6 +33,9 @@ export function startQueryRecording(): void {
     }
     return sendRequest(url, options);
   };
+  afterAll(() => {
+    globalThis.fetch = sendRequest;
+  });
 
   // Listeners use gRPC, so they are recorded with their first result.
   jest.doMock('firebase/firestore', () => {
