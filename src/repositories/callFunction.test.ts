@@ -19,7 +19,7 @@ it('rejects as unreachable when the connection fails', async () => {
 });
 
 it('rejects with server-error when the function crashes', async () => {
-  jest.spyOn(backend, 'call').mockRejectedValueOnce(new TypeError('value is undefined'));
+  jest.spyOn(backend, 'invokeCallable').mockRejectedValueOnce(new TypeError('value is undefined'));
 
   const response = callFunction(createClients('ada').functions, 'getServerTime', {});
 
