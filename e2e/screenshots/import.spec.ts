@@ -166,7 +166,7 @@ test('an unfinished job', async ({ backend, consoleProblems, openPhone }) => {
   await pressButton(phone, 'Already have daily photos?');
   await chooseDays(phone, await buildDays(40));
   await startImport(phone);
-  await page.locator('[aria-valuenow="83"]').waitFor();
+  await page.getByText('25 of 40 days saved').last().waitFor();
   await saveScreenshots(phone, 'import-running', SIZE_VARIANTS);
 
   await pressBack(phone);

@@ -47,7 +47,7 @@ export function DaySheet({ isOpen, day, choices, onClose }: DaySheetProps): Reac
   return (
     <Sheet
       isOpen={isOpen}
-      title={formatLocalDate(localDate, 'weekdayDayMonthYear')}
+      title={formatLocalDate(localDate, 'dayMonthYear')}
       headerAction={
         <Button label={commonStrings.done} variant="tinted" size="small" onPress={onClose} />
       }

@@ -1,7 +1,6 @@
 import { type ErrorReason, getMonthKey, isErrorReason } from '@fernday/domain';
 import { commonStrings, importJobStrings } from '@fernday/strings';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
@@ -49,7 +48,7 @@ export function MainJobAction({ state }: { state: JobState }): ReactNode {
       return state.progress.savedDayCount === 0 ? (
         <Button label={strings.restart} onPress={closeImport} />
       ) : (
-        <Button label={strings.openCalendar} icon={CalendarDays} onPress={openCalendar} />
+        <Button label={strings.openCalendar} onPress={openCalendar} />
       );
   }
 }
