@@ -1,5 +1,6 @@
 import 'react-native-get-random-values';
 import './global.css';
+import '@/app/configureZod';
 
 import { parseAppConfig } from '@/app/appConfig';
 import { createAuthPersistence } from '@/app/createAuthPersistence';

@@ -1,6 +1,7 @@
 // The entry of debug builds: the native adapters, connected to the emulators of `npm run dev`.
 import 'react-native-get-random-values';
 import '../global.css';
+import '@/app/configureZod';
 
 import { createAuthPersistence } from '@/app/createAuthPersistence';
 import { createNativeServices } from '@/app/createNativeServices';

@@ -7,6 +7,7 @@ import {
 } from '@fernday/domain';
 import * as full from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
+import { z } from 'zod';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -21,6 +22,9 @@ import {
   type WriteResult,
 } from './momentTransaction';
 import { observeDocument, observeQuery, type Observer } from './snapshotObserver';
+
+/** A restore or an import parses thousands of documents, which repays the compilation. */
+const compiledMomentSchema = z.lazy(() => z.compile(momentSchema));
 
 interface MomentPage {
   moments: Moment[];
@@ -118,7 +122,7 @@ export function createMomentRepository({
         lite.where('localDate', '<', beforeDate),
         lite.orderBy('localDate', 'desc'),
       );
-      const moments = await fetchPage(orderedQuery, momentSchema, pageSize);
+      const moments = await fetchPage(orderedQuery, compiledMomentSchema, pageSize);
       return { moments, nextBeforeDate: moments[pageSize - 1]?.localDate ?? null };
     },
 
@@ -130,7 +134,7 @@ export function createMomentRepository({
         lite.orderBy(lite.documentId()),
         ...(lastMoment ? [startAfterUpdate(lastMoment)] : []),
       );
-      return fetchPage(orderedQuery, momentSchema, maxCount);
+      return fetchPage(orderedQuery, compiledMomentSchema, maxCount);
     },
 
     subscribeToUpdates: ({ ownerId, updatedAfter, maxCount }, { onValue, onError }) =>

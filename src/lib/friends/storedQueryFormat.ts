@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { storedMomentSchema } from '@/lib/storage/storedMoment';
+import { storedMediaSchema, storedMomentListSchema } from '@/lib/storage/storedMoment';
 import { readReplaceableRecord, type RecordFormat, writeRecord } from '@/lib/storage/storedRecord';
 
 type StorageServices = Pick<Services, 'logger' | 'storage'>;
@@ -18,7 +18,7 @@ const activitySchema = z.object({
   actorId: z.string(),
   kind: z.enum(['request', 'accepted', 'tagged', 'posted']),
   refId: z.string(),
-  thumbnail: storedMomentSchema.pick({ thumbKey: true, thumbHash: true }).nullable(),
+  thumbnail: storedMediaSchema.pick({ thumbKey: true, thumbHash: true }).nullable(),
   readAt: z.number().nullable(),
   createdAt: z.number(),
 }) satisfies z.ZodType<Activity>;
@@ -46,7 +46,7 @@ const emailStatusSchema = z.object({
 const DATA_SCHEMAS: Record<string, z.ZodType> = {
   activity: z.object({ items: activitySchema.array(), hasMore: z.boolean() }),
   'email-status': emailStatusSchema,
-  'friend-moments': storedMomentSchema.array(),
+  'friend-moments': storedMomentListSchema,
   'friend-requests': requestSchema.array(),
   'is-today-loaded': z.literal(true),
   'latest-tags': activitySchema.array(),

@@ -3,11 +3,10 @@ import { compact } from 'es-toolkit/array/compact';
 import { difference } from 'es-toolkit/array/difference';
 import { groupBy } from 'es-toolkit/array/groupBy';
 import isEqual from 'fast-deep-equal';
-import { z } from 'zod';
 
 import type { Services } from '@/lib/services';
 import { getAccountStorageKey } from '@/lib/storage/accountStorage';
-import { storedMomentSchema } from '@/lib/storage/storedMoment';
+import { storedMomentListSchema } from '@/lib/storage/storedMoment';
 import {
   readReplaceableRecord,
   type RecordFormat,
@@ -26,7 +25,7 @@ import {
 } from './replicaIndex';
 
 const MONTH_FORMAT: RecordFormat<readonly Moment[]> = {
-  schema: z.array(storedMomentSchema),
+  schema: storedMomentListSchema,
   migrations: [],
 };
 
