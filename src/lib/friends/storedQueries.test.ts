@@ -48,6 +48,16 @@ it('writes nothing after a change to a query that is not stored', async () => {
   expect(setItem).not.toHaveBeenCalled();
 });
 
+it('writes nothing when the listeners repeat the stored data after a restart', async () => {
+  services.server.seedMoment({ ownerId: 'ben', visibility: 'friends' });
+  (await openTestFriends(services)).close();
+  const setItem = jest.spyOn(services.storage, 'setItem');
+
+  await openTestFriends(services);
+
+  expect(setItem).not.toHaveBeenCalled();
+});
+
 describe('the records of release 1', () => {
   const RELEASE_1_KEY = 'accounts/ada/cache/friend-moments';
 

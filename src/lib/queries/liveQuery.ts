@@ -22,7 +22,8 @@ export function createLiveQuery<Data>(
   return {
     queryKey,
     getData: () => query.state.data,
-    setData: data => void query.setData(data),
+    // A live query never goes stale. With a constant `updatedAt`, equal data is not stored again.
+    setData: data => void query.setData(data, { updatedAt: 0, manual: false }),
     setError: error => query.setState({ error }),
     subscribe: listener =>
       queryCache.subscribe(

@@ -1,5 +1,5 @@
 import { type ErrorReason, getErrorReason, MINUTE_MS } from '@fernday/domain';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -8,6 +8,20 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 /** The error reasons for which a retry of the same request can succeed. */
 export const TRANSIENT_REASONS: ErrorReason[] = ['unreachable', 'server-error', 'unknown'];
+
+/** Bounds the length of the render that follows, such as that of a grid whose thumbnails are cached. */
+const MAX_NOTIFICATIONS_PER_TASK = 12;
+
+const pendingNotifications: (() => void)[] = [];
+
+// By default, each query notifies React in a task of its own. Every commit walks the tree from its
+// root, so queries that settle together share one. The timers after the first find nothing to run.
+notifyManager.setScheduler(notification => {
+  pendingNotifications.push(notification);
+  setTimeout(() => {
+    pendingNotifications.splice(0, MAX_NOTIFICATIONS_PER_TASK).forEach(notify => notify());
+  }, 0);
+});
 
 /** Requests run while offline and fail at once, so a screen shows its offline state, not a spinner. */
 export function createQueryClient(): QueryClient {
