@@ -1,3 +1,6 @@
+import { keyBy } from 'es-toolkit/array/keyBy';
+import isEqual from 'fast-deep-equal';
+
 import type { Services } from '@/lib/services';
 import type { LocalNotification } from '@/platform/notifications';
 
@@ -6,18 +9,26 @@ export interface ScheduledNotification {
   deliveryTime: Date;
 }
 
-/** Schedules the future entries of `schedule`, and cancels every other id with `idPrefix`. */
+/**
+ * Schedules the future entries of `schedule` that are not in `appliedSchedule`, and cancels every id
+ * with `idPrefix` that `schedule` lacks.
+ */
 export async function replaceSchedule(
   { clock, notifications }: Pick<Services, 'clock' | 'notifications'>,
   idPrefix: string,
   schedule: ScheduledNotification[],
+  appliedSchedule: ScheduledNotification[] = [],
 ): Promise<void> {
   const expectedIds = schedule.map(({ notification }) => notification.id);
   const scheduledIds = await notifications.listScheduledIds();
   await notifications.cancelNotifications(
     scheduledIds.filter(id => id.startsWith(idPrefix) && !expectedIds.includes(id)),
   );
-  for (const { notification, deliveryTime } of schedule) {
+  const appliedEntries = keyBy(appliedSchedule, entry => entry.notification.id);
+  const changedEntries = schedule.filter(
+    entry => !isEqual(entry, appliedEntries[entry.notification.id]),
+  );
+  for (const { notification, deliveryTime } of changedEntries) {
     if (deliveryTime > clock.now()) {
       await notifications.scheduleNotification(notification, deliveryTime);
     }

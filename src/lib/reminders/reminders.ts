@@ -28,6 +28,12 @@ const listDatesFrom = memoize((firstDate: LocalDate) =>
   Array.from({ length: REMINDER_DAY_COUNT }, (_, dayIndex) => addLocalDays(firstDate, dayIndex)),
 );
 
+/** Memoized, because a capture changes no other date's time, and each takes four Intl calls. */
+const getDeliveryTime = memoize(
+  (parameters: Parameters<typeof getInstant>) => getInstant(...parameters),
+  { getCacheKey: String },
+);
+
 /** Returns the dates for which the phone decides on reminders, starting with today. */
 export function listReminderDates(now: Date, timeZone: string): LocalDate[] {
   return listDatesFrom(getLocalDate(now, timeZone));
@@ -48,7 +54,7 @@ export function listReminders(inputs: ReminderInputs, now: Date): ScheduledNotif
     .filter(localDate => !capturedDates.includes(localDate))
     .map(localDate => ({
       notification: createNotification(localDate),
-      deliveryTime: getInstant(localDate, reminderTime, timeZone),
+      deliveryTime: getDeliveryTime([localDate, reminderTime, timeZone]),
     }))
     .filter(({ deliveryTime }) => deliveryTime > now);
 }

@@ -128,6 +128,15 @@ describe('moments', () => {
     expect(phone.scheduled.has(TOMORROW_ID)).toBe(true);
   });
 
+  it('does not schedule the other dates again after a capture', async () => {
+    const phone = await startReminderPhone();
+    const scheduleNotification = jest.spyOn(phone.notifications, 'scheduleNotification');
+
+    await phone.saveCapture('beach');
+
+    expect(scheduleNotification.mock.calls.map(([{ id }]) => id)).not.toContain(TOMORROW_ID);
+  });
+
   it('dismisses a delivered reminder on capture', async () => {
     const phone = await startReminderPhone({ reminderTime: '09:00' });
     await phone.notifications.showNotification(buildNotification(TODAY_ID));

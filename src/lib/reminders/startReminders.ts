@@ -9,7 +9,7 @@ import isEqual from 'fast-deep-equal';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Journal } from '@/lib/journal/journalTypes';
-import { replaceSchedule } from '@/lib/notifications/replaceSchedule';
+import { replaceSchedule, type ScheduledNotification } from '@/lib/notifications/replaceSchedule';
 import { type ScheduleUpdates, startScheduleUpdates } from '@/lib/notifications/scheduleUpdates';
 import type { Services } from '@/lib/services';
 import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
@@ -53,24 +53,25 @@ export function startReminders(
   sources: ReminderSources,
 ): ScheduleUpdates {
   const { clock, notifications } = services;
-  let appliedInputs: ReminderInputs | null = null;
+  let applied: { inputs: ReminderInputs; schedule: ScheduledNotification[] } | null = null;
 
   async function applyInputs(inputs: ReminderInputs): Promise<void> {
+    const appliedSchedule = applied?.schedule;
+    // Stays null after a failure, so the next run schedules every reminder again.
+    applied = null;
     await writeHandledDates(services, sources.userId, inputs.dates);
     // A capture also dismisses a reminder that has already been delivered.
     await notifications.cancelNotifications(inputs.capturedDates.map(getReminderId));
     const reminders = listReminders(inputs, clock.now());
-    const undeliveredReminders = await recordDeliveryTimes(services, sources.userId, reminders);
-    await replaceSchedule(services, REMINDER_ID_PREFIX, undeliveredReminders);
+    const schedule = await recordDeliveryTimes(services, sources.userId, reminders);
+    await replaceSchedule(services, REMINDER_ID_PREFIX, schedule, appliedSchedule);
+    applied = { inputs, schedule };
   }
 
   async function reconcileReminders(): Promise<void> {
     const inputs = await readInputs(services, sources);
-    if (!isEqual(inputs, appliedInputs)) {
-      // Stays null after a failure, so the next run tries again.
-      appliedInputs = null;
+    if (!isEqual(inputs, applied?.inputs)) {
       await applyInputs(inputs);
-      appliedInputs = inputs;
     }
   }
 

@@ -73,8 +73,11 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
   const cancelStartupTimeout = clock.setTimer(endStartup, STARTUP_TIMEOUT_MS);
 
   function publishIfChanged(): void {
+    if (isStarting || isStopped) {
+      return;
+    }
     const snapshot = buildWidgetSnapshot(getContent(services, sources), imagePaths, clock);
-    if (isStarting || isStopped || isEqual(snapshot, publishedSnapshot)) {
+    if (isEqual(snapshot, publishedSnapshot)) {
       return;
     }
     publishedSnapshot = snapshot;
