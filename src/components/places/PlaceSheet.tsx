@@ -44,10 +44,13 @@ export function PlaceSheet({
   const isOwnMoment = useSession().userId === moment.ownerId;
   const placeName = usePlaceName(moment);
   const [isNaming, setIsNaming] = useState(false);
+  // The form and its library load with the first press, not with every moment that has a place.
+  const [isFormMounted, setIsFormMounted] = useState(false);
 
   function startNaming(): void {
     onClose();
     setIsNaming(true);
+    setIsFormMounted(true);
   }
 
   return (
@@ -69,7 +72,7 @@ export function PlaceSheet({
         )}
         {children}
       </Sheet>
-      {isOwnMoment && (
+      {isFormMounted && (
         <PlaceNameSheet
           key={getPlaceKey(place)}
           place={place}

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, {
@@ -61,7 +61,9 @@ export function Pager({
 
   const previousIndex = Math.max(index - 1, minIndex);
   const nextIndex = Math.min(index + 1, maxIndex);
-  const mountedIndexes = preloadsNeighbors
+  // The first render, which responds to a touch, mounts only the current page.
+  const areNeighborsMounted = useDeferredValue(preloadsNeighbors, false);
+  const mountedIndexes = areNeighborsMounted
     ? [previousIndex, index, nextIndex]
     : [secondaryIndex, index];
   const panGesture = usePanGesture({

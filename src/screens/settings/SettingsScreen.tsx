@@ -12,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 
 import { StackScreen } from '@/components/layout/StackScreen';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOwnerAuthentication } from '@/hooks/account/useOwnerAuthentication';
@@ -54,26 +55,28 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
           onPress={() => navigation.navigate('BlockedPeople')}
         />
       </ListGroup>
-      <LockGroup />
-      <AccountGroup />
-      <ListGroup title={settingsStrings.groups.data}>
-        <ImportRow />
-        <ListRow
-          icon={Download}
-          iconColor="green"
-          label={exportStrings.row}
-          onPress={() => runAsOwner('export', () => navigation.navigate('Export'))}
-        />
-        <SignOutRow />
-        <ListRow
-          icon={Trash}
-          iconColor="red"
-          label={deleteAccountStrings.title}
-          isDestructive
-          onPress={() => navigation.navigate('DeleteAccount')}
-        />
-      </ListGroup>
-      <AboutGroup />
+      <DeferredMount>
+        <LockGroup />
+        <AccountGroup />
+        <ListGroup title={settingsStrings.groups.data}>
+          <ImportRow />
+          <ListRow
+            icon={Download}
+            iconColor="green"
+            label={exportStrings.row}
+            onPress={() => runAsOwner('export', () => navigation.navigate('Export'))}
+          />
+          <SignOutRow />
+          <ListRow
+            icon={Trash}
+            iconColor="red"
+            label={deleteAccountStrings.title}
+            isDestructive
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+        <AboutGroup />
+      </DeferredMount>
     </StackScreen>
   );
 }
