@@ -45,6 +45,7 @@ export function buildHostScript(platform: Platform, options: RunOptions): string
   const parameters: RunParameters = {
     device: { storedValues: {}, byteCountsByPath: {} },
     isOnline: true,
+    hasPermissions: true,
     ...options,
     platform,
     appConfig: PLACEHOLDER_CONFIG,

@@ -67,6 +67,8 @@ export interface RunOptions {
   /** Defaults to a new installation. */
   device?: DeviceData;
   isOnline?: boolean;
+  /** For the camera, the microphone and the location. Notifications are always permitted. */
+  hasPermissions?: boolean;
 }
 
 export interface RunParameters extends Required<RunOptions> {

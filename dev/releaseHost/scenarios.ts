@@ -76,6 +76,15 @@ const CAPTURE_ON_OTHER_PHONE: Step = {
 };
 
 export const COLD_START = measureStep('Cold start to Today', LAUNCH.action, shutter);
+/** For an account without friends, on a phone without `hasPermissions`. */
+export const MINIMAL_COLD_START: Step = {
+  ...measureStep(
+    'Cold start, no friends or camera',
+    LAUNCH.action,
+    todayStrings.permission.requestTitle,
+  ),
+  durationMs: 1_000,
+};
 export const TAKE_PHOTO = measureStep('Take a photo', pressButton(shutter), todayStrings.retake);
 export const RESTORE = measureStep(
   'Sign in and restore',

@@ -84,11 +84,14 @@ export function selectDocumentIds(
     sortKey: toScalar(startAt.values[0]),
     id: startAt.values[1]?.referenceValue.split('/').at(-1),
   };
-  return Object.entries(collection)
+  const matches = Object.entries(collection)
     .filter(([, fields]) => isMatch(fields))
     .map(([id, fields]) => ({ id, sortKey: toScalar(fields[field.fieldPath]) }))
-    .filter(position => !cursor || comparePositions(position, cursor) > 0)
-    .sort(comparePositions)
-    .slice(0, limit)
-    .map(({ id }) => id);
+    .filter(position => !cursor || comparePositions(position, cursor) > 0);
+  // A restore requests the sample data's own order, and a sort for each page is slow in Valgrind.
+  const isSorted = matches.every(
+    (position, index) => comparePositions(matches[index - 1] ?? position, position) <= 0,
+  );
+  const sortedMatches = isSorted ? matches : matches.sort(comparePositions);
+  return sortedMatches.slice(0, limit).map(({ id }) => id);
 }

@@ -9,7 +9,7 @@ function getRandomBase64(byteCount: number): string {
   return btoa(String.fromCharCode(...bytes));
 }
 
-/** A phone in Germany that has granted every permission and has no widget. */
+/** A phone in Germany that has no widget. */
 export const deviceModules = {
   AndroidWidget: createModule({ getWidgetInfo: createAsyncMethod([]) }),
   BackgroundSyncModule: createModule({
@@ -32,7 +32,7 @@ export const deviceModules = {
     uses24HourClock: () => true,
   }),
   RNPermissions: createModule({
-    check: createAsyncMethod('granted'),
+    check: createAsyncMethod(parameters.hasPermissions ? 'granted' : 'denied'),
     checkNotifications: createAsyncMethod({ status: 'granted' }),
   }),
 };
