@@ -1,6 +1,6 @@
 import { formatLocalDate, historyStrings } from '@fernday/strings';
 import { compact } from 'es-toolkit/array/compact';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { FlatList, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -19,15 +19,18 @@ const SCREEN_MARGIN = 12;
 const CARD_GAP = 10;
 /** Leaves part of the next card in view. */
 const CARD_WIDTH_FRACTION = 0.8;
-const LIST_STYLE = { gap: CARD_GAP, paddingHorizontal: SCREEN_MARGIN };
+const LIST_PADDING = SCREEN_MARGIN - CARD_GAP / 2;
+const LIST_STYLE = { paddingHorizontal: LIST_PADDING };
 
 const strings = historyStrings.onThisDay;
 
 /** A screen-wide carousel of today's memories. Renders nothing when there are none. */
 export function OnThisDay(): ReactNode {
-  const memories = useMemories();
+  // The cards render after the task that parses their months, and a touch can interrupt them.
+  const memories = useDeferredValue(useMemories());
   const contentWidth = useSafeAreaFrame().width - 2 * SCREEN_MARGIN;
   const cardWidth = memories.length > 1 ? contentWidth * CARD_WIDTH_FRACTION : contentWidth;
+  const cardInterval = cardWidth + CARD_GAP;
   return (
     memories.length > 0 && (
       <View className="gap-2.5 pt-5">
@@ -44,7 +47,12 @@ export function OnThisDay(): ReactNode {
           // Each mounted card downloads and decodes a full photo.
           initialNumToRender={2}
           windowSize={3}
-          snapToInterval={cardWidth + CARD_GAP}
+          getItemLayout={(_memories, index) => ({
+            index,
+            length: cardInterval,
+            offset: LIST_PADDING + index * cardInterval,
+          })}
+          snapToInterval={cardInterval}
           decelerationRate="fast"
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={LIST_STYLE}
@@ -69,7 +77,7 @@ function MemoryCard({ memory: { age, entry }, width, height }: MemoryCardProps):
       aria-label={compact([title, date, entry.note]).join(', ')}
       onPress={() => openMoment(entry)}
       className="justify-between overflow-hidden rounded-[28px] bg-muted"
-      style={{ width, height }}
+      style={{ width, height, marginHorizontal: CARD_GAP / 2 }}
     >
       <MediaImage
         media={entry}

@@ -25,7 +25,7 @@ import { SYNC_STATUS_ICONS } from './momentIcons';
 const strings = momentStrings.sealing;
 
 interface StatusCapsulesProps {
-  moment: Moment;
+  moment: Pick<Moment, 'importedFrom' | 'ownerId' | 'permanentAt' | 'sealAt' | 'state'>;
   syncStatus?: SyncStatus;
 }
 

@@ -14,7 +14,7 @@ export function useIsImportSuggested(): boolean {
   const isNewAccount = useToday() < addLocalDays(useJoinDate(), NEW_ACCOUNT_DAY_COUNT);
   const capturedEntryCount = useCapturedEntryCount();
   const hasOnlyCapturedEntries = useJournalValue(
-    ({ summary }) => !summary.isRestoring && summary.entryCount === capturedEntryCount,
+    ({ summary }) => summary.restoreCursor === null && summary.entryCount === capturedEntryCount,
   );
   const hasImport = useHasImport();
   return isNewAccount && hasOnlyCapturedEntries && !hasImport;

@@ -17,7 +17,7 @@ export function useHistoryBounds(): HistoryBounds {
 }
 
 /** Returns the start of the first month until that month is loaded. */
-function selectFirstEntryDate({ months, summary }: JournalState): LocalDate | undefined {
+export function selectFirstEntryDate({ months, summary }: JournalState): LocalDate | undefined {
   const [firstMonthKey] = summary.monthKeys;
   return firstMonthKey && (months[firstMonthKey]?.[0]?.localDate ?? getMonthStart(firstMonthKey));
 }

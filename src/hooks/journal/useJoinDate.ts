@@ -3,6 +3,6 @@ import { getJoinDate, type LocalDate } from '@fernday/domain';
 import { useUser } from '@/hooks/app/useSession';
 
 export function useJoinDate(): LocalDate {
-  const { createdAt, timeZone } = useUser();
-  return getJoinDate({ createdAt, timeZone });
+  const { createdAt, joinDate, timeZone } = useUser();
+  return getJoinDate({ createdAt, joinDate, timeZone });
 }

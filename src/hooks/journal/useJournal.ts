@@ -1,4 +1,5 @@
-import { getMonthKey, type LocalDate, type MonthKey } from '@fernday/domain';
+import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import { omit } from 'es-toolkit/object/omit';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -31,6 +32,25 @@ export function useJournalSummary(): JournalSummary {
 export function useJournalEntry(localDate: LocalDate): JournalEntry | null | undefined {
   useMonthLoading([getMonthKey(localDate)]);
   return useJournalValue(state => selectEntry(state, localDate));
+}
+
+/** As `useJournalEntry`, but re-renders only when a field that `selectFields` returns changes. */
+export function useEntryFields<Fields extends object>(
+  localDate: LocalDate,
+  selectFields: (entry: JournalEntry) => Fields,
+): Fields | null | undefined {
+  useMonthLoading([getMonthKey(localDate)]);
+  return useJournalValue(
+    useShallow(state => {
+      const entry = selectEntry(state, localDate);
+      return entry && selectFields(entry);
+    }),
+  );
+}
+
+/** As `useJournalEntry`, without the statuses, so the progress of an upload causes no render. */
+export function useJournalMoment(localDate: LocalDate): Moment | null | undefined {
+  return useEntryFields(localDate, entry => omit(entry, ['audienceStatus', 'syncStatus']));
 }
 
 /** As `useJournalEntry`, for each of `localDates`. An edit of another date causes no render. */

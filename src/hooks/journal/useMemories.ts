@@ -1,16 +1,25 @@
 import { compact } from 'es-toolkit/array/compact';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useUser } from '@/hooks/app/useSession';
-import { listMemoryDates, type Memory } from '@/lib/calendar/memories';
+import { useToday } from '@/hooks/device/useClock';
+import { getJournalAge, listMemoryDates, type Memory } from '@/lib/calendar/memories';
 
-import { useHistoryBounds } from './useHistoryBounds';
-import { useJournalEntries } from './useJournal';
+import { selectFirstEntryDate } from './useHistoryBounds';
+import { useJoinDate } from './useJoinDate';
+import { useJournalEntries, useJournalValue } from './useJournal';
 
 /** Returns today's memories, oldest first. An edit of another date causes no render. */
 export function useMemories(): Memory[] {
-  const bounds = useHistoryBounds();
+  const today = useToday();
+  const joinDate = useJoinDate();
+  const journalAge = useJournalValue(
+    useShallow(state =>
+      getJournalAge({ firstEntryDate: selectFirstEntryDate(state) ?? today, joinDate, today }),
+    ),
+  );
   const { hiddenDates } = useUser();
-  const memoryDates = listMemoryDates(bounds, hiddenDates);
+  const memoryDates = listMemoryDates(today, journalAge, hiddenDates);
   const entries = useJournalEntries(memoryDates.map(({ localDate }) => localDate));
   return compact(
     memoryDates.map(({ age }, index) => {

@@ -1,6 +1,6 @@
 import { createPlace, type LocalDate, type Place } from '@fernday/domain';
 import { momentStrings } from '@fernday/strings';
-import { useIsMutating, useMutation } from '@tanstack/react-query';
+import { MutationObserver, useIsMutating, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
@@ -19,13 +19,21 @@ export function usePlaceAttachment(): PlaceAttachment {
   const { location, permissions } = useServices();
   const { journal } = useSession();
   const { showToast, showErrorToast } = useToast();
-  const { mutateAsync: findCurrentPlace } = useMutation({
-    mutationKey: MUTATION_KEY,
-    async mutationFn() {
-      const isGranted = (await permissions.getStatus('location')) === 'granted';
-      return isGranted ? createPlace(await location.getCoordinates()) : null;
-    },
-  });
+  const queryClient = useQueryClient();
+
+  async function readPlace(): Promise<Place | null> {
+    const isGranted = (await permissions.getStatus('location')) === 'granted';
+    return isGranted ? createPlace(await location.getCoordinates()) : null;
+  }
+
+  /** `useMutation` would re-render the camera when the lookup starts and when it ends. */
+  function findCurrentPlace(): Promise<Place | null> {
+    const observer = new MutationObserver(queryClient, {
+      mutationKey: MUTATION_KEY,
+      mutationFn: readPlace,
+    });
+    return observer.mutate().finally(() => observer.reset());
+  }
 
   function attachCurrentPlace(localDate: LocalDate): void {
     findCurrentPlace().then(

@@ -26,18 +26,35 @@ export interface Memory {
   entry: JournalEntry;
 }
 
+/** Decides which dates are memories. Unlike `firstEntryDate`, it rarely changes during a restore. */
+interface JournalAge {
+  earlierYearCount: number;
+  /** True while `firstEntryDate` or `joinDate` is less than a month ago. */
+  isUnderOneMonthOld: boolean;
+}
+
+export function getJournalAge({
+  firstEntryDate,
+  joinDate,
+  today,
+}: Omit<HistoryBounds, 'restoreCursor'>): JournalAge {
+  return {
+    earlierYearCount: getYear(today) - getYear(firstEntryDate),
+    isUnderOneMonthOld:
+      today < addLocalMonths(joinDate > firstEntryDate ? joinDate : firstEntryDate, 1),
+  };
+}
+
 /**
  * Returns the dates whose moments are memories on `today`, oldest first: every earlier year, a
- * month ago and, while `firstEntryDate` or `joinDate` is less than a month ago, a week ago.
+ * month ago and, while `isUnderOneMonthOld`, a week ago.
  */
 export function listMemoryDates(
-  { firstEntryDate, joinDate, today }: Omit<HistoryBounds, 'restoreCursor'>,
+  today: LocalDate,
+  { earlierYearCount, isUnderOneMonthOld }: JournalAge,
   hiddenDates: readonly LocalDate[],
 ): MemoryDate[] {
-  const yearCounts = range(getYear(today) - getYear(firstEntryDate), 0, -1);
-  const isUnderOneMonthOld = [firstEntryDate, joinDate].some(
-    date => today < addLocalMonths(date, 1),
-  );
+  const yearCounts = range(earlierYearCount, 0, -1);
   const ages: MemoryAge[] = [
     ...yearCounts.map<MemoryAge>(count => ({ unit: 'year', count })),
     { unit: 'month', count: 1 },
@@ -47,7 +64,7 @@ export function listMemoryDates(
   }
   return ages
     .flatMap(age => listDatesOfAge(today, age).map(localDate => ({ age, localDate })))
-    .filter(({ localDate }) => localDate >= firstEntryDate && !hiddenDates.includes(localDate));
+    .filter(({ localDate }) => !hiddenDates.includes(localDate));
 }
 
 function listDatesOfAge(today: LocalDate, { unit, count }: MemoryAge): LocalDate[] {

@@ -48,14 +48,17 @@ describe('a new phone', () => {
 
     phone = await restartPhone(phone);
 
-    expect(phone.getState().summary).toMatchObject({ entryCount: 800, isRestoring: false });
+    expect(phone.getState().summary).toMatchObject({ entryCount: 800, restoreCursor: null });
     expect(await loadAllEntries(phone)).toHaveLength(800);
   });
 
   it('restores the newest moments first', async () => {
     const phone = await startPhoneWithFailedSecondPage();
 
-    expect(phone.getState().summary).toMatchObject({ entryCount: 100, isRestoring: true });
+    expect(phone.getState().summary).toMatchObject({
+      entryCount: 100,
+      restoreCursor: expect.any(String),
+    });
     expect(phone.getEntry(YESTERDAY)?.localDate).toBe(YESTERDAY);
   });
 

@@ -9,8 +9,10 @@ import {
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { compact } from 'es-toolkit/array/compact';
 import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { sum } from 'es-toolkit/math/sum';
+import isEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type {
@@ -51,6 +53,17 @@ interface OutboxDay {
   retainedContent: DayRetainedContent | null;
 }
 
+/** How an outbox record changes the number of entries in its month: by -1, 0 or 1. */
+interface CountChange {
+  monthKey: MonthKey;
+  difference: number;
+}
+
+interface CountInputs {
+  momentCountsByMonth: Record<MonthKey, number>;
+  countChanges: CountChange[];
+}
+
 function createEntry(moment: Moment, statuses: Statuses): JournalEntry {
   // The server removes the tags of a private moment shortly after the change itself.
   const taggedUserIds = moment.visibility === 'private' ? [] : moment.taggedUserIds;
@@ -62,6 +75,23 @@ function mergeEntries(moments: readonly Moment[], days: OutboxDay[]): JournalEnt
     createEntry(moment, SAVED_STATUSES),
   );
   return sortBy([...savedEntries, ...compact(days.map(day => day.entry))], ['localDate']);
+}
+
+function countEntries({
+  momentCountsByMonth,
+  countChanges,
+}: CountInputs): Pick<JournalSummary, 'entryCount' | 'entryCountsByMonth' | 'monthKeys'> {
+  const entryCountsByMonth = { ...momentCountsByMonth };
+  for (const { monthKey, difference } of countChanges) {
+    entryCountsByMonth[monthKey] = (entryCountsByMonth[monthKey] ?? 0) + difference;
+  }
+  return {
+    entryCount: sum(Object.values(entryCountsByMonth)),
+    entryCountsByMonth,
+    monthKeys: Object.keys(entryCountsByMonth)
+      .filter(monthKey => entryCountsByMonth[monthKey] !== 0)
+      .sort(),
+  };
 }
 
 /** Returns null when `localDate` has no moment, or undefined until its month is loaded. */
@@ -81,6 +111,7 @@ export function createJournalStore(
 ): StoreApi<JournalState> {
   /** The replica's moments behind each month of the state that has no outbox record. */
   const savedMonths = new Map<MonthKey, readonly Moment[]>();
+  let previousCountInputs: CountInputs | undefined;
 
   function createOutboxDay(storedChange: PendingChange): OutboxDay {
     const now = services.clock.now();
@@ -125,45 +156,47 @@ export function createJournalStore(
 
   /** Rebuilds only the months that can differ from `previousMonths`, however many are loaded. */
   function updateMonths(previousMonths: Months, days: OutboxDay[]): Months {
-    const months = { ...previousMonths };
-    for (const [monthKey, moments] of replica.getLoadedMonths()) {
-      const monthDays = days.filter(day => getMonthKey(day.localDate) === monthKey);
-      if (monthDays.length > 0) {
-        months[monthKey] = mergeEntries(moments, monthDays);
+    const daysByMonth = groupBy(days, day => getMonthKey(day.localDate));
+    const rebuiltMonths: Record<MonthKey, JournalEntry[]> = {};
+    replica.getLoadedMonths().forEach((moments, monthKey) => {
+      const monthDays = daysByMonth[monthKey];
+      if (monthDays) {
+        rebuiltMonths[monthKey] = mergeEntries(moments, monthDays);
         savedMonths.delete(monthKey);
       } else if (savedMonths.get(monthKey) !== moments) {
-        months[monthKey] = moments.map(moment => createEntry(moment, SAVED_STATUSES));
+        rebuiltMonths[monthKey] = moments.map(moment => createEntry(moment, SAVED_STATUSES));
         savedMonths.set(monthKey, moments);
       }
-    }
-    return months;
+    });
+    const hasRebuiltMonths = Object.keys(rebuiltMonths).length > 0;
+    return hasRebuiltMonths ? { ...previousMonths, ...rebuiltMonths } : previousMonths;
   }
 
-  function createSummary(days: OutboxDay[]): JournalSummary {
+  function listCountChanges(days: OutboxDay[]): CountChange[] {
+    return days.map(({ localDate, entry }) => ({
+      monthKey: getMonthKey(localDate),
+      difference: (entry ? 1 : 0) - (replica.getMoment(localDate) ? 1 : 0),
+    }));
+  }
+
+  /** Counts again only when a count can have changed, because ten years have 121 months to sort. */
+  function createSummary(days: OutboxDay[], previousSummary?: JournalSummary): JournalSummary {
     const { momentCountsByMonth, restoreCursor } = replica.getIndex();
-    const entryCounts = { ...momentCountsByMonth };
-    for (const { localDate, entry } of days) {
-      const monthKey = getMonthKey(localDate);
-      const difference = (entry ? 1 : 0) - (replica.getMoment(localDate) ? 1 : 0);
-      entryCounts[monthKey] = (entryCounts[monthKey] ?? 0) + difference;
-    }
+    const countInputs = { momentCountsByMonth, countChanges: listCountChanges(days) };
+    const isUnchanged = previousSummary && isEqual(countInputs, previousCountInputs);
+    previousCountInputs = countInputs;
     return {
-      monthKeys: Object.keys(entryCounts)
-        .filter(monthKey => entryCounts[monthKey] !== 0)
-        .sort(),
-      entryCount: sum(Object.values(entryCounts)),
-      entryCountsByMonth: entryCounts,
-      isRestoring: restoreCursor !== null,
+      ...(isUnchanged ? previousSummary : countEntries(countInputs)),
       restoreCursor,
       restoreError: replicaSync.getRestoreError(),
     };
   }
 
-  function createState(previousMonths: Months): JournalState {
+  function createState(previousState?: JournalState): JournalState {
     const days = outbox.listChanges().map(createOutboxDay);
     return {
-      months: updateMonths(previousMonths, days),
-      summary: createSummary(days),
+      months: updateMonths(previousState?.months ?? {}, days),
+      summary: createSummary(days, previousState?.summary),
       pendingDays: compact(days.map(day => day.pendingDay)),
       unsavedContents: days.flatMap(day => day.unsavedContents),
       retainedContents: compact(days.map(day => day.retainedContent)),
@@ -171,9 +204,9 @@ export function createJournalStore(
     };
   }
 
-  const store = createStore(() => createState({}));
+  const store = createStore(() => createState());
   const refreshState = (): void =>
-    store.setState(state => replaceEqualDeep(state, createState(state.months)), true);
+    store.setState(state => replaceEqualDeep(state, createState(state)), true);
   engine.subscribe(refreshState);
   replicaSync.subscribe(refreshState);
   return store;

@@ -53,11 +53,9 @@ export interface JournalSummary {
   monthKeys: MonthKey[];
   entryCount: number;
   entryCountsByMonth: Readonly<Partial<Record<MonthKey, number>>>;
-  /** True while the account's moments are downloaded to a new phone, or to replace a corrupt month. */
-  isRestoring: boolean;
   /** Moments before this date can be missing. Null when the restore is complete. */
   restoreCursor: LocalDate | null;
-  /** Why that download last failed. Null while an attempt runs and while the phone is offline. */
+  /** Why the restore last failed. Null while an attempt runs and while the phone is offline. */
   restoreError: unknown;
 }
 

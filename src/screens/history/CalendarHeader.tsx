@@ -5,10 +5,11 @@ import type { ReactNode } from 'react';
 import { TabHeader } from '@/components/layout/TabScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
-import { useIsRestorePaused } from '@/hooks/journal/useRestore';
+import { useIsRestorePaused, useIsRestoring } from '@/hooks/journal/useRestore';
 
 export function CalendarHeader({ onOpenSearch }: { onOpenSearch?(): void }): ReactNode {
-  const { entryCount, isRestoring } = useJournalSummary();
+  const { entryCount } = useJournalSummary();
+  const isRestoring = useIsRestoring();
   const restoreStatus = useIsRestorePaused()
     ? historyStrings.restorePaused
     : historyStrings.restoring;

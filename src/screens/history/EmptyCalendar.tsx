@@ -13,7 +13,7 @@ import { BadgedCharacterArt } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useToday } from '@/hooks/device/useClock';
-import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useIsRestoring } from '@/hooks/journal/useRestore';
 
 import { MonthSkeleton } from './MonthPage';
 
@@ -22,7 +22,7 @@ import { MonthSkeleton } from './MonthPage';
  * completes.
  */
 export function EmptyCalendar(): ReactNode {
-  const { isRestoring } = useJournalSummary();
+  const isRestoring = useIsRestoring();
   return (
     <ScreenScrollView>
       {isRestoring ? <RestorePlaceholder skeleton={<CalendarSkeleton />} /> : <FirstMomentPrompt />}

@@ -17,7 +17,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useAllEntries } from '@/hooks/journal/useAllEntries';
-import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useIsRestoring } from '@/hooks/journal/useRestore';
 import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import { useAnnouncement } from '@/hooks/ui/useAnnouncement';
 import { useBackButton } from '@/hooks/ui/useBackButton';
@@ -54,7 +54,7 @@ export function SearchView({ onClose }: { onClose(): void }): ReactNode {
     [deferredFilter, entries, names],
   );
   const hasMoreResults = results.length > pageCount * RESULT_PAGE_SIZE;
-  const { isRestoring } = useJournalSummary();
+  const isRestoring = useIsRestoring();
   const formatResultCount = isRestoring
     ? strings.formatPartialResultCount
     : strings.formatResultCount;

@@ -9,6 +9,7 @@ import { CaptionSpacer } from '@/components/moment/CaptionSpacer';
 import { Text } from '@/components/ui/Text';
 import { useHistoryBounds } from '@/hooks/journal/useHistoryBounds';
 import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useIsRestoring } from '@/hooks/journal/useRestore';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { buildTimelineLayout, findHeading } from '@/lib/calendar/timelineLayout';
 
@@ -35,6 +36,7 @@ export function TimelineView({
   onHeaderHiddenChange,
 }: TimelineViewProps): ReactNode {
   const summary = useJournalSummary();
+  const isRestoring = useIsRestoring();
   const { contentPadding } = useBottomBar();
   const [textHeight, setTextHeight] = useState(DEFAULT_TEXT_HEIGHT);
   const cardHeight = getCardHeight(useSafeAreaFrame().width, textHeight);
@@ -71,7 +73,7 @@ export function TimelineView({
         showsVerticalScrollIndicator={false}
         contentContainerStyle={{ paddingTop: headerHeight, paddingBottom: contentPadding }}
         ListHeaderComponent={
-          summary.isRestoring ? (
+          isRestoring ? (
             <RestoreNotice body={historyStrings.restoreNotice.timeline} className="px-3.5 pb-1" />
           ) : null
         }

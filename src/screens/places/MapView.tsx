@@ -14,7 +14,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Skeleton } from '@/components/ui/Skeleton';
 import { useUser } from '@/hooks/app/useSession';
 import { useAllEntries } from '@/hooks/journal/useAllEntries';
-import { useJournalSummary } from '@/hooks/journal/useJournal';
+import { useIsRestoring } from '@/hooks/journal/useRestore';
 import { groupEntriesByPlace } from '@/lib/places/journalPlaces';
 
 import { PlacesMap } from './PlacesMap';
@@ -32,7 +32,7 @@ export function MapView(): ReactNode {
 function MapContent(): ReactNode {
   const entries = useAllEntries();
   const { placeNames } = useUser();
-  const { isRestoring } = useJournalSummary();
+  const isRestoring = useIsRestoring();
   const places = useMemo(
     () => groupEntriesByPlace(entries ?? [], placeNames),
     [entries, placeNames],

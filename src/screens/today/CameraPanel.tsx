@@ -29,8 +29,10 @@ interface CameraPanelProps {
 
 export function CameraPanel(props: CameraPanelProps): ReactNode {
   const { status } = usePermission('camera');
+  // Checked with the camera's, so that the camera is not configured a second time for audio.
+  const isAudioEnabled = usePermission('microphone').status === 'granted';
   if (status === 'granted') {
-    return <Viewfinder {...props} />;
+    return <Viewfinder {...props} isAudioEnabled={isAudioEnabled} />;
   }
   return (
     props.isVisible &&
@@ -44,13 +46,13 @@ function Viewfinder({
   shutter,
   isVisible,
   isRetaking,
+  isAudioEnabled,
   scrollHint,
   onRetakeEnd,
-}: CameraPanelProps): ReactNode {
+}: CameraPanelProps & { isAudioEnabled: boolean }): ReactNode {
   const { CameraView, logger } = useServices();
   const { showToast, showErrorToast } = useToast();
   const isActive = useIsScreenVisible() && isVisible;
-  const isAudioEnabled = usePermission('microphone').status === 'granted';
   const cameraRef = useRef<CameraController>(null);
   const [facing, setFacing] = useState<CameraFacing>('back');
   const [isFlashEnabled, setIsFlashEnabled] = useState(false);

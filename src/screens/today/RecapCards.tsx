@@ -1,23 +1,20 @@
 import { playStrings, todayStrings } from '@fernday/strings';
-import { difference } from 'es-toolkit/array/difference';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { Icon } from '@/components/ui/Icon';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { useUser } from '@/hooks/app/useSession';
 import { useToday } from '@/hooks/device/useClock';
 import { useFirstWeekday } from '@/hooks/device/useLocale';
-import { useJournalEntries } from '@/hooks/journal/useJournal';
-import { useIsDateRestored } from '@/hooks/journal/useRestore';
 import { useOpenPlay } from '@/hooks/moment/useOpenPlay';
 import type { JournalEntry } from '@/lib/journal/journalTypes';
 import { formatPeriodName, listFinishedPeriods, type RecapPeriod } from '@/lib/recap/recapPeriod';
 
-const THUMBNAIL_COUNT = 3;
+import { usePeriodPreview } from './usePeriodPreview';
+
 const THUMBNAIL_ANGLE_DEGREES = 7;
 
 const strings = todayStrings.recap;
@@ -29,29 +26,26 @@ export function RecapCards(): ReactNode {
 }
 
 function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
-  const { unit, dates, startDate } = period;
+  const { unit, dates } = period;
   const openPlay = useOpenPlay();
-  const { hiddenDates } = useUser();
-  const isRestored = useIsDateRestored(startDate);
-  const days = useJournalEntries(difference(dates, hiddenDates));
-  const entries = days.filter(entry => entry !== null && entry !== undefined);
-  if (!isRestored || days.includes(undefined) || entries.length === 0) {
+  const preview = useDeferredValue(usePeriodPreview(period));
+  if (!preview || preview.entryCount === 0) {
     return null;
   }
-  const momentCount = strings.formatMomentCount(entries.length);
+  const countLabel = strings.formatMomentCount(preview.entryCount);
   return (
     <Touchable
-      aria-label={`${strings.titles[unit]}, ${momentCount}`}
+      aria-label={`${strings.titles[unit]}, ${countLabel}`}
       accessibilityHint={playStrings.play}
       onPress={() => openPlay(formatPeriodName(period), dates)}
       className="mx-3 mt-3 flex-row items-center gap-3.5 rounded-card border border-border bg-card p-3.5"
     >
-      <ThumbnailStack entries={entries.slice(-THUMBNAIL_COUNT)} />
+      <ThumbnailStack entries={preview.latestEntries} />
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-2">
         <View className="shrink">
           <Text weight="semibold">{strings.titles[unit]}</Text>
           <Text variant="caption" tone="muted">
-            {momentCount}
+            {countLabel}
           </Text>
         </View>
         <View className="hidden flex-row items-center gap-1.5 rounded-full bg-primary px-4 py-2 min-[360px]:flex">

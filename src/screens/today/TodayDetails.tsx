@@ -1,3 +1,4 @@
+import type { Moment } from '@fernday/domain';
 import { todayStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
@@ -6,26 +7,32 @@ import { VisibilitySelector } from '@/components/editor/VisibilitySelector';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsSealed } from '@/hooks/device/useClock';
-import type { JournalEntry } from '@/lib/journal/journalTypes';
+import { useJournalMoment } from '@/hooks/journal/useJournal';
+
+import type { TodayCapture } from './useTodayCapture';
 
 interface TodayDetailsProps {
-  entry: JournalEntry;
-  onEditNote(): void;
+  capture: TodayCapture;
+  onEditNote(moment: Moment): void;
 }
 
 /** Today's moment is already sealed when the user has travelled west and the date repeats. */
-export function TodayDetails({ entry, onEditNote }: TodayDetailsProps): ReactNode {
-  const isSealed = useIsSealed(entry);
+export function TodayDetails({ capture, onEditNote }: TodayDetailsProps): ReactNode {
+  const isSealed = useIsSealed(capture);
+  const moment = useJournalMoment(capture.localDate);
+  if (!moment) {
+    return null;
+  }
   if (!isSealed) {
-    return <MomentEditor moment={entry} onEditNote={onEditNote} />;
+    return <MomentEditor moment={moment} onEditNote={() => onEditNote(moment)} />;
   }
   return (
     <Card className="gap-3 p-3.5">
-      {entry.note !== null && <Text>{entry.note}</Text>}
+      {moment.note !== null && <Text>{moment.note}</Text>}
       <Text variant="label" weight="medium" tone="muted">
         {todayStrings.sealedHint}
       </Text>
-      <VisibilitySelector moment={entry} />
+      <VisibilitySelector moment={moment} />
     </Card>
   );
 }

@@ -12,45 +12,56 @@ import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { SpringInView } from '@/components/ui/SpringInView';
 import { useIsSealed } from '@/hooks/device/useClock';
+import { useJournalEntry, useJournalMoment } from '@/hooks/journal/useJournal';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
-import type { JournalEntry } from '@/lib/journal/journalTypes';
+
+import type { TodayCapture } from './useTodayCapture';
 
 interface TodayMediaProps {
-  entry: JournalEntry;
+  capture: TodayCapture;
   scrollHint: ReactNode;
   onRetake(): void;
 }
 
-export function TodayMedia({ entry, scrollHint, onRetake }: TodayMediaProps): ReactNode {
+export function TodayMedia({ capture, scrollHint, onRetake }: TodayMediaProps): ReactNode {
   const openMoment = useOpenMoment();
-  const isSealed = useIsSealed(entry);
+  const isSealed = useIsSealed(capture);
   const [isMuted, setIsMuted] = useState(true);
-  // MediaView gets only these fields, so that editing a detail does not re-render it.
-  const { mediaType, mediaKey, thumbKey, thumbHash } = entry;
   return (
     <View className="absolute inset-0">
       <SpringInView initialScale={1.08} style={StyleSheet.absoluteFill}>
         <Pressable
           role="button"
           aria-label={todayStrings.openMoment}
-          onPress={() => openMoment(entry)}
+          onPress={() => openMoment(capture)}
           className="flex-1"
         />
-        <MediaView media={{ mediaType, mediaKey, thumbKey, thumbHash }} isMuted={isMuted} />
+        <MediaView media={capture} isMuted={isMuted} />
       </SpringInView>
       <View className="absolute inset-0 px-3 pb-3 pt-1.5" style={PASS_THROUGH_STYLE}>
         <View className="flex-row items-start justify-between gap-1.5" style={PASS_THROUGH_STYLE}>
-          <StatusCapsules moment={entry} syncStatus={entry.syncStatus} />
+          <CaptureStatus capture={capture} />
           {!isSealed && (
             <MediaCapsuleButton label={todayStrings.retake} icon={RotateCcw} onPress={onRetake} />
           )}
         </View>
         <View className="flex-1 items-end" style={PASS_THROUGH_STYLE}>
           {scrollHint}
-          {mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
+          {capture.mediaType === 'video' && <MuteButton isMuted={isMuted} onChange={setIsMuted} />}
         </View>
-        {isSealed ? <MomentTags moment={entry} /> : <MediaEditor moment={entry} />}
+        <DetailControls capture={capture} />
       </View>
     </View>
   );
+}
+
+function CaptureStatus({ capture }: { capture: TodayCapture }): ReactNode {
+  const entry = useJournalEntry(capture.localDate);
+  return <StatusCapsules moment={capture} syncStatus={entry?.syncStatus} />;
+}
+
+function DetailControls({ capture }: { capture: TodayCapture }): ReactNode {
+  const isSealed = useIsSealed(capture);
+  const moment = useJournalMoment(capture.localDate);
+  return moment && (isSealed ? <MomentTags moment={moment} /> : <MediaEditor moment={moment} />);
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@fernday/domain';
 import { formatLocalDate, tabStrings } from '@fernday/strings';
-import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
@@ -8,11 +8,11 @@ import { useStore } from 'zustand';
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { OnThisDay } from '@/components/history/OnThisDay';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { DeferredMount } from '@/components/ui/DeferredMount';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useServices } from '@/hooks/app/useServices';
 import { useToday } from '@/hooks/device/useClock';
 import { useIsScreenVisible } from '@/hooks/device/useDeviceState';
-import { useJournalEntry } from '@/hooks/journal/useJournal';
 import { useBackButton } from '@/hooks/ui/useBackButton';
 import { useBottomBar } from '@/hooks/ui/useBottomBar';
 import { createShutter } from '@/lib/capture/shutter';
@@ -26,31 +26,30 @@ import { TodayMedia } from './TodayMedia';
 import { TodayNotices } from './TodayNotices';
 import { useCaptureChoicePrompt } from './useCaptureChoicePrompt';
 import { useFrameHeights } from './useFrameHeights';
+import { useTodayCapture } from './useTodayCapture';
 
 export function TodayScreen(): ReactNode {
   const services = useServices();
   const { contentPadding } = useBottomBar();
   const today = useToday();
-  const entry = useJournalEntry(today);
+  const capture = useTodayCapture(today);
   const { noteSheet, isNoteOpen, editNote } = useNoteSheet();
   const [shutter] = useState(() => createShutter(services));
   const isRecording = useStore(shutter.stateStore, state => state.phase === 'recording');
   // Storing the date instead of a boolean ends the retake when `today` changes.
   const [retakeDate, setRetakeDate] = useState<LocalDate | null>(null);
-  const isRetaking = Boolean(entry) && retakeDate === today;
-  const visibleEntry = isRetaking ? null : entry;
+  const isRetaking = Boolean(capture) && retakeDate === today;
+  const visibleCapture = isRetaking ? null : capture;
   const [noticesHeight, setNoticesHeight] = useState(0);
   const { mediaHeight, cameraHeight } = useFrameHeights(noticesHeight);
   const isScreenVisible = useIsScreenVisible();
   useBackButton(isRetaking && isScreenVisible, () => setRetakeDate(null));
   useCaptureChoicePrompt(isScreenVisible && !isRetaking && !isNoteOpen);
 
-  // The cards are below the fold, so they mount after the first frame.
-  const areCardsMounted = useDeferredValue(true, false);
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const momentHeightRef = useRef(0);
-  const scrollHint = areCardsMounted && !isRetaking && (
+  const scrollHint = !isRetaking && (
     <ScrollHint
       onPress={() =>
         scrollViewRef.current?.scrollTo({
@@ -83,38 +82,34 @@ export function TodayScreen(): ReactNode {
         >
           <View
             className="overflow-hidden rounded-media bg-muted"
-            style={{ minHeight: visibleEntry ? mediaHeight : cameraHeight }}
+            style={{ minHeight: visibleCapture ? mediaHeight : cameraHeight }}
           >
             <CameraPanel
               shutter={shutter}
-              isVisible={visibleEntry === null}
+              isVisible={visibleCapture === null}
               isRetaking={isRetaking}
               scrollHint={scrollHint}
               onRetakeEnd={() => setRetakeDate(null)}
             />
-            {visibleEntry && (
+            {visibleCapture && (
               <TodayMedia
-                key={visibleEntry.mediaKey}
-                entry={visibleEntry}
+                key={visibleCapture.mediaKey}
+                capture={visibleCapture}
                 scrollHint={scrollHint}
                 onRetake={() => setRetakeDate(today)}
               />
             )}
           </View>
-          {visibleEntry && (
-            <TodayDetails entry={visibleEntry} onEditNote={() => editNote(visibleEntry)} />
-          )}
+          {visibleCapture && <TodayDetails capture={visibleCapture} onEditNote={editNote} />}
         </View>
-        {areCardsMounted && (
-          <>
-            <OnThisDay />
-            <RecapCards />
-            <OfferCard />
-          </>
-        )}
+        <DeferredMount>
+          <OnThisDay />
+          <RecapCards />
+          <OfferCard />
+        </DeferredMount>
       </ScrollView>
       {noteSheet}
-      <DoubleTapGuard contentKey={visibleEntry ? 'moment' : 'camera'} />
+      <DoubleTapGuard contentKey={visibleCapture ? 'moment' : 'camera'} />
     </TabScreen>
   );
 }
