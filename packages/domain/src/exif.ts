@@ -28,10 +28,9 @@ interface Field {
   bytes: number[];
 }
 
+/** Returns `value` as `length` bytes in big-endian order. */
 function encodeInteger(value: number, length: 2 | 4): number[] {
-  const view = new DataView(new ArrayBuffer(4));
-  view.setUint32(0, value);
-  return Array.from(new Uint8Array(view.buffer, 4 - length));
+  return [3, 2, 1, 0].slice(-length).map(exponent => Math.floor(value / 256 ** exponent) % 256);
 }
 
 function encodeAscii(text: string): number[] {
