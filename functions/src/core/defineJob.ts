@@ -15,12 +15,9 @@ export function defineJob(
   schedule: string,
   runJob: (dependencies: Dependencies, now: Date) => Promise<void>,
 ): JobDefinition {
-  const job = onSchedule(
-    { timeoutSeconds: JOB_TIMEOUT_SECONDS, schedule, timeZone: 'UTC' },
-    () => {
-      const dependencies = getDependencies();
-      return runJob(dependencies, dependencies.clock.now());
-    },
-  );
+  const job = onSchedule({ timeoutSeconds: JOB_TIMEOUT_SECONDS, schedule, timeZone: 'UTC' }, () => {
+    const dependencies = getDependencies();
+    return runJob(dependencies, dependencies.clock.now());
+  });
   return Object.assign(job, { kind: 'job' as const });
 }
