@@ -4,7 +4,12 @@ const { injectData } = require('react-native-css-interop/dist/runtime/native/sty
 
 // NativeWind does not register its components when NODE_ENV is "test".
 require('react-native-css-interop/dist/runtime/components');
-injectData(require('../.cache/native-styles.json'));
+
+// A second injection would update the components of earlier test files.
+if (!global.hasNativeStyles) {
+  injectData(require('../.cache/native-styles.json'));
+  global.hasNativeStyles = true;
+}
 
 // The library loads once per worker, so its own hooks would apply to the first test file only.
 require('@testing-library/react-native/dont-cleanup-after-each');
