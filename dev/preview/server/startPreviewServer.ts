@@ -15,15 +15,14 @@ import { requireFreePort } from '../../emulators/prerequisites';
 import { listSourceImagePaths } from '../../seed/photos';
 import { listTestLogins } from '../../seed/samplePeople';
 import { PREVIEW_CONFIG_URL, type PreviewConfig } from '../previewConfig';
-import { BUNDLE_URL, type BundleMode, createBundleMiddleware } from './bundler';
+import { buildBundle, type BundleMode } from './bundler';
 
 const STYLESHEET_PATH = 'global.css';
 
 const STATIC_DIRECTORIES_BY_URL = {
   '/': 'dev/preview/public',
   '/art': 'assets/art',
-  // The path under which Metro registers the app's images.
-  '/assets/assets/images': 'assets/images',
+  '/assets/images': 'assets/images',
   '/fonts': 'node_modules/@fontsource-variable/inter/files',
   '/map-tiles': 'assets/map-tiles',
 };
@@ -33,21 +32,20 @@ export async function startPreviewServer(portOffset: number, mode: BundleMode): 
   const port = getEmulatorPorts(portOffset).preview;
   await requireFreePort('preview', port);
 
-  const [bundleMiddleware] = await Promise.all([createBundleMiddleware(mode), buildMapTiles()]);
-  const app = createPreviewApp(portOffset, mode).use(bundleMiddleware);
-  await once(createServer(app).listen(port, EMULATOR_HOST), 'listening');
+  const getBundle = mode === 'production' ? memoize(buildBundle) : buildBundle;
+  const getCss = mode === 'production' ? memoize(compileCss) : compileCss;
+  await Promise.all([getBundle(mode), buildMapTiles()]);
 
-  // Metro builds a development bundle on its first request.
-  const response = await fetch(`http://${EMULATOR_HOST}:${port}${BUNDLE_URL}`);
-  await response.body?.cancel();
-  if (!response.ok) {
-    throw new Error(`Bundling failed with HTTP status ${response.status}`);
-  }
+  const app = createPreviewApp(portOffset)
+    .get('/preview.js', async (_request, response) =>
+      response.type('js').send(await getBundle(mode)),
+    )
+    .get('/app.css', async (_request, response) => response.type('css').send(await getCss()));
+  await once(createServer(app).listen(port, EMULATOR_HOST), 'listening');
 }
 
-function createPreviewApp(portOffset: number, mode: BundleMode): Express {
+function createPreviewApp(portOffset: number): Express {
   const app = express();
-  const getCss = mode === 'production' ? memoize(compileCss) : compileCss;
   const scenePaths = listSourceImagePaths();
   const config: PreviewConfig = {
     portOffset,
@@ -57,7 +55,6 @@ function createPreviewApp(portOffset: number, mode: BundleMode): Express {
   };
 
   app.get(PREVIEW_CONFIG_URL, (_request, response) => response.json(config));
-  app.get('/app.css', async (_request, response) => response.type('css').send(await getCss()));
   scenePaths.forEach((scenePath, index) =>
     app.get(`/scenes/${index}`, async (_request, response) =>
       response.type(path.extname(scenePath)).send(await readFile(scenePath)),
