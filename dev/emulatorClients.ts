@@ -1,11 +1,16 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
 import * as lite from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { getFunctions } from 'firebase/functions';
 
 import { createFirebaseClients, type FirebaseClients } from '@/repositories/firebaseClients';
 
-import { EMULATOR_HOST, getEmulatorPorts, PROJECT_ID } from './emulators/ports';
+import {
+  EMULATOR_HOST,
+  getCallableRouterUrl,
+  getEmulatorPorts,
+  PROJECT_ID,
+} from './emulators/ports';
 
 export function createEmulatorClients(
   authPersistence: Persistence,
@@ -26,6 +31,8 @@ export function createEmulatorClients(
   });
   connectFirestoreEmulator(clients.firestore, EMULATOR_HOST, ports.firestore);
   lite.connectFirestoreEmulator(clients.firestoreLite, EMULATOR_HOST, ports.firestore);
-  connectFunctionsEmulator(clients.functions, EMULATOR_HOST, ports.functions);
-  return clients;
+  return {
+    ...clients,
+    functions: getFunctions(clients.auth.app, getCallableRouterUrl(portOffset)),
+  };
 }

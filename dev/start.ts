@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { MINUTE_MS } from '@fernday/domain';
 
-import { getBasePortOffset } from './emulators/ports';
+import { getBasePortOffset, getCallableRouterUrl } from './emulators/ports';
 import { startEmulators } from './emulators/startEmulators';
 import { callDevAction } from './functions/callDevAction';
 import { getPreviewUrl } from './preview/previewConfig';
@@ -11,7 +11,6 @@ import { startPreviewServer } from './preview/server/startPreviewServer';
 import { reportProgress } from './reportProgress';
 import { seedSampleData } from './seed/sampleData';
 import { createSeedBackend, runWithoutTriggers } from './seed/seedBackend';
-import { warmUpCallables } from './warmUpCallables';
 
 const JOB_INTERVAL_MS = MINUTE_MS;
 
@@ -61,7 +60,8 @@ async function stopAndExit(exitCode: number): Promise<never> {
 async function runServers(): Promise<never> {
   await Promise.all([flags['skip-seed'] ? emulatorStart : seedEmulators(), bundlePreview()]);
   console.log(`\nFernday is ready at ${getPreviewUrl(portOffset)}\nPress Ctrl-C to stop.`);
-  warmUpCallables(portOffset).catch(console.error);
+  // Starts the router's process, so that the first call does not wait for it.
+  fetch(getCallableRouterUrl(portOffset)).catch(console.error);
   if (!flags['skip-jobs']) {
     void runJobScheduler();
   }

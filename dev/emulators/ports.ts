@@ -43,6 +43,7 @@ export function getFunctionsUrl(portOffset = 0): string {
   return `http://${EMULATOR_HOST}:${port}/${PROJECT_ID}/us-central1`;
 }
 
-export function getCallableUrl(portOffset: number, name: string): string {
-  return `${getFunctionsUrl(portOffset)}/${name}`;
+/** Returns the address of the function that `defineCallableRouter` defines. */
+export function getCallableRouterUrl(portOffset: number): string {
+  return `${getFunctionsUrl(portOffset)}/callables`;
 }

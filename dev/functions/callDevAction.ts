@@ -1,4 +1,4 @@
-import { getCallableUrl } from '../emulators/ports';
+import { getFunctionsUrl } from '../emulators/ports';
 import type { DevRequest, DevResponses } from './devActions';
 
 /** Invokes the dev-only callable of the emulators at `portOffset`, from Node or a browser. */
@@ -6,7 +6,7 @@ export async function callDevAction<Request extends DevRequest>(
   portOffset: number,
   request: Request,
 ): Promise<DevResponses[Request['action']]> {
-  const response = await fetch(getCallableUrl(portOffset, 'runDevAction'), {
+  const response = await fetch(`${getFunctionsUrl(portOffset)}/runDevAction`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
     body: JSON.stringify({ data: request }),

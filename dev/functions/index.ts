@@ -5,6 +5,7 @@ import { onCall } from 'firebase-functions/https';
 
 import { createFunctions } from '../../functions/src/createFunctions';
 import { createDevDependencies } from '../emulators/devDependencies';
+import { defineCallableRouter } from './defineCallableRouter';
 import type { DevRequest } from './devActions';
 import { recordFirestoreUsage } from './firestoreUsage';
 import { runDevAction } from './runDevAction';
@@ -17,6 +18,7 @@ const definitions = createFunctions(() => dependencies);
 
 module.exports = {
   ...definitions,
+  callables: defineCallableRouter(definitions),
   runDevAction: onCall<DevRequest>(({ data }) =>
     runDevAction({ definitions, dependencies, portOffset }, data),
   ),

@@ -16,7 +16,7 @@ const usesDevServer = process.env.USE_DEV_SERVER === '1';
 export const PORT_OFFSET = getBasePortOffset() + (usesDevServer ? 0 : 200);
 
 export const BASE_CONFIG: PlaywrightTestConfig = {
-  // The first call of each emulated function starts a process, which takes seconds.
+  // The first event of each emulated trigger starts a process, which takes seconds.
   expect: { timeout: 30 * SECOND_MS },
   forbidOnly: Boolean(process.env.CI),
   outputDir: path.join(PROJECT_ROOT, 'test-results'),
