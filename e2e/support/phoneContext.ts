@@ -19,12 +19,11 @@ export interface PhoneOptions extends Partial<Omit<DeviceSettings, 'permissions'
 }
 
 /** Creates a phone-sized browser context whose only stored data is the device settings. */
-export function createPhoneContext(
+export async function createPhoneContext(
   browser: Browser,
   portOffset: number,
   { account, permissions, size = 'regular', ...overrides }: PhoneOptions,
 ): Promise<BrowserContext> {
-  const origin = getPreviewUrl(portOffset);
   const state: DeviceSettings = {
     ...DEFAULT_DEVICE_SETTINGS,
     hasPasscode: false,
@@ -32,13 +31,20 @@ export function createPhoneContext(
     permissions: { ...DEFAULT_DEVICE_SETTINGS.permissions, ...permissions },
     ...overrides,
   };
-  const localStorage = [{ name: DEVICE_SETTINGS_KEY, value: JSON.stringify({ state }) }];
-
-  return browser.newContext({
-    baseURL: origin,
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
+  const context = await browser.newContext({
+    baseURL: getPreviewUrl(portOffset),
     viewport: PHONE_SIZES[size],
   });
+  // The `storageState` option would start one more renderer process for each context.
+  await context.addInitScript(
+    ({ key, value }) => {
+      if (location.protocol === 'http:' && localStorage.getItem(key) === null) {
+        localStorage.setItem(key, value);
+      }
+    },
+    { key: DEVICE_SETTINGS_KEY, value: JSON.stringify({ state }) },
+  );
+  return context;
 }
 
 /** Starts the app in `context` and signs in as `account`, if given. */
