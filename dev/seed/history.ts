@@ -1,10 +1,18 @@
-import { createPlace } from '@fernday/domain';
+import {
+  addLocalDays,
+  createPlace,
+  DAY_MS,
+  getLocalDate,
+  type LocalDate,
+  parseLocalDate,
+} from '@fernday/domain';
 
 import type { Account } from './accounts';
 import { VIDEO_SCENE_NAMES } from './mediaLibrary';
 import { createMoments, type MomentOptions, type SeededMoment } from './moments';
+import { getPhotoIndex } from './photos';
 import { getCyclicItem, hashToInteger } from './sampling';
-import { SCENES } from './scenes';
+import { listSeasonalScenes } from './scenes';
 import type { SeedBackend } from './seedBackend';
 
 /** Creates one sealed moment for each of the `dayCount` days before today, newest first. */
@@ -14,33 +22,36 @@ export function createHistory(
   dayCount: number,
   overrides: MomentOptions = {},
 ): Promise<SeededMoment[]> {
+  const today = getLocalDate(backend.clock.now(), owner.timeZone);
   const optionsList = Array.from({ length: dayCount }, (_, index) => ({
-    ...generateMomentOptions(owner, index + 1),
+    ...generateMomentOptions(owner, addLocalDays(today, -index - 1)),
     ...overrides,
   }));
   return createMoments(backend, owner, optionsList);
 }
 
 /**
- * Returns a scene with a matching mood, note and place. The result is a deterministic function of
- * `owner.displayName` and `daysAgo`.
+ * Returns a scene of the season with a matching mood, note and place. The result is a deterministic
+ * function of `owner.displayName` and `localDate`.
  */
-export function generateMomentOptions(owner: Account, daysAgo: number): MomentOptions {
+export function generateMomentOptions(owner: Account, localDate: LocalDate): MomentOptions {
   const sampleInteger = (field: string): number =>
-    hashToInteger(`${owner.displayName} ${daysAgo} ${field}`);
+    hashToInteger(`${owner.displayName} ${localDate} ${field}`);
   const sampleBoolean = (field: string, percentage: number): boolean =>
     sampleInteger(`has ${field}`) % 100 < percentage;
 
-  // Consecutive days are 2 to 8 scenes apart, so they never show the same one.
-  const photoIndex = hashToInteger(owner.displayName) + daysAgo * 5 + (sampleInteger('photo') % 4);
-  const scene = getCyclicItem(SCENES, photoIndex);
+  const date = parseLocalDate(localDate);
+  const dayIndex = Math.floor(date.getTime() / DAY_MS);
+  // Consecutive days of a month are 2 to 8 scenes apart, so they never show the same one.
+  const sceneIndex = hashToInteger(owner.displayName) + dayIndex * 5 + (sampleInteger('scene') % 4);
+  const scene = getCyclicItem(listSeasonalScenes(date.getUTCMonth() + 1), sceneIndex);
   const videoIndex = VIDEO_SCENE_NAMES.indexOf(scene.name);
-  const isVideo = videoIndex >= 0 && sampleBoolean('video', 40);
+  const isVideo = videoIndex >= 0 && sampleBoolean('video', 75);
 
   return {
-    daysAgo,
+    localDate,
     mediaType: isVideo ? 'video' : 'photo',
-    mediaIndex: isVideo ? videoIndex : photoIndex,
+    mediaIndex: isVideo ? videoIndex : getPhotoIndex(scene.name, sampleInteger('variant')),
     mood: sampleBoolean('mood', 85) ? getCyclicItem(scene.moods, sampleInteger('mood')) : null,
     note: sampleBoolean('note', 70) ? getCyclicItem(scene.notes, sampleInteger('note')) : null,
     place: sampleBoolean('place', 75) ? createPlace(scene.coordinates) : null,

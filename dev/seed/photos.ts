@@ -14,7 +14,6 @@ const SCENE_VARIANTS = [
   { zoomFactor: 1, anchor: 0.5, isMirrored: false, hue: 0, brightness: 1 },
   { zoomFactor: 1.3, anchor: 0.7, isMirrored: true, hue: 14, brightness: 1 },
   { zoomFactor: 1.15, anchor: 0.1, isMirrored: false, hue: -16, brightness: 0.92 },
-  { zoomFactor: 1.5, anchor: 0.5, isMirrored: true, hue: -6, brightness: 1.05 },
 ];
 
 /** Lists the photographs in `SEED_PHOTO_DIRECTORY` or, when it is not set, the scenes. */
@@ -34,7 +33,12 @@ export function getScenePath(sceneName: string): string {
   return path.resolve(__dirname, `../../assets/art/scene-${sceneName}.svg`);
 }
 
-/** Returns one JPEG renderer for each distinct photo. Index `i` shows scene `i % SCENES.length`. */
+/** Returns the cyclic index in `listPhotoRenderers` of a variant of the scene `sceneName`. */
+export function getPhotoIndex(sceneName: string, variantIndex: number): number {
+  return variantIndex * SCENES.length + SCENES.findIndex(scene => scene.name === sceneName);
+}
+
+/** Returns one JPEG renderer for each distinct photo. */
 export function listPhotoRenderers(): (() => Promise<Buffer>)[] {
   const imagePaths = listSourceImagePaths();
   if (process.env.SEED_PHOTO_DIRECTORY) {

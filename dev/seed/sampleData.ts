@@ -1,10 +1,4 @@
-import {
-  addLocalDays,
-  DAY_MS,
-  DEFAULT_REMINDER_TIME,
-  getLocalDate,
-  listAnniversaryDates,
-} from '@fernday/domain';
+import { addLocalDays, DAY_MS, DEFAULT_REMINDER_TIME, getLocalDate } from '@fernday/domain';
 import { range } from 'es-toolkit';
 
 import { type Account, createAccount } from './accounts';
@@ -13,21 +7,29 @@ import { createFriendship } from './friendships';
 import { seedGlobe } from './globe';
 import { createHistory, generateMomentOptions } from './history';
 import { createMoment, createMoments } from './moments';
-import { getTripOptions, SAM_PLACE_NAMES } from './places';
-import { FRIENDS, NEWCOMER, REQUESTER, SAM, type SamplePerson } from './samplePeople';
-import { hashToInteger } from './sampling';
+import { SAM_PLACE_NAMES } from './places';
+import { seedJournal } from './sampleJournal';
+import {
+  COMPLETE_YEAR_OWNER,
+  FRIENDS,
+  NEWCOMER,
+  REQUESTER,
+  SAM,
+  type SamplePerson,
+} from './samplePeople';
 import type { SeedBackend } from './seedBackend';
 
-const JOURNAL_DAY_COUNT = 425;
-const MISSED_DAY_PERCENTAGE = 12;
+const SAM_ACCOUNT_AGE_IN_DAYS = 425;
 const STORY_DAY_COUNT = 24;
+const LEAP_YEAR_START_DATE = '2024-01-01';
+const LEAP_YEAR_DAY_COUNT = 366;
 
 /** Seeds the accounts of `npm run dev`, dated relative to today in the host's time zone. */
 export async function seedSampleData(backend: SeedBackend): Promise<void> {
   const sam = await createSampleAccount(
     backend,
     { ...SAM, placeNames: SAM_PLACE_NAMES },
-    JOURNAL_DAY_COUNT,
+    SAM_ACCOUNT_AGE_IN_DAYS,
   );
   await seedJournal(backend, sam);
   await Promise.all(FRIENDS.map(person => createSampleFriend(backend, sam, person)));
@@ -35,6 +37,7 @@ export async function seedSampleData(backend: SeedBackend): Promise<void> {
   const requester = await createSampleAccount(backend, REQUESTER, 0);
   await createFriendship(backend, requester, sam, 'pending');
   await createSampleAccount(backend, NEWCOMER, 0);
+  await seedCompleteYear(backend);
   await Promise.all([seedFriends(backend), seedGlobe(backend)]);
 }
 
@@ -52,23 +55,6 @@ function createSampleAccount(
   });
 }
 
-/**
- * Creates the past moments of `owner`. It skips `MISSED_DAY_PERCENTAGE` of the days, but no date
- * that On this day displays.
- */
-async function seedJournal(backend: SeedBackend, owner: Account): Promise<void> {
-  const today = getLocalDate(backend.clock.now(), owner.timeZone);
-  const anniversaryDates = [1, 12].flatMap(monthCount => listAnniversaryDates(today, monthCount));
-  const hasMoment = (daysAgo: number): boolean =>
-    anniversaryDates.includes(addLocalDays(today, -daysAgo)) ||
-    hashToInteger(`missed ${daysAgo}`) % 100 >= MISSED_DAY_PERCENTAGE;
-
-  const optionsList = range(1, JOURNAL_DAY_COUNT + 1)
-    .filter(hasMoment)
-    .map(daysAgo => ({ ...generateMomentOptions(owner, daysAgo), ...getTripOptions(daysAgo) }));
-  await createMoments(backend, owner, optionsList);
-}
-
 async function createSampleFriend(
   backend: SeedBackend,
   sam: Account,
@@ -78,7 +64,17 @@ async function createSampleFriend(
   await createFriendship(backend, sam, friend);
   await createHistory(backend, friend, STORY_DAY_COUNT);
   await createMoment(backend, friend, {
-    ...generateMomentOptions(friend, 0),
+    ...generateMomentOptions(friend, getLocalDate(backend.clock.now(), friend.timeZone)),
     visibility: 'friends',
   });
+}
+
+/** Creates an account with a moment on each day of a leap year, the most that a poster can hold. */
+async function seedCompleteYear(backend: SeedBackend): Promise<void> {
+  const ageInDays = (backend.clock.now().getTime() - Date.parse(LEAP_YEAR_START_DATE)) / DAY_MS;
+  const owner = await createSampleAccount(backend, COMPLETE_YEAR_OWNER, ageInDays);
+  const optionsList = range(LEAP_YEAR_DAY_COUNT).map(dayIndex =>
+    generateMomentOptions(owner, addLocalDays(LEAP_YEAR_START_DATE, dayIndex)),
+  );
+  await createMoments(backend, owner, optionsList);
 }

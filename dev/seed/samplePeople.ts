@@ -13,6 +13,11 @@ export interface SamplePerson {
 export const SAM: SamplePerson = { id: 'sam', displayName: 'Sam', avatarValue: 'bear' };
 export const NEWCOMER: SamplePerson = { id: 'noor', displayName: 'Noor', avatarValue: 'slime' };
 export const REQUESTER: SamplePerson = { id: 'ravi', displayName: 'Ravi', avatarValue: 'penguin' };
+export const COMPLETE_YEAR_OWNER: SamplePerson = {
+  id: 'ines',
+  displayName: 'Inês',
+  avatarValue: 'fox',
+};
 
 export const FRIENDS: SamplePerson[] = [
   { id: 'maya', displayName: 'Maya', avatarValue: 'black-cat' },
@@ -25,8 +30,9 @@ export const FRIENDS: SamplePerson[] = [
 
 export function listTestLogins(): TestLogin[] {
   return [
-    toTestLogin(SAM, '14 months of moments, six friends'),
+    toTestLogin(SAM, 'Four years of moments, six friends'),
     toTestLogin(NEWCOMER, 'No moments or friends yet'),
+    toTestLogin(COMPLETE_YEAR_OWNER, 'Every day of 2024'),
     ...FRIENDS.map(friend => toTestLogin(friend, 'Sam’s friend')),
     toTestLogin(REQUESTER, 'Has asked to be Sam’s friend'),
   ];

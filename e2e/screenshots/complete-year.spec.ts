@@ -1,30 +1,17 @@
-import { addLocalDays } from '@fernday/domain';
-
-import { generateMomentOptions } from '../../dev/seed/history';
-import { createMoments } from '../../dev/seed/moments';
-import { runWithoutTriggers, type SeedBackend } from '../../dev/seed/seedBackend';
-import { type Account, createAccount, expect, openTab, saveScreenshots, test } from '../support';
+import { expect, openTab, readAccount, saveScreenshots, test } from '../support';
 import { getDateOptions } from '../support/dateOptions';
-import { pressButton, waitForPoster } from './steps';
-
-/** Creates an account with a moment on each of the 366 days of 2024. */
-async function createCompleteAccount(backend: SeedBackend): Promise<Account> {
-  const account = await createAccount(backend, { createdAt: 0 });
-  const optionsList = Array.from({ length: 366 }, (_, index) => ({
-    ...generateMomentOptions(account, index),
-    localDate: addLocalDays('2024-01-01', index),
-  }));
-  await runWithoutTriggers(backend, () => createMoments(backend, account, optionsList));
-  return account;
-}
+import { pressButton, waitForPoster, YEAR_TIMEOUT_MS } from './steps';
 
 test('a leap year with a moment on every day', async ({ backend, openPhone }) => {
-  const account = await createCompleteAccount(backend);
+  test.slow();
+  const account = await readAccount(backend, 'ines');
   const phone = await openPhone(getDateOptions(account, '2024-12-31'));
   const { page } = phone;
   await openTab(phone, 'Calendar');
   await page.getByRole('radio', { name: 'Year' }).click();
-  await expect(page.getByTestId('year-day-filled').locator('img')).toHaveCount(366);
+  await expect(page.getByTestId('year-day-filled').locator('img')).toHaveCount(366, {
+    timeout: YEAR_TIMEOUT_MS,
+  });
   await saveScreenshots(phone, 'calendar-year-complete');
 
   await pressButton(phone, 'Poster');

@@ -13,9 +13,7 @@ import {
   waitUntilQueued,
 } from '../support';
 import { getDateOptions } from '../support/dateOptions';
-import { openRestoredCalendar, pressButton, SIZE_VARIANTS } from './steps';
-
-const YEAR_TIMEOUT_MS = 60_000;
+import { openRestoredCalendar, pressButton, SIZE_VARIANTS, YEAR_TIMEOUT_MS } from './steps';
 
 const LONG_NOTE =
   'We took the slow train to the coast, missed our stop because of the view, and walked back along the dunes with our shoes in our hands. Chips on the harbour wall, one stolen by a gull. Grandpa told the lighthouse story again and nobody minded. Home late, sandy and completely happy';

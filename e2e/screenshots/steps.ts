@@ -9,7 +9,8 @@ export const STALLED_LATENCY_MS = 600_000;
 /** A push banner would cover the top of a screenshot. */
 export const NOTIFICATIONS_DENIED = { notifications: 'denied' } as const;
 
-const POSTER_TIMEOUT_MS = 90_000;
+/** Long enough to download the thumbnails of a whole year. */
+export const YEAR_TIMEOUT_MS = 90_000;
 
 export function pressButton({ page }: Phone, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name }).first().click();
@@ -23,6 +24,6 @@ export async function openRestoredCalendar(phone: Phone): Promise<void> {
 
 export function waitForPoster({ page }: Phone): Promise<void> {
   return expect(page.getByRole('button', { name: 'Share poster' })).toBeEnabled({
-    timeout: POSTER_TIMEOUT_MS,
+    timeout: YEAR_TIMEOUT_MS,
   });
 }
