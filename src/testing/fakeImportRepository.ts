@@ -20,14 +20,14 @@ import {
   selectImportableDays,
 } from '../../functions/src/imports/importedMoment';
 import {
+  addDays,
+  addUndo,
   assertUndoCount,
   assertWithinImportLimit,
-  EMPTY_LEDGER,
+  EMPTY_RECORD,
   getCreationTime,
-  type ImportLedger,
-  recordDays,
-  recordUndo,
-} from '../../functions/src/imports/importLedger';
+  type ServerImportRecord,
+} from '../../functions/src/imports/importRecord';
 import { createFakeMediaStore, type FakeDevice, URL_PREFIX } from './fakeMediaStore';
 import { assertOnline } from './fakeNetwork';
 import type { FakeServer } from './fakeServer';
@@ -51,12 +51,12 @@ export function createFakeImportRepository(
   device: FakeDevice,
   getUser: () => User,
 ): ImportRepository {
-  const { clock, importLedgers } = server;
+  const { clock, importRecords } = server;
   const { network } = device;
   const userId = TEST_USER_ID;
   const mediaStore = createFakeMediaStore(server, device);
-  const getLedger = () => importLedgers.getState()[userId] ?? EMPTY_LEDGER;
-  const setLedger = (ledger: ImportLedger) => importLedgers.setState({ [userId]: ledger });
+  const getRecord = () => importRecords.getState()[userId] ?? EMPTY_RECORD;
+  const setRecord = (record: ServerImportRecord) => importRecords.setState({ [userId]: record });
   const getMoment = (day: { localDate: string }) => server.getMoment(userId, day.localDate);
 
   function requireByteCount(key: string): number {
@@ -75,7 +75,7 @@ export function createFakeImportRepository(
       const importableDays = selectImportableDays(days, getUser(), clock.now());
       const newDays = importableDays.filter(day => !getMoment(day));
       const byteCount = sumBy(newDays, day => day.mediaByteCount + day.thumbnailByteCount);
-      assertWithinImportLimit(getLedger(), byteCount);
+      assertWithinImportLimit(getRecord(), byteCount);
       const uploads = days.map(day =>
         newDays.includes(day)
           ? {
@@ -84,7 +84,7 @@ export function createFakeImportRepository(
             }
           : null,
       );
-      return { uploads, undoCount: getLedger().undoTimes.length };
+      return { uploads, undoCount: getRecord().undoTimes.length };
     },
 
     async uploadFile({ url, headers }, path, signal) {
@@ -101,56 +101,57 @@ export function createFakeImportRepository(
     async importDays(request) {
       assertOnline(network);
       assertValidRequest(importRequestSchemas.importDays, request);
-      const [ledger, user] = [getLedger(), getUser()];
-      assertUndoCount(ledger, request.undoCount);
+      const [record, user] = [getRecord(), getUser()];
+      assertUndoCount(record, request.undoCount);
       const days = selectImportableDays(addMediaKeys(userId, request.days), user, clock.now());
       const newDays = days.filter(day => !getMoment(day));
 
       if (newDays.length > 0) {
         const keys = newDays.flatMap(day => [day.mediaKey, day.thumbKey]);
         const byteCount = sumBy(keys, requireByteCount);
-        assertWithinImportLimit(ledger, byteCount);
-        const createdAt = getCreationTime(ledger, clock.now());
+        assertWithinImportLimit(record, byteCount);
+        const createdAt = getCreationTime(record, clock.now());
         const permanentAt = getPermanentTime(user, createdAt);
         server.saveMoments(
           newDays.map(day => buildImportedMoment(day, { userId, user }, createdAt)),
         );
-        setLedger(
-          recordDays(ledger, createdAt, { permanentAt, dayCount: newDays.length, byteCount }),
-        );
+        setRecord(addDays(record, createdAt, { permanentAt, dayCount: newDays.length, byteCount }));
       }
       const importedDays = days.filter(day => getMoment(day)?.mediaKey === day.mediaKey);
-      return { importedDates: importedDays.map(day => day.localDate) };
+      return {
+        importedDates: importedDays.map(day => day.localDate),
+        permanentAt: Math.max(0, ...importedDays.map(day => getMoment(day)?.permanentAt ?? 0)),
+      };
     },
 
     /** Includes the trigger that deletes the undone moments and their media. */
     async undoImport() {
       assertOnline(network);
-      const { nextLedger, removedDayCount } = recordUndo(getLedger(), clock.now());
+      const { nextRecord, removedDayCount } = addUndo(getRecord(), clock.now());
       for (const [momentId, moment] of server.moments) {
-        if (moment.ownerId === userId && isUndone(moment, nextLedger.undoTimes)) {
+        if (moment.ownerId === userId && isUndone(moment, nextRecord.undoTimes)) {
           server.deleteMoment(momentId);
           server.media.delete(moment.mediaKey);
           server.media.delete(moment.thumbKey);
         }
       }
-      setLedger(nextLedger);
+      setRecord(nextRecord);
       return { removedDayCount };
     },
 
     subscribeToRecord(ownerId, observer) {
       function reportRecord(): void {
         if (network.isOnline()) {
-          const ledger = importLedgers.getState()[ownerId];
+          const record = importRecords.getState()[ownerId];
           server.usage.documentReadCount += 1;
-          observer.onValue(ledger ? importRecordSchema.parse(ledger) : null);
+          observer.onValue(record ? importRecordSchema.parse(record) : null);
         } else {
           observer.onError(new AppError('unreachable', 'The fake network is offline'));
         }
       }
       reportRecord();
       return combineUnsubscribes([
-        importLedgers.subscribe(reportRecord),
+        importRecords.subscribe(reportRecord),
         network.subscribe(reportRecord),
       ]);
     },

@@ -6,7 +6,7 @@ import type { Clock } from '@/platform/clock';
 import type { Unsubscribe } from '@/platform/subscription';
 import type { Tombstone } from '@/repositories/momentDocuments';
 
-import type { ImportLedger } from '../../functions/src/imports/importLedger';
+import type { ServerImportRecord } from '../../functions/src/imports/importRecord';
 import { buildMoment } from './momentFactory';
 
 /** The moments and media of all users. Its methods bypass the rules, as Cloud Functions do. */
@@ -19,7 +19,7 @@ export interface FakeServer {
   /** Content by media key. */
   readonly media: Map<string, string>;
   /** By user id. */
-  readonly importLedgers: StoreApi<Partial<Record<string, ImportLedger>>>;
+  readonly importRecords: StoreApi<Partial<Record<string, ServerImportRecord>>>;
   readonly usage: { documentReadCount: number; documentWriteCount: number; downloadCount: number };
   getMoment(ownerId: string, localDate: string): Moment | null;
   /** Adds a moment with its media. It is sealed if its day has ended. */
@@ -61,7 +61,7 @@ export function createFakeServer(clock: Pick<Clock, 'now'>): FakeServer {
     moments,
     tombstones: new Map(),
     media,
-    importLedgers: createStore(() => ({})),
+    importRecords: createStore(() => ({})),
     usage: { documentReadCount: 0, documentWriteCount: 0, downloadCount: 0 },
     getMoment: (ownerId, localDate) => moments.get(getMomentId(ownerId, localDate)) ?? null,
     saveMoment,

@@ -17,7 +17,7 @@ export async function removeUndoneDays(
 /** Finishes each undo that `removeUndoneDays` has not, and removes the media without a moment. */
 export async function cleanUpImports(dependencies: Dependencies, now: Date): Promise<void> {
   const { firestore, logger } = dependencies;
-  const ledgers = firestore.collection('imports').where('unfinishedUndoAt', '<=', now);
-  await processDocuments(logger, ledgers, ledger => finishUndo(dependencies, ledger.id));
+  const records = firestore.collection('imports').where('unfinishedUndoAt', '<=', now);
+  await processDocuments(logger, records, record => finishUndo(dependencies, record.id));
   await runDueSweeps(dependencies, firestore.collection('importSweeps'));
 }

@@ -12,7 +12,7 @@ import type { Dependencies } from '../dependencies';
 import { deleteUndoneMoments } from './finishUndo';
 import { isUndoneSnapshot, readImportDocuments } from './importDocuments';
 import { addMediaKeys, selectImportableDays } from './importedMoment';
-import { assertWithinImportLimit } from './importLedger';
+import { assertWithinImportLimit } from './importRecord';
 import {
   assertUncommittedBatchCount,
   cancelSweeps,
@@ -48,22 +48,22 @@ export async function createImportUploadUrls(
   const { clock, firestore, mediaStore } = dependencies;
   const days = addMediaKeys(userId, request.days);
   const importableDays = selectImportableDays(days, user, clock.now());
-  const { ledger, momentsByDate } = await firestore.runTransaction(
+  const { record, momentsByDate } = await firestore.runTransaction(
     transaction => readImportDocuments(firestore, transaction, userId, importableDays),
     { readOnly: true },
   );
   const newDays = importableDays.filter(({ localDate }) => {
     const moment = momentsByDate.get(localDate);
-    return !moment || isUndoneSnapshot(moment, ledger);
+    return !moment || isUndoneSnapshot(moment, record);
   });
 
   if (newDays.length > 0) {
     assertWithinImportLimit(
-      ledger,
+      record,
       sumBy(newDays, day => day.mediaByteCount + day.thumbnailByteCount),
     );
     // Frees these dates without waiting for `finishUndo`.
-    await deleteUndoneMoments(dependencies, userId, ledger, [...momentsByDate.values()]);
+    await deleteUndoneMoments(dependencies, userId, record, [...momentsByDate.values()]);
     await registerBatch(dependencies, userId, newDays);
   }
 
@@ -82,5 +82,5 @@ export async function createImportUploadUrls(
         : null,
     ),
   );
-  return { uploads, undoCount: ledger.undoTimes.length };
+  return { uploads, undoCount: record.undoTimes.length };
 }

@@ -2,8 +2,8 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 
 import { readPages } from '../core/paging';
 import type { Dependencies } from '../dependencies';
-import { getLedgerRef, isUndoneSnapshot, parseLedger } from './importDocuments';
-import type { ImportLedger } from './importLedger';
+import { getRecordRef, isUndoneSnapshot, parseRecord } from './importDocuments';
+import type { ServerImportRecord } from './importRecord';
 import { createSweep, runDueSweeps } from './importSweeps';
 
 /** The number of moments that one transaction deletes and one sweep covers. */
@@ -13,10 +13,10 @@ export const UNDO_PAGE_SIZE = 200;
 export async function deleteUndoneMoments(
   dependencies: Dependencies,
   userId: string,
-  ledger: ImportLedger,
+  record: ServerImportRecord,
   moments: DocumentSnapshot[],
 ): Promise<void> {
-  const isUndone = (moment: DocumentSnapshot): boolean => isUndoneSnapshot(moment, ledger);
+  const isUndone = (moment: DocumentSnapshot): boolean => isUndoneSnapshot(moment, record);
   const refs = moments.filter(isUndone).map(moment => moment.ref);
   if (refs.length === 0) {
     return;
@@ -41,24 +41,24 @@ export async function deleteUndoneMoments(
  */
 export async function finishUndo(dependencies: Dependencies, userId: string): Promise<void> {
   const { firestore } = dependencies;
-  const ledgerRef = getLedgerRef(firestore, userId);
-  const ledger = parseLedger(await ledgerRef.get());
-  if (ledger.unfinishedUndoAt === null) {
+  const recordRef = getRecordRef(firestore, userId);
+  const record = parseRecord(await recordRef.get());
+  if (record.unfinishedUndoAt === null) {
     return;
   }
   const candidates = firestore
     .collection('moments')
     .where('ownerId', '==', userId)
-    .where('permanentAt', '>', new Date(ledger.unfinishedUndoAt))
+    .where('permanentAt', '>', new Date(record.unfinishedUndoAt))
     .select('createdAt', 'permanentAt');
   for await (const moments of readPages(candidates, UNDO_PAGE_SIZE)) {
-    await deleteUndoneMoments(dependencies, userId, ledger, moments);
+    await deleteUndoneMoments(dependencies, userId, record, moments);
   }
   await firestore.runTransaction(async transaction => {
-    const { undoTimes } = parseLedger(await transaction.get(ledgerRef));
+    const { undoTimes } = parseRecord(await transaction.get(recordRef));
     // A later undo raises its own trigger event, whose run clears the field.
-    if (undoTimes.length === ledger.undoTimes.length) {
-      transaction.update(ledgerRef, { unfinishedUndoAt: null });
+    if (undoTimes.length === record.undoTimes.length) {
+      transaction.update(recordRef, { unfinishedUndoAt: null });
     }
   });
   await runDueSweeps(

@@ -12,10 +12,10 @@ import type { Caller } from '../core/callers';
 import type { Dependencies } from '../dependencies';
 import type { MediaStore } from '../media/mediaStore';
 import {
-  getLedgerRef,
+  getRecordRef,
   isUndoneSnapshot,
   readImportDocuments,
-  toLedgerData,
+  toRecordData,
 } from './importDocuments';
 import {
   addMediaKeys,
@@ -23,12 +23,7 @@ import {
   getPermanentTime,
   selectImportableDays,
 } from './importedMoment';
-import {
-  assertUndoCount,
-  assertWithinImportLimit,
-  getCreationTime,
-  recordDays,
-} from './importLedger';
+import { addDays, assertUndoCount, assertWithinImportLimit, getCreationTime } from './importRecord';
 import { cancelSweeps, findSweeps, listKeys } from './importSweeps';
 
 /** Has no entry for a key that is not signed or not uploaded. */
@@ -66,6 +61,7 @@ function requireByteCount(byteCounts: ByteCountsByKey, key: string): number {
 function toMomentData(moment: ReturnType<typeof buildImportedMoment>): DocumentData {
   return {
     ...moment,
+    weather: moment.weather && { ...moment.weather, fetchedAt: new Date(moment.weather.fetchedAt) },
     permanentAt: new Date(moment.permanentAt),
     capturedAt: new Date(moment.capturedAt),
     sealAt: new Date(moment.sealAt),
@@ -89,38 +85,43 @@ export async function importDays(
   const byteCounts = await measureUploads(mediaStore, sweeps, days);
 
   return firestore.runTransaction(async transaction => {
-    const { ledger, momentsByDate } = await readImportDocuments(
+    const { record, momentsByDate } = await readImportDocuments(
       firestore,
       transaction,
       userId,
       days,
     );
-    assertUndoCount(ledger, request.undoCount);
+    assertUndoCount(record, request.undoCount);
     const newDays = days.filter(day => !momentsByDate.has(day.localDate));
+    const createdAt = getCreationTime(record, clock.now());
+    const permanentAt = getPermanentTime(user, createdAt);
 
     if (newDays.length > 0) {
       const byteCount = sumBy(listKeys(newDays), key => requireByteCount(byteCounts, key));
-      assertWithinImportLimit(ledger, byteCount);
-      const createdAt = getCreationTime(ledger, clock.now());
+      assertWithinImportLimit(record, byteCount);
       for (const day of newDays) {
         transaction.create(
           firestore.doc(`moments/${getMomentId(userId, day.localDate)}`),
           toMomentData(buildImportedMoment(day, caller, createdAt)),
         );
       }
-      const nextLedger = recordDays(ledger, createdAt, {
-        permanentAt: getPermanentTime(user, createdAt),
+      const nextRecord = addDays(record, createdAt, {
+        permanentAt,
         dayCount: newDays.length,
         byteCount,
       });
-      transaction.set(getLedgerRef(firestore, userId), toLedgerData(userId, nextLedger));
+      transaction.set(getRecordRef(firestore, userId), toRecordData(userId, nextRecord));
       cancelSweeps(transaction, sweeps, newDays);
     }
 
     const importedDays = days.filter(({ localDate, mediaKey }) => {
       const moment = momentsByDate.get(localDate);
-      return !moment || (moment.get('mediaKey') === mediaKey && !isUndoneSnapshot(moment, ledger));
+      return !moment || (moment.get('mediaKey') === mediaKey && !isUndoneSnapshot(moment, record));
     });
-    return { importedDates: importedDays.map(day => day.localDate) };
+    const importedDates = importedDays.map(day => day.localDate);
+    const permanentTimes: number[] = importedDates.map(
+      localDate => momentsByDate.get(localDate)?.get('permanentAt')?.toMillis() ?? permanentAt,
+    );
+    return { importedDates, permanentAt: Math.max(0, ...permanentTimes) };
   });
 }

@@ -8,24 +8,24 @@ import type {
 } from 'firebase-admin/firestore';
 
 import { parseSnapshot } from '../core/documents';
-import { EMPTY_LEDGER, type ImportLedger, importLedgerSchema } from './importLedger';
+import { EMPTY_RECORD, type ServerImportRecord, serverRecordSchema } from './importRecord';
 
 interface ImportDocuments {
-  ledger: ImportLedger;
+  record: ServerImportRecord;
   /** Includes undone moments that are not deleted yet. Has no entry for a date without a document. */
   momentsByDate: Map<LocalDate, DocumentSnapshot>;
 }
 
-export function getLedgerRef(firestore: Firestore, userId: string): DocumentReference {
+export function getRecordRef(firestore: Firestore, userId: string): DocumentReference {
   return firestore.doc(`imports/${userId}`);
 }
 
-export function parseLedger(snapshot: DocumentSnapshot): ImportLedger {
-  return parseSnapshot(importLedgerSchema, snapshot) ?? EMPTY_LEDGER;
+export function parseRecord(snapshot: DocumentSnapshot): ServerImportRecord {
+  return parseSnapshot(serverRecordSchema, snapshot) ?? EMPTY_RECORD;
 }
 
-export function toLedgerData(userId: string, ledger: ImportLedger): DocumentData {
-  const { byteCount, changedAt, recentDays, undoTimes, unfinishedUndoAt } = ledger;
+export function toRecordData(userId: string, record: ServerImportRecord): DocumentData {
+  const { byteCount, changedAt, recentDays, undoTimes, unfinishedUndoAt } = record;
   return {
     userId,
     byteCount,
@@ -45,16 +45,19 @@ export async function readImportDocuments(
   const momentRefs = days.map(day =>
     firestore.doc(`moments/${getMomentId(userId, day.localDate)}`),
   );
-  const ledger = parseLedger(await transaction.get(getLedgerRef(firestore, userId)));
+  const record = parseRecord(await transaction.get(getRecordRef(firestore, userId)));
   const snapshots = momentRefs.length > 0 ? await transaction.getAll(...momentRefs) : [];
   const moments = snapshots.filter(snapshot => snapshot.exists);
   return {
-    ledger,
+    record,
     momentsByDate: new Map(moments.map(moment => [moment.get('localDate'), moment])),
   };
 }
 
-export function isUndoneSnapshot(moment: DocumentSnapshot, { undoTimes }: ImportLedger): boolean {
+export function isUndoneSnapshot(
+  moment: DocumentSnapshot,
+  { undoTimes }: ServerImportRecord,
+): boolean {
   const createdAt = moment.get('createdAt')?.toMillis();
   const permanentAt = moment.get('permanentAt')?.toMillis();
   return isUndone({ createdAt, permanentAt }, undoTimes);

@@ -50,7 +50,7 @@ describe('of an import that crossed midnight', () => {
   it('refunds only the bytes of the removed days, before any trigger runs', async () => {
     await backend.undoImport();
 
-    expect(await backend.readLedger()).toMatchObject({
+    expect(await backend.readRecord()).toMatchObject({
       byteCount: 2 * DAY_BYTE_COUNT,
       recentDays: [],
       undoTimes: [MIDNIGHT],

@@ -3,10 +3,10 @@ import { type CallableResponse, DAY_MS } from '@fernday/domain';
 import type { Caller } from '../core/callers';
 import { consumeRateLimit, type RateLimit } from '../core/rateLimits';
 import type { Dependencies } from '../dependencies';
-import { getLedgerRef, parseLedger, toLedgerData } from './importDocuments';
-import { recordUndo } from './importLedger';
+import { getRecordRef, parseRecord, toRecordData } from './importDocuments';
+import { addUndo } from './importRecord';
 
-/** Each call lengthens `undoTimes` for good, and refunds the quota. */
+/** Each call refunds the quota and appends to `undoTimes`, which is never truncated. */
 const UNDO_LIMIT: RateLimit = { name: 'import-undo', maxCount: 50, windowMs: DAY_MS };
 
 /** Records the undo in one write, whatever the number of days. `finishUndo` deletes them. */
@@ -17,11 +17,11 @@ export async function undoImport(
 ): Promise<CallableResponse<'undoImport'>> {
   const { clock, firestore } = dependencies;
   await consumeRateLimit(dependencies, UNDO_LIMIT, { userId });
-  const ledgerRef = getLedgerRef(firestore, userId);
+  const recordRef = getRecordRef(firestore, userId);
   return firestore.runTransaction(async transaction => {
-    const ledger = parseLedger(await transaction.get(ledgerRef));
-    const { nextLedger, removedDayCount } = recordUndo(ledger, clock.now());
-    transaction.set(ledgerRef, toLedgerData(userId, nextLedger));
+    const record = parseRecord(await transaction.get(recordRef));
+    const { nextRecord, removedDayCount } = addUndo(record, clock.now());
+    transaction.set(recordRef, toRecordData(userId, nextRecord));
     return { removedDayCount };
   });
 }

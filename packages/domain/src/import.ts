@@ -49,6 +49,13 @@ const importUploadSchema = z.strictObject({
   thumbnailByteCount: z.int().min(1).max(MAX_PREVIEW_IMAGE_BYTES, 'media-too-large'),
 });
 
+/** The conditions of `isWeather` in firestore.rules. */
+export const importedWeatherSchema = z.strictObject({
+  tempC: z.number().min(-100).max(100),
+  symbol: z.string().regex(/^(sunny|clear|cloudy|fog|rain|snow|storm|wind)$/),
+  fetchedAt: z.int().min(0).max(Date.UTC(9999, 0)),
+});
+
 const importedDaySchema = z.strictObject({
   ...dayMediaShape,
   source: z.enum(IMPORT_SOURCES),
@@ -62,6 +69,7 @@ const importedDaySchema = z.strictObject({
     .string()
     .refine(note => isWithinTextLimit(note, MAX_NOTE_LENGTH), 'note-too-long')
     .nullable(),
+  weather: importedWeatherSchema.nullish(),
   coordinates: z
     .strictObject({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) })
     .nullable(),
@@ -86,8 +94,12 @@ export interface ImportResponses {
     /** The length of the record's `undoTimes`. */
     undoCount: number;
   };
-  /** The dates of `days` whose moment now has their media, also from an earlier, identical call. */
-  importDays: { importedDates: LocalDate[] };
+  importDays: {
+    /** The dates of `days` whose moment now has their media, also from an earlier, identical call. */
+    importedDates: LocalDate[];
+    /** The latest `permanentAt` of those moments, or 0 when there are none. */
+    permanentAt: number;
+  };
   undoImport: { removedDayCount: number };
 }
 

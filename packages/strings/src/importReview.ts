@@ -104,9 +104,9 @@ export const importReviewStrings = {
       'One frame of the clip is kept as the day’s photo.',
     ),
     'bereal-selfie': createSummaryText(
-      'BeReal arrives without its selfie',
-      'BeReals arrive without their selfies',
-      'A day keeps one picture, so only the main one is brought in.',
+      'BeReal keeps one of its two pictures',
+      'BeReals keep one of their two pictures',
+      'A day has room for the main picture or the selfie. Tap the day in the grid to choose.',
     ),
     'fernday-sharing': createSummaryText(
       'day arrives without tags or audience',

@@ -14,8 +14,12 @@ export function useImportState(): ImportState {
   const progress = 'progress' in state ? state.progress : null;
   const undoCount = progress?.undoCount ?? null;
   const { record } = useImportRecord(undoCount !== null);
-  const isUndone = undoCount !== null && (record?.undoTimes.length ?? 0) > undoCount;
-  return progress && isUndone ? { status: 'failed', reason: 'import-undone', progress } : state;
+  const undoTime = undoCount === null ? undefined : record?.undoTimes[undoCount];
+  if (!progress || undoTime === undefined) {
+    return state;
+  }
+  const wasPermanent = state.status === 'finished' && undoTime >= progress.permanentAt;
+  return wasPermanent ? state : { status: 'failed', reason: 'import-undone', progress };
 }
 
 export function isImportUndone(state: ImportState): boolean {

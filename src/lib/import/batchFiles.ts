@@ -23,6 +23,9 @@ const plannedDaySchema = z.object({
   note: z.string().nullable(),
   mood: z.enum(['happy', 'calm', 'loved', 'tired', 'sad', 'stressed']).nullable(),
   coordinates: z.object({ lat: z.number(), lon: z.number() }).nullable(),
+  weather: z.object({ tempC: z.number(), symbol: z.string(), fetchedAt: z.number() }).optional(),
+  placeName: z.string().optional(),
+  isHidden: z.boolean().optional(),
 });
 
 /** A date with the candidate that the user chose for it. */
@@ -62,6 +65,7 @@ export async function writeBatches(
     id: importId,
     isPaused: false,
     undoCount: null,
+    permanentAt: 0,
     batchCount: batches.length,
     batchIndex: 0,
     batchProgress: {},

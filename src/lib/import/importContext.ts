@@ -1,11 +1,15 @@
-import type { User } from '@fernday/domain';
+import { AppError, BYTES_PER_MB, type User } from '@fernday/domain';
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Journal } from '@/lib/journal/journalTypes';
 import type { MediaCache } from '@/lib/media/mediaCache';
 import type { Services } from '@/lib/services';
+import type { UserChange } from '@/lib/settings/settingsFormats';
 import { getAccountDirectory } from '@/lib/storage/accountStorage';
 import type { Repositories } from '@/repositories/createRepositories';
+
+/** Left free for today's capture. */
+const RESERVED_BYTES = 100 * BYTES_PER_MB;
 
 type DeviceServices = Pick<
   Services,
@@ -25,6 +29,7 @@ export interface ImportContext {
   services: DeviceServices & { repositories: Pick<Repositories, 'imports'> };
   userId: string;
   userStore: StoreApi<User>;
+  updateUser(change: UserChange): Promise<void>;
   journal: Pick<Journal, 'loadMonths' | 'store'>;
   mediaCache: Pick<MediaCache, 'addFile'>;
 }
@@ -75,5 +80,20 @@ export async function removePickerFiles({ services }: ImportContext): Promise<vo
     await Promise.all([documentPicker.removeTemporaryFiles(), imagePicker.removeTemporaryFiles()]);
   } catch (error) {
     logger.warn('Removing the temporary files of the pickers failed', error);
+  }
+}
+
+/** Rejects with `storage-full` unless the phone has `byteCount` bytes free besides `RESERVED_BYTES`. */
+export async function assertFreeSpace(
+  { services }: ImportContext,
+  byteCount: number,
+): Promise<void> {
+  const requiredByteCount = byteCount + RESERVED_BYTES;
+  const freeByteCount = await services.fileSystem.getFreeByteCount();
+  if (freeByteCount < requiredByteCount) {
+    throw new AppError(
+      'storage-full',
+      `The import needs ${requiredByteCount} bytes, and ${freeByteCount} are free`,
+    );
   }
 }

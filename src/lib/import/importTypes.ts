@@ -30,6 +30,8 @@ export interface ImportProgress {
   lastDate: LocalDate | null;
   /** The length of the record's `undoTimes` when the job first reached the server, or null. */
   undoCount: number | null;
+  /** When the last of the saved days becomes permanent, or 0 while there are none. */
+  permanentAt: number;
 }
 
 /** `outbox`: the user's own pending changes are sent first. */

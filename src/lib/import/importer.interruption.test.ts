@@ -134,8 +134,10 @@ describe('an interrupted import', () => {
   });
 
   it('loses no day to a full disk', async () => {
-    const error = new AppError('storage-full', 'The disk is full');
-    jest.spyOn(phone.mediaProcessor, 'resizePhoto').mockRejectedValueOnce(error);
+    jest.spyOn(phone.mediaProcessor, 'resizePhoto').mockImplementationOnce(async () => {
+      jest.spyOn(phone.fileSystem, 'getFreeByteCount').mockResolvedValueOnce(0);
+      throw new Error('The encoder failed');
+    });
     await phone.importDays(listSampleDays(DAY_COUNT));
     expect(phone.getState()).toMatchObject({ status: 'failed', reason: 'storage-full' });
 

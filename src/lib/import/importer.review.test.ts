@@ -133,10 +133,21 @@ describe('the picked files', () => {
     expect(phone.listImportPaths()).toEqual([]);
   });
 
-  it('are removed by the next start when the app ends during the review', async () => {
+  it('are removed when the session closes during the review', async () => {
     await phone.addDays(listSampleDays(1));
 
-    phone = await restartImportPhone(phone);
+    await phone.stop();
+
+    expect(phone.listImportPaths()).toEqual([]);
+  });
+
+  it('are removed by the next start when a killed process has left them', async () => {
+    await phone.addDays(listSampleDays(1));
+    const [pickedPath] = phone.listImportPaths();
+    await phone.stop();
+    await phone.fileSystem.writeText(pickedPath, 'archive');
+
+    phone = await startImportPhone(phone.services);
 
     expect(phone.listImportPaths()).toEqual([]);
   });

@@ -1,6 +1,6 @@
 import { buildFakeJpeg, UNDECODABLE_MEDIA } from '@/testing/fakeMediaProcessor';
 import { CORRUPT_ENTRY } from '@/testing/fakeZipArchive';
-import { buildMoment } from '@/testing/momentFactory';
+import { buildMoment, TEST_USER_ID } from '@/testing/momentFactory';
 
 import { buildFerndayFiles } from './sources/testing/archiveBuilders';
 import { type ImportPhone, listSampleDays, startImportPhone } from './testing/importPhone';
@@ -80,6 +80,53 @@ describe('an imported day', () => {
     const path = await phone.mediaCache.getPath(phone.getServerMoment(DATE).thumbKey);
 
     expect(await phone.fileSystem.readText(path)).toBe('photo of 2025-01-01|2048px|360px');
+  });
+});
+
+describe('a day of a Fernday export', () => {
+  const place = { lat: 59.91, lon: 10.75 };
+  const getServerUser = () => phone.repositories.users.getUser(TEST_USER_ID);
+
+  async function importDay(fields: object, settings = {}) {
+    await phone.addArchive({
+      ...buildFerndayFiles([{ localDate: DATE, fields }]),
+      'account.json': JSON.stringify({ formatVersion: 1, settings }),
+    });
+    await phone.startImport();
+  }
+
+  it('keeps its weather', async () => {
+    const fetchedAt = '2025-01-01T10:00:00.000Z';
+
+    await importDay({ weather: { tempC: -4, symbol: 'snow', fetchedAt } });
+
+    expect(phone.getServerMoment(DATE).weather).toEqual({
+      tempC: -4,
+      symbol: 'snow',
+      fetchedAt: Date.parse(fetchedAt),
+    });
+  });
+
+  it('stays hidden', async () => {
+    await importDay({}, { hiddenDates: [DATE, '2024-06-01'] });
+
+    expect(getServerUser().hiddenDates).toEqual([DATE]);
+  });
+
+  it('keeps the name of its place', async () => {
+    await importDay({ place, placeName: 'Pier' });
+
+    expect(getServerUser().placeNames).toEqual({ '5991_1075': 'Pier' });
+  });
+
+  it('does not rename a place', async () => {
+    await phone
+      .getSession()
+      .updateUser({ kind: 'place-name', placeKey: '5991_1075', name: 'Home' });
+
+    await importDay({ place, placeName: 'Pier' });
+
+    expect(getServerUser().placeNames).toEqual({ '5991_1075': 'Home' });
   });
 });
 

@@ -25,6 +25,7 @@ const jobSchema = z.object({
   isPaused: z.boolean(),
   /** Null until the server has reported it. */
   undoCount: z.number().nullable(),
+  permanentAt: z.number(),
   batchCount: z.number(),
   /** Equals `batchCount` when the job has finished. */
   batchIndex: z.number(),

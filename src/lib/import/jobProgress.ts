@@ -17,18 +17,8 @@ export function isJobFinished(job: ImportJob): boolean {
 }
 
 export function getJobProgress(job: ImportJob): ImportProgress {
-  const { totalDayCount, savedDayCount, refusedDayCount, unreadableDates, lastDate, undoCount } =
-    job;
-  const finishedCount = savedDayCount + refusedDayCount + unreadableDates.length;
+  const finishedCount = job.savedDayCount + job.refusedDayCount + job.unreadableDates.length;
   const partialCount = sumBy(Object.values(job.batchProgress), day => STAGE_FRACTIONS[day.stage]);
-  const fraction = isJobFinished(job) ? 1 : (finishedCount + partialCount) / totalDayCount;
-  return {
-    totalDayCount,
-    savedDayCount,
-    refusedDayCount,
-    unreadableDates,
-    fraction,
-    lastDate,
-    undoCount,
-  };
+  const fraction = isJobFinished(job) ? 1 : (finishedCount + partialCount) / job.totalDayCount;
+  return { ...job, fraction };
 }

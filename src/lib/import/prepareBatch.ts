@@ -13,7 +13,7 @@ import { computeThumbHash, createThumbnail } from '@/lib/media/thumbnails';
 import type { PlannedDay } from './batchFiles';
 import { type BatchRun, getDayProgress, getPreparedPaths, setDayProgress } from './batchRun';
 import { forEachMediaFile } from './forEachMediaFile';
-import { getImportDirectories } from './importContext';
+import { assertFreeSpace, getImportDirectories } from './importContext';
 import type { PreparedMedia } from './jobFormat';
 import { assertNotAborted } from './sources/readContext';
 
@@ -91,7 +91,11 @@ async function prepareDay(run: BatchRun, day: PlannedDay, path: string | null): 
   }
   await setDayProgress(run, localDate, { stage: 'pending', attemptCount: attemptCount + 1 });
   try {
-    const media = await convertMedia(run, day, path);
+    const media = await convertMedia(run, day, path).catch(async error => {
+      // The encoders have no error code for a full disk.
+      await assertFreeSpace(run, 0);
+      throw error;
+    });
     await setDayProgress(run, localDate, { stage: 'prepared', media });
   } catch (error) {
     // Neither an interruption nor a full disk shows that the file is bad.

@@ -1,15 +1,10 @@
-import {
-  AppError,
-  BYTES_PER_MB,
-  MAX_DAYS_PER_IMPORT_REQUEST,
-  MAX_MEDIA_BYTES,
-} from '@fernday/domain';
+import { MAX_DAYS_PER_IMPORT_REQUEST, MAX_MEDIA_BYTES } from '@fernday/domain';
 import { v4 as createUuid } from 'uuid';
 
 import type { PickedFile } from '@/platform/pickedFile';
 
 import { MAX_GROUP_BYTES } from './forEachMediaFile';
-import { getImportDirectories, type ImportContext } from './importContext';
+import { assertFreeSpace, getImportDirectories, type ImportContext } from './importContext';
 import type { PickerKind } from './importTypes';
 import { getExtension } from './sources/fileNames';
 import { readArchives } from './sources/readArchives';
@@ -17,33 +12,19 @@ import { assertNotAborted } from './sources/readContext';
 import { readLibraryFiles } from './sources/readLibraryFiles';
 import type { SourceContents } from './sources/sourceTypes';
 
-/** Left free for today's capture. */
-const RESERVED_BYTES = 100 * BYTES_PER_MB;
-
 interface ReadOptions {
   importId: string;
   signal: AbortSignal;
   onProgress(fraction: number): void;
 }
 
-/** Rejects unless the phone has space for one extraction and one prepared batch of `contents`. */
-async function assertFreeSpace(
-  { services }: ImportContext,
-  { days }: SourceContents,
-): Promise<void> {
+/** Returns the disk space of one extraction and one prepared batch of `days`. */
+function getWorkingByteCount({ days }: SourceContents): number {
   let extractedByteCount = MAX_GROUP_BYTES;
   for (const { location } of days.flatMap(day => day.candidates)) {
     extractedByteCount = Math.max(extractedByteCount, location.byteCount);
   }
-  const preparedByteCount = Math.min(days.length, MAX_DAYS_PER_IMPORT_REQUEST) * MAX_MEDIA_BYTES;
-  const requiredByteCount = extractedByteCount + preparedByteCount + RESERVED_BYTES;
-  const freeByteCount = await services.fileSystem.getFreeByteCount();
-  if (freeByteCount < requiredByteCount) {
-    throw new AppError(
-      'storage-full',
-      `The import needs ${requiredByteCount} bytes, and ${freeByteCount} are free`,
-    );
-  }
+  return extractedByteCount + Math.min(days.length, MAX_DAYS_PER_IMPORT_REQUEST) * MAX_MEDIA_BYTES;
 }
 
 /**
@@ -79,7 +60,7 @@ export async function readPickedFiles(
     const readFiles = isLibrary ? readLibraryFiles : readArchives;
     const timeZone = clock.getTimeZone();
     const contents = await readFiles(services, files, { timeZone, signal, onProgress });
-    await assertFreeSpace(context, contents);
+    await assertFreeSpace(context, getWorkingByteCount(contents));
     return contents;
   } catch (error) {
     for (const { path } of [...temporaryFiles, ...files]) {

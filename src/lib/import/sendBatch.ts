@@ -3,12 +3,12 @@ import {
   type CallableResponse,
   getErrorReason,
   getMomentMediaKeys,
-  type LocalDate,
 } from '@fernday/domain';
 import { chunk } from 'es-toolkit/array/chunk';
 import { zip } from 'es-toolkit/array/zip';
 import { pick } from 'es-toolkit/object/pick';
 
+import { applyDaySettings } from './applyDaySettings';
 import type { PlannedDay } from './batchFiles';
 import { type BatchRun, getDayProgress, getPreparedPaths, setDayProgress } from './batchRun';
 import { getImportDirectories } from './importContext';
@@ -18,6 +18,7 @@ import { assertNotAborted } from './sources/readContext';
 const CONCURRENT_UPLOAD_COUNT = 5;
 
 type PreparedDay = PlannedDay & PreparedMedia;
+type CommitResult = CallableResponse<'importDays'>;
 type DayUpload = CallableResponse<'createImportUploadUrls'>['uploads'][number];
 
 function listDaysAtStage(
@@ -75,24 +76,22 @@ async function uploadDays(run: BatchRun, days: PreparedDay[]): Promise<void> {
   }
 }
 
-/** Resolves with the dates that the server has saved. */
-async function commitDays(run: BatchRun, days: PreparedDay[]): Promise<LocalDate[]> {
+async function commitDays(run: BatchRun, days: PreparedDay[]): Promise<CommitResult> {
   if (days.length === 0) {
-    return [];
+    return { importedDates: [], permanentAt: 0 };
   }
   assertNotAborted(run.signal);
-  const { importedDates } = await run.services.repositories.imports.importDays({
+  return run.services.repositories.imports.importDays({
     undoCount: run.getJob().undoCount ?? 0,
     days: days.map(day => ({
       ...pick(day, ['localDate', 'timeZone', 'capturedAt', 'source', 'mood', 'note']),
-      ...pick(day, ['coordinates', 'mediaType', 'durationMs', 'thumbHash']),
+      ...pick(day, ['coordinates', 'weather', 'mediaType', 'durationMs', 'thumbHash']),
       captureId: run.importId,
     })),
   });
-  return importedDates;
 }
 
-/** Spares the calendar a download. A failure is only logged. */
+/** Caches the uploaded thumbnail, so that it is not downloaded again. A failure is only logged. */
 async function cacheThumbnail(run: BatchRun, { localDate, mediaType }: PreparedDay): Promise<void> {
   const capture = { ownerId: run.userId, captureId: run.importId, localDate, mediaType };
   const { thumbnailPath } = getPreparedPaths(run, localDate, mediaType);
@@ -104,9 +103,13 @@ async function cacheThumbnail(run: BatchRun, { localDate, mediaType }: PreparedD
 async function finishBatch(
   run: BatchRun,
   days: PlannedDay[],
-  savedDates: LocalDate[],
+  { importedDates, permanentAt }: CommitResult,
 ): Promise<void> {
-  for (const day of listDaysAtStage(run, days, 'uploaded')) {
+  const savedDays = listDaysAtStage(run, days, 'uploaded').filter(day =>
+    importedDates.includes(day.localDate),
+  );
+  for (const day of savedDays) {
+    await applyDaySettings(run, day);
     await cacheThumbnail(run, day);
   }
   const unreadableDates = days
@@ -115,8 +118,9 @@ async function finishBatch(
   await run.updateJob(job => ({
     batchIndex: job.batchIndex + 1,
     batchProgress: {},
-    savedDayCount: job.savedDayCount + savedDates.length,
-    refusedDayCount: job.refusedDayCount + days.length - savedDates.length - unreadableDates.length,
+    permanentAt: Math.max(job.permanentAt, permanentAt),
+    savedDayCount: job.savedDayCount + savedDays.length,
+    refusedDayCount: job.refusedDayCount + days.length - savedDays.length - unreadableDates.length,
     unreadableDates: [...job.unreadableDates, ...unreadableDates],
   }));
   await run.services.fileSystem.removePath(getImportDirectories(run, run.importId).prepared);
@@ -126,8 +130,8 @@ async function finishBatch(
 export async function sendBatch(run: BatchRun, days: PlannedDay[]): Promise<void> {
   try {
     await uploadDays(run, listDaysAtStage(run, days, 'prepared'));
-    const savedDates = await commitDays(run, listDaysAtStage(run, days, 'uploaded'));
-    await finishBatch(run, days, savedDates);
+    const result = await commitDays(run, listDaysAtStage(run, days, 'uploaded'));
+    await finishBatch(run, days, result);
   } catch (error) {
     if (getErrorReason(error) !== 'media-missing') {
       throw error;

@@ -5,6 +5,7 @@ import { createWriteLock } from '@/lib/tasks/writeLock';
 import { writeBatches } from './batchFiles';
 import { type ImportContext, removeImportFiles, removePickerFiles } from './importContext';
 import type { Importer, ImportState } from './importTypes';
+import { isJobFinished } from './jobProgress';
 import { type JobRunner, readJob, removeJob, startJobRunner, writeJob } from './jobRunner';
 import { createReviewDraft, type ReviewDraft } from './reviewDraft';
 
@@ -37,11 +38,13 @@ export function startImporter(context: ImportContext): ImporterHandle {
 
   async function restoreJob(): Promise<void> {
     const job = await readJob(context);
+    if (!job || isJobFinished(job)) {
+      // A process that was killed during a pick or a review, or as its job finished, has left files.
+      await Promise.all([removePickerFiles(context), removeImportFiles(context)]);
+    }
     if (job) {
       jobRunner = startJobRunner(context, job, setState);
     } else {
-      // A process that ended during a pick or a review has left its files.
-      await Promise.all([removePickerFiles(context), removeImportFiles(context)]);
       setState({ status: 'idle' });
     }
   }
@@ -100,7 +103,11 @@ export function startImporter(context: ImportContext): ImporterHandle {
 
     async stop() {
       await lock.close();
+      const hadDraft = draft !== null;
       await stopWork();
+      if (hadDraft) {
+        await removeImportFiles(context);
+      }
     },
   };
 }

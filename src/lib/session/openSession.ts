@@ -47,7 +47,7 @@ export async function openSession(
   const { userStore, updateUser, setServerUser } = userReplica;
   const queryClient = createQueryClient();
   const friends = await openFriends(services, { userId, userStore, mediaCache, queryClient });
-  const importer = startImporter({ services, userId, userStore, journal, mediaCache });
+  const importer = startImporter({ services, userId, userStore, updateUser, journal, mediaCache });
   const session: Session = {
     userId,
     userStore,

@@ -173,4 +173,14 @@ describe('Undo', () => {
 
     expect(screen.getByRole('heading', { name: 'This import was undone' })).toBeOnTheScreen();
   });
+
+  it('keeps claiming its days when another phone undoes a later day’s import', async () => {
+    const { clock, repositories } = await openReview();
+    await startImport();
+    await runAndSettle(() => clock.setTime(MIDNIGHT));
+
+    await runAndSettle(() => repositories.imports.undoImport());
+
+    expect(screen.getByRole('heading', { name: '2 days brought in' })).toBeOnTheScreen();
+  });
 });

@@ -13,8 +13,9 @@ import { UndoNotice } from './UndoNotice';
 /** Offers Undo for the days that the server's record lists, or says why there are none. */
 export function JobUndoNotice({ state }: { state: JobState }): ReactNode {
   const { record, error } = useImportRecord();
-  const undoableDayCount = countUndoableDays(record ?? null, useNow());
-  const { savedDayCount } = state.progress;
+  const now = useNow();
+  const undoableDayCount = countUndoableDays(record ?? null, now);
+  const { permanentAt, savedDayCount } = state.progress;
   const isFinished = state.status === 'finished';
 
   if (undoableDayCount > 0) {
@@ -28,6 +29,7 @@ export function JobUndoNotice({ state }: { state: JobState }): ReactNode {
   if (record === undefined && error && savedDayCount > 0) {
     return <Notice icon={Moon} iconColor="grey" {...importUndoStrings.unknown} />;
   }
-  const text = isFinished && record ? importUndoStrings.permanent : importUndoStrings.rule;
+  const isPermanent = isFinished && now.getTime() >= permanentAt;
+  const text = isPermanent ? importUndoStrings.permanent : importUndoStrings.rule;
   return <Notice icon={Moon} iconColor="purple" {...text} />;
 }

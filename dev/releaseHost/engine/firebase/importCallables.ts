@@ -53,7 +53,7 @@ export function importDays({
       days.map(day => [`moments/${userId}_${day.localDate}`, buildMoment(day)]),
     ),
   });
-  return { importedDates: days.map(day => day.localDate) };
+  return { importedDates: days.map(day => day.localDate), permanentAt: PERMANENT_TIME_MS };
 }
 
 /** Leaves the moments, which the real server deletes after it has responded. */

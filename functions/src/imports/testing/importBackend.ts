@@ -4,8 +4,8 @@ import { readMoment } from '../../core/documents';
 import { createUserDocuments } from '../../testing/factories';
 import { readCollection } from '../../testing/inspection';
 import { setUpTestBackend } from '../../testing/testBackend';
-import { getLedgerRef, parseLedger, toLedgerData } from '../importDocuments';
-import { EMPTY_LEDGER } from '../importLedger';
+import { getRecordRef, parseRecord, toRecordData } from '../importDocuments';
+import { EMPTY_RECORD } from '../importRecord';
 import { createImportSteps } from './importSteps';
 
 export const JOIN_DATE = '2027-03-05';
@@ -16,7 +16,7 @@ export const MIDNIGHT = Date.parse('2027-03-05T23:00:00Z');
 /** Each test starts with ada, who imports and has just joined in Berlin, and her friend ben. */
 export function setUpImportBackend() {
   const backend = setUpTestBackend();
-  const ledgerRef = getLedgerRef(backend.firestore, 'ada');
+  const recordRef = getRecordRef(backend.firestore, 'ada');
 
   beforeEach(() =>
     createUserDocuments(backend, {
@@ -28,9 +28,9 @@ export function setUpImportBackend() {
   return {
     ...backend,
     ...createImportSteps(backend, 'ada'),
-    readLedger: async () => parseLedger(await ledgerRef.get()),
+    readRecord: async () => parseRecord(await recordRef.get()),
     setByteCount: (byteCount: number) =>
-      ledgerRef.set(toLedgerData('ada', { ...EMPTY_LEDGER, byteCount })),
+      recordRef.set(toRecordData('ada', { ...EMPTY_RECORD, byteCount })),
     readMoment: (localDate: LocalDate) => readMoment(backend.firestore, `ada_${localDate}`),
     listDates: async () =>
       (await readCollection(backend, 'moments')).map(moment => moment.localDate),

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { type Archive, type ArchiveFile, indexFiles } from './archive';
 import { getBaseName, getExtension } from './fileNames';
 import {
-  allowInvalid,
+  createFallbackSchema,
   getField,
   instantSchema,
   isEntryList,
@@ -30,21 +30,21 @@ export const BEREAL_PATHS = { memories: 'memories.json', posts: 'posts.json', us
 
 const IGNORED_DIRECTORY_REGEX = /(\/profile|\/realmoji|conversations\/[^/]+)\/$/;
 
-const mediaSchema = allowInvalid(
-  z.object({ path: z.string(), mediaType: allowInvalid(z.string()) }),
+const mediaSchema = createFallbackSchema(
+  z.object({ path: z.string(), mediaType: createFallbackSchema(z.string()) }),
 );
 type Media = NonNullable<z.infer<typeof mediaSchema>>;
 
 const sharedShape = {
   /** BeReal's own day, written as UTC midnight. A post after midnight can belong to the day before. */
-  date: allowInvalid(
+  date: createFallbackSchema(
     z
       .string()
       .transform(date => date.slice(0, 10))
       .pipe(localDateSchema),
   ),
-  caption: allowInvalid(z.string()),
-  location: allowInvalid(z.object({ latitude: z.number(), longitude: z.number() })),
+  caption: createFallbackSchema(z.string()),
+  location: createFallbackSchema(z.object({ latitude: z.number(), longitude: z.number() })),
   primaryPlaceholder: mediaSchema,
   secondaryPlaceholder: mediaSchema,
 };

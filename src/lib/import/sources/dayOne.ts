@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { type Archive, type ArchiveFile, indexFiles } from './archive';
 import { createDayOneNote, listEmbeddedIdentifiers } from './dayOneText';
 import {
-  allowInvalid,
+  createFallbackSchema,
   getField,
   instantSchema,
   isEntryList,
@@ -22,28 +22,28 @@ const MEDIA_DIRECTORIES: Record<MediaType, string> = { photo: 'photos/', video: 
 const CONVERSIONS_PER_TASK = 10;
 
 const attachmentSchema = z.object({
-  identifier: allowInvalid(z.string()),
-  md5: allowInvalid(z.string()),
-  type: allowInvalid(z.string()),
-  orderInEntry: allowInvalid(z.number()),
+  identifier: createFallbackSchema(z.string()),
+  md5: createFallbackSchema(z.string()),
+  type: createFallbackSchema(z.string()),
+  orderInEntry: createFallbackSchema(z.number()),
   /** In seconds. */
-  duration: allowInvalid(z.number().nonnegative()),
+  duration: createFallbackSchema(z.number().nonnegative()),
 });
 type Attachment = z.infer<typeof attachmentSchema> & { fileType: MediaType };
 
 const entrySchema = z.object({
   creationDate: instantSchema,
-  timeZone: allowInvalid(timeZoneSchema),
-  text: allowInvalid(z.string()),
-  location: allowInvalid(
+  timeZone: createFallbackSchema(timeZoneSchema),
+  text: createFallbackSchema(z.string()),
+  location: createFallbackSchema(
     z.object({
       latitude: z.number().default(NaN),
       longitude: z.number().default(NaN),
-      timeZoneName: allowInvalid(timeZoneSchema),
+      timeZoneName: createFallbackSchema(timeZoneSchema),
     }),
   ),
-  photos: allowInvalid(z.array(allowInvalid(attachmentSchema))),
-  videos: allowInvalid(z.array(allowInvalid(attachmentSchema))),
+  photos: createFallbackSchema(z.array(createFallbackSchema(attachmentSchema))),
+  videos: createFallbackSchema(z.array(createFallbackSchema(attachmentSchema))),
 });
 type Entry = z.infer<typeof entrySchema>;
 

@@ -3,16 +3,18 @@ import {
   EXPORT_FORMAT_VERSION,
   EXPORT_PATHS,
   getInstant,
+  importedWeatherSchema,
   localDateSchema,
   mediaTypeSchema,
   MOODS,
+  placeNameFormSchema,
   timeZoneSchema,
 } from '@fernday/domain';
 import { z } from 'zod';
 
 import { type Archive, type ArchiveFile, indexFiles } from './archive';
 import {
-  allowInvalid,
+  createFallbackSchema,
   getField,
   instantSchema,
   isEntryList,
@@ -28,15 +30,28 @@ import { createArchiveItem, type EntryDetails, type SourceItem } from './sourceI
 /** The fields of `ExportedMoment` that an import keeps. Every released format has them. */
 const momentSchema = z.object({
   localDate: localDateSchema,
-  timeZone: allowInvalid(timeZoneSchema),
-  capturedAt: allowInvalid(instantSchema),
-  file: allowInvalid(z.string()),
-  mediaType: allowInvalid(mediaTypeSchema),
-  durationMs: allowInvalid(z.number().nonnegative()),
-  mood: allowInvalid(z.enum(MOODS)),
-  note: allowInvalid(z.string()),
-  place: allowInvalid(z.object({ lat: z.number(), lon: z.number() })),
+  timeZone: createFallbackSchema(timeZoneSchema),
+  capturedAt: createFallbackSchema(instantSchema),
+  file: createFallbackSchema(z.string()),
+  mediaType: createFallbackSchema(mediaTypeSchema),
+  durationMs: createFallbackSchema(z.number().nonnegative()),
+  mood: createFallbackSchema(z.enum(MOODS)),
+  note: createFallbackSchema(z.string()),
+  place: createFallbackSchema(z.object({ lat: z.number(), lon: z.number() })),
+  placeName: createFallbackSchema(placeNameFormSchema.shape.name),
+  weather: createFallbackSchema(
+    importedWeatherSchema.extend({
+      fetchedAt: instantSchema.pipe(importedWeatherSchema.shape.fetchedAt),
+    }),
+  ),
 });
+
+/** What the moments of an archive share. */
+interface ExportContext {
+  filesByPath: Map<string, ArchiveFile>;
+  hiddenDates: Set<unknown>;
+  defaultTimeZone: string;
+}
 
 export function isFerndayManifest({ name, json }: Manifest): boolean {
   return (
@@ -57,8 +72,7 @@ function assertSupportedVersion({ json }: Manifest): void {
 
 function convertMoment(
   rawEntry: RawEntry,
-  filesByPath: Map<string, ArchiveFile>,
-  defaultTimeZone: string,
+  { filesByPath, hiddenDates, defaultTimeZone }: ExportContext,
 ): SourceItem {
   const moment = momentSchema.safeParse(rawEntry.value).data;
   if (!moment) {
@@ -77,6 +91,9 @@ function convertMoment(
     text: moment.note === null ? undefined : createExactNote(moment.note),
     mood: moment.mood,
     coordinates: moment.place,
+    weather: moment.weather ?? undefined,
+    placeName: moment.placeName ?? undefined,
+    isHidden: hiddenDates.has(localDate),
   };
   const path = rawEntry.manifest.directory + file;
   const location = filesByPath.get(path.toLowerCase())?.location;
@@ -89,7 +106,11 @@ export async function readFerndayItems(
   { files }: Archive,
   manifests: Manifest[],
 ): Promise<SourceItem[]> {
-  manifests.filter(({ name }) => name === EXPORT_PATHS.account).forEach(assertSupportedVersion);
+  const accounts = manifests.filter(({ name }) => name === EXPORT_PATHS.account);
+  accounts.forEach(assertSupportedVersion);
+  const hiddenDates = new Set(
+    accounts.flatMap(({ json }) => getField(getField(json, 'settings'), 'hiddenDates')),
+  );
   const filesByPath = await indexFiles(getStepContext(context, 0, 2), files, file =>
     file.path.toLowerCase(),
   );
@@ -97,6 +118,6 @@ export async function readFerndayItems(
     .filter(isFerndayManifest)
     .flatMap(manifest => listRawEntries(manifest, manifest.json));
   return flatMapEntries(getStepContext(context, 1, 2), rawEntries, rawEntry =>
-    convertMoment(rawEntry, filesByPath, context.timeZone),
+    convertMoment(rawEntry, { filesByPath, hiddenDates, defaultTimeZone: context.timeZone }),
   );
 }

@@ -28,8 +28,8 @@ export const instantSchema = z
   .pipe(z.iso.datetime({ offset: true }))
   .transform(Date.parse);
 
-/** Returns a schema for a detail whose absence or invalid value must not cost its entry. */
-export function allowInvalid<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
+/** Returns a schema that parses a missing or invalid value to null, so that its entry stays valid. */
+export function createFallbackSchema<Output>(schema: z.ZodType<Output>): z.ZodType<Output | null> {
   return schema.nullable().default(null).catch(null);
 }
 

@@ -32,7 +32,7 @@ export interface ReadContext extends ReadOptions {
 
 export function assertNotAborted(signal: AbortSignal): void {
   if (signal.aborted) {
-    throw new Error('Reading the picked files was aborted');
+    throw new Error('The import step was aborted through its signal');
   }
 }
 

@@ -26,7 +26,14 @@ export interface UnmeasuredClip extends DatedCandidate {
 /** What the candidates of one entry share. */
 export interface EntryDetails extends Pick<
   Candidate,
-  'source' | 'capturedAt' | 'timeZone' | 'mood' | 'originalName'
+  | 'source'
+  | 'capturedAt'
+  | 'timeZone'
+  | 'mood'
+  | 'originalName'
+  | 'weather'
+  | 'placeName'
+  | 'isHidden'
 > {
   localDate: LocalDate;
   text: NoteText | undefined;

@@ -1,4 +1,11 @@
-import type { Coordinates, ImportSource, LocalDate, MediaType, Mood } from '@fernday/domain';
+import type {
+  Coordinates,
+  ImportSource,
+  LocalDate,
+  MediaType,
+  Mood,
+  Weather,
+} from '@fernday/domain';
 
 /** Where a photo or video is, relative to the directory of the picked files. */
 export interface MediaLocation {
@@ -33,6 +40,10 @@ export interface Candidate {
   mood: Mood | null;
   /** Rounded as a place is. */
   coordinates: Coordinates | null;
+  /** Only a Fernday export has the next three fields. */
+  weather?: Weather;
+  placeName?: string;
+  isHidden?: boolean;
 }
 
 export type NoteText = Pick<Candidate, 'note' | 'isNoteShortened'>;

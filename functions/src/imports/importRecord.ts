@@ -8,16 +8,16 @@ const recentDaysSchema = importRecordSchema.shape.recentDays.element.extend({
 type RecentDays = z.infer<typeof recentDaysSchema>;
 
 /** Parses `imports/{userId}` with the fields that phones do not need. */
-export const importLedgerSchema = importRecordSchema.extend({
+export const serverRecordSchema = importRecordSchema.extend({
   recentDays: z.array(recentDaysSchema),
   /** The greatest `createdAt` of an imported moment, or the last undo time if that is greater. */
   changedAt: timestampSchema,
   /** The earliest undo time whose moments are not all deleted yet. */
   unfinishedUndoAt: timestampSchema.nullable(),
 });
-export type ImportLedger = z.infer<typeof importLedgerSchema>;
+export type ServerImportRecord = z.infer<typeof serverRecordSchema>;
 
-export const EMPTY_LEDGER: ImportLedger = {
+export const EMPTY_RECORD: ServerImportRecord = {
   byteCount: 0,
   recentDays: [],
   undoTimes: [],
@@ -25,8 +25,8 @@ export const EMPTY_LEDGER: ImportLedger = {
   unfinishedUndoAt: null,
 };
 
-export function assertWithinImportLimit(ledger: ImportLedger, addedByteCount: number): void {
-  const byteCount = ledger.byteCount + addedByteCount;
+export function assertWithinImportLimit(record: ServerImportRecord, addedByteCount: number): void {
+  const byteCount = record.byteCount + addedByteCount;
   if (byteCount > MAX_IMPORTED_BYTES) {
     throw new AppError(
       'import-limit-reached',
@@ -35,8 +35,8 @@ export function assertWithinImportLimit(ledger: ImportLedger, addedByteCount: nu
   }
 }
 
-/** Throws `import-undone` when `ledger` has gained an undo time since it had `undoCount` of them. */
-export function assertUndoCount({ undoTimes }: ImportLedger, undoCount: number): void {
+/** Throws `import-undone` when `record` has gained an undo time since it had `undoCount` of them. */
+export function assertUndoCount({ undoTimes }: ServerImportRecord, undoCount: number): void {
   if (undoCount !== undoTimes.length) {
     throw new AppError(
       undoCount < undoTimes.length ? 'import-undone' : 'invalid-request',
@@ -49,17 +49,17 @@ export function assertUndoCount({ undoTimes }: ImportLedger, undoCount: number):
  * Returns the `createdAt` of the next imported moments. It is after every undo time, also when the
  * clocks of two server instances disagree.
  */
-export function getCreationTime({ changedAt, undoTimes }: ImportLedger, now: Date): number {
+export function getCreationTime({ changedAt, undoTimes }: ServerImportRecord, now: Date): number {
   return Math.max(now.getTime(), changedAt, (undoTimes.at(-1) ?? 0) + 1);
 }
 
-/** Returns `ledger` with `newDays`, and without the entries that are permanent at `createdAt`. */
-export function recordDays(
-  ledger: ImportLedger,
+/** Returns `record` with `newDays`, and without the entries that are permanent at `createdAt`. */
+export function addDays(
+  record: ServerImportRecord,
   createdAt: number,
   newDays: RecentDays,
-): ImportLedger {
-  const undoableDays = ledger.recentDays.filter(days => days.permanentAt > createdAt);
+): ServerImportRecord {
+  const undoableDays = record.recentDays.filter(days => days.permanentAt > createdAt);
   const earlierDays = undoableDays.find(days => days.permanentAt === newDays.permanentAt);
   const mergedDays = {
     permanentAt: newDays.permanentAt,
@@ -67,28 +67,28 @@ export function recordDays(
     byteCount: (earlierDays?.byteCount ?? 0) + newDays.byteCount,
   };
   return {
-    ...ledger,
-    byteCount: ledger.byteCount + newDays.byteCount,
+    ...record,
+    byteCount: record.byteCount + newDays.byteCount,
     recentDays: [...undoableDays.filter(days => days !== earlierDays), mergedDays],
     changedAt: createdAt,
   };
 }
 
 /** Appends an undo time that is not before any `createdAt`, and refunds the days that it undoes. */
-export function recordUndo(
-  ledger: ImportLedger,
+export function addUndo(
+  record: ServerImportRecord,
   now: Date,
-): { nextLedger: ImportLedger; removedDayCount: number } {
-  const undoTime = Math.max(now.getTime(), ledger.changedAt);
-  const undoneDays = ledger.recentDays.filter(days => days.permanentAt > undoTime);
+): { nextRecord: ServerImportRecord; removedDayCount: number } {
+  const undoTime = Math.max(now.getTime(), record.changedAt);
+  const undoneDays = record.recentDays.filter(days => days.permanentAt > undoTime);
   return {
     removedDayCount: sumBy(undoneDays, days => days.dayCount),
-    nextLedger: {
-      byteCount: ledger.byteCount - sumBy(undoneDays, days => days.byteCount),
+    nextRecord: {
+      byteCount: record.byteCount - sumBy(undoneDays, days => days.byteCount),
       recentDays: [],
-      undoTimes: [...ledger.undoTimes, undoTime],
+      undoTimes: [...record.undoTimes, undoTime],
       changedAt: undoTime,
-      unfinishedUndoAt: ledger.unfinishedUndoAt ?? undoTime,
+      unfinishedUndoAt: record.unfinishedUndoAt ?? undoTime,
     },
   };
 }
