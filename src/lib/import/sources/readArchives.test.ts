@@ -172,6 +172,19 @@ describe('refusals', () => {
     await expect(setUpReaders().readArchives(files)).rejects.toMatchObject({ reason });
   });
 
+  it('refuses two journals whose names decode to one path', async () => {
+    const { readArchives, services } = setUpReaders();
+    const { listEntries } = services.zipArchive;
+    jest.spyOn(services.zipArchive, 'listEntries').mockImplementation(async archivePath => {
+      const entries = await listEntries(archivePath);
+      return [...entries, ...entries];
+    });
+
+    await expect(readArchives(buildDayOneFiles(DAYS))).rejects.toMatchObject({
+      reason: 'archive-manifest-invalid',
+    });
+  });
+
   const entry = { path: 'Journal.json', byteCount: 1, isEncrypted: false };
 
   it.each([

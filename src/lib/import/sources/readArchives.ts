@@ -66,6 +66,14 @@ async function findManifests(context: ReadContext, archive: Archive): Promise<Ma
     : namedManifests.concat(await readManifests(context, archive, journalFiles));
 }
 
+/** Names in a legacy encoding can decode to one path, of which only one entry can be extracted. */
+function assertUniquePaths(journals: Manifest[]): void {
+  const paths = journals.map(journal => journal.path);
+  if (new Set(paths).size < paths.length) {
+    throw new AppError('archive-manifest-invalid', `Journals share a path: ${paths.join(', ')}`);
+  }
+}
+
 async function readArchive(context: ReadContext, file: PickedFile): Promise<SourceItem[]> {
   const archive = await openArchive(getStepContext(context, 0, 3), file.path);
   const manifests = await findManifests(context, archive);
@@ -82,6 +90,7 @@ async function readArchive(context: ReadContext, file: PickedFile): Promise<Sour
   if (formats.length === 0) {
     throw new AppError(diagnoseUnsupportedArchive(archive), `"${file.name}" has no known manifest`);
   }
+  assertUniquePaths(manifests.filter(isDayOneManifest));
   const items = await flatMapSteps(getStepContext(context, 1, 3), formats, (stepContext, format) =>
     format.readItems(stepContext, archive, manifests),
   );
