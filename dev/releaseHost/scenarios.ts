@@ -237,7 +237,8 @@ export const SCENARIOS: Record<string, Step[]> = {
       globeStrings.post.showArea,
     ),
   ],
-  import: [...listImportReviewSteps(2_000), START_IMPORT],
+  // The last step covers two batches.
+  import: [...listImportReviewSteps(2_000), { ...START_IMPORT, durationMs: 1_400 }],
   settings: [
     LAUNCH,
     measureStep('Settings', pressButton(tabStrings.settings), settingsStrings.reminder.toggle),
