@@ -7,14 +7,12 @@ import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { useIsSealed } from '@/hooks/device/useClock';
 import { useJournalEntry } from '@/hooks/journal/useJournal';
+import { DETAILS_SEAL_MARGIN_MS } from '@/hooks/journal/useSaveDeadline';
 import { useToast } from '@/hooks/ui/useToast';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /** Each save is a write to the server, and a read for every friend who is watching. */
 const AUTOSAVE_INTERVAL_MS = 3 * SECOND_MS;
-
-/** Within this interval before `sealAt`, typed text is saved without the autosave delay. */
-const SEAL_MARGIN_MS = 3 * SECOND_MS;
 
 interface NoteDraft {
   text: string;
@@ -60,7 +58,7 @@ export function useNoteDraft(moment: Moment): NoteDraft {
     setTypedText(nextText);
     unsavedTextRef.current = nextText;
     if (!cancelAutosaveRef.current) {
-      const remainingMs = moment.sealAt - SEAL_MARGIN_MS - clock.now().getTime();
+      const remainingMs = moment.sealAt - DETAILS_SEAL_MARGIN_MS - clock.now().getTime();
       cancelAutosaveRef.current = clock.setTimer(
         flushText,
         clamp(remainingMs, 0, AUTOSAVE_INTERVAL_MS),

@@ -21,15 +21,16 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/app/useSession';
 import { type Friend, useFriends } from '@/hooks/friends/useFriends';
+import { DETAILS_SEAL_MARGIN_MS, useSaveDeadline } from '@/hooks/journal/useSaveDeadline';
 
 import { PersonLabel } from './PersonLabel';
 
 interface TagPickerSheetProps {
   isOpen: boolean;
-  moment: Pick<Moment, 'taggedUserIds' | 'untaggedUserIds'>;
+  moment: Pick<Moment, 'sealAt' | 'taggedUserIds' | 'untaggedUserIds'>;
   /**
-   * Called for Done and for a dismissal, so that closing the sheet loses nothing. `taggedUserIds` is
-   * null when the user toggled no checkbox.
+   * Called for Done, for a dismissal, on leaving the app and just before `sealAt`, so that no selection
+   * is lost. `taggedUserIds` is null when the user toggled no checkbox.
    */
   onClose(taggedUserIds: string[] | null): void;
 }
@@ -42,6 +43,8 @@ export function TagPickerSheet({ isOpen, moment, onClose }: TagPickerSheetProps)
   function closeSheet(): void {
     onClose(selectedUserIds);
   }
+
+  useSaveDeadline(isOpen ? moment.sealAt - DETAILS_SEAL_MARGIN_MS : null, closeSheet);
 
   // The selection is reset on opening, so that it stays displayed while the sheet slides out.
   const [wasOpen, setWasOpen] = useState(isOpen);

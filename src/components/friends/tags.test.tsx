@@ -107,6 +107,25 @@ describe('TagPickerSheet', () => {
     expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual([]);
   });
 
+  it('saves the selection just before midnight', async () => {
+    const { clock, server } = await renderPicker();
+    const { sealAt } = server.getMoment('ada', TEST_DATE)!;
+    await pressControl('checkbox', 'Cleo');
+
+    await runAndSettle(() => clock.setTime(sealAt - 1_000));
+
+    expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual(['cleo']);
+  });
+
+  it('saves the selection when the user leaves the app', async () => {
+    const { appState, server } = await renderPicker();
+    await pressControl('checkbox', 'Cleo');
+
+    await runAndSettle(() => appState.setActive(false));
+
+    expect(server.getMoment('ada', TEST_DATE)?.taggedUserIds).toEqual(['cleo']);
+  });
+
   it('shares a private moment together with its tags', async () => {
     const { server } = await renderPicker({ visibility: 'private' });
     await pressButton('Share and tag');

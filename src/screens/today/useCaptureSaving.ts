@@ -1,15 +1,15 @@
 import { getLocalDate, MINUTE_MS, type Moment, type Place, type Visibility } from '@fernday/domain';
 import { todayStrings } from '@fernday/strings';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
+import { useSaveDeadline } from '@/hooks/journal/useSaveDeadline';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 import { useToast } from '@/hooks/ui/useToast';
 import type { SaveCapture } from '@/lib/capture/shutter';
 import type { Capture } from '@/lib/journal/journalTypes';
-import { combineUnsubscribes } from '@/lib/tasks/combineUnsubscribes';
 
 /** The time that an unconfirmed retake of a globe moment is given for its upload. */
 const CONFIRMATION_SEAL_MARGIN_MS = MINUTE_MS;
@@ -57,15 +57,7 @@ export function useCaptureSaving(onSaved: () => void): CaptureSaving {
 
   // Without an answer the capture is saved for friends, before the process can be killed or the
   // moment seals.
-  useEffect(() => {
-    if (globeRetake) {
-      const selectFriends = (): void => globeRetake.resolveVisibility('friends');
-      return combineUnsubscribes([
-        appState.subscribe(selectFriends),
-        clock.setTimer(selectFriends, globeRetake.deadline - clock.now().getTime()),
-      ]);
-    }
-  }, [appState, clock, globeRetake]);
+  useSaveDeadline(globeRetake?.deadline ?? null, () => globeRetake?.resolveVisibility('friends'));
 
   function confirmGlobeRetake(capture: Capture, sealAt: number): Promise<Visibility> {
     const deadline = sealAt - CONFIRMATION_SEAL_MARGIN_MS;
