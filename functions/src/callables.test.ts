@@ -22,7 +22,7 @@ const VALID_REQUESTS: { [Name in CallableName]: CallableRequest<Name> } = {
   checkExport: {},
   changeHandle: { handle: 'sam' },
   checkHandle: { handle: 'sam' },
-  confirmEmailChange: { ...EMAIL_CHANGE, code: '123456' },
+  confirmEmailChange: { ...EMAIL_CHANGE, code: '123456', deviceToken: 'ada_phone' },
   createImportUploadUrls: buildSigningRequest(buildImportedDays(1)),
   createProfile: {
     displayName: 'Sam',

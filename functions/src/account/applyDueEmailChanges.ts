@@ -12,8 +12,13 @@ async function applyDueChange(
 ): Promise<void> {
   const { mailer } = dependencies;
   const newEmail: string = change.get('newEmail');
+  const authTime: number = change.get('authTime');
   try {
-    await applyEmailChange(dependencies, change.id, newEmail);
+    await applyEmailChange(
+      dependencies,
+      { userId: change.id, authTime, deviceToken: null },
+      newEmail,
+    );
     await mailer.send({ to: newEmail, ...getChangeResultText('applied') });
   } catch (error) {
     if (getErrorReason(error) !== 'email-taken') {

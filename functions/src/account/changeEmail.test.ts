@@ -29,7 +29,11 @@ async function verifyNewEmail(newEmail = NEW_EMAIL): Promise<void> {
 }
 
 function confirmChange(code: string, newEmail = NEW_EMAIL) {
-  return backend.invokeCallable('confirmEmailChange', 'ada', { newEmail, code });
+  return backend.invokeCallable('confirmEmailChange', 'ada', {
+    newEmail,
+    code,
+    deviceToken: 'ada_phone',
+  });
 }
 
 function scheduleChange(session = {}) {
@@ -101,6 +105,29 @@ describe('with both codes', () => {
 
     expect(await signIn(NEW_EMAIL)).toBe('ada');
     expect(await signIn(OLD_EMAIL)).not.toBe('ada');
+  });
+
+  it('revokes the other sessions', async () => {
+    await confirmChange(code);
+
+    await expectRefusal(readStatusAfter(0, OTHER_SESSION), 'session-revoked');
+  });
+
+  it('accepts the session that the custom token starts', async () => {
+    await confirmChange(code);
+    const authTime = Math.floor(backend.clock.now().getTime() / SECOND_MS);
+
+    expect((await readStatusAfter(0, { authTime })).email).toBe(NEW_EMAIL);
+  });
+
+  it('keeps only the device token of the caller', async () => {
+    const deviceTokens = backend.firestore.collection('deviceTokens');
+    await deviceTokens.doc('ada_phone').set({ userId: 'ada' });
+    await deviceTokens.doc('ada_tablet').set({ userId: 'ada' });
+
+    await confirmChange(code);
+
+    expect((await deviceTokens.get()).docs.map(({ id }) => id)).toEqual(['ada_phone']);
   });
 
   it('accepts a retry without issuing a second token', async () => {
@@ -193,6 +220,9 @@ describe('a scheduled change', () => {
   it('applies after seven days', async () => {
     expect(await readStatusAfter(7 * DAY_MS)).toEqual({ email: NEW_EMAIL, scheduledChange: null });
   });
+
+  it('revokes the other sessions when it applies', () =>
+    expectRefusal(readStatusAfter(7 * DAY_MS, OTHER_SESSION), 'session-revoked'));
 
   it('is cancelled by a sign-in with the current address', async () => {
     await signIn(OLD_EMAIL);

@@ -98,7 +98,7 @@ export async function verifyNewEmail(
  */
 export async function confirmEmailChange(
   dependencies: Dependencies,
-  { newEmail, code }: CallableRequest<'confirmEmailChange'>,
+  { newEmail, code, deviceToken }: CallableRequest<'confirmEmailChange'>,
   caller: Caller,
 ): Promise<CallableResponse<'confirmEmailChange'>> {
   const email = await readSignInEmail(dependencies, caller.userId);
@@ -107,7 +107,7 @@ export async function confirmEmailChange(
   }
   await requireVerifiedChange(dependencies, caller, newEmail);
   await consumeCode(dependencies, { email, challengeId: getChallengeId(caller, newEmail) }, code);
-  await applyEmailChange(dependencies, caller.userId, newEmail);
+  await applyEmailChange(dependencies, { ...caller, deviceToken }, newEmail);
   return { customToken: await dependencies.auth.createCustomToken(caller.userId) };
 }
 

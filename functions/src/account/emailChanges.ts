@@ -6,6 +6,7 @@ import type { SignedInCaller } from '../core/callers';
 import { getEmailChangeRef, parseSnapshot, readUser } from '../core/documents';
 import { deleteAccount } from '../deletion/deleteAccount';
 import type { Dependencies } from '../dependencies';
+import { revokeOtherSessions } from './revokeOtherSessions';
 
 /** Parses `emailChanges/{userId}`, which exists once the code of `newEmail` has been verified. */
 const emailChangeSchema = z.object({
@@ -67,13 +68,18 @@ export async function assertEmailAvailable(
   }
 }
 
+/** The session that requested a change. */
+interface RequestingSession extends Pick<SignedInCaller, 'authTime' | 'userId'> {
+  deviceToken: string | null;
+}
+
 /**
- * Makes `newEmail` the address of `userId`. A sign-in with `newEmail` that never created a profile,
- * as when the user tries the address too early, is deleted. Idempotent.
+ * Makes `newEmail` the address of `userId` and revokes its other sessions. A sign-in with `newEmail`
+ * that never created a profile, as when the user tries the address too early, is deleted. Idempotent.
  */
 export async function applyEmailChange(
   dependencies: Dependencies,
-  userId: string,
+  { authTime, deviceToken, userId }: RequestingSession,
   newEmail: string,
 ): Promise<void> {
   await assertEmailAvailable(dependencies, userId, newEmail);
@@ -81,6 +87,8 @@ export async function applyEmailChange(
   if (existingUserId && existingUserId !== userId) {
     await deleteAccount(dependencies, null, { userId: existingUserId });
   }
+  // This comes first, because a retry does nothing once the address has changed.
+  await revokeOtherSessions(dependencies, { deviceToken }, { authTime, userId });
   await setSignInEmail(dependencies, userId, newEmail);
   await getEmailChangeRef(dependencies.firestore, userId).delete();
 }

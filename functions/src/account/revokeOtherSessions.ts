@@ -13,7 +13,7 @@ import type { Dependencies } from '../dependencies';
 export async function revokeOtherSessions(
   dependencies: Dependencies,
   { deviceToken }: CallableRequest<'revokeOtherSessions'>,
-  { authTime, userId }: Caller,
+  { authTime, userId }: Pick<Caller, 'authTime' | 'userId'>,
 ): Promise<void> {
   const { clock, firestore } = dependencies;
   // `auth_time` has whole seconds, and a sign-in later in the current second must stay valid.

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type CodeStatus, emailSchema, signInCodeSchema } from './signIn';
+import { callerDeviceTokenSchema, type CodeStatus, emailSchema, signInCodeSchema } from './signIn';
 
 /** How long a change waits when the user cannot receive a code at the current address. */
 export const EMAIL_CHANGE_DELAY_DAYS = 7;
@@ -16,7 +16,11 @@ export const emailChangeRequestSchemas = {
     recipient: z.enum(['new', 'current']),
   }),
   verifyNewEmail: z.strictObject({ newEmail: emailSchema, code: signInCodeSchema }),
-  confirmEmailChange: z.strictObject({ newEmail: emailSchema, code: signInCodeSchema }),
+  confirmEmailChange: z.strictObject({
+    newEmail: emailSchema,
+    code: signInCodeSchema,
+    deviceToken: callerDeviceTokenSchema,
+  }),
   scheduleEmailChange: z.strictObject({ newEmail: emailSchema }),
   cancelEmailChange: z.strictObject({}),
 };

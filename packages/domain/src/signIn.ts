@@ -52,6 +52,9 @@ export const signInCodeSchema = z
  */
 const challengeIdSchema = z.uuid().optional();
 
+/** The push token of the calling phone, which keeps its notifications when the others lose theirs. */
+export const callerDeviceTokenSchema = z.string().max(256).nullable();
+
 export const signInRequestSchemas = {
   requestCode: z.strictObject({ email: emailSchema, challengeId: challengeIdSchema }),
   verifyCode: z.strictObject({
@@ -59,8 +62,7 @@ export const signInRequestSchemas = {
     challengeId: challengeIdSchema,
     code: signInCodeSchema,
   }),
-  /** `deviceToken` is that of the calling phone, which keeps its notifications. */
-  revokeOtherSessions: z.strictObject({ deviceToken: z.string().max(256).nullable() }),
+  revokeOtherSessions: z.strictObject({ deviceToken: callerDeviceTokenSchema }),
 };
 
 /** The state of the latest code of a challenge. */

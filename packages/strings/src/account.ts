@@ -72,6 +72,6 @@ export const accountStrings = {
   },
   sessionRevoked: {
     title: 'Signed out from another phone',
-    body: 'Anything not yet sent is safe here. Sign in to send it.',
+    body: 'Anything not yet sent is safe here. Sign in with your current email to send it.',
   },
 } as const;

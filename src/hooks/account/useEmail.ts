@@ -9,7 +9,9 @@ import {
 import { useState } from 'react';
 
 import { useServices } from '@/hooks/app/useServices';
+import { useSession } from '@/hooks/app/useSession';
 import { STORED_KEY_PREFIX } from '@/lib/friends/friendQueryKeys';
+import { readDeviceToken } from '@/lib/push/deviceToken';
 import { type SentCode, toSentCode } from '@/lib/session/pendingSignIn';
 
 const EMAIL_STATUS_KEY = [STORED_KEY_PREFIX, 'email-status'];
@@ -52,7 +54,9 @@ export function useCancelEmailChange(): UseMutationResult<EmailStatus, Error, vo
 }
 
 export function useEmailChange(): EmailChange {
-  const { clock, repositories } = useServices();
+  const services = useServices();
+  const { clock, repositories } = services;
+  const { userId } = useSession();
   const setStatus = useSetEmailStatus();
   const [step, setStep] = useState<EmailChangeStep>({ name: 'address' });
   const [newEmail, setNewEmail] = useState('');
@@ -70,12 +74,16 @@ export function useEmailChange(): EmailChange {
     newEmail,
     requestNewCode: email => requestCode(email, 'new'),
     requestCurrentCode: () => requestCode(newEmail, 'current'),
-    confirmChange: code => repositories.email.confirmChange({ newEmail, code }).then(setStatus),
     scheduleChange: () => repositories.email.scheduleChange({ newEmail }).then(setStatus),
 
     async verifyNewEmail(code) {
       await repositories.email.verifyNewEmail({ newEmail, code });
       setStep({ name: 'choice' });
+    },
+
+    async confirmChange(code) {
+      const deviceToken = await readDeviceToken(services, userId);
+      await setStatus(await repositories.email.confirmChange({ newEmail, code, deviceToken }));
     },
   };
 }
