@@ -1,7 +1,7 @@
 import { createPlace, getPlaceKey } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 
-import { enterText, pressButton, pressControl } from '@/testing/renderApp';
+import { enterText, getTextInput, pressButton, pressControl } from '@/testing/renderApp';
 import { renderMomentDetail, renderWithMoment } from '@/testing/renderMoment';
 
 const PLACE = createPlace({ lat: 52.52, lon: 13.4 });
@@ -31,6 +31,17 @@ it('does not write a place name to the moment that friends read', async () => {
 
   expect(screen.getByRole('button', { name: 'Home' })).toBeOnTheScreen();
   expect(getServerMoment()).toEqual(moment);
+});
+
+it('keeps a place name that is being typed at midnight', async () => {
+  const { advanceToSeal } = await renderWithMoment({ place: PLACE });
+  await pressButton(PLACE.label);
+  await pressButton('Name this place');
+  await enterText('Place name', 'Home');
+
+  await advanceToSeal();
+
+  expect(getTextInput('Place name')).toHaveDisplayValue('Home');
 });
 
 it('does not print a place name on a poster', async () => {

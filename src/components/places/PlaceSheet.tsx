@@ -1,8 +1,8 @@
-import { getPlaceKey, type Moment, type Place } from '@fernday/domain';
+import { type Moment, type Place } from '@fernday/domain';
 import { placeStrings } from '@fernday/strings';
 import { noop } from 'es-toolkit/function/noop';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
@@ -12,11 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
+import { useEditPlaceName } from '@/hooks/places/useEditPlaceName';
 import { usePlaceName } from '@/hooks/places/usePlaceName';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { MAX_MAP_ZOOM } from '@/platform/worldMap';
-
-import { PlaceNameSheet } from './PlaceNameSheet';
 
 const MAP_HEIGHT = 220;
 const SHEET_PADDING = 20;
@@ -43,44 +42,31 @@ export function PlaceSheet({
 }: PlaceSheetProps): ReactNode {
   const isOwnMoment = useSession().userId === moment.ownerId;
   const placeName = usePlaceName(moment);
-  const [isNaming, setIsNaming] = useState(false);
-  // The form and its library load with the first press, not with every moment that has a place.
-  const [isFormMounted, setIsFormMounted] = useState(false);
+  const editPlaceName = useEditPlaceName();
 
   function startNaming(): void {
     onClose();
-    setIsNaming(true);
-    setIsFormMounted(true);
+    editPlaceName(place);
   }
 
   return (
-    <>
-      <Sheet
-        isOpen={isOpen}
-        onClose={onClose}
-        title={placeName ?? place.label}
-        body={placeName && place.label}
-      >
-        <PlaceMap moment={moment} place={place} />
-        {isOwnMoment && (
-          <Button
-            variant="tinted"
-            icon={Pencil}
-            label={placeName ? placeStrings.naming.rename : placeStrings.naming.add}
-            onPress={startNaming}
-          />
-        )}
-        {children}
-      </Sheet>
-      {isFormMounted && (
-        <PlaceNameSheet
-          key={getPlaceKey(place)}
-          place={place}
-          isOpen={isNaming}
-          onClose={() => setIsNaming(false)}
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={placeName ?? place.label}
+      body={placeName && place.label}
+    >
+      <PlaceMap moment={moment} place={place} />
+      {isOwnMoment && (
+        <Button
+          variant="tinted"
+          icon={Pencil}
+          label={placeName ? placeStrings.naming.rename : placeStrings.naming.add}
+          onPress={startNaming}
         />
       )}
-    </>
+      {children}
+    </Sheet>
   );
 }
 

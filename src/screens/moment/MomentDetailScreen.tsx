@@ -3,6 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 
+import { PlaceNameSheetProvider } from '@/components/places/PlaceNameSheetProvider';
 import { ThemeScope } from '@/components/ui/ThemeScope';
 import { useSession } from '@/hooks/app/useSession';
 import type { RootScreenProps } from '@/lib/navigation/routes';
@@ -18,11 +19,13 @@ export function MomentDetailScreen({ route }: RootScreenProps<'MomentDetail'>): 
   return (
     <ThemeScope key={momentId} colorScheme="dark" className="flex-1 bg-background">
       {isFocused && <StatusBar barStyle="light-content" />}
-      {ownerId === userId ? (
-        <OwnMoments initialDate={localDate} />
-      ) : (
-        <FriendMoments initialMomentId={momentId} groupMomentIds={groupMomentIds} />
-      )}
+      <PlaceNameSheetProvider>
+        {ownerId === userId ? (
+          <OwnMoments initialDate={localDate} />
+        ) : (
+          <FriendMoments initialMomentId={momentId} groupMomentIds={groupMomentIds} />
+        )}
+      </PlaceNameSheetProvider>
     </ThemeScope>
   );
 }

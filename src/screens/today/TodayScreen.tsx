@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { useNoteSheet } from '@/components/editor/useNoteSheet';
 import { OnThisDay } from '@/components/history/OnThisDay';
 import { TabScreen } from '@/components/layout/TabScreen';
+import { PlaceNameSheetProvider } from '@/components/places/PlaceNameSheetProvider';
 import { DeferredMount } from '@/components/ui/DeferredMount';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useServices } from '@/hooks/app/useServices';
@@ -91,14 +92,16 @@ export function TodayScreen(): ReactNode {
               scrollHint={scrollHint}
               onRetakeEnd={() => setRetakeDate(null)}
             />
-            {visibleCapture && (
-              <TodayMedia
-                key={visibleCapture.mediaKey}
-                capture={visibleCapture}
-                scrollHint={scrollHint}
-                onRetake={() => setRetakeDate(today)}
-              />
-            )}
+            <PlaceNameSheetProvider>
+              {visibleCapture && (
+                <TodayMedia
+                  key={visibleCapture.mediaKey}
+                  capture={visibleCapture}
+                  scrollHint={scrollHint}
+                  onRetake={() => setRetakeDate(today)}
+                />
+              )}
+            </PlaceNameSheetProvider>
           </View>
           {visibleCapture && <TodayDetails capture={visibleCapture} onEditNote={editNote} />}
         </View>
