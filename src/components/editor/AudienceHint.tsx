@@ -1,4 +1,4 @@
-import type { Moment, Visibility } from '@fernday/domain';
+import type { Visibility } from '@fernday/domain';
 import { audienceStrings, getGlobeHint, momentStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
@@ -7,10 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { useUser } from '@/hooks/app/useSession';
 import { useEffectiveVisibility } from '@/hooks/device/useClock';
 import { useJournalEntry } from '@/hooks/journal/useJournal';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 import { formatPendingAudience } from '@/lib/notices/audienceText';
 
 interface AudienceHintProps {
-  moment: Moment;
+  moment: EditorMoment;
   /** Renders only for a delayed change or the globe, whose status the selector cannot show. */
   isCompact: boolean;
 }

@@ -1,4 +1,3 @@
-import type { Moment } from '@fernday/domain';
 import { formatWeather, momentStrings } from '@fernday/strings';
 import CloudSun from 'lucide-react-native/icons/cloud-sun';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { MomentTags } from '@/components/friends/MomentTags';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import { MoodSelector } from './MoodSelector';
 import { PlaceCapsule } from './PlaceCapsule';
@@ -14,7 +14,7 @@ import { TagChip } from './TagChip';
 import { useUpdateDetails } from './useUpdateDetails';
 
 /** The controls of an unsealed moment that sit on its media: the place, the tags and the mood. */
-export function MediaEditor({ moment }: { moment: Moment }): ReactNode {
+export function MediaEditor({ moment }: { moment: EditorMoment }): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
   return (
     <View className="gap-1" style={PASS_THROUGH_STYLE}>

@@ -1,4 +1,3 @@
-import type { Moment } from '@fernday/domain';
 import { momentStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
@@ -6,13 +5,14 @@ import { useOverlongNote } from '@/components/notices/useDayContents';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import { VisibilitySelector } from './VisibilitySelector';
 
 const strings = momentStrings.note;
 
 interface MomentEditorProps {
-  moment: Moment;
+  moment: EditorMoment;
   /**
    * Opens the screen's `NoteSheet`. This editor unmounts at midnight, which would discard the typed
    * text.

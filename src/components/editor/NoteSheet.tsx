@@ -1,4 +1,4 @@
-import { countGraphemes, type Moment } from '@fernday/domain';
+import { countGraphemes } from '@fernday/domain';
 import { commonStrings, errorMessages, momentStrings, syncStrings } from '@fernday/strings';
 import { useNavigation } from '@react-navigation/native';
 import Copy from 'lucide-react-native/icons/copy';
@@ -10,6 +10,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Sheet } from '@/components/ui/Sheet';
 import { COMPACT_FONT_SCALE, Text } from '@/components/ui/Text';
 import { useSharing } from '@/hooks/media/useSharing';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import { NoteInput } from './NoteInput';
 import { useNoteDraft } from './useNoteDraft';
@@ -18,7 +19,7 @@ const strings = momentStrings.note;
 
 interface NoteSheetProps {
   /** The moment as it was when editing began. */
-  moment: Moment;
+  moment: EditorMoment;
   isOpen: boolean;
   onClose(): void;
 }

@@ -1,4 +1,4 @@
-import type { Moment, Place } from '@fernday/domain';
+import type { Place } from '@fernday/domain';
 import { momentStrings, placeStrings } from '@fernday/strings';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
@@ -11,13 +11,15 @@ import { Button } from '@/components/ui/Button';
 import { MediaCapsule, MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { Text } from '@/components/ui/Text';
 import { usePermission } from '@/hooks/device/usePermission';
+import { useEntryThumbnail } from '@/hooks/journal/useJournal';
 import { useIsLocating, usePlaceAttachment } from '@/hooks/journal/usePlaceAttachment';
 import { usePlaceName } from '@/hooks/places/usePlaceName';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 const strings = momentStrings.place;
 
 interface PlaceCapsuleProps {
-  moment: Moment;
+  moment: EditorMoment;
   onRemove(): void;
 }
 
@@ -58,6 +60,7 @@ function AttachedPlaceCapsule({
   onRemove,
 }: PlaceCapsuleProps & { place: Place }): ReactNode {
   const placeName = usePlaceName(moment);
+  const thumbnail = useEntryThumbnail(moment.localDate);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -68,23 +71,25 @@ function AttachedPlaceCapsule({
         onPress={() => setIsSheetOpen(true)}
         className="shrink"
       />
-      <PlaceSheet
-        moment={moment}
-        place={place}
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-      >
-        <Button
-          variant="destructiveTinted"
-          icon={MapPinOff}
-          label={strings.remove}
-          onPress={onRemove}
-          className="-mt-1.5"
-        />
-        <Text variant="caption" tone="muted" className="-mt-1.5 text-center">
-          {moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody}
-        </Text>
-      </PlaceSheet>
+      {thumbnail && (
+        <PlaceSheet
+          moment={{ ...moment, ...thumbnail }}
+          place={place}
+          isOpen={isSheetOpen}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <Button
+            variant="destructiveTinted"
+            icon={MapPinOff}
+            label={strings.remove}
+            onPress={onRemove}
+            className="-mt-1.5"
+          />
+          <Text variant="caption" tone="muted" className="-mt-1.5 text-center">
+            {moment.visibility === 'globe' ? strings.removeGlobeBody : strings.removeBody}
+          </Text>
+        </PlaceSheet>
+      )}
     </>
   );
 }

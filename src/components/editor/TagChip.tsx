@@ -1,4 +1,3 @@
-import type { Moment } from '@fernday/domain';
 import { momentStrings, tagStrings } from '@fernday/strings';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
@@ -10,12 +9,13 @@ import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { useUser } from '@/hooks/app/useSession';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 import { joinSentences } from '@/lib/notices/noticeText';
 
 import { useUpdateDetails } from './useUpdateDetails';
 
 /** A private moment cannot have tags, so tagging it first asks to share it with friends. */
-export function TagChip({ moment }: { moment: Moment }): ReactNode {
+export function TagChip({ moment }: { moment: EditorMoment }): ReactNode {
   const updateDetails = useUpdateDetails(moment.localDate);
   const { friendIds } = useUser();
   const sharingWarning = useSharingWarning(moment);

@@ -1,4 +1,4 @@
-import { type Moment, VISIBILITIES, type Visibility } from '@fernday/domain';
+import { VISIBILITIES, type Visibility } from '@fernday/domain';
 import { getGlobeHint, momentStrings, visibilityNames } from '@fernday/strings';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { useSession, useUser } from '@/hooks/app/useSession';
 import { useEffectiveVisibility, useIsSealed } from '@/hooks/device/useClock';
 import { usePermission } from '@/hooks/device/usePermission';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import { AudienceHint } from './AudienceHint';
 import { SharingWarning } from './SharingWarning';
@@ -21,7 +22,7 @@ import { useUpdateDetails } from './useUpdateDetails';
 const strings = momentStrings.visibility;
 
 interface VisibilitySelectorProps {
-  moment: Moment;
+  moment: EditorMoment;
   /** Omits the hint where it would only repeat the selected segment. */
   isCompact?: boolean;
 }
@@ -105,7 +106,7 @@ export function VisibilitySelector({
   );
 }
 
-function useGlobeDisabledReason({ place }: Moment): string | null {
+function useGlobeDisabledReason({ place }: EditorMoment): string | null {
   const { isGlobeBanned } = useUser();
   const { status } = usePermission('location');
   if (isGlobeBanned) {

@@ -1,4 +1,4 @@
-import { isWithinTextLimit, MAX_NOTE_LENGTH, type Moment, SECOND_MS } from '@fernday/domain';
+import { isWithinTextLimit, MAX_NOTE_LENGTH, SECOND_MS } from '@fernday/domain';
 import { clamp } from 'es-toolkit/math/clamp';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
@@ -9,6 +9,7 @@ import { useIsSealed } from '@/hooks/device/useClock';
 import { useJournalEntry } from '@/hooks/journal/useJournal';
 import { DETAILS_SEAL_MARGIN_MS } from '@/hooks/journal/useSaveDeadline';
 import { useToast } from '@/hooks/ui/useToast';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 import type { Unsubscribe } from '@/platform/subscription';
 
 /** Each save is a write to the server, and a read for every friend who is watching. */
@@ -27,7 +28,7 @@ interface NoteDraft {
  * Holds the text being typed, and saves it at intervals and when the app leaves the foreground.
  * Until the user types, `text` follows the saved note, which another phone can change.
  */
-export function useNoteDraft(moment: Moment): NoteDraft {
+export function useNoteDraft(moment: EditorMoment): NoteDraft {
   const { appState, clock } = useServices();
   const { journal } = useSession();
   const { showErrorToast } = useToast();

@@ -1,5 +1,6 @@
-import type { Moment } from '@fernday/domain';
 import { type ReactNode, useState } from 'react';
+
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import { NoteSheet } from './NoteSheet';
 
@@ -7,11 +8,11 @@ interface NoteSheetHost {
   /** Render this at the top level of the screen, where it stays mounted across midnight. */
   noteSheet: ReactNode;
   isNoteOpen: boolean;
-  editNote(moment: Moment): void;
+  editNote(moment: EditorMoment): void;
 }
 
 export function useNoteSheet(): NoteSheetHost {
-  const [edit, setEdit] = useState<{ moment: Moment; key: number } | null>(null);
+  const [edit, setEdit] = useState<{ moment: EditorMoment; key: number } | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   return {
     noteSheet: edit && (

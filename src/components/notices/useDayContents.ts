@@ -37,7 +37,10 @@ export function useRetainedContent(localDate: LocalDate): DayRetainedContent | u
 }
 
 /** Returns the warning to show before `moment` is shared, or null when it needs none. */
-export function useSharingWarning({ localDate, mediaType }: Moment): string | null {
+export function useSharingWarning({
+  localDate,
+  mediaType,
+}: Pick<Moment, 'localDate' | 'mediaType'>): string | null {
   const content = useRetainedContent(localDate);
   return content ? formatSharingWarning(content, mediaType) : null;
 }

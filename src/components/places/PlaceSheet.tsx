@@ -21,7 +21,7 @@ const MAP_HEIGHT = 220;
 const SHEET_PADDING = 20;
 
 interface PlaceMapProps {
-  moment: Moment;
+  moment: Pick<Moment, 'ownerId' | 'place' | 'thumbHash' | 'thumbKey'>;
   place: Place;
 }
 

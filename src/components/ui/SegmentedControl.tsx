@@ -54,37 +54,57 @@ export function SegmentedControl<Value extends string>({
       >
         <View className="m-[3px] flex-1 rounded-cell bg-raised" style={SHADOWS.control} />
       </SlidingIndicator>
-      {segments.map(segment => {
-        const tone = segment.value === value ? 'accent' : 'muted';
-        return (
-          <Touchable
-            key={segment.value}
-            role="radio"
-            aria-checked={segment.value === value}
-            aria-label={segment.label}
-            disabled={segment.isDisabled}
-            onPress={() => selectValue(segment.value)}
-            className={clsx(
-              'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 px-1',
-              segment.isDisabled && 'opacity-40',
-            )}
-          >
-            {segment.icon && (
-              <View className="hidden min-[360px]:flex">
-                <Icon icon={segment.icon} size={15} tone={tone} />
-              </View>
-            )}
-            <Text
-              variant="label"
-              tone={tone}
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-              className="shrink text-center"
-            >
-              {segment.label}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {segments.map(segment => (
+        <SegmentButton
+          key={segment.value}
+          {...segment}
+          isSelected={segment.value === value}
+          onSelect={selectValue}
+        />
+      ))}
     </View>
+  );
+}
+
+interface SegmentButtonProps<Value> extends Segment<Value> {
+  isSelected: boolean;
+  onSelect(value: Value): void;
+}
+
+function SegmentButton<Value>({
+  value,
+  label,
+  icon,
+  isDisabled,
+  isSelected,
+  onSelect,
+}: SegmentButtonProps<Value>): ReactNode {
+  const tone = isSelected ? 'accent' : 'muted';
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={() => onSelect(value)}
+      className={clsx(
+        'min-h-11 flex-1 flex-row items-center justify-center gap-1.5 px-1',
+        isDisabled && 'opacity-40',
+      )}
+    >
+      {icon && (
+        <View className="hidden min-[360px]:flex">
+          <Icon icon={icon} size={15} tone={tone} />
+        </View>
+      )}
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        className="shrink text-center"
+      >
+        {label}
+      </Text>
+    </Touchable>
   );
 }

@@ -50,7 +50,9 @@ export function useIsUndoable({ permanentAt }: Pick<Moment, 'permanentAt'>): boo
   return useClockValue(clock => permanentAt !== undefined && clock.now().getTime() < permanentAt);
 }
 
-export function useEffectiveVisibility(moment: Moment): Visibility {
+export function useEffectiveVisibility(
+  moment: Pick<Moment, 'state' | 'sealAt' | 'visibility'>,
+): Visibility {
   return useClockValue(clock => getEffectiveVisibility(moment, clock.now()));
 }
 

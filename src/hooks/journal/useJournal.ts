@@ -1,5 +1,6 @@
-import { getMonthKey, type LocalDate, type Moment, type MonthKey } from '@fernday/domain';
+import { getMonthKey, type LocalDate, type MonthKey } from '@fernday/domain';
 import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -7,7 +8,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/hooks/app/useServices';
 import { useSession } from '@/hooks/app/useSession';
 import { selectEntry } from '@/lib/journal/journalStore';
-import type { JournalEntry, JournalState, JournalSummary } from '@/lib/journal/journalTypes';
+import type {
+  EditorMoment,
+  JournalEntry,
+  JournalState,
+  JournalSummary,
+} from '@/lib/journal/journalTypes';
 
 /** Re-renders when the selected value changes. `selectValue` must return a stable reference. */
 export function useJournalValue<Value>(selectValue: (state: JournalState) => Value): Value {
@@ -48,9 +54,25 @@ export function useEntryFields<Fields extends object>(
   );
 }
 
-/** As `useJournalEntry`, without the statuses, so the progress of an upload causes no render. */
-export function useJournalMoment(localDate: LocalDate): Moment | null | undefined {
-  return useEntryFields(localDate, entry => omit(entry, ['audienceStatus', 'syncStatus']));
+/** As `useJournalEntry`, but the progress and the completion of a save cause no render. */
+export function useEditorMoment(localDate: LocalDate): EditorMoment | null | undefined {
+  return useEntryFields(localDate, entry =>
+    omit(entry, [
+      'audienceStatus',
+      'syncStatus',
+      'thumbKey',
+      'thumbHash',
+      'createdAt',
+      'updatedAt',
+      'visibilityChosenAt',
+    ]),
+  );
+}
+
+export function useEntryThumbnail(
+  localDate: LocalDate,
+): Pick<JournalEntry, 'thumbKey' | 'thumbHash'> | null | undefined {
+  return useEntryFields(localDate, entry => pick(entry, ['thumbKey', 'thumbHash']));
 }
 
 /** As `useJournalEntry`, for each of `localDates`. An edit of another date causes no render. */

@@ -1,4 +1,5 @@
 import { getMonthKey, type LocalDate } from '@fernday/domain';
+import { takeWhile } from 'es-toolkit/array/takeWhile';
 import { sumBy } from 'es-toolkit/math/sumBy';
 
 import type { JournalState } from '@/lib/journal/journalTypes';
@@ -12,10 +13,10 @@ export function countCapturedEntries(
   joinDate: LocalDate,
 ): number {
   const joinMonthKey = getMonthKey(joinDate);
-  const entryCount = sumBy(
-    summary.monthKeys.filter(monthKey => monthKey >= joinMonthKey),
+  const earlierEntryCount = sumBy(
+    takeWhile(summary.monthKeys, monthKey => monthKey < joinMonthKey),
     monthKey => summary.entryCountsByMonth[monthKey] ?? 0,
   );
   const importedEntries = months[joinMonthKey]?.filter(entry => entry.importedFrom) ?? [];
-  return entryCount - importedEntries.length;
+  return summary.entryCount - earlierEntryCount - importedEntries.length;
 }

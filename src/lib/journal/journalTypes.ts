@@ -18,6 +18,12 @@ export interface JournalEntry extends Moment {
   audienceStatus: AudienceStatus;
 }
 
+/** What the editor needs of a moment. It lacks the fields that a save changes by itself. */
+export type EditorMoment = Omit<
+  Moment,
+  'thumbKey' | 'thumbHash' | 'createdAt' | 'updatedAt' | 'visibilityChosenAt'
+>;
+
 /** A date with an action of the user that the server has not confirmed. */
 export interface PendingDay {
   localDate: LocalDate;

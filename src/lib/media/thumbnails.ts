@@ -9,7 +9,7 @@ import { rgbaToThumbHash } from 'thumbhash';
 import type { Services } from '@/lib/services';
 
 /** A ThumbHash keeps 7 coefficients an axis, so more pixels would only cost encoding time. */
-const THUMBHASH_SOURCE_LONG_EDGE_PX = 32;
+const THUMBHASH_SOURCE_LONG_EDGE_PX = 20;
 
 const THUMBNAIL_OPTIONS = {
   maxLongEdgePx: THUMBNAIL_MAX_LONG_EDGE_PX,

@@ -95,8 +95,11 @@ export function startWidgetUpdates(services: Services, sources: WidgetSources): 
 
   /** A failed download is tried again by the next update. */
   async function loadImage(key: string): Promise<void> {
-    imagePaths.set(key, await sources.mediaCache.getPath(key).catch(() => null));
-    publishIfChanged();
+    const path = await sources.mediaCache.getPath(key).catch(() => null);
+    if (path !== imagePaths.get(key)) {
+      imagePaths.set(key, path);
+      publishIfChanged();
+    }
   }
 
   async function loadProfiles({ friendMoments }: WidgetContent): Promise<void> {

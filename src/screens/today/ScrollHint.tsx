@@ -16,16 +16,9 @@ const MAX_HINTED_ENTRY_COUNT = 7;
 /** A capsule for the frame that names the memories below the fold, or else the offer there. */
 export function ScrollHint({ onPress }: { onPress(): void }): ReactNode {
   const memories = useMemories();
-  const { offer } = useOffer();
-  const isNewJournal = useCapturedEntryCount() <= MAX_HINTED_ENTRY_COUNT;
   const [firstMemory] = memories;
   if (!firstMemory) {
-    return (
-      isNewJournal &&
-      offer && (
-        <MediaCapsuleButton label={offer.strings.hint} trailingIcon={ArrowDown} onPress={onPress} />
-      )
-    );
+    return <OfferHint onPress={onPress} />;
   }
   return (
     <MediaCapsuleButton
@@ -38,5 +31,16 @@ export function ScrollHint({ onPress }: { onPress(): void }): ReactNode {
       trailingIcon={ArrowDown}
       onPress={onPress}
     />
+  );
+}
+
+function OfferHint({ onPress }: { onPress(): void }): ReactNode {
+  const { offer } = useOffer();
+  const isNewJournal = useCapturedEntryCount() <= MAX_HINTED_ENTRY_COUNT;
+  return (
+    isNewJournal &&
+    offer && (
+      <MediaCapsuleButton label={offer.strings.hint} trailingIcon={ArrowDown} onPress={onPress} />
+    )
   );
 }

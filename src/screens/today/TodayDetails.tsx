@@ -1,4 +1,3 @@
-import type { Moment } from '@fernday/domain';
 import { todayStrings } from '@fernday/strings';
 import type { ReactNode } from 'react';
 
@@ -7,19 +6,20 @@ import { VisibilitySelector } from '@/components/editor/VisibilitySelector';
 import { Card } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { useIsSealed } from '@/hooks/device/useClock';
-import { useJournalMoment } from '@/hooks/journal/useJournal';
+import { useEditorMoment } from '@/hooks/journal/useJournal';
+import type { EditorMoment } from '@/lib/journal/journalTypes';
 
 import type { TodayCapture } from './useTodayCapture';
 
 interface TodayDetailsProps {
   capture: TodayCapture;
-  onEditNote(moment: Moment): void;
+  onEditNote(moment: EditorMoment): void;
 }
 
 /** Today's moment is already sealed when the user has travelled west and the date repeats. */
 export function TodayDetails({ capture, onEditNote }: TodayDetailsProps): ReactNode {
   const isSealed = useIsSealed(capture);
-  const moment = useJournalMoment(capture.localDate);
+  const moment = useEditorMoment(capture.localDate);
   if (!moment) {
     return null;
   }

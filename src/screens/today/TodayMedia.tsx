@@ -12,7 +12,7 @@ import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
 import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { SpringInView } from '@/components/ui/SpringInView';
 import { useIsSealed } from '@/hooks/device/useClock';
-import { useJournalEntry, useJournalMoment } from '@/hooks/journal/useJournal';
+import { useEditorMoment, useEntryThumbnail, useJournalEntry } from '@/hooks/journal/useJournal';
 import { useOpenMoment } from '@/hooks/moment/useOpenMoment';
 
 import type { TodayCapture } from './useTodayCapture';
@@ -36,7 +36,7 @@ export function TodayMedia({ capture, scrollHint, onRetake }: TodayMediaProps): 
           onPress={() => openMoment(capture)}
           className="flex-1"
         />
-        <MediaView media={capture} isMuted={isMuted} />
+        <CaptureMedia capture={capture} isMuted={isMuted} />
       </SpringInView>
       <View className="absolute inset-0 px-3 pb-3 pt-1.5" style={PASS_THROUGH_STYLE}>
         <View className="flex-row items-start justify-between gap-1.5" style={PASS_THROUGH_STYLE}>
@@ -55,6 +55,17 @@ export function TodayMedia({ capture, scrollHint, onRetake }: TodayMediaProps): 
   );
 }
 
+function CaptureMedia({
+  capture,
+  isMuted,
+}: {
+  capture: TodayCapture;
+  isMuted: boolean;
+}): ReactNode {
+  const thumbnail = useEntryThumbnail(capture.localDate);
+  return thumbnail && <MediaView media={{ ...capture, ...thumbnail }} isMuted={isMuted} />;
+}
+
 function CaptureStatus({ capture }: { capture: TodayCapture }): ReactNode {
   const entry = useJournalEntry(capture.localDate);
   return <StatusCapsules moment={capture} syncStatus={entry?.syncStatus} />;
@@ -62,6 +73,6 @@ function CaptureStatus({ capture }: { capture: TodayCapture }): ReactNode {
 
 function DetailControls({ capture }: { capture: TodayCapture }): ReactNode {
   const isSealed = useIsSealed(capture);
-  const moment = useJournalMoment(capture.localDate);
+  const moment = useEditorMoment(capture.localDate);
   return moment && (isSealed ? <MomentTags moment={moment} /> : <MediaEditor moment={moment} />);
 }

@@ -12,13 +12,11 @@ const FIELD_NAMES = [
   'permanentAt',
   'mediaType',
   'mediaKey',
-  'thumbKey',
-  'thumbHash',
 ] as const;
 
 export type TodayCapture = Pick<Moment, (typeof FIELD_NAMES)[number]>;
 
-/** Omits the moment's details, so that an edit re-renders their controls and not the whole screen. */
+/** Omits the details and the thumbnail, so that their changes do not re-render the whole screen. */
 export function useTodayCapture(today: LocalDate): TodayCapture | null | undefined {
   return useEntryFields(today, entry => pick(entry, FIELD_NAMES));
 }
