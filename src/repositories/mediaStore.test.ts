@@ -76,11 +76,11 @@ describe('getUrl', () => {
       ),
     );
     const keys = moments.map(moment => moment.thumbKey);
-    const call = jest.spyOn(backend, 'call');
+    const invokeCallable = jest.spyOn(backend, 'invokeCallable');
 
     const urls = await Promise.all(keys.map(key => store.getUrl(key, MEDIA_URL_TTL_MS)));
 
-    expect(call).toHaveBeenCalledTimes(1);
+    expect(invokeCallable).toHaveBeenCalledTimes(1);
     expect(await Promise.all(urls.map(fetchText))).toEqual(keys);
   });
 
