@@ -177,7 +177,7 @@ export const SCENES: Scene[] = [
     moods: ['happy', 'loved', 'tired'],
     notes: [
       'Queued forty minutes. Would queue again.',
-      'Maya ordered extra chilli for everyone.',
+      'Somebody ordered extra chilli for everyone.',
       'The cure for a long day.',
       'Six hours of broth, gone in six minutes.',
       'Our usual table, our usual order.',
