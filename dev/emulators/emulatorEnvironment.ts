@@ -1,7 +1,9 @@
 import { EMULATOR_HOST, getEmulatorPorts } from './ports';
 
 /** Java's optimizing compiler and concurrent collector cost more CPU time than they save in a test run. */
-export const SHORT_RUN_ENVIRONMENT = { JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC' };
+export const SHORT_RUN_ENVIRONMENT = {
+  JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+};
 
 /**
  * Configures the Admin SDK of this process and its children to use only the emulators at

@@ -21,7 +21,13 @@ async function runBackendTests(jestArguments: string[]): Promise<number> {
     applyEmulatorEnvironment(PORT_OFFSET);
     const jest = spawn(
       process.execPath,
-      [YOUNG_GENERATION_FLAG, require.resolve('jest/bin/jest'), ...jestArguments, '--selectProjects', 'backend'],
+      [
+        YOUNG_GENERATION_FLAG,
+        require.resolve('jest/bin/jest'),
+        ...jestArguments,
+        '--selectProjects',
+        'backend',
+      ],
       { stdio: 'inherit' },
     );
     const [exitCode] = await once(jest, 'exit');
