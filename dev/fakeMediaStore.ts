@@ -47,8 +47,6 @@ export function createFakeMediaStore(options: FakeMediaStoreOptions): MediaStore
     getStream: async key =>
       objects.findObject(key) && createReadStream(objects.getPath(key), STREAM_OPTIONS),
 
-    exists: async key => objects.findObject(key) !== null,
-
     getByteCount: async key => objects.findObject(key)?.byteCount ?? null,
 
     remove: key => rm(objects.getPath(key), { force: true }),

@@ -17,8 +17,6 @@ const CORS_HEADERS = new Map([
   ['Access-Control-Expose-Headers', '*'],
 ]);
 
-export type FakeMediaServer = LoopbackServer;
-
 interface ObjectRequest {
   objects: ObjectDirectory;
   key: string;
@@ -74,7 +72,7 @@ export async function startFakeMediaServer(options: {
   directory: string;
   clock: Clock;
   port?: number;
-}): Promise<FakeMediaServer> {
+}): Promise<LoopbackServer> {
   const { directory, clock, port } = options;
   const objects = openObjectDirectory(directory, clock);
 

@@ -8,8 +8,8 @@ import {
   type Phone,
   readAccount,
   readMoments,
-  readSignInCode,
   runJobs,
+  signInWithCode,
   test,
 } from '../support';
 import { exportArchive, readExifDate } from '../support/exportArchive';
@@ -84,11 +84,7 @@ test('a setting queued before sign-out does not replace a later choice on anothe
   await expect.poll(() => readAccount(backend, account.id)).toHaveProperty('settingsChosenAt');
 
   await phone.setAirplaneMode(false);
-  await phone.page.getByRole('textbox').fill(account.email);
-  await phone.page.getByRole('button', { name: 'Send me a code' }).click();
-  const codeField = phone.page.getByRole('textbox', { name: 'Sign-in code' });
-  await codeField.waitFor();
-  await codeField.fill(await readSignInCode(backend, account.email));
+  await signInWithCode(phone, backend, account.email);
   await phone.page.getByRole('button', { name: 'Settings', exact: true }).click();
   await phone.page.getByRole('button', { name: 'Sign out', exact: true }).click();
 

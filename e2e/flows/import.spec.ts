@@ -11,9 +11,8 @@ import {
   type Phone,
   pressBack,
   readMoments,
-  readSignInCode,
   runJobs,
-  submitEmail,
+  signInWithCode,
   test,
   waitForHeading,
 } from '../support';
@@ -64,9 +63,7 @@ test('a deleted account’s export restores its earlier days, without tags or au
   await runJobs(backend, ['runDeletionJobs']);
 
   await test.step('sign up again', async () => {
-    await submitEmail(phone, account.email);
-    await page.getByText('Check your email').waitFor();
-    await page.getByLabel('Sign-in code').fill(await readSignInCode(backend, account.email));
+    await signInWithCode(phone, backend, account.email);
     await page.getByRole('button', { name: 'Continue' }).click();
     await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Sam');
     await page.getByRole('textbox', { name: 'Username' }).fill(`${account.handle}_2`);

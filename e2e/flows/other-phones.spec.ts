@@ -4,8 +4,7 @@ import {
   expect,
   getTodayMoment,
   readMoments,
-  readSignInCode,
-  submitEmail,
+  signInWithCode,
   test,
 } from '../support';
 
@@ -32,11 +31,7 @@ test('a phone that another one signs out sends its moment after the next sign-in
   await lostPhone.page.getByText('Signed out from another phone').waitFor();
   expect(await readMoments(backend, account)).toEqual([]);
 
-  await submitEmail(lostPhone, account.email);
-  await lostPhone.page.getByText('Check your email').waitFor();
-  await lostPhone.page
-    .getByLabel('Sign-in code')
-    .fill(await readSignInCode(backend, account.email));
+  await signInWithCode(lostPhone, backend, account.email);
 
   await expect(getTodayMoment(phone)).toBeVisible();
 });

@@ -3,6 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { formatFullDate } from '@fernday/strings';
 import type { Locator } from '@playwright/test';
 
+import type { SeedBackend } from '../../dev/seed/seedBackend';
+import { readSignInCode } from './backendActions';
 import type { Phone } from './phone';
 
 export function openTab(
@@ -15,6 +17,16 @@ export function openTab(
 export async function submitEmail({ page }: Phone, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await page.getByRole('button', { name: 'Send me a code' }).click();
+}
+
+export async function signInWithCode(
+  phone: Phone,
+  backend: SeedBackend,
+  email: string,
+): Promise<void> {
+  await submitEmail(phone, email);
+  await phone.page.getByText('Check your email').waitFor();
+  await phone.page.getByLabel('Sign-in code').fill(await readSignInCode(backend, email));
 }
 
 /** Navigates from Today to the Export screen. */

@@ -103,7 +103,7 @@ describe('remove', () => {
 
     await store.remove(KEY);
 
-    expect(await backend.mediaStore.exists(KEY)).toBe(false);
+    expect(await backend.mediaStore.getByteCount(KEY)).toBeNull();
   });
 
   it('keeps a key that a moment refers to', async () => {
@@ -111,6 +111,6 @@ describe('remove', () => {
 
     await store.remove(mediaKey);
 
-    expect(await backend.mediaStore.exists(mediaKey)).toBe(true);
+    expect(await backend.mediaStore.getByteCount(mediaKey)).not.toBeNull();
   });
 });

@@ -76,7 +76,7 @@ async function assertUploadsPrecedeCommit(
   const keys = files.map(file => file.key);
   const referrers = await readReferrers(firestore, keys);
   for (const key of keys) {
-    if (referrers.has(key) && !(await mediaStore.exists(key))) {
+    if (referrers.has(key) && (await mediaStore.getByteCount(key)) === null) {
       throw new AppError('permission-denied', `${key} was committed without an upload`);
     }
   }

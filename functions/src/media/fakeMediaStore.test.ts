@@ -3,13 +3,14 @@ import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { type FakeMediaServer, startFakeMediaServer } from '../../../dev/fakeMedia/server';
+import type { LoopbackServer } from '../../../dev/fakeMedia/loopbackServer';
+import { startFakeMediaServer } from '../../../dev/fakeMedia/server';
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
 import { systemClock as clock } from '../core/systemClock';
 import { testMediaStoreContract } from './testing/mediaStoreContract';
 
 const directory = mkdtempSync(join(tmpdir(), 'fernday-media-'));
-let server: FakeMediaServer;
+let server: LoopbackServer;
 
 beforeAll(async () => {
   server = await startFakeMediaServer({ directory, clock });

@@ -31,7 +31,6 @@ export interface MediaStore {
   putStream(key: string, content: Readable, contentType: string): Promise<{ byteCount: number }>;
   /** Resolves with null when `key` does not exist. It may hold the whole object in memory. */
   getStream(key: string): Promise<Readable | null>;
-  exists(key: string): Promise<boolean>;
   /** Resolves with null when `key` does not exist. */
   getByteCount(key: string): Promise<number | null>;
   /** Succeeds when `key` does not exist. */

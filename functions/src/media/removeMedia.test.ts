@@ -19,7 +19,7 @@ beforeEach(async () => {
 it("removes the caller's unreferenced object", async () => {
   await removeMedia('ada', SUPERSEDED_KEY);
 
-  expect(await backend.mediaStore.exists(SUPERSEDED_KEY)).toBe(false);
+  expect(await backend.mediaStore.getByteCount(SUPERSEDED_KEY)).toBeNull();
 });
 
 it('succeeds when it is repeated', async () => {
@@ -33,20 +33,20 @@ it.each(['mediaKey', 'thumbKey'] as const)("keeps a moment's %s", async fieldNam
 
   await removeMedia('ada', moment[fieldName]);
 
-  expect(await backend.mediaStore.exists(moment[fieldName])).toBe(true);
+  expect(await backend.mediaStore.getByteCount(moment[fieldName])).not.toBeNull();
 });
 
 it('keeps the current avatar', async () => {
   await removeMedia('ada', AVATAR_KEY);
 
-  expect(await backend.mediaStore.exists(AVATAR_KEY)).toBe(true);
+  expect(await backend.mediaStore.getByteCount(AVATAR_KEY)).not.toBeNull();
 });
 
 it("refuses another user's object", async () => {
   await createUser(backend, 'ben');
 
   await expectRefusal(removeMedia('ben', SUPERSEDED_KEY), 'permission-denied');
-  expect(await backend.mediaStore.exists(SUPERSEDED_KEY)).toBe(true);
+  expect(await backend.mediaStore.getByteCount(SUPERSEDED_KEY)).not.toBeNull();
 });
 
 it('fails while the store is down, so that the phone can retry', async () => {

@@ -7,7 +7,8 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
-import { type FakeMediaServer, startFakeMediaServer } from '../../../dev/fakeMedia/server';
+import type { LoopbackServer } from '../../../dev/fakeMedia/loopbackServer';
+import { startFakeMediaServer } from '../../../dev/fakeMedia/server';
 import { createFakeMediaStore } from '../../../dev/fakeMediaStore';
 import { createFakePushSender } from '../../../dev/fakePush';
 import { createFunctions } from '../createFunctions';
@@ -27,7 +28,7 @@ export function setUpTestBackend() {
   const app = initializeApp({ projectId }, projectId);
   const clock = createFakeClock();
   const directory = mkdtempSync(join(tmpdir(), 'fernday-media-'));
-  let mediaServer: FakeMediaServer;
+  let mediaServer: LoopbackServer;
 
   const dependencies = {
     appListing: {},

@@ -18,7 +18,7 @@ import { isHandleAvailable } from './handles';
 
 async function assertOwnAvatar(mediaStore: MediaStore, key: string, userId: string): Promise<void> {
   requireOwnMediaKey(key, userId);
-  if (!(await mediaStore.exists(key))) {
+  if ((await mediaStore.getByteCount(key)) === null) {
     throw new AppError('media-missing', `${key} has not been uploaded`);
   }
 }

@@ -33,10 +33,6 @@ const WAIT_TEXTS: Partial<Record<'outbox' | 'offline' | 'background' | ErrorReas
     title: 'That’s a lot of days at once',
     body: 'The import carries on by itself in a while.',
   },
-  'upload-limit-reached': {
-    title: 'Today’s upload limit is reached',
-    body: 'It resets within 24 hours, and then the import carries on.',
-  },
 };
 
 export const importJobStrings = {

@@ -53,8 +53,9 @@ async function summarizePost(
     snapshot.data(),
   );
   const withdrawnStatus = isRemoved ? 'removed' : 'ended';
-  const keys = await filterAsync(compact([reportedKey, ...evidenceKeys]), key =>
-    mediaStore.exists(key),
+  const keys = await filterAsync(
+    compact([reportedKey, ...evidenceKeys]),
+    async key => (await mediaStore.getByteCount(key)) !== null,
   );
   const latestMediaKey = keys.filter(key => !key.endsWith('.thumb.jpg')).at(-1);
   const signUrl = (key: string): Promise<string> => mediaStore.getUrl(key, MEDIA_URL_TTL_MS);

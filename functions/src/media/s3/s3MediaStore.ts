@@ -66,8 +66,6 @@ export function createS3MediaStore(config: S3Config, retryPolicy?: RetryPolicy):
       return response && Readable.from(response.body);
     },
 
-    exists: async key => (await client.sendIfExists({ method: 'HEAD', key })) !== null,
-
     async getByteCount(key) {
       const response = await client.sendIfExists({ method: 'HEAD', key });
       return response && Number(response.headers.get('content-length'));

@@ -47,13 +47,11 @@ export function testMediaStoreContract(store: MediaStore): void {
     it('reads back what was put', async () => {
       await putObject('photo.jpg');
 
-      expect(await store.exists(key)).toBe(true);
       expect(await store.getByteCount(key)).toBe(CONTENT.length);
       expect(await readObject(store, key)).toEqual(CONTENT);
     });
 
     it('reports a missing key', async () => {
-      expect(await store.exists(key)).toBe(false);
       expect(await store.getByteCount(key)).toBeNull();
       expect(await readObject(store, key)).toBeNull();
     });
@@ -63,7 +61,7 @@ export function testMediaStoreContract(store: MediaStore): void {
 
       await store.remove(key);
 
-      expect(await store.exists(key)).toBe(false);
+      expect(await store.getByteCount(key)).toBeNull();
     });
 
     it('accepts the removal of a missing key', async () => {
@@ -91,7 +89,7 @@ export function testMediaStoreContract(store: MediaStore): void {
       const upload = store.putStream(key, Readable.from(readFailingSource()), 'application/zip');
 
       await expect(upload).rejects.toThrow('Source failed');
-      expect(await store.exists(key)).toBe(false);
+      expect(await store.getByteCount(key)).toBeNull();
     });
 
     it('rejects when the stream fails before it is read', async () => {
