@@ -83,7 +83,7 @@ export interface RunResult {
   errors: string[];
   device: DeviceData;
   writtenDocumentPaths: string[];
-  /** The callable of each call, in order. */
+  /** The name of the callable of each request, in the order of the requests. */
   callableNames: string[];
   /** The real time of each named step's tasks. */
   durationsMsByStepName: Record<string, number>;

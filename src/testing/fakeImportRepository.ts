@@ -20,7 +20,7 @@ import {
   selectImportableDays,
 } from '../../functions/src/imports/importedMoment';
 import {
-  addDays,
+  addRecentDays,
   addUndo,
   assertUndoCount,
   assertWithinImportLimit,
@@ -115,7 +115,9 @@ export function createFakeImportRepository(
         server.saveMoments(
           newDays.map(day => buildImportedMoment(day, { userId, user }, createdAt)),
         );
-        setRecord(addDays(record, createdAt, { permanentAt, dayCount: newDays.length, byteCount }));
+        setRecord(
+          addRecentDays(record, createdAt, { permanentAt, dayCount: newDays.length, byteCount }),
+        );
       }
       const importedDays = days.filter(day => getMoment(day)?.mediaKey === day.mediaKey);
       return {

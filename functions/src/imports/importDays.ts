@@ -23,7 +23,12 @@ import {
   getPermanentTime,
   selectImportableDays,
 } from './importedMoment';
-import { addDays, assertUndoCount, assertWithinImportLimit, getCreationTime } from './importRecord';
+import {
+  addRecentDays,
+  assertUndoCount,
+  assertWithinImportLimit,
+  getCreationTime,
+} from './importRecord';
 import { cancelSweeps, findSweeps, listKeys } from './importSweeps';
 
 /** Has no entry for a key that is not signed or not uploaded. */
@@ -105,7 +110,7 @@ export async function importDays(
           toMomentData(buildImportedMoment(day, caller, createdAt)),
         );
       }
-      const nextRecord = addDays(record, createdAt, {
+      const nextRecord = addRecentDays(record, createdAt, {
         permanentAt,
         dayCount: newDays.length,
         byteCount,

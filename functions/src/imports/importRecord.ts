@@ -54,7 +54,7 @@ export function getCreationTime({ changedAt, undoTimes }: ServerImportRecord, no
 }
 
 /** Returns `record` with `newDays`, and without the entries that are permanent at `createdAt`. */
-export function addDays(
+export function addRecentDays(
   record: ServerImportRecord,
   createdAt: number,
   newDays: RecentDays,

@@ -51,7 +51,7 @@ export function createSweep(
   });
 }
 
-/** Returns the sweeps that list the media of `days`, of which Firestore allows at most 30. */
+/** Returns the sweeps that list the media of `days`. `array-contains-any` limits `days` to 30. */
 export async function findSweeps(
   firestore: Firestore,
   days: MediaKeys[],
@@ -116,7 +116,7 @@ async function runSweep(dependencies: Dependencies, sweep: QueryDocumentSnapshot
   }
 }
 
-/** Runs the results of `sweeps` that are due. One that fails is due again after its lease. */
+/** Runs the due sweeps of the query `sweeps`. One that fails is due again after `SWEEP_LEASE_MS`. */
 export function runDueSweeps(dependencies: Dependencies, sweeps: Query): Promise<void> {
   const dueSweeps = sweeps.where('dueAt', '<=', dependencies.clock.now());
   return processDocuments(dependencies.logger, dueSweeps, sweep => runSweep(dependencies, sweep));

@@ -5,7 +5,7 @@ import { formatLocalDate } from './dates';
 
 const TITLE = 'Bring in past days';
 
-/** As they read after "from". */
+/** Each name follows the word "from", as in "Imported from your photos". */
 export const importSourceNames: Record<ImportSource, string> = {
   photos: 'your photos',
   'day-one': 'Day One',

@@ -53,7 +53,7 @@ export type ImportState =
   | { status: 'reviewing'; review: ImportReview }
   | JobState;
 
-/** The account's one import on this phone. Every method can be called twice. */
+/** The account's one import on this phone. A repeated call, as after a double tap, is harmless. */
 export interface Importer {
   /** Change it only through the methods below. */
   store: StoreApi<ImportState>;

@@ -30,7 +30,7 @@ export function createPreviewLoader(
   const { fileSystem, logger } = context.services;
   const urisByKey = new Map<string, string>();
   const queuedRequests: PreviewRequest[] = [];
-  const enqueue = pLimit(1);
+  const enqueueRun = pLimit(1);
   const logFailure = (error: unknown): void => logger.warn('Creating a preview failed', error);
 
   function isNeeded({ location, signal }: PreviewRequest): boolean {
@@ -61,7 +61,7 @@ export function createPreviewLoader(
     if (!urisByKey.has(key)) {
       await new Promise<void>(onSettled => {
         queuedRequests.push({ location, fileType, signal, onSettled });
-        void enqueue(processQueue);
+        void enqueueRun(processQueue);
       });
     }
     const uri = urisByKey.get(key);

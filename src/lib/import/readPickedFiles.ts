@@ -12,7 +12,7 @@ import { assertNotAborted } from './sources/readContext';
 import { readLibraryFiles } from './sources/readLibraryFiles';
 import type { SourceContents } from './sources/sourceTypes';
 
-interface ReadOptions {
+interface PickOptions {
   importId: string;
   signal: AbortSignal;
   onProgress(fraction: number): void;
@@ -34,7 +34,7 @@ function getWorkingByteCount({ days }: SourceContents): number {
 export async function readPickedFiles(
   context: ImportContext,
   pickerKind: PickerKind,
-  { importId, signal, onProgress }: ReadOptions,
+  { importId, signal, onProgress }: PickOptions,
 ): Promise<SourceContents | null> {
   const { services } = context;
   const { clock, documentPicker, fileSystem, imagePicker } = services;

@@ -41,8 +41,8 @@ export function createMediaDownloader({
   async function transferFile(key: string, path: string, signal: AbortSignal): Promise<number> {
     assertCanDownload(key, signal);
     const url = await repositories.media.getUrl(key, MEDIA_URL_TTL_MS);
-    const enqueue = key.endsWith('.thumb.jpg') ? enqueueThumbnail : enqueueFullSize;
-    const { status } = await enqueue(() => {
+    const enqueueDownload = key.endsWith('.thumb.jpg') ? enqueueThumbnail : enqueueFullSize;
+    const { status } = await enqueueDownload(() => {
       assertCanDownload(key, signal);
       return fileTransfer.downloadFile({ url, path, signal });
     });

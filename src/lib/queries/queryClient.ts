@@ -19,7 +19,7 @@ const pendingNotifications: (() => void)[] = [];
 notifyManager.setScheduler(notification => {
   pendingNotifications.push(notification);
   setTimeout(() => {
-    pendingNotifications.splice(0, MAX_NOTIFICATIONS_PER_TASK).forEach(notify => notify());
+    pendingNotifications.splice(0, MAX_NOTIFICATIONS_PER_TASK).forEach(callback => callback());
   }, 0);
 });
 

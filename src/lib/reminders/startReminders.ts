@@ -53,24 +53,24 @@ export function startReminders(
   sources: ReminderSources,
 ): ScheduleUpdates {
   const { clock, notifications } = services;
-  let applied: { inputs: ReminderInputs; schedule: ScheduledNotification[] } | null = null;
+  let appliedState: { inputs: ReminderInputs; schedule: ScheduledNotification[] } | null = null;
 
   async function applyInputs(inputs: ReminderInputs): Promise<void> {
-    const appliedSchedule = applied?.schedule;
+    const appliedSchedule = appliedState?.schedule;
     // Stays null after a failure, so the next run schedules every reminder again.
-    applied = null;
+    appliedState = null;
     await writeHandledDates(services, sources.userId, inputs.dates);
     // A capture also dismisses a reminder that has already been delivered.
     await notifications.cancelNotifications(inputs.capturedDates.map(getReminderId));
     const reminders = listReminders(inputs, clock.now());
     const schedule = await recordDeliveryTimes(services, sources.userId, reminders);
     await replaceSchedule(services, REMINDER_ID_PREFIX, schedule, appliedSchedule);
-    applied = { inputs, schedule };
+    appliedState = { inputs, schedule };
   }
 
   async function reconcileReminders(): Promise<void> {
     const inputs = await readInputs(services, sources);
-    if (!isEqual(inputs, applied?.inputs)) {
+    if (!isEqual(inputs, appliedState?.inputs)) {
       await applyInputs(inputs);
     }
   }

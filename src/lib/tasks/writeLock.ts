@@ -8,16 +8,18 @@ export interface WriteLock {
 }
 
 export function createWriteLock(): WriteLock {
-  const enqueue = pLimit(1);
+  const enqueueOperation = pLimit(1);
   let isClosed = false;
 
   return {
     runExclusive: operation =>
-      isClosed ? Promise.reject(new Error('The write lock is closed')) : enqueue(operation),
+      isClosed
+        ? Promise.reject(new Error('The write lock is closed'))
+        : enqueueOperation(operation),
 
     close() {
       isClosed = true;
-      return enqueue(() => {});
+      return enqueueOperation(() => {});
     },
   };
 }

@@ -7,7 +7,7 @@ import type { ZipArchive } from '@/platform/zipArchive';
 import { classifyWriteError, replacePath } from './fileSystem';
 
 /** `cancel` stops every operation that the library has received, so it receives one at a time. */
-const enqueue = pLimit(1);
+const enqueueOperation = pLimit(1);
 
 /** Android treats a backslash as a separator, and iOS as a part of the file name. */
 function getOutputPath(outputDirectory: string, entryPath: string): string {
@@ -17,14 +17,14 @@ function getOutputPath(outputDirectory: string, entryPath: string): string {
 
 export const zipArchive: ZipArchive = {
   async listEntries(archivePath) {
-    const entries = await enqueue(() => listContents(archivePath));
+    const entries = await enqueueOperation(() => listContents(archivePath));
     return entries
       .filter(entry => !entry.isDirectory)
       .map(({ path, size, isEncrypted }) => ({ path, byteCount: size, isEncrypted }));
   },
 
   extractEntries: (archivePath, entryPaths, outputDirectory, signal) =>
-    enqueue(async () => {
+    enqueueOperation(async () => {
       if (signal.aborted) {
         throw new Error(`The extraction from "${archivePath}" was aborted`);
       }
@@ -41,11 +41,11 @@ export const zipArchive: ZipArchive = {
     }),
 
   extractArchive: (archivePath, outputDirectory) =>
-    replacePath(outputDirectory, () => enqueue(() => unzip(archivePath, outputDirectory))),
+    replacePath(outputDirectory, () => enqueueOperation(() => unzip(archivePath, outputDirectory))),
 
   // JPEG and MP4 data does not compress further.
   createArchive: (sourceDirectory, archivePath) =>
     replacePath(archivePath, () =>
-      enqueue(() => zip(sourceDirectory, archivePath, NO_COMPRESSION)),
+      enqueueOperation(() => zip(sourceDirectory, archivePath, NO_COMPRESSION)),
     ),
 };

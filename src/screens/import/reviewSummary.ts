@@ -24,7 +24,7 @@ const SUMMARY_KINDS = [
 ] as const;
 export type SummaryKind = (typeof SUMMARY_KINDS)[number];
 
-/** Their lines count files. Those of the other reasons count days. */
+/** The summary counts files for these reasons, and days for every other `SkipReason`. */
 const FILE_REASONS: SkipReason[] = ['media-missing', 'unreadable', 'undated'];
 
 /** A day, or a file when it has a `path`. */

@@ -115,7 +115,7 @@ const blobUtil = createModule({
     }
     invokeInTask(callback, null);
   },
-  /** Uploads, or downloads to `path`. The callback is the seventh argument. */
+  /** Uploads, or downloads to `path`. The callback is the last argument. */
   fetchBlob({ path }: { path?: string }, ...values: unknown[]) {
     const callback = values.at(-1) as Callback;
     startTimer(() => {

@@ -119,7 +119,7 @@ export async function readExtractedFiles<Result>(
   readFiles: (paths: (string | null)[]) => Promise<Result>,
 ): Promise<Result> {
   const directory = archive.path.slice(0, archive.path.lastIndexOf('/'));
-  // Beside the archive, what a killed process leaves is removed with the picked files.
+  // The directory is beside the archive, so that after a kill it is removed with the picked files.
   const outputDirectory = `${archive.path}-entries`;
   try {
     return await readFiles(

@@ -53,7 +53,7 @@ interface MediaIndex {
   attachmentsByIdentifier: Map<string | null, Attachment>;
 }
 
-/** A journal has the user's own name, and its version differs between devices. */
+/** Checks only `entries`: the user chooses the file name, and `metadata.version` varies by device. */
 export function isDayOneManifest({ json }: Manifest): boolean {
   return isEntryList(getField(json, 'entries'), 'creationDate');
 }

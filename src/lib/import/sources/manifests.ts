@@ -50,7 +50,7 @@ export function listRawEntries(manifest: Manifest, values: unknown): RawEntry[] 
   return Array.isArray(values) ? values.map(value => ({ manifest, value })) : [];
 }
 
-/** Reports an entry that its schema refused. Only the date is required, unless it is not an object. */
+/** Reports an entry that its schema refused. Schemas require only a date, so an object is `undated`. */
 export function skipInvalidEntry({ manifest, value }: RawEntry): SkippedEntry {
   const isObject = typeof value === 'object' && value !== null;
   return { path: manifest.path, localDate: null, reason: isObject ? 'undated' : 'unreadable' };

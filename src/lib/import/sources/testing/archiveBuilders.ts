@@ -17,7 +17,7 @@ export interface SampleDay {
 
 const TIME_ZONE = 'Europe/Berlin';
 
-function getInstant({ localDate }: SampleDay) {
+function formatCaptureTime({ localDate }: SampleDay) {
   return `${localDate}T10:00:00.000Z`;
 }
 
@@ -37,7 +37,7 @@ export function buildDayOneFiles(days: SampleDay[]): ArchiveFiles {
     const media = day.durationMs
       ? { videos: [{ ...attachment, type: 'mov', duration: day.durationMs / 1_000 }] }
       : { photos: [{ ...attachment, type: 'jpeg' }] };
-    const creationDate = getInstant(day);
+    const creationDate = formatCaptureTime(day);
     return { creationDate, timeZone: TIME_ZONE, text: day.note, ...media, ...day.fields };
   });
   return {
@@ -53,7 +53,7 @@ export function buildBeRealFiles(days: SampleDay[]): ArchiveFiles {
   const getName = (day: SampleDay, index: number) =>
     `back${index}.${day.durationMs ? 'mp4' : 'webp'}`;
   const posts = days.map((day, index) => ({
-    takenAt: getInstant(day),
+    takenAt: formatCaptureTime(day),
     caption: day.note,
     primary: {
       path: `/Photos/user1/post/${getName(day, index)}`,
@@ -80,7 +80,7 @@ export function buildFerndayFiles(days: SampleDay[]): ArchiveFiles {
     mood: null,
     note: day.note ?? null,
     place: null,
-    capturedAt: getInstant(day),
+    capturedAt: formatCaptureTime(day),
     ...day.fields,
   }));
   return {
