@@ -13,7 +13,10 @@ const DOUBLE_TAP_TIMEOUT_MS = 300;
 export function DoubleTapGuard({ contentKey }: { contentKey: string | number }): ReactNode {
   const [settledKey, setSettledKey] = useState(contentKey);
   const isActive = contentKey !== settledKey;
-  useTimeout(isActive, DOUBLE_TAP_TIMEOUT_MS, () => setSettledKey(contentKey));
+  // The trigger includes `contentKey`, so that each further change restarts the timeout.
+  useTimeout(isActive && `key:${contentKey}`, DOUBLE_TAP_TIMEOUT_MS, () =>
+    setSettledKey(contentKey),
+  );
   return (
     isActive && <View testID="double-tap-guard" collapsable={false} className="absolute inset-0" />
   );
