@@ -30,7 +30,7 @@ export interface ImportContext {
   userId: string;
   userStore: StoreApi<User>;
   updateUser(change: UserChange): Promise<void>;
-  journal: Pick<Journal, 'loadMonths' | 'store'>;
+  journal: Pick<Journal, 'getEntry' | 'loadMonths' | 'store'>;
   mediaCache: Pick<MediaCache, 'addFile'>;
 }
 

@@ -113,6 +113,23 @@ describe('a day of a Fernday export', () => {
     expect(getServerUser().hiddenDates).toEqual([DATE]);
   });
 
+  it('leaves no hidden date behind when it is undone', async () => {
+    await importDay({}, { hiddenDates: [DATE] });
+
+    await phone.runAction(phone.importer.undoImport());
+
+    expect(getServerUser().hiddenDates).toEqual([]);
+  });
+
+  it('stays hidden when an undo arrives after midnight', async () => {
+    await importDay({}, { hiddenDates: [DATE] });
+    jest.spyOn(phone.repositories.imports, 'undoImport').mockResolvedValue({ removedDayCount: 0 });
+
+    await phone.runAction(phone.importer.undoImport());
+
+    expect(getServerUser().hiddenDates).toEqual([DATE]);
+  });
+
   it('keeps the name of its place', async () => {
     await importDay({ place, placeName: 'Pier' });
 

@@ -8,9 +8,9 @@ import { chunk } from 'es-toolkit/array/chunk';
 import { zip } from 'es-toolkit/array/zip';
 import { pick } from 'es-toolkit/object/pick';
 
-import { applyDaySettings } from './applyDaySettings';
 import type { PlannedDay } from './batchFiles';
 import { type BatchRun, getDayProgress, getPreparedPaths, setDayProgress } from './batchRun';
+import { applyDaySettings } from './daySettings';
 import { getImportDirectories } from './importContext';
 import type { PreparedMedia } from './jobFormat';
 import { assertNotAborted } from './sources/readContext';

@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 import { createWriteLock } from '@/lib/tasks/writeLock';
 
 import { writeBatches } from './batchFiles';
+import { listUndoableHiddenDates } from './daySettings';
 import { type ImportContext, removeImportFiles, removePickerFiles } from './importContext';
 import type { Importer, ImportState } from './importTypes';
 import { isJobFinished } from './jobProgress';
@@ -96,7 +97,12 @@ export function startImporter(context: ImportContext): ImporterHandle {
 
     async undoImport() {
       await setPaused(true);
+      const hiddenDates = await listUndoableHiddenDates(context);
       const { removedDayCount } = await repositories.imports.undoImport();
+      // The request can arrive after midnight, and then removes nothing.
+      for (const localDate of removedDayCount > 0 ? hiddenDates : []) {
+        await context.updateUser({ kind: 'hidden-date', localDate, isHidden: false });
+      }
       await closeImport();
       return removedDayCount;
     },

@@ -1,4 +1,10 @@
-import { findNamedPlace, getPlaceKey, MAX_PLACE_NAME_COUNT } from '@fernday/domain';
+import {
+  findNamedPlace,
+  getMonthKey,
+  getPlaceKey,
+  type LocalDate,
+  MAX_PLACE_NAME_COUNT,
+} from '@fernday/domain';
 
 import type { PlannedDay } from './batchFiles';
 import type { ImportContext } from './importContext';
@@ -19,4 +25,16 @@ export async function applyDaySettings(
   if (!(placeKey in placeNames) && Object.keys(placeNames).length < MAX_PLACE_NAME_COUNT) {
     await updateUser({ kind: 'place-name', placeKey, name: placeName });
   }
+}
+
+/** Returns the hidden dates whose moments an undo would remove now. */
+export async function listUndoableHiddenDates({
+  journal,
+  services,
+  userStore,
+}: ImportContext): Promise<LocalDate[]> {
+  const { hiddenDates } = userStore.getState();
+  await journal.loadMonths(hiddenDates.map(getMonthKey));
+  const nowMs = services.clock.now().getTime();
+  return hiddenDates.filter(localDate => nowMs < (journal.getEntry(localDate)?.permanentAt ?? 0));
 }
