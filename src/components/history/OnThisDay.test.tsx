@@ -1,6 +1,8 @@
+import { AppError } from '@fernday/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '@/testing/createTestServices';
+import { neverSettle } from '@/testing/neverSettle';
 import { pressButton, renderApp } from '@/testing/renderApp';
 
 it('is absent when no moment is from a month or a year ago', async () => {
@@ -63,4 +65,29 @@ it('is followed by a card that plays last week', async () => {
   await pressButton('Last week, 1 moment');
 
   expect(screen.getByRole('adjustable', { name: '22–28 Feb 2027' })).toBeOnTheScreen();
+});
+
+describe('during a restore', () => {
+  /** Restores a first page with the moment of a year ago. `fetchNextPage` answers every later one. */
+  async function renderAfterFirstPage(fetchNextPage: () => Promise<never>) {
+    const services = createTestServices();
+    const moment = services.server.seedMoment({ localDate: '2026-03-05' });
+    jest
+      .spyOn(services.repositories.moments, 'listMoments')
+      .mockResolvedValueOnce({ moments: [moment], nextBeforeDate: moment.localDate })
+      .mockImplementation(fetchNextPage);
+    await renderApp(services);
+  }
+
+  it('shows no earlier year while pages are arriving', async () => {
+    await renderAfterFirstPage(neverSettle);
+
+    expect(screen.queryByText('A year ago')).toBeNull();
+  });
+
+  it('shows the restored years while the restore is paused', async () => {
+    await renderAfterFirstPage(() => Promise.reject(new AppError('unreachable', 'No response')));
+
+    expect(screen.getByText('A year ago')).toBeOnTheScreen();
+  });
 });

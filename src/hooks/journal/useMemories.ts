@@ -8,15 +8,21 @@ import { getJournalAge, listMemoryDates, type Memory } from '@/lib/calendar/memo
 import { selectFirstEntryDate } from './useHistoryBounds';
 import { useJoinDate } from './useJoinDate';
 import { useJournalEntries, useJournalValue } from './useJournal';
+import { useIsRestorePaused, useIsRestoring } from './useRestore';
 
 /** Returns today's memories, oldest first. An edit of another date causes no render. */
 export function useMemories(): Memory[] {
   const today = useToday();
   const joinDate = useJoinDate();
+  // Each restored year would insert a card before the others, so the years appear together.
+  const isRestorePaused = useIsRestorePaused();
+  const isRestoreRunning = useIsRestoring() && !isRestorePaused;
   const journalAge = useJournalValue(
-    useShallow(state =>
-      getJournalAge({ firstEntryDate: selectFirstEntryDate(state) ?? today, joinDate, today }),
-    ),
+    useShallow(state => {
+      const firstEntryDate = selectFirstEntryDate(state) ?? today;
+      const age = getJournalAge({ firstEntryDate, joinDate, today });
+      return isRestoreRunning ? { ...age, earlierYearCount: 0 } : age;
+    }),
   );
   const { hiddenDates } = useUser();
   const memoryDates = listMemoryDates(today, journalAge, hiddenDates);

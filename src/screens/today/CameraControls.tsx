@@ -15,7 +15,7 @@ import { PASS_THROUGH_STYLE } from '@/components/ui/passThroughStyle';
 import { Scrim } from '@/components/ui/Scrim';
 import { Text } from '@/components/ui/Text';
 import { useElapsedSeconds, useNow, useTimeZone, useToday } from '@/hooks/device/useClock';
-import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
+import { useHasCapturedEntries } from '@/hooks/journal/useHasCapturedEntries';
 import { useJournalValue } from '@/hooks/journal/useJournal';
 import type { Shutter } from '@/lib/capture/shutter';
 import type { JournalState } from '@/lib/journal/journalTypes';
@@ -56,8 +56,11 @@ export function CameraControls({
   const state = useStore(shutter.stateStore);
   const isIdle = state.phase === 'idle';
   const isRecording = state.phase === 'recording';
-  const hasRecordedVideo = useJournalValue(selectHasRecordedVideo);
-  const isShutterLearned = useCapturedEntryCount() >= HINTED_ENTRY_COUNT || hasRecordedVideo;
+  const hasHintExpired = useHasCapturedEntries(HINTED_ENTRY_COUNT);
+  // `selectHasRecordedVideo` scans every loaded entry, so it runs only for a new journal.
+  const isHintHidden = useJournalValue(
+    journalState => hasHintExpired || selectHasRecordedVideo(journalState),
+  );
   const shutterHint = isRecording ? strings.recordingHint : strings.hint;
   const isSilent = isRecording && !isAudioEnabled;
   return (
@@ -81,7 +84,7 @@ export function CameraControls({
         </View>
         {!isRecording && <MicrophoneNotice />}
       </View>
-      {(isSilent || !isShutterLearned) && (
+      {(isSilent || !isHintHidden) && (
         <MediaCapsule
           label={isSilent ? strings.silentRecordingHint : shutterHint}
           maxLineCount={2}

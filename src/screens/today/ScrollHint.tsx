@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { MediaImage } from '@/components/moment/MediaImage';
 import { MediaCapsuleButton } from '@/components/ui/MediaCapsule';
-import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
+import { useHasCapturedEntries } from '@/hooks/journal/useHasCapturedEntries';
 import { useMemories } from '@/hooks/journal/useMemories';
 
 import { useOffer } from './useOffer';
@@ -36,7 +36,7 @@ export function ScrollHint({ onPress }: { onPress(): void }): ReactNode {
 
 function OfferHint({ onPress }: { onPress(): void }): ReactNode {
   const { offer } = useOffer();
-  const isNewJournal = useCapturedEntryCount() <= MAX_HINTED_ENTRY_COUNT;
+  const isNewJournal = !useHasCapturedEntries(MAX_HINTED_ENTRY_COUNT + 1);
   return (
     isNewJournal &&
     offer && (

@@ -12,7 +12,7 @@ import { WidgetSheet } from '@/components/offers/WidgetSheet';
 import { useUser } from '@/hooks/app/useSession';
 import { usePermission } from '@/hooks/device/usePermission';
 import { useIsImportSuggested } from '@/hooks/import/useIsImportSuggested';
-import { useCapturedEntryCount } from '@/hooks/journal/useCapturedEntryCount';
+import { useHasCapturedEntries } from '@/hooks/journal/useHasCapturedEntries';
 import { usePreference } from '@/hooks/settings/usePreferences';
 import type { PermissionStatus } from '@/platform/permissions';
 
@@ -39,7 +39,7 @@ interface CurrentOffer {
 
 export function useOffer(): CurrentOffer {
   const offers = useOffers();
-  const hasCaptured = useCapturedEntryCount() > 0;
+  const hasCaptured = useHasCapturedEntries(1);
   const [dismissedIds = [], setDismissedIds] = usePreference('dismissedOfferIds');
   return {
     offer: offers.find(
