@@ -174,7 +174,16 @@ describe('Undo', () => {
     expect(screen.getByRole('heading', { name: 'This import was undone' })).toBeOnTheScreen();
   });
 
-  it('keeps claiming its days when another phone undoes a later day’s import', async () => {
+  it('is offered before the listener has delivered the record', async () => {
+    const { repositories } = await openReview();
+    jest.spyOn(repositories.imports, 'subscribeToRecord').mockReturnValue(() => {});
+
+    await startImport();
+
+    expect(screen.getByRole('button', { name: 'Undo import' })).toBeOnTheScreen();
+  });
+
+  it('on a later day does not mark a permanent import as undone', async () => {
     const { clock, repositories } = await openReview();
     await startImport();
     await runAndSettle(() => clock.setTime(MIDNIGHT));

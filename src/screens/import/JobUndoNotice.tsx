@@ -29,7 +29,10 @@ export function JobUndoNotice({ state }: { state: JobState }): ReactNode {
   if (record === undefined && error && savedDayCount > 0) {
     return <Notice icon={Moon} iconColor="grey" {...importUndoStrings.unknown} />;
   }
-  const isPermanent = isFinished && now.getTime() >= permanentAt;
-  const text = isPermanent ? importUndoStrings.permanent : importUndoStrings.rule;
+  // The server has confirmed the job's days, but the listener has not delivered their record yet.
+  if (now.getTime() < permanentAt) {
+    return <UndoNotice dayCount={savedDayCount} />;
+  }
+  const text = isFinished ? importUndoStrings.permanent : importUndoStrings.rule;
   return <Notice icon={Moon} iconColor="purple" {...text} />;
 }
