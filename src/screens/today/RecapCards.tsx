@@ -48,9 +48,14 @@ function RecapCard({ period }: { period: RecapPeriod }): ReactNode {
             {countLabel}
           </Text>
         </View>
-        <View className="hidden flex-row items-center gap-1.5 rounded-full bg-primary px-4 py-2 min-[360px]:flex">
+        <View className="flex-row items-center gap-1.5 rounded-full bg-primary px-2 py-2 min-[360px]:px-4">
           <Icon icon={Play} size={13} tone="onPrimary" isFilled />
-          <Text variant="label" tone="onPrimary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+          <Text
+            variant="label"
+            tone="onPrimary"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            className="hidden min-[360px]:flex"
+          >
             {playStrings.play}
           </Text>
         </View>
